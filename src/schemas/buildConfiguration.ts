@@ -1,0 +1,14 @@
+import * as z from 'zod/mini';
+
+import { textSchema } from './question';
+
+export const buildConfigurationSchema = z.object({
+  appVersion: textSchema,
+  backendUrl: textSchema,
+  productId: textSchema,
+  storePageUrls: z.object({ ios: textSchema, android: textSchema }),
+  /** Shown in the imprint and the privacy notice; `email` also receives question reports. */
+  operator: z.object({ name: textSchema, address: textSchema, email: textSchema }),
+});
+
+export type BuildConfiguration = z.infer<typeof buildConfigurationSchema>;
