@@ -1,0 +1,135 @@
+import { create as createAxiosInstance, isAxiosError, type AxiosRequestConfig } from 'axios';
+import type * as z from 'zod/mini';
+
+import {
+  packCatalogSchema,
+  purchaseReplySchema,
+  type PackCatalog,
+  type PackMetadata,
+  type PurchaseReply,
+} from '../schemas/api';
+
+export class BackendError extends Error {
+  /**
+   * `network`: no complete response before the timeout. `refused`: 403. `notFound`: 404.
+   * `server`: any other error status, or a malformed reply.
+   */
+  readonly reason: 'network' | 'refused' | 'notFound' | 'server';
+
+  constructor(reason: BackendError['reason'], message: string) {
+    super(message);
+    this.reason = reason;
+  }
+}
+
+export interface ByteRange {
+  offset: number;
+  byteCount: number;
+}
+
+export type PackRangeReply =
+  /** 206: between 1 and `byteCount` bytes, starting at `offset`. */
+  | { kind: 'partial'; bytes: Uint8Array }
+  /** 200: the server ignored the Range header and sent the whole file. */
+  | { kind: 'complete'; bytes: Uint8Array }
+  /** 416: the server's file ends before `offset`. */
+  | { kind: 'unsatisfiable' };
+
+/** Every method rejects with a `BackendError`. */
+export interface BackendClient {
+  getPackCatalog(): Promise<PackCatalog>;
+  verifyPurchase(orderId: string | null, token: string): Promise<PurchaseReply>;
+  restorePurchase(orderId: string, restoreCode: string): Promise<PurchaseReply>;
+  /** Requests a part of the full pack. `credential` is the purchase token or the restore code. */
+  getPackRange(
+    metadata: PackMetadata,
+    credential: string,
+    range: ByteRange,
+  ): Promise<PackRangeReply>;
+}
+
+/** The axios error is not kept as `cause`, because its `config` holds the credential. */
+function createRequestError(path: string, error: unknown): BackendError {
+  const status = isAxiosError(error) ? error.response?.status : undefined;
+  // An error with a success status means that the connection failed during the response body.
+  if (status === undefined || status < 300) {
+    return new BackendError('network', `${path} returned no complete response`);
+  }
+  const message = `${path} returned status ${status}`;
+  if (status === 403) return new BackendError('refused', message);
+  if (status === 404) return new BackendError('notFound', message);
+  return new BackendError('server', message);
+}
+
+export function createBackendClient(baseUrl: string, timeoutMs = 15_000): BackendClient {
+  const httpClient = createAxiosInstance({ baseURL: baseUrl, timeout: timeoutMs });
+
+  async function requestJson<Reply>(
+    path: string,
+    replySchema: z.ZodMiniType<Reply>,
+    config?: AxiosRequestConfig,
+  ): Promise<Reply> {
+    const response = await httpClient<unknown>(path, config).catch((error: unknown) => {
+      throw createRequestError(path, error);
+    });
+    const result = replySchema.safeParse(response.data);
+    if (!result.success) throw new BackendError('server', `${path} returned a malformed reply`);
+    return result.data;
+  }
+
+  async function getPackRange(
+    { version, byteSize }: PackMetadata,
+    credential: string,
+    { offset, byteCount }: ByteRange,
+  ): Promise<PackRangeReply> {
+    const path = `/pack/full?version=${version}`;
+    const abortController = new AbortController();
+    const { status, data } = await httpClient
+      .get<ArrayBuffer>(path, {
+        headers: {
+          Authorization: `Bearer ${credential}`,
+          Range: `bytes=${offset}-${offset + byteCount - 1}`,
+          // Ranges apply to the encoded body, so compression would shift the offsets.
+          'Accept-Encoding': 'identity',
+        },
+        responseType: 'arraybuffer',
+        validateStatus: (responseStatus) => [200, 206, 416].includes(responseStatus),
+        signal: abortController.signal,
+        // The XMLHttpRequest adapter, which React Native uses, ignores `maxContentLength`.
+        onDownloadProgress: ({ loaded }) => {
+          if (loaded > byteSize) abortController.abort();
+        },
+      })
+      .catch((error: unknown) => {
+        throw abortController.signal.aborted
+          ? new BackendError('server', `${path} returned more than ${byteSize} bytes`)
+          : createRequestError(path, error);
+      });
+
+    if (status === 416) return { kind: 'unsatisfiable' };
+    const bytes = new Uint8Array(data);
+    if (status === 200 && bytes.length === byteSize) return { kind: 'complete', bytes };
+    if (status === 206 && bytes.length > 0 && bytes.length <= byteCount) {
+      return { kind: 'partial', bytes };
+    }
+    throw new BackendError(
+      'server',
+      `${path} returned status ${status} with ${bytes.length} bytes`,
+    );
+  }
+
+  return {
+    getPackCatalog: () => requestJson('/pack/free/meta', packCatalogSchema),
+    verifyPurchase: (orderId, token) =>
+      requestJson('/purchase/verify', purchaseReplySchema, {
+        method: 'POST',
+        data: { orderId, token },
+      }),
+    restorePurchase: (orderId, restoreCode) =>
+      requestJson('/purchase/restore', purchaseReplySchema, {
+        method: 'POST',
+        data: { orderId, restoreCode },
+      }),
+    getPackRange,
+  };
+}

@@ -1,0 +1,143 @@
+import type { PackMetadata } from '../schemas/api';
+import { packSchema, type Pack } from '../schemas/pack';
+import type { Services } from './services';
+
+export const MAX_PACK_BYTE_SIZE = 20 * 1000 * 1000;
+/** Small enough to arrive within the request timeout on a slow mobile connection. */
+export const RANGE_BYTE_SIZE = 64 * 1024;
+
+type PackServices = Pick<Services, 'backendClient' | 'packFileStore' | 'cryptography'>;
+
+export class PackError extends Error {
+  /** `corrupt`: the file does not match its metadata or the schema. `storage`: file I/O failed. */
+  readonly reason: 'tooLarge' | 'corrupt' | 'storage';
+
+  constructor(reason: PackError['reason'], message: string) {
+    super(message);
+    this.reason = reason;
+  }
+}
+
+export function getPackFileName({ version, checksum }: PackMetadata): string {
+  return `full-${version}-${checksum}.json`;
+}
+
+function throwStorageError(error: unknown): never {
+  throw new PackError('storage', `Pack file I/O failed: ${String(error)}`);
+}
+
+async function matchesChecksum(
+  { packFileStore, cryptography }: PackServices,
+  metadata: PackMetadata,
+): Promise<boolean> {
+  const bytes = await packFileStore.readBytes(getPackFileName(metadata));
+  return (await cryptography.calculateSha256(bytes)) === metadata.checksum;
+}
+
+/** Appends the bytes from `startOffset` onward, and returns whether the checksum then matches. */
+async function downloadFromOffset(
+  services: PackServices,
+  metadata: PackMetadata,
+  credential: string,
+  startOffset: number,
+  onProgress: (receivedBytes: number) => void,
+): Promise<boolean> {
+  const { backendClient, packFileStore } = services;
+  const fileName = getPackFileName(metadata);
+  let offset = startOffset;
+  while (offset < metadata.byteSize) {
+    onProgress(offset);
+    const byteCount = Math.min(RANGE_BYTE_SIZE, metadata.byteSize - offset);
+    const reply = await backendClient.getPackRange(metadata, credential, { offset, byteCount });
+    if (reply.kind === 'unsatisfiable') return false;
+    if (reply.kind === 'complete') {
+      await packFileStore.deleteFile(fileName).catch(throwStorageError);
+      offset = 0;
+    }
+    await packFileStore.appendBytes(fileName, reply.bytes).catch(throwStorageError);
+    offset += reply.bytes.length;
+  }
+  return matchesChecksum(services, metadata).catch(throwStorageError);
+}
+
+/** Returns null unless `text` is the full pack that `metadata` describes. */
+function parseFullPack(text: string, metadata: PackMetadata): Pack | null {
+  try {
+    const pack = packSchema.parse(JSON.parse(text));
+    const matchesMetadata =
+      pack.tier === 'FULL' &&
+      pack.version === metadata.version &&
+      pack.questions.length === metadata.questionCount;
+    return matchesMetadata ? pack : null;
+  } catch {
+    return null;
+  }
+}
+
+/**
+ * Downloads and validates the full pack, resuming a partial file. No other pack file is touched:
+ * the caller installs the pack atomically by storing `metadata` afterwards.
+ *
+ * Rejects with a `BackendError` or a `PackError`. The file is kept for the next call unless the
+ * reason is `corrupt`. Calls for the same `metadata` must not overlap.
+ */
+export async function downloadPack(
+  services: PackServices,
+  metadata: PackMetadata,
+  credential: string,
+  onProgress: (receivedBytes: number) => void,
+): Promise<Pack> {
+  if (metadata.byteSize > MAX_PACK_BYTE_SIZE) {
+    throw new PackError('tooLarge', `byteSize ${metadata.byteSize} exceeds ${MAX_PACK_BYTE_SIZE}`);
+  }
+  const { packFileStore } = services;
+  const fileName = getPackFileName(metadata);
+  const deleteFile = () => packFileStore.deleteFile(fileName).catch(throwStorageError);
+
+  const startOffset = await packFileStore.getByteSize(fileName).catch(throwStorageError);
+  let isIntact = await downloadFromOffset(services, metadata, credential, startOffset, onProgress);
+  if (!isIntact && startOffset > 0) {
+    // The previously stored bytes may be the damaged ones, so restart once without them.
+    await deleteFile();
+    isIntact = await downloadFromOffset(services, metadata, credential, 0, onProgress);
+  }
+  if (!isIntact) {
+    await deleteFile();
+    throw new PackError('corrupt', `${fileName} does not match its checksum`);
+  }
+  onProgress(metadata.byteSize);
+
+  const text = await packFileStore.readText(fileName).catch(throwStorageError);
+  const pack = parseFullPack(text, metadata);
+  if (!pack) {
+    await deleteFile();
+    throw new PackError('corrupt', `${fileName} does not match the pack schema or its metadata`);
+  }
+  return pack;
+}
+
+/** Returns null if the file is missing, unreadable or damaged. */
+export async function readInstalledPack(
+  services: PackServices,
+  metadata: PackMetadata,
+): Promise<Pack | null> {
+  try {
+    if (!(await matchesChecksum(services, metadata))) return null;
+    // The checksum proves that `downloadPack` validated these bytes, so launch skips the schema.
+    return JSON.parse(await services.packFileStore.readText(getPackFileName(metadata))) as Pack;
+  } catch {
+    return null;
+  }
+}
+
+/** Deletes every pack file, partial downloads included, except the one that `metadata` names. */
+export async function deleteOtherPacks(
+  { packFileStore }: PackServices,
+  metadata: PackMetadata | null,
+): Promise<void> {
+  const retainedFileName = metadata && getPackFileName(metadata);
+  const fileNames = await packFileStore.listFiles().catch(throwStorageError);
+  for (const fileName of fileNames.filter((name) => name !== retainedFileName)) {
+    await packFileStore.deleteFile(fileName).catch(throwStorageError);
+  }
+}
