@@ -1,0 +1,6 @@
+import type { Clock } from './services';
+
+export const systemClock: Clock = {
+  getDate: () => new Date(),
+  getMonotonicMs: () => performance.now(),
+};
