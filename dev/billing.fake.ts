@@ -1,0 +1,133 @@
+import { create as createAxiosInstance } from 'axios';
+import Constants, { ExecutionEnvironment } from 'expo-constants';
+import { openAuthSessionAsync } from 'expo-web-browser';
+import { Platform } from 'react-native';
+import * as z from 'zod/mini';
+
+import type { BackendClient } from '../src/services/backendClient';
+import { BillingError, type Billing, type StorePurchase } from '../src/services/billing';
+import type { KeyValueStore } from '../src/services/services';
+
+const CHECKOUT_KEY = 'dev:checkout';
+const REQUEST_TIMEOUT_MS = 15_000;
+const POLL_INTERVAL_MS = 1000;
+
+const priceReplySchema = z.object({ price: z.string() });
+const checkoutIdReplySchema = z.object({ checkoutId: z.string() });
+const checkoutSchema = z.object({
+  checkoutId: z.string(),
+  status: z.enum(['open', 'purchased', 'pending', 'cancelled']),
+  orderId: z.nullish(z.string()),
+  token: z.nullish(z.string()),
+});
+
+type Checkout = z.infer<typeof checkoutSchema>;
+
+function throwNetworkError(error: unknown): never {
+  throw new BillingError('network', `The sandbox request failed: ${String(error)}`);
+}
+
+/** Null in the browser preview, where the popup closes itself instead of redirecting. */
+function getReturnUrl(): string | null {
+  if (Platform.OS === 'web') return null;
+  return Constants.executionEnvironment === ExecutionEnvironment.StoreClient
+    ? `exp://${Constants.expoConfig?.hostUri}/--/checkout`
+    : 'vierfeld-dev://checkout';
+}
+
+/** Resolves once the page has redirected to the app, or the browser has closed. */
+async function openCheckoutPage(pageUrl: string): Promise<void> {
+  const returnUrl = getReturnUrl();
+  const url = returnUrl ? `${pageUrl}?returnUrl=${encodeURIComponent(returnUrl)}` : pageUrl;
+  try {
+    // An ephemeral session skips the sign-in consent dialog of iOS.
+    await openAuthSessionAsync(url, returnUrl, { preferEphemeralSession: true });
+  } catch (error) {
+    throw new BillingError('unavailable', `The checkout page did not open: ${String(error)}`);
+  }
+}
+
+function getPurchase(checkout: Checkout | null): StorePurchase | null {
+  if (checkout?.status !== 'purchased' && checkout?.status !== 'pending') return null;
+  const { checkoutId, status, orderId = null, token } = checkout;
+  return { orderId, token: token ?? checkoutId, state: status };
+}
+
+/** Billing through the dev backend's sandbox. The stored checkout acts as the store account. */
+export function createFakeBilling(
+  backendUrl: string,
+  backendClient: BackendClient,
+  keyValueStore: KeyValueStore,
+): Billing {
+  const sandboxUrl = `${backendUrl}/sandbox`;
+  const httpClient = createAxiosInstance({ baseURL: sandboxUrl, timeout: REQUEST_TIMEOUT_MS });
+
+  async function readCheckout(): Promise<Checkout | null> {
+    const json = await keyValueStore.getItem(CHECKOUT_KEY);
+    return json === null ? null : checkoutSchema.parse(JSON.parse(json));
+  }
+
+  function writeCheckout(checkout: Checkout): Promise<void> {
+    return keyValueStore.setItem(CHECKOUT_KEY, JSON.stringify(checkout));
+  }
+
+  async function fetchCheckout(checkoutId: string): Promise<Checkout> {
+    const response = await httpClient.get<object>(`/checkouts/${checkoutId}`, {
+      validateStatus: (status) => status === 200 || status === 404,
+    });
+    // The dev backend loses its checkouts when it restarts.
+    if (response.status === 404) return { checkoutId, status: 'cancelled' };
+    return checkoutSchema.parse({ ...response.data, checkoutId });
+  }
+
+  async function getOwnedPurchase(): Promise<StorePurchase | null> {
+    const storedCheckout = await readCheckout();
+    if (storedCheckout?.status !== 'open' && storedCheckout?.status !== 'pending') {
+      return getPurchase(storedCheckout);
+    }
+    // Like a store, answer from the on-device record while offline.
+    const checkout = await fetchCheckout(storedCheckout.checkoutId).catch(() => storedCheckout);
+    if (checkout.status !== storedCheckout.status) await writeCheckout(checkout);
+    return getPurchase(checkout);
+  }
+
+  async function runCheckout(): Promise<StorePurchase | null> {
+    const { checkoutId } = await httpClient
+      .post<unknown>('/checkouts', {})
+      .then((response) => checkoutIdReplySchema.parse(response.data))
+      .catch(throwNetworkError);
+    await writeCheckout({ checkoutId, status: 'open' });
+    await openCheckoutPage(`${sandboxUrl}/checkouts/${checkoutId}/page`);
+    const checkout = await fetchCheckout(checkoutId).catch(throwNetworkError);
+    const status = checkout.status === 'open' ? 'cancelled' : checkout.status;
+    await writeCheckout({ ...checkout, status });
+    return getPurchase(checkout);
+  }
+
+  return {
+    getPrice: () =>
+      httpClient
+        .get<unknown>('/price')
+        .then((response) => priceReplySchema.parse(response.data).price)
+        .catch(throwNetworkError),
+    async buy() {
+      const ownedPurchase = await getOwnedPurchase();
+      if (ownedPurchase?.state === 'purchased') return { status: 'alreadyOwned' };
+      const purchase = ownedPurchase ?? (await runCheckout());
+      if (!purchase) return { status: 'cancelled' };
+      if (purchase.state === 'pending') return { status: 'pending' };
+      return { status: 'purchased', purchase };
+    },
+    restore: (orderId, restoreCode) => backendClient.restorePurchase(orderId, restoreCode),
+    getOwnedPurchase,
+    syncPurchases: () => Promise.resolve(),
+    finishPurchase: () => Promise.resolve(),
+    addPurchaseListener(listener) {
+      const intervalId = setInterval(async () => {
+        if ((await readCheckout())?.status !== 'pending') return;
+        if ((await getOwnedPurchase())?.state !== 'pending') listener();
+      }, POLL_INTERVAL_MS);
+      return () => clearInterval(intervalId);
+    },
+  };
+}
