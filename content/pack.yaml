@@ -1,0 +1,2 @@
+version: 1
+legalReferenceDate: '2027-01-02'

@@ -1,0 +1,60 @@
+import { type Content, listQuestions } from '../source/content';
+import type { SourceOption } from '../source/schemas';
+import { tokenizeText } from '../text/words';
+import { listMultipleChoiceQuestions } from './cueStrategies';
+import { WORDING_MARKERS } from './wordingMarkers';
+
+/** Shorter words are mostly function words, which every option shares with its stem. */
+const MIN_ECHO_WORD_LENGTH = 8;
+
+function formatCorrectShare(options: SourceOption[]): string {
+  if (options.length === 0) return 'no options';
+  const correctCount = options.filter((option) => option.correct).length;
+  return `${Math.round((100 * correctCount) / options.length)} % of ${options.length}`;
+}
+
+function formatCorrectSharesByIndex(optionLists: SourceOption[][]): string {
+  const length = Math.max(1, ...optionLists.map((options) => options.length));
+  const shares = Array.from({ length }, (_, index) =>
+    formatCorrectShare(optionLists.flatMap((options) => options[index] ?? [])),
+  );
+  return shares.join(', ');
+}
+
+function listEchoingOptions(content: Content): SourceOption[] {
+  return listQuestions(content).flatMap(({ question, topic }) => {
+    if (!('options' in question)) return [];
+    const scenario = question.scenario === undefined ? '' : topic.scenarios[question.scenario];
+    const promptWords = new Set(tokenizeText(`${scenario} ${question.stem}`));
+    return question.options.filter(({ text }) =>
+      tokenizeText(text).some(
+        (word) => word.length >= MIN_ECHO_WORD_LENGTH && promptWords.has(word),
+      ),
+    );
+  });
+}
+
+/** Returns one line per option feature. A share far from that of all options indicates a cue. */
+export function formatOptionBalance(content: Content): string[] {
+  const questions = content.topics
+    .flatMap((topic) => topic.questions)
+    .filter((question) => 'options' in question);
+  const options = questions.flatMap((question) => question.options);
+  const optionsByLength = listMultipleChoiceQuestions(content).map((question) =>
+    question.options.toSorted((a, b) => b.text.length - a.text.length),
+  );
+  const statementLists = questions
+    .filter((question) => question.type === 'NUMBERS')
+    .map((question) => question.options);
+
+  return [
+    `Correct share of MC and NUMBERS options: ${formatCorrectShare(options)}`,
+    ...WORDING_MARKERS.map(({ name, pattern }) => {
+      const markedOptions = options.filter(({ text }) => pattern.test(text));
+      return `  with ${name}: ${formatCorrectShare(markedOptions)}`;
+    }),
+    `  with a long word of the stem or scenario: ${formatCorrectShare(listEchoingOptions(content))}`,
+    `  MC by length rank, longest first: ${formatCorrectSharesByIndex(optionsByLength)}`,
+    `  NUMBERS by digit: ${formatCorrectSharesByIndex(statementLists)}`,
+  ];
+}

@@ -1,0 +1,66 @@
+import { randomUUID } from 'node:crypto';
+import { mkdirSync, renameSync, writeFileSync } from 'node:fs';
+import path from 'node:path';
+
+import type { Pack } from '../../../src/schemas/pack';
+import { createWarning, type Finding, isError } from '../finding';
+import { checkIntegrity } from '../rules/integrity';
+import { type Content, listMissingTopicIds, listQuestions } from '../source/content';
+import { loadContent } from '../source/loadContent';
+import { createPack } from './createPack';
+
+interface OutputFile {
+  file: string;
+  pack: Pack;
+}
+
+/** Readers and concurrent builds see either the old or the new file, never a partial one. */
+function writeFileAtomically(file: string, text: string): void {
+  const temporaryFile = `${file}.${randomUUID()}.tmp`;
+  mkdirSync(path.dirname(file), { recursive: true });
+  writeFileSync(temporaryFile, text);
+  renameSync(temporaryFile, file);
+}
+
+function createOutputFiles(content: Content): OutputFile[] {
+  const outputDirectory = path.join(content.directory, 'dist');
+  const { version } = content.settings;
+  const freePack = createPack(content, 'FREE');
+  return [
+    { file: path.join(outputDirectory, `free-${version}.json`), pack: freePack },
+    { file: path.join(outputDirectory, `full-${version}.json`), pack: createPack(content, 'FULL') },
+    // The app imports the free pack under a name that does not depend on the version.
+    { file: path.join(outputDirectory, 'bundled.json'), pack: freePack },
+  ];
+}
+
+function checkCompleteness(content: Content): Finding[] {
+  const findings: Finding[] = [];
+  const location = { file: content.directory };
+  const missingCount = listMissingTopicIds(content).length;
+  if (missingCount > 0) {
+    const message = `Topics without a file: ${missingCount}; their counts come from the blueprint`;
+    findings.push(createWarning('missing-topic', location, message));
+  }
+  if (!listQuestions(content).some(({ question }) => question.free)) {
+    const message = 'No question has `free: true`; the empty free pack does not match `packSchema`';
+    findings.push(createWarning('empty-pack', location, message));
+  }
+  return findings;
+}
+
+/** Writes the packs to `<contentDirectory>/dist`. Writes nothing if there is an error finding. */
+export function buildPacks(contentDirectory: string): {
+  outputFiles: OutputFile[];
+  findings: Finding[];
+} {
+  const { content, findings: loadFindings } = loadContent(contentDirectory);
+  if (!content) return { outputFiles: [], findings: loadFindings };
+
+  const findings = [...loadFindings, ...checkIntegrity(content)];
+  if (findings.some(isError)) return { outputFiles: [], findings };
+
+  const outputFiles = createOutputFiles(content);
+  for (const { file, pack } of outputFiles) writeFileAtomically(file, JSON.stringify(pack));
+  return { outputFiles, findings: [...findings, ...checkCompleteness(content)] };
+}

@@ -1,0 +1,34 @@
+import type { Pack, Topic } from '../../../src/schemas/pack';
+import type { Question } from '../../../src/schemas/question';
+import { type Content, findTopic, listQuestions } from '../source/content';
+import { createLegalSummaries } from './createLegalSummaries';
+import { createQuestion } from './createQuestion';
+
+function createTopics(content: Content, questions: Question[]): Topic[] {
+  const usedTopicIds = new Set(questions.map((question) => question.topic));
+  return content.blueprint.topics.map(({ id, field, title, questionCount }) => {
+    const topic = findTopic(content, id);
+    return {
+      id,
+      field,
+      title,
+      fullQuestionCount: topic?.questions.length ?? questionCount,
+      summary: topic && usedTopicIds.has(id) ? topic.summary : [],
+    };
+  });
+}
+
+export function createPack(content: Content, tier: Pack['tier']): Pack {
+  const { version, legalReferenceDate } = content.settings;
+  const questions = listQuestions(content)
+    .map((context) => createQuestion(context, version))
+    .filter((question) => tier === 'FULL' || question.free);
+  return {
+    version,
+    tier,
+    legalReferenceDate,
+    questions,
+    topics: createTopics(content, questions),
+    legalSummaries: createLegalSummaries(content.laws, questions),
+  };
+}

@@ -1,0 +1,71 @@
+import { createError, type Finding, formatLocation, type SourceLocation } from '../finding';
+import { type Content, getFilledStem, listAnswerTexts, listQuestions } from '../source/content';
+import { listScenarioTexts, listTexts, type TextKind } from '../source/listTexts';
+import { splitSentences } from '../text/sentences';
+import { findSimilarPairs } from '../text/similarity';
+import { countWords, normalizeText } from '../text/words';
+import { findDuplicates } from './findDuplicates';
+
+const NEAR_DUPLICATE_SIMILARITY = 0.5;
+
+/** Shorter sentences may repeat: stems are formulaic, whereas every rationale must be specific. */
+const MIN_UNIQUE_WORD_COUNTS: Record<TextKind, number> = {
+  summary: 8,
+  scenario: 8,
+  stem: 14,
+  answer: 8,
+  rationale: 1,
+  explanation: 8,
+};
+
+function checkSimilarity(
+  rule: string,
+  texts: { text: string; location: SourceLocation }[],
+): Finding[] {
+  return findSimilarPairs(texts, NEAR_DUPLICATE_SIMILARITY).map(
+    ({ earlier, later, similarity }) => {
+      const percentage = Math.round(similarity * 100);
+      const message = `Shares ${percentage} % of its word pairs with ${formatLocation(earlier.location)}`;
+      return createError(rule, later.location, message);
+    },
+  );
+}
+
+export function checkSimilarQuestions(content: Content): Finding[] {
+  const texts = listQuestions(content).map(({ question, location }) => ({
+    text: [getFilledStem(question), ...listAnswerTexts(question).toSorted()].join(' '),
+    location,
+  }));
+  return checkSimilarity('similar-question', texts);
+}
+
+export function checkSimilarScenarios({ topics }: Content): Finding[] {
+  return checkSimilarity('similar-scenario', topics.flatMap(listScenarioTexts));
+}
+
+export function checkEqualOptionSets(content: Content): Finding[] {
+  const contexts = listQuestions(content).filter(({ question }) => question.type !== 'CLOZE');
+  const pairs = findDuplicates(contexts, ({ question }) =>
+    listAnswerTexts(question).map(normalizeText).sort().join('\n'),
+  );
+  return pairs.map(({ original, duplicate }) =>
+    createError(
+      'equal-option-set',
+      duplicate.location,
+      `Has the same options as ${original.question.id}`,
+    ),
+  );
+}
+
+export function checkRepeatedSentences(content: Content): Finding[] {
+  const sentences = listTexts(content).flatMap(({ kind, text, location }) =>
+    splitSentences(text)
+      .filter((sentence) => countWords(sentence) >= MIN_UNIQUE_WORD_COUNTS[kind])
+      .map((sentence) => ({ sentence, location })),
+  );
+  const pairs = findDuplicates(sentences, ({ sentence }) => normalizeText(sentence));
+  return pairs.map(({ original, duplicate }) => {
+    const message = `"${duplicate.sentence}" also occurs in ${formatLocation(original.location)}`;
+    return createError('repeated-sentence', duplicate.location, message);
+  });
+}

@@ -1,0 +1,64 @@
+import { createError, type Finding } from '../finding';
+import { getCitedSectionKeys, getSectionKey } from '../source/citedSections';
+import { type Content, listQuestions } from '../source/content';
+import { listLegalSummaryTexts } from '../source/listTexts';
+import { countWords } from '../text/words';
+import { checkRange } from './checkRange';
+import { findDuplicates } from './findDuplicates';
+
+const WORD_COUNT = { min: 30, max: 120 };
+
+function listSummarizedSections({ laws }: Content) {
+  return laws.flatMap(({ file, law, sections }) =>
+    sections.map(({ section }) => ({
+      key: getSectionKey({ section, law }),
+      location: { file, entry: section },
+    })),
+  );
+}
+
+/** Reports each section once, at the first question that cites it. */
+export function checkMissingLegalSummaries(content: Content): Finding[] {
+  const findings: Finding[] = [];
+  const handledKeys = new Set(listSummarizedSections(content).map(({ key }) => key));
+  for (const { question, location } of listQuestions(content)) {
+    for (const key of getCitedSectionKeys(question.legalRefs)) {
+      if (handledKeys.has(key)) continue;
+      handledKeys.add(key);
+      findings.push(createError('missing-legal-summary', location, `${key} has no summary`));
+    }
+  }
+  return findings;
+}
+
+export function checkUnusedLegalSummaries(content: Content): Finding[] {
+  const citations = listQuestions(content).flatMap(({ question }) => question.legalRefs);
+  const citedKeys = getCitedSectionKeys(citations);
+  return listSummarizedSections(content)
+    .filter(({ key }) => !citedKeys.has(key))
+    .map(({ key, location }) =>
+      createError('unused-legal-summary', location, `No question cites ${key}`),
+    );
+}
+
+export function checkDuplicateLegalSummaries(content: Content): Finding[] {
+  return findDuplicates(listSummarizedSections(content), ({ key }) => key).map(({ duplicate }) =>
+    createError(
+      'duplicate-legal-summary',
+      duplicate.location,
+      `${duplicate.key} has more than one summary`,
+    ),
+  );
+}
+
+export function checkLegalSummaryLengths({ laws }: Content): Finding[] {
+  return laws.flatMap(listLegalSummaryTexts).flatMap(({ text, location }) =>
+    checkRange({
+      rule: 'legal-summary-length',
+      location,
+      label: 'Summary word count',
+      actual: countWords(text),
+      expected: WORD_COUNT,
+    }),
+  );
+}
