@@ -1,0 +1,20 @@
+/** A calendar day as `YYYY-MM-DD`, independent of time zone. Sorts as a string. */
+export type LocalDate = string;
+
+export const MS_PER_DAY = 86_400_000;
+
+export function toLocalDate(date: Date): LocalDate {
+  const utcMidnight = Date.UTC(date.getFullYear(), date.getMonth(), date.getDate());
+  return new Date(utcMidnight).toISOString().slice(0, 10);
+}
+
+/** Returns noon of `localDate` in the device's time zone. */
+export function parseLocalDate(localDate: LocalDate): Date {
+  const utc = new Date(localDate);
+  return new Date(utc.getUTCFullYear(), utc.getUTCMonth(), utc.getUTCDate(), 12);
+}
+
+/** Returns the number of days since 1970-01-01, for day arithmetic without daylight saving. */
+export function toDayNumber(localDate: LocalDate): number {
+  return Date.parse(localDate) / MS_PER_DAY;
+}

@@ -1,0 +1,126 @@
+import type { StudyGoal } from '../schemas/progress';
+import type { Question } from '../schemas/question';
+import { toDayNumber, type LocalDate } from './localDate';
+import type { QuestionState, QuestionStates } from './progressSummary';
+import { countMissingQuestions } from './readiness';
+
+export const DEFAULT_STUDY_GOAL: StudyGoal = { examDate: null, dailyLimit: 60 };
+export const DAILY_LIMIT_RANGE = { min: 10, max: 200 };
+export const BASE_DAILY_COUNT = 20;
+const MINUTES_PER_QUESTION = 1.5;
+
+export interface PlanInput {
+  questions: Question[];
+  questionStates: QuestionStates;
+  studyGoal: StudyGoal;
+  today: LocalDate;
+}
+
+export interface PlanCounts {
+  mistakeCount: number;
+  reviewCount: number;
+  newCount: number;
+}
+
+export interface DailyPlan extends PlanCounts {
+  /** Distinct questions answered today, in any set or simulation. */
+  doneCount: number;
+  /** The sum of the mistakes, reviews and new questions left for today. */
+  remainingCount: number;
+  estimatedMinutes: number;
+  unseenCount: number;
+  /** New questions per day that reach the coverage goal before the exam; 0 without an exam. */
+  requiredDailyCount: number;
+  isGoalReachable: boolean;
+}
+
+/** Negative after the exam; null without an exam date. */
+export function countDaysUntilExam({ examDate }: StudyGoal, today: LocalDate): number | null {
+  return examDate === null ? null : toDayNumber(examDate) - toDayNumber(today);
+}
+
+/** Returns the last day on which a review can fall due: the eve of an upcoming exam. */
+function getLatestDueDay({ studyGoal: { examDate }, today }: PlanInput): number {
+  return examDate !== null && examDate >= today ? toDayNumber(examDate) - 1 : Infinity;
+}
+
+/** A last answer in the future means that the clock was wrong, so its due date is void. */
+function isReviewDue(state: QuestionState, todayNumber: number, latestDueDay: number): boolean {
+  return state.lastDay > todayNumber || Math.min(state.dueDay, latestDueDay) <= todayNumber;
+}
+
+export interface QuestionPools {
+  unseen: Question[];
+  mistakes: Question[];
+  dueReviews: Question[];
+  doneToday: Question[];
+}
+
+export function partitionQuestions(input: PlanInput): QuestionPools {
+  const todayNumber = toDayNumber(input.today);
+  const latestDueDay = getLatestDueDay(input);
+  const pools: QuestionPools = { unseen: [], mistakes: [], dueReviews: [], doneToday: [] };
+  for (const question of input.questions) {
+    const state = input.questionStates[question.id];
+    if (!state) pools.unseen.push(question);
+    else if (state.lastDay === todayNumber) pools.doneToday.push(question);
+    else if (!state.lastCorrect) pools.mistakes.push(question);
+    else if (isReviewDue(state, todayNumber, latestDueDay)) pools.dueReviews.push(question);
+  }
+  return pools;
+}
+
+/** Splits a set of up to `setSize`. New questions get at least half, and at least `minNewCount`. */
+export function allocateSet(pools: QuestionPools, setSize: number, minNewCount = 0): PlanCounts {
+  const requestedNewCount = Math.max(minNewCount, Math.ceil(setSize / 2));
+  const repeatSlots = setSize - Math.min(requestedNewCount, pools.unseen.length, setSize);
+  const mistakeCount = Math.min(pools.mistakes.length, repeatSlots);
+  const reviewCount = Math.min(pools.dueReviews.length, repeatSlots - mistakeCount);
+  const newCount = Math.min(pools.unseen.length, setSize - mistakeCount - reviewCount);
+  return { mistakeCount, reviewCount, newCount };
+}
+
+/** Uses the unseen count at the start of the day, so the target stays fixed during the day. */
+function calculateDailyTarget(
+  { questions, studyGoal, today }: PlanInput,
+  unseenAtDayStart: number,
+): { targetCount: number; requiredDailyCount: number } {
+  const daysLeft = countDaysUntilExam(studyGoal, today);
+  if (daysLeft === null || daysLeft <= 0) {
+    return { targetCount: Math.min(BASE_DAILY_COUNT, studyGoal.dailyLimit), requiredDailyCount: 0 };
+  }
+  const missingCount = countMissingQuestions(questions.length - unseenAtDayStart, questions.length);
+  const dailyNewCount = Math.ceil((missingCount > 0 ? missingCount : unseenAtDayStart) / daysLeft);
+  return {
+    // Each new question is matched by one repetition.
+    targetCount: Math.min(Math.max(BASE_DAILY_COUNT, 2 * dailyNewCount), studyGoal.dailyLimit),
+    requiredDailyCount: Math.ceil(missingCount / daysLeft),
+  };
+}
+
+export function calculateDailyPlan(input: PlanInput): DailyPlan {
+  const pools = partitionQuestions(input);
+  const todayNumber = toDayNumber(input.today);
+  const newTodayCount = pools.doneToday.filter(
+    ({ id }) => input.questionStates[id]?.firstDay === todayNumber,
+  ).length;
+  const unseenCount = pools.unseen.length;
+  const doneCount = pools.doneToday.length;
+
+  const { targetCount, requiredDailyCount } = calculateDailyTarget(
+    input,
+    unseenCount + newTodayCount,
+  );
+  const setSize = Math.max(0, targetCount - doneCount);
+  const counts = allocateSet(pools, setSize, requiredDailyCount - newTodayCount);
+  const remainingCount = counts.mistakeCount + counts.reviewCount + counts.newCount;
+  return {
+    ...counts,
+    doneCount,
+    remainingCount,
+    estimatedMinutes: Math.ceil(remainingCount * MINUTES_PER_QUESTION),
+    unseenCount,
+    requiredDailyCount,
+    isGoalReachable: requiredDailyCount <= input.studyGoal.dailyLimit,
+  };
+}

@@ -1,0 +1,78 @@
+import type { PracticeItem } from '../schemas/progress';
+import { FIELDS, type Question } from '../schemas/question';
+import { groupBy, sortBy } from './collections';
+import { findWrongQuestions } from './practice';
+import { apportionByExamWeight, countByField } from './simulationDraw';
+import {
+  allocateSet,
+  calculateDailyPlan,
+  partitionQuestions,
+  type PlanCounts,
+  type PlanInput,
+  type QuestionPools,
+} from './studyPlan';
+
+const EXTRA_SET_SIZE = 10;
+
+/**
+ * Ranks the unseen questions by their topic's Laplace-smoothed share correct. Each question counts
+ * those before it in its topic as correct, so that one weak topic does not fill the whole set.
+ */
+function rankUnseenQuestions({ questions, questionStates }: PlanInput): Question[] {
+  const topicGroups = [...groupBy(questions, (question) => question.topic).values()];
+  const candidates = topicGroups.flatMap((topicQuestions) => {
+    const unseen = topicQuestions.filter(({ id }) => !questionStates[id]);
+    const answeredCount = topicQuestions.length - unseen.length;
+    const correctCount = topicQuestions.filter(({ id }) => questionStates[id]?.lastCorrect).length;
+    return unseen.map((question, index) => ({
+      question,
+      mastery: (correctCount + index + 1) / (answeredCount + index + 2),
+    }));
+  });
+  return candidates
+    .sort((left, right) => left.mastery - right.mastery)
+    .map(({ question }) => question);
+}
+
+function selectNewQuestions(input: PlanInput, count: number): Question[] {
+  const ranked = rankUnseenQuestions(input);
+  const seen = input.questions.filter(({ id }) => input.questionStates[id]);
+  const counts = apportionByExamWeight(count, countByField(ranked), countByField(seen));
+  const rankedByField = groupBy(ranked, (question) => question.field);
+  const selected = new Set(
+    FIELDS.flatMap((field) => rankedByField.get(field)?.slice(0, counts[field]) ?? []),
+  );
+  // Pack order keeps the questions of one scenario adjacent.
+  return input.questions.filter((question) => selected.has(question));
+}
+
+function createItems(questions: Question[], reason: PracticeItem['reason']): PracticeItem[] {
+  return questions.map(({ id }) => ({ questionId: id, reason }));
+}
+
+function selectItems(input: PlanInput, pools: QuestionPools, counts: PlanCounts): PracticeItem[] {
+  const states = input.questionStates;
+  const mistakes = sortBy(pools.mistakes, ({ id }) => states[id]?.lastAttemptIndex ?? 0);
+  const reviews = sortBy(pools.dueReviews, ({ id }) => states[id]?.dueDay ?? 0);
+  return [
+    ...createItems(mistakes.slice(0, counts.mistakeCount), 'mistake'),
+    ...createItems(reviews.slice(0, counts.reviewCount), 'review'),
+    ...createItems(selectNewQuestions(input, counts.newCount), 'new'),
+  ];
+}
+
+/** Returns what is left of today's plan: mistakes (oldest first), due reviews, new questions. */
+export function selectDailyItems(input: PlanInput): PracticeItem[] {
+  return selectItems(input, partitionQuestions(input), calculateDailyPlan(input));
+}
+
+/** Returns a set beyond today's plan, which may repeat questions before they are due. */
+export function selectExtraItems(input: PlanInput): PracticeItem[] {
+  const { questions, questionStates } = input;
+  const pools = {
+    ...partitionQuestions(input),
+    mistakes: findWrongQuestions(questions, questionStates),
+    dueReviews: questions.filter(({ id }) => questionStates[id]?.lastCorrect),
+  };
+  return selectItems(input, pools, allocateSet(pools, EXTRA_SET_SIZE));
+}

@@ -1,0 +1,101 @@
+import * as z from 'zod/mini';
+
+import { fieldSchema, textSchema } from './question';
+
+const countSchema = z.int().check(z.nonnegative());
+const answerSchema = z.array(z.string());
+export const questionIdsSchema = z.array(textSchema);
+
+export const attemptSchema = z.object({
+  id: textSchema,
+  questionId: textSchema,
+  /** Copied from the question, so that the log can be replayed without the pack. */
+  field: fieldSchema,
+  /** The ID of the practice set or simulation. */
+  sessionId: textSchema,
+  answeredAt: z.iso.datetime(),
+  /** The calendar day on the device when the question was answered. */
+  localDate: z.iso.date(),
+  answer: answerSchema,
+  correct: z.boolean(),
+  source: z.enum(['PRACTICE', 'SIMULATION']),
+});
+
+const simulationShape = {
+  id: textSchema,
+  kind: z.enum(['STANDARD', 'SHORT', 'FREE']),
+  questionIds: questionIdsSchema.check(z.minLength(1)),
+  answers: z.record(z.string(), answerSchema),
+  flagged: questionIdsSchema,
+  taskIndex: countSchema,
+  durationSec: z.int().check(z.positive()),
+  remainingSec: countSchema,
+  startedAt: z.iso.datetime(),
+};
+
+const openSimulationSchema = z.object({
+  ...simulationShape,
+  status: z.enum(['IN_PROGRESS', 'PAUSED']),
+});
+
+const finishedSimulationSchema = z.object({
+  ...simulationShape,
+  status: z.enum(['SUBMITTED', 'EXPIRED']),
+  /** Orders the history, even if the device's clock was changed. */
+  sequenceNumber: countSchema,
+  submittedAt: z.iso.datetime(),
+  localDate: z.iso.date(),
+  score: z.number().check(z.gte(0), z.lte(100)),
+  grade: z.literal([1, 2, 3, 4, 5, 6]),
+  fieldScores: z.array(z.object({ field: fieldSchema, points: countSchema, max: countSchema })),
+  correctIds: questionIdsSchema,
+  /** The tasks that had no attempt before this simulation. */
+  unseenIds: questionIdsSchema,
+  /** Attempts that may be missing from the log; emptied once the log holds them. */
+  pendingAttempts: z.array(attemptSchema),
+});
+
+export const simulationSchema = z
+  .discriminatedUnion('status', [openSimulationSchema, finishedSimulationSchema])
+  .check(z.refine((session) => session.taskIndex < session.questionIds.length));
+
+export const practiceSetSchema = z.object({
+  id: textSchema,
+  /** `sequential` moves the sequential cursor; `single` ends without a summary. */
+  kind: z.enum(['standard', 'sequential', 'single']),
+  items: z.array(
+    z.object({
+      questionId: textSchema,
+      /** Why the daily plan chose the question. */
+      reason: z.optional(z.enum(['mistake', 'review', 'new'])),
+    }),
+  ),
+  /** One entry per completed item, so its length is the index of the current item. */
+  outcomes: z.array(z.enum(['correct', 'wrong', 'skipped'])),
+});
+
+export const practiceMarksSchema = z.object({
+  skippedIds: questionIdsSchema,
+  /** The ID of the last question practised in sequential order. */
+  sequentialCursor: z.nullable(textSchema),
+});
+
+export const studyGoalSchema = z.object({
+  examDate: z.nullable(z.iso.date()),
+  dailyLimit: z.int().check(z.positive()),
+});
+
+/** Option keys, digits or gap texts. An empty string stands for an unfilled box or gap. */
+export type Answer = z.infer<typeof answerSchema>;
+export type Attempt = z.infer<typeof attemptSchema>;
+export type OpenSimulation = z.infer<typeof openSimulationSchema>;
+export type FinishedSimulation = z.infer<typeof finishedSimulationSchema>;
+export type SimulationSession = OpenSimulation | FinishedSimulation;
+export type SimulationKind = SimulationSession['kind'];
+export type Grade = FinishedSimulation['grade'];
+export type FieldScore = FinishedSimulation['fieldScores'][number];
+export type PracticeSet = z.infer<typeof practiceSetSchema>;
+export type PracticeItem = PracticeSet['items'][number];
+export type PracticeOutcome = PracticeSet['outcomes'][number];
+export type PracticeMarks = z.infer<typeof practiceMarksSchema>;
+export type StudyGoal = z.infer<typeof studyGoalSchema>;

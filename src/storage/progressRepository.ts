@@ -1,0 +1,109 @@
+import { applyAttempts, EMPTY_SUMMARY, type ProgressSummary } from '../domain/progressSummary';
+import type { HistoryEntry } from '../domain/simulationResult';
+import { DEFAULT_STUDY_GOAL } from '../domain/studyPlan';
+import type { ProgressData } from '../schemas/backup';
+import {
+  practiceMarksSchema,
+  practiceSetSchema,
+  questionIdsSchema,
+  studyGoalSchema,
+  type PracticeMarks,
+  type PracticeSet,
+  type StudyGoal,
+} from '../schemas/progress';
+import { openAttemptLog, type AttemptLog } from './attemptLog';
+import type { DeviceStorage, StorageServices } from './deviceStorage';
+import { deleteOtherGenerations, readActiveGeneration, writeNextGeneration } from './generations';
+import { getProgressKeys, listKeySuffixes, type ProgressKeys } from './keys';
+import {
+  createSimulationRepository,
+  type SimulationRepository,
+  type StoredSimulations,
+} from './simulationRepository';
+import { readSnapshot, writeSnapshot, type Snapshot } from './snapshot';
+
+/** The small values that are each stored whole under one key. */
+export interface ProgressValues {
+  bookmarks: string[];
+  practiceSet: PracticeSet | null;
+  practiceMarks: PracticeMarks;
+  studyGoal: StudyGoal;
+}
+
+export interface Progress extends ProgressValues, StoredSimulations {
+  summary: ProgressSummary;
+}
+
+/** The storage of the generation that was active when it was opened. */
+export interface ProgressRepository {
+  attemptLog: AttemptLog;
+  simulations: SimulationRepository;
+  saveValue<Name extends keyof ProgressValues>(name: Name, value: ProgressValues[Name]): void;
+  saveSnapshot(summary: ProgressSummary, history: HistoryEntry[]): Promise<void>;
+  /** Stores `data` as a new generation, all or nothing. Call `openProgress` afterwards. */
+  replaceProgress(data: ProgressData): Promise<void>;
+}
+
+async function readValues(storage: DeviceStorage, keys: ProgressKeys): Promise<ProgressValues> {
+  const [bookmarks, practiceSet, practiceMarks, studyGoal] = await Promise.all([
+    storage.readValue(keys.bookmarks, questionIdsSchema),
+    storage.readValue(keys.practiceSet, practiceSetSchema),
+    storage.readValue(keys.practiceMarks, practiceMarksSchema),
+    storage.readValue(keys.studyGoal, studyGoalSchema),
+  ]);
+  return {
+    bookmarks: bookmarks ?? [],
+    practiceSet,
+    practiceMarks: practiceMarks ?? { skippedIds: [], sequentialCursor: null },
+    studyGoal: studyGoal ?? DEFAULT_STUDY_GOAL,
+  };
+}
+
+async function replayLog(log: AttemptLog, snapshot: Snapshot | null): Promise<ProgressSummary> {
+  const newAttempts = snapshot?.logPosition && (await log.readAttemptsAfter(snapshot.logPosition));
+  if (snapshot && newAttempts) return applyAttempts(snapshot.summary, newAttempts);
+  return applyAttempts(EMPTY_SUMMARY, await log.readAllAttempts());
+}
+
+export async function openProgress(
+  services: StorageServices,
+  storage: DeviceStorage,
+): Promise<{ progress: Progress; repository: ProgressRepository }> {
+  const { keyValueStore } = services;
+  const storedKeys = await keyValueStore.getAllKeys();
+  const generation = await readActiveGeneration(storage, storedKeys);
+  const keys = getProgressKeys(generation);
+  // A failed clean-up is repeated at the next launch.
+  await deleteOtherGenerations(keyValueStore, storedKeys, generation).catch(() => undefined);
+
+  const attemptLog = await openAttemptLog(storage, keys.attemptChunkPrefix, storedKeys);
+  const simulations = createSimulationRepository(storage, keys.simulationPrefix, attemptLog);
+  const snapshot = await readSnapshot(services, keys.snapshot);
+  // Loading simulations can append attempts, so it precedes the replay.
+  const storedSimulations = await simulations.loadSimulations(
+    listKeySuffixes(storedKeys, keys.simulationPrefix),
+    snapshot?.history ?? [],
+  );
+  const summary = await replayLog(attemptLog, snapshot);
+
+  const repository: ProgressRepository = {
+    attemptLog,
+    simulations,
+    saveValue(name, value) {
+      if (value === null) storage.deleteValue(keys[name]);
+      else storage.writeValue(keys[name], value);
+    },
+    saveSnapshot: (currentSummary, history) =>
+      writeSnapshot(services, keys.snapshot, {
+        logPosition: attemptLog.getEndPosition(),
+        summary: currentSummary,
+        history,
+      }),
+    async replaceProgress(data) {
+      if (!(await storage.flushWrites())) throw new Error('Earlier writes are still failing');
+      await writeNextGeneration(keyValueStore, generation, data);
+    },
+  };
+  const values = await readValues(storage, keys);
+  return { progress: { ...values, ...storedSimulations, summary }, repository };
+}

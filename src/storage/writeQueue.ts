@@ -1,0 +1,65 @@
+import type { KeyValueStore } from '../services/services';
+
+interface Write {
+  key: string;
+  /** Null deletes the key. */
+  value: string | null;
+}
+
+/**
+ * Applies writes strictly in order. A failed write stays at the head and blocks the later ones, so
+ * the stored data is always a state that the app has been in.
+ */
+export interface WriteQueue {
+  enqueueWrite(key: string, value: string | null): void;
+  /** Retries a failed write, and resolves to whether all writes are stored. */
+  flushWrites(): Promise<boolean>;
+  /** Returns the value that `key` has once the queue is empty. */
+  readLatest(key: string): Promise<string | null>;
+}
+
+export function createWriteQueue(
+  keyValueStore: KeyValueStore,
+  onFlushResult: (isStored: boolean) => void,
+): WriteQueue {
+  const pendingWrites: Write[] = [];
+  let lastFlush = Promise.resolve(true);
+
+  async function applyPendingWrites(): Promise<boolean> {
+    try {
+      for (let write = pendingWrites[0]; write; write = pendingWrites[0]) {
+        if (write.value === null) await keyValueStore.multiRemove([write.key]);
+        else await keyValueStore.setItem(write.key, write.value);
+        pendingWrites.shift();
+      }
+      return true;
+    } catch {
+      return false;
+    }
+  }
+
+  function flushWrites(): Promise<boolean> {
+    lastFlush = lastFlush.then(async () => {
+      const isStored = await applyPendingWrites();
+      onFlushResult(isStored);
+      return isStored;
+    });
+    return lastFlush;
+  }
+
+  function enqueueWrite(key: string, value: string | null): void {
+    // Only adjacent writes merge, which keeps the order. The head may be in flight, so it stays.
+    if (pendingWrites.length > 1 && pendingWrites[pendingWrites.length - 1]?.key === key) {
+      pendingWrites.pop();
+    }
+    pendingWrites.push({ key, value });
+    void flushWrites();
+  }
+
+  async function readLatest(key: string): Promise<string | null> {
+    const pendingWrite = pendingWrites.filter((write) => write.key === key).pop();
+    return pendingWrite ? pendingWrite.value : keyValueStore.getItem(key);
+  }
+
+  return { enqueueWrite, flushWrites, readLatest };
+}

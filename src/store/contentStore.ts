@@ -1,0 +1,113 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import { createCatalog, type Catalog } from '../domain/catalog';
+import type { PackMetadata } from '../schemas/api';
+import { installedPackSchema, type InstalledPack } from '../schemas/purchase';
+import { BackendError } from '../services/backendClient';
+import {
+  deleteOtherPacks,
+  downloadPack,
+  PackError,
+  readInstalledPack,
+} from '../services/packInstaller';
+import type { Services } from '../services/services';
+import type { DeviceStorage } from '../storage/deviceStorage';
+import { APP_KEYS } from '../storage/keys';
+
+export type DownloadFailure = PackError['reason'] | 'network' | 'server';
+
+export type DownloadState =
+  | { status: 'idle' }
+  | { status: 'running'; fraction: number }
+  | { status: 'failed'; reason: DownloadFailure };
+
+interface ContentState {
+  /** The full pack if it is installed and intact, otherwise the free one. */
+  catalog: Catalog;
+  /** Non-null with a free `catalog` means that the pack file is missing or damaged. */
+  installedPack: InstalledPack | null;
+  download: DownloadState;
+}
+
+interface InstallOptions {
+  /** The purchase token or the restore code. */
+  credential: string;
+  /** Fetched from the backend if omitted. */
+  metadata?: PackMetadata;
+  /** Asked after the download. If it returns false, the file is kept for a later call. */
+  canInstall?(): boolean;
+}
+
+export interface ContentStore extends StoreApi<ContentState> {
+  /** Reports a failure through `download`. Does nothing while a download is running. */
+  installFullPack(options: InstallOptions): Promise<void>;
+  uninstallFullPack(): Promise<void>;
+}
+
+function getDownloadFailure(error: unknown): DownloadFailure {
+  if (error instanceof PackError) return error.reason;
+  return error instanceof BackendError && error.reason === 'network' ? 'network' : 'server';
+}
+
+export async function openContentStore(
+  services: Services,
+  storage: DeviceStorage,
+): Promise<ContentStore> {
+  const storedPack = await storage.readValue(APP_KEYS.installedPack, installedPackSchema);
+  const fullPack = storedPack && (await readInstalledPack(services, storedPack));
+  const store = createStore<ContentState>(() => ({
+    catalog: createCatalog(fullPack ?? services.freePack),
+    installedPack: storedPack,
+    download: { status: 'idle' },
+  }));
+
+  /** A file that cannot be deleted only occupies space until the next installation. */
+  function deleteUnusedFiles(): Promise<void> {
+    return deleteOtherPacks(services, store.getState().installedPack).catch(() => undefined);
+  }
+
+  async function installVersion(metadata: PackMetadata, options: InstallOptions): Promise<void> {
+    const pack = await downloadPack(services, metadata, options.credential, (receivedBytes) => {
+      const fraction = receivedBytes / metadata.byteSize;
+      store.setState({ download: { status: 'running', fraction } });
+    });
+    if (options.canInstall?.() === false) return;
+    const downloadedAt = services.clock.getDate().toISOString();
+    const installedPack: InstalledPack = { ...metadata, tier: 'FULL', downloadedAt };
+    storage.writeValue(APP_KEYS.installedPack, installedPack);
+    store.setState({ catalog: createCatalog(pack), installedPack });
+    // The previous file must outlive the stored pointer to it.
+    if (await storage.flushWrites()) await deleteUnusedFiles();
+  }
+
+  async function installLatestVersion(options: InstallOptions): Promise<void> {
+    const fetchMetadata = async (): Promise<PackMetadata> =>
+      (await services.backendClient.getPackCatalog()).full;
+    try {
+      await installVersion(options.metadata ?? (await fetchMetadata()), options);
+    } catch (error) {
+      const isWithdrawn = error instanceof BackendError && error.reason === 'notFound';
+      if (!isWithdrawn) throw error;
+      await installVersion(await fetchMetadata(), options);
+    }
+  }
+
+  return {
+    ...store,
+    async installFullPack(options) {
+      if (store.getState().download.status === 'running') return;
+      store.setState({ download: { status: 'running', fraction: 0 } });
+      try {
+        await installLatestVersion(options);
+        store.setState({ download: { status: 'idle' } });
+      } catch (error) {
+        store.setState({ download: { status: 'failed', reason: getDownloadFailure(error) } });
+      }
+    },
+    async uninstallFullPack() {
+      storage.deleteValue(APP_KEYS.installedPack);
+      store.setState({ catalog: createCatalog(services.freePack), installedPack: null });
+      await deleteUnusedFiles();
+    },
+  };
+}

@@ -1,0 +1,140 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import { createAttempt } from '../domain/attempt';
+import {
+  drawPracticeQuestions,
+  isSetComplete,
+  removeUnavailableItems,
+  updatePracticeMarks,
+  type PracticeFilter,
+} from '../domain/practice';
+import { createSeededRandom } from '../domain/random';
+import type {
+  Answer,
+  Attempt,
+  PracticeItem,
+  PracticeOutcome,
+  PracticeSet,
+} from '../schemas/progress';
+import type { Question } from '../schemas/question';
+import type { Services } from '../services/services';
+import type { DeviceStorage } from '../storage/deviceStorage';
+import type { Progress } from '../storage/progressRepository';
+import type { ContentStore } from './contentStore';
+import type { ProgressStore } from './progressStore';
+
+interface PracticeState {
+  /** True while a checked answer is being written. The verdict waits for it. */
+  isSavingAnswer: boolean;
+}
+
+/** Runs the practice set that the progress store holds. */
+export interface PracticeStore extends StoreApi<PracticeState> {
+  startSet(items: PracticeItem[], kind?: PracticeSet['kind']): void;
+  startFilteredSet(matches: Question[], filter: PracticeFilter): void;
+  /** Does nothing if the current question is already checked. */
+  checkAnswer(question: Question, answer: Answer): Promise<void>;
+  /** Moves past the current question, skipping it if unchecked. Returns the set if that ends it. */
+  advanceSet(): PracticeSet | null;
+  /** Ends the set early and returns it. */
+  closeSet(): PracticeSet | null;
+}
+
+export function getCurrentItem(set: PracticeSet | null): PracticeItem | undefined {
+  return set?.items[set.outcomes.length];
+}
+
+/** Returns the current question's attempt. It comes from the log, so it survives a kill. */
+export function findCheckedAttempt({ practiceSet, summary }: Progress): Attempt | null {
+  const attempt = summary.lastPracticeAttempt;
+  if (!attempt || attempt.sessionId !== practiceSet?.id) return null;
+  return attempt.questionId === getCurrentItem(practiceSet)?.questionId ? attempt : null;
+}
+
+function getOutcome(attempt: Attempt | null): PracticeOutcome {
+  if (!attempt) return 'skipped';
+  return attempt.correct ? 'correct' : 'wrong';
+}
+
+export function createPracticeStore(
+  { clock, cryptography }: Pick<Services, 'clock' | 'cryptography'>,
+  storage: DeviceStorage,
+  progress: ProgressStore,
+  content: ContentStore,
+): PracticeStore {
+  const store = createStore<PracticeState>(() => ({ isSavingAnswer: false }));
+
+  function saveSet(set: PracticeSet): void {
+    progress.saveValue('practiceSet', isSetComplete(set) ? null : set);
+  }
+
+  function startSet(items: PracticeItem[], kind: PracticeSet['kind'] = 'standard'): void {
+    saveSet({ id: cryptography.createUuid(), kind, items, outcomes: [] });
+  }
+
+  function completeCurrentItem(set: PracticeSet, { questionId }: PracticeItem): PracticeSet {
+    const outcome = getOutcome(findCheckedAttempt(progress.getState()));
+    const { practiceMarks } = progress.getState();
+    progress.saveValue(
+      'practiceMarks',
+      updatePracticeMarks(practiceMarks, set.kind, questionId, outcome),
+    );
+    return { ...set, outcomes: [...set.outcomes, outcome] };
+  }
+
+  function removeUninstalledQuestions(): void {
+    const { practiceSet } = progress.getState();
+    if (!practiceSet) return;
+    const { questionsById } = content.getState().catalog;
+    const remainingSet = removeUnavailableItems(practiceSet, (id) => questionsById.has(id));
+    if (remainingSet.items.length < practiceSet.items.length) saveSet(remainingSet);
+  }
+
+  removeUninstalledQuestions();
+  content.subscribe(removeUninstalledQuestions);
+
+  return {
+    ...store,
+    startSet,
+    startFilteredSet(matches, filter) {
+      const questions = drawPracticeQuestions(matches, filter, {
+        allQuestions: content.getState().catalog.questions,
+        sequentialCursor: progress.getState().practiceMarks.sequentialCursor,
+        random: createSeededRandom(cryptography.createUuid()),
+      });
+      const items = questions.map(({ id }) => ({ questionId: id }));
+      startSet(items, filter.order === 'sequential' ? 'sequential' : 'standard');
+    },
+    async checkAnswer(question, answer) {
+      const { practiceSet } = progress.getState();
+      if (!practiceSet || findCheckedAttempt(progress.getState())) return;
+      store.setState({ isSavingAnswer: true });
+      progress.recordAttempt(
+        createAttempt(question, answer, {
+          id: cryptography.createUuid(),
+          sessionId: practiceSet.id,
+          source: 'PRACTICE',
+          date: clock.getDate(),
+        }),
+      );
+      await storage.flushWrites();
+      store.setState({ isSavingAnswer: false });
+    },
+    advanceSet() {
+      const { practiceSet } = progress.getState();
+      const item = getCurrentItem(practiceSet);
+      if (!practiceSet || !item) return null;
+      const advancedSet = completeCurrentItem(practiceSet, item);
+      saveSet(advancedSet);
+      return isSetComplete(advancedSet) ? advancedSet : null;
+    },
+    closeSet() {
+      const { practiceSet } = progress.getState();
+      const attempt = findCheckedAttempt(progress.getState());
+      const closedSet =
+        practiceSet && attempt ? completeCurrentItem(practiceSet, attempt) : practiceSet;
+      progress.saveValue('practiceSet', null);
+      return closedSet;
+    },
+  };
+}

@@ -1,0 +1,150 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import { normalizeOrderId, normalizeRestoreCode } from '../domain/restoreCode';
+import { BackendError } from '../services/backendClient';
+import { BillingError, type StorePurchase } from '../services/billing';
+import type { Services } from '../services/services';
+import type { ContentStore } from './contentStore';
+import type { EntitlementStore } from './entitlementStore';
+
+export type Offer =
+  { status: 'loading' | 'offline' | 'unavailable' } | { status: 'ready'; price: string };
+
+export type PurchaseStatus =
+  | 'idle'
+  | 'waitingForStore'
+  | 'cancelled'
+  | 'storeFailed'
+  | 'paymentPending'
+  | 'verifying'
+  | 'verificationPending'
+  | 'nothingToRestore'
+  | 'refunded';
+
+export type RestoreResult = 'restored' | 'refused' | 'refunded' | 'retry';
+
+interface PurchaseState {
+  offer: Offer;
+  status: PurchaseStatus;
+}
+
+export interface PurchaseStore extends StoreApi<PurchaseState> {
+  /** Also contacts the backend, so that nobody pays while the pack cannot be delivered. */
+  loadOffer(): Promise<void>;
+  buyFullVersion(): Promise<void>;
+  restoreFromStore(): Promise<void>;
+  restoreWithCode(orderId: string, restoreCode: string): Promise<RestoreResult>;
+  /** Continues whatever is unfinished. Calls no backend unless a purchase exists. */
+  synchronizePurchase(): Promise<void>;
+}
+
+export function isPurchaseBusy(status: PurchaseStatus): boolean {
+  return status === 'waitingForStore' || status === 'verifying';
+}
+
+export function isPurchasePending(status: PurchaseStatus): boolean {
+  return status === 'paymentPending' || status === 'verificationPending';
+}
+
+function isRefusal(error: unknown): boolean {
+  return error instanceof BackendError && ['refused', 'notFound'].includes(error.reason);
+}
+
+export function createPurchaseStore(
+  { billing, backendClient }: Pick<Services, 'billing' | 'backendClient'>,
+  entitlements: EntitlementStore,
+  content: ContentStore,
+): PurchaseStore {
+  const store = createStore<PurchaseState>(() => ({
+    offer: { status: 'loading' },
+    status: 'idle',
+  }));
+  const setStatus = (status: PurchaseStatus): void => store.setState({ status });
+  const isUnlocked = (): boolean => entitlements.getState().entitlement !== null;
+  const canStartFlow = (): boolean => !isUnlocked() && !isPurchaseBusy(store.getState().status);
+
+  /** A failure is harmless, because every launch of an unlocked app repeats the call. */
+  const finishPurchase = (): Promise<void> => billing.finishPurchase().catch(() => undefined);
+
+  async function deliverPurchase({ orderId, token, state }: StorePurchase): Promise<void> {
+    if (state === 'pending') return setStatus('paymentPending');
+    setStatus('verifying');
+    const reply = await backendClient.verifyPurchase(orderId, token).catch(() => null);
+    if (!reply) return setStatus('verificationPending');
+    if (!reply.fullUnlocked) return setStatus('refunded');
+    if (await entitlements.grantEntitlement(reply)) await finishPurchase();
+    await content.installFullPack({ credential: token });
+    setStatus('idle');
+  }
+
+  async function deliverOwnedPurchase(): Promise<void> {
+    const purchase = await billing.getOwnedPurchase();
+    if (purchase) await deliverPurchase(purchase);
+    else setStatus('nothingToRestore');
+  }
+
+  async function runStoreFlow(runSteps: () => Promise<void>): Promise<void> {
+    if (!canStartFlow()) return;
+    setStatus('waitingForStore');
+    try {
+      await runSteps();
+    } catch (error) {
+      const isUnavailable = error instanceof BillingError && error.reason === 'unavailable';
+      if (isUnavailable) store.setState({ offer: { status: 'unavailable' }, status: 'idle' });
+      else setStatus('storeFailed');
+    }
+  }
+
+  return {
+    ...store,
+    async loadOffer() {
+      const { status } = store.getState();
+      const isOngoing = isPurchaseBusy(status) || isPurchasePending(status);
+      store.setState({ offer: { status: 'loading' }, status: isOngoing ? status : 'idle' });
+      try {
+        await backendClient.getPackCatalog();
+        store.setState({ offer: { status: 'ready', price: await billing.getPrice() } });
+      } catch (error) {
+        const isUnavailable = error instanceof BillingError && error.reason === 'unavailable';
+        store.setState({ offer: { status: isUnavailable ? 'unavailable' : 'offline' } });
+      }
+    },
+    buyFullVersion: () =>
+      runStoreFlow(async () => {
+        const result = await billing.buy();
+        if (result.status === 'purchased') await deliverPurchase(result.purchase);
+        else if (result.status === 'alreadyOwned') await deliverOwnedPurchase();
+        else setStatus(result.status === 'pending' ? 'paymentPending' : 'cancelled');
+      }),
+    restoreFromStore: () =>
+      runStoreFlow(async () => {
+        await billing.syncPurchases();
+        await deliverOwnedPurchase();
+      }),
+    async restoreWithCode(orderId, restoreCode) {
+      try {
+        const reply = await billing.restore(
+          normalizeOrderId(orderId),
+          normalizeRestoreCode(restoreCode),
+        );
+        if (!reply.fullUnlocked) return 'refunded';
+        await entitlements.grantEntitlement(reply);
+        void content.installFullPack({ credential: reply.restoreCode });
+        return 'restored';
+      } catch (error) {
+        return isRefusal(error) ? 'refused' : 'retry';
+      }
+    },
+    async synchronizePurchase() {
+      if (isUnlocked()) {
+        await finishPurchase();
+        return entitlements.maintainEntitlement();
+      }
+      // Undefined: the store did not answer, so a pending status stands until the next call.
+      const purchase = await billing.getOwnedPurchase().catch(() => undefined);
+      if (!canStartFlow()) return;
+      if (purchase) await deliverPurchase(purchase);
+      else if (purchase === null && isPurchasePending(store.getState().status)) setStatus('idle');
+    },
+  };
+}

@@ -1,0 +1,117 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import { findQuestions, hasAllQuestions } from '../domain/catalog';
+import { toggleItem } from '../domain/collections';
+import { createSimulation, type SimulationRequest } from '../domain/simulationDraw';
+import { scoreSimulation } from '../domain/simulationResult';
+import { calculateRemainingSec } from '../domain/simulationTimer';
+import type { Answer, OpenSimulation } from '../schemas/progress';
+import type { Services } from '../services/services';
+import type { ContentStore } from './contentStore';
+import type { ProgressStore } from './progressStore';
+
+/** With rounding and one tick of delay, a kill gives back less than 5 seconds. */
+const CHECKPOINT_INTERVAL_SEC = 3;
+
+/** Runs the open simulation. Its own state is only the countdown, so a tick notifies only clocks. */
+export interface SimulationStore extends StoreApi<{ remainingSec: number }> {
+  /** Discards the open simulation, if any, and starts the timer of a new one. */
+  startSimulation(request: SimulationRequest): void;
+  /** Does nothing while any of the session's questions is not installed. */
+  resumeSimulation(): void;
+  pauseSimulation(): void;
+  /** Reads the clock: updates the countdown, stores it when due, and submits at 0. */
+  updateTimer(): void;
+  setAnswer(questionId: string, answer: Answer): void;
+  toggleFlag(questionId: string): void;
+  goToTask(taskIndex: number): void;
+  submitSimulation(): void;
+}
+
+export function createSimulationStore(
+  { clock, cryptography }: Pick<Services, 'clock' | 'cryptography'>,
+  progress: ProgressStore,
+  content: ContentStore,
+): SimulationStore {
+  const store = createStore(() => ({ remainingSec: 0 }));
+  let deadlineMs = 0;
+  let storedRemainingSec = 0;
+
+  /** Returns the open simulation with its current remaining time, if its timer is running. */
+  function getRunningSession(): OpenSimulation | null {
+    const session = progress.getState().openSimulation;
+    if (session?.status !== 'IN_PROGRESS') return null;
+    return { ...session, remainingSec: calculateRemainingSec(deadlineMs, clock.getMonotonicMs()) };
+  }
+
+  function saveSession(session: OpenSimulation): void {
+    storedRemainingSec = session.remainingSec;
+    store.setState({ remainingSec: session.remainingSec });
+    progress.saveOpenSimulation(session);
+  }
+
+  function submitSimulation(): void {
+    const session = getRunningSession();
+    if (!session) return;
+    const { summary, history } = progress.getState();
+    const tasks = findQuestions(content.getState().catalog, session.questionIds);
+    const context = { summary, history, date: clock.getDate(), createId: cryptography.createUuid };
+    progress.recordFinishedSimulation(scoreSimulation(session, tasks, context));
+  }
+
+  /** A change that arrives after the deadline is dropped, and the session expires. */
+  function changeRunningSession(
+    getChanges: (session: OpenSimulation) => Partial<OpenSimulation>,
+  ): void {
+    const session = getRunningSession();
+    if (!session) return;
+    if (session.remainingSec === 0) submitSimulation();
+    else saveSession({ ...session, ...getChanges(session) });
+  }
+
+  function startTimer(session: OpenSimulation): void {
+    deadlineMs = clock.getMonotonicMs() + session.remainingSec * 1000;
+    saveSession({ ...session, status: 'IN_PROGRESS' });
+  }
+
+  // A refund can uninstall the questions of a running session, which must then stay unscored.
+  content.subscribe(({ catalog }) => {
+    const session = getRunningSession();
+    if (session && !hasAllQuestions(catalog, session.questionIds)) {
+      saveSession({ ...session, status: 'PAUSED' });
+    }
+  });
+
+  return {
+    ...store,
+    submitSimulation,
+    startSimulation(request) {
+      const { openSimulation } = progress.getState();
+      if (openSimulation) progress.deleteSimulation(openSimulation.id);
+      const { questions } = content.getState().catalog;
+      startTimer(createSimulation(request, questions, cryptography.createUuid(), clock.getDate()));
+    },
+    resumeSimulation() {
+      const session = progress.getState().openSimulation;
+      if (session?.status !== 'PAUSED') return;
+      if (hasAllQuestions(content.getState().catalog, session.questionIds)) startTimer(session);
+    },
+    pauseSimulation: () => changeRunningSession(() => ({ status: 'PAUSED' })),
+    updateTimer() {
+      const remainingSec = getRunningSession()?.remainingSec;
+      if (remainingSec === undefined) return;
+      store.setState({ remainingSec });
+      if (remainingSec === 0) {
+        submitSimulation();
+      } else if (storedRemainingSec - remainingSec >= CHECKPOINT_INTERVAL_SEC) {
+        storedRemainingSec = remainingSec;
+        progress.checkpointSimulation(remainingSec);
+      }
+    },
+    setAnswer: (questionId, answer) =>
+      changeRunningSession(({ answers }) => ({ answers: { ...answers, [questionId]: answer } })),
+    toggleFlag: (questionId) =>
+      changeRunningSession(({ flagged }) => ({ flagged: toggleItem(flagged, questionId) })),
+    goToTask: (taskIndex) => changeRunningSession(() => ({ taskIndex })),
+  };
+}

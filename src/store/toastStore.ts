@@ -1,0 +1,20 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+export interface Toast {
+  message: string;
+  action?: { label: string; onPress(): void };
+}
+
+export interface ToastStore extends StoreApi<{ toast: Toast | null }> {
+  showToast(toast: Toast): void;
+  hideToast(): void;
+}
+
+export function createToastStore(): ToastStore {
+  const store = createStore<{ toast: Toast | null }>(() => ({ toast: null }));
+  return {
+    ...store,
+    showToast: (toast) => store.setState({ toast }),
+    hideToast: () => store.setState({ toast: null }),
+  };
+}
