@@ -1,0 +1,62 @@
+import { randomInt, randomUUID } from 'node:crypto';
+
+import { ApiError } from '../../server/src/errors';
+import { createSandboxToken } from './sandboxVerifier';
+
+export const SANDBOX_PRICE = '14,99 €';
+export const PENDING_DURATION_SECONDS = 20;
+export const CHECKOUT_OUTCOMES = ['purchased', 'pending', 'cancelled'] as const;
+
+export type CheckoutOutcome = (typeof CHECKOUT_OUTCOMES)[number];
+
+/** Reply of `GET /sandbox/checkouts/:id`. */
+export type CheckoutReply =
+  | { status: 'open' | 'cancelled'; orderId: null; token: null }
+  | { status: 'purchased' | 'pending'; orderId: string; token: string };
+
+type Checkout =
+  { state: 'open' | 'cancelled' } | { state: 'ordered'; orderId: string; capturedAt: Date };
+
+export type CheckoutStore = ReturnType<typeof createCheckoutStore>;
+
+export function createCheckoutStore(getCurrentTime: () => Date) {
+  const checkouts = new Map<string, Checkout>();
+
+  function createCheckout(): string {
+    const checkoutId = randomUUID();
+    checkouts.set(checkoutId, { state: 'open' });
+    return checkoutId;
+  }
+
+  function getCheckout(checkoutId: string): CheckoutReply {
+    const checkout = checkouts.get(checkoutId);
+    if (!checkout) {
+      throw new ApiError(404, 'checkoutId matches no checkout');
+    }
+    if (checkout.state !== 'ordered') {
+      return { status: checkout.state, orderId: null, token: null };
+    }
+    const { orderId, capturedAt } = checkout;
+    const status = getCurrentTime() < capturedAt ? 'pending' : 'purchased';
+    return { status, orderId, token: createSandboxToken(orderId, capturedAt) };
+  }
+
+  /** The first outcome is final, so a resubmitted form changes nothing. */
+  function completeCheckout(checkoutId: string, outcome: CheckoutOutcome): void {
+    if (getCheckout(checkoutId).status !== 'open') {
+      return;
+    }
+    if (outcome === 'cancelled') {
+      checkouts.set(checkoutId, { state: 'cancelled' });
+      return;
+    }
+    const delayMs = outcome === 'pending' ? PENDING_DURATION_SECONDS * 1000 : 0;
+    checkouts.set(checkoutId, {
+      state: 'ordered',
+      orderId: `SBX-${randomInt(10_000, 100_000)}-${randomInt(10_000, 100_000)}`,
+      capturedAt: new Date(getCurrentTime().getTime() + delayMs),
+    });
+  }
+
+  return { createCheckout, getCheckout, completeCheckout };
+}

@@ -1,0 +1,33 @@
+/** An expected failure. `message` reaches the client or the log, so it holds no token or code. */
+export class ApiError extends Error {
+  readonly statusCode: number;
+
+  constructor(statusCode: number, message: string) {
+    super(message);
+    this.statusCode = statusCode;
+  }
+}
+
+export class InvalidInputError extends ApiError {
+  constructor(message: string) {
+    super(400, message);
+  }
+}
+
+export class InvalidCredentialError extends ApiError {
+  constructor(message: string) {
+    super(403, message);
+  }
+}
+
+export class PaymentPendingError extends ApiError {
+  constructor() {
+    super(409, 'The store has not captured the payment yet');
+  }
+}
+
+export class UnavailableError extends ApiError {
+  constructor(message: string) {
+    super(503, message);
+  }
+}

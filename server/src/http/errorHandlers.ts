@@ -1,0 +1,23 @@
+import { STATUS_CODES } from 'node:http';
+
+import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+
+/** `@fastify/static` attaches `Content-Range` to its 416 error. */
+type RouteError = FastifyError & { headers?: Record<string, string> };
+
+export function handleError(error: RouteError, request: FastifyRequest, reply: FastifyReply) {
+  const statusCode = error.statusCode ?? 500;
+  const isServerError = statusCode >= 500;
+  if (isServerError) {
+    request.log.error({ err: error }, 'request failed');
+  }
+  return reply
+    .code(statusCode)
+    .headers(error.headers ?? {})
+    .send({ message: isServerError ? STATUS_CODES[statusCode] : error.message });
+}
+
+/** Replaces Fastify's handler, which logs the requested URL. */
+export function handleNotFound(_request: FastifyRequest, reply: FastifyReply) {
+  return reply.code(404).send({ message: STATUS_CODES[404] });
+}

@@ -1,0 +1,28 @@
+/** A purchase of this app's product, as the store attests it. */
+export interface VerifiedPurchase {
+  store: string;
+  /** The store's stable identifier: Apple's `originalTransactionId` or Play's purchase token. */
+  purchaseKey: string;
+  token: string;
+  /** Null if Google Play omits it. */
+  orderId: string | null;
+  /** True for a free test purchase, which is honoured for a limited time. */
+  isSandbox: boolean;
+  isRevoked: boolean;
+  /** When the store granted or revoked the purchase. Orders events that arrive out of sequence. */
+  stateChangedAt: Date;
+  /** Confirms delivery. Present only while the store waits for that confirmation. */
+  acknowledgeDelivery?: () => Promise<void>;
+}
+
+export interface StoreVerifier {
+  /** Returns whether `token` has the form of this store's tokens. */
+  matchesToken(token: string): boolean;
+  /** Rejects with `InvalidCredentialError`, `PaymentPendingError` or `UnavailableError`. */
+  verifyToken(token: string): Promise<VerifiedPurchase>;
+}
+
+export interface NotificationVerifier {
+  /** Returns the purchase's new state, or null if the notification changes no entitlement. */
+  verifyNotification(signedPayload: string): Promise<VerifiedPurchase | null>;
+}
