@@ -34,7 +34,7 @@ export function createBrowserPackFileStore(): PackFileStore {
     return runTransaction('readonly', (objectStore) => objectStore.get(fileName));
   }
 
-  async function readBytes(fileName: string) {
+  async function readBytes(fileName: string): Promise<Uint8Array<ArrayBuffer>> {
     const bytes = await findBytes(fileName);
     if (!bytes) throw new Error(`File ${fileName} does not exist`);
     return bytes;

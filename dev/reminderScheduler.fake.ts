@@ -3,7 +3,8 @@ import type { ReminderScheduler } from '../src/services/services';
 const PERMISSION_KEY = 'dev:reminderPermission';
 const REMINDERS_KEY = 'dev:reminders';
 
-const hasPermission = async () => localStorage.getItem(PERMISSION_KEY) !== 'denied';
+const hasPermission = async (): Promise<boolean> =>
+  localStorage.getItem(PERMISSION_KEY) !== 'denied';
 
 /** Records the reminders in localStorage, as a JSON array of ISO dates, and shows none. */
 export const browserReminderScheduler: ReminderScheduler = {

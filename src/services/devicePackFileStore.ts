@@ -3,8 +3,8 @@ import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import type { PackFileStore } from './services';
 
 /** Inside the document directory, because the system can purge the cache while offline. */
-const getDirectory = () => new Directory(Paths.document, 'packs');
-const getFile = (fileName: string) => new File(getDirectory(), fileName);
+const getDirectory = (): Directory => new Directory(Paths.document, 'packs');
+const getFile = (fileName: string): File => new File(getDirectory(), fileName);
 
 export const devicePackFileStore: PackFileStore = {
   async listFiles() {

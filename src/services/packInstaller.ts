@@ -92,7 +92,8 @@ export async function downloadPack(
   }
   const { packFileStore } = services;
   const fileName = getPackFileName(metadata);
-  const deleteFile = () => packFileStore.deleteFile(fileName).catch(throwStorageError);
+  const deleteFile = (): Promise<void> =>
+    packFileStore.deleteFile(fileName).catch(throwStorageError);
 
   const startOffset = await packFileStore.getByteSize(fileName).catch(throwStorageError);
   let isIntact = await downloadFromOffset(services, metadata, credential, startOffset, onProgress);
