@@ -3,11 +3,13 @@ import { mkdirSync, renameSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
 import type { Pack } from '../../../src/schemas/pack';
-import { createWarning, type Finding, isError } from '../finding';
+import { questionSchema } from '../../../src/schemas/question';
+import { createError, createWarning, type Finding, isError } from '../finding';
 import { checkIntegrity } from '../rules/integrity';
 import { type Content, listMissingTopicIds, listQuestions } from '../source/content';
 import { loadContent } from '../source/loadContent';
 import { createPack } from './createPack';
+import { createQuestion } from './createQuestion';
 
 interface OutputFile {
   file: string;
@@ -34,6 +36,16 @@ function createOutputFiles(content: Content): OutputFile[] {
   ];
 }
 
+function checkAppSchema(content: Content): Finding[] {
+  return listQuestions(content).flatMap((context) => {
+    const { error } = questionSchema.safeParse(createQuestion(context, content.settings.version));
+    if (!error) return [];
+    const causes = error.issues.map((issue) => [...issue.path, issue.message].join(': '));
+    const message = `Built question does not match \`questionSchema\`: ${causes.join('; ')}`;
+    return [createError('app-schema', context.location, message)];
+  });
+}
+
 function checkCompleteness(content: Content): Finding[] {
   const findings: Finding[] = [];
   const location = { file: content.directory };
@@ -57,7 +69,7 @@ export function buildPacks(contentDirectory: string): {
   const { content, findings: loadFindings } = loadContent(contentDirectory);
   if (!content) return { outputFiles: [], findings: loadFindings };
 
-  const findings = [...loadFindings, ...checkIntegrity(content)];
+  const findings = [...loadFindings, ...checkIntegrity(content), ...checkAppSchema(content)];
   if (findings.some(isError)) return { outputFiles: [], findings };
 
   const outputFiles = createOutputFiles(content);

@@ -22,8 +22,10 @@ import {
   checkUnusedLegalSummaries,
 } from './legalSummaries';
 import {
+  checkCorrectCount,
   checkDuplicateOptions,
   checkItemLengths,
+  checkOptionCount,
   checkOptionLengths,
   checkRationales,
 } from './options';
@@ -44,6 +46,8 @@ const QUESTION_RULES = [
   checkPoints,
   checkExplanationLength,
   checkCrossFieldScenario,
+  checkOptionCount,
+  checkCorrectCount,
   checkDuplicateOptions,
   checkOptionLengths,
   checkItemLengths,

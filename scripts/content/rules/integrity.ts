@@ -1,26 +1,6 @@
 import { createError, type Finding } from '../finding';
-import {
-  type Content,
-  listAnswerTexts,
-  listQuestions,
-  type QuestionContext,
-} from '../source/content';
-import { checkRange } from './checkRange';
+import { type Content, listQuestions, type QuestionContext } from '../source/content';
 import { findDuplicates } from './findDuplicates';
-
-const OPTION_COUNTS = {
-  MC_SINGLE: { min: 4, max: 5 },
-  MC_MULTI: { min: 5, max: 6 },
-  NUMBERS: { min: 5, max: 8 },
-  ORDER: { min: 4, max: 7 },
-  CLOZE: { min: 2, max: 5 },
-};
-
-const CORRECT_COUNTS = {
-  MC_SINGLE: { min: 1, max: 1 },
-  MC_MULTI: { min: 2, max: 4 },
-  NUMBERS: { min: 2, max: 5 },
-};
 
 function checkUniqueIds(contexts: QuestionContext[]): Finding[] {
   return findDuplicates(contexts, ({ question }) => question.id).map(({ original, duplicate }) =>
@@ -35,25 +15,11 @@ function checkScenarioKey({ question, topic, location }: QuestionContext): Findi
   return [createError('unknown-scenario', location, message)];
 }
 
-function checkCorrectCount({ question, location }: QuestionContext): Finding[] {
-  if (!('options' in question)) return [];
-  return checkRange({
-    rule: 'correct-count',
-    location,
-    label: `Correct option count of ${question.type}`,
-    actual: question.options.filter((option) => option.correct).length,
-    expected: CORRECT_COUNTS[question.type],
-  });
-}
-
-function checkOptionCount({ question, location }: QuestionContext): Finding[] {
-  return checkRange({
-    rule: 'option-count',
-    location,
-    label: `Option, item or gap count of ${question.type}`,
-    actual: listAnswerTexts(question).length,
-    expected: OPTION_COUNTS[question.type],
-  });
+function checkUniqueGapIds({ question, location }: QuestionContext): Finding[] {
+  if (question.type !== 'CLOZE') return [];
+  return findDuplicates(question.gaps, (gap) => gap.id).map(({ duplicate }) =>
+    createError('duplicate-gap-id', location, `Gap ID "${duplicate.id}" occurs more than once`),
+  );
 }
 
 function checkGapMarkers({ question, location }: QuestionContext): Finding[] {
@@ -89,8 +55,7 @@ export function checkIntegrity(content: Content): Finding[] {
   return [
     ...checkUniqueIds(contexts),
     ...contexts.flatMap(checkScenarioKey),
-    ...contexts.flatMap(checkOptionCount),
-    ...contexts.flatMap(checkCorrectCount),
+    ...contexts.flatMap(checkUniqueGapIds),
     ...contexts.flatMap(checkGapMarkers),
     ...contexts.flatMap(checkGapAnswers),
   ];

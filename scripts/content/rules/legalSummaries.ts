@@ -1,4 +1,4 @@
-import { createError, type Finding } from '../finding';
+import { createError, type Finding, type SourceLocation } from '../finding';
 import { getCitedSectionKeys, getSectionKey } from '../source/citedSections';
 import { type Content, listQuestions } from '../source/content';
 import { listLegalSummaryTexts } from '../source/listTexts';
@@ -8,7 +8,7 @@ import { findDuplicates } from './findDuplicates';
 
 const WORD_COUNT = { min: 30, max: 120 };
 
-function listSummarizedSections({ laws }: Content) {
+function listSummarizedSections({ laws }: Content): { key: string; location: SourceLocation }[] {
   return laws.flatMap(({ file, law, sections }) =>
     sections.map(({ section }) => ({
       key: getSectionKey({ section, law }),

@@ -2,10 +2,46 @@ import { createError, createWarning, type Finding } from '../finding';
 import { listAnswerTexts, type QuestionContext } from '../source/content';
 import { splitSentences } from '../text/sentences';
 import { countWords } from '../text/words';
+import { checkRange } from './checkRange';
 import { findDuplicateTexts } from './findDuplicates';
+
+const OPTION_COUNTS = {
+  MC_SINGLE: { min: 4, max: 5 },
+  MC_MULTI: { min: 5, max: 6 },
+  NUMBERS: { min: 5, max: 8 },
+  ORDER: { min: 4, max: 7 },
+  CLOZE: { min: 2, max: 5 },
+};
+
+const CORRECT_COUNTS = {
+  MC_SINGLE: { min: 1, max: 1 },
+  MC_MULTI: { min: 2, max: 4 },
+  NUMBERS: { min: 2, max: 5 },
+};
 
 const MAX_OPTION_WORD_COUNT = 20;
 const MAX_ITEM_LENGTH = 100;
+
+export function checkCorrectCount({ question, location }: QuestionContext): Finding[] {
+  if (!('options' in question)) return [];
+  return checkRange({
+    rule: 'correct-count',
+    location,
+    label: `Correct option count of ${question.type}`,
+    actual: question.options.filter((option) => option.correct).length,
+    expected: CORRECT_COUNTS[question.type],
+  });
+}
+
+export function checkOptionCount({ question, location }: QuestionContext): Finding[] {
+  return checkRange({
+    rule: 'option-count',
+    location,
+    label: `Option, item or gap count of ${question.type}`,
+    actual: listAnswerTexts(question).length,
+    expected: OPTION_COUNTS[question.type],
+  });
+}
 
 export function checkDuplicateOptions({ question, location }: QuestionContext): Finding[] {
   if (question.type === 'CLOZE') return [];

@@ -1,7 +1,7 @@
 import { isUtf8 } from 'node:buffer';
 import { existsSync, readFileSync } from 'node:fs';
 
-import { type Document, isNode, LineCounter, parseDocument } from 'yaml';
+import { type Document, isNode, LineCounter, parseDocument, visit } from 'yaml';
 import * as z from 'zod/mini';
 
 import { createError, type Finding } from '../finding';
@@ -32,6 +32,18 @@ function getIssuePath(issue: z.core.$ZodIssue): PropertyKey[] {
     : issue.path;
 }
 
+/** Includes unresolved aliases, on which `toJS` would throw without a position. */
+function listSyntaxErrors(document: Document): { offset: number; message: string }[] {
+  const errors = document.errors.map(({ pos, message }) => ({ offset: pos[0], message }));
+  visit(document, {
+    Alias(_key, alias) {
+      if (alias.resolve(document)) return;
+      errors.push({ offset: alias.range?.[0] ?? 0, message: `Unresolved alias *${alias.source}` });
+    },
+  });
+  return errors;
+}
+
 /** Parses and validates `text`. `file` only labels the findings. */
 export function parseYaml<Data>(
   text: string,
@@ -47,9 +59,9 @@ export function parseYaml<Data>(
   });
 
   // Later syntax errors are usually consequences of the first.
-  const [syntaxError] = document.errors;
+  const [syntaxError] = listSyntaxErrors(document);
   if (syntaxError) {
-    const { line } = lineCounter.linePos(syntaxError.pos[0]);
+    const { line } = lineCounter.linePos(syntaxError.offset);
     return {
       data: null,
       findings: [createError('yaml-syntax', { file, line }, syntaxError.message)],

@@ -14,6 +14,10 @@ interface Violation {
 const REPEALED_TEXT =
   /^(?:\(\d+[a-z]?\)|bis|und|u\.|[-,\s])*(?:\(?(?:weggefallen|aufgehoben)\)?|-)$/;
 
+function isSectionRepealed({ title, text }: Section): boolean {
+  return text === '' || REPEALED_TEXT.test(text) || REPEALED_TEXT.test(title);
+}
+
 /** Finds a violation in the `Nr.` part of `citation`, within the text of its section or Absatz. */
 function findListItemViolation(citation: string, text: string): Violation | null {
   const number = / Nr\. (\w+)/.exec(citation)?.[1];
@@ -60,7 +64,7 @@ function findViolation(citation: string, statutes: Statutes): Violation | null {
       cause: `${reference.section} does not exist or is in a repealed range`,
     };
   }
-  if (REPEALED_TEXT.test(section.title) || REPEALED_TEXT.test(section.text)) {
+  if (isSectionRepealed(section)) {
     return { rule: 'repealed-section', cause: `${reference.section} is repealed` };
   }
   return reference.paragraph === null
