@@ -10,8 +10,14 @@ function printFindings(findings: Finding[]): void {
   console.log(`Errors: ${errors.length}, warnings: ${warnings.length}`);
 }
 
+/** A reader such as `head` may close the pipe before all findings are written. */
+function ignoreBrokenPipe(error: NodeJS.ErrnoException): void {
+  if (error.code !== 'EPIPE') throw error;
+}
+
 /** Prints the findings of `command`. The exit code is 1 for an error finding, 2 for an exception. */
 export function runCommand(command: () => Finding[]): void {
+  process.stdout.on('error', ignoreBrokenPipe);
   try {
     const findings = command();
     printFindings(findings);
