@@ -139,6 +139,7 @@ button.plain {
 }
 
 .hint {
+  text-wrap: balance;
   font-size: 13px;
   line-height: 18px;
   text-align: center;

@@ -17,9 +17,14 @@ export type CheckoutReply =
 type Checkout =
   { state: 'open' | 'cancelled' } | { state: 'ordered'; orderId: string; capturedAt: Date };
 
-export type CheckoutStore = ReturnType<typeof createCheckoutStore>;
+export interface CheckoutStore {
+  createCheckout(): string;
+  getCheckout(checkoutId: string): CheckoutReply;
+  /** The first outcome is final, so a resubmitted form changes nothing. */
+  completeCheckout(checkoutId: string, outcome: CheckoutOutcome): void;
+}
 
-export function createCheckoutStore(getCurrentTime: () => Date) {
+export function createCheckoutStore(getCurrentTime: () => Date): CheckoutStore {
   const checkouts = new Map<string, Checkout>();
 
   function createCheckout(): string {
@@ -41,7 +46,6 @@ export function createCheckoutStore(getCurrentTime: () => Date) {
     return { status, orderId, token: createSandboxToken(orderId, capturedAt) };
   }
 
-  /** The first outcome is final, so a resubmitted form changes nothing. */
   function completeCheckout(checkoutId: string, outcome: CheckoutOutcome): void {
     if (getCheckout(checkoutId).status !== 'open') {
       return;

@@ -1,6 +1,6 @@
+import { runCommand } from '../../server/src/runCommand';
 import { startDevServer } from './startDevServer';
 
-startDevServer().catch((error: unknown) => {
-  console.error(`The dev backend failed to start. ${String(error)}`);
-  process.exit(1);
+runCommand(async () => {
+  await startDevServer();
 });

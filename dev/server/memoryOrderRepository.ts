@@ -12,7 +12,10 @@ function mergeOrders(stored: Order, incoming: Order): Order {
 export function createMemoryOrderRepository(): OrderRepository {
   const orders = new Map<string, Order>();
 
-  async function findOrder(field: 'tokenHash' | 'restoreCodeHash', hash: string) {
+  async function findOrder(
+    field: 'tokenHash' | 'restoreCodeHash',
+    hash: string,
+  ): Promise<Order | null> {
     return [...orders.values()].find((order) => order[field] === hash) ?? null;
   }
 

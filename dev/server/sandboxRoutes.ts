@@ -29,7 +29,7 @@ export async function registerSandboxRoutes(
   app: FastifyInstance,
   { checkoutStore }: { checkoutStore: CheckoutStore },
 ): Promise<void> {
-  function sendPage(reply: FastifyReply, checkoutId: string) {
+  function sendPage(reply: FastifyReply, checkoutId: string): FastifyReply {
     const { status } = checkoutStore.getCheckout(checkoutId);
     return reply.type('text/html; charset=utf-8').send(renderCheckoutPage(status));
   }

@@ -31,3 +31,11 @@ export class UnavailableError extends ApiError {
     super(503, message);
   }
 }
+
+/** Node reports a refused connection to a dual-stack host as an `AggregateError` without text. */
+export function describeError(error: unknown): string {
+  if (error instanceof AggregateError) {
+    return error.errors.map(describeError).join('; ');
+  }
+  return error instanceof Error ? error.message : String(error);
+}

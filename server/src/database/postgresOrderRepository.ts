@@ -1,6 +1,6 @@
 import { Pool } from 'pg';
 
-import { UnavailableError } from '../errors';
+import { describeError, UnavailableError } from '../errors';
 import type { Order, OrderRepository } from '../orders/orderRepository';
 
 /** Short enough for an outage to yield a 503 within the app's 15 s timeout. */
@@ -44,11 +44,14 @@ export function createPostgresOrderRepository(databaseUrl: string): PostgresOrde
     try {
       return (await pool.query<Order>(sql, values)).rows;
     } catch (error) {
-      throw new UnavailableError(`Database query failed: ${String(error)}`);
+      throw new UnavailableError(`Database query failed: ${describeError(error)}`);
     }
   }
 
-  async function findOrder(column: 'token_hash' | 'restore_code_hash', hash: string) {
+  async function findOrder(
+    column: 'token_hash' | 'restore_code_hash',
+    hash: string,
+  ): Promise<Order | null> {
     const [order] = await runQuery(`SELECT ${ORDER_COLUMNS} FROM orders WHERE ${column} = $1`, [
       hash,
     ]);

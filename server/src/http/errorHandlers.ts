@@ -5,7 +5,11 @@ import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 /** `@fastify/static` attaches `Content-Range` to its 416 error. */
 type RouteError = FastifyError & { headers?: Record<string, string> };
 
-export function handleError(error: RouteError, request: FastifyRequest, reply: FastifyReply) {
+export function handleError(
+  error: RouteError,
+  request: FastifyRequest,
+  reply: FastifyReply,
+): FastifyReply {
   const statusCode = error.statusCode ?? 500;
   const isServerError = statusCode >= 500;
   if (isServerError) {
@@ -18,6 +22,6 @@ export function handleError(error: RouteError, request: FastifyRequest, reply: F
 }
 
 /** Replaces Fastify's handler, which logs the requested URL. */
-export function handleNotFound(_request: FastifyRequest, reply: FastifyReply) {
+export function handleNotFound(_request: FastifyRequest, reply: FastifyReply): FastifyReply {
   return reply.code(404).send({ message: STATUS_CODES[404] });
 }

@@ -1,6 +1,6 @@
 import { normalizeOrderId, normalizeRestoreCode } from '../../../src/domain/restoreCode';
 import type { PurchaseReply } from '../../../src/schemas/api';
-import { InvalidCredentialError } from '../errors';
+import { InvalidCredentialError, PaymentPendingError } from '../errors';
 import type { StoreVerifier, VerifiedPurchase } from '../stores/storeVerifier';
 import {
   deriveOrderId,
@@ -21,9 +21,16 @@ export interface OrderServiceOptions {
   getCurrentTime?: () => Date;
 }
 
-export type OrderService = ReturnType<typeof createOrderService>;
+export interface OrderService {
+  /** Stores a grant or a revocation that the store has attested. Idempotent. */
+  recordPurchase(purchase: VerifiedPurchase): Promise<Order>;
+  verifyPurchase(token: string): Promise<PurchaseReply>;
+  restorePurchase(orderId: string, restoreCode: string): Promise<PurchaseReply>;
+  /** `credential` is a restore code or a purchase token. An unknown token is verified first. */
+  hasEntitlement(credential: string): Promise<boolean>;
+}
 
-export function createOrderService(options: OrderServiceOptions) {
+export function createOrderService(options: OrderServiceOptions): OrderService {
   const { repository, verifiers, restoreCodeSecret, getCurrentTime = () => new Date() } = options;
 
   function isOrderActive({ isRevoked, expiresAt }: Order): boolean {
@@ -73,7 +80,6 @@ export function createOrderService(options: OrderServiceOptions) {
     return createReply(order, normalizedCode);
   }
 
-  /** `credential` is a restore code or a purchase token. An unknown token is verified first. */
   async function hasEntitlement(credential: string): Promise<boolean> {
     const normalizedCode = normalizeRestoreCode(credential);
     if (normalizedCode.length === RESTORE_CODE_LENGTH) {
@@ -81,7 +87,17 @@ export function createOrderService(options: OrderServiceOptions) {
       return order !== null && isOrderActive(order);
     }
     const order = await repository.findOrderByTokenHash(hashCredential(credential));
-    return order ? isOrderActive(order) : (await verifyPurchase(credential)).fullUnlocked;
+    if (order) {
+      return isOrderActive(order);
+    }
+    try {
+      return (await verifyPurchase(credential)).fullUnlocked;
+    } catch (error) {
+      if (error instanceof PaymentPendingError) {
+        return false;
+      }
+      throw error;
+    }
   }
 
   return { recordPurchase, verifyPurchase, restorePurchase, hasEntitlement };

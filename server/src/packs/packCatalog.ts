@@ -4,7 +4,7 @@ import path from 'node:path';
 
 import type { PackCatalog, PackMetadata } from '../../../src/schemas/api';
 import { packSchema } from '../../../src/schemas/pack';
-import { UnavailableError } from '../errors';
+import { describeError, UnavailableError } from '../errors';
 
 type Tier = keyof PackCatalog;
 
@@ -64,7 +64,9 @@ export function createCatalogReader(packDirectory: string): () => Promise<PackCa
         full: await getLatestMetadata(fileNames, 'full'),
       };
     } catch (error) {
-      throw new UnavailableError(`Cannot read the packs in ${packDirectory}: ${String(error)}`);
+      throw new UnavailableError(
+        `Cannot read the packs in ${packDirectory}: ${describeError(error)}`,
+      );
     }
   };
 }
