@@ -9,7 +9,7 @@ import { getPackFileName } from '../src/packs/packCatalog';
 export function createPackDirectory(initialVersion = 1) {
   const directoryPath = mkdtempSync(path.join(tmpdir(), 'vierfeld-packs-'));
 
-  function writeFile(fileName: string, content: string): void {
+  function writeFile(fileName: string, content: string | Buffer): void {
     writeFileSync(path.join(directoryPath, fileName), content);
   }
 

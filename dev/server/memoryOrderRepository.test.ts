@@ -1,0 +1,4 @@
+import { testOrderRepositoryContract } from '../../server/test/orderRepositoryContract';
+import { createMemoryOrderRepository } from './memoryOrderRepository';
+
+testOrderRepositoryContract(createMemoryOrderRepository);

@@ -1,0 +1,80 @@
+import { APPLE_ORDER_ID, GOOGLE_ORDER_ID, GOOGLE_TOKEN, signTransaction } from './storeFixtures';
+import { createTestBackend, type TestBackend } from './testBackend';
+
+let backend: TestBackend;
+
+beforeEach(async () => {
+  backend = await createTestBackend();
+});
+afterEach(() => backend.close());
+
+test("verify replies with the store's order ID, not the client's", async () => {
+  const response = await backend.postJson('/purchase/verify', {
+    orderId: 'other',
+    token: GOOGLE_TOKEN,
+  });
+
+  expect(response.json()).toMatchObject({ orderId: GOOGLE_ORDER_ID });
+});
+
+test('restore ignores letter case and spacing, and replies with the canonical values', async () => {
+  const restoreCode = await backend.getRestoreCode(GOOGLE_TOKEN);
+
+  const response = await backend.restorePurchase(
+    ` ${GOOGLE_ORDER_ID.toLowerCase()} `,
+    restoreCode.toLowerCase().replaceAll('-', ' '),
+  );
+
+  expect(response.json()).toEqual({ fullUnlocked: true, orderId: GOOGLE_ORDER_ID, restoreCode });
+});
+
+test('restore with a wrong code gets 403', async () => {
+  await backend.verifyPurchase(GOOGLE_TOKEN);
+
+  const response = await backend.restorePurchase(GOOGLE_ORDER_ID, '0000-0000-0000-0000');
+
+  expect(response.statusCode).toBe(403);
+});
+
+test('restore with the code of another order gets 403', async () => {
+  await backend.verifyPurchase(signTransaction());
+  const otherCode = await backend.getRestoreCode(GOOGLE_TOKEN);
+
+  expect((await backend.restorePurchase(APPLE_ORDER_ID, otherCode)).statusCode).toBe(403);
+});
+
+test.each([
+  ['/purchase/verify', '{'],
+  ['/purchase/verify', 'null'],
+  ['/purchase/verify', '{"token":""}'],
+  ['/purchase/verify', '{"token":7}'],
+  ['/purchase/restore', '{"orderId":"1"}'],
+  ['/notifications/apple', '{}'],
+])('%s with the body %s gets 400', async (url, payload) => {
+  const headers = { 'content-type': 'application/json' };
+
+  const response = await backend.app.inject({ method: 'POST', url, headers, payload });
+
+  expect(response.statusCode).toBe(400);
+});
+
+test('a body over 64 KiB gets 413', async () => {
+  expect((await backend.verifyPurchase('a'.repeat(64 * 1024))).statusCode).toBe(413);
+});
+
+test('the log holds no token, restore code or client address', async () => {
+  const appleToken = signTransaction();
+  const restoreCode = await backend.getRestoreCode(appleToken);
+  await backend.restorePurchase(APPLE_ORDER_ID, restoreCode);
+  await backend.downloadPack(appleToken);
+  await backend.app.inject({ url: `/unknown/${restoreCode}?token=${GOOGLE_TOKEN}` });
+  backend.googlePlay.failure = { status: 500, reason: 'backendError' };
+  await backend.verifyPurchase(GOOGLE_TOKEN);
+
+  const log = backend.logLines.join('');
+
+  expect(log).toContain('backendError');
+  for (const privateValue of [appleToken, GOOGLE_TOKEN, restoreCode, '127.0.0.1']) {
+    expect(log).not.toContain(privateValue);
+  }
+});
