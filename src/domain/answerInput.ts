@@ -27,3 +27,8 @@ export function toggleDigit(answer: Answer, digit: string): Answer {
   if (answer.includes(digit)) return answer.filter((other) => other !== digit);
   return setAnswerPart(answer, answer.includes('') ? answer.indexOf('') : answer.length, digit);
 }
+
+/** Returns the sequence that an ORDER list shows: `answer`, or the initial order if untouched. */
+export function getVisibleOrder(shuffledQuestion: Question, answer: Answer): Answer {
+  return answer.length > 0 ? answer : shuffledQuestion.options.map((option) => option.key);
+}

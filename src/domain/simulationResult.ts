@@ -109,3 +109,11 @@ export function sortHistory(entries: HistoryEntry[]): HistoryEntry[] {
 export function findLastStandardScore(history: HistoryEntry[]): number | null {
   return history.find((entry) => entry.kind === 'STANDARD')?.score ?? null;
 }
+
+export function getTaskOutcome(
+  session: FinishedSimulation,
+  task: Question,
+): 'correct' | 'incorrect' | 'unanswered' {
+  if (session.correctIds.includes(task.id)) return 'correct';
+  return getAnswerStatus(task, session.answers[task.id]) === 'empty' ? 'unanswered' : 'incorrect';
+}

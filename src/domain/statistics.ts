@@ -1,7 +1,9 @@
 import type { Question } from '../schemas/question';
 import { groupBy, sortBy } from './collections';
 import { toDayNumber, type LocalDate } from './localDate';
-import { ACCURACY_GOAL } from './readiness';
+import type { ProgressSummary } from './progressSummary';
+import { ACCURACY_GOAL, calculateReadiness, type Readiness } from './readiness';
+import { findLastStandardScore, type HistoryEntry } from './simulationResult';
 
 const MIN_ANSWERS_FOR_WEAK_TOPIC = 3;
 const MAX_WEAK_TOPICS = 3;
@@ -50,4 +52,25 @@ export function calculateStreak(studyDays: number[], today: LocalDate): number {
   let streak = 0;
   while (days.has(lastDay - streak)) streak += 1;
   return streak;
+}
+
+export function assessReadiness(
+  questions: Question[],
+  summary: ProgressSummary,
+  history: HistoryEntry[],
+): Readiness {
+  return calculateReadiness({
+    attemptCount: summary.attemptCount,
+    answeredCount: tallyQuestions(questions, summary.questionStates).answeredCount,
+    availableCount: questions.length,
+    recentResults: summary.recentResults,
+    lastSimulationScore: findLastStandardScore(history),
+  });
+}
+
+/** Like `findWeakTopics`, from only the answers of one practice set or simulation. */
+export function findSessionWeakTopics(answered: Question[], correctIds: string[]): WeakTopic[] {
+  const correctIdSet = new Set(correctIds);
+  const results = answered.map(({ id }) => [id, { lastCorrect: correctIdSet.has(id) }] as const);
+  return findWeakTopics(answered, Object.fromEntries(results));
 }

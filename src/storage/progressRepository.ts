@@ -93,12 +93,15 @@ export async function openProgress(
       if (value === null) storage.deleteValue(keys[name]);
       else storage.writeValue(keys[name], value);
     },
-    saveSnapshot: (currentSummary, history) =>
-      writeSnapshot(services, keys.snapshot, {
+    async saveSnapshot(currentSummary, history) {
+      const current = {
         logPosition: attemptLog.getEndPosition(),
         summary: currentSummary,
         history,
-      }),
+      };
+      // A snapshot must not describe writes that are still queued.
+      if (await storage.flushWrites()) await writeSnapshot(services, keys.snapshot, current);
+    },
     async replaceProgress(data) {
       if (!(await storage.flushWrites())) throw new Error('Earlier writes are still failing');
       await writeNextGeneration(keyValueStore, generation, data);

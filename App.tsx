@@ -1,0 +1,60 @@
+import { preventAutoHideAsync } from 'expo-splash-screen';
+import { useMemo, type ReactNode } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
+
+import { AppearanceProvider } from './src/components/app/AppearanceProvider';
+import { RecoveryView } from './src/components/app/RecoveryView';
+import { RenderErrorBoundary } from './src/components/app/RenderErrorBoundary';
+import { ToastHost } from './src/components/app/ToastHost';
+import { useAppLifecycle } from './src/hooks/useAppLifecycle';
+import { useAppStartup } from './src/hooks/useAppStartup';
+import { useReminderSchedule } from './src/hooks/useReminderSchedule';
+import { DependencyContext, type AppDependencies } from './src/hooks/useStores';
+import { AppNavigation } from './src/navigation/AppNavigation';
+import type { Services } from './src/services/services';
+
+void preventAutoHideAsync();
+
+/** A leaf component, so that the subscriptions of these hooks re-render no screen. */
+function BackgroundEffects(): null {
+  useAppLifecycle();
+  useReminderSchedule();
+  return null;
+}
+
+function LoadedApp({ services, stores }: AppDependencies): ReactNode {
+  const dependencies = useMemo(() => ({ services, stores }), [services, stores]);
+  const theme = useStore(stores.settings, (settings) => settings.theme);
+  const language = useStore(stores.settings, (settings) => settings.language);
+  return (
+    <DependencyContext value={dependencies}>
+      <AppearanceProvider theme={theme} language={language}>
+        <RenderErrorBoundary onError={stores.simulation.pauseSimulation}>
+          <AppNavigation />
+          <ToastHost />
+          <BackgroundEffects />
+        </RenderErrorBoundary>
+      </AppearanceProvider>
+    </DependencyContext>
+  );
+}
+
+export function App({ services }: { services: Services }): ReactNode {
+  const { startup, retryStartup } = useAppStartup(services);
+  if (startup.status === 'loading') return null;
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        {startup.status === 'ready' ? (
+          <LoadedApp services={services} stores={startup.stores} />
+        ) : (
+          <AppearanceProvider theme="dark" language="system">
+            <RecoveryView reason={startup.status} onRetry={retryStartup} />
+          </AppearanceProvider>
+        )}
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

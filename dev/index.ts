@@ -1,0 +1,60 @@
+import axios from 'axios';
+import { registerRootComponent } from 'expo';
+import Constants from 'expo-constants';
+import { createElement } from 'react';
+import { Platform } from 'react-native';
+
+import { App } from '../App';
+import { NativeDateTimePicker } from '../src/components/plan/NativeDateTimePicker';
+import { createBackendClient } from '../src/services/backendClient';
+import { deviceServices } from '../src/services/deviceServices';
+import type { Services } from '../src/services/services';
+import { browserBackupFileStore } from './backupFileStore.fake';
+import { createFakeBilling } from './billing.fake';
+import { BrowserDateTimePicker } from './DateTimePicker.fake';
+import { createBrowserPackFileStore } from './packFileStore.fake';
+import { browserReminderScheduler } from './reminderScheduler.fake';
+
+const isBrowser = Platform.OS === 'web';
+
+/** The dev backend runs on the machine that serves the bundle. */
+function getBackendUrl(): string {
+  const host = isBrowser ? location.hostname : Constants.expoConfig?.hostUri?.split(':')[0];
+  return `http://${host}:${process.env.EXPO_PUBLIC_DEV_BACKEND_PORT ?? 8787}`;
+}
+
+function createBrowserStandIns(): Partial<Services> {
+  return {
+    packFileStore: createBrowserPackFileStore(),
+    backupFileStore: browserBackupFileStore,
+    reminderScheduler: browserReminderScheduler,
+    DateTimePicker: BrowserDateTimePicker,
+  };
+}
+
+// A browser's XMLHttpRequest logs an error for each Accept-Encoding header.
+if (isBrowser) axios.defaults.adapter = 'fetch';
+
+const backendUrl = getBackendUrl();
+const backendClient = createBackendClient(backendUrl);
+
+const services: Services = {
+  ...deviceServices,
+  configuration: {
+    appVersion: 'dev',
+    backendUrl,
+    productId: 'vierfeld_full',
+    storePageUrls: { ios: `${backendUrl}/health`, android: `${backendUrl}/health` },
+    operator: {
+      name: 'Vierfeld (Entwicklungsversion)',
+      address: 'Anschrift aus der Build-Konfiguration',
+      email: 'support@vierfeld.example',
+    },
+  },
+  backendClient,
+  billing: createFakeBilling(backendUrl, backendClient, deviceServices.keyValueStore),
+  DateTimePicker: NativeDateTimePicker,
+  ...(isBrowser && createBrowserStandIns()),
+};
+
+registerRootComponent(() => createElement(App, { services }));

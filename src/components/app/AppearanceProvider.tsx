@@ -1,0 +1,39 @@
+import { useLocales } from 'expo-localization';
+import { StatusBar } from 'expo-status-bar';
+import { setBackgroundColorAsync } from 'expo-system-ui';
+import { useEffect, useMemo, type ReactNode } from 'react';
+import { I18nextProvider } from 'react-i18next';
+import { useColorScheme } from 'react-native';
+
+import { COLOR_SCHEMES } from '../../constants/theme';
+import { ColorSchemeContext } from '../../hooks/useTheme';
+import { createI18n, resolveLanguage } from '../../i18n/createI18n';
+import type { Settings } from '../../schemas/settings';
+
+type AppearanceProviderProps = Pick<Settings, 'theme' | 'language'> & { children: ReactNode };
+
+/** Resolves the theme and language settings against the device, and provides the result. */
+export function AppearanceProvider({
+  theme,
+  language,
+  children,
+}: AppearanceProviderProps): ReactNode {
+  const [deviceLocale] = useLocales();
+  const resolvedLanguage = resolveLanguage(language, deviceLocale.languageCode);
+  const i18n = useMemo(() => createI18n(resolvedLanguage), [resolvedLanguage]);
+
+  const systemScheme = useColorScheme() === 'light' ? 'light' : 'dark';
+  const scheme = theme === 'system' ? systemScheme : theme;
+  useEffect(() => {
+    void setBackgroundColorAsync(COLOR_SCHEMES[scheme].background);
+  }, [scheme]);
+
+  return (
+    <I18nextProvider i18n={i18n}>
+      <ColorSchemeContext value={scheme}>
+        <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
+        {children}
+      </ColorSchemeContext>
+    </I18nextProvider>
+  );
+}

@@ -1,0 +1,39 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+
+import { useStores } from '../../hooks/useStores';
+import { Notice } from '../ui/Notice';
+
+/** Reports a failed write for as long as it lasts, and unreadable data until dismissed. */
+export function StorageAlerts(): ReactNode {
+  const { t } = useTranslation();
+  const { storageStatus, flushWrites } = useStores();
+  const { hasFailedWrite, hasUnreadableValue } = useStore(storageStatus);
+  if (hasFailedWrite) {
+    const action = { label: t('common.retry'), onPress: flushWrites };
+    return (
+      <Notice
+        tone="error"
+        isAnnounced
+        {...t('storage.writeFailed', { returnObjects: true })}
+        action={action}
+      />
+    );
+  }
+  if (hasUnreadableValue) {
+    const action = {
+      label: t('common.acknowledge'),
+      onPress: () => storageStatus.setState({ hasUnreadableValue: false }),
+    };
+    return (
+      <Notice
+        tone="warning"
+        isAnnounced
+        {...t('storage.unreadable', { returnObjects: true })}
+        action={action}
+      />
+    );
+  }
+  return null;
+}

@@ -1,0 +1,49 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { SPACING } from '../../constants/theme';
+import { countLockedQuestions, getFieldTopics } from '../../domain/catalog';
+import { toggleItem } from '../../domain/collections';
+import { countByField } from '../../domain/simulationDraw';
+import { useCatalog } from '../../hooks/useStores';
+import { FIELDS, type Field } from '../../schemas/question';
+import { ListCard } from '../ui/Card';
+import { ListRow } from '../ui/ListRow';
+import { SelectionMark } from '../ui/SelectionMark';
+import { FieldTile } from './FieldTile';
+
+interface FieldPickerProps {
+  selectedFields: Field[];
+  onChange(fields: Field[]): void;
+}
+
+export function FieldPicker({ selectedFields, onChange }: FieldPickerProps): ReactNode {
+  const { t } = useTranslation();
+  const catalog = useCatalog();
+  const availableCounts = countByField(catalog.questions);
+  return (
+    <ListCard>
+      {FIELDS.map((field) => {
+        const lockedCount = countLockedQuestions(catalog, getFieldTopics(catalog, field));
+        const isSelected = selectedFields.includes(field);
+        return (
+          <ListRow
+            key={field}
+            role="checkbox"
+            aria-checked={isSelected}
+            title={t(`fields.${field}.title`)}
+            subtitle={t('common.questions', { count: availableCounts[field] })}
+            lockLabel={lockedCount > 0 ? t('common.locked', { count: lockedCount }) : undefined}
+            leading={<FieldTile field={field} />}
+            trailing={<SelectionMark shape="checkbox" isChecked={isSelected} />}
+            onPress={() => onChange(toggleItem(selectedFields, field))}
+            style={styles.row}
+          />
+        );
+      })}
+    </ListCard>
+  );
+}
+
+const styles = StyleSheet.create({ row: { paddingVertical: SPACING.sm } });

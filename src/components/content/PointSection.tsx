@@ -1,0 +1,43 @@
+import type { ReactNode } from 'react';
+
+import { Card } from '../ui/Card';
+import type { IconName } from '../ui/Icon';
+import { IconTile } from '../ui/IconTile';
+import { Column, Row } from '../ui/Layout';
+import { Text } from '../ui/Text';
+import { PointList } from './PointList';
+
+interface PointSectionProps {
+  icon: IconName;
+  title: string;
+  subtitle: string;
+  points: readonly string[];
+  children?: ReactNode;
+}
+
+/** One titled card of a text page, such as Info or the privacy notice. */
+export function PointSection({
+  icon,
+  title,
+  subtitle,
+  points,
+  children,
+}: PointSectionProps): ReactNode {
+  return (
+    <Card>
+      <Row gap="md">
+        <IconTile icon={icon} />
+        <Column isFlexible>
+          <Text role="heading" variant="stem">
+            {title}
+          </Text>
+          <Text variant="small" color="textSubdued">
+            {subtitle}
+          </Text>
+        </Column>
+      </Row>
+      {children}
+      <PointList points={points} />
+    </Card>
+  );
+}

@@ -1,0 +1,51 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { RADIUS, SPACING, type ColorName } from '../../constants/theme';
+import { useSurfaceStyle } from '../ui/Card';
+import { Icon } from '../ui/Icon';
+import { Column, Row } from '../ui/Layout';
+import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
+
+interface PreviewCardProps {
+  caption: string;
+  captionColor?: ColorName;
+  text: string;
+  leading?: ReactNode;
+  /** A second control, shown in place of the chevron. */
+  action?: ReactNode;
+  onPress(): void;
+}
+
+/** A list entry that opens a question, a topic or a legal summary. */
+export function PreviewCard(props: PreviewCardProps): ReactNode {
+  const { caption, captionColor = 'primaryText', text, leading, action, onPress } = props;
+  return (
+    <Row style={[useSurfaceStyle(), styles.card]}>
+      <Touchable label={`${caption}, ${text}`} onPress={onPress} style={styles.body}>
+        {leading}
+        <Column gap="xs" isFlexible>
+          <Text variant="caption" color={captionColor}>
+            {caption}
+          </Text>
+          <Text numberOfLines={3}>{text}</Text>
+        </Column>
+        {!action && <Icon name="chevron-forward" color="textHint" size={18} />}
+      </Touchable>
+      {action}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingRight: SPACING.md, borderRadius: RADIUS.card },
+  body: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingLeft: SPACING.lg,
+    paddingVertical: SPACING.md,
+  },
+});

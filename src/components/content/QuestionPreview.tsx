@@ -1,0 +1,27 @@
+import type { ReactNode } from 'react';
+
+import { findTopic } from '../../domain/catalog';
+import { getStemPreview } from '../../domain/presentation';
+import { usePracticeLauncher } from '../../hooks/usePracticeLauncher';
+import { useCatalog } from '../../hooks/useStores';
+import type { Question } from '../../schemas/question';
+import { PreviewCard } from './PreviewCard';
+
+export function QuestionPreview({
+  question,
+  action,
+}: {
+  question: Question;
+  action?: ReactNode;
+}): ReactNode {
+  const { openQuestion } = usePracticeLauncher();
+  return (
+    <PreviewCard
+      caption={findTopic(useCatalog(), question.topic)?.title ?? ''}
+      captionColor={question.field}
+      text={getStemPreview(question)}
+      action={action}
+      onPress={() => openQuestion(question.id)}
+    />
+  );
+}

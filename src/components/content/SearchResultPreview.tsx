@@ -1,0 +1,26 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { SearchResult } from '../../domain/search';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { IconTile } from '../ui/IconTile';
+import { LegalSummaryPreview } from './LegalSummaryPreview';
+import { PreviewCard } from './PreviewCard';
+import { QuestionPreview } from './QuestionPreview';
+
+export function SearchResultPreview({ result }: { result: SearchResult }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  if (result.kind === 'question') return <QuestionPreview question={result.question} />;
+  if (result.kind === 'law') return <LegalSummaryPreview legalSummary={result.legalSummary} />;
+  const { id, field, title } = result.topic;
+  return (
+    <PreviewCard
+      caption={t('topics.summary')}
+      captionColor={field}
+      text={title}
+      leading={<IconTile icon="bulb-outline" color={field} />}
+      onPress={() => navigation.navigate('Topic', { topicId: id })}
+    />
+  );
+}

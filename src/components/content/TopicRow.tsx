@@ -1,0 +1,52 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { getTopicQuestions } from '../../domain/catalog';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { usePracticeLauncher } from '../../hooks/usePracticeLauncher';
+import { useCatalog } from '../../hooks/useStores';
+import type { Topic } from '../../schemas/pack';
+import { IconButton } from '../ui/IconButton';
+import { Column, Row } from '../ui/Layout';
+import { ListRow } from '../ui/ListRow';
+import { TallyRow } from './TallyRow';
+
+interface TopicRowProps {
+  topic: Topic;
+  /** Shown in place of the topic's overall progress. */
+  subtitle?: string;
+}
+
+/** Opens the topic; its button starts practising it. A fully locked topic leads to Unlock. */
+export function TopicRow({ topic, subtitle }: TopicRowProps): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { startUnsolvedFirst } = usePracticeLauncher();
+  const { id, field, title, fullQuestionCount } = topic;
+  const questions = getTopicQuestions(useCatalog(), id);
+
+  if (questions.length === 0) {
+    const lockLabel = t('common.locked', { count: fullQuestionCount });
+    return (
+      <ListRow title={title} lockLabel={lockLabel} onPress={() => navigation.navigate('Unlock')} />
+    );
+  }
+  const openTopic = (): void => navigation.navigate('Topic', { topicId: id });
+  return (
+    <Row gap="lg">
+      <Column isFlexible>
+        {subtitle === undefined ? (
+          <TallyRow title={title} field={field} questions={questions} onPress={openTopic} />
+        ) : (
+          <ListRow title={title} subtitle={subtitle} trailing={null} onPress={openTopic} />
+        )}
+      </Column>
+      <IconButton
+        icon="play"
+        color={field}
+        label={t('topics.practiseNamed', { title })}
+        onPress={() => startUnsolvedFirst(questions)}
+      />
+    </Row>
+  );
+}

@@ -1,0 +1,25 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useOpenTab } from '../../hooks/useAppNavigation';
+import { EmptyState } from '../ui/EmptyState';
+import { Screen } from '../ui/Screen';
+import { BackButton } from '../ui/ScreenHeader';
+import { ScrollArea } from '../ui/ScrollArea';
+
+/** Replaces a screen whose content a pack change removed while it was open. */
+export function UnavailableContent(): ReactNode {
+  const { t } = useTranslation();
+  const openTab = useOpenTab();
+  return (
+    <Screen header={<BackButton />}>
+      <ScrollArea>
+        <EmptyState
+          icon="document-outline"
+          {...t('common.unavailable', { returnObjects: true })}
+          action={{ label: t('common.home'), onPress: () => openTab('Home') }}
+        />
+      </ScrollArea>
+    </Screen>
+  );
+}

@@ -1,0 +1,28 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { findTopic } from '../../domain/catalog';
+import type { WeakTopic } from '../../domain/statistics';
+import { useFormatter } from '../../hooks/useFormatter';
+import { useCatalog } from '../../hooks/useStores';
+import { ListCard } from '../ui/Card';
+import { Section } from '../ui/Section';
+import { TopicRow } from './TopicRow';
+
+export function WeakTopicList({ weakTopics }: { weakTopics: WeakTopic[] }): ReactNode {
+  const { t } = useTranslation();
+  const { formatPercent } = useFormatter();
+  const catalog = useCatalog();
+  if (weakTopics.length === 0) return null;
+  return (
+    <Section title={t('topics.weakest')}>
+      <ListCard>
+        {weakTopics.map(({ topicId, correctShare }) => {
+          const topic = findTopic(catalog, topicId);
+          const subtitle = t('common.shareCorrect', { share: formatPercent(correctShare) });
+          return topic && <TopicRow key={topicId} topic={topic} subtitle={subtitle} />;
+        })}
+      </ListCard>
+    </Section>
+  );
+}

@@ -1,0 +1,49 @@
+import { useIsFocused } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { usePausedSimulation } from '../../hooks/usePausedSimulation';
+import { useProgress } from '../../hooks/useStores';
+import { ListCard } from '../ui/Card';
+import { IconTile } from '../ui/IconTile';
+import { ListRow } from '../ui/ListRow';
+
+export function ContinueSimulationCard(): ReactNode {
+  const { t } = useTranslation();
+  const pausedSimulation = usePausedSimulation();
+  if (!pausedSimulation) return null;
+  return (
+    <ListCard tone="warning">
+      <ListRow
+        title={t('home.continueSimulation')}
+        subtitle={pausedSimulation.statusText}
+        leading={<IconTile icon="pause" color="warning" />}
+        onPress={pausedSimulation.continueSimulation}
+      />
+    </ListCard>
+  );
+}
+
+/** Appears when the app was closed during a practice set. */
+export function ContinuePracticeCard(): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const isFocused = useIsFocused();
+  const set = useProgress((progress) => progress.practiceSet);
+  // Without focus, the set is the one that is just opening.
+  if (!set || !isFocused) return null;
+  return (
+    <ListCard tone="primary">
+      <ListRow
+        title={t('home.continuePractice')}
+        subtitle={t('question.progress', {
+          number: set.outcomes.length + 1,
+          totalCount: set.items.length,
+        })}
+        leading={<IconTile icon="play" />}
+        onPress={() => navigation.navigate('Question')}
+      />
+    </ListCard>
+  );
+}

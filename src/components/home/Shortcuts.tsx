@@ -1,0 +1,88 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { RADIUS, SPACING, type ColorName } from '../../constants/theme';
+import { findQuestions } from '../../domain/catalog';
+import { findWrongQuestions } from '../../domain/practice';
+import { useAppNavigation, useOpenTab } from '../../hooks/useAppNavigation';
+import { useCatalog, useProgress } from '../../hooks/useStores';
+import { useSurfaceStyle } from '../ui/Card';
+import type { IconName } from '../ui/Icon';
+import { IconTile } from '../ui/IconTile';
+import { Row } from '../ui/Layout';
+import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
+
+interface ShortcutProps {
+  icon: IconName;
+  color?: ColorName;
+  label: string;
+  onPress(): void;
+}
+
+function Shortcut({ icon, color, label, onPress }: ShortcutProps): ReactNode {
+  return (
+    <Touchable label={label} onPress={onPress} style={[useSurfaceStyle(), styles.shortcut]}>
+      <IconTile icon={icon} color={color} />
+      <Text variant="caption" color="textSubdued" isCentered>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+export function Shortcuts(): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const openTab = useOpenTab();
+  const catalog = useCatalog();
+  const questionStates = useProgress(({ summary }) => summary.questionStates);
+  const bookmarks = useProgress((progress) => progress.bookmarks);
+  const mistakeCount = findWrongQuestions(catalog.questions, questionStates).length;
+  const bookmarkCount = findQuestions(catalog, bookmarks).length;
+  // Two pairs, so that large text wraps into a 2 × 2 grid.
+  return (
+    <Row isWrapping>
+      <Row isWrapping style={styles.pair}>
+        <Shortcut
+          icon="albums-outline"
+          label={t('practice.title')}
+          onPress={() => openTab('PracticeSetup')}
+        />
+        <Shortcut
+          icon="stopwatch-outline"
+          label={t('simulation.title')}
+          onPress={() => openTab('SimulationSetup')}
+        />
+      </Row>
+      <Row isWrapping style={styles.pair}>
+        <Shortcut
+          icon="refresh"
+          color="error"
+          label={t('home.mistakes', { count: mistakeCount })}
+          onPress={() => navigation.navigate('Mistakes')}
+        />
+        <Shortcut
+          icon="bookmark-outline"
+          color="warning"
+          label={t('home.bookmarks', { count: bookmarkCount })}
+          onPress={() => navigation.navigate('Bookmarks')}
+        />
+      </Row>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  pair: { flexGrow: 1, maxWidth: '100%' },
+  shortcut: {
+    flexGrow: 1,
+    minWidth: 76,
+    alignItems: 'center',
+    gap: 6,
+    paddingHorizontal: SPACING.xs,
+    paddingVertical: 10,
+    borderRadius: RADIUS.card,
+  },
+});

@@ -1,0 +1,94 @@
+import { useEffect, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Linking } from 'react-native';
+import { useStore } from 'zustand';
+
+import { useFormatter } from '../../hooks/useFormatter';
+import { useServices, useStores } from '../../hooks/useStores';
+import { ListCard } from '../ui/Card';
+import { IconTile } from '../ui/IconTile';
+import { ListRow } from '../ui/ListRow';
+import { Notice } from '../ui/Notice';
+import { SwitchRow } from '../ui/SwitchRow';
+
+function ReminderTimeRow(): ReactNode {
+  const { t } = useTranslation();
+  const { formatTime } = useFormatter();
+  const { clock, DateTimePicker } = useServices();
+  const { settings } = useStores();
+  const { hour, minute } = useStore(settings, (state) => state.reminderTime);
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const time = new Date(clock.getDate().setHours(hour, minute, 0, 0));
+  return (
+    <>
+      <ListRow
+        title={t('reminder.time')}
+        subtitle={formatTime(time)}
+        leading={<IconTile icon="time-outline" />}
+        onPress={() => setIsPickerOpen(true)}
+      />
+      {isPickerOpen && (
+        <DateTimePicker
+          mode="time"
+          title={t('reminder.time')}
+          initialValue={time}
+          onCancel={() => setIsPickerOpen(false)}
+          onConfirm={(date) => {
+            setIsPickerOpen(false);
+            settings.updateSettings({
+              reminderTime: { hour: date.getHours(), minute: date.getMinutes() },
+            });
+          }}
+        />
+      )}
+    </>
+  );
+}
+
+export function ReminderCard(): ReactNode {
+  const { t } = useTranslation();
+  const { reminderScheduler } = useServices();
+  const { settings } = useStores();
+  const isEnabled = useStore(settings, (state) => state.isReminderEnabled);
+  const [isDenied, setIsDenied] = useState(false);
+
+  // The permission can be withdrawn in the system settings after the reminder was switched on.
+  useEffect(() => {
+    if (isEnabled)
+      void reminderScheduler.hasPermission().then((isGranted) => setIsDenied(!isGranted));
+  }, [isEnabled, reminderScheduler]);
+
+  async function switchReminder(shouldEnable: boolean): Promise<void> {
+    const text = t('reminder.notification', { returnObjects: true });
+    const isGranted = shouldEnable && (await reminderScheduler.requestPermission(text));
+    setIsDenied(shouldEnable && !isGranted);
+    settings.updateSettings({ isReminderEnabled: isGranted });
+  }
+
+  const isActive = isEnabled && !isDenied;
+  return (
+    <>
+      <ListCard>
+        <SwitchRow
+          icon="notifications-outline"
+          title={t('reminder.title')}
+          subtitle={t('reminder.description')}
+          isOn={isActive}
+          onChange={switchReminder}
+        />
+        {isActive && <ReminderTimeRow />}
+      </ListCard>
+      {isDenied && (
+        <Notice
+          tone="warning"
+          isAnnounced
+          {...t('reminder.denied', { returnObjects: true })}
+          action={{
+            label: t('reminder.openSystemSettings'),
+            onPress: () => Linking.openSettings(),
+          }}
+        />
+      )}
+    </>
+  );
+}

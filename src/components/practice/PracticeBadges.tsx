@@ -1,0 +1,33 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useProgress } from '../../hooks/useStores';
+import type { PracticeItem } from '../../schemas/progress';
+import type { Question } from '../../schemas/question';
+import { QuestionBadges } from '../question/QuestionBadges';
+import { Badge } from '../ui/Badge';
+
+/** Adds why the plan chose the question, and whether it was skipped last time. */
+export function PracticeBadges({
+  question,
+  reason,
+}: {
+  question: Question;
+  reason: PracticeItem['reason'];
+}): ReactNode {
+  const { t } = useTranslation();
+  const wasSkipped = useProgress(({ practiceMarks }) =>
+    practiceMarks.skippedIds.includes(question.id),
+  );
+  return (
+    <QuestionBadges question={question}>
+      {reason && (
+        <Badge
+          tone={reason === 'mistake' ? 'error' : 'primary'}
+          label={t(`plan.reasons.${reason}.badge`)}
+        />
+      )}
+      {wasSkipped && <Badge label={t('question.previouslySkipped')} />}
+    </QuestionBadges>
+  );
+}

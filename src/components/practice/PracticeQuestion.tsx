@@ -1,0 +1,92 @@
+import { NotificationFeedbackType, notificationAsync } from 'expo-haptics';
+import { useMemo, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+import { useStore } from 'zustand';
+
+import { getAnswerStatus, getVisibleOrder } from '../../domain/answerInput';
+import { shuffleQuestion } from '../../domain/presentation';
+import { isAnswerCorrect } from '../../domain/scoring';
+import { useDoubleTapGuard } from '../../hooks/useDoubleTapGuard';
+import { useRetainedValue } from '../../hooks/useRetainedValue';
+import { useProgress, useStores } from '../../hooks/useStores';
+import type { Answer } from '../../schemas/progress';
+import type { Question } from '../../schemas/question';
+import { findCheckedAttempt } from '../../store/practiceStore';
+import { QuestionView } from '../question/QuestionView';
+import { Verdict } from '../question/Verdict';
+import { Button, ButtonRow } from '../ui/Button';
+import { Screen } from '../ui/Screen';
+
+/** Skip and Next each appear where another button just was, so both guard against a double tap. */
+function AdvanceButton({ isSkip, onPress }: { isSkip?: boolean; onPress(): void }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Button
+      label={t(isSkip ? 'question.skip' : 'common.next')}
+      variant={isSkip ? 'secondary' : 'primary'}
+      isGuarded={useDoubleTapGuard()}
+      onPress={onPress}
+    />
+  );
+}
+
+interface PracticeQuestionProps {
+  question: Question;
+  setId: string;
+  header: ReactNode;
+  badges: ReactNode;
+  isScenarioRepeated: boolean;
+  onAdvance(): void;
+}
+
+/** One question of a practice set, from input to verdict. Give it the question's ID as `key`. */
+export function PracticeQuestion(props: PracticeQuestionProps): ReactNode {
+  const { question, setId, header, onAdvance, ...viewProps } = props;
+  const { t } = useTranslation();
+  const { practice, settings } = useStores();
+  const shuffledQuestion = useMemo(() => shuffleQuestion(question, setId), [question, setId]);
+  const [input, setInput] = useState<Answer>([]);
+  const answer = question.type === 'ORDER' ? getVisibleOrder(shuffledQuestion, input) : input;
+
+  const loggedAttempt = useProgress(findCheckedAttempt);
+  const isSavingAnswer = useStore(practice, (state) => state.isSavingAnswer);
+  const attempt = useRetainedValue(isSavingAnswer ? null : loggedAttempt);
+
+  function checkAnswer(): void {
+    Keyboard.dismiss();
+    void practice.checkAnswer(question, answer);
+    if (!settings.getState().isHapticsEnabled) return;
+    const { Success, Error } = NotificationFeedbackType;
+    void notificationAsync(isAnswerCorrect(question, answer) ? Success : Error);
+  }
+
+  const footer = attempt ? (
+    <>
+      <Verdict question={question} answer={attempt.answer} isCorrect={attempt.correct} />
+      <AdvanceButton onPress={onAdvance} />
+    </>
+  ) : (
+    <ButtonRow>
+      <AdvanceButton isSkip onPress={onAdvance} />
+      <Button
+        label={t('question.check')}
+        isDisabled={getAnswerStatus(question, answer) === 'empty'}
+        isGuarded={isSavingAnswer}
+        onPress={checkAnswer}
+      />
+    </ButtonRow>
+  );
+  const verdictColor = attempt?.correct ? 'successBackground' : 'errorBackground';
+
+  return (
+    <Screen header={header} footer={footer} footerColor={attempt ? verdictColor : undefined}>
+      <QuestionView
+        {...viewProps}
+        question={shuffledQuestion}
+        answer={attempt?.answer ?? answer}
+        onAnswerChange={attempt ? undefined : setInput}
+      />
+    </Screen>
+  );
+}

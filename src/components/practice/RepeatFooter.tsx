@@ -1,0 +1,34 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useOpenTab } from '../../hooks/useAppNavigation';
+import { useDoubleTapGuard } from '../../hooks/useDoubleTapGuard';
+import { usePracticeLauncher } from '../../hooks/usePracticeLauncher';
+import type { Question } from '../../schemas/question';
+import { Button, ButtonRow } from '../ui/Button';
+
+/** The actions after a practice set or a simulation. */
+export function RepeatFooter({ wrongQuestions }: { wrongQuestions: Question[] }): ReactNode {
+  const { t } = useTranslation();
+  const openTab = useOpenTab();
+  const { startQuestions } = usePracticeLauncher();
+  const isGuarded = useDoubleTapGuard();
+  const hasWrongQuestions = wrongQuestions.length > 0;
+  return (
+    <ButtonRow>
+      <Button
+        label={t('common.home')}
+        variant={hasWrongQuestions ? 'secondary' : 'primary'}
+        isGuarded={isGuarded}
+        onPress={() => openTab('Home')}
+      />
+      {hasWrongQuestions && (
+        <Button
+          label={t('result.repeatWrong')}
+          isGuarded={isGuarded}
+          onPress={() => startQuestions(wrongQuestions)}
+        />
+      )}
+    </ButtonRow>
+  );
+}

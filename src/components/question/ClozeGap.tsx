@@ -1,0 +1,163 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, StyleSheet, View } from 'react-native';
+
+import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../constants/theme';
+import { setAnswerPart } from '../../domain/answerInput';
+import { isNumberGap } from '../../domain/cloze';
+import { isGapCorrect } from '../../domain/scoring';
+import { useSurfaceStyle } from '../ui/Card';
+import { Icon } from '../ui/Icon';
+import { Column, Row } from '../ui/Layout';
+import { Sheet } from '../ui/Sheet';
+import { COMPACT_FONT_SCALE, Text } from '../ui/Text';
+import { TextBox } from '../ui/TextBox';
+import { Touchable } from '../ui/Touchable';
+import { SelectableOption } from './SelectableOption';
+import type { WidgetProps } from './widgetProps';
+
+const MAX_GAP_LENGTH = 60;
+
+interface DropdownGapProps {
+  label: string;
+  value: string;
+  choices: string[];
+  onChange(value: string): void;
+}
+
+function DropdownGap({ label, value, choices, onChange }: DropdownGapProps): ReactNode {
+  const { t } = useTranslation();
+  const [isOpen, setIsOpen] = useState(false);
+  const text = value || t('question.choose');
+  return (
+    <>
+      <Touchable
+        label={`${label}: ${text}`}
+        aria-expanded={isOpen}
+        onPress={() => {
+          Keyboard.dismiss();
+          setIsOpen(true);
+        }}
+        style={[useSurfaceStyle('primary'), styles.gap, !value && styles.emptyDropdown]}
+      >
+        <Text variant="button" color={value ? 'text' : 'primaryText'}>
+          {text}
+        </Text>
+        <Icon name="chevron-down" color="primaryText" size={16} />
+      </Touchable>
+      {isOpen && (
+        <Sheet title={label} onClose={() => setIsOpen(false)}>
+          <Column gap="sm">
+            {choices.map((choice) => (
+              <SelectableOption
+                key={choice}
+                text={choice}
+                shape="radio"
+                isChosen={choice === value}
+                onPress={() => {
+                  onChange(choice);
+                  setIsOpen(false);
+                }}
+              />
+            ))}
+          </Column>
+        </Sheet>
+      )}
+    </>
+  );
+}
+
+const REVEALED_GAP_LOOKS = {
+  correctGap: { tone: 'success', icon: 'checkmark-circle' },
+  wrongGap: { tone: 'error', icon: 'close-circle' },
+  gapSolution: { tone: 'success', icon: 'arrow-forward' },
+} as const;
+
+function RevealedGap({
+  kind,
+  text,
+}: {
+  kind: keyof typeof REVEALED_GAP_LOOKS;
+  text: string;
+}): ReactNode {
+  const { t } = useTranslation();
+  const { tone, icon } = REVEALED_GAP_LOOKS[kind];
+  return (
+    <View
+      accessible
+      role="group"
+      aria-label={t(`question.${kind}`, { text })}
+      style={[
+        useSurfaceStyle(tone),
+        styles.gap,
+        styles.revealed,
+        kind === 'gapSolution' && styles.dashed,
+      ]}
+    >
+      <Icon name={icon} color={tone} size={16} />
+      <Text variant="bodyStrong">{text}</Text>
+    </View>
+  );
+}
+
+export function ClozeGap({
+  question,
+  answer,
+  onAnswerChange,
+  gapIndex,
+}: WidgetProps & { gapIndex: number }): ReactNode {
+  const { t } = useTranslation();
+  const value = answer[gapIndex] ?? '';
+
+  if (!onAnswerChange) {
+    const solution = question.correct[gapIndex] ?? '';
+    if (isGapCorrect(question, answer, gapIndex))
+      return <RevealedGap kind="correctGap" text={solution} />;
+    return (
+      <Row gap="xs" isWrapping style={styles.shrinking}>
+        <RevealedGap kind="wrongGap" text={value.trim() || t('question.emptyGap')} />
+        <RevealedGap kind="gapSolution" text={solution} />
+      </Row>
+    );
+  }
+
+  const label = t('question.gap', { number: gapIndex + 1 });
+  const changeValue = (text: string): void => onAnswerChange(setAnswerPart(answer, gapIndex, text));
+  const choices = question.gaps[gapIndex]?.choices;
+  if (choices)
+    return <DropdownGap label={label} value={value} choices={choices} onChange={changeValue} />;
+
+  const isNumber = isNumberGap(question, gapIndex);
+  return (
+    <TextBox
+      label={label}
+      value={value}
+      tone={value ? 'primary' : 'neutral'}
+      placeholder={t(isNumber ? 'question.numberPlaceholder' : 'question.termPlaceholder')}
+      inputMode={isNumber ? 'numeric' : 'text'}
+      maxLength={MAX_GAP_LENGTH}
+      maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+      onChangeText={changeValue}
+      style={isNumber ? styles.numberInput : styles.termInput}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  gap: {
+    flexShrink: 1,
+    minHeight: MIN_TOUCH_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.xs,
+    borderRadius: RADIUS.option,
+  },
+  emptyDropdown: { borderStyle: 'dashed', backgroundColor: 'transparent' },
+  revealed: { minHeight: 32, paddingHorizontal: SPACING.sm },
+  dashed: { borderStyle: 'dashed' },
+  shrinking: { flexShrink: 1 },
+  numberInput: { width: 80, paddingHorizontal: SPACING.xs, textAlign: 'center' },
+  termInput: { flexShrink: 1, width: 220, minWidth: 0 },
+});

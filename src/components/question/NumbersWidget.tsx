@@ -1,0 +1,83 @@
+import { useRef, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, StyleSheet, type TextInput } from 'react-native';
+
+import { FONTS } from '../../constants/theme';
+import { setAnswerPart } from '../../domain/answerInput';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { Column, layout, Row } from '../ui/Layout';
+import { COMPACT_FONT_SCALE, Text } from '../ui/Text';
+import { TextBox } from '../ui/TextBox';
+import { ChoiceWidget } from './ChoiceWidget';
+import type { WidgetProps } from './widgetProps';
+
+function DigitBoxes({ question, answer, onAnswerChange }: Required<WidgetProps>): ReactNode {
+  const { t } = useTranslation();
+  const inputs = useRef<(TextInput | null)[]>([]);
+  const [isRejected, setIsRejected] = useState(false);
+  const rejection = isRejected
+    ? t('question.invalidDigit', { max: question.options.length })
+    : null;
+  useAnnouncement(rejection);
+
+  function enterDigit(index: number, text: string): void {
+    // Typing into a filled box replaces its digit, on whichever side the cursor is.
+    const digit = text.length > 1 ? text.replace(answer[index] ?? '', '').trim() : text;
+    const isValid = digit === '' || question.options.some((option) => option.key === digit);
+    setIsRejected(!isValid);
+    if (!isValid) return;
+    onAnswerChange(setAnswerPart(answer, index, digit));
+    if (digit === '') return;
+    const nextInput = inputs.current[index + 1];
+    if (nextInput) nextInput.focus();
+    else Keyboard.dismiss();
+  }
+
+  return (
+    <Column gap="sm">
+      <Row isWrapping style={layout.centered}>
+        {Array.from({ length: Math.max(question.correct.length, answer.length) }, (_, index) => (
+          <TextBox
+            key={index}
+            ref={(input) => {
+              inputs.current[index] = input;
+            }}
+            label={t('question.digit', { number: index + 1 })}
+            value={answer[index] ?? ''}
+            tone={answer[index] ? 'primary' : 'neutral'}
+            inputMode="numeric"
+            onChangeText={(text) => enterDigit(index, text)}
+            onBlur={() => setIsRejected(false)}
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+            style={styles.box}
+          />
+        ))}
+      </Row>
+      {rejection !== null && (
+        <Text variant="small" color="error" isCentered>
+          {rejection}
+        </Text>
+      )}
+    </Column>
+  );
+}
+
+export function NumbersWidget(props: WidgetProps): ReactNode {
+  return (
+    <Column gap="md">
+      <ChoiceWidget {...props} />
+      {props.onAnswerChange && <DigitBoxes {...props} onAnswerChange={props.onAnswerChange} />}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  box: {
+    width: 50,
+    minHeight: 58,
+    paddingHorizontal: 0,
+    fontFamily: FONTS.extraBold,
+    fontSize: 22,
+    textAlign: 'center',
+  },
+});

@@ -1,0 +1,58 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { RADIUS, SPACING, type Tone } from '../../constants/theme';
+import { useSurfaceStyle } from '../ui/Card';
+import { Column } from '../ui/Layout';
+import { Touchable, type TouchableProps } from '../ui/Touchable';
+
+interface OptionCardProps {
+  tone: Tone;
+  isDashed?: boolean;
+  leading: ReactNode;
+  trailing?: ReactNode;
+  children: ReactNode;
+  /** Makes the card a control. */
+  control?: TouchableProps;
+}
+
+export function OptionCard({
+  tone,
+  isDashed,
+  leading,
+  trailing,
+  children,
+  control,
+}: OptionCardProps): ReactNode {
+  const style = [useSurfaceStyle(tone), styles.card, isDashed && styles.dashed];
+  const content = (
+    <>
+      {leading}
+      <Column isFlexible style={styles.content}>
+        {children}
+      </Column>
+      {trailing}
+    </>
+  );
+  return control ? (
+    <Touchable {...control} style={style}>
+      {content}
+    </Touchable>
+  ) : (
+    <View accessible style={style}>
+      {content}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    gap: SPACING.md,
+    padding: 13,
+    borderRadius: RADIUS.option,
+  },
+  content: { gap: 2 },
+  dashed: { borderStyle: 'dashed' },
+});

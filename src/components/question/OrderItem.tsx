@@ -1,0 +1,96 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, StyleSheet, View, type ViewStyle } from 'react-native';
+
+import { RADIUS, SPACING } from '../../constants/theme';
+import { Button, ButtonRow } from '../ui/Button';
+import { useSurfaceStyle } from '../ui/Card';
+import { Icon } from '../ui/Icon';
+import { IconTile } from '../ui/IconTile';
+import { layout } from '../ui/Layout';
+import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
+
+export const DRAG_HANDLE_WIDTH = 56;
+
+interface OrderItemProps {
+  text: string;
+  index: number;
+  itemCount: number;
+  isDragged: boolean;
+  /** A selected item shows the buttons that move it without dragging. */
+  isSelected: boolean;
+  onPress(): void;
+  onDragStart(): void;
+  onMove(toIndex: number): void;
+}
+
+export function OrderItem(props: OrderItemProps): ReactNode {
+  const { text, index, itemCount, isDragged, isSelected, onMove } = props;
+  const { t } = useTranslation();
+  const surface = useSurfaceStyle(isDragged || isSelected ? 'primary' : 'neutral');
+  return (
+    <View style={[surface, styles.card]}>
+      <View style={styles.row}>
+        <Touchable
+          label={`${index + 1}. ${text}`}
+          aria-expanded={isSelected}
+          onPress={props.onPress}
+          style={styles.body}
+        >
+          <IconTile text={String(index + 1)} size={36} />
+          <Text style={layout.flexible}>{text}</Text>
+        </Touchable>
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          testID={`drag-handle-${index}`}
+          onPressIn={props.onDragStart}
+          style={[layout.centered, handleStyle]}
+        >
+          <Icon name="reorder-two" color="textHint" size={24} />
+        </Pressable>
+      </View>
+      {isSelected && (
+        <View style={styles.actions}>
+          <ButtonRow>
+            <Button
+              variant="secondary"
+              icon="arrow-up"
+              label={t('question.moveUp')}
+              isDisabled={index === 0}
+              onPress={() => onMove(index - 1)}
+            />
+            <Button
+              variant="secondary"
+              icon="arrow-down"
+              label={t('question.moveDown')}
+              isDisabled={index === itemCount - 1}
+              onPress={() => onMove(index + 1)}
+            />
+          </ButtonRow>
+        </View>
+      )}
+    </View>
+  );
+}
+
+/** `touchAction` keeps the browser preview from scrolling during a drag; phones ignore it. */
+const handleStyle: ViewStyle & { touchAction: 'none' } = {
+  width: DRAG_HANDLE_WIDTH,
+  touchAction: 'none',
+};
+
+const styles = StyleSheet.create({
+  card: { marginBottom: SPACING.sm, borderRadius: RADIUS.option },
+  row: { flexDirection: 'row' },
+  body: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    padding: SPACING.md,
+    paddingRight: 0,
+  },
+  actions: { padding: SPACING.md, paddingTop: 0 },
+});

@@ -1,0 +1,32 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { getPrompt } from '../../domain/presentation';
+import { countGivenParts } from '../../domain/scoring';
+import { Column } from '../ui/Layout';
+import { Text } from '../ui/Text';
+import type { WidgetProps } from './widgetProps';
+
+/** The stem and, while the answer is open, how to answer with a live count. */
+export function QuestionPrompt({ question, answer, onAnswerChange }: WidgetProps): ReactNode {
+  const { t } = useTranslation();
+  const count = question.correct.length;
+  const givenCount = countGivenParts(question, answer);
+  return (
+    <Column gap="xs">
+      <Text
+        role="heading"
+        variant="stem"
+        accessibilityLanguage="de"
+        testID={`question-${question.id}`}
+      >
+        {getPrompt(question)}
+      </Text>
+      {onAnswerChange && (
+        <Text variant="smallStrong" color={givenCount > count ? 'warning' : 'primaryText'}>
+          {t(`question.instruction.${question.type}`, { count, givenCount })}
+        </Text>
+      )}
+    </Column>
+  );
+}

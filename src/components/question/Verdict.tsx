@@ -1,0 +1,57 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { countCorrectParts, countGivenParts } from '../../domain/scoring';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import type { Answer } from '../../schemas/progress';
+import type { Question } from '../../schemas/question';
+import { Icon } from '../ui/Icon';
+import { Row } from '../ui/Layout';
+import { SlideIn } from '../ui/SlideIn';
+import { COMPACT_FONT_SCALE, Text } from '../ui/Text';
+
+interface VerdictProps {
+  question: Question;
+  answer: Answer;
+  isCorrect: boolean;
+}
+
+export function Verdict({ question, answer, isCorrect }: VerdictProps): ReactNode {
+  const { t } = useTranslation();
+  const givenCount = countGivenParts(question, answer);
+  const totalCount = question.correct.length;
+  const color = isCorrect ? 'success' : 'error';
+
+  function getTitle(): string {
+    if (isCorrect) return t('question.correct');
+    return t(givenCount === 0 ? 'question.unanswered' : 'question.incorrect');
+  }
+
+  function getDetail(): string {
+    if (isCorrect) return t('common.points', { count: question.points });
+    if (totalCount === 1 || givenCount === 0) return t('common.points', { count: 0 });
+    if (givenCount > totalCount)
+      return t('question.tooManyChosen', { count: givenCount - totalCount });
+    return t('question.partlyCorrect', {
+      correctCount: countCorrectParts(question, answer),
+      totalCount,
+    });
+  }
+
+  useAnnouncement(`${getTitle()}. ${getDetail()}`);
+  return (
+    <SlideIn>
+      <Row isSpread isWrapping>
+        <Row>
+          <Icon name={isCorrect ? 'checkmark-circle' : 'close-circle'} color={color} size={26} />
+          <Text variant="stem" color={color} maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
+            {getTitle()}
+          </Text>
+        </Row>
+        <Text variant="small" color="textSubdued" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
+          {getDetail()}
+        </Text>
+      </Row>
+    </SlideIn>
+  );
+}

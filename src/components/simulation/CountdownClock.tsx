@@ -1,0 +1,38 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+
+import { formatCountdown, isTimeLow } from '../../domain/simulationTimer';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useStores } from '../../hooks/useStores';
+import { Icon } from '../ui/Icon';
+import { Row } from '../ui/Layout';
+import { COMPACT_FONT_SCALE, Text } from '../ui/Text';
+
+/** The only subscriber of the countdown, so that a tick re-renders nothing else. */
+export function CountdownClock({
+  durationSec,
+  isCompact,
+}: {
+  durationSec: number;
+  isCompact?: boolean;
+}): ReactNode {
+  const { t } = useTranslation();
+  const remainingSec = useStore(useStores().simulation, (state) => state.remainingSec);
+  const isLow = isTimeLow(remainingSec, durationSec);
+  useAnnouncement(isLow ? t('runner.timeLow') : null);
+  return (
+    <Row gap="xs">
+      {isLow && <Icon name="alarm-outline" color="warning" />}
+      <Text
+        role="timer"
+        variant={isCompact ? 'figure' : 'heading'}
+        color={isLow ? 'warning' : 'text'}
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+        isTabular
+      >
+        {formatCountdown(remainingSec)}
+      </Text>
+    </Row>
+  );
+}

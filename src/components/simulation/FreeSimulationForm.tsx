@@ -1,0 +1,60 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import {
+  FREE_MINUTES_RANGE,
+  FREE_TASK_COUNT_RANGE,
+  type FreeSimulationOptions,
+} from '../../domain/simulationDraw';
+import { useCatalog } from '../../hooks/useStores';
+import { FieldPicker } from '../content/FieldPicker';
+import { ListCard } from '../ui/Card';
+import { Notice } from '../ui/Notice';
+import { NumberStepper } from '../ui/NumberStepper';
+import { Section } from '../ui/Section';
+
+interface FreeSimulationFormProps {
+  options: FreeSimulationOptions;
+  onChange(options: FreeSimulationOptions): void;
+}
+
+export function FreeSimulationForm({ options, onChange }: FreeSimulationFormProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <>
+      <ListCard>
+        <NumberStepper
+          label={t('simulation.taskCount')}
+          value={options.taskCount}
+          range={FREE_TASK_COUNT_RANGE}
+          step={5}
+          onChange={(taskCount) => onChange({ ...options, taskCount })}
+        />
+        <NumberStepper
+          label={t('simulation.minutes')}
+          value={options.minutes}
+          range={FREE_MINUTES_RANGE}
+          step={5}
+          onChange={(minutes) => onChange({ ...options, minutes })}
+        />
+      </ListCard>
+      <Section title={t('fields.title')}>
+        <FieldPicker
+          selectedFields={options.fields}
+          onChange={(fields) => onChange({ ...options, fields })}
+        />
+      </Section>
+    </>
+  );
+}
+
+/** Says why a simulation with `options` cannot start, or will have fewer tasks. */
+export function FreeSimulationNotice({ options }: { options: FreeSimulationOptions }): ReactNode {
+  const { t } = useTranslation();
+  const { questions } = useCatalog();
+  const availableCount = questions.filter(({ field }) => options.fields.includes(field)).length;
+  if (availableCount >= options.taskCount) return null;
+  const message =
+    availableCount === 0 ? t('simulation.noField') : t('simulation.capped', { availableCount });
+  return <Notice tone="warning" message={message} isAnnounced />;
+}

@@ -1,0 +1,37 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { GRADE_SCALE, isPassingScore } from '../../domain/scoring';
+import { Badge } from '../ui/Badge';
+import { Column, Row } from '../ui/Layout';
+import { Text } from '../ui/Text';
+
+export function GradeTable(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Column gap="sm">
+      {GRADE_SCALE.map(({ grade, minScore }, index) => {
+        const limit = GRADE_SCALE[index - 1]?.minScore;
+        return (
+          <Row key={grade} accessible gap="md">
+            <Badge
+              tone={isPassingScore(minScore) ? 'success' : 'error'}
+              label={t('result.grade', { grade })}
+            />
+            <Row isFlexible isWrapping isSpread style={styles.texts}>
+              <Text>{t(`grades.${grade}`)}</Text>
+              <Text variant="small" color="textSubdued">
+                {limit === undefined
+                  ? t('info.topRange', { minScore })
+                  : t('info.range', { minScore, limit })}
+              </Text>
+            </Row>
+          </Row>
+        );
+      })}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({ texts: { rowGap: 0 } });

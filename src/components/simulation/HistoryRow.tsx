@@ -1,0 +1,35 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Tone } from '../../constants/theme';
+import { SIMULATION_GOAL } from '../../domain/readiness';
+import { isPassingScore } from '../../domain/scoring';
+import type { HistoryEntry } from '../../domain/simulationResult';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useFormatter } from '../../hooks/useFormatter';
+import { Badge } from '../ui/Badge';
+import { ListRow } from '../ui/ListRow';
+
+function getScoreTone(score: number): Tone {
+  if (score >= SIMULATION_GOAL) return 'success';
+  return isPassingScore(score) ? 'warning' : 'error';
+}
+
+export function HistoryRow({ entry }: { entry: HistoryEntry }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { formatDay, formatScore } = useFormatter();
+  const { id, kind, score, grade, localDate } = entry;
+  const title = `${t(`simulation.shortKinds.${kind}`)} · ${t('result.score', { score: formatScore(score) })}`;
+  const subtitle = `${formatDay(localDate)} · ${t(isPassingScore(score) ? 'result.passed' : 'result.failed')}`;
+  const gradeLabel = t('result.grade', { grade });
+  return (
+    <ListRow
+      title={title}
+      subtitle={subtitle}
+      label={`${title}, ${subtitle}, ${gradeLabel}`}
+      trailing={<Badge tone={getScoreTone(score)} label={gradeLabel} />}
+      onPress={() => navigation.navigate('SimulationResult', { simulationId: id })}
+    />
+  );
+}

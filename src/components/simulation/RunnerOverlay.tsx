@@ -1,0 +1,113 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import {
+  countTasks,
+  findNextOpenTask,
+  getTaskOverviews,
+  type TaskCounts,
+} from '../../domain/simulationTasks';
+import { useDoubleTapGuard } from '../../hooks/useDoubleTapGuard';
+import { useStores } from '../../hooks/useStores';
+import type { OpenSimulation } from '../../schemas/progress';
+import type { Question } from '../../schemas/question';
+import { Badge } from '../ui/Badge';
+import { Button, ButtonRow } from '../ui/Button';
+import { DialogPanel } from '../ui/Dialog';
+import { Row } from '../ui/Layout';
+import { Overlay } from '../ui/Overlay';
+import { SheetPanel } from '../ui/Sheet';
+import { CountdownClock } from './CountdownClock';
+import { TaskGrid } from './TaskGrid';
+
+export type RunnerPanel = 'grid' | 'submit';
+
+function TaskCountBadges({ counts }: { counts: TaskCounts }): ReactNode {
+  const { t } = useTranslation();
+  const getLabel = (status: keyof TaskCounts): string =>
+    `${counts[status]} ${t(`runner.status.${status}`)}`;
+  return (
+    <Row gap="xs" isWrapping>
+      <Badge tone="primary" label={getLabel('complete')} />
+      {counts.incomplete > 0 && (
+        <Badge tone="primary" icon="contrast" label={getLabel('incomplete')} />
+      )}
+      <Badge label={getLabel('empty')} />
+      <Badge tone="warning" icon="flag" label={getLabel('flagged')} />
+    </Row>
+  );
+}
+
+interface RunnerOverlayProps {
+  session: OpenSimulation;
+  tasks: Question[];
+  initialPanel: RunnerPanel;
+  onClose(): void;
+}
+
+/** The task grid and the submit dialog, which share one modal. */
+export function RunnerOverlay({
+  session,
+  tasks,
+  initialPanel,
+  onClose,
+}: RunnerOverlayProps): ReactNode {
+  const { t } = useTranslation();
+  const { simulation } = useStores();
+  const isGuarded = useDoubleTapGuard();
+  const [panel, setPanel] = useState(initialPanel);
+  const overviews = getTaskOverviews(session, tasks);
+  const nextOpenIndex = findNextOpenTask(overviews, session.taskIndex);
+  const badges = <TaskCountBadges counts={countTasks(overviews)} />;
+  const title = t(panel === 'grid' ? 'runner.overview' : 'runner.submitTitle');
+
+  function openTask(taskIndex: number): void {
+    simulation.goToTask(taskIndex);
+    onClose();
+  }
+
+  const gridFooter = (
+    <ButtonRow>
+      <Button
+        label={t('runner.submit')}
+        variant={nextOpenIndex === null ? 'primary' : 'secondary'}
+        isGuarded={isGuarded}
+        onPress={() => setPanel('submit')}
+      />
+      {nextOpenIndex !== null && (
+        <Button
+          label={t('runner.nextOpenTask')}
+          isGuarded={isGuarded}
+          onPress={() => openTask(nextOpenIndex)}
+        />
+      )}
+    </ButtonRow>
+  );
+
+  return (
+    <Overlay label={title} onClose={onClose}>
+      {panel === 'grid' ? (
+        <SheetPanel
+          title={title}
+          accessory={<CountdownClock durationSec={session.durationSec} isCompact />}
+          footer={gridFooter}
+          onClose={onClose}
+        >
+          {badges}
+          <TaskGrid overviews={overviews} currentIndex={session.taskIndex} onSelect={openTask} />
+        </SheetPanel>
+      ) : (
+        <DialogPanel
+          title={title}
+          message={t('runner.submitMessage')}
+          confirmLabel={t('runner.confirmSubmit')}
+          cancelLabel={t('runner.keepWorking')}
+          onConfirm={simulation.submitSimulation}
+          onCancel={onClose}
+        >
+          {badges}
+        </DialogPanel>
+      )}
+    </Overlay>
+  );
+}

@@ -1,0 +1,43 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { RADIUS } from '../../constants/theme';
+import type { FieldCounts } from '../../domain/simulationDraw';
+import { useColors } from '../../hooks/useTheme';
+import { FIELDS } from '../../schemas/question';
+import { Column, Row } from '../ui/Layout';
+import { Text } from '../ui/Text';
+
+/** How the tasks of a simulation divide among the fields. */
+export function WeightingBar({ taskCounts }: { taskCounts: FieldCounts }): ReactNode {
+  const { t } = useTranslation();
+  const colors = useColors();
+  return (
+    <Column gap="sm">
+      <Row gap="xs">
+        {FIELDS.map((field) => (
+          <View
+            key={field}
+            style={[styles.segment, { flex: taskCounts[field], backgroundColor: colors[field] }]}
+          />
+        ))}
+      </Row>
+      <Row isWrapping isSpread style={styles.legend}>
+        {FIELDS.map((field) => (
+          <Text key={field} variant="small" color="textSubdued">
+            <Text variant="smallStrong" color={field}>
+              {taskCounts[field]}
+            </Text>
+            {` × ${t(`fields.${field}.short`)}`}
+          </Text>
+        ))}
+      </Row>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  segment: { height: 8, borderRadius: RADIUS.full },
+  legend: { rowGap: 0, columnGap: 6 },
+});

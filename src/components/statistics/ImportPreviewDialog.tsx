@@ -1,0 +1,51 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { toLocalDate } from '../../domain/localDate';
+import { useFormatter } from '../../hooks/useFormatter';
+import { useProgress } from '../../hooks/useStores';
+import type { Backup } from '../../schemas/backup';
+import { Badge } from '../ui/Badge';
+import { Dialog } from '../ui/Dialog';
+import { Row } from '../ui/Layout';
+import { Notice } from '../ui/Notice';
+
+interface ImportPreviewDialogProps {
+  backup: Backup;
+  onConfirm(): void;
+  onCancel(): void;
+}
+
+export function ImportPreviewDialog({ backup, ...handlers }: ImportPreviewDialogProps): ReactNode {
+  const { t } = useTranslation();
+  const { formatFullDate } = useFormatter();
+  const currentAttemptCount = useProgress(({ summary }) => summary.attemptCount);
+  const date = formatFullDate(toLocalDate(new Date(backup.exportedAt)));
+  return (
+    <Dialog
+      {...handlers}
+      title={t('backup.preview.title')}
+      message={t('backup.preview.message', { date })}
+      confirmLabel={t('backup.preview.confirm')}
+    >
+      <Row gap="xs" isWrapping>
+        <Badge
+          tone="primary"
+          label={t('backup.preview.answers', { count: backup.attempts.length })}
+        />
+        <Badge
+          tone="primary"
+          label={t('backup.preview.simulations', { count: backup.simulations.length })}
+        />
+        <Badge
+          tone="primary"
+          label={t('backup.preview.bookmarks', { count: backup.bookmarks.length })}
+        />
+      </Row>
+      <Notice
+        tone="warning"
+        message={t('backup.preview.warning', { count: currentAttemptCount })}
+      />
+    </Dialog>
+  );
+}

@@ -1,0 +1,43 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { RADIUS, SPACING, TONES, type ColorName, type Tone } from '../../constants/theme';
+import { useColors } from '../../hooks/useTheme';
+import { Icon, type IconName } from './Icon';
+import { Row } from './Layout';
+import { Text } from './Text';
+
+interface BadgeProps {
+  label: string;
+  tone?: Tone;
+  /** Overrides the tone's text colour. */
+  color?: ColorName;
+  icon?: IconName;
+}
+
+export function Badge({
+  label,
+  tone = 'neutral',
+  color = TONES[tone].foreground,
+  icon,
+}: BadgeProps): ReactNode {
+  const backgroundColor = useColors()[TONES[tone].background];
+  return (
+    <Row gap="xs" style={[styles.badge, { backgroundColor }]}>
+      {icon && <Icon name={icon} color={color} size={14} />}
+      <Text variant="caption" color={color}>
+        {label}
+      </Text>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  badge: {
+    maxWidth: '100%',
+    minHeight: 26,
+    paddingHorizontal: 10,
+    paddingVertical: SPACING.xs,
+    borderRadius: RADIUS.card,
+  },
+});

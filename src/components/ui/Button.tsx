@@ -1,0 +1,82 @@
+import type { ReactNode } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+
+import { BUTTON_HEIGHT, RADIUS, SPACING, type ColorName } from '../../constants/theme';
+import { useColors } from '../../hooks/useTheme';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+type ButtonVariant = 'primary' | 'secondary' | 'destructive' | 'plain';
+
+const PALETTES: Record<ButtonVariant | 'disabled', { text: ColorName; fill?: ColorName }> = {
+  primary: { text: 'onPrimary', fill: 'primary' },
+  secondary: { text: 'text', fill: 'surfaceRaised' },
+  destructive: { text: 'error', fill: 'errorBackground' },
+  plain: { text: 'primaryText' },
+  disabled: { text: 'textHint', fill: 'surfaceRaised' },
+};
+
+interface ButtonProps {
+  label: string;
+  onPress(): void;
+  variant?: ButtonVariant;
+  icon?: IconName;
+  /** Shows only `icon`; the screen reader still says `label`. */
+  isIconOnly?: boolean;
+  isDisabled?: boolean;
+  isBusy?: boolean;
+  /** Ignores presses without looking disabled; see `useDoubleTapGuard`. */
+  isGuarded?: boolean;
+}
+
+export function Button(props: ButtonProps): ReactNode {
+  const { label, onPress, variant = 'primary', icon, isIconOnly, isDisabled, isBusy } = props;
+  const colors = useColors();
+  const { text, fill } = PALETTES[isDisabled ? 'disabled' : variant];
+  return (
+    <Touchable
+      label={label}
+      aria-busy={isBusy}
+      disabled={isDisabled || isBusy || props.isGuarded}
+      onPress={() => onPress()}
+      style={[
+        styles.button,
+        fill && { backgroundColor: colors[fill] },
+        variant === 'primary' && styles.primary,
+        isIconOnly && styles.iconOnly,
+      ]}
+    >
+      {isBusy && <ActivityIndicator aria-hidden color={colors[text]} />}
+      {icon && !isBusy && <Icon name={icon} color={text} size={18} />}
+      {!isIconOnly && (
+        <Text variant="button" color={text} isCentered>
+          {label}
+        </Text>
+      )}
+    </Touchable>
+  );
+}
+
+/** Places buttons side by side, and stacks them when their labels need the room. */
+export function ButtonRow({ children }: { children: ReactNode }): ReactNode {
+  return <View style={styles.row}>{children}</View>;
+}
+
+const styles = StyleSheet.create({
+  button: {
+    flexGrow: 1,
+    maxWidth: '100%',
+    minHeight: BUTTON_HEIGHT,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.sm,
+    borderRadius: RADIUS.button,
+  },
+  primary: { flexGrow: 6 },
+  iconOnly: { flexGrow: 0 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+});

@@ -1,0 +1,90 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { RADIUS, SPACING } from '../../constants/theme';
+import { useDoubleTapGuard } from '../../hooks/useDoubleTapGuard';
+import { createStylesHook } from '../../hooks/useTheme';
+import { Button } from './Button';
+import { Column } from './Layout';
+import { Overlay } from './Overlay';
+import { SlideIn } from './SlideIn';
+import { Text } from './Text';
+
+interface DialogProps {
+  title: string;
+  message: string;
+  children?: ReactNode;
+  confirmLabel: string;
+  cancelLabel?: string;
+  isDestructive?: boolean;
+  /** Shows a spinner and blocks both buttons while the confirmed action runs. */
+  isBusy?: boolean;
+  onConfirm(): void;
+  onCancel(): void;
+}
+
+export function DialogPanel(props: DialogProps): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const isGuarded = useDoubleTapGuard();
+  return (
+    <View style={[styles.frame, { paddingBottom: insets.bottom + SPACING.xl }]}>
+      <SlideIn style={styles.panel}>
+        <ScrollView contentContainerStyle={styles.content}>
+          <Column gap="sm">
+            <Text role="heading" variant="heading">
+              {props.title}
+            </Text>
+            <Text color="textSubdued">{props.message}</Text>
+          </Column>
+          {props.children}
+          <Column gap="sm">
+            <Button
+              label={props.confirmLabel}
+              variant={props.isDestructive ? 'destructive' : 'primary'}
+              isBusy={props.isBusy}
+              isGuarded={isGuarded}
+              onPress={props.onConfirm}
+            />
+            <Button
+              label={props.cancelLabel ?? t('common.cancel')}
+              variant="secondary"
+              isDisabled={props.isBusy}
+              isGuarded={isGuarded}
+              onPress={props.onCancel}
+            />
+          </Column>
+        </ScrollView>
+      </SlideIn>
+    </View>
+  );
+}
+
+export function Dialog(props: DialogProps): ReactNode {
+  return (
+    <Overlay label={props.title} onClose={() => !props.isBusy && props.onCancel()}>
+      <DialogPanel {...props} />
+    </Overlay>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  frame: {
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: 440,
+    marginVertical: 'auto',
+    paddingHorizontal: SPACING.lg,
+  },
+  panel: {
+    flexShrink: 1,
+    borderRadius: RADIUS.sheet,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  content: { gap: SPACING.lg, padding: SPACING.xl },
+}));

@@ -1,0 +1,42 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { SPACING, type ColorName } from '../../constants/theme';
+import { Button } from './Button';
+import type { IconName } from './Icon';
+import { IconTile } from './IconTile';
+import { Column, layout } from './Layout';
+import { Text } from './Text';
+
+interface EmptyStateProps {
+  icon: IconName;
+  color?: ColorName;
+  title: string;
+  message: string;
+  action?: { label: string; onPress(): void };
+}
+
+export function EmptyState({ icon, color, title, message, action }: EmptyStateProps): ReactNode {
+  return (
+    <Column gap="md" style={[layout.centered, styles.container]}>
+      <IconTile icon={icon} color={color} size={96} />
+      <Text role="heading" variant="heading" isCentered>
+        {title}
+      </Text>
+      <Text color="textSubdued" isCentered style={styles.message}>
+        {message}
+      </Text>
+      {action && (
+        <View style={styles.action}>
+          <Button {...action} />
+        </View>
+      )}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flexGrow: 1, paddingVertical: SPACING.xl },
+  message: { paddingHorizontal: SPACING.xl },
+  action: { maxWidth: '100%', paddingTop: SPACING.sm },
+});

@@ -1,0 +1,69 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { SPACING } from '../../constants/theme';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { IconButton } from './IconButton';
+import { Column, Row } from './Layout';
+import { COMPACT_FONT_SCALE, Text } from './Text';
+
+interface TitleProps {
+  title: string;
+  subtitle?: string;
+}
+
+function TitleBlock({
+  title,
+  subtitle,
+  variant,
+}: TitleProps & { variant: 'title' | 'heading' }): ReactNode {
+  return (
+    <Column isFlexible>
+      <Text role="heading" variant={variant}>
+        {title}
+      </Text>
+      {subtitle !== undefined && (
+        <Text variant="small" color="textSubdued" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
+          {subtitle}
+        </Text>
+      )}
+    </Column>
+  );
+}
+
+export function BackButton({ kind = 'back' }: { kind?: 'back' | 'close' }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  return (
+    <IconButton
+      icon={kind === 'back' ? 'chevron-back' : 'close'}
+      label={t(`common.${kind}`)}
+      // Without the focus check, a double tap would also close the screen below.
+      onPress={() => navigation.isFocused() && navigation.goBack()}
+    />
+  );
+}
+
+/** The header of a screen that covers the tabs. */
+export function ScreenHeader({
+  kind,
+  ...props
+}: TitleProps & { kind?: 'back' | 'close' }): ReactNode {
+  return (
+    <Row gap="md">
+      <BackButton kind={kind} />
+      <TitleBlock {...props} variant="heading" />
+    </Row>
+  );
+}
+
+export function TabHeader(props: TitleProps): ReactNode {
+  return (
+    <Row style={styles.tabHeader}>
+      <TitleBlock {...props} variant="title" />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ tabHeader: { paddingTop: SPACING.xs } });

@@ -1,0 +1,28 @@
+import { useEffect, type ReactNode } from 'react';
+import type { ViewProps } from 'react-native';
+import Animated, {
+  Easing,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
+
+import { DURATION_MS } from '../../constants/theme';
+
+interface SlideInProps extends ViewProps {
+  /** How far below its position the view starts; 0 only fades it in. */
+  distance?: number;
+}
+
+/** Animates in on mount. Reanimated skips the animation when the system asks for reduced motion. */
+export function SlideIn({ distance = 16, style, ...props }: SlideInProps): ReactNode {
+  const progress = useSharedValue(0);
+  useEffect(() => {
+    progress.set(withTiming(1, { duration: DURATION_MS.short, easing: Easing.out(Easing.cubic) }));
+  }, [progress]);
+  const animatedStyle = useAnimatedStyle(() => ({
+    opacity: progress.get(),
+    transform: [{ translateY: distance * (1 - progress.get()) }],
+  }));
+  return <Animated.View {...props} style={[style, animatedStyle]} />;
+}

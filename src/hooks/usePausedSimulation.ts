@@ -1,0 +1,40 @@
+import { useTranslation } from 'react-i18next';
+
+import { hasAllQuestions } from '../domain/catalog';
+import { countAnsweredTasks } from '../domain/simulationTasks';
+import { formatCountdown } from '../domain/simulationTimer';
+import { useAppNavigation } from './useAppNavigation';
+import { useCatalog, useProgress, useStores } from './useStores';
+
+interface PausedSimulation {
+  statusText: string;
+  /** Resumes in the runner, or offers the download if questions are not installed. */
+  continueSimulation(): void;
+}
+
+export function usePausedSimulation(): PausedSimulation | null {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { simulation } = useStores();
+  const catalog = useCatalog();
+  const session = useProgress((progress) => progress.openSimulation);
+  if (session?.status !== 'PAUSED') return null;
+
+  if (!hasAllQuestions(catalog, session.questionIds)) {
+    return {
+      statusText: t('home.simulationNeedsDownload'),
+      continueSimulation: () => navigation.navigate('Unlock'),
+    };
+  }
+  return {
+    statusText: t('home.simulationStatus', {
+      answeredCount: countAnsweredTasks(session),
+      totalCount: session.questionIds.length,
+      time: formatCountdown(session.remainingSec),
+    }),
+    continueSimulation() {
+      simulation.resumeSimulation();
+      navigation.navigate('SimulationRunner');
+    },
+  };
+}

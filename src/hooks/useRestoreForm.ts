@@ -1,0 +1,57 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+
+import { normalizeOrderId, normalizeRestoreCode } from '../domain/restoreCode';
+import type { RestoreResult } from '../store/purchaseStore';
+import { useStores } from './useStores';
+
+interface FieldState {
+  value: string;
+  error: string | null;
+  onChangeText(text: string): void;
+}
+
+interface RestoreForm {
+  orderIdField: FieldState;
+  codeField: FieldState;
+  hasInput: boolean;
+  isSubmitting: boolean;
+  failure: Exclude<RestoreResult, 'restored'> | null;
+  submitForm(): Promise<void>;
+}
+
+export function useRestoreForm(): RestoreForm {
+  const { t } = useTranslation();
+  const { purchase } = useStores();
+  const [orderId, setOrderId] = useState('');
+  const [code, setCode] = useState('');
+  const [status, setStatus] = useState<RestoreResult | 'editing' | 'incomplete' | 'submitting'>(
+    'editing',
+  );
+  const isOrderIdMissing = normalizeOrderId(orderId) === '';
+  const isCodeMissing = normalizeRestoreCode(code) === '';
+  const showsErrors = status === 'incomplete';
+
+  return {
+    orderIdField: {
+      value: orderId,
+      error: showsErrors && isOrderIdMissing ? t('restore.orderIdMissing') : null,
+      onChangeText: setOrderId,
+    },
+    codeField: {
+      value: code,
+      error: showsErrors && isCodeMissing ? t('restore.codeMissing') : null,
+      onChangeText: setCode,
+    },
+    hasInput: orderId !== '' || code !== '',
+    isSubmitting: status === 'submitting',
+    failure: status === 'refused' || status === 'refunded' || status === 'retry' ? status : null,
+    async submitForm() {
+      if (isOrderIdMissing || isCodeMissing) return setStatus('incomplete');
+      Keyboard.dismiss();
+      setStatus('submitting');
+      setStatus(await purchase.restoreWithCode(orderId, code));
+    },
+  };
+}

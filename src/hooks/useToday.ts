@@ -1,0 +1,22 @@
+import { useSyncExternalStore } from 'react';
+import { AppState } from 'react-native';
+
+import { toLocalDate, type LocalDate } from '../domain/localDate';
+import { useServices } from './useStores';
+
+const POLL_INTERVAL_MS = 60_000;
+
+function subscribeToDateChanges(onChange: () => void): () => void {
+  const intervalId = setInterval(onChange, POLL_INTERVAL_MS);
+  const subscription = AppState.addEventListener('change', onChange);
+  return () => {
+    clearInterval(intervalId);
+    subscription.remove();
+  };
+}
+
+/** Returns the local calendar day, and re-renders when it changes. */
+export function useToday(): LocalDate {
+  const { clock } = useServices();
+  return useSyncExternalStore(subscribeToDateChanges, () => toLocalDate(clock.getDate()));
+}

@@ -1,0 +1,132 @@
+export const moreTexts = {
+  more: {
+    title: 'Mehr',
+    sections: {
+      learning: 'Lernen',
+      app: 'App',
+      legal: 'Rechtliches',
+    },
+    version: 'Vierfeld {{appVersion}} · Fragenkatalog {{packVersion}}',
+  },
+  settings: {
+    title: 'Einstellungen',
+    description: 'Design, Sprache und Erinnerung',
+    theme: 'Design',
+    themes: {
+      dark: 'Dunkel',
+      light: 'Hell',
+      system: 'System',
+    },
+    language: 'Sprache',
+    languages: {
+      system: 'Wie das Gerät',
+      de: 'Deutsch',
+      en: 'English',
+    },
+    languageNote: 'Die Fragen bleiben deutsch, wie in der Prüfung.',
+    haptics: 'Vibration',
+    hapticsDescription: 'Kurze Rückmeldung beim Prüfen',
+  },
+  backup: {
+    title: 'Datensicherung',
+    description: 'Lernstand sichern oder übertragen',
+    export: 'Sicherung exportieren',
+    pickFile: 'Datei auswählen',
+    exportCard: {
+      title: 'Lernstand sichern',
+      subtitle: 'Er liegt sonst nur auf diesem Gerät',
+      points: [
+        'Enthalten: Antworten, Simulationen, Merkliste und Lernplan.',
+        'Nicht enthalten: dein Kauf und die Fragen selbst.',
+      ],
+    },
+    importTitle: 'Sicherung importieren',
+    importExplanation:
+      'Der Import ersetzt den Lernstand auf diesem Gerät. Vorher siehst du, was die Datei enthält.',
+    steps: {
+      exporting: 'Sicherung wird erstellt …',
+      reading: 'Datei wird geprüft …',
+      importing: 'Import läuft …',
+    },
+    preview: {
+      title: 'Sicherung importieren?',
+      message: 'Die Sicherung vom {{date}} enthält:',
+      answers_one: '{{count}} Antwort',
+      answers_other: '{{count, number}} Antworten',
+      simulations_one: '{{count}} Simulation',
+      simulations_other: '{{count, number}} Simulationen',
+      bookmarks_one: '{{count}} gemerkte Frage',
+      bookmarks_other: '{{count, number}} gemerkte Fragen',
+      warning_one: 'Sie ersetzt deinen jetzigen Lernstand mit einer Antwort.',
+      warning_other: 'Sie ersetzt deinen jetzigen Lernstand mit {{count, number}} Antworten.',
+      confirm: 'Lernstand ersetzen',
+    },
+    imported: {
+      title: 'Sicherung importiert',
+      message: 'Du kannst weitermachen, wo du aufgehört hast.',
+    },
+    unchanged: 'Dein Lernstand ist unverändert.',
+    failures: {
+      tooLarge: 'Die Datei ist größer als 50 MB.',
+      truncated: 'Die Datei ist unvollständig. Übertrage sie noch einmal.',
+      foreign: 'Die Datei ist keine Vierfeld-Sicherung.',
+      newer: 'Die Sicherung stammt aus einer neueren Version. Aktualisiere die App.',
+      damaged: 'Die Sicherung enthält beschädigte Einträge.',
+      readFailed: 'Die Datei ließ sich nicht öffnen.',
+      writeFailed: 'Der Import ließ sich nicht speichern. Gib Speicher frei.',
+      exportFailed: 'Die Sicherung ließ sich nicht erstellen. Prüfe den freien Speicher.',
+    },
+  },
+  imprint: {
+    title: 'Impressum',
+    description: 'Anbieter und Kontakt',
+    provider: 'Anbieter',
+    email: 'E-Mail',
+  },
+  licenses: {
+    title: 'Lizenzen',
+    description: 'Verwendete Open-Source-Software',
+  },
+  privacy: {
+    title: 'Datenschutz',
+    description: 'Kein Konto, kein Tracking',
+    controller: 'Verantwortlich',
+    cards: {
+      device: {
+        title: 'Auf deinem Gerät',
+        subtitle: 'Kein Konto, keine Werbung, keine Analyse',
+        points: [
+          'Lernstand: Antworten, Simulationen, Merkliste und Einstellungen speichert die App nur auf deinem Gerät. Wir erhalten sie nicht.',
+          'Erinnerungen: Sie entstehen auf dem Gerät, ohne Push-Dienst.',
+          'Gratisversion: Sie verbindet sich erst mit unserem Server, wenn du die Kaufseite öffnest oder ein Kauf offen ist.',
+        ],
+      },
+      purchase: {
+        title: 'Beim Kauf',
+        subtitle: 'Zur Vertragserfüllung, Art. 6 Abs. 1 lit. b DSGVO',
+        points: [
+          'Zahlung: Sie läuft über Apple oder Google nach deren Bedingungen. Namen und Zahlungsdaten sehen wir nicht.',
+          'Prüfung: Unser Server erhält Bestellnummer und Kaufbeleg und prüft sie, bei Google Play durch eine Anfrage an Google.',
+          'Speicherung: Wir speichern Hashwerte dieser Angaben und den Kaufstatus, solange der Kauf wiederherstellbar sein soll. Deine IP-Adresse dient nur der Übertragung und kurzzeitig dem Missbrauchsschutz.',
+          'Danach: Die Vollversion fragt höchstens einmal pro Woche nach neuen Fragen und dem Kaufstatus.',
+        ],
+      },
+      sharing: {
+        title: 'Wenn du etwas teilst',
+        subtitle: 'Nur auf deinen Wunsch',
+        points: [
+          'Sicherung: Du bestimmst, wohin die Datei geht. Auf iPhone und iPad kann auch deine Gerätesicherung App-Daten enthalten.',
+          'Frage melden: Deine E-Mail nutzen wir nur, um die Meldung zu bearbeiten.',
+        ],
+      },
+      rights: {
+        title: 'Deine Rechte',
+        subtitle: 'Art. 15 bis 21 und 77 DSGVO',
+        points: [
+          'Du kannst Auskunft, Berichtigung, Löschung, Einschränkung und Übertragung verlangen und der Verarbeitung widersprechen. Nenne dazu deine Bestellnummer.',
+          'Du kannst dich bei einer Datenschutzaufsichtsbehörde beschweren.',
+        ],
+      },
+    },
+  },
+};

@@ -1,0 +1,134 @@
+import type { moreTexts as germanTexts } from '../de/more';
+
+export const moreTexts: typeof germanTexts = {
+  more: {
+    title: 'More',
+    sections: {
+      learning: 'Study',
+      app: 'App',
+      legal: 'Legal',
+    },
+    version: 'Vierfeld {{appVersion}} · question pack {{packVersion}}',
+  },
+  settings: {
+    title: 'Settings',
+    description: 'Theme, language and reminder',
+    theme: 'Theme',
+    themes: {
+      dark: 'Dark',
+      light: 'Light',
+      system: 'System',
+    },
+    language: 'Language',
+    languages: {
+      system: 'Same as device',
+      de: 'Deutsch',
+      en: 'English',
+    },
+    languageNote: 'The questions stay in German, as in the exam.',
+    haptics: 'Haptics',
+    hapticsDescription: 'Light feedback on Check',
+  },
+  backup: {
+    title: 'Backup',
+    description: 'Save or transfer your progress',
+    export: 'Export backup',
+    pickFile: 'Choose a file',
+    exportCard: {
+      title: 'Save your progress',
+      subtitle: 'It otherwise exists only on this device',
+      points: [
+        'Included: answers, simulations, bookmarks and your study plan.',
+        'Not included: your purchase and the questions themselves.',
+      ],
+    },
+    importTitle: 'Import a backup',
+    importExplanation:
+      'Importing replaces the progress on this device. You see what the file holds first.',
+    steps: {
+      exporting: 'Creating the backup …',
+      reading: 'Checking the file …',
+      importing: 'Importing …',
+    },
+    preview: {
+      title: 'Import this backup?',
+      message: 'The backup from {{date}} holds:',
+      answers_one: '{{count}} answer',
+      answers_other: '{{count, number}} answers',
+      simulations_one: '{{count}} simulation',
+      simulations_other: '{{count, number}} simulations',
+      bookmarks_one: '{{count}} bookmark',
+      bookmarks_other: '{{count, number}} bookmarks',
+      warning_one: 'It replaces your current progress of one answer.',
+      warning_other: 'It replaces your current progress of {{count, number}} answers.',
+      confirm: 'Replace progress',
+    },
+    imported: {
+      title: 'Backup imported',
+      message: 'You can pick up where you left off.',
+    },
+    unchanged: 'Your progress is unchanged.',
+    failures: {
+      tooLarge: 'The file is larger than 50 MB.',
+      truncated: 'The file is incomplete. Transfer it again.',
+      foreign: 'The file is not a Vierfeld backup.',
+      newer: 'The backup comes from a newer version. Update the app.',
+      damaged: 'The backup holds damaged entries.',
+      readFailed: 'The file could not be opened.',
+      writeFailed: 'The import could not be saved. Free up storage.',
+      exportFailed: 'The backup could not be created. Check your free storage.',
+    },
+  },
+  imprint: {
+    title: 'Imprint',
+    description: 'Provider and contact',
+    provider: 'Provider',
+    email: 'Email',
+  },
+  licenses: {
+    title: 'Licences',
+    description: 'Open-source software in this app',
+  },
+  privacy: {
+    title: 'Privacy',
+    description: 'No account, no tracking',
+    controller: 'Controller',
+    cards: {
+      device: {
+        title: 'On your device',
+        subtitle: 'No account, no ads, no analytics',
+        points: [
+          'Progress: the app stores answers, simulations, bookmarks and settings only on your device. We do not receive them.',
+          'Reminders: they are created on the device, without a push service.',
+          'Free version: it contacts our server only once you open the purchase page or a purchase is pending.',
+        ],
+      },
+      purchase: {
+        title: 'When you buy',
+        subtitle: 'To perform the contract, Art. 6(1)(b) GDPR',
+        points: [
+          'Payment: Apple or Google handles it under their terms. We see neither your name nor your payment details.',
+          'Verification: our server receives the order ID and the receipt and verifies them, for Google Play by asking Google.',
+          'Retention: we keep hashes of these details and the purchase status for as long as the purchase can be restored. Your IP address serves only the transfer and, briefly, abuse protection.',
+          'Afterwards: the full version asks for new questions and the purchase status at most once a week.',
+        ],
+      },
+      sharing: {
+        title: 'When you share something',
+        subtitle: 'Only at your request',
+        points: [
+          'Backup: you decide where the file goes. On iPhone and iPad, your device backup may also hold app data.',
+          'Reporting a question: we use your email only to handle the report.',
+        ],
+      },
+      rights: {
+        title: 'Your rights',
+        subtitle: 'Art. 15 to 21 and 77 GDPR',
+        points: [
+          'You can request access, rectification, erasure, restriction and portability, and object to processing. Please state your order ID.',
+          'You can complain to a data protection authority.',
+        ],
+      },
+    },
+  },
+};

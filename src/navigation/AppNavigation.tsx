@@ -1,0 +1,72 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { hide as hideSplashScreen } from 'expo-splash-screen';
+import type { ReactNode } from 'react';
+
+import { useColors } from '../hooks/useTheme';
+import { BackupScreen } from '../screens/BackupScreen';
+import { BookmarksScreen } from '../screens/BookmarksScreen';
+import { FieldScreen } from '../screens/FieldScreen';
+import { ImprintScreen } from '../screens/ImprintScreen';
+import { InfoScreen } from '../screens/InfoScreen';
+import { LawScreen } from '../screens/LawScreen';
+import { LegalReferenceScreen } from '../screens/LegalReferenceScreen';
+import { LegalSectionScreen } from '../screens/LegalSectionScreen';
+import { LicensesScreen } from '../screens/LicensesScreen';
+import { MistakesScreen } from '../screens/MistakesScreen';
+import { PrivacyScreen } from '../screens/PrivacyScreen';
+import { QuestionScreen } from '../screens/QuestionScreen';
+import { RestoreScreen } from '../screens/RestoreScreen';
+import { SearchScreen } from '../screens/SearchScreen';
+import { SetSummaryScreen } from '../screens/SetSummaryScreen';
+import { SettingsScreen } from '../screens/SettingsScreen';
+import { SimulationResultScreen } from '../screens/SimulationResultScreen';
+import { SimulationRunnerScreen } from '../screens/SimulationRunnerScreen';
+import { StudyPlanScreen } from '../screens/StudyPlanScreen';
+import { TaskReviewScreen } from '../screens/TaskReviewScreen';
+import { TopicScreen } from '../screens/TopicScreen';
+import { UnlockScreen } from '../screens/UnlockScreen';
+import { MainTabs } from './MainTabs';
+import type { StackParams } from './types';
+
+const Stack = createNativeStackNavigator<StackParams>();
+
+export function AppNavigation(): ReactNode {
+  const { background } = useColors();
+  const theme = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background } };
+  return (
+    <NavigationContainer
+      theme={theme}
+      documentTitle={{ enabled: false }}
+      onReady={hideSplashScreen}
+    >
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="Tabs" component={MainTabs} />
+        <Stack.Group screenOptions={{ animation: 'fade_from_bottom' }}>
+          <Stack.Screen name="Question" component={QuestionScreen} />
+          <Stack.Screen name="SimulationRunner" component={SimulationRunnerScreen} />
+          <Stack.Screen name="Unlock" component={UnlockScreen} />
+          <Stack.Screen name="SetSummary" component={SetSummaryScreen} />
+          <Stack.Screen name="SimulationResult" component={SimulationResultScreen} />
+        </Stack.Group>
+        <Stack.Screen name="TaskReview" component={TaskReviewScreen} />
+        <Stack.Screen name="Mistakes" component={MistakesScreen} />
+        <Stack.Screen name="Bookmarks" component={BookmarksScreen} />
+        <Stack.Screen name="StudyPlan" component={StudyPlanScreen} />
+        <Stack.Screen name="Field" component={FieldScreen} />
+        <Stack.Screen name="Topic" component={TopicScreen} />
+        <Stack.Screen name="Search" component={SearchScreen} />
+        <Stack.Screen name="LegalReference" component={LegalReferenceScreen} />
+        <Stack.Screen name="Law" component={LawScreen} />
+        <Stack.Screen name="LegalSection" component={LegalSectionScreen} />
+        <Stack.Screen name="Info" component={InfoScreen} />
+        <Stack.Screen name="Restore" component={RestoreScreen} />
+        <Stack.Screen name="Settings" component={SettingsScreen} />
+        <Stack.Screen name="Backup" component={BackupScreen} />
+        <Stack.Screen name="Privacy" component={PrivacyScreen} />
+        <Stack.Screen name="Imprint" component={ImprintScreen} />
+        <Stack.Screen name="Licenses" component={LicensesScreen} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

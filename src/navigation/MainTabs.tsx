@@ -1,0 +1,24 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import type { ReactNode } from 'react';
+
+import { HomeScreen } from '../screens/HomeScreen';
+import { MoreScreen } from '../screens/MoreScreen';
+import { PracticeSetupScreen } from '../screens/PracticeSetupScreen';
+import { SimulationSetupScreen } from '../screens/SimulationSetupScreen';
+import { StatisticsScreen } from '../screens/StatisticsScreen';
+import { TabBar } from './TabBar';
+import type { TabParams } from './types';
+
+const Tab = createBottomTabNavigator<TabParams>();
+
+export function MainTabs(): ReactNode {
+  return (
+    <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
+      <Tab.Screen name="Home" component={HomeScreen} />
+      <Tab.Screen name="PracticeSetup" component={PracticeSetupScreen} />
+      <Tab.Screen name="SimulationSetup" component={SimulationSetupScreen} />
+      <Tab.Screen name="Statistics" component={StatisticsScreen} />
+      <Tab.Screen name="More" component={MoreScreen} />
+    </Tab.Navigator>
+  );
+}

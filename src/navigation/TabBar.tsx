@@ -1,0 +1,88 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Icon } from '../components/ui/Icon';
+import { layout } from '../components/ui/Layout';
+import { Text } from '../components/ui/Text';
+import { Touchable } from '../components/ui/Touchable';
+import { RADIUS, SPACING } from '../constants/theme';
+import { createStylesHook } from '../hooks/useTheme';
+import type { TabParams } from './types';
+
+const TABS = [
+  { name: 'Home', icon: 'home', labelKey: 'home.title' },
+  { name: 'PracticeSetup', icon: 'albums', labelKey: 'practice.title' },
+  { name: 'SimulationSetup', icon: 'stopwatch', labelKey: 'simulation.title' },
+  { name: 'Statistics', icon: 'bar-chart', labelKey: 'statistics.title' },
+  { name: 'More', icon: 'menu', labelKey: 'more.title' },
+] as const;
+
+const RAISED_TAB: keyof TabParams = 'SimulationSetup';
+const ICON_SIZE = 24;
+const RAISED_SIZE = 58;
+
+export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
+      <View role="tablist" style={[layout.contentColumn, styles.tabs]}>
+        {TABS.map(({ name, icon, labelKey }) => {
+          const isSelected = state.routeNames[state.index] === name;
+          const iconName = isSelected ? icon : (`${icon}-outline` as const);
+          const color = isSelected ? 'primaryText' : 'textHint';
+          return (
+            <Touchable
+              key={name}
+              role="tab"
+              label={t(labelKey)}
+              aria-selected={isSelected}
+              onPress={() => navigation.navigate(name)}
+              style={styles.tab}
+            >
+              {name === RAISED_TAB ? (
+                <View style={[layout.centered, styles.raised, isSelected && styles.raisedSelected]}>
+                  <Icon
+                    name={iconName}
+                    color={isSelected ? 'onPrimary' : 'primaryText'}
+                    size={ICON_SIZE}
+                  />
+                </View>
+              ) : (
+                <Icon name={iconName} color={color} size={ICON_SIZE} />
+              )}
+              <Text variant="tab" color={color} allowFontScaling={false}>
+                {t(labelKey)}
+              </Text>
+            </Touchable>
+          );
+        })}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  bar: { borderTopWidth: 1, borderTopColor: colors.border, backgroundColor: colors.surface },
+  tabs: { flexDirection: 'row', paddingHorizontal: 0 },
+  tab: {
+    flex: 1,
+    height: 58,
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    gap: 2,
+    paddingBottom: SPACING.sm,
+  },
+  raised: {
+    width: RAISED_SIZE,
+    height: RAISED_SIZE,
+    marginBottom: -3,
+    borderRadius: RADIUS.full,
+    borderWidth: 3,
+    borderColor: colors.surface,
+    backgroundColor: colors.primaryBackground,
+  },
+  raisedSelected: { backgroundColor: colors.primary },
+}));

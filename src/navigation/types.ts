@@ -1,0 +1,42 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+import type { TaskFilter } from '../domain/simulationResult';
+import type { FinishedSimulation, PracticeSet } from '../schemas/progress';
+import type { Field } from '../schemas/question';
+
+export type TabParams = {
+  Home: undefined;
+  PracticeSetup: undefined;
+  SimulationSetup: undefined;
+  Statistics: undefined;
+  More: undefined;
+};
+
+export type StackParams = {
+  Tabs: NavigatorScreenParams<TabParams>;
+  Question: undefined;
+  SetSummary: { set: PracticeSet };
+  SimulationRunner: undefined;
+  SimulationResult: { simulationId: string };
+  TaskReview: { session: FinishedSimulation; filter: TaskFilter; questionId: string };
+  Mistakes: undefined;
+  Bookmarks: undefined;
+  StudyPlan: undefined;
+  Field: { field: Field };
+  Topic: { topicId: string };
+  Search: undefined;
+  LegalReference: undefined;
+  Law: { law: string };
+  LegalSection: { citation: string };
+  Info: undefined;
+  Unlock: undefined;
+  Restore: undefined;
+  Settings: undefined;
+  Backup: undefined;
+  Privacy: undefined;
+  Imprint: undefined;
+  Licenses: undefined;
+};
+
+export type ScreenProps<Name extends keyof StackParams> = NativeStackScreenProps<StackParams, Name>;
