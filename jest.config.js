@@ -24,6 +24,7 @@ module.exports = {
     {
       displayName: 'node',
       testEnvironment: 'node',
+      setupFilesAfterEnv: ['<rootDir>/test/setupPropertyTests.ts'],
       testMatch: ['<rootDir>/{src,server,scripts,dev,config,test}/**/*.test.ts'],
       testPathIgnorePatterns: ['/node_modules/', '\\.database\\.test\\.ts$'],
     },

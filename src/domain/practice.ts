@@ -55,9 +55,9 @@ function continueSequence(
   cursor: string | null,
 ): Question[] {
   const startIndex = allQuestions.findIndex(({ id }) => id === cursor) + 1;
-  const matchSet = new Set(matches);
+  const matchIds = new Set(matches.map(({ id }) => id));
   return [...allQuestions.slice(startIndex), ...allQuestions.slice(0, startIndex)].filter(
-    (question) => matchSet.has(question),
+    ({ id }) => matchIds.has(id),
   );
 }
 

@@ -1,0 +1,23 @@
+import { createQuestion } from '../../test/packFixture';
+import { parseClozeLines } from './cloze';
+
+const parseText = (text) =>
+  parseClozeLines(createQuestion({ type: 'CLOZE', stem: `Prompt\n${text}` }));
+
+test('punctuation stays attached to its gap', () => {
+  expect(parseText('Es gilt „{{term}}“. Ende')).toEqual([
+    [
+      { kind: 'text', text: 'Es gilt' },
+      { kind: 'gap', gapIndex: 1, prefix: '„', suffix: '“.' },
+      { kind: 'text', text: 'Ende' },
+    ],
+  ]);
+});
+
+test('two gaps in one word are both found', () => {
+  expect(parseText('{{hours}}:{{term}}')[0].map((segment) => segment.gapIndex)).toEqual([0, 1]);
+});
+
+test('each line of a matching task is separate', () => {
+  expect(parseText('A: {{hours}}\n\nB: {{term}}')).toHaveLength(2);
+});

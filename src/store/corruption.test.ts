@@ -1,0 +1,79 @@
+import { createFreePack } from '../../test/packFixture';
+import {
+  createUnlockedServices,
+  launchStores,
+  practiseQuestions,
+  startAnsweredSimulation,
+} from '../../test/storeActions';
+import { APP_KEYS, UNREADABLE_KEY_PREFIX } from '../storage/keys';
+
+const { questions } = createFreePack();
+let services;
+let intactValues;
+
+beforeAll(async () => {
+  const app = await launchStores(await createUnlockedServices());
+  await app.progress.resetProgress();
+  app.settings.updateSettings({ theme: 'light' });
+  app.progress.addBookmark(questions[0].id);
+  for (let round = 0; round < 4; round += 1) await practiseQuestions(app, questions);
+  startAnsweredSimulation(app, 5);
+  app.simulation.submitSimulation();
+  await app.progress.saveSnapshot();
+  startAnsweredSimulation(app, 2);
+  app.practice.startSet([{ questionId: questions[0].id }]);
+  await app.flushWrites();
+  services = app.services;
+  intactValues = new Map(services.keyValueStore.values);
+});
+
+/** Launches with `corruptedValue` under `key`, and then reads everything through an export. */
+async function launchCorrupted(key, corruptedValue) {
+  const { values } = services.keyValueStore;
+  values.clear();
+  intactValues.forEach((value, otherKey) => values.set(otherKey, value));
+  values.set(key, corruptedValue);
+  const app = await launchStores(services);
+  const exported = await app.progress.exportProgress();
+  await app.flushWrites();
+  return { app, exported, values };
+}
+
+describe.each([
+  ['truncated', (value) => `${value.slice(0, value.length / 2)}\u0000`],
+  ['of another shape', () => '{"unexpected":[null]}'],
+  ['empty', () => ''],
+])('with any one stored value %s', (_description, corruptValue) => {
+  test('the app starts, and every other value is untouched', async () => {
+    for (const [key, value] of intactValues) {
+      const { values } = await launchCorrupted(key, corruptValue(value));
+      const otherEntries = [...intactValues].filter(([otherKey]) => otherKey !== key);
+      expect([...values]).toEqual(expect.arrayContaining(otherEntries));
+    }
+  });
+
+  test('only the attempts in that value are missing', async () => {
+    for (const [key, value] of intactValues) {
+      const { exported } = await launchCorrupted(key, corruptValue(value));
+      const lostCount = key.includes(':attempts:') ? JSON.parse(value).length : 0;
+      expect(exported.attempts).toHaveLength(125 - lostCount);
+    }
+  });
+
+  test('it is reported and preserved, unless it is the snapshot cache', async () => {
+    for (const [key, value] of intactValues) {
+      const { app, values } = await launchCorrupted(key, corruptValue(value));
+      const preservedValues = [...values]
+        .filter(([name]) => name.startsWith(UNREADABLE_KEY_PREFIX))
+        .map(([, text]) => text);
+      const isUserData = !key.endsWith(':snapshot');
+      expect(app.storageStatus.getState().hasUnreadableValue).toBe(isUserData);
+      expect(preservedValues).toEqual(isUserData ? [corruptValue(value)] : []);
+    }
+  });
+});
+
+test('a generation pointer without data does not delete the progress', async () => {
+  const { exported } = await launchCorrupted(APP_KEYS.generation, '7');
+  expect(exported.attempts).toHaveLength(125);
+});

@@ -1,0 +1,168 @@
+import * as fc from 'fast-check';
+
+import { createTestAttempt } from '../../test/answers';
+import { createFakeServices } from '../../test/fakeServices';
+import { createFreePack } from '../../test/packFixture';
+import {
+  createUnlockedServices,
+  launchStores,
+  practiseQuestions,
+  restartStores,
+  startAnsweredSimulation,
+} from '../../test/storeActions';
+import { parseBackup, serializeBackup } from '../domain/backup';
+import { DEFAULT_STUDY_GOAL } from '../domain/studyPlan';
+import { NewerStorageVersionError } from '../storage/deviceStorage';
+import { APP_KEYS } from '../storage/keys';
+
+const { questions } = createFreePack();
+
+function createProgressData(attemptCount) {
+  const attempts = Array.from({ length: attemptCount }, () => createTestAttempt());
+  return { studyGoal: DEFAULT_STUDY_GOAL, bookmarks: [], simulations: [], attempts };
+}
+
+async function launchWithHistory(attemptCount) {
+  const app = await launchStores();
+  await app.progress.replaceProgress(createProgressData(attemptCount));
+  return app;
+}
+
+describe.each([0, 49, 50, 5049])('with %i attempts', (attemptCount) => {
+  test('Check is one write of less than 16 KB', async () => {
+    const app = await launchWithHistory(attemptCount);
+    app.practice.startSet([{ questionId: questions[0].id }]);
+    await app.flushWrites();
+    const setItem = jest.spyOn(app.services.keyValueStore, 'setItem');
+    await app.practice.checkAnswer(questions[0], ['a']);
+    expect(setItem).toHaveBeenCalledTimes(1);
+    expect(setItem.mock.calls[0][1].length).toBeLessThan(16_000);
+  });
+
+  test('a launch reads one chunk of the log', async () => {
+    const app = await launchWithHistory(attemptCount);
+    const getItem = jest.spyOn(app.services.keyValueStore, 'getItem');
+    await restartStores(app);
+    expect(getItem.mock.calls.filter(([key]) => key.includes(':attempts:'))).toHaveLength(1);
+  });
+});
+
+test('a launch replays the attempts after the snapshot', async () => {
+  const app = await launchWithHistory(45);
+  await practiseQuestions(app, questions);
+  expect((await restartStores(app)).progress.getState()).toEqual(app.progress.getState());
+});
+
+describe('a failed write', () => {
+  let app;
+  beforeEach(async () => {
+    app = await launchStores();
+    app.services.keyValueStore.isFull = true;
+    await practiseQuestions(app, questions.slice(0, 3));
+  });
+
+  test('is reported', () => {
+    expect(app.storageStatus.getState().hasFailedWrite).toBe(true);
+  });
+
+  test('loses nothing once a retry succeeds', async () => {
+    app.services.keyValueStore.isFull = false;
+    expect((await restartStores(app)).progress.getState().summary.attemptCount).toBe(3);
+  });
+});
+
+test('a newer storage version is refused without a write', async () => {
+  const services = createFakeServices();
+  services.keyValueStore.values.set(APP_KEYS.version, '2');
+  await expect(launchStores(services)).rejects.toThrow(NewerStorageVersionError);
+  expect([...services.keyValueStore.values]).toEqual([[APP_KEYS.version, '2']]);
+});
+
+describe('a reset', () => {
+  let app;
+  beforeEach(async () => {
+    app = await launchStores(await createUnlockedServices());
+    await practiseQuestions(app, questions);
+    app.progress.addBookmark(questions[0].id);
+    startAnsweredSimulation(app, 3);
+    await app.progress.resetProgress();
+    app = await restartStores(app);
+  });
+
+  test('gives the progress of a new installation', async () => {
+    expect(app.progress.getState()).toEqual((await launchStores()).progress.getState());
+  });
+
+  test('leaves no answer in storage', () => {
+    expect([...app.services.keyValueStore.values.values()].join()).not.toContain(questions[0].id);
+  });
+
+  test('keeps the entitlement and the pack', () => {
+    expect([
+      app.entitlements.getState().entitlement.fullUnlocked,
+      app.content.getState().catalog.tier,
+    ]).toEqual([true, 'FULL']);
+  });
+});
+
+test('a failed import changes nothing', async () => {
+  const app = await launchWithHistory(10);
+  const { keyValueStore } = app.services;
+  const storedValues = new Map(keyValueStore.values);
+  const { setItem } = keyValueStore;
+  keyValueStore.setItem = (key, value) =>
+    key.endsWith(':attempts:2') ? Promise.reject(new Error('full')) : setItem(key, value);
+  await expect(app.progress.replaceProgress(createProgressData(200))).rejects.toThrow('full');
+  expect(keyValueStore.values).toEqual(storedValues);
+});
+
+test('progress on locked questions survives an import and an export on the free tier', async () => {
+  const app = await launchStores();
+  const data = {
+    ...createProgressData(0),
+    bookmarks: ['HF3-300'],
+    attempts: [createTestAttempt({ questionId: 'HF3-300' })],
+  };
+  await app.progress.replaceProgress(data);
+  expect(await app.progress.exportProgress()).toEqual(data);
+});
+
+test('a backup holds neither the entitlement nor question text', async () => {
+  const app = await launchStores(await createUnlockedServices());
+  await practiseQuestions(app, questions);
+  expect(serializeBackup(await app.progress.exportProgress(), new Date())).not.toMatch(
+    /ORDER-1|ABCD-EFGH|Fragetext|Erklärung/,
+  );
+});
+
+test('export, reset and import give identical statistics, bookmarks, history and due dates', async () => {
+  const studyDays = fc.array(
+    fc.record({
+      practised: fc.shuffledSubarray(questions),
+      isCorrect: fc.boolean(),
+      bookmarked: fc.constantFrom(...questions),
+      correctTaskCount: fc.nat(10),
+      isSubmitted: fc.boolean(),
+      dayOffset: fc.integer({ min: -2, max: 20 }),
+    }),
+  );
+  await fc.assert(
+    fc.asyncProperty(studyDays, async (days) => {
+      const app = await launchStores();
+      for (const day of days) {
+        app.services.clock.advanceDays(day.dayOffset);
+        await practiseQuestions(app, day.practised, day.isCorrect);
+        app.progress.addBookmark(day.bookmarked.id);
+        startAnsweredSimulation(app, day.correctTaskCount);
+        if (day.isSubmitted) app.simulation.submitSimulation();
+        else app.simulation.pauseSimulation();
+      }
+      const expectedProgress = app.progress.getState();
+      const fileText = serializeBackup(await app.progress.exportProgress(), new Date());
+      await app.progress.resetProgress();
+      await app.progress.replaceProgress(parseBackup(fileText).backup);
+      expect(app.progress.getState()).toEqual(expectedProgress);
+    }),
+    { numRuns: 30 },
+  );
+});

@@ -1,0 +1,203 @@
+import { STUB_ORDER_ID, STUB_PURCHASE_TOKEN, STUB_RESTORE_CODE } from '../../test/backendStub';
+import { relaunchAndSynchronize, setUpBackend } from '../../test/onlineServices';
+import { launchStores, startAnsweredSimulation } from '../../test/storeActions';
+import { BackendError } from '../services/backendClient';
+import { BillingError } from '../services/billing';
+
+const OWNED_PURCHASE = { orderId: null, token: STUB_PURCHASE_TOKEN, state: 'purchased' };
+const backend = setUpBackend();
+let app;
+let services;
+
+const getQuestionCount = (stores) => stores.content.getState().catalog.questions.length;
+const getStatus = (stores = app) => stores.purchase.getState().status;
+
+beforeEach(async () => {
+  services = backend.createOnlineServices();
+  app = await launchStores(services);
+  await app.flushWrites();
+});
+
+describe('buying', () => {
+  test('installs the full pack', async () => {
+    await app.purchase.buyFullVersion();
+    expect(getQuestionCount(app)).toBe(1000);
+  });
+
+  test("stores the backend's order ID when the store gives none", async () => {
+    await app.purchase.buyFullVersion();
+    expect(app.entitlements.getState().entitlement).toMatchObject({
+      orderId: STUB_ORDER_ID,
+      restoreCode: STUB_RESTORE_CODE,
+    });
+  });
+
+  test('installs the first full pack even while a simulation is open', async () => {
+    startAnsweredSimulation(app, 1);
+    await app.purchase.buyFullVersion();
+    expect(getQuestionCount(app)).toBe(1000);
+  });
+
+  test('opens the store once for a double tap, and not again once unlocked', async () => {
+    const buy = jest.spyOn(services.billing, 'buy');
+    await Promise.all([app.purchase.buyFullVersion(), app.purchase.buyFullVersion()]);
+    await app.purchase.buyFullVersion();
+    expect(buy).toHaveBeenCalledTimes(1);
+  });
+
+  test('changes nothing when cancelled', async () => {
+    const storedValues = new Map(services.keyValueStore.values);
+    jest.spyOn(services.billing, 'buy').mockResolvedValue({ status: 'cancelled' });
+    await app.purchase.buyFullVersion();
+    expect([getStatus(), services.keyValueStore.values]).toEqual(['cancelled', storedValues]);
+  });
+
+  test('restores a product that is already owned', async () => {
+    services.billing.ownedPurchase = OWNED_PURCHASE;
+    await app.purchase.buyFullVersion();
+    expect(getQuestionCount(app)).toBe(1000);
+  });
+
+  test('does not finish the transaction while the entitlement cannot be stored', async () => {
+    services.keyValueStore.isFull = true;
+    await app.purchase.buyFullVersion();
+    expect(services.billing.isFinished).toBe(false);
+  });
+});
+
+describe('an app that is killed', () => {
+  /** Resolves at call `callIndex` of the method, which then never returns. */
+  function blockAtCall(service, methodName, callIndex) {
+    const original = service[methodName];
+    const spy = jest.spyOn(service, methodName);
+    for (let index = 0; index < callIndex; index += 1) spy.mockImplementationOnce(original);
+    return new Promise((resolve) => spy.mockImplementationOnce(() => new Promise(resolve)));
+  }
+
+  test.each([
+    ['after the payment', 'backendClient', 'verifyPurchase', 0],
+    ['after the verification', 'keyValueStore', 'setItem', 0],
+    ['after storing the entitlement', 'billing', 'finishPurchase', 0],
+    ['after finishing the transaction', 'backendClient', 'getPackCatalog', 0],
+    ['after fetching the metadata', 'backendClient', 'getPackRange', 0],
+    ['during the download', 'backendClient', 'getPackRange', 3],
+    ['after the download', 'packFileStore', 'readBytes', 0],
+    ['after validating the pack', 'keyValueStore', 'setItem', 1],
+    ['after the installation', 'packFileStore', 'listFiles', 0],
+  ])('%s is unlocked at the next launch', async (_step, serviceName, methodName, callIndex) => {
+    const blocked = blockAtCall(services[serviceName], methodName, callIndex);
+    void app.purchase.buyFullVersion();
+    await blocked;
+
+    const relaunched = await launchStores(services);
+    await relaunched.purchase.synchronizePurchase();
+    expect([getQuestionCount(relaunched), services.billing.isFinished]).toEqual([1000, true]);
+  });
+});
+
+describe.each(['network', 'server', 'refused'])('after a verification failed as %s', (reason) => {
+  beforeEach(async () => {
+    jest
+      .spyOn(services.backendClient, 'verifyPurchase')
+      .mockRejectedValueOnce(new BackendError(reason, 'failure'));
+    await app.purchase.buyFullVersion();
+  });
+
+  test('the purchase is pending and unlocks nothing', () => {
+    expect([getStatus(), app.entitlements.getState().entitlement]).toEqual([
+      'verificationPending',
+      null,
+    ]);
+  });
+
+  test('the next launch retries it', async () => {
+    expect(getQuestionCount(await relaunchAndSynchronize(app))).toBe(1000);
+  });
+
+  test('it stops being pending when the store no longer reports it', async () => {
+    services.billing.ownedPurchase = null;
+    await app.purchase.synchronizePurchase();
+    expect(getStatus()).toBe('idle');
+  });
+});
+
+test('a pending payment is not sent for verification', async () => {
+  const verifyPurchase = jest.spyOn(services.backendClient, 'verifyPurchase');
+  services.billing.ownedPurchase = { ...OWNED_PURCHASE, state: 'pending' };
+  await app.purchase.synchronizePurchase();
+  expect([getStatus(), verifyPurchase.mock.calls]).toEqual(['paymentPending', []]);
+});
+
+test('a refunded purchase unlocks nothing', async () => {
+  await backend.stub.refundOrder();
+  await app.purchase.buyFullVersion();
+  expect([getStatus(), getQuestionCount(app)]).toEqual(['refunded', 30]);
+});
+
+test('a free-tier launch calls no backend', async () => {
+  const spies = Object.keys(services.backendClient).map((name) =>
+    jest.spyOn(services.backendClient, name),
+  );
+  services.clock.advanceDays(30);
+  await relaunchAndSynchronize(app);
+  expect(spies.flatMap((spy) => spy.mock.calls)).toEqual([]);
+});
+
+describe('the offer', () => {
+  test("has the store's price", async () => {
+    await app.purchase.loadOffer();
+    expect(app.purchase.getState().offer).toEqual({ status: 'ready', price: '9,99 €' });
+  });
+
+  test.each([
+    ['offline', 'backendClient', 'getPackCatalog', new BackendError('network', 'timeout')],
+    ['offline', 'billing', 'getPrice', new BillingError('network', 'timeout')],
+    ['unavailable', 'billing', 'getPrice', new BillingError('unavailable', 'restricted')],
+  ])('is %s when %s.%s fails', async (status, serviceName, methodName, error) => {
+    jest.spyOn(services[serviceName], methodName).mockRejectedValue(error);
+    await app.purchase.loadOffer();
+    expect(app.purchase.getState().offer).toEqual({ status });
+  });
+});
+
+describe('restoring', () => {
+  test('from the store account installs the full pack', async () => {
+    services.billing.ownedPurchase = OWNED_PURCHASE;
+    await app.purchase.restoreFromStore();
+    expect(getQuestionCount(app)).toBe(1000);
+  });
+
+  test('from an account without the product says so', async () => {
+    await app.purchase.restoreFromStore();
+    expect(getStatus()).toBe('nothingToRestore');
+  });
+
+  test('with a code ignores case, surrounding spaces, and spaces or dashes', async () => {
+    const installed = new Promise((resolve) =>
+      app.content.subscribe(({ download }) => download.status === 'idle' && resolve()),
+    );
+    await app.purchase.restoreWithCode(
+      ` ${STUB_ORDER_ID.toLowerCase()} `,
+      ` ${STUB_RESTORE_CODE.toLowerCase().replace(/-/g, ' – ')}\n`,
+    );
+    await installed;
+    expect(getQuestionCount(app)).toBe(1000);
+  });
+
+  test.each([
+    ['refused', 'refused'],
+    ['notFound', 'refused'],
+    ['network', 'retry'],
+    ['server', 'retry'],
+  ])('with a backend error %s gives %s', async (reason, expected) => {
+    jest
+      .spyOn(services.backendClient, 'restorePurchase')
+      .mockRejectedValue(new BackendError(reason, 'failure'));
+    expect(await app.purchase.restoreWithCode(STUB_ORDER_ID, STUB_RESTORE_CODE)).toBe(expected);
+  });
+
+  test('a refunded order fails', async () => {
+    await backend.stub.refundOrder();
+    expect(await app.purchase.restoreWithCode(STUB_ORDER_ID, STUB_RESTORE_CODE)).toBe('refunded');
+  });
+});

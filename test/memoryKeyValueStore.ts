@@ -1,0 +1,17 @@
+export function createMemoryKeyValueStore(values = new Map<string, string>()) {
+  const store = {
+    values,
+    /** While true, writes reject as they do on a full disk. */
+    isFull: false,
+    getItem: async (key: string) => values.get(key) ?? null,
+    getAllKeys: async () => [...values.keys()],
+    async setItem(key: string, value: string) {
+      if (store.isFull) throw new Error('database or disk is full');
+      values.set(key, value);
+    },
+    async multiRemove(keys: readonly string[]) {
+      keys.forEach((key) => values.delete(key));
+    },
+  };
+  return store;
+}

@@ -1,0 +1,68 @@
+import { randomUUID } from 'node:crypto';
+
+import { createAttempt } from '../src/domain/attempt';
+import { MS_PER_DAY } from '../src/domain/localDate';
+import { EMPTY_SUMMARY } from '../src/domain/progressSummary';
+import { createSeededRandom } from '../src/domain/random';
+import { createSimulation } from '../src/domain/simulationDraw';
+import { scoreSimulation } from '../src/domain/simulationResult';
+import { DEFAULT_STUDY_GOAL } from '../src/domain/studyPlan';
+import type { ProgressData } from '../src/schemas/backup';
+import type { Question } from '../src/schemas/question';
+import { createWrongAnswer } from './answers';
+
+const ATTEMPTS_PER_DAY = 100;
+const ATTEMPTS_PER_SET = 50;
+
+interface SampleOptions {
+  questions: Question[];
+  attemptCount: number;
+  simulationCount: number;
+  /** The history ends on the day before. */
+  now: Date;
+}
+
+/** Generates the seeded history of a learner who improves from 55 % to 85 % correct. */
+export function createSampleProgress({
+  questions,
+  attemptCount,
+  simulationCount,
+  now,
+}: SampleOptions): ProgressData {
+  const random = createSeededRandom(`sample-${attemptCount}`);
+  const dayCount = Math.ceil(attemptCount / ATTEMPTS_PER_DAY);
+  const pickQuestion = () => questions[Math.floor(random() * questions.length)]!;
+  const getDate = (fraction: number) =>
+    new Date(now.getTime() - Math.ceil((1 - fraction) * dayCount) * MS_PER_DAY);
+  const createAnswer = (question: Question, fraction: number) =>
+    random() < 0.55 + 0.3 * fraction ? question.correct : createWrongAnswer(question);
+
+  let sessionId = '';
+  const attempts = Array.from({ length: attemptCount }, (_, index) => {
+    if (index % ATTEMPTS_PER_SET === 0) sessionId = randomUUID();
+    const question = pickQuestion();
+    const fraction = index / attemptCount;
+    return createAttempt(question, createAnswer(question, fraction), {
+      id: randomUUID(),
+      sessionId,
+      source: 'PRACTICE',
+      date: getDate(fraction),
+    });
+  });
+
+  const simulations = Array.from({ length: simulationCount }, (_, index) => {
+    const fraction = index / simulationCount;
+    const date = getDate(fraction);
+    const session = createSimulation({ kind: 'STANDARD' }, questions, `simulation-${index}`, date);
+    const tasks = questions.filter(({ id }) => session.questionIds.includes(id));
+    const answers = Object.fromEntries(
+      tasks.map((task) => [task.id, createAnswer(task, fraction)]),
+    );
+    const context = { summary: EMPTY_SUMMARY, history: [], date, createId: randomUUID };
+    const result = scoreSimulation({ ...session, answers, remainingSec: 1700 }, tasks, context);
+    return { ...result, sequenceNumber: index + 1, pendingAttempts: [] };
+  });
+
+  const bookmarks = [...new Set(Array.from({ length: 12 }, () => pickQuestion().id))];
+  return { studyGoal: DEFAULT_STUDY_GOAL, bookmarks, simulations, attempts };
+}
