@@ -155,6 +155,8 @@ topics:
     title: 'Lernziele'
     competence: '§ 3 Abs. 3 Nr. 3 AEVO'
     questionCount: 32
+    subjects:
+      - ['Handlungskompetenz']
   - id: work-assignments
     field: HF3
     title: 'Lern- und Arbeitsaufträge'

@@ -1,4 +1,4 @@
-import { create as createAxiosInstance } from 'axios';
+import { create as createAxiosInstance, isAxiosError } from 'axios';
 import Constants, { ExecutionEnvironment } from 'expo-constants';
 import { openAuthSessionAsync } from 'expo-web-browser';
 import { Platform } from 'react-native';
@@ -23,8 +23,10 @@ const checkoutSchema = z.object({
 
 type Checkout = z.infer<typeof checkoutSchema>;
 
-function throwNetworkError(error: unknown): never {
-  throw new BillingError('network', `The sandbox request failed: ${String(error)}`);
+/** A backend without the sandbox routes stands for a device without in-app billing. */
+function throwBillingError(error: unknown): never {
+  const reason = isAxiosError(error) && error.status === 404 ? 'unavailable' : 'network';
+  throw new BillingError(reason, `The sandbox request failed: ${String(error)}`);
 }
 
 /** Null in the browser preview, where the popup closes itself instead of redirecting. */
@@ -95,10 +97,10 @@ export function createFakeBilling(
     const { checkoutId } = await httpClient
       .post<unknown>('/checkouts', {})
       .then((response) => checkoutIdReplySchema.parse(response.data))
-      .catch(throwNetworkError);
+      .catch(throwBillingError);
     await writeCheckout({ checkoutId, status: 'open' });
     await openCheckoutPage(`${sandboxUrl}/checkouts/${checkoutId}/page`);
-    const checkout = await fetchCheckout(checkoutId).catch(throwNetworkError);
+    const checkout = await fetchCheckout(checkoutId).catch(throwBillingError);
     const status = checkout.status === 'open' ? 'cancelled' : checkout.status;
     await writeCheckout({ ...checkout, status });
     return getPurchase(checkout);
@@ -109,7 +111,7 @@ export function createFakeBilling(
       httpClient
         .get<unknown>('/price')
         .then((response) => priceReplySchema.parse(response.data).price)
-        .catch(throwNetworkError),
+        .catch(throwBillingError),
     async buy() {
       const ownedPurchase = await getOwnedPurchase();
       if (ownedPurchase?.state === 'purchased') return { status: 'alreadyOwned' };

@@ -1,0 +1,132 @@
+import { readFile } from 'node:fs/promises';
+
+import { freePack, fullPack } from '../test/realPacks';
+import { practiseQuestions } from '../test/storeActions';
+import { answerCurrentQuestion, completeQuestion, getCurrentQuestion } from './support/answering';
+import { expect, test } from './support/fixtures';
+import {
+  buyFullVersion,
+  pickBackupFile,
+  pickExamDate,
+  startSequentialPractice,
+} from './support/flows';
+
+const probationQuestions = fullPack.questions.filter(({ topic }) => topic === 'probation');
+
+// Prepared progress is dated 8 January.
+test.beforeEach(({ page }) => page.clock.install({ time: '2027-01-09T10:00:00+01:00' }));
+
+test('the exam date sets the countdown and the daily amount', async ({ app }) => {
+  await app.launchApp();
+  await buyFullVersion(app);
+  await pickExamDate(app, '2027-02-08');
+  await app.restartApp();
+
+  await expect(app.getText('30 days until your exam')).toBeVisible();
+  await expect(app.getText('0 of 40 questions today')).toBeVisible();
+});
+
+test("today's set starts with yesterday's mistake and ends in the finished state", async ({
+  app,
+}) => {
+  const mistake = freePack.questions.at(-1)!;
+  await app.launchApp(async (stores) => {
+    stores.progress.saveValue('studyGoal', { examDate: null, dailyLimit: 10 });
+    await practiseQuestions(stores, [mistake], false);
+  });
+  await app.tapButton('Study today · 10 questions');
+  await expect(app.getText('Wrong last time')).toBeVisible();
+  expect((await getCurrentQuestion(app)).id).toBe(mistake.id);
+  for (let index = 0; index < 10; index += 1) await completeQuestion(app);
+  await app.tapButton('Home');
+
+  await expect(app.getText('Done for today')).toBeVisible();
+  await expect(app.getButton('Keep going')).toBeVisible();
+});
+
+test('a field opens its topics, and a topic its summary', async ({ app }) => {
+  await app.launchApp();
+  await app.tapRow('Conducting training');
+  await app.tapRow('Einführung und Probezeit');
+  await expect(
+    app.getText(freePack.topics.find(({ id }) => id === 'probation')!.summary[0]!),
+  ).toBeVisible();
+});
+
+test('Statistics names the weakest topic, and one tap practises it', async ({ app }) => {
+  await app.launchApp((stores) => practiseQuestions(stores, probationQuestions.slice(0, 3), false));
+  await buyFullVersion(app);
+  await app.openTab('statistics');
+  await app.tapRow('Weakest: Einführung und Probezeit');
+  await expect(app.getText(`Question 1 of ${probationQuestions.length}`)).toBeVisible();
+});
+
+for (const [query, expectedText] of [
+  ['probezeit', /Probezeit/],
+  ['Kuendigung', /Kündigung/],
+  ['§22 bbig', '§ 22 BBiG'],
+  ['zeugnis', 'Ausbildungszeugnis'],
+] as const) {
+  test(`the search finds "${query}", and its results can be practised`, async ({ app }) => {
+    await app.launchApp();
+    await app.tapButton('Search');
+    await app.typeText('Search', query);
+    await expect(app.getText(expectedText).first()).toBeVisible();
+    await app.tapButton(/^Practise \d+ questions?$/);
+    await expect(app.getText(/^Question 1 of/)).toBeVisible();
+  });
+}
+
+test('the legal reference leads from a section to its questions', async ({ app }) => {
+  await app.launchApp();
+  await app.openFromMore('Legal reference');
+  await app.tapRow('AEVO');
+  await app.tapRow('§ 3 AEVO');
+  await app.tapButton(/^Practise \d+ questions?$/);
+  expect((await getCurrentQuestion(app)).legalRefs).toContainEqual(
+    expect.stringMatching(/^§ 3 .*AEVO$/),
+  );
+});
+
+test('an exported backup restores the progress on an empty device', async ({ app, page }) => {
+  await app.launchApp((stores) => practiseQuestions(stores, freePack.questions.slice(0, 5), false));
+  await app.openFromMore('Backup');
+  const download = page.waitForEvent('download');
+  await app.tapButton('Export backup');
+  const content = await readFile(await (await download).path(), 'utf8');
+
+  await app.launchApp();
+  await app.openFromMore('Backup');
+  await pickBackupFile(app, content);
+  await expect(app.getText('5 answers')).toBeVisible();
+  await app.tapButton('Replace progress');
+  await expect(app.getText('Backup imported')).toBeVisible();
+  await app.restartApp();
+  await expect(app.getButton('5 mistakes')).toBeVisible();
+});
+
+test('the reminder is scheduled for each day before the exam', async ({ app, page }) => {
+  await app.launchApp();
+  await app.openFromMore('Study plan');
+  await pickExamDate(app, '2027-01-11');
+  await app.tapRow('Daily reminder', 'switch');
+  await expect
+    .poll(() => page.evaluate(() => JSON.parse(localStorage.getItem('dev:reminders')!)))
+    .toEqual(['2027-01-09T17:00:00.000Z', '2027-01-10T17:00:00.000Z']);
+});
+
+test('a report hands the question ID and pack version to the mail app', async ({ app, page }) => {
+  const openedUrls: string[] = [];
+  await page.exposeFunction('recordUrl', (url: string) => openedUrls.push(decodeURIComponent(url)));
+  await page.addInitScript('window.open = (url) => void recordUrl(url)');
+  await app.launchApp();
+  await startSequentialPractice(app);
+  const { id, packVersion } = await answerCurrentQuestion(app);
+  await app.tapButton('Check');
+  await app.tapButton('Report this question');
+  await expect
+    .poll(() => openedUrls[0])
+    .toContain(
+      `mailto:support@vierfeld.example?subject=Vierfeld: question ${id} (pack ${packVersion})`,
+    );
+});

@@ -1,0 +1,122 @@
+import { expect, type Locator, type Page } from '@playwright/test';
+
+import { createI18n } from '../../src/i18n/createI18n';
+import type { AppStores } from '../../src/store/appStores';
+import { createFakeServices } from '../../test/fakeServices';
+import { fullPack } from '../../test/realPacks';
+import { launchStores } from '../../test/storeActions';
+
+/** The drag list ignores a touch that moves more than 15 px at once. */
+const DRAG_STEP_PX = 10;
+
+/** Operates the app with touch input, by the labels that a user sees. */
+export class AppDriver {
+  readonly t;
+
+  constructor(
+    readonly page: Page,
+    language: 'de' | 'en',
+    private readonly theme: 'dark' | 'light',
+  ) {
+    this.t = createI18n(language).t;
+  }
+
+  /** Starts on an empty device, or with what `prepareDevice` stores through the app's own stores. */
+  async launchApp(prepareDevice?: (stores: AppStores) => unknown) {
+    const stores = await launchStores(createFakeServices({ freePack: fullPack }));
+    if (this.theme === 'light') stores.settings.updateSettings({ theme: 'light' });
+    await prepareDevice?.(stores);
+    await stores.flushWrites();
+    await this.page.goto('/metadata.json');
+    await this.page.evaluate(
+      (entries) => {
+        localStorage.clear();
+        entries.forEach(([key, value]) => localStorage.setItem(key, value));
+      },
+      [...stores.services.keyValueStore.values],
+    );
+    await this.restartApp();
+  }
+
+  async restartApp() {
+    await this.page.goto('/');
+    await expect(this.page.getByRole('tablist')).toBeVisible();
+  }
+
+  getText(text: string | RegExp) {
+    return this.page
+      .getByText(text, { exact: true })
+      .and(this.page.locator(':not([aria-hidden=true] *)'))
+      .filter({ visible: true });
+  }
+
+  getButton(name: string | RegExp) {
+    return this.page.getByRole('button', { name, exact: true });
+  }
+
+  /** Taps the topmost button whose label is `name`. */
+  async tapButton(name: string | RegExp) {
+    await this.getButton(name).last().tap();
+  }
+
+  /** Taps the first row or card whose label contains `title`. */
+  async tapRow(title: string, role: 'button' | 'radio' | 'checkbox' | 'switch' = 'button') {
+    await this.page.getByRole(role, { name: title }).first().tap();
+  }
+
+  async openTab(textGroup: 'home' | 'practice' | 'simulation' | 'statistics' | 'more') {
+    await this.page.getByRole('tab', { name: this.t(`${textGroup}.title`) }).tap();
+  }
+
+  async openFromMore(title: string) {
+    await this.openTab('more');
+    await this.tapRow(title);
+  }
+
+  async goBack() {
+    await this.tapButton(this.t('common.back'));
+  }
+
+  async closeScreen() {
+    await this.tapButton(this.t('common.close'));
+  }
+
+  async typeText(label: string, text: string) {
+    const input = this.page.getByRole('textbox', { name: label, exact: true });
+    await input.tap();
+    await input.press('ControlOrMeta+a');
+    await input.pressSequentially(text);
+  }
+
+  async dragElement(element: Locator, offset: { x: number; y: number }) {
+    const box = (await element.boundingBox())!;
+    const session = await this.page.context().newCDPSession(this.page);
+    const getTouchPoints = (fraction: number) => [
+      {
+        x: box.x + box.width / 2 + offset.x * fraction,
+        y: box.y + box.height / 2 + offset.y * fraction,
+      },
+    ];
+    await session.send('Input.dispatchTouchEvent', {
+      type: 'touchStart',
+      touchPoints: getTouchPoints(0),
+    });
+    await this.page.waitForTimeout(250);
+    const stepCount = Math.ceil(Math.hypot(offset.x, offset.y) / DRAG_STEP_PX);
+    for (let step = 1; step <= stepCount; step += 1) {
+      await session.send('Input.dispatchTouchEvent', {
+        type: 'touchMove',
+        touchPoints: getTouchPoints(step / stepCount),
+      });
+    }
+    await this.page.waitForTimeout(250);
+    await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+  }
+
+  async setAppState(visibilityState: 'visible' | 'hidden') {
+    await this.page.evaluate((value) => {
+      Object.defineProperty(document, 'visibilityState', { value, configurable: true });
+      document.dispatchEvent(new Event('visibilitychange'));
+    }, visibilityState);
+  }
+}

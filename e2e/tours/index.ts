@@ -1,0 +1,35 @@
+import { DURATION_MS } from '../../src/constants/theme';
+import type { AppDriver } from '../support/AppDriver';
+import { visitMore, visitReference, visitStorageFaults } from './moreTours';
+import { visitEmptyStates, visitLongestContent, visitQuestionTypes } from './practiceTours';
+import { visitPlanStates, visitProgress } from './progressTours';
+import { visitPurchase, visitRestore } from './purchaseTours';
+import { visitSimulation } from './simulationTours';
+import { TOUR_DATE, type Tour } from './tour';
+
+export const TOURS: Record<string, Tour> = {
+  empty: visitEmptyStates,
+  questions: visitQuestionTypes,
+  longest: visitLongestContent,
+  simulation: visitSimulation,
+  progress: visitProgress,
+  plan: visitPlanStates,
+  purchase: visitPurchase,
+  restore: visitRestore,
+  reference: visitReference,
+  more: visitMore,
+  storage: visitStorageFaults,
+};
+
+/** Runs `tour` on a fixed date, and calls `inspectState` once each state's animations have ended. */
+export async function runTour(
+  app: AppDriver,
+  tour: Tour,
+  inspectState: (name: string) => Promise<unknown>,
+) {
+  await app.page.clock.install({ time: TOUR_DATE });
+  await tour(app, async (name) => {
+    await app.page.waitForTimeout(DURATION_MS.long + 200);
+    await inspectState(name);
+  });
+}

@@ -1,0 +1,80 @@
+import { serializeBackup } from '../../src/domain/backup';
+import { APP_KEYS } from '../../src/storage/keys';
+import { fullPack } from '../../test/realPacks';
+import { createSampleProgress } from '../../test/sampleProgress';
+import { pickBackupFile } from '../support/flows';
+import { scrollScreen, TOUR_DATE, type Tour } from './tour';
+
+export const visitReference: Tour = async (app, captureState) => {
+  const { t } = app;
+  await app.launchApp();
+  await app.tapButton(t('search.title'));
+  await captureState('search');
+  await app.typeText(t('search.title'), 'probezeit');
+  await captureState('search-results');
+  await app.typeText(t('search.title'), 'xyz');
+  await captureState('search-no-results');
+  await app.goBack();
+  await app.openFromMore(t('info.title'));
+  await captureState('info');
+  await scrollScreen(app, 1700);
+  await captureState('info-grades');
+  await app.goBack();
+  await app.tapRow(t('legal.title'));
+  await captureState('laws');
+  await app.tapRow('BBiG');
+  await captureState('law');
+  await app.tapRow('BBiG');
+  await captureState('section');
+};
+
+export const visitMore: Tour = async (app, captureState) => {
+  const { t, page } = app;
+  await app.launchApp();
+  await app.openTab('more');
+  await captureState('menu');
+  for (const name of ['privacy', 'imprint', 'licenses'] as const) {
+    await app.tapRow(t(`${name}.title`));
+    await captureState(name);
+    await app.goBack();
+  }
+  await app.tapRow(t('settings.title'));
+  await app.tapRow(t('reminder.title'), 'switch');
+  await captureState('settings');
+  await page.evaluate(() => localStorage.setItem('dev:reminderPermission', 'denied'));
+  await app.tapRow(t('reminder.title'), 'switch');
+  await app.tapRow(t('reminder.title'), 'switch');
+  await captureState('reminder-denied');
+  await app.goBack();
+
+  const sample = createSampleProgress({
+    questions: fullPack.questions,
+    attemptCount: 1200,
+    simulationCount: 3,
+    now: TOUR_DATE,
+  });
+  const backup = serializeBackup(sample, TOUR_DATE);
+  await app.tapRow(t('backup.title'));
+  await captureState('backup');
+  await pickBackupFile(app, backup.slice(0, 500));
+  await captureState('backup-truncated');
+  await pickBackupFile(app, backup);
+  await captureState('backup-preview');
+  await app.tapButton(t('backup.preview.confirm'));
+  await captureState('backup-imported');
+};
+
+export const visitStorageFaults: Tour = async (app, captureState) => {
+  const { t, page } = app;
+  await app.launchApp();
+  await page.evaluate((key) => localStorage.setItem(key, '{'), APP_KEYS.updateCheck);
+  await app.restartApp();
+  await captureState('unreadable-value');
+  await page.evaluate('void (Storage.prototype.setItem = () => { throw new Error("Disk full"); })');
+  await app.tapButton(t('home.startFirstQuestion'));
+  await captureState('failed-write');
+  await app.restartApp();
+  await page.evaluate((key) => localStorage.setItem(key, '99'), APP_KEYS.version);
+  await page.reload();
+  await captureState('newer-version');
+};

@@ -1,0 +1,70 @@
+import { freePack, fullPack } from '../../test/realPacks';
+import { createSampleProgress } from '../../test/sampleProgress';
+import { practiseQuestions } from '../../test/storeActions';
+import { buyFullVersion, pickExamDate } from '../support/flows';
+import { scrollToEnd, TOUR_DATE, type Tour } from './tour';
+
+export const visitProgress: Tour = async (app, captureState) => {
+  const { t } = app;
+  const sample = createSampleProgress({
+    questions: fullPack.questions,
+    attemptCount: 600,
+    simulationCount: 4,
+    now: TOUR_DATE,
+  });
+  await app.launchApp(({ progress }) => progress.replaceProgress(sample));
+  await buyFullVersion(app);
+  await pickExamDate(app, '2027-01-27');
+  await app.restartApp();
+  await captureState('home');
+  await app.tapRow(t('fields.HF3.title'));
+  await captureState('field');
+  await app.tapRow('Einführung und Probezeit');
+  await captureState('topic');
+  await app.restartApp();
+  await app.openTab('simulation');
+  await captureState('simulation-setup');
+  await app.tapRow(`${t('simulation.shortKinds.STANDARD')} ·`);
+  await captureState('result');
+  await app.closeScreen();
+  await app.openTab('statistics');
+  await captureState('statistics');
+  await scrollToEnd(app);
+  await captureState('statistics-history');
+  await app.tapButton(t('statistics.reset.action'));
+  await captureState('reset-dialog');
+  await app.tapButton(t('common.cancel'));
+  for (const name of ['plan', 'mistakes'] as const) {
+    await app.openFromMore(t(`${name}.title`));
+    await captureState(name);
+    await app.goBack();
+  }
+  await app.openFromMore(t('bookmarks.title'));
+  await app.tapRow(t('bookmarks.remove'));
+  await captureState('bookmarks-with-undo');
+};
+
+export const visitPlanStates: Tour = async (app, captureState) => {
+  await app.launchApp((stores) => practiseQuestions(stores, freePack.questions));
+  await captureState('free-tier-exhausted');
+  await app.tapRow(app.t('plan.setExamDate'));
+  await captureState('date-picker');
+  await app.closeScreen();
+  await buyFullVersion(app);
+  await pickExamDate(app, '2027-01-12');
+  for (const [name, day] of [
+    ['limit-too-low', 9],
+    ['exam-today', 12],
+    ['exam-passed', 13],
+  ] as const) {
+    await app.page.clock.setSystemTime(new Date(TOUR_DATE).setDate(day));
+    await app.restartApp();
+    await captureState(name);
+  }
+
+  await app.page.clock.setSystemTime(new Date(TOUR_DATE).setDate(8));
+  await app.launchApp((stores) => practiseQuestions(stores, fullPack.questions.slice(0, 600)));
+  await buyFullVersion(app);
+  await app.restartApp();
+  await captureState('finished-and-simulation-due');
+};

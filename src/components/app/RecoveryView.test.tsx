@@ -1,0 +1,31 @@
+import { screen } from '@testing-library/react-native';
+
+import { createFakeServices } from '../../../test/fakeServices';
+import { pressControl, renderApp } from '../../../test/renderApp';
+import { APP_KEYS } from '../../storage/keys';
+
+test('data of a newer version asks for an update', async () => {
+  const services = createFakeServices();
+  services.keyValueStore.values.set(APP_KEYS.version, '2');
+  await renderApp(services);
+  expect(screen.getByText('Please update Vierfeld')).toBeOnTheScreen();
+});
+
+test('a failed read at launch can be retried', async () => {
+  const services = createFakeServices();
+  jest.spyOn(services.keyValueStore, 'getAllKeys').mockRejectedValueOnce(new Error('I/O error'));
+  await renderApp(services);
+  await pressControl('Try again');
+  expect(screen.getByText('Start your first question')).toBeOnTheScreen();
+});
+
+test('a render error can be retried', async () => {
+  const consoleError = jest.spyOn(console, 'error').mockImplementation();
+  const services = createFakeServices();
+  const getDate = jest.spyOn(services.clock, 'getDate').mockReturnValue(null);
+  await renderApp(services);
+  getDate.mockRestore();
+  consoleError.mockRestore();
+  await pressControl('Try again');
+  expect(screen.getByText('Start your first question')).toBeOnTheScreen();
+});

@@ -1,0 +1,80 @@
+import { NavigationContainer } from '@react-navigation/native';
+import { render, screen } from '@testing-library/react-native';
+import { I18nextProvider } from 'react-i18next';
+
+import { createWrongAnswer } from '../../../test/answers';
+import { createFakeServices } from '../../../test/fakeServices';
+import { fullPack } from '../../../test/realPacks';
+import { getPrompt, shuffleQuestion } from '../../domain/presentation';
+import { isAnswerCorrect } from '../../domain/scoring';
+import { DependencyContext } from '../../hooks/useStores';
+import { createI18n } from '../../i18n/createI18n';
+import { openAppStores } from '../../store/appStores';
+import { QuestionView } from './QuestionView';
+
+const i18n = createI18n('de');
+const dependencies = { services: createFakeServices({ freePack: fullPack }) };
+
+function Providers({ children }) {
+  return (
+    <DependencyContext value={dependencies}>
+      <I18nextProvider i18n={i18n}>
+        <NavigationContainer>{children}</NavigationContainer>
+      </I18nextProvider>
+    </DependencyContext>
+  );
+}
+
+function collectText(node) {
+  return typeof node === 'string' ? node : (node.children ?? []).map(collectText).join(' ');
+}
+
+function renderText(question, props) {
+  render(<QuestionView question={shuffleQuestion(question, 'session')} {...props} />, {
+    wrapper: Providers,
+  });
+  const text = collectText(screen.toJSON());
+  screen.unmount();
+  return text;
+}
+
+beforeAll(async () => {
+  dependencies.stores = await openAppStores(dependencies.services);
+});
+
+describe.each(fullPack.topics.map(({ id }) => id))('every question on %s', (topicId) => {
+  const questions = fullPack.questions.filter(({ topic }) => topic === topicId);
+
+  test('renders for input', () => {
+    for (const question of questions) {
+      const text = renderText(question, { answer: [], onAnswerChange: jest.fn() });
+      const expectedParts = [getPrompt(question), ...question.options.map((option) => option.text)];
+      expect(expectedParts.filter((part) => !text.includes(part))).toEqual([]);
+      expect(text).not.toMatch(/[{}]/);
+    }
+  });
+
+  test('renders its solution', () => {
+    for (const question of questions) {
+      const text = renderText(question, { answer: createWrongAnswer(question) });
+      const expectedParts = [
+        question.explanation,
+        ...question.legalRefs,
+        ...(question.type === 'CLOZE' ? question.correct : []),
+      ];
+      expect(expectedParts.filter((part) => !text.includes(part))).toEqual([]);
+    }
+  });
+
+  test('accepts its key', () => {
+    expect(questions.filter((question) => !isAnswerCorrect(question, question.correct))).toEqual(
+      [],
+    );
+  });
+
+  test('rejects a changed answer', () => {
+    expect(
+      questions.filter((question) => isAnswerCorrect(question, createWrongAnswer(question))),
+    ).toEqual([]);
+  });
+});
