@@ -3,9 +3,10 @@ summary:
   - 'Lernen: Erfahrung verändert Verhalten, Wissen oder Einstellungen dauerhaft. Reifung und Ermüdung zählen nicht dazu. Informelles Lernen geschieht außerhalb organisierter Angebote.'
   - 'Konditionierung: Klassische Konditionierung koppelt eine unwillkürliche Reaktion an einen neuen Reiz. Verstärkung macht Verhalten häufiger: Angenehmes kommt hinzu (positiv) oder Unangenehmes entfällt (negativ).'
   - 'Modell und Einsicht: Am Modell lernt man durch Beobachten anderer. Einsicht entsteht plötzlich und lässt sich übertragen. Stört früher Gelerntes, spricht man von negativem Transfer.'
+  - 'Konstruktivismus: Wissen lässt sich nicht übertragen. Jeder baut es auf seinem Vorwissen selbst auf.'
   - 'Gedächtnis: Eindrücke gelangen über Ultrakurzzeit- und Arbeitsgedächtnis ins Langzeitgedächtnis. Bündeln Sie Stoff, sprechen Sie mehrere Sinne an und wiederholen Sie früh, dann in wachsenden Abständen. Feste Lerntypen sind nicht belegt.'
   - 'Leistungsverlauf: Auf das Hoch am Vormittag folgen ein Mittagstief und ein kleineres Hoch am späten Nachmittag. Lernplateaus gehen vorüber.'
-  - 'Didaktische Prinzipien: Dazu gehören Anschaulichkeit, Aktivität, Praxisnähe, Zielklarheit, Erfolgssicherung und Fasslichkeit. Induktiv führt der Weg vom Einzelfall zur Regel, deduktiv umgekehrt.'
+  - 'Didaktische Prinzipien: Dazu gehören Anschaulichkeit, Aktivität, Praxisnähe, Zielklarheit, Fasslichkeit und Erfolgssicherung (üben, wiederholen, kontrollieren). Induktiv führt der Weg vom Einzelfall zur Regel, deduktiv umgekehrt.'
   - 'Didaktische Reduktion: Quantitativ kürzen Sie den Stoff, qualitativ vereinfachen Sie ihn. Fachlich richtig muss er bleiben.'
   - 'Fehlerkultur: Fehler werden benannt und ohne Schuldzuweisung ausgewertet. Psychologische Sicherheit zeigt sich in Fragen und Widerspruch. Bei Gefahr endet das Ausprobieren.'
   - 'Selbstgesteuertes Lernen: Metakognition heißt, das eigene Lernen zu planen, zu überwachen und anzupassen. Lernkartei, Loci-Methode, Mindmap und die Lesemethode SQ3R sind Werkzeuge für verschiedene Stoffe.'
@@ -64,21 +65,21 @@ questions:
     difficulty: NORMAL
     points: 2
     scenario: dental-first-months
-    stem: 'Sie wollen für Amelies Ausbildung das Lernen am Modell nutzen. Wovon können Sie nach dieser Theorie ausgehen?'
+    stem: 'Sie wollen für Amelies Ausbildung das Lernen am Modell nutzen. Welche Annahmen gehören zu dieser Theorie?'
     options:
-      - text: 'Ein Lob, das Frau Bischoff erhält, kann Amelies Verhalten verändern.'
+      - text: 'Ein Lob, das Frau Bischoff erhält, wirkt auch bei Amelie als Verstärkung.'
         correct: true
-      - text: 'Amelie kann ein Verhalten gelernt haben, das sie noch nie gezeigt hat.'
+      - text: 'Amelie lernt ein Verhalten schon, bevor sie es zum ersten Mal ausführt.'
         correct: true
-      - text: 'Amelie lernt umso mehr, je wirklichkeitsnäher das Übungsgebiss ist.'
+      - text: 'Amelie kann umso mehr lernen, je wirklichkeitsnäher das Übungsgebiss ist.'
         rationale: 'Mit dem Modell meint die Theorie eine beobachtete Person und kein Übungsobjekt.'
-      - text: 'Frau Bischoff muss ein Verhalten bewusst vorführen, damit Amelie es übernimmt.'
-        rationale: 'Ein Modell wirkt auch unbeabsichtigt, etwa mit seinen schlechten Gewohnheiten.'
-      - text: 'Amelie übernimmt auf diesem Weg Handgriffe, aber keine Ängste.'
-        rationale: 'Auch Gefühlsreaktionen und Einstellungen werden durch Beobachtung erworben.'
-      - text: 'Eine neutrale Fachkraft wirkt auf Amelie stärker als eine, die ihr nahesteht.'
+      - text: 'Amelie findet das richtige Verhalten vor allem durch gefahrloses Ausprobieren.'
+        rationale: 'Das beschreibt Lernen durch Versuch und Irrtum, das ein Modell gerade abkürzt.'
+      - text: 'Amelie kann so Handgriffe lernen, für Einstellungen braucht sie Gespräche.'
+        rationale: 'Auch Einstellungen und Gefühlsreaktionen werden durch Beobachtung erworben.'
+      - text: 'Eine neutrale Fachkraft wirkt auf Amelie meist stärker als eine vertraute.'
         rationale: 'Ansehen und eine gute Beziehung erhöhen die Bereitschaft zur Nachahmung.'
-    explanation: 'Nach Bandura lernen Menschen, indem sie andere und die Folgen ihres Handelns beobachten. Wird Frau Bischoff für den Umgang mit einem ängstlichen Kind gelobt, wirkt das auf Amelie als stellvertretende Verstärkung. Die Theorie trennt außerdem Aneignung und Ausführung: Amelie speichert das Gesehene und zeigt es womöglich erst Wochen später. Besonders wirksam sind angesehene, sympathische Modelle. Wählen Sie deshalb sorgfältig aus, wem Sie Auszubildende zur Seite stellen.'
+    explanation: 'Nach Bandura lernen Menschen, indem sie andere und die Folgen ihres Handelns beobachten. Erlebt Amelie, wie Frau Bischoff für den Umgang mit einem ängstlichen Kind gelobt wird, wirkt das als stellvertretende Verstärkung. Die Theorie trennt außerdem Aneignung und Ausführung: Amelie speichert das Gesehene und zeigt es womöglich erst Wochen später. Besonders wirksam sind angesehene, sympathische Modelle. Wählen Sie deshalb sorgfältig aus, wem Sie Auszubildende zur Seite stellen.'
     legalRefs: ['§ 3 Abs. 3 Nr. 1 AEVO']
 
   - id: learning-conditions-04
@@ -126,7 +127,7 @@ questions:
     difficulty: NORMAL
     points: 2
     scenario: tree-nursery-names
-    stem: 'Wie gehen Sie mit Bjarnes Hinweis auf seinen Lerntyp fachgerecht um?'
+    stem: 'Sie überlegen, wie Sie mit Bjarnes Hinweis auf seinen Lerntyp umgehen. Welche Vorgehensweisen entsprechen dem Stand der Lernforschung?'
     options:
       - text: 'Sie lassen ihn wie die anderen Blätter betrachten, befühlen und benennen.'
         correct: true
@@ -134,8 +135,8 @@ questions:
         correct: true
       - text: 'Sie ersetzen seine Bildkarten durch Hördateien mit denselben Inhalten.'
         rationale: 'Damit verliert er den Anblick der Pflanzen, die er später mit den Augen bestimmen muss.'
-      - text: 'Sie testen auch die anderen und unterweisen jeden über seinen stärksten Kanal.'
-        rationale: 'Dass eine Aufteilung nach Typen den Lernerfolg steigert, ist nicht belegt.'
+      - text: 'Sie testen auch die anderen und beschränken sich bei jedem auf den stärksten Kanal.'
+        rationale: 'Die Festlegung auf einen Kanal bringt keinen belegten Vorteil und verschenkt die übrigen Sinne.'
       - text: 'Sie lassen ihn Steckbriefe lesen, während Sie weitere Merkmale erzählen.'
         rationale: 'Zwei verschiedene Texte zur selben Zeit stören einander, statt sich zu ergänzen.'
       - text: 'Sie prüfen seinen Lernerfolg anhand vorgelesener Beschreibungen statt an Zweigen.'
@@ -148,21 +149,21 @@ questions:
     difficulty: NORMAL
     points: 2
     scenario: electrical-basics
-    stem: 'Sie wollen das Vorwissen jedes Einzelnen samt möglichen Fehlvorstellungen ermitteln. Welche Vorgehensweisen leisten das?'
+    stem: 'Sie legen der Einheit ein konstruktivistisches Verständnis von Lernen zugrunde. Von welchen Annahmen gehen Sie damit aus?'
     options:
-      - text: 'Sie lassen jeden ohne Einführung aufschreiben, welche von zwei Lampen heller leuchten wird und warum.'
+      - text: 'Auch durch gutes Erklären lässt sich Ihr Wissen nicht auf die Gruppe übertragen.'
         correct: true
-      - text: 'Sie lassen jeden den Weg des Stroms in eine Skizze einzeichnen.'
+      - text: 'Falsche Alltagsvorstellungen vom Strom bestimmen mit, was jeder lernt.'
         correct: true
-      - text: 'Sie lassen jeden seine Kenntnisse zu fünf Teilthemen auf einer Skala einstufen.'
-        rationale: 'Wer etwas falsch verstanden hat, weiß das nicht und kann sich trotzdem hoch einstufen.'
-      - text: 'Sie klären in Einzelgesprächen, welche Themen im Physikunterricht behandelt wurden.'
-        rationale: 'Behandelter Stoff sagt wenig darüber, was davon wie verstanden wurde.'
-      - text: 'Sie lassen die Gruppe gemeinsam eine Schaltung aufbauen und prüfen das Ergebnis.'
-        rationale: 'Ein einziger Könner genügt, um die Lücken der übrigen zu verdecken.'
-      - text: 'Sie lassen jeden nach Ihrer Einführung die drei wichtigsten Merksätze aufschreiben.'
-        rationale: 'Damit erfassen Sie, was von Ihrem Vortrag haften blieb, und nicht das Mitgebrachte.'
-    explanation: 'Vorwissen gehört zu den wichtigsten Lernvoraussetzungen, denn Neues wird an Vorhandenes angeknüpft, auch an Falsches. Schulabschluss, Stoffpläne und Selbsteinschätzung geben darüber nur ungefähr Auskunft. Fehlvorstellungen zeigen sich, wenn jeder vor der Vermittlung eine kleine Aufgabe löst und dabei sein Denken offenlegt, etwa in einer begründeten Vorhersage oder einer Zeichnung. Sagen Sie dazu, dass nichts benotet wird.'
+      - text: 'Wissen baut sich am besten in kleinen Schritten mit sofortiger Bestätigung auf.'
+        rationale: 'Kleine Schritte mit Verstärkung sind das Rezept des Behaviorismus.'
+      - text: 'Ein logisch aufgebauter Stoff führt auch bei ungleicher Vorbildung zum gleichen Verständnis.'
+        rationale: 'Nach dieser Theorie deutet jeder denselben Stoff vor dem Hintergrund eigener Erfahrungen anders.'
+      - text: 'Irrwege sollten gar nicht erst entstehen, weil sich sonst Falsches einprägt.'
+        rationale: 'Irrwege gelten hier als Anlass, die eigenen Vorstellungen umzubauen.'
+      - text: 'Aufbauende Kritik und Lob sind die wichtigsten Antriebe des Lernens.'
+        rationale: 'Als Antrieb gilt ein Problem, das sich mit dem bisherigen Wissen nicht lösen lässt.'
+    explanation: 'Nach dem Konstruktivismus wird Wissen nicht weitergereicht, sondern von jedem Lernenden selbst aufgebaut. Neues wird dabei an das Vorwissen angeknüpft, auch an falsches wie die Vorstellung, eine Lampe verbrauche den Strom. Dieselbe Erklärung kommt deshalb bei sechs Auszubildenden verschieden an. Ermitteln Sie zuerst, was jeder mitbringt, etwa mit einer begründeten Vorhersage. Stellen Sie dann Aufgaben, an denen die Auszubildenden ihre Vorstellungen selbst prüfen.'
     legalRefs: ['§ 3 Abs. 3 Nr. 1 AEVO']
 
   - id: learning-conditions-08
@@ -176,7 +177,7 @@ questions:
         correct: true
       - text: 'Sie geben die Definition des Widerstands sinngleich in Alltagssprache wieder.'
         correct: true
-      - text: 'Sie behalten von zwölf Kapiteln die vier wertvollsten bei.'
+      - text: 'Sie behalten von zwölf Kapiteln die vier wichtigsten bei.'
         rationale: 'Auch eine Auswahl nach Wichtigkeit verringert die Menge und ist damit quantitativ.'
       - text: 'Sie führen als Merkhilfe ein, dass hinter einer Lampe weniger Strom fließt als davor.'
         rationale: 'Der Satz ist eingängig, aber falsch und müsste später mühsam verlernt werden.'
@@ -260,20 +261,21 @@ questions:
     scenario: metal-errors
     stem: 'Sie klären, wie weit das Ausprobieren an der Drehmaschine gehen darf. Welche Aussagen treffen zu?'
     options:
-      - text: 'Stehen Sie am Not-Halt, darf Ben zuerst drehen und danach über die Gefahren unterwiesen werden.'
-        rationale: 'Die Unterweisung muss vor der ersten Arbeit an der Maschine liegen; Aufsicht ersetzt sie nicht.'
+      - text: 'Für unfallträchtige Arbeiten verlangt das Gesetz bei Ben die Einwilligung seiner Eltern.'
+        rationale: 'Eine Einwilligung ist weder nötig noch könnte sie die fachkundige Aufsicht ersetzen.'
       - text: 'Nach der Unterweisung darf Ben unter fachkundiger Aufsicht auch unfallträchtige Arbeiten ausführen, die sein Ausbildungsziel erfordert.'
         correct: true
-      - text: 'Mit Einwilligung seiner Eltern darf Ben unfallträchtige Arbeiten nach der Unterweisung ohne Aufsicht üben.'
-        rationale: 'Auf den Schutz durch eine fachkundige Aufsicht können auch die Eltern nicht verzichten.'
-      - text: 'Weil Alessia volljährig ist, genügt es, ihr vorab die Bedienungsanleitung zum Selbststudium zu geben.'
-        rationale: 'Auch Erwachsene brauchen vorher eine Unterweisung, die auf ihren Arbeitsplatz zugeschnitten ist.'
+      - text: 'Bens allgemeine Sicherheitsunterweisung deckt auch das erste Drehen ab, wenn sie weniger als sechs Monate zurückliegt.'
+        rationale: 'Vor der ersten Arbeit an der Maschine ist er eigens über deren besondere Gefahren zu unterweisen.'
+      - text: 'Als Auszubildende unterliegt Alessia bei gefährlichen Arbeiten denselben gesetzlichen Beschränkungen wie Ben.'
+        rationale: 'Diese Beschränkungen des Jugendarbeitsschutzgesetzes enden mit dem 18. Geburtstag, auch während einer Ausbildung.'
       - text: 'Einen ungefährlichen Maßfehler am Übungsteil dürfen Sie auch bei Ben wissentlich geschehen lassen.'
         correct: true
-      - text: 'Greift Alessia bei steckendem Futterschlüssel zum Schalter, geben Sie ihr zunächst mit einer Frage einen Denkanstoß.'
-        rationale: 'Bei unmittelbarer Verletzungsgefahr stoppen Sie sofort und fragen erst danach.'
-    explanation: 'Aus Fehlern lernen dürfen Auszubildende dort, wo höchstens ein Übungsteil verloren geht. Sobald die Gesundheit auf dem Spiel steht, greifen Sie ein. Über Gefahren müssen Jugendliche wie Erwachsene vor der ersten Arbeit an der Maschine unterwiesen werden. Für den 16-jährigen Ben sind Arbeiten, deren Unfallgefahren er noch nicht überblickt, nur erlaubt, soweit das Ausbildungsziel sie erfordert und ein Fachkundiger die Aufsicht führt.'
-    legalRefs: ['§ 22 Abs. 2 JArbSchG', '§ 29 Abs. 1 JArbSchG', '§ 12 Abs. 1 ArbSchG', '§ 14 Abs. 1 Nr. 5 BBiG']
+      - text: 'Ob Alessia vor dem ersten Drehen unterwiesen wird, entscheiden Sie nach ihrer Reife und Vorbildung.'
+        rationale: 'Das Arbeitsschutzgesetz verlangt auch bei Erwachsenen eine Unterweisung, bevor sie die neue Tätigkeit aufnehmen.'
+    explanation: 'Aus Fehlern lernen dürfen Auszubildende dort, wo höchstens ein Übungsteil verloren geht. Sobald die Gesundheit auf dem Spiel steht, greifen Sie ein. Über die Gefahren der Maschine müssen Jugendliche wie Erwachsene vor der ersten Arbeit daran unterwiesen werden. Für den 16-jährigen Ben sind Arbeiten, deren Unfallgefahren er noch nicht überblickt, nur erlaubt, soweit das Ausbildungsziel sie erfordert und ein Fachkundiger die Aufsicht führt. Für die volljährige Alessia gilt diese besondere Schranke nicht.'
+    legalRefs:
+      ['§ 22 Abs. 2 JArbSchG', '§ 29 Abs. 1 JArbSchG', '§ 2 Abs. 2 JArbSchG', '§ 12 Abs. 1 ArbSchG']
 
   - id: learning-conditions-13
     type: MC_SINGLE
@@ -282,7 +284,7 @@ questions:
     scenario: metal-errors
     stem: 'Nach einem halben Jahr ziehen Sie Bilanz. Welche Entwicklung spricht am stärksten dafür, dass die psychologische Sicherheit in der Gruppe gewachsen ist?'
     options:
-      - text: 'Ihre Vorschläge stoßen in der Morgenrunde häufiger auf Einwände.'
+      - text: 'In der Morgenrunde stoßen Ihre Vorschläge häufiger auf Einwände.'
         correct: true
       - text: 'Die Auszubildenden tragen weniger Pannen in das Fehlerbuch ein.'
         rationale: 'Weniger Einträge können ebenso bedeuten, dass mehr verschwiegen wird.'
@@ -344,7 +346,7 @@ questions:
     scenario: hotel-front-office
     stem: 'In Asyas ersten Wochen am Empfang haben Sie sich einiges notiert. In welchen Fällen liegt ein negativer Transfer vor?'
     options:
-      - text: 'Asya drückt zum Speichern die Taste, die im Hostel dafür galt und hier storniert.'
+      - text: 'Asya drückt zum Speichern die aus dem Hostel gewohnte Taste und storniert so die Buchung.'
         correct: true
       - text: 'Asya übersetzt „Provision“ mit dem englischen „provision“.'
         correct: true
@@ -354,7 +356,7 @@ questions:
         rationale: 'Verschoben wird ein Gefühl und nichts Gelerntes.'
       - text: 'Asya erkennt Scheinbuchungen schnell, weil sie im Hostel schlechte Erfahrungen gemacht hat.'
         rationale: 'Die Erfahrung war unangenehm, hilft ihr aber jetzt; der Transfer ist positiv.'
-      - text: 'Asya hat nach dem Schulblock mehrere Zimmerkürzel vergessen.'
+      - text: 'Asya hat nach einem Urlaub mehrere Zimmerkürzel vergessen.'
         rationale: 'Die Kürzel sind mangels Gebrauch verblasst, ohne dass ein altes Muster falsch angewendet wird.'
     explanation: 'Transfer ist die Wirkung von früher Gelerntem auf eine neue Aufgabe. Positiv ist er, wenn er sie erleichtert, negativ, wenn er zu Fehlern führt. Das droht, wo zwei Situationen gleich aussehen, aber Verschiedenes verlangen: dieselbe Taste mit anderer Funktion oder ein vertrautes Wort, das im Englischen „commission“ heißt. Sprechen Sie bei Auszubildenden mit Vorerfahrung solche Unterschiede ausdrücklich an. Wird Gelerntes bloß nicht genutzt, fehlt der Transfer.'
     legalRefs: ['§ 3 Abs. 3 Nr. 1 AEVO']
@@ -364,17 +366,17 @@ questions:
     difficulty: NORMAL
     points: 2
     scenario: hotel-front-office
-    stem: 'Asyas Schreibtempo ist fünf Wochen lang gestiegen und seit zehn Tagen unverändert. Sie halten das für ein Lernplateau. Was sagen Sie ihr?'
+    stem: 'Asyas Schreibtempo ist fünf Wochen lang gestiegen und seit zehn Tagen unverändert. Sie halten das für ein typisches Lernplateau. Was bedeutet das, und was folgt daraus?'
     options:
-      - text: '„Üben Sie im bisherigen Umfang weiter, auch wenn sich vorerst nichts tut.“'
+      - text: 'Das Gelernte ordnet sich gerade neu; Asya soll weiterüben wie bisher.'
         correct: true
-      - text: '„Sie haben Ihr persönliches Tempo gefunden; üben Sie, um es zu halten.“'
+      - text: 'Das persönliche Tempo ist erreicht; Asya soll nun auf Genauigkeit achten.'
         rationale: 'Ein Plateau ist eine Zwischenphase und nicht die Leistungsgrenze.'
-      - text: '„Da ist eine Lücke geblieben; wir gehen die Grundlagen noch einmal durch.“'
+      - text: 'Eine frühe Lücke wirkt sich aus; Asya soll die Grundlagen auffrischen.'
         rationale: 'Der Stillstand tritt auch bei richtig gelernten Grundlagen auf.'
-      - text: '„Üben Sie vorerst doppelt so lange, sonst fällt das Tempo wieder ab.“'
-        rationale: 'Ein Plateau kündigt keinen Rückschritt an, und mehr Druck führt eher zu Verkrampfung.'
-      - text: '„Die Bewegung sitzt jetzt; nutzen Sie die Zeit für ein neues Lernziel.“'
+      - text: 'Das Vergessen holt das Lernen ein; Asya soll täglich länger üben.'
+        rationale: 'Auf dem Plateau geht nichts verloren, was durch mehr Übungszeit ausgeglichen werden müsste.'
+      - text: 'Die Bewegung ist fertig automatisiert; Asya soll sich ein neues Lernziel suchen.'
         rationale: 'Wer jetzt aufhört, verzichtet auf den Anstieg, der nach der Festigung zu erwarten ist.'
     explanation: 'Lernkurven steigen selten gleichmäßig. Nach raschen Anfangserfolgen folgt oft eine Phase, in der trotz Übung kein Fortschritt messbar ist. Auf diesem Lernplateau festigt sich das Gelernte und wird neu geordnet; beim Tippen werden etwa aus einzelnen Anschlägen ganze Wortbewegungen. Danach geht es meist wieder aufwärts. Erklären Sie Asya diesen Verlauf, damit sie weder aufgibt noch sich unter Druck setzt.'
     legalRefs: ['§ 3 Abs. 3 Nr. 1 AEVO']
@@ -384,21 +386,21 @@ questions:
     difficulty: NORMAL
     points: 2
     scenario: hotel-front-office
-    stem: 'Sie untersuchen Asyas Arbeitsplatz in der Reservierung. Welche Bedingungen gelten bei ihrem Ausbildungsstand als lernförderlich?'
+    stem: 'Sie untersuchen Asyas Arbeitsplatz in der Reservierung. Welche Umstände zählen zu den Merkmalen lernförderlicher Arbeit?'
     options:
-      - text: 'Es gehen öfter Anfragen ein, für die das Handbuch keine Lösung enthält.'
-        correct: true
       - text: 'Reklamationen zu Asyas Buchungen landen wieder bei ihr.'
         correct: true
-      - text: 'Asya muss sich bei Gruppen mit Küche und Etage abstimmen.'
+      - text: 'Asya muss sich bei Gruppenbuchungen erst mit Küche und Etage abstimmen.'
         correct: true
-      - text: 'Ein Assistent im Programm führt Asya sicher durch jeden Schritt.'
+      - text: 'Ein Assistent im Programm führt Asya sicher durch jede Standardbuchung.'
         rationale: 'Lückenlose Führung hilft Anfängern, nimmt Asya aber jede Entscheidung ab.'
-      - text: 'Asya kann sich ganz auf eine Teilaufgabe konzentrieren, die ihr liegt.'
-        rationale: 'Ohne Abwechslung und Einblick in den ganzen Vorgang kommt nichts Neues hinzu.'
-      - text: 'Eine Fachkraft bereitet die Vorgänge entscheidungsfertig vor und prüft sie nach.'
-        rationale: 'Planen und Kontrollieren, die lehrreichsten Schritte, übernimmt so jemand anderes.'
-    explanation: 'Ein Arbeitsplatz ist nicht schon deshalb lernförderlich, weil dort alles reibungslos läuft. Als günstig gelten vollständige Aufgaben, Handlungsspielraum, Abwechslung, echte Probleme, Zusammenarbeit und Rückmeldung über das eigene Ergebnis. Ungewöhnliche Anfragen, Absprachen und Reklamationen bieten Asya genau das. Hilfen, die am Anfang sinnvoll waren, sollten Sie abbauen, sobald die Standardabläufe sitzen. Eine erreichbare Ansprechperson braucht sie weiterhin.'
+      - text: 'Asya ist als Spezialistin ganz für das Erfassen der Gastdaten eingeteilt.'
+        rationale: 'Ein einzelner Teilschritt bietet weder Abwechslung noch Einblick in den ganzen Vorgang.'
+      - text: 'Asya muss von Woche zu Woche mehr Standardbuchungen bewältigen.'
+        rationale: 'Mehr vom Gleichen erhöht den Zeitdruck und bringt keine neuen Anforderungen.'
+      - text: 'Eine erfahrene Fachkraft übernimmt für Asya das Planen und Kontrollieren.'
+        rationale: 'Asya bleibt so das bloße Ausführen, die lehrreichsten Schritte fehlen ihr.'
+    explanation: 'Ein Arbeitsplatz ist nicht schon deshalb lernförderlich, weil dort alles reibungslos läuft oder viel zu tun ist. Als günstig gelten vollständige Aufgaben, Handlungsspielraum, Abwechslung, echte Probleme, Zusammenarbeit und Rückmeldung über das eigene Ergebnis. Die Absprachen verlangen Zusammenarbeit, und Reklamationen zeigen Asya die Folgen ihrer Arbeit. Hilfen, die am Anfang sinnvoll waren, sollten Sie abbauen, sobald die Standardabläufe sitzen. Eine erreichbare Ansprechperson braucht sie weiterhin.'
     legalRefs: ['§ 3 Abs. 3 Nr. 1 AEVO']
 
   - id: learning-conditions-19
@@ -465,19 +467,19 @@ questions:
     difficulty: NORMAL
     points: 2
     scenario: bank-self-study
-    stem: 'Sie prüfen Bettinas Lernangebote anhand der didaktischen Prinzipien. Bei welchem ist die Praxisnähe erfüllt, während Sie beim Aktivitätsprinzip nachbessern müssen?'
+    stem: 'Sie planen für Bettina eine Lerneinheit zur Rendite von Anleihen. Welches Element dient in erster Linie dem didaktischen Prinzip der Erfolgssicherung?'
     options:
-      - text: 'Bettina begleitet einen Berater einen Tag lang als Gast zu seinen Kundenterminen.'
+      - text: 'Bettina rechnet eine bereits gelöste Aufgabe mit anderen Zahlen.'
         correct: true
-      - text: 'Bettina durchdenkt still am Schreibtisch, welche Anlage zu einer echten Kundin passt.'
-        rationale: 'Eigenes Nachdenken ist Aktivität, hier sind also beide Prinzipien erfüllt.'
-      - text: 'Bettina leitet sich aus dem Fachbuch selbst die Zinseszinsformel her.'
-        rationale: 'Sie ist dabei selbsttätig; zu kurz kommt eher der Bezug zur Praxis.'
-      - text: 'Bettina besucht aus eigenem Antrieb einen Vortrag zur Geschichte der Geldtheorie.'
-        rationale: 'Diesem Angebot fehlt neben der Eigentätigkeit auch die Nähe zu ihrer Arbeit.'
-      - text: 'Bettina berät im Rollenspiel einen Kollegen nach einem Fall aus der Filiale.'
-        rationale: 'Sie handelt selbst, und der nachgestellte Fall ist zugleich praxisnah.'
-    explanation: 'Praxisnähe verlangt, dass an wirklichen oder wirklichkeitsnahen Aufgaben des Berufs gelernt wird. Das Aktivitätsprinzip verlangt Selbsttätigkeit: Die Auszubildende denkt, entscheidet oder handelt selbst. Beides ist voneinander unabhängig. Bei den Kundenterminen ist Bettina mitten in der Praxis und viel unterwegs, bleibt aber Zuschauerin. Geben Sie ihr einen Beobachtungsauftrag oder einen eigenen Gesprächsteil. Körperliche Bewegung ist für Aktivität nicht nötig.'
+      - text: 'Bettina beginnt mit einer leichten Aufgabe, die ihr sicher gelingt.'
+        rationale: 'Vom Leichten zum Schweren zu gehen dient der Fasslichkeit und der Motivation.'
+      - text: 'Bettina erfährt vorab, welche Leistung am Ende als Erfolg gilt.'
+        rationale: 'Das offengelegte Ziel gehört zum Prinzip der Zielklarheit.'
+      - text: 'Bettina lernt das Thema am Depot einer echten Kundin kennen.'
+        rationale: 'Der Einstieg mit einem wirklichen Fall sorgt für Praxisnähe.'
+      - text: 'Bettina sucht zunächst selbst nach einem brauchbaren Rechenweg.'
+        rationale: 'Eigenes Erarbeiten folgt dem Prinzip der Aktivität oder Selbsttätigkeit.'
+    explanation: 'Erfolgssicherung heißt nicht, für ein sicheres Erfolgserlebnis zu sorgen. Das Prinzip setzt ein, wenn etwas bereits gelernt ist, und schützt es vor dem Vergessen: durch Üben, Wiederholen, Zusammenfassen und Kontrollieren. Dazu dient die zweite Rechnung mit anderen Zahlen. Zielklarheit, Fasslichkeit, Praxisnähe und Aktivität sind eigene Prinzipien. Sie bestimmen hier, wie Bettina an den neuen Stoff herangeführt wird.'
     legalRefs: ['§ 3 Abs. 3 Nr. 1 AEVO']
 
   - id: learning-conditions-23
@@ -510,21 +512,25 @@ questions:
       Die Artikelnummern, die er bei der Arbeit täglich auswendig in die Kasse tippt: {{itemNumbers}}
       Die Zwischensumme, die er beim Kopfrechnen für einen Moment bewusst festhält: {{subtotal}}
       Das Stimmengewirr, das einen Moment nachklingt, ohne dass er es beachtet: {{noise}}
-      Das Menü der Vorwoche, das er heute noch weiß und in einem Monat vergessen hat: {{menu}}
+      Das Festmenü vom Vormonat, das er heute noch weiß und bald vergessen haben wird: {{menu}}
     gaps:
       - id: itemNumbers
         answer: 'Langzeitgedächtnis'
-        choices: ['Ultrakurzzeitgedächtnis', 'Kurzzeit- oder Arbeitsgedächtnis', 'Langzeitgedächtnis']
+        choices:
+          ['Ultrakurzzeitgedächtnis', 'Kurzzeit- oder Arbeitsgedächtnis', 'Langzeitgedächtnis']
       - id: subtotal
         answer: 'Kurzzeit- oder Arbeitsgedächtnis'
-        choices: ['Ultrakurzzeitgedächtnis', 'Kurzzeit- oder Arbeitsgedächtnis', 'Langzeitgedächtnis']
+        choices:
+          ['Ultrakurzzeitgedächtnis', 'Kurzzeit- oder Arbeitsgedächtnis', 'Langzeitgedächtnis']
       - id: noise
         answer: 'Ultrakurzzeitgedächtnis'
-        choices: ['Ultrakurzzeitgedächtnis', 'Kurzzeit- oder Arbeitsgedächtnis', 'Langzeitgedächtnis']
+        choices:
+          ['Ultrakurzzeitgedächtnis', 'Kurzzeit- oder Arbeitsgedächtnis', 'Langzeitgedächtnis']
       - id: menu
         answer: 'Langzeitgedächtnis'
-        choices: ['Ultrakurzzeitgedächtnis', 'Kurzzeit- oder Arbeitsgedächtnis', 'Langzeitgedächtnis']
-    explanation: 'Das Ultrakurzzeitgedächtnis, auch sensorischer Speicher genannt, hält Sinneseindrücke flüchtig fest. Was Aufmerksamkeit erhält, gelangt ins Kurzzeit- oder Arbeitsgedächtnis und wird dort bewusst verarbeitet. Alles, was nach Tagen noch abrufbar ist, liegt bereits im Langzeitgedächtnis, selbst wenn es später verblasst. Die Zeitangaben für die ersten beiden Speicher schwanken je nach Lehrbuch. Ordnen Sie deshalb nach der Funktion zu: wahrnehmen, verarbeiten, aufbewahren.'
+        choices:
+          ['Ultrakurzzeitgedächtnis', 'Kurzzeit- oder Arbeitsgedächtnis', 'Langzeitgedächtnis']
+    explanation: 'Das Ultrakurzzeitgedächtnis, auch sensorischer Speicher genannt, hält Sinneseindrücke flüchtig fest. Was Aufmerksamkeit erhält, gelangt ins Kurzzeit- oder Arbeitsgedächtnis und wird dort bewusst verarbeitet. Was nach Wochen noch abrufbar ist, liegt bereits im Langzeitgedächtnis, selbst wenn es später verblasst. Die Zeitangaben für die ersten beiden Speicher schwanken je nach Lehrbuch. Ordnen Sie deshalb nach der Funktion zu: wahrnehmen, verarbeiten, aufbewahren.'
     legalRefs: ['§ 3 Abs. 3 Nr. 1 AEVO']
 
   - id: learning-conditions-25
@@ -540,16 +546,41 @@ questions:
     gaps:
       - id: coins
         answer: 'vom Konkreten zum Abstrakten'
-        choices: ['vom Allgemeinen zum Besonderen', 'vom Einfachen zum Zusammengesetzten', 'vom Konkreten zum Abstrakten', 'vom Nahen zum Fernen']
+        choices:
+          [
+            'vom Allgemeinen zum Besonderen',
+            'vom Einfachen zum Zusammengesetzten',
+            'vom Konkreten zum Abstrakten',
+            'vom Nahen zum Fernen',
+          ]
       - id: conversation
         answer: 'vom Einfachen zum Zusammengesetzten'
-        choices: ['vom Allgemeinen zum Besonderen', 'vom Einfachen zum Zusammengesetzten', 'vom Konkreten zum Abstrakten', 'vom Nahen zum Fernen']
+        choices:
+          [
+            'vom Allgemeinen zum Besonderen',
+            'vom Einfachen zum Zusammengesetzten',
+            'vom Konkreten zum Abstrakten',
+            'vom Nahen zum Fernen',
+          ]
       - id: loans
         answer: 'vom Allgemeinen zum Besonderen'
-        choices: ['vom Allgemeinen zum Besonderen', 'vom Einfachen zum Zusammengesetzten', 'vom Konkreten zum Abstrakten', 'vom Nahen zum Fernen']
+        choices:
+          [
+            'vom Allgemeinen zum Besonderen',
+            'vom Einfachen zum Zusammengesetzten',
+            'vom Konkreten zum Abstrakten',
+            'vom Nahen zum Fernen',
+          ]
       - id: principle
         answer: 'Fasslichkeit'
-        choices: ['Erfolgssicherung', 'Fasslichkeit', 'Individualisierung', 'Selbsttätigkeit', 'Zielklarheit']
+        choices:
+          [
+            'Erfolgssicherung',
+            'Fasslichkeit',
+            'Individualisierung',
+            'Selbsttätigkeit',
+            'Zielklarheit',
+          ]
     explanation: 'Das Prinzip der Fasslichkeit verlangt, Stoff so in Schritte zu gliedern, dass die Lernenden folgen können. Die didaktischen Regeln nennen dafür bewährte Richtungen. Münzen sind greifbar, die Formel ist abstrakt. Einzeln geübte Gesprächsteile werden zu einer Gesamthandlung zusammengesetzt. Die Grundsätze aller Kredite bilden den allgemeinen Rahmen für einen Sonderfall. Vom Nahen zum Fernen ginge Frau Böhm, wenn sie von der eigenen Filiale zum europäischen Bankensystem führte.'
     legalRefs: ['§ 3 Abs. 3 Nr. 1 AEVO']
 
@@ -565,12 +596,36 @@ questions:
     gaps:
       - id: vocabulary
         answer: 'Leitner-System'
-        choices: ['ALPEN-Methode', 'Eisenhower-Prinzip', 'Leitner-System', 'Loci-Methode', 'Mindmap', 'Pomodoro-Technik']
+        choices:
+          [
+            'ALPEN-Methode',
+            'Eisenhower-Prinzip',
+            'Leitner-System',
+            'Loci-Methode',
+            'Mindmap',
+            'Pomodoro-Technik',
+          ]
       - id: sequence
         answer: 'Loci-Methode'
-        choices: ['ALPEN-Methode', 'Eisenhower-Prinzip', 'Leitner-System', 'Loci-Methode', 'Mindmap', 'Pomodoro-Technik']
+        choices:
+          [
+            'ALPEN-Methode',
+            'Eisenhower-Prinzip',
+            'Leitner-System',
+            'Loci-Methode',
+            'Mindmap',
+            'Pomodoro-Technik',
+          ]
       - id: structure
         answer: 'Mindmap'
-        choices: ['ALPEN-Methode', 'Eisenhower-Prinzip', 'Leitner-System', 'Loci-Methode', 'Mindmap', 'Pomodoro-Technik']
+        choices:
+          [
+            'ALPEN-Methode',
+            'Eisenhower-Prinzip',
+            'Leitner-System',
+            'Loci-Methode',
+            'Mindmap',
+            'Pomodoro-Technik',
+          ]
     explanation: 'Die Technik muss zum Stoff passen. Einzelfakten lernt man mit der Lernkartei nach Leitner: Gewusste Karten wandern in ein Fach, das seltener an die Reihe kommt. Für Reihenfolgen eignet sich die Loci-Methode, bei der man jeden Punkt in Gedanken an einer Station eines vertrauten Wegs ablegt. Eine Mindmap zeigt den Aufbau eines Themas. ALPEN-Methode, Eisenhower-Prinzip und Pomodoro-Technik helfen dagegen beim Einteilen der Zeit.'
     legalRefs: ['§ 3 Abs. 3 Nr. 1 AEVO']
