@@ -137,8 +137,8 @@ questions:
         correct: true
       - text: 'Für Luis muss beim Abschluss ein Ergänzungspfleger handeln.'
         rationale: 'Ein Pfleger wäre nötig, wenn die Mutter von der Vertretung ausgeschlossen wäre; davon befreit sie das BBiG.'
-      - text: 'Freie Kost und Wohnung dürfen die Vergütung von Luis ersetzen.'
-        rationale: 'Sachleistungen lassen sich auch in der Familie auf höchstens 75 % der Bruttovergütung anrechnen.'
+      - text: 'Freie Kost und Wohnung dürfen die gesamte Vergütung von Luis abdecken.'
+        rationale: 'Sachleistungen lassen sich auch in der Familie höchstens bis zu 75 % der Bruttovergütung anrechnen.'
       - text: 'Frau Oberle muss für Luis einen familienfremden Ausbilder bestellen.'
         rationale: 'Wer persönlich und fachlich geeignet ist, darf auch das eigene Kind selbst ausbilden.'
     explanation: 'Normalerweise darf niemand als Vertreter eines anderen einen Vertrag mit sich selbst schließen. Von diesem Verbot des Insichgeschäfts nimmt das BBiG Eltern aus, die ihr Kind ausbilden. Frau Oberle handelt deshalb zugleich als Ausbildende und als gesetzliche Vertreterin. Inhaltlich gibt es keine Sonderregeln für Familien: Probezeit, Vergütung, Vertragsabfassung und Eintragung sind wie bei anderen Auszubildenden Pflicht.'
@@ -282,7 +282,7 @@ questions:
     difficulty: NORMAL
     points: 2
     scenario: roofer-side-agreements
-    stem: 'Herr Oltmann will verschiedene Kosten übernehmen. Zu welchen Zahlungen kann er sich nicht wirksam verpflichten?'
+    stem: 'Herr Oltmann ist bereit, verschiedene Kosten zu tragen. Welche darf ihm der Vertrag trotzdem nicht auferlegen?'
     options:
       - text: 'Ein Zehntel der Gebühren für die vorgeschriebenen überbetrieblichen Lehrgänge'
         correct: true
@@ -367,18 +367,18 @@ questions:
     scenario: housing-company-register
     stem: 'Welche Schritte verlangt das BBiG vom Betrieb nach der Absprache mit Herrn Ott?'
     options:
-      - text: 'Erneut für einen Empfangsnachweis sorgen'
+      - text: 'Nachweisen, dass Herr Ott den Änderungstext erhalten hat'
         correct: true
-      - text: 'Erneut einen Eintragungsantrag stellen'
+      - text: 'Bei der IHK einen Eintragungsantrag stellen'
         correct: true
-      - text: 'Einen Nachtrag eigenhändig unterschreiben'
+      - text: 'Den Änderungstext von Herrn Ott unterschreiben lassen'
         rationale: 'Auch für Änderungen genügt die Textform, die ohne Unterschrift auskommt.'
       - text: 'Die Zustimmung der Berufsschule einholen'
         rationale: 'Eine Abstimmung mit der Schule ist sinnvoll, ein Zustimmungsrecht hat sie jedoch nicht.'
-      - text: 'Der IHK den Grund des Wechsels nachweisen'
+      - text: 'Nachweisen, dass Herr Ott einen Grund für den Wechsel hat'
         rationale: 'Teilzeit setzt keinen bestimmten Anlass voraus, sodass es nichts zu belegen gibt.'
-      - text: 'Den bisherigen Vertrag löschen lassen'
-        rationale: 'Das Ausbildungsverhältnis läuft weiter, sein Eintrag wird nur geändert.'
+      - text: 'Bei der IHK eine Ausnahmegenehmigung beantragen'
+        rationale: 'Teilzeit ist keine genehmigungspflichtige Ausnahme, sondern Sache der Vertragsparteien.'
     explanation: 'Mit der Teilzeit ändern sich Ausbildungszeit und Ausbildungsdauer, also wesentliche Vertragsinhalte. Dafür gelten dieselben Pflichten wie beim Vertragsschluss: Der Betrieb fasst die Änderung unverzüglich in Textform ab, gibt sie an Herrn Ott weiter und weist den Empfang nach. Außerdem beantragt er bei der Kammer, die Änderung in das Verzeichnis einzutragen. Ein neuer Vertrag ist nicht nötig.'
     legalRefs: ['§ 11 Abs. 3 BBiG', '§ 11 Abs. 2 BBiG', '§ 36 Abs. 1 BBiG']
 
@@ -408,7 +408,7 @@ questions:
     stem: 'Ein Blumengeschäft stellt die volljährige Frau Ludwig als Auszubildende ein. Bringen Sie die Schritte in die Reihenfolge, die sich aus dem BBiG ergibt.'
     items:
       - 'Der Betrieb und Frau Ludwig einigen sich mündlich.'
-      - 'Der Betrieb hält das Vereinbarte in Textform fest.'
+      - 'Der Betrieb erstellt die Vertragsabfassung.'
       - 'Frau Ludwig erhält ihr Exemplar des Vertrags.'
       - 'Der Betrieb reicht den Vertrag bei der IHK ein.'
       - 'Die IHK gleicht den Vertrag mit Gesetz und Ausbildungsordnung ab.'
@@ -423,7 +423,7 @@ questions:
     scenario: florist-part-time
     stem: 'Frau Lehnert fragt nach den Grundregeln der Teilzeitausbildung. Welche Auskünfte treffen zu?'
     options:
-      - text: 'Frau Lehnert darf den Platz ohne betrieblichen Grund nur in Vollzeit anbieten.'
+      - text: 'Frau Lehnert darf den Teilzeitwunsch ohne betrieblichen Grund ablehnen.'
         correct: true
       - text: 'Die Teilzeit lässt sich auf das erste Ausbildungsjahr beschränken.'
         correct: true
@@ -559,7 +559,7 @@ questions:
     points: 2
     scenario: toolmaker-prior-learning
     stem: |-
-      Angenommen, Lennart soll so viel wie möglich angerechnet werden, es sollen aber mindestens 32 Monate Ausbildung verbleiben. Eine Verkürzung ist nicht geplant. Ergänzen Sie den Vertragsentwurf.
+      Angenommen, Lennarts Vorbildung soll so weit wie möglich angerechnet werden, es sollen aber mindestens 32 Monate Ausbildung verbleiben. Eine Verkürzung ist nicht geplant. Ergänzen Sie den Vertragsentwurf.
       Angerechnet werden {{creditedMonths}} Monate. Die Ausbildung dauert damit noch {{remainingMonths}} Monate.
     gaps:
       - id: creditedMonths
@@ -573,7 +573,7 @@ questions:
     type: MC_SINGLE
     difficulty: NORMAL
     points: 2
-    stem: 'Ein Onlineshop und seine künftige Auszubildende möchten ein Jahr kaufmännische Berufsfachschule anrechnen lassen. Ihr Bundesland hat dazu keine Rechtsverordnung erlassen. Was gilt?'
+    stem: 'Ein Onlineshop und seine künftige Auszubildende möchten ein Jahr kaufmännische Berufsfachschule anrechnen lassen. Das Bundesland hat dazu keine Rechtsverordnung erlassen. Was gilt?'
     options:
       - text: 'Über die Anrechnung entscheidet die IHK im Einzelfall.'
         correct: true
