@@ -59,15 +59,15 @@ questions:
     scenario: packaging-plant
     stem: 'Sie gehen die Vorgänge rund um Janas Ausbildung durch. Welche gehören zum öffentlichen Recht?'
     options:
-      - text: 'Die Eintragung ihres Vertrags in das Ausbildungsverzeichnis'
+      - text: 'Die Eintragung des Vertrags in das Ausbildungsverzeichnis'
         correct: true
-      - text: 'Die Entscheidung über ihre Prüfungszulassung'
+      - text: 'Die Entscheidung über Janas Prüfungszulassung'
         correct: true
-      - text: 'Der Abschluss des Flächentarifvertrags für ihre Branche'
+      - text: 'Der Abschluss des Flächentarifvertrags für die Branche'
         rationale: 'Gewerkschaft und Arbeitgeberverband schließen einen privatrechtlichen Vertrag, auch wenn er wie ein Gesetz wirkt.'
-      - text: 'Ihr gesetzlicher Anspruch auf ein Ausbildungszeugnis'
+      - text: 'Janas gesetzlicher Anspruch auf ein Ausbildungszeugnis'
         rationale: 'Der Anspruch steht zwar im Gesetz, richtet sich aber gegen den Betrieb als Vertragspartner.'
-      - text: 'Ihre Forderung nach Vergütung vor dem Arbeitsgericht'
+      - text: 'Janas Vergütungsforderung vor dem Arbeitsgericht'
         rationale: 'Eine Forderung aus dem Vertrag bleibt privatrechtlich, auch wenn ein staatliches Gericht darüber urteilt.'
     explanation: 'Es kommt darauf an, wer wem gegenübersteht. Trägt die IHK einen Vertrag ein oder entscheidet sie über die Zulassung zur Prüfung, handelt sie hoheitlich: Das ist öffentliches Recht, und Streit darüber gehört vor das Verwaltungsgericht. Betrieb und Auszubildende begegnen sich dagegen als Vertragspartner, ebenso die Tarifparteien. Vergütung und Zeugnis sind deshalb Privatrecht. Das Berufsbildungsgesetz enthält Vorschriften aus beiden Gebieten.'
     legalRefs: ['§ 10 Abs. 2 BBiG', '§ 35 Abs. 1 BBiG', '§ 46 Abs. 1 BBiG']
@@ -125,16 +125,44 @@ questions:
     gaps:
       - id: minimumPay
         answer: 'Berufsbildungsgesetz'
-        choices: ['Arbeitszeitgesetz', 'Berufsbildungsgesetz', 'Jugendarbeitsschutzgesetz', 'Kündigungsschutzgesetz', 'Mindestlohngesetz']
+        choices:
+          [
+            'Arbeitszeitgesetz',
+            'Berufsbildungsgesetz',
+            'Jugendarbeitsschutzgesetz',
+            'Kündigungsschutzgesetz',
+            'Mindestlohngesetz',
+          ]
       - id: overtime
         answer: 'Berufsbildungsgesetz'
-        choices: ['Arbeitszeitgesetz', 'Berufsbildungsgesetz', 'Jugendarbeitsschutzgesetz', 'Kündigungsschutzgesetz', 'Mindestlohngesetz']
+        choices:
+          [
+            'Arbeitszeitgesetz',
+            'Berufsbildungsgesetz',
+            'Jugendarbeitsschutzgesetz',
+            'Kündigungsschutzgesetz',
+            'Mindestlohngesetz',
+          ]
       - id: breaks
         answer: 'Arbeitszeitgesetz'
-        choices: ['Arbeitszeitgesetz', 'Berufsbildungsgesetz', 'Jugendarbeitsschutzgesetz', 'Kündigungsschutzgesetz', 'Mindestlohngesetz']
+        choices:
+          [
+            'Arbeitszeitgesetz',
+            'Berufsbildungsgesetz',
+            'Jugendarbeitsschutzgesetz',
+            'Kündigungsschutzgesetz',
+            'Mindestlohngesetz',
+          ]
       - id: dismissal
         answer: 'Berufsbildungsgesetz'
-        choices: ['Arbeitszeitgesetz', 'Berufsbildungsgesetz', 'Jugendarbeitsschutzgesetz', 'Kündigungsschutzgesetz', 'Mindestlohngesetz']
+        choices:
+          [
+            'Arbeitszeitgesetz',
+            'Berufsbildungsgesetz',
+            'Jugendarbeitsschutzgesetz',
+            'Kündigungsschutzgesetz',
+            'Mindestlohngesetz',
+          ]
     explanation: 'Das allgemeine Arbeitsrecht gilt für Auszubildende, soweit das Berufsbildungsgesetz nichts Eigenes bestimmt. Eigene Regeln hat es für die Mindestvergütung, die an die Stelle des Mindestlohns tritt, für die Abgeltung von Überstunden und für die Kündigung. Zur Pausenlänge schweigt es. Sie steht für Volljährige im Arbeitszeitgesetz; das Jugendarbeitsschutzgesetz regelt die Pausen bis zum 18. Geburtstag.'
     legalRefs: ['§ 10 Abs. 2 BBiG', '§ 17 BBiG', '§ 22 Abs. 2 BBiG', '§ 4 ArbZG']
 
@@ -245,7 +273,8 @@ questions:
       - text: 'Er muss das Ergebnis von der Fachkraft für Arbeitssicherheit freigeben lassen.'
         rationale: 'Die Fachkraft berät ihn; eine Freigabe durch sie ist nicht vorgeschrieben.'
     explanation: 'Mit der Gefährdungsbeurteilung ermittelt der Arbeitgeber, welche Schutzmaßnahmen nötig sind. Er geht nach Tätigkeiten vor und darf sich bei gleichartigen Bedingungen auf einen Arbeitsplatz beschränken. Zu betrachten sind neben Maschinen und Stoffen auch Arbeitszeit, mangelnde Qualifikation und psychische Belastungen. Ergebnis, Maßnahmen und deren Überprüfung muss selbst ein Kleinbetrieb dokumentieren. Ändern sich die Gegebenheiten, passt er die Maßnahmen an.'
-    legalRefs: ['§ 5 Abs. 2 ArbSchG', '§ 5 Abs. 3 ArbSchG', '§ 6 Abs. 1 ArbSchG', '§ 3 Abs. 1 ArbSchG']
+    legalRefs:
+      ['§ 5 Abs. 2 ArbSchG', '§ 5 Abs. 3 ArbSchG', '§ 6 Abs. 1 ArbSchG', '§ 3 Abs. 1 ArbSchG']
 
   - id: legal-framework-12
     type: ORDER
@@ -281,7 +310,8 @@ questions:
       - text: 'Bleibt die Reparatur aus, ist sie verpflichtet, die Arbeitsschutzbehörde einzuschalten.'
         rationale: 'Nach einer erfolglosen Beschwerde darf sie sich an die Behörde wenden, muss es aber nicht.'
     explanation: 'Auch Auszubildende haben Pflichten im Arbeitsschutz. Sie sorgen nach ihren Möglichkeiten für die eigene Sicherheit und für alle Personen, die von ihrem Tun oder Unterlassen betroffen sind. Defekte an Schutzsystemen melden sie unverzüglich dem Arbeitgeber oder dem zuständigen Vorgesetzten; eine Form ist nicht vorgeschrieben. Die Fachkraft für Arbeitssicherheit sollen sie ergänzend informieren. Der Gang zur Behörde ist ein Recht und keine Pflicht.'
-    legalRefs: ['§ 15 Abs. 1 ArbSchG', '§ 16 Abs. 1 ArbSchG', '§ 16 Abs. 2 ArbSchG', '§ 17 Abs. 2 ArbSchG']
+    legalRefs:
+      ['§ 15 Abs. 1 ArbSchG', '§ 16 Abs. 1 ArbSchG', '§ 16 Abs. 2 ArbSchG', '§ 17 Abs. 2 ArbSchG']
 
   - id: legal-framework-14
     type: MC_SINGLE
@@ -294,7 +324,7 @@ questions:
         correct: true
       - text: 'Nur Katjas Unfall, binnen einer Woche'
         rationale: 'Die Frist beträgt drei Tage ab Kenntnis des Unternehmers.'
-      - text: 'Nur Jakubs Unfall, binnen drei Tagen'
+      - text: 'Nur Jakubs Unfall, binnen einer Woche'
         rationale: 'Über die Anzeigepflicht entscheidet die Dauer der Arbeitsunfähigkeit, nicht der Unfallort im Betrieb.'
       - text: 'Beide Unfälle, jeweils binnen drei Tagen'
         rationale: 'Jakub fällt nicht länger als drei Tage aus; die ärztliche Behandlung macht den Unfall nicht anzeigepflichtig.'
@@ -350,19 +380,17 @@ questions:
     difficulty: NORMAL
     points: 2
     scenario: veterinary-pregnancy
-    stem: 'An Karinas Platz im Praxislabor wird eine unverantwortbare Gefährdung festgestellt. Sie ließe sich mit vertretbarem Aufwand durch andere Arbeitsverfahren ausschließen, ebenso durch einen Wechsel an den Empfang oder eine bezahlte Freistellung. Was gibt das Mutterschutzgesetz vor?'
+    stem: 'An Karinas Platz im Praxislabor wird eine unverantwortbare Gefährdung festgestellt. Am Empfang wäre ab sofort ein ungefährlicher Platz frei. Welche Maßnahme steht in der Rangfolge des Mutterschutzgesetzes an erster Stelle?'
     options:
-      - text: 'Vorrang hat es, die Arbeit im Labor umzugestalten.'
+      - text: 'Die Arbeitsbedingungen im Labor umgestalten'
         correct: true
-      - text: 'Vorrang hat es, Karina an den Empfang zu versetzen.'
+      - text: 'Karina am freien Platz am Empfang einsetzen'
         rationale: 'Ein Arbeitsplatzwechsel folgt erst, wenn die Umgestaltung nicht ausreicht oder unzumutbar ist.'
-      - text: 'Vorrang hat es, ein betriebliches Beschäftigungsverbot auszusprechen.'
-        rationale: 'Das Beschäftigungsverbot ist das letzte Mittel, wenn beide anderen Wege ausscheiden.'
-      - text: 'Die drei Wege sind gleichrangig, und Karina wählt einen aus.'
-        rationale: 'Karina ist ein Gespräch anzubieten, ein Wahlrecht zwischen den Maßnahmen hat sie nicht.'
-      - text: 'Die drei Wege sind gleichrangig, und die Praxis wählt einen aus.'
-        rationale: 'Der Arbeitgeber ist an die gesetzliche Rangfolge gebunden.'
-    explanation: 'Der Mutterschutz soll es der Frau ermöglichen, ihre Tätigkeit ohne Gefährdung fortzusetzen. Deshalb gilt selbst bei einer unverantwortbaren Gefährdung eine feste Rangfolge: Zuerst werden die Arbeitsbedingungen umgestaltet. Gelingt das nicht oder ist der Aufwand nachweislich unverhältnismäßig, folgt der Wechsel an einen geeigneten anderen Platz. Erst danach kommt ein betriebliches Beschäftigungsverbot in Betracht. Bei Karina genügt schon die erste Stufe.'
+      - text: 'Ein betriebliches Beschäftigungsverbot aussprechen'
+        rationale: 'Das Beschäftigungsverbot ist das letzte Mittel, wenn Umgestaltung und Arbeitsplatzwechsel ausscheiden.'
+      - text: 'Karinas Einsatzfähigkeit ärztlich klären lassen'
+        rationale: 'Eine ärztliche Untersuchung gehört nicht zur Rangfolge; auf Gefahren des Arbeitsplatzes muss die Praxis selbst reagieren.'
+    explanation: 'Der Mutterschutz soll es der Frau ermöglichen, ihre Tätigkeit ohne Gefährdung fortzusetzen. Deshalb gilt selbst bei einer unverantwortbaren Gefährdung eine feste Rangfolge: Zuerst werden die Arbeitsbedingungen umgestaltet. Gelingt das nicht oder ist der Aufwand nachweislich unverhältnismäßig, folgt der Wechsel an einen geeigneten anderen Platz. Erst danach kommt ein betriebliches Beschäftigungsverbot in Betracht. Dass am Empfang ein Platz frei ist, ändert an dieser Reihenfolge nichts.'
     legalRefs: ['§ 13 Abs. 1 MuSchG']
 
   - id: legal-framework-18
@@ -382,8 +410,14 @@ questions:
         answer: '10'
       - id: waiver
         answer: 'nur vor der Geburt'
-        choices: ['nur vor der Geburt', 'nur nach der Geburt', 'vor und nach der Geburt', 'weder vor noch nach der Geburt']
-    explanation: 'Die Schutzfrist beginnt sechs Wochen vor dem errechneten Termin und dauert nach der Entbindung regelmäßig acht Wochen. Kommt das Kind früher, wird die vorher entfallene Zeit angehängt: acht plus zwei ergibt zehn Wochen. Vor der Geburt darf Karina weiterarbeiten, wenn sie sich ausdrücklich dazu bereit erklärt; das kann sie jederzeit widerrufen. Nach der Geburt darf die Praxis sie auch auf eigenen Wunsch nicht beschäftigen.'
+        choices:
+          [
+            'nur vor der Geburt',
+            'nur nach der Geburt',
+            'vor und nach der Geburt',
+            'weder vor noch nach der Geburt',
+          ]
+    explanation: 'Die Schutzfrist beginnt sechs Wochen vor dem errechneten Termin und dauert nach der Entbindung regelmäßig acht Wochen. Kommt das Kind früher, wird die vorher entfallene Zeit angehängt: acht plus zwei ergibt zehn Wochen. Vor der Geburt darf Karina weiterarbeiten, wenn sie sich ausdrücklich dazu bereit erklärt; das kann sie jederzeit widerrufen. In der Schutzfrist nach der Geburt darf die Praxis Karina auch dann nicht beschäftigen, wenn diese es wünscht.'
     legalRefs: ['§ 3 Abs. 1 MuSchG', '§ 3 Abs. 2 MuSchG']
 
   - id: legal-framework-19
@@ -455,15 +489,16 @@ questions:
     scenario: fashion-store-data
     stem: 'Bei Ihnen gehen mehrere Anfragen ein. Welchen dürfen Sie ohne Einwilligung der betroffenen Auszubildenden nachkommen?'
     options:
-      - text: 'Kiras sorgeberechtigte Mutter fragt gegen Kiras Willen nach unentschuldigten Fehltagen.'
+      - text: 'Kiras Mutter, die das Sorgerecht hat, fragt nach unentschuldigten Fehltagen.'
         correct: true
-      - text: 'Ein Berater der IHK verlangt bei einem Betriebsbesuch Jorges Ausbildungsunterlagen.'
+      - text: 'Die Berufsgenossenschaft verlangt Einsicht in Kiras Bescheinigung über die Erstuntersuchung.'
         correct: true
       - text: 'Jorges Vater fragt als Mitunterzeichner des Vertrags, ob der Abschluss gefährdet ist.'
         rationale: 'Der Vater hat damals als Vertreter gehandelt und ist nicht selbst Vertragspartner geworden.'
       - text: 'Jorges unterhaltspflichtige Mutter fragt nach der Höhe seiner Vergütung.'
         rationale: 'Auskunft für den Unterhalt muss sie von ihrem Sohn verlangen, nicht vom Betrieb.'
-      - text: 'Die im Betrieb vertretene Gewerkschaft bittet für eine Einladung um Kiras Privatanschrift.'
-        rationale: 'Für die Durchführung der Ausbildung ist diese Weitergabe nicht erforderlich.'
-    explanation: 'Jede Auskunft braucht eine Rechtsgrundlage. Bei der minderjährigen Kira sind die Eltern gesetzliche Vertreter und dürfen von Problemen in der Ausbildung erfahren. Mit dem 18. Geburtstag endet die elterliche Sorge: Jorges Eltern sind seitdem Dritte, auch wenn sie den Vertrag unterschrieben haben oder Unterhalt leisten. Der Kammer muss der Betrieb dagegen auf Verlangen die Unterlagen vorlegen, die sie zur Überwachung der Ausbildung braucht.'
-    legalRefs: ['§ 26 Abs. 1 BDSG', '§ 1626 Abs. 1 BGB', '§ 76 Abs. 2 BBiG']
+      - text: 'Der Betriebsrat verlangt zur Überwachung der Ausbildung Einsicht in Jorges gesamte Personalakte.'
+        rationale: 'Das Einsichtsrecht hat Jorge selbst; er entscheidet, ob er ein Betriebsratsmitglied hinzuzieht.'
+    explanation: 'Jede Auskunft braucht eine Rechtsgrundlage. Bei der minderjährigen Kira sind die Eltern gesetzliche Vertreter und dürfen von Problemen in der Ausbildung erfahren. Mit dem 18. Geburtstag endet die elterliche Sorge: Jorges Eltern sind seitdem Dritte, auch wenn sie den Vertrag unterschrieben haben oder Unterhalt leisten. Die ärztlichen Bescheinigungen Jugendlicher muss der Betrieb auf Verlangen der Aufsichtsbehörde und der Berufsgenossenschaft vorlegen. Der Betriebsrat hat dagegen kein eigenes Recht auf die gesamte Personalakte.'
+    legalRefs:
+      ['§ 26 Abs. 1 BDSG', '§ 1626 Abs. 1 BGB', '§ 41 Abs. 1 JArbSchG', '§ 83 Abs. 1 BetrVG']
