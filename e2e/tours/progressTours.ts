@@ -19,7 +19,7 @@ export const visitProgress: Tour = async (app, captureState) => {
   await captureState('home');
   await app.tapRow(t('fields.HF3.title'));
   await captureState('field');
-  await app.tapRow('Einführung und Probezeit');
+  await app.tapRow('Lernen fördern');
   await captureState('topic');
   await app.restartApp();
   await app.openTab('simulation');

@@ -1,6 +1,6 @@
 import { answerCurrentQuestion } from '../support/answering';
 import { buyFullVersion } from '../support/flows';
-import type { Tour } from './tour';
+import { scrollScreen, type Tour } from './tour';
 
 export const visitSimulation: Tour = async (app, captureState) => {
   const { t, page } = app;
@@ -38,6 +38,7 @@ export const visitSimulation: Tour = async (app, captureState) => {
   await page.clock.fastForward('10:00');
   await captureState('result-expired');
   await app.tapRow(t('result.filters.wrong'), 'radio');
+  await scrollScreen(app, 700);
   await captureState('result-tasks');
   await app.tapRow(`${t('runner.task', { number: 1 })} ·`);
   await captureState('task-review');

@@ -1,5 +1,5 @@
 import { createQuestion } from '../../test/packFixture';
-import { parseClozeLines } from './cloze';
+import { getGapContext, parseClozeLines } from './cloze';
 
 const parseText = (text) =>
   parseClozeLines(createQuestion({ type: 'CLOZE', stem: `Prompt\n${text}` }));
@@ -20,4 +20,10 @@ test('two gaps in one word are both found', () => {
 
 test('each line of a matching task is separate', () => {
   expect(parseText('A: {{hours}}\n\nB: {{term}}')).toHaveLength(2);
+});
+
+test('the context of a gap is its line, with only that gap as a blank', () => {
+  expect(getGapContext(createQuestion({ type: 'CLOZE' }), 'term')).toBe(
+    'Es gelten … Stunden bis zur _____ bei der ….',
+  );
 });

@@ -45,13 +45,13 @@ export function HomeScreen(): ReactNode {
         <ContinueSimulationCard />
         <ContinuePracticeCard />
         <PlanAdvice plan={plan} onAdjust={openStudyPlan} />
-        <Shortcuts />
         <ListCard>
           {(!isFirstUse || plan.daysUntilExam !== null) && (
             <PlanProgressRow plan={plan} onPress={openStudyPlan} />
           )}
           {plan.daysUntilExam === null && <ExamDateRow />}
         </ListCard>
+        <Shortcuts />
         {catalog.tier === 'FREE' && <PurchaseStatusCard />}
         <Section title={t('fields.title')}>
           <ListCard>

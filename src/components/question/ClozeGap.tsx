@@ -4,7 +4,7 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../constants/theme';
 import { setAnswerPart } from '../../domain/answerInput';
-import { isNumberGap } from '../../domain/cloze';
+import { getGapContext, isNumberGap } from '../../domain/cloze';
 import { isGapCorrect } from '../../domain/scoring';
 import { useSurfaceStyle } from '../ui/Card';
 import { Icon } from '../ui/Icon';
@@ -22,10 +22,12 @@ interface DropdownGapProps {
   label: string;
   value: string;
   choices: string[];
+  /** Repeated in the sheet, which covers the text. */
+  context: string;
   onChange(value: string): void;
 }
 
-function DropdownGap({ label, value, choices, onChange }: DropdownGapProps): ReactNode {
+function DropdownGap({ label, value, choices, context, onChange }: DropdownGapProps): ReactNode {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
   const text = value || t('question.choose');
@@ -47,6 +49,7 @@ function DropdownGap({ label, value, choices, onChange }: DropdownGapProps): Rea
       </Touchable>
       {isOpen && (
         <Sheet title={label} onClose={() => setIsOpen(false)}>
+          <Text color="textSubdued">{context}</Text>
           <Column gap="sm">
             {choices.map((choice) => (
               <SelectableOption
@@ -123,9 +126,18 @@ export function ClozeGap({
 
   const label = t('question.gap', { number: gapIndex + 1 });
   const changeValue = (text: string): void => onAnswerChange(setAnswerPart(answer, gapIndex, text));
-  const choices = question.gaps[gapIndex]?.choices;
-  if (choices)
-    return <DropdownGap label={label} value={value} choices={choices} onChange={changeValue} />;
+  const gap = question.gaps[gapIndex];
+  if (gap?.choices) {
+    return (
+      <DropdownGap
+        label={label}
+        value={value}
+        choices={gap.choices}
+        context={getGapContext(question, gap.id)}
+        onChange={changeValue}
+      />
+    );
+  }
 
   const isNumber = isNumberGap(question, gapIndex);
   return (

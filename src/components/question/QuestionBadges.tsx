@@ -17,8 +17,9 @@ interface QuestionBadgesProps {
 export function QuestionBadges({ question, isExamMode, children }: QuestionBadgesProps): ReactNode {
   const { t } = useTranslation();
   const topic = findTopic(useCatalog(), question.topic);
-  const fieldLabel = t(`fields.${question.field}.short`);
-  const showsTopic = topic && !isExamMode && question.field !== 'CROSS';
+  const isCrossField = question.field === 'CROSS';
+  const fieldLabel = t(`fields.${question.field}.${isCrossField ? 'title' : 'short'}`);
+  const showsTopic = topic && !isExamMode && !isCrossField;
   return (
     <Row gap="xs" isWrapping>
       <Badge

@@ -1,9 +1,10 @@
-import { useRef, useState, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import type { ScrollView } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
-import { Column } from '../ui/Layout';
+import { Column, layout } from '../ui/Layout';
 import { ScrollArea } from '../ui/ScrollArea';
+import { SlideIn } from '../ui/SlideIn';
 import { ChoiceWidget } from './ChoiceWidget';
 import { ClozeWidget } from './ClozeWidget';
 import { ExplanationCard } from './ExplanationCard';
@@ -16,7 +17,7 @@ import { ScenarioCard } from './ScenarioCard';
 import type { WidgetProps } from './widgetProps';
 
 /** After Check, the explanation starts at this fraction of the viewport, below the solution. */
-const EXPLANATION_VIEWPORT_POSITION = 0.62;
+const EXPLANATION_VIEWPORT_POSITION = 0.72;
 
 const SCROLLING_WIDGETS = {
   MC_SINGLE: ChoiceWidget,
@@ -31,8 +32,7 @@ interface QuestionViewProps extends WidgetProps {
   isScenarioRepeated: boolean;
 }
 
-/** Shared by practice, the runner and review. Give it the question's ID as `key`. */
-export function QuestionView({
+function QuestionContent({
   badges,
   isScenarioRepeated,
   ...widgetProps
@@ -41,15 +41,15 @@ export function QuestionView({
   const isReducedMotion = useReducedMotion();
   const [wasEditableOnMount] = useState(onAnswerChange !== undefined);
   const scrollRef = useRef<ScrollView>(null);
-  const viewportHeight = useRef(0);
-  const hasScrolledToExplanation = useRef(false);
+  const [viewportHeight, setViewportHeight] = useState(0);
+  // Only the first layout counts, so that expanding a rationale later does not scroll.
+  const [explanationTop, setExplanationTop] = useState<number | null>(null);
 
-  function scrollToExplanation(explanationTop: number): void {
-    if (!wasEditableOnMount || hasScrolledToExplanation.current) return;
-    hasScrolledToExplanation.current = true;
-    const y = Math.max(0, explanationTop - viewportHeight.current * EXPLANATION_VIEWPORT_POSITION);
+  useEffect(() => {
+    if (!wasEditableOnMount || explanationTop === null || viewportHeight === 0) return;
+    const y = Math.max(0, explanationTop - viewportHeight * EXPLANATION_VIEWPORT_POSITION);
     scrollRef.current?.scrollTo({ y, animated: !isReducedMotion });
-  }
+  }, [explanationTop, isReducedMotion, viewportHeight, wasEditableOnMount]);
 
   const header = (
     <>
@@ -68,18 +68,28 @@ export function QuestionView({
   return (
     <ScrollArea
       scrollRef={scrollRef}
-      onLayout={(event) => {
-        viewportHeight.current = event.nativeEvent.layout.height;
-      }}
+      onLayout={({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height)}
     >
       {header}
       <Widget {...widgetProps} />
       {!onAnswerChange && (
-        <Column gap="xs" onLayout={(event) => scrollToExplanation(event.nativeEvent.layout.y)}>
+        <Column
+          gap="xs"
+          onLayout={({ nativeEvent }) => setExplanationTop(explanationTop ?? nativeEvent.layout.y)}
+        >
           <ExplanationCard question={question} />
           <ReportQuestionButton question={question} />
         </Column>
       )}
     </ScrollArea>
+  );
+}
+
+/** Shared by practice, the runner and review. Give it the question's ID as `key`. */
+export function QuestionView(props: QuestionViewProps): ReactNode {
+  return (
+    <SlideIn distance={0} style={layout.flexible}>
+      <QuestionContent {...props} />
+    </SlideIn>
   );
 }

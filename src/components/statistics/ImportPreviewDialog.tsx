@@ -42,10 +42,12 @@ export function ImportPreviewDialog({ backup, ...handlers }: ImportPreviewDialog
           label={t('backup.preview.bookmarks', { count: backup.bookmarks.length })}
         />
       </Row>
-      <Notice
-        tone="warning"
-        message={t('backup.preview.warning', { count: currentAttemptCount })}
-      />
+      {currentAttemptCount > 0 && (
+        <Notice
+          tone="warning"
+          message={t('backup.preview.warning', { count: currentAttemptCount })}
+        />
+      )}
     </Dialog>
   );
 }

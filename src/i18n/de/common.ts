@@ -46,7 +46,7 @@ export const commonTexts = {
     },
     CROSS: {
       title: 'Übergreifende Fälle',
-      short: 'Fall',
+      short: 'Fälle',
     },
   },
   grades: {

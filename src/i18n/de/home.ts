@@ -56,7 +56,7 @@ export const homeTexts = {
     answersNeeded_one: 'Noch eine Antwort, dann siehst du hier, wo du stehst.',
     answersNeeded_other: 'Noch {{count}} Antworten, dann siehst du hier, wo du stehst.',
     allGoalsMet: 'Du hast alle drei Ziele erreicht. Bleib bis zur Prüfung dran.',
-    missing: 'Dir fehlt noch: {{list}}.',
+    missing: 'Noch nötig: {{list}}.',
     missingQuestions_one: 'eine neue Frage',
     missingQuestions_other: '{{count}} neue Fragen',
     missingAccuracy: 'eine höhere Trefferquote',

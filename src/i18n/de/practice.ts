@@ -32,10 +32,11 @@ export const practiceTexts = {
     sameScenario: 'Gleiche Ausgangssituation',
     explanation: 'Erklärung',
     instruction: {
-      MC_SINGLE: 'Wähle 1 Antwort · {{givenCount}} gewählt',
-      MC_MULTI: 'Wähle {{count}} Antworten · {{givenCount}} gewählt',
-      NUMBERS: 'Trage die Ziffern der {{count}} richtigen Aussagen ein · {{givenCount}} gewählt',
-      CLOZE: 'Fülle alle {{count}} Lücken · {{givenCount}} ausgefüllt',
+      MC_SINGLE: 'Wähle 1 Antwort · {{givenCount}}\u00a0gewählt',
+      MC_MULTI: 'Wähle {{count}} Antworten · {{givenCount}}\u00a0gewählt',
+      NUMBERS:
+        'Trage die Ziffern der {{count}} richtigen Aussagen ein · {{givenCount}}\u00a0gewählt',
+      CLOZE: 'Fülle alle {{count}} Lücken · {{givenCount}}\u00a0ausgefüllt',
       ORDER: 'Ziehe die Einträge am Griff oder tippe sie zum Verschieben an.',
     },
     correct: 'Richtig',

@@ -48,7 +48,7 @@ export const commonTexts: typeof germanTexts = {
     },
     CROSS: {
       title: 'Cross-field cases',
-      short: 'Case',
+      short: 'Cases',
     },
   },
   grades: {
