@@ -34,24 +34,30 @@ questions:
       - text: 'Ihr Betrieb muss Mika für die zwölf Wochen bei voller Vergütung freistellen.'
         correct: true
     explanation: 'Kann eine Ausbildungsstätte nicht alle Inhalte selbst vermitteln, gilt sie dennoch als geeignet, wenn Maßnahmen außerhalb die Lücke schließen. Eine Ausnahmegenehmigung oder eine spätere Nachrüstung ist dafür nicht nötig. Die externen Maßnahmen zählen zum Mindestinhalt der Vertragsabfassung. So weiß Mika, was auf ihn zukommt, und die IHK kann bei der Eintragung prüfen, ob die Ausbildung vollständig ist. Für die Teilnahme stellen Sie ihn bezahlt frei.'
-    legalRefs: ['§ 27 Abs. 2 BBiG', '§ 11 Abs. 1 Satz 2 Nr. 4 BBiG', '§ 15 Abs. 1 Satz 2 Nr. 4 BBiG', '§ 19 Abs. 1 Nr. 1 BBiG']
+    legalRefs:
+      [
+        '§ 27 Abs. 2 BBiG',
+        '§ 11 Abs. 1 Satz 2 Nr. 4 BBiG',
+        '§ 15 Abs. 1 Satz 2 Nr. 4 BBiG',
+        '§ 19 Abs. 1 Nr. 1 BBiG',
+      ]
 
   - id: external-training-02
     type: MC_SINGLE
     difficulty: NORMAL
     points: 2
     scenario: plastics-gap
-    stem: 'Die IHK fragt, in welcher Form Sie mit dem Maschinenbauer zusammenarbeiten wollen. Welche Angabe passt?'
+    stem: 'Die IHK fragt, welche Form der Ausbildung Sie mit dem Maschinenbauer planen. Welche Angabe passt?'
     options:
-      - text: 'Auftragsausbildung, eine Form der Verbundausbildung'
+      - text: 'Eine Ausbildung im Verbund'
         correct: true
-      - text: 'Auftragsausbildung, eine Form der außerbetrieblichen Berufsausbildung'
-        rationale: 'Bei der außerbetrieblichen Berufsausbildung ersetzt ein Träger den Ausbildungsbetrieb; Mika bleibt aber bei Ihnen.'
-      - text: 'Ausbildungskonsortium, eine Form der Verbundausbildung'
-        rationale: 'Im Konsortium tauschen Betriebe ihre Auszubildenden gegenseitig aus, was hier niemand möchte.'
-      - text: 'Ausbildungskonsortium, eine Form der außerbetrieblichen Berufsausbildung'
-        rationale: 'Es fehlt der gegenseitige Austausch, und ein Konsortium bildet betrieblich aus.'
-    explanation: 'Wer einzelne Abschnitte gegen Bezahlung an einen anderen Betrieb oder einen Bildungsträger vergibt, nutzt die Auftragsausbildung. Sie ist die Verbundform mit der geringsten Bindung und passt, wenn die Lücke klar umrissen ist und der Partner freie Kapazität hat. Ihr Betrieb bleibt Ausbildender und trägt die Kosten. Die Ausbildung bleibt betrieblich, auch wenn Mika zeitweise außer Haus lernt.'
+      - text: 'Eine außerbetriebliche Ausbildung'
+        rationale: 'Bei der außerbetrieblichen Ausbildung ersetzt ein Träger den Ausbildungsbetrieb; Mika bleibt aber bei Ihnen unter Vertrag.'
+      - text: 'Eine Assistierte Ausbildung'
+        rationale: 'So heißt eine Förderung der Agentur für Arbeit mit Stützunterricht und sozialpädagogischer Begleitung.'
+      - text: 'Eine mobile Ausbildung'
+        rationale: 'Mobiles Ausbilden meint die digitale Anleitung auf Distanz und nicht den Wechsel in einen anderen Betrieb.'
+    explanation: 'Wirken mehrere Betriebe zusammen, um die Pflichten aus einem Ausbildungsvertrag zu erfüllen, bilden sie im Verbund aus. Vergeben Sie einzelne Abschnitte gegen Bezahlung, heißt dieses Modell Auftragsausbildung. Es bindet die Partner am wenigsten und passt, wenn die Lücke klar umrissen ist. Ihr Betrieb bleibt Ausbildender und trägt die Kosten. Die Ausbildung bleibt betrieblich, auch wenn Mika zeitweise außer Haus lernt.'
     legalRefs: ['§ 3 Abs. 1 Nr. 5 AEVO', '§ 10 Abs. 5 BBiG']
 
   - id: external-training-03
@@ -71,7 +77,7 @@ questions:
         rationale: 'Die Kostenregel wirkt zwischen den Betrieben und tauscht Ullas Schuldnerin nicht aus.'
       - text: 'Einen Ersatzplatz für den Abschnitt kann sie von der IHK verlangen.'
         rationale: 'Mit der Eintragung übernimmt die IHK keine Pflicht, selbst für Ausbildung zu sorgen.'
-      - text: 'Ihre Ausbildung verlängert sich von selbst um die vier Wochen.'
+      - text: 'Ullas Ausbildung verlängert sich von selbst um die vier Wochen.'
         rationale: 'Ausfallzeiten verschieben das Vertragsende nicht; eine Verlängerung müsste Ulla beantragen.'
     explanation: 'Im Verbund muss die Verantwortung für jeden Abschnitt und für die gesamte Ausbildung gesichert sein. Die Aufteilung im Kooperationsvertrag entlässt die Ausbildende aber nicht aus ihren Pflichten. Ullas Vertragspartnerin ist die Brauerei: Sie muss für die vollständige Vermittlung sorgen und die Vergütung bei einem Ausfall bis zu sechs Wochen weiterzahlen. Einen Ausgleich klären die Betriebe untereinander.'
     legalRefs: ['§ 10 Abs. 5 BBiG', '§ 14 Abs. 1 Nr. 1 BBiG', '§ 19 Abs. 1 Nr. 2 BBiG']
@@ -195,7 +201,13 @@ questions:
         answer: '385'
       - id: pay
         answer: 'zahlt der Betrieb in voller Höhe'
-        choices: ['zahlt der Betrieb in voller Höhe', 'zahlt der Betrieb abzüglich der Gebühr', 'zahlt die Kammer aus ihrer Umlage', 'zahlt die Agentur für Arbeit']
+        choices:
+          [
+            'zahlt der Betrieb in voller Höhe',
+            'zahlt der Betrieb abzüglich der Gebühr',
+            'zahlt die Kammer aus ihrer Umlage',
+            'zahlt die Agentur für Arbeit',
+          ]
     explanation: 'Für vorgeschriebene Ausbildungsmaßnahmen außerhalb der Ausbildungsstätte ist Mats freizustellen. Angerechnet wird die Teilnahme einschließlich der Pausen, hier 360 Minuten. Hinzu kommt der notwendige Weg zwischen Lehrgangsort und Betrieb mit 25 Minuten, zusammen also 385. Die Fahrt von der Wohnung zählt nicht. Für die Zeit der Freistellung zahlt der Betrieb die Vergütung ungekürzt weiter.'
     legalRefs: ['§ 15 Abs. 2 Nr. 4 BBiG', '§ 19 Abs. 1 Nr. 1 BBiG']
 
@@ -211,13 +223,34 @@ questions:
     gaps:
       - id: singleEmployer
         answer: 'Leitbetrieb mit Partnerbetrieben'
-        choices: ['Ausbildungskonsortium', 'Ausbildungsverein', 'Außerbetriebliche Ausbildung', 'Leitbetrieb mit Partnerbetrieben', 'Überbetriebliche Ausbildung']
+        choices:
+          [
+            'Ausbildungskonsortium',
+            'Ausbildungsverein',
+            'Außerbetriebliche Ausbildung',
+            'Leitbetrieb mit Partnerbetrieben',
+            'Überbetriebliche Ausbildung',
+          ]
       - id: rotation
         answer: 'Ausbildungskonsortium'
-        choices: ['Ausbildungskonsortium', 'Ausbildungsverein', 'Außerbetriebliche Ausbildung', 'Leitbetrieb mit Partnerbetrieben', 'Überbetriebliche Ausbildung']
+        choices:
+          [
+            'Ausbildungskonsortium',
+            'Ausbildungsverein',
+            'Außerbetriebliche Ausbildung',
+            'Leitbetrieb mit Partnerbetrieben',
+            'Überbetriebliche Ausbildung',
+          ]
       - id: guildWorkshop
         answer: 'Überbetriebliche Ausbildung'
-        choices: ['Ausbildungskonsortium', 'Ausbildungsverein', 'Außerbetriebliche Ausbildung', 'Leitbetrieb mit Partnerbetrieben', 'Überbetriebliche Ausbildung']
+        choices:
+          [
+            'Ausbildungskonsortium',
+            'Ausbildungsverein',
+            'Außerbetriebliche Ausbildung',
+            'Leitbetrieb mit Partnerbetrieben',
+            'Überbetriebliche Ausbildung',
+          ]
     explanation: 'Fragen Sie zuerst, wer die Verträge schließt. Tut das ein einzelner Betrieb, dem andere Abschnitte abnehmen, ist er Leitbetrieb; das kann auch eine Verwaltung sein. Stellen alle Partner ein und tauschen gleichberechtigt, bilden sie ein Konsortium. Kommen Auszubildende vieler Betriebe zu ergänzenden Lehrgängen in einer gemeinsamen Bildungsstätte zusammen, ist das überbetriebliche Ausbildung.'
     legalRefs: ['§ 3 Abs. 1 Nr. 5 AEVO']
 
