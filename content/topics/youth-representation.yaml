@@ -127,17 +127,17 @@ questions:
     scenario: shipyard-council-meeting
     stem: 'Yella fragt Sie, welche Rechte die JAV in der Sitzung des Betriebsrats hat. Welche Auskünfte treffen zu?'
     options:
-      - text: 'Zur Altersteilzeit darf ein JAV-Mitglied ohne Stimmrecht teilnehmen.'
+      - text: 'Beim Thema Altersteilzeit darf ein JAV-Mitglied ohne Stimmrecht teilnehmen.'
         correct: true
-      - text: 'Zum Ausbildungsbeginn hat jedes JAV-Mitglied eine eigene Stimme.'
+      - text: 'Beim Thema Ausbildungsbeginn hat jedes JAV-Mitglied eine eigene Stimme.'
         correct: true
-      - text: 'Zur Altersteilzeit darf der Betriebsrat die JAV von der Sitzung ausschließen.'
+      - text: 'Beim Thema Altersteilzeit darf der Betriebsrat die JAV von der Sitzung ausschließen.'
         rationale: 'Einen Vertreter darf die JAV zu jeder Sitzung entsenden, auch bei Themen älterer Beschäftigter.'
-      - text: 'Zur Altersteilzeit hat die gesamte JAV ein Recht auf beratende Teilnahme.'
+      - text: 'Beim Thema Altersteilzeit hat die gesamte JAV ein Recht auf beratende Teilnahme.'
         rationale: 'Alle Mitglieder dürfen kommen, wenn ein Punkt Jugendliche oder Auszubildende besonders betrifft.'
-      - text: 'Zum Ausbildungsbeginn gibt Yella eine gemeinsame Stimme für die JAV ab.'
+      - text: 'Beim Thema Ausbildungsbeginn gibt Yella eine gemeinsame Stimme für die JAV ab.'
         rationale: 'Das Stimmrecht steht den einzelnen Mitgliedern zu und nicht dem Gremium.'
-      - text: 'Zum Ausbildungsbeginn nimmt die gesamte JAV teil, aber ohne Stimmrecht.'
+      - text: 'Beim Thema Ausbildungsbeginn nimmt die gesamte JAV teil, aber ohne Stimmrecht.'
         rationale: 'Der Beschluss betrifft überwiegend Auszubildende, sodass die JAV über die Beratung hinaus mit abstimmt.'
     explanation: 'Die Rechte der JAV sind dreifach gestuft. Zu jeder Betriebsratssitzung darf sie ein Mitglied entsenden, also auch zur Altersteilzeit. Betrifft ein Punkt besonders die Jugendlichen und Auszubildenden, darf die ganze JAV teilnehmen. Betrifft ein Beschluss sie sogar überwiegend, haben alle Mitglieder Stimmrecht. So liegt es beim Ausbildungsbeginn in der Lehrwerkstatt: Die fünf Stimmen werden bei der Mehrheit mitgezählt.'
     legalRefs: ['§ 67 Abs. 1 BetrVG', '§ 67 Abs. 2 BetrVG']
@@ -171,11 +171,11 @@ questions:
     scenario: shipyard-council-meeting
     stem: 'Die JAV möchte beim Monatsgespräch dabei sein. Wer muss sie in welchem Umfang hinzuziehen?'
     options:
-      - text: 'Der Betriebsrat, und zwar nur zum Ausbildungsbeginn'
+      - text: 'Der Betriebsrat, und zwar nur zum Thema Ausbildungsbeginn'
         correct: true
       - text: 'Der Betriebsrat, und zwar zu beiden Themen'
         rationale: 'Ein vom Thema unabhängiges Teilnahmerecht gibt es bei Besprechungen mit dem Arbeitgeber nicht.'
-      - text: 'Die Geschäftsführung, und zwar nur zum Ausbildungsbeginn'
+      - text: 'Die Geschäftsführung, und zwar nur zum Thema Ausbildungsbeginn'
         rationale: 'Der Umfang stimmt, doch das Gesetz verpflichtet den Betriebsrat.'
       - text: 'Die Geschäftsführung, und zwar zu beiden Themen'
         rationale: 'Die Geschäftsführung muss die JAV nicht einladen, und die Altersteilzeit berührt deren Belange nicht besonders.'
@@ -373,13 +373,13 @@ questions:
     type: ORDER
     difficulty: NORMAL
     points: 2
-    stem: 'In einer Papierfabrik wird erstmals eine dreiköpfige Jugend- und Auszubildendenvertretung (JAV) gewählt. Sie erklären Ihren Auszubildenden den Ablauf. Bringen Sie die Schritte in die zeitliche Reihenfolge.'
+    stem: 'Ruth gehört der Jugend- und Auszubildendenvertretung (JAV) einer Papierfabrik an. Ihre Amtszeit endet am 10. November, ihre Ausbildung am 20. Januar darauf. Übernommen werden soll sie nicht. Ordnen Sie die Termine dieses Herbstes und Winters, den frühesten zuerst.'
     items:
-      - 'Der Wahlvorstand und sein Vorsitz werden bestimmt.'
-      - 'Die Wählerliste wird aufgestellt.'
-      - 'Das Wahlausschreiben wird bekannt gemacht.'
-      - 'Die gültigen Wahlvorschläge werden bekannt gemacht.'
-      - 'Die Wahlniederschrift wird angefertigt.'
-      - 'Der Vorsitz der JAV wird gewählt.'
-    explanation: 'Der Betriebsrat bestellt den Wahlvorstand samt Vorsitz. Dieser erfasst die Wahlberechtigten in der Wählerliste, denn von ihrer Zahl hängen die Angaben im Wahlausschreiben ab. Erst das Ausschreiben leitet die Wahl ein und ruft zu Wahlvorschlägen auf. Nach der geheimen Stimmabgabe zählt der Wahlvorstand öffentlich aus und hält das Ergebnis in der Niederschrift fest. Ihren Vorsitz wählt die JAV in der ersten Sitzung selbst.'
-    legalRefs: ['§ 63 Abs. 2 BetrVG', '§ 18 Abs. 3 BetrVG', '§ 65 Abs. 1 BetrVG']
+      - 'Beginn des gesetzlichen Zeitraums für die regelmäßige JAV-Wahl'
+      - 'Spätester Termin, um Ruth die Nichtübernahme mitzuteilen'
+      - 'Ende von Ruths Amtszeit'
+      - 'Ende des gesetzlichen Zeitraums für die regelmäßige JAV-Wahl'
+      - 'Spätester Termin für Ruths Verlangen nach Weiterbeschäftigung'
+    explanation: 'Die regelmäßige JAV-Wahl findet zwischen dem 1. Oktober und dem 30. November statt. Dass Ruth nicht übernommen wird, muss die Fabrik ihr drei Monate vor dem Ausbildungsende schriftlich mitteilen, also um den 20. Oktober und damit vor dem Ende der Amtszeit am 10. November. Die Weiterbeschäftigung kann Ruth noch bis zum Ende der Ausbildung am 20. Januar verlangen, denn ihr Schutz wirkt nach der Amtszeit ein Jahr fort.'
+    legalRefs:
+      ['§ 64 Abs. 1 BetrVG', '§ 78a Abs. 1 BetrVG', '§ 78a Abs. 2 BetrVG', '§ 78a Abs. 3 BetrVG']
