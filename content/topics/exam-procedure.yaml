@@ -62,19 +62,19 @@ questions:
     difficulty: NORMAL
     points: 2
     scenario: agency-examiners
-    stem: 'Angenommen, Frau Sperling wird berufen. Muss die Agentur sie für die erforderlichen Prüfungstage freistellen?'
+    stem: 'Angenommen, Frau Sperling wird berufen und für einen Prüfungstag gebraucht. Aus welchem Grund dürfte die Geschäftsführerin die Freistellung nach dem Gesetz ablehnen?'
     options:
-      - text: 'Ja, sofern keine wichtigen betrieblichen Gründe entgegenstehen.'
+      - text: 'Frau Sperling ist an diesem Tag bei einem unaufschiebbaren Termin mit dem Hauptkunden unersetzlich.'
         correct: true
-      - text: 'Ja, wie bei einem Prüfling sind betriebliche Gründe dabei unerheblich.'
-        rationale: 'Ohne Vorbehalt sind Auszubildende für ihre Prüfung freizustellen; bei Prüfenden zählen auch die Belange des Betriebs.'
-      - text: 'Ja, allerdings für höchstens fünf Arbeitstage in jedem Kalenderjahr.'
-        rationale: 'Das Gesetz stellt auf die Erforderlichkeit ab und kennt keine Höchstzahl an Tagen.'
-      - text: 'Nein, sofern die Agentur der Berufung nicht vorher zugestimmt hat.'
+      - text: 'Frau Sperling hat das Amt angenommen, ohne die Zustimmung der Agentur einzuholen.'
         rationale: 'Weder die Berufung noch die Freistellung hängt von einer Zustimmung des Arbeitgebers ab.'
-      - text: 'Nein, für diese Tätigkeit muss sie Urlaub oder Freizeit einsetzen.'
-        rationale: 'Prüfende haben einen eigenen gesetzlichen Anspruch auf Freistellung.'
-    explanation: 'Der Arbeitgeber muss Prüfende freistellen, wenn zwei Bedingungen erfüllt sind: Die Freistellung ist für ihre gesetzlichen Aufgaben erforderlich, und wichtige betriebliche Gründe stehen nicht entgegen. Allgemeine Skepsis oder der gewöhnliche Arbeitsanfall reichen für eine Ablehnung nicht. Stimmen Sie die Prüfungstermine früh ab, damit sie nicht mit unaufschiebbaren Aufgaben von Frau Sperling zusammenfallen.'
+      - text: 'Frau Sperling wurde in diesem Kalenderjahr schon an fünf Arbeitstagen dafür freigestellt.'
+        rationale: 'Das Gesetz stellt auf die Erforderlichkeit ab und kennt keine Höchstzahl an Tagen.'
+      - text: 'Frau Sperling hat genug Überstunden, um das Amt in ihrer Freizeit auszuüben.'
+        rationale: 'Prüfende haben einen eigenen Anspruch auf Freistellung, der nicht von einem Zeitguthaben abhängt.'
+      - text: 'Die Agentur beschäftigt in der Regel nicht mehr als zehn Arbeitnehmer.'
+        rationale: 'Eine Ausnahme für Kleinbetriebe gibt es beim Kündigungsschutz, nicht bei der Freistellung von Prüfenden.'
+    explanation: 'Der Arbeitgeber muss Prüfende freistellen, wenn zwei Bedingungen erfüllt sind: Die Freistellung ist für ihre gesetzlichen Aufgaben erforderlich, und wichtige betriebliche Gründe stehen nicht entgegen. Ein bedeutender Termin, der sich weder verlegen noch anders besetzen lässt, ist ein solcher Grund. Allgemeine Skepsis oder der gewöhnliche Arbeitsanfall reichen dagegen nicht. Stimmen Sie die Prüfungstage deshalb früh mit der Geschäftsführerin ab.'
     legalRefs: ['§ 40 Abs. 6a BBiG']
 
   - id: exam-procedure-04
@@ -148,7 +148,7 @@ questions:
     options:
       - text: 'Für ihren Ausschuss braucht die Innung eine Ermächtigung der Handwerkskammer.'
         correct: true
-      - text: 'Der Ausschuss ist für Zeno zuständig, ob der Betrieb das will oder nicht.'
+      - text: 'Der Ausschuss prüft grundsätzlich alle Konditorlehrlinge des Innungsbezirks.'
         correct: true
       - text: 'Für ihren Ausschuss braucht die Innung eine Genehmigung der obersten Landesbehörde.'
         rationale: 'Die Landesbehörde genehmigt die Prüfungsordnung, nicht die einzelnen Ausschüsse.'
@@ -230,18 +230,18 @@ questions:
     scenario: surveying-retake
     stem: 'Herr Sievers fragt, was in der Wiederholungsprüfung aus seinen bisherigen Ergebnissen wird. Welche Auskünfte treffen zu?'
     options:
-      - text: 'Auf seinen Antrag muss er auch den Bereich mit 52 Punkten nicht erneut ablegen.'
+      - text: 'Den Bereich mit 52 Punkten kann er sich auf Antrag anrechnen lassen.'
         correct: true
-      - text: 'In einem wiederholten Bereich zählt das neue Ergebnis, ob es besser oder schlechter ist.'
+      - text: 'In einem wiederholten Bereich zählt das Ergebnis des neuen Versuchs.'
         correct: true
-      - text: 'Anrechnen lassen kann er sich nur den Bereich mit 74 Punkten.'
+      - text: 'Anrechnen lassen kann er sich Bereiche erst ab der Note „befriedigend“.'
         rationale: 'Für die Anrechnung genügen ausreichende Leistungen, also 50 Punkte.'
       - text: 'In einem wiederholten Bereich zählt das bessere der beiden Ergebnisse.'
         rationale: 'Wer eine Leistung erneut ablegt, gibt das frühere Ergebnis auf.'
-      - text: 'Die beiden bestandenen Bereiche darf er nicht erneut ablegen.'
-        rationale: 'Stellt er keinen Antrag auf Anrechnung, wiederholt er die gesamte Prüfung.'
+      - text: 'In einem wiederholten Bereich zählt der Schnitt beider Versuche.'
+        rationale: 'Die Versuche werden nicht verrechnet; das neue Ergebnis ersetzt das alte.'
       - text: 'Seine bisherigen Ergebnisse bleiben fünf Jahre lang anrechenbar.'
-        rationale: 'Dafür muss er sich innerhalb von zwei Jahren zur Wiederholung anmelden.'
+        rationale: 'Für die Anrechnung muss er sich innerhalb von zwei Jahren zur Wiederholung anmelden.'
     explanation: 'Das Gesetz erlaubt zwei Wiederholungen und überlässt die Einzelheiten der Prüfungsordnung. Nach dem Muster muss eine selbstständige Prüfungsleistung, die mindestens ausreichend war, auf Antrag nicht wiederholt werden. Voraussetzung ist die Anmeldung innerhalb von zwei Jahren. Herr Sievers kann also beide Bereiche stehen lassen. Legt er einen davon erneut ab, um Punkte zu gewinnen, trägt er das Risiko einer Verschlechterung.'
     legalRefs: ['§ 37 Abs. 1 Satz 2 BBiG', '§ 47 Abs. 2 BBiG']
 
@@ -294,7 +294,7 @@ questions:
     difficulty: NORMAL
     points: 2
     stem: |-
-      Ihr Auszubildender Sami erreicht als angehender Fachinformatiker in Teil 1 (Gewicht 20 Prozent) 25 Punkte. In Teil 2 erzielt er im Projekt (50 Prozent) 84 Punkte und in den drei schriftlichen Bereichen (je 10 Prozent) 70, 66 und 34 Punkte. Zum Bestehen müssen das Gesamtergebnis, Teil 2 und drei seiner Bereiche mindestens „ausreichend“ sein; kein Bereich von Teil 2 darf „ungenügend“ sein. Werten Sie nach dem Notenschlüssel der Kammern aus.
+      Ihr Auszubildender Sami erreicht als angehender Fachinformatiker in Teil 1 (Gewicht 20 Prozent) 25 Punkte. In Teil 2 erzielt er im Projekt (50 Prozent) 84 Punkte und in den drei schriftlichen Bereichen (je 10 Prozent) 70, 66 und 34 Punkte. Zum Bestehen müssen das Gesamtergebnis, Teil 2 insgesamt und drei Bereiche von Teil 2 mindestens „ausreichend“ sein; kein Bereich von Teil 2 darf „ungenügend“ sein. Werten Sie nach dem Notenschlüssel der Kammern aus.
       Das Gesamtergebnis beträgt {{totalPoints}} Punkte.
       Der schwächste Bereich von Teil 2 ist {{lowestGrade}}.
       Die Prüfung ist {{result}}.
@@ -320,8 +320,8 @@ questions:
         rationale: 'Die Prüfungszeiten legt die Ausbildungsordnung für den Beruf bundesweit fest.'
       - text: 'Ab wie vielen Punkten gibt es die Note „gut“?'
         correct: true
-      - text: 'Mit wie viel Prozent zählt jeder Bereich für das Gesamtergebnis?'
-        rationale: 'Die Gewichtung ist von Beruf zu Beruf verschieden und steht in der Ausbildungsordnung.'
+      - text: 'In wie vielen Bereichen brauchen wir zum Bestehen ein „ausreichend“?'
+        rationale: 'Die Bestehensregel ist von Beruf zu Beruf verschieden und steht in der Ausbildungsordnung.'
       - text: 'Welche buchhändlerischen Fertigkeiten müssen wir nachweisen?'
         rationale: 'Das sind die Prüfungsanforderungen, ein Pflichtbestandteil der Ausbildungsordnung.'
       - text: 'Was geschieht, wenn jemand die Prüfung erheblich stört?'

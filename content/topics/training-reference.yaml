@@ -173,15 +173,15 @@ questions:
     scenario: security-dropout
     stem: 'Angenommen, Zlatko erhält ein einfaches Zeugnis. Welche Sätze eignen sich darin, um seine Fertigkeiten und Kenntnisse auszuweisen?'
     options:
-      - text: '„Er kann Zutrittskontrollen durchführen und Vorkommnisse protokollieren.“'
+      - text: '„Er lernte, Zutrittskontrollen durchzuführen und Vorkommnisse zu protokollieren.“'
         correct: true
-      - text: '„Er kennt die Regeln zu Hausrecht und Notwehr.“'
+      - text: '„Er eignete sich die Regeln zum Hausrecht an.“'
         correct: true
-      - text: '„Er bearbeitet Alarmmeldungen stets zügig und sehr zuverlässig.“'
+      - text: '„Er bearbeitete Alarmmeldungen zügig und sehr zuverlässig.“'
         rationale: 'Der Satz bewertet die Arbeitsweise und gehört damit in ein qualifiziertes Zeugnis.'
       - text: '„Er hatte Gelegenheit, die Technik der Leitstelle kennenzulernen.“'
         rationale: 'Eine bloße Gelegenheit belegt kein Können und wird als Hinweis gelesen, er habe sie nicht genutzt.'
-      - text: '„Er eignete sich die Regeln zum Brandschutz mit gutem Erfolg an.“'
+      - text: '„Er erwarb rasch und mit gutem Erfolg Kenntnisse im Brandschutz.“'
         rationale: '„Mit gutem Erfolg“ benotet die Lernleistung, was ein einfaches Zeugnis nicht tut.'
       - text: '„Er war dem Objektschutz und der Leitstelle zugeteilt.“'
         rationale: 'Die Stationen zeigen, wo er war, aber nicht, was er dort gelernt hat.'
@@ -237,6 +237,8 @@ questions:
         correct: true
       - text: 'Das Gesamturteil muss bei Berufsanfängern mindestens „befriedigend“ lauten.'
         rationale: 'Eine Mindestnote gibt es nicht; das Wohlwollen findet seine Grenze an der Wahrheit.'
+      - text: 'Das Gesamturteil darf auf „gut“ angehoben werden, um ihm den Berufsstart zu erleichtern.'
+        rationale: 'Ein geschöntes Urteil ist unwahr und täuscht künftige Arbeitgeber.'
       - text: 'Ein schwaches Gesamturteil muss im Zeugnis mit Beispielen begründet werden.'
         rationale: 'Belege braucht der Betrieb für einen Streitfall; im Zeugnis würde eine Fehlerliste unnötig schaden.'
       - text: 'Die Leistung darf aus Rücksicht unbewertet bleiben, wenn das Verhalten gelobt wird.'
@@ -288,14 +290,14 @@ questions:
         correct: true
       - text: '„Er zeigte für seine Arbeit Verständnis.“'
         correct: true
-      - text: '„Er verfügt über solide Fachkenntnisse im Drehen und Fräsen.“'
+      - text: '„Seine Fachkenntnisse im Drehen und Fräsen sind befriedigend.“'
         rationale: 'Das ist eine offene, mittlere Bewertung des Fachwissens und sagt nichts anderes als ihr Wortlaut.'
       - text: '„Er brachte eigene Ideen ein und setzte sie erfolgreich um.“'
         rationale: 'Weil der Erfolg genannt wird, ist das ein echtes Lob der Eigeninitiative.'
-      - text: '„Er wurde wegen seiner Hilfsbereitschaft von Vorgesetzten und Kollegen sehr geschätzt.“'
-        rationale: 'Der Satz lobt das Sozialverhalten und lässt keine der beiden Gruppen aus.'
-      - text: '„Er arbeitete auch unter Termindruck stets ruhig, zügig und genau.“'
-        rationale: 'Belastbarkeit, Tempo und Sorgfalt werden ohne Einschränkung bescheinigt.'
+      - text: '„Er verlässt uns nach der Ausbildung auf eigenen Wunsch, was wir sehr bedauern.“'
+        rationale: 'Das ist eine übliche, wertschätzende Schlussformel: Der Betrieb hätte ihn gern behalten.'
+      - text: '„Er war auch starkem Arbeitsanfall jederzeit gewachsen.“'
+        rationale: 'Der Satz bescheinigt Belastbarkeit ohne Einschränkung und ohne Hintersinn.'
     explanation: 'Ein Zeugnis muss klar sein und darf keine Formulierungen enthalten, die etwas anderes mitteilen sollen als ihr Wortlaut. Diese Regel für Arbeitszeugnisse gilt auch in der Ausbildung. Das Eintreten für die Interessen der Kollegen wird als Hinweis auf Gewerkschaft oder Interessenvertretung gelesen. „Verständnis für die Arbeit“ deutet an, er habe wenig geleistet. Eine offen ausgesprochene mittlere Bewertung ist dagegen erlaubt.'
     legalRefs: ['§ 109 Abs. 2 GewO', '§ 10 Abs. 2 BBiG']
 
@@ -373,15 +375,15 @@ questions:
         correct: true
       - text: 'Er erhielt im ersten Jahr eine Abmahnung wegen einer Verspätung.'
         rationale: 'Eine einzelne Abmahnung kennzeichnet nicht sein Verhalten während der gesamten Ausbildung.'
-      - text: 'Seine Arbeitsergebnisse waren von durchschnittlicher Qualität.'
+      - text: 'Seine Arbeitsergebnisse waren von ausreichender Qualität.'
         correct: true
       - text: 'Er engagierte sich in der Jugend- und Auszubildendenvertretung.'
         rationale: 'Das Ehrenamt ist keine Ausbildungsleistung, kann ihm schaden und wird nur auf seinen Wunsch erwähnt.'
       - text: 'Er fehlte an insgesamt 24 Tagen wegen Krankheit.'
         rationale: 'Gewöhnliche Krankheitszeiten sagen über Verhalten und Leistung nichts aus.'
-      - text: 'Er meisterte die Ausbildung trotz seiner Schwerbehinderung.'
-        rationale: 'Auch als Lob gemeint, legt der Satz eine Angabe zur Gesundheit offen, über die er selbst bestimmt.'
-    explanation: 'Dass eine Angabe stimmt, reicht nicht. Sie muss zum gesetzlichen Inhalt gehören und für die Ausbildung kennzeichnend sein, denn nach der Rechtsprechung ist das Zeugnis auch wohlwollend abzufassen. Die tatsächliche Dauer und eine zutreffende Leistungsbewertung muss Herr Seifert hinnehmen, selbst wenn sie ihm missfallen. Gesundheit, Ämter in der Interessenvertretung und einmalige Verstöße bleiben dagegen unerwähnt.'
+      - text: 'Die Berufsschule schloss er mit der Note „ausreichend“ ab.'
+        rationale: 'Das Zeugnis bewertet die Leistung im Betrieb; Schulnoten stehen im Zeugnis der Berufsschule.'
+    explanation: 'Dass eine Angabe stimmt, reicht nicht. Sie muss zum gesetzlichen Inhalt gehören und für die Ausbildung kennzeichnend sein, denn nach der Rechtsprechung ist das Zeugnis auch wohlwollend abzufassen. Die tatsächliche Dauer und eine zutreffende Leistungsbewertung muss Herr Seifert hinnehmen, selbst wenn sie ihm missfallen. Gewöhnliche Krankheitszeiten, Schulnoten, Ämter in der Interessenvertretung und einmalige Verstöße bleiben dagegen unerwähnt.'
     legalRefs: ['§ 16 Abs. 2 BBiG']
 
   - id: training-reference-18
