@@ -26,11 +26,6 @@ const stubVerifier: StoreVerifier = {
   verifyToken: () => Promise.resolve(STUB_PURCHASE),
 };
 
-export interface BackendStubOptions {
-  /** Version of the fixture packs at the start. Defaults to 1. */
-  packVersion?: number;
-}
-
 export interface BackendStub {
   url: string;
   close(): Promise<void>;
@@ -40,8 +35,8 @@ export interface BackendStub {
 }
 
 /** Serves the production routes on a free loopback port, with the fixture packs and one order. */
-export async function startBackendStub(options: BackendStubOptions = {}): Promise<BackendStub> {
-  const packDirectory = createPackDirectory(options.packVersion);
+export async function startBackendStub(): Promise<BackendStub> {
+  const packDirectory = createPackDirectory();
   const orderOptions = {
     repository: createMemoryOrderRepository(),
     verifiers: [stubVerifier],

@@ -8,16 +8,13 @@ import { createMemoryOrderRepository } from './memoryOrderRepository';
 const DEFAULT_PORT = 8787;
 const DEFAULT_PACK_DIRECTORY = path.join(__dirname, '../../content/dist');
 
-/** The defaults come from `PORT`, `HOST`, `DATABASE_URL` and `PACK_DIRECTORY`. */
-export interface DevServerOptions {
+/** The defaults come from `PORT` and `HOST`. */
+interface DevServerOptions {
   port?: number;
   host?: string;
-  databaseUrl?: string;
-  packDirectory?: string;
 }
 
-export interface DevServer {
-  url: string;
+interface DevServer {
   port: number;
   close(): Promise<void>;
 }
@@ -26,9 +23,9 @@ export interface DevServer {
 export async function startDevServer({
   port = Number(process.env.PORT || DEFAULT_PORT),
   host = process.env.HOST || '0.0.0.0',
-  databaseUrl = process.env.DATABASE_URL,
-  packDirectory = process.env.PACK_DIRECTORY || DEFAULT_PACK_DIRECTORY,
 }: DevServerOptions = {}): Promise<DevServer> {
+  const databaseUrl = process.env.DATABASE_URL;
+  const packDirectory = process.env.PACK_DIRECTORY || DEFAULT_PACK_DIRECTORY;
   if (databaseUrl) {
     await migrateDatabase(databaseUrl);
   }
@@ -40,5 +37,5 @@ export async function startDevServer({
   const url = await app.listen({ port, host });
   const storage = databaseUrl ? 'PostgreSQL' : 'memory; set DATABASE_URL to use PostgreSQL';
   console.log(`Dev backend: ${url} (orders in ${storage})`);
-  return { url, port: Number(new URL(url).port), close: () => app.close() };
+  return { port: Number(new URL(url).port), close: () => app.close() };
 }

@@ -1,4 +1,4 @@
-import { X509Certificate } from 'node:crypto';
+import { createPrivateKey, X509Certificate } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 
 import * as z from 'zod/mini';
@@ -52,8 +52,9 @@ const configurationSchema = z.object({
     splitList(value).map((filePath) => new X509Certificate(readFileSync(filePath)).raw),
   ),
   GOOGLE_PACKAGE_NAME: textSchema,
-  GOOGLE_SERVICE_ACCOUNT_FILE: createParsedSchema('must be a readable JSON key file', (value) =>
-    serviceAccountSchema.parse(JSON.parse(readFileSync(value, 'utf8'))),
+  GOOGLE_SERVICE_ACCOUNT_FILE: createParsedSchema(
+    'must be a readable JSON key file with a valid private_key',
+    readServiceAccount,
   ),
   TRUSTED_PROXIES: createParsedSchema('must be "none" or list IP addresses or ranges', (value) =>
     value === 'none' ? [] : z.array(proxySchema).parse(splitList(value)),
@@ -68,6 +69,13 @@ const configurationSchema = z.object({
   ),
   LOG_LEVEL: z._default(z.enum(LOG_LEVELS, `must be one of ${LOG_LEVELS.join(', ')}`), 'info'),
 });
+
+function readServiceAccount(filePath: string): z.infer<typeof serviceAccountSchema> {
+  const account = serviceAccountSchema.parse(JSON.parse(readFileSync(filePath, 'utf8')));
+  // Throws on a malformed key, which Google's client would report only at the first purchase.
+  createPrivateKey(account.private_key);
+  return account;
+}
 
 function splitList(value: string): string[] {
   return value.split(',').map((item) => item.trim());

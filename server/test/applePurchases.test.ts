@@ -101,3 +101,15 @@ test('a paid purchase does not expire', async () => {
 
   expect(response.json()).toMatchObject({ fullUnlocked: true });
 });
+
+test('a sandbox purchase with the ID of a paid order does not make that order expire', async () => {
+  await backend.verifyPurchase(signTransaction());
+  await backend.verifyPurchase(
+    signTransaction({ environment: 'Sandbox', purchaseDate: PURCHASE_TIME + DAY_MS }),
+  );
+  backend.clock.time = PURCHASE_TIME + 30 * DAY_MS;
+
+  const response = await backend.verifyPurchase(signTransaction());
+
+  expect(response.json()).toMatchObject({ fullUnlocked: true });
+});

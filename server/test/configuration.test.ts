@@ -1,7 +1,8 @@
 import { readConfiguration } from '../src/configuration';
 import { createProductionEnvironment } from './productionEnvironment';
 
-const { variables, removeFiles } = createProductionEnvironment('postgres://127.0.0.1/unused');
+const DATABASE_URL = 'postgres://127.0.0.1/unused';
+const { variables, removeFiles } = createProductionEnvironment(DATABASE_URL);
 
 afterAll(removeFiles);
 
@@ -57,4 +58,16 @@ test.each([
   ['PORT', '70000'],
 ])('names the invalid variable %s', (name, value) => {
   expect(() => readConfiguration({ ...variables, [name]: value })).toThrow(`${name} must`);
+});
+
+describe('with a malformed private key in the service account file', () => {
+  const environment = createProductionEnvironment(DATABASE_URL, 'malformed');
+
+  afterAll(environment.removeFiles);
+
+  test('names GOOGLE_SERVICE_ACCOUNT_FILE', () => {
+    expect(() => readConfiguration(environment.variables)).toThrow(
+      'GOOGLE_SERVICE_ACCOUNT_FILE must',
+    );
+  });
 });

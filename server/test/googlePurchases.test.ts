@@ -1,3 +1,4 @@
+import { convertGoogleError } from '../src/stores/googleClient';
 import { DAY_MS, GOOGLE_ORDER_ID, GOOGLE_TOKEN, PURCHASE_TIME } from './storeFixtures';
 import { createTestBackend, type TestBackend } from './testBackend';
 
@@ -98,6 +99,12 @@ describe('verification', () => {
     backend.googlePlay.failure = { status, reason };
 
     expect((await backend.verifyPurchase(GOOGLE_TOKEN)).statusCode).toBe(expectedStatus);
+  });
+
+  test("the 400 of Google's sign-in endpoint becomes 503", () => {
+    const signInError = { response: { status: 400, data: { error: 'invalid_grant' } } };
+
+    expect(convertGoogleError(signInError).statusCode).toBe(503);
   });
 
   test('a timeout gets 503', async () => {

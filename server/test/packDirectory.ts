@@ -5,8 +5,8 @@ import path from 'node:path';
 import { createFreePack, createFullPack } from '../../test/packFixture';
 import { getPackFileName } from '../src/packs/packCatalog';
 
-/** Creates a temporary directory that holds the fixture packs of `initialVersion`. */
-export function createPackDirectory(initialVersion = 1) {
+/** Creates a temporary directory that holds the fixture packs of version 1. */
+export function createPackDirectory() {
   const directoryPath = mkdtempSync(path.join(tmpdir(), 'vierfeld-packs-'));
 
   function writeFile(fileName: string, content: string | Buffer): void {
@@ -22,6 +22,6 @@ export function createPackDirectory(initialVersion = 1) {
     rmSync(directoryPath, { recursive: true, force: true });
   }
 
-  publishVersion(initialVersion);
+  publishVersion(1);
   return { path: directoryPath, writeFile, publishVersion, removeDirectory };
 }

@@ -1,14 +1,23 @@
+import { generateKeyPairSync } from 'node:crypto';
 import path from 'node:path';
 
 import { createPackDirectory } from './packDirectory';
 import { APPLE_APP_ID, appleSigner, APPLICATION_ID, PRODUCT_ID } from './storeFixtures';
 
+/** An X25519 key cannot sign, so a server that has one cannot contact Google. */
+function generateNonSigningKey(): string {
+  const { privateKey } = generateKeyPairSync('x25519');
+  return privateKey.export({ type: 'pkcs8', format: 'pem' }).toString();
+}
+
 /** Returns a complete configuration, whose files are in a temporary directory. */
-export function createProductionEnvironment(databaseUrl: string) {
+export function createProductionEnvironment(
+  databaseUrl: string,
+  googleKey = generateNonSigningKey(),
+) {
   const directory = createPackDirectory();
   directory.writeFile('root.cer', appleSigner.rootCertificate);
-  // The key cannot sign, so a server with this configuration cannot contact Google.
-  directory.writeFile('key.json', JSON.stringify({ client_email: 'test', private_key: 'invalid' }));
+  directory.writeFile('key.json', JSON.stringify({ client_email: 'test', private_key: googleKey }));
 
   const variables = {
     DATABASE_URL: databaseUrl,

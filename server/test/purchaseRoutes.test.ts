@@ -62,10 +62,18 @@ test('a body over 64 KiB gets 413', async () => {
   expect((await backend.verifyPurchase('a'.repeat(64 * 1024))).statusCode).toBe(413);
 });
 
+test('the log gives the reason for a refused purchase', async () => {
+  await backend.verifyPurchase(signTransaction({ productId: 'other' }));
+
+  expect(backend.logLines.join('')).toContain('token belongs to another product');
+});
+
 test('the log holds no token, restore code or client address', async () => {
   const appleToken = signTransaction();
   const restoreCode = await backend.getRestoreCode(appleToken);
   await backend.restorePurchase(APPLE_ORDER_ID, restoreCode);
+  await backend.restorePurchase('unknown', restoreCode);
+  await backend.verifyPurchase(`forged-${GOOGLE_TOKEN}`);
   await backend.downloadPack(appleToken);
   await backend.app.inject({ url: `/unknown/${restoreCode}?token=${GOOGLE_TOKEN}` });
   backend.googlePlay.failure = { status: 500, reason: 'backendError' };

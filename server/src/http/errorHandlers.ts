@@ -2,6 +2,8 @@ import { STATUS_CODES } from 'node:http';
 
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 
+import { InvalidCredentialError } from '../errors';
+
 /** `@fastify/static` attaches `Content-Range` to its 416 error. */
 type RouteError = FastifyError & { headers?: Record<string, string> };
 
@@ -14,6 +16,8 @@ export function handleError(
   const isServerError = statusCode >= 500;
   if (isServerError) {
     request.log.error({ err: error }, 'request failed');
+  } else if (error instanceof InvalidCredentialError) {
+    request.log.info({ reason: error.message }, 'credential refused');
   }
   return reply
     .code(statusCode)

@@ -85,12 +85,14 @@ export function createAppleVerifier(
     if (!originalTransactionId || purchaseDate === undefined) {
       throw new InvalidCredentialError('The JWS lacks originalTransactionId or purchaseDate');
     }
+    const isSandbox = transaction.environment === Environment.SANDBOX;
     return {
-      store: 'apple',
+      // A separate store name keeps a free purchase from merging into a paid order of the same ID.
+      store: isSandbox ? 'apple-sandbox' : 'apple',
       purchaseKey: originalTransactionId,
       token,
       orderId: originalTransactionId,
-      isSandbox: transaction.environment === Environment.SANDBOX,
+      isSandbox,
       isRevoked: revocationDate !== undefined,
       stateChangedAt: new Date(revocationDate ?? purchaseDate),
     };
