@@ -1,0 +1,12 @@
+law: 'BEEG'
+title: 'Bundeselterngeld- und Elternzeitgesetz'
+sections:
+  - section: '§ 16'
+    title: 'Elternzeit anmelden'
+    summary: 'Elternzeit wird in Textform beim Arbeitgeber verlangt. Für die ersten drei Lebensjahre des Kindes muss das spätestens sieben Wochen vor Beginn geschehen. Dabei legt man sich für zwei Jahre fest. Für die Zeit vom dritten bis zum achten Geburtstag beträgt die Frist 13 Wochen. Aus dringenden Gründen kann sie kürzer sein. Jeder Elternteil darf die Elternzeit auf drei Abschnitte verteilen, auf mehr nur mit Zustimmung. Der Arbeitgeber bescheinigt die Elternzeit (Abs. 1). Prüfungsfalle: Eine erste, fristgerecht verlangte Elternzeit braucht keine Genehmigung des Betriebs.'
+  - section: '§ 18'
+    title: 'Kündigungsschutz in der Elternzeit'
+    summary: 'Sobald Elternzeit verlangt ist und solange sie dauert, darf der Arbeitgeber nicht kündigen. Der Schutz setzt frühestens acht Wochen vor ihrem Beginn ein. Liegt die Elternzeit zwischen dem dritten und dem achten Geburtstag des Kindes, sind es 14 Wochen. In besonderen Fällen kann die oberste Arbeitsschutzbehörde des Landes oder eine von ihr bestimmte Stelle die Kündigung zulassen (Abs. 1). Geschützt ist auch, wer während der Elternzeit beim selben Arbeitgeber in Teilzeit arbeitet (Abs. 2).'
+  - section: '§ 20'
+    title: 'Elternzeit in der Ausbildung'
+    summary: 'Auszubildende gelten in diesem Gesetz als Arbeitnehmer und können Elternzeit nehmen. Diese Zeit zählt nicht zur Ausbildungsdauer, das Ende der Ausbildung verschiebt sich also entsprechend. Anders ist es, wenn die Ausbildung während der Elternzeit in Teilzeit weiterläuft (Abs. 1). Prüfungsfalle: Die Verlängerung tritt kraft Gesetzes ein, ohne dass die Kammer sie bewilligen muss.'

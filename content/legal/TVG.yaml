@@ -1,0 +1,12 @@
+law: 'TVG'
+title: 'Tarifvertragsgesetz'
+sections:
+  - section: '§ 3'
+    title: 'Tarifbindung'
+    summary: 'An einen Tarifvertrag gebunden sind die Mitglieder der Gewerkschaft und des Arbeitgeberverbands, die ihn geschlossen haben. Gebunden ist auch ein Arbeitgeber mit eigenem Haustarifvertrag (Abs. 1). Für Regeln zu betrieblichen Fragen und zur Betriebsverfassung genügt die Bindung des Arbeitgebers (Abs. 2). Die Bindung dauert bis zum Ende des Tarifvertrags (Abs. 3). Prüfungsfalle: Ein Austritt aus dem Verband befreit nicht vom laufenden Tarifvertrag.'
+  - section: '§ 4'
+    title: 'Wirkung des Tarifvertrags'
+    summary: 'Tarifregeln zu Inhalt, Abschluss und Ende von Arbeitsverhältnissen gelten unmittelbar und zwingend. Dafür müssen beide Seiten tarifgebunden sein und in den Geltungsbereich fallen (Abs. 1). Abweichen darf man nur zugunsten der Beschäftigten oder wenn eine Öffnungsklausel im Tarifvertrag es erlaubt (Abs. 3). Nach seinem Ablauf wirkt der Tarifvertrag weiter, bis eine neue Abmachung ihn ersetzt (Abs. 5). Prüfungsfalle: Nach dem Günstigkeitsprinzip geht eine bessere Regel im Ausbildungsvertrag dem ranghöheren Tarifvertrag vor.'
+  - section: '§ 5'
+    title: 'Allgemeinverbindlichkeit'
+    summary: 'Das zuständige Bundesministerium kann einen Tarifvertrag für allgemeinverbindlich erklären. Nötig sind ein gemeinsamer Antrag der Tarifparteien, das Einvernehmen des Tarifausschusses und ein öffentliches Interesse (Abs. 1). Der Tarifvertrag gilt dann für alle Arbeitgeber und Beschäftigten in seinem Geltungsbereich (Abs. 4). Diese Wirkung endet, wenn sie aufgehoben wird oder der Tarifvertrag abläuft (Abs. 5). Prüfungsfalle: Auf die Mitgliedschaft in Verband oder Gewerkschaft kommt es bei einem allgemeinverbindlichen Tarifvertrag nicht an.'

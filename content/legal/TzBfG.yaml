@@ -1,0 +1,12 @@
+law: 'TzBfG'
+title: 'Teilzeit- und Befristungsgesetz'
+sections:
+  - section: '§ 14'
+    title: 'Zulässige Befristung'
+    summary: 'Ein Arbeitsvertrag darf aus sachlichem Grund befristet werden, etwa bei vorübergehendem Bedarf, zur Vertretung oder zur Erprobung. Ein solcher Grund besteht auch, wenn die Befristung an eine Ausbildung anschließt und den Weg in eine weitere Beschäftigung erleichtern soll (Abs. 1). Ohne Sachgrund sind grundsätzlich bis zu zwei Jahre möglich, mit höchstens drei Verlängerungen in dieser Zeit. Ein früheres Arbeitsverhältnis mit demselben Arbeitgeber schließt das in der Regel aus (Abs. 2). Prüfungsfalle: Die Befristung ist nur in Schriftform wirksam, Textform genügt nicht (Abs. 4).'
+  - section: '§ 15'
+    title: 'Ende eines befristeten Vertrags'
+    summary: 'Ein Arbeitsvertrag mit festem Enddatum läuft ohne Kündigung aus (Abs. 1). Eine Probezeit muss zur Dauer des Vertrags und zur Tätigkeit passen (Abs. 3). Wird nach dem Ende mit Wissen des Arbeitgebers weitergearbeitet und widerspricht er nicht unverzüglich, gilt der Vertrag als unbefristet (Abs. 6). Prüfungsfalle: Vor dem vereinbarten Ende ist eine ordentliche Kündigung nur möglich, wenn Arbeitsvertrag oder Tarifvertrag sie vorsehen (Abs. 4).'
+  - section: '§ 16'
+    title: 'Unwirksame Befristung'
+    summary: 'Ist eine Befristung unwirksam, gilt der Arbeitsvertrag als unbefristet. Der Arbeitgeber kann ihn dann frühestens zum vereinbarten Enddatum ordentlich kündigen, sofern Vertrag oder Tarifvertrag keine frühere Kündigung erlauben. Scheitert die Befristung allein an der Schriftform, ist die ordentliche Kündigung auch vorher möglich. Prüfungsfalle: Bei einer nur mündlichen Befristung entfällt das Enddatum, der Arbeitsvertrag selbst bleibt wirksam.'
