@@ -1,4 +1,4 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, within } from '@testing-library/react-native';
 import { AppState, type AppStateStatus } from 'react-native';
 
 import { App } from '../App';
@@ -45,8 +45,13 @@ export async function doubleTapButton(name: string | RegExp) {
   await advanceTimers();
 }
 
+export async function openTab(label: string) {
+  fireEvent.press(within(screen.getByTestId('tab-bar')).getByLabelText(label));
+  await advanceTimers();
+}
+
 export async function openFromMore(name: RegExp) {
-  await pressControl('More', 'tab');
+  await openTab('More');
   await pressControl(name);
 }
 

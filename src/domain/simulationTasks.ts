@@ -1,6 +1,7 @@
-import type { SimulationSession } from '../schemas/progress';
+import type { OpenSimulation, SimulationSession } from '../schemas/progress';
 import type { Question } from '../schemas/question';
 import { getAnswerStatus, type AnswerStatus } from './answerInput';
+import type { Catalog } from './catalog';
 
 export interface TaskOverview {
   status: AnswerStatus;
@@ -36,4 +37,19 @@ export function findNextOpenTask(overviews: TaskOverview[], taskIndex: number): 
 /** Counts the tasks with any input. Needs no questions, which may not be installed. */
 export function countAnsweredTasks(session: SimulationSession): number {
   return Object.values(session.answers).filter((answer) => answer.join('').trim() !== '').length;
+}
+
+/**
+ * Returns `session` as it can continue with `catalog`, without the tasks that a newer full pack has
+ * removed. Returns null if it needs the download of the full pack, or if no task is left.
+ */
+export function adaptToCatalog(session: OpenSimulation, catalog: Catalog): OpenSimulation | null {
+  const questionIds = session.questionIds.filter((id) => catalog.questionsById.has(id));
+  if (questionIds.length === session.questionIds.length) return session;
+  if (catalog.tier === 'FREE' || questionIds.length === 0) return null;
+  return {
+    ...session,
+    questionIds,
+    taskIndex: Math.min(session.taskIndex, questionIds.length - 1),
+  };
 }

@@ -129,3 +129,32 @@ describe('with the free tier exhausted', () => {
     expect(selectExtraItems(createInput(options))).toHaveLength(10);
   });
 });
+
+test.each([599, 600])('the amount does not jump at %i seen questions', (seenCount) => {
+  const attempts = createAttempts(takeQuestions(seenCount), -1);
+  expect(createPlan({ attempts, examOffset: 5, dailyLimit: 200 }).remainingCount).toBe(20);
+});
+
+test('a backlog of mistakes is spread over the days until the exam', () => {
+  const attempts = [
+    ...createAttempts(catalog.questions, -1),
+    ...createAttempts(takeQuestions(300), -1, false),
+  ];
+  expect(createPlan({ attempts, examOffset: 5, dailyLimit: 200 }).mistakeCount).toBe(60);
+});
+
+test('repetitions outside the plan do not replace the required new questions', () => {
+  const attempts = [
+    ...createAttempts(takeQuestions(580), -1),
+    ...createAttempts(takeQuestions(40), 0),
+  ];
+  expect(createPlan({ attempts, examOffset: 2 }).newCount).toBe(10);
+});
+
+test('an extra set repeats the questions that were answered longest ago', () => {
+  const attempts = createAttempts([...freeQuestions, ...freeQuestions.slice(0, 10)], 0);
+  const items = selectExtraItems(createInput({ questions: freeQuestions, attempts }));
+  expect(items.map((item) => item.questionId)).toEqual(
+    freeQuestions.slice(10, 20).map(({ id }) => id),
+  );
+});

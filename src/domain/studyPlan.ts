@@ -6,7 +6,7 @@ import { countMissingQuestions } from './readiness';
 
 export const DEFAULT_STUDY_GOAL: StudyGoal = { examDate: null, dailyLimit: 60 };
 export const DAILY_LIMIT_RANGE = { min: 10, max: 200 };
-export const BASE_DAILY_COUNT = 20;
+const BASE_DAILY_COUNT = 20;
 const MINUTES_PER_QUESTION = 1.5;
 
 export interface PlanInput {
@@ -80,22 +80,20 @@ export function allocateSet(pools: QuestionPools, setSize: number, minNewCount =
   return { mistakeCount, reviewCount, newCount };
 }
 
-/** Uses the unseen count at the start of the day, so the target stays fixed during the day. */
+/** `backlog` is that of the start of the day, so the target stays fixed during the day. */
 function calculateDailyTarget(
   { questions, studyGoal, today }: PlanInput,
-  unseenAtDayStart: number,
+  backlog: { unseenCount: number; repetitionCount: number },
 ): { targetCount: number; requiredDailyCount: number } {
-  const daysLeft = countDaysUntilExam(studyGoal, today);
-  if (daysLeft === null || daysLeft <= 0) {
-    return { targetCount: Math.min(BASE_DAILY_COUNT, studyGoal.dailyLimit), requiredDailyCount: 0 };
-  }
-  const missingCount = countMissingQuestions(questions.length - unseenAtDayStart, questions.length);
-  const dailyNewCount = Math.ceil((missingCount > 0 ? missingCount : unseenAtDayStart) / daysLeft);
-  return {
-    // Each new question is matched by one repetition.
-    targetCount: Math.min(Math.max(BASE_DAILY_COUNT, 2 * dailyNewCount), studyGoal.dailyLimit),
-    requiredDailyCount: Math.ceil(missingCount / daysLeft),
-  };
+  const daysLeft = countDaysUntilExam(studyGoal, today) ?? 0;
+  const spreadOverDays = (count: number): number =>
+    daysLeft > 0 ? Math.ceil(count / daysLeft) : 0;
+  const seenCount = questions.length - backlog.unseenCount;
+  const requiredDailyCount = spreadOverDays(countMissingQuestions(seenCount, questions.length));
+  // Each new question is matched by at least one repetition.
+  const repetitionCount = Math.max(requiredDailyCount, spreadOverDays(backlog.repetitionCount));
+  const neededCount = Math.max(BASE_DAILY_COUNT, requiredDailyCount + repetitionCount);
+  return { targetCount: Math.min(neededCount, studyGoal.dailyLimit), requiredDailyCount };
 }
 
 export function calculateDailyPlan(input: PlanInput): DailyPlan {
@@ -106,13 +104,15 @@ export function calculateDailyPlan(input: PlanInput): DailyPlan {
   ).length;
   const unseenCount = pools.unseen.length;
   const doneCount = pools.doneToday.length;
+  const { dailyLimit } = input.studyGoal;
 
-  const { targetCount, requiredDailyCount } = calculateDailyTarget(
-    input,
-    unseenCount + newTodayCount,
-  );
-  const setSize = Math.max(0, targetCount - doneCount);
-  const counts = allocateSet(pools, setSize, requiredDailyCount - newTodayCount);
+  const { targetCount, requiredDailyCount } = calculateDailyTarget(input, {
+    unseenCount: unseenCount + newTodayCount,
+    repetitionCount: pools.mistakes.length + pools.dueReviews.length + doneCount - newTodayCount,
+  });
+  // Repetitions outside the plan count toward the target, but do not replace required new questions.
+  const minNewCount = Math.min(requiredDailyCount - newTodayCount, dailyLimit - doneCount);
+  const counts = allocateSet(pools, Math.max(0, targetCount - doneCount, minNewCount), minNewCount);
   const remainingCount = counts.mistakeCount + counts.reviewCount + counts.newCount;
   return {
     ...counts,
@@ -121,6 +121,6 @@ export function calculateDailyPlan(input: PlanInput): DailyPlan {
     estimatedMinutes: Math.ceil(remainingCount * MINUTES_PER_QUESTION),
     unseenCount,
     requiredDailyCount,
-    isGoalReachable: requiredDailyCount <= input.studyGoal.dailyLimit,
+    isGoalReachable: requiredDailyCount <= dailyLimit,
   };
 }

@@ -50,29 +50,33 @@ function createItems(questions: Question[], reason: PracticeItem['reason']): Pra
   return questions.map(({ id }) => ({ questionId: id, reason }));
 }
 
+function sortOldestFirst(questions: Question[], { questionStates }: PlanInput): Question[] {
+  return sortBy(questions, ({ id }) => questionStates[id]?.lastAttemptIndex ?? 0);
+}
+
 function selectItems(input: PlanInput, pools: QuestionPools, counts: PlanCounts): PracticeItem[] {
-  const states = input.questionStates;
-  const mistakes = sortBy(pools.mistakes, ({ id }) => states[id]?.lastAttemptIndex ?? 0);
-  const reviews = sortBy(pools.dueReviews, ({ id }) => states[id]?.dueDay ?? 0);
   return [
-    ...createItems(mistakes.slice(0, counts.mistakeCount), 'mistake'),
-    ...createItems(reviews.slice(0, counts.reviewCount), 'review'),
+    ...createItems(sortOldestFirst(pools.mistakes, input).slice(0, counts.mistakeCount), 'mistake'),
+    ...createItems(pools.dueReviews.slice(0, counts.reviewCount), 'review'),
     ...createItems(selectNewQuestions(input, counts.newCount), 'new'),
   ];
 }
 
 /** Returns what is left of today's plan: mistakes (oldest first), due reviews, new questions. */
 export function selectDailyItems(input: PlanInput): PracticeItem[] {
-  return selectItems(input, partitionQuestions(input), calculateDailyPlan(input));
+  const pools = partitionQuestions(input);
+  const dueReviews = sortBy(pools.dueReviews, ({ id }) => input.questionStates[id]?.dueDay ?? 0);
+  return selectItems(input, { ...pools, dueReviews }, calculateDailyPlan(input));
 }
 
 /** Returns a set beyond today's plan, which may repeat questions before they are due. */
 export function selectExtraItems(input: PlanInput): PracticeItem[] {
   const { questions, questionStates } = input;
+  const solved = questions.filter(({ id }) => questionStates[id]?.lastCorrect);
   const pools = {
     ...partitionQuestions(input),
     mistakes: findWrongQuestions(questions, questionStates),
-    dueReviews: questions.filter(({ id }) => questionStates[id]?.lastCorrect),
+    dueReviews: sortOldestFirst(solved, input),
   };
   return selectItems(input, pools, allocateSet(pools, EXTRA_SET_SIZE));
 }

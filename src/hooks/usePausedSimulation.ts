@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { hasAllQuestions } from '../domain/catalog';
-import { countAnsweredTasks } from '../domain/simulationTasks';
+import { adaptToCatalog, countAnsweredTasks } from '../domain/simulationTasks';
 import { formatCountdown } from '../domain/simulationTimer';
 import { useAppNavigation } from './useAppNavigation';
 import { useCatalog, useProgress, useStores } from './useStores';
@@ -20,7 +19,7 @@ export function usePausedSimulation(): PausedSimulation | null {
   const session = useProgress((progress) => progress.openSimulation);
   if (session?.status !== 'PAUSED') return null;
 
-  if (!hasAllQuestions(catalog, session.questionIds)) {
+  if (!adaptToCatalog(session, catalog)) {
     return {
       statusText: t('home.simulationNeedsDownload'),
       continueSimulation: () => navigation.navigate('Unlock'),

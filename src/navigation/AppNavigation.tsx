@@ -42,7 +42,9 @@ export function AppNavigation(): ReactNode {
     >
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={MainTabs} />
-        <Stack.Group screenOptions={{ animation: 'fade_from_bottom' }}>
+        <Stack.Group
+          screenOptions={{ animation: 'fade_from_bottom', fullScreenGestureEnabled: false }}
+        >
           <Stack.Screen name="Question" component={QuestionScreen} />
           <Stack.Screen name="SimulationRunner" component={SimulationRunnerScreen} />
           <Stack.Screen name="Unlock" component={UnlockScreen} />

@@ -1,7 +1,7 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import { Icon } from '../components/ui/Icon';
 import { layout } from '../components/ui/Layout';
@@ -20,6 +20,8 @@ const TABS = [
 ] as const;
 
 const RAISED_TAB: keyof TabParams = 'SimulationSetup';
+/** VoiceOver has no trait for the role `tab`. */
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 const ICON_SIZE = 24;
 const RAISED_SIZE = 58;
 
@@ -28,7 +30,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
   const styles = useStyles();
   return (
     <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
-      <View role="tablist" style={[layout.contentColumn, styles.tabs]}>
+      <View role="tablist" testID="tab-bar" style={[layout.contentColumn, styles.tabs]}>
         {TABS.map(({ name, icon, labelKey }) => {
           const isSelected = state.routeNames[state.index] === name;
           const iconName = isSelected ? icon : (`${icon}-outline` as const);
@@ -36,7 +38,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
           return (
             <Touchable
               key={name}
-              role="tab"
+              role={TAB_ROLE}
               label={t(labelKey)}
               aria-selected={isSelected}
               onPress={() => navigation.navigate(name)}
@@ -53,7 +55,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
               ) : (
                 <Icon name={iconName} color={color} size={ICON_SIZE} />
               )}
-              <Text variant="tab" color={color} allowFontScaling={false}>
+              <Text variant="tab" color={color} allowFontScaling={false} style={styles.label}>
                 {t(labelKey)}
               </Text>
             </Touchable>
@@ -75,6 +77,7 @@ const useStyles = createStylesHook((colors) => ({
     gap: 2,
     paddingBottom: SPACING.sm,
   },
+  label: { flexShrink: 0 },
   raised: {
     width: RAISED_SIZE,
     height: RAISED_SIZE,

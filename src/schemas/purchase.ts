@@ -19,7 +19,8 @@ export const installedPackSchema = z.extend(packMetadataSchema, {
 
 export const updateCheckSchema = z.object({
   checkedAt: z.iso.datetime(),
-  latestPack: packMetadataSchema,
+  /** Null if no update is waiting. */
+  latestPack: z.nullable(packMetadataSchema),
 });
 
 export type Entitlement = z.infer<typeof entitlementSchema>;

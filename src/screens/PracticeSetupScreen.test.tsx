@@ -1,12 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
-import { doubleTapButton, pressControl, renderApp } from '../../test/renderApp';
+import { doubleTapButton, openTab, pressControl, renderApp } from '../../test/renderApp';
 
 let services;
 
 beforeEach(async () => {
   services = await renderApp();
-  await pressControl('Practice', 'tab');
+  await openTab('Practice');
 });
 
 test('an empty filter says so and disables Start', async () => {

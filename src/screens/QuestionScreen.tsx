@@ -1,6 +1,7 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { UnavailableContent } from '../components/content/UnavailableContent';
 import { PracticeBadges } from '../components/practice/PracticeBadges';
 import { PracticeQuestion } from '../components/practice/PracticeQuestion';
 import { QuestionHeader } from '../components/question/QuestionHeader';
@@ -35,7 +36,7 @@ export function QuestionScreen({ navigation }: ScreenProps<'Question'>): ReactNo
 
   const item = getCurrentItem(set);
   const question = item && questionsById.get(item.questionId);
-  if (!set || !question) return null;
+  if (!set || !question) return <UnavailableContent />;
   const index = set.outcomes.length;
   const previousItem = set.items[index - 1];
 

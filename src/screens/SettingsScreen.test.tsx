@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { createFreePack } from '../../test/packFixture';
-import { openFromMore, pressControl, renderApp } from '../../test/renderApp';
+import { changeAppState, openFromMore, pressControl, renderApp } from '../../test/renderApp';
 import { practiseQuestions } from '../../test/storeActions';
 import { COLOR_SCHEMES } from '../constants/theme';
 
@@ -43,4 +43,13 @@ test('on a day that is done, the first reminder is tomorrow', async () => {
   );
   await pressControl(/^Daily reminder/, 'switch');
   expect(reminderScheduler.dates[0]).toEqual(new Date('2027-01-09T18:00:00'));
+});
+
+test('the denial notice ends when the permission is granted in the system settings', async () => {
+  const { reminderScheduler } = await openSettings();
+  reminderScheduler.isPermitted = false;
+  await pressControl(/^Daily reminder/, 'switch');
+  reminderScheduler.isPermitted = true;
+  await changeAppState('active');
+  expect(screen.queryByText('Notifications are not allowed')).toBeNull();
 });

@@ -8,6 +8,7 @@ import {
   changeAppState,
   doubleTapButton,
   performBackGesture,
+  openTab,
   pressControl,
   readStoredProgress,
   renderApp,
@@ -33,7 +34,7 @@ async function openSubmitDialog() {
 
 beforeEach(async () => {
   services = await renderApp(createFakeServices({ freePack }));
-  await pressControl('Simulation', 'tab');
+  await openTab('Simulation');
   await pressControl('Start');
 });
 
@@ -71,7 +72,7 @@ test('the back gesture pauses and returns to Home', async () => {
   await passSeconds(60);
   await performBackGesture();
   await passSeconds(600);
-  expect(screen.getByRole('tab', { name: 'Home' })).toBeSelected();
+  expect(screen.getByLabelText('Home')).toBeSelected();
   expect(screen.getByRole('button', { name: /^Continue.*24:00 left/ })).toBeOnTheScreen();
 });
 

@@ -1,25 +1,25 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { doubleTapButton, pressControl, renderApp } from '../../test/renderApp';
+import { doubleTapButton, openTab, pressControl, renderApp } from '../../test/renderApp';
 import { createUnlockedServices, startAnsweredSimulation } from '../../test/storeActions';
 
 test.each([/^Standard/, /^Free simulation/])('the locked %s leads to Unlock', async (name) => {
   await renderApp();
-  await pressControl('Simulation', 'tab');
+  await openTab('Simulation');
   await pressControl(name);
   expect(screen.getByText('Everything for your exam')).toBeOnTheScreen();
 });
 
 test('a double tap on Start does not offer to discard the new session', async () => {
   await renderApp();
-  await pressControl('Simulation', 'tab');
+  await openTab('Simulation');
   await doubleTapButton('Start');
   expect(screen.queryByText(/^Discard/, { includeHiddenElements: true })).toBeNull();
 });
 
 test('starting another simulation asks whether to discard the paused one', async () => {
   await renderApp(undefined, (stores) => startAnsweredSimulation(stores, 1));
-  await pressControl('Simulation', 'tab');
+  await openTab('Simulation');
   await pressControl('Start');
   expect(screen.getByText('Discard the paused simulation?')).toBeOnTheScreen();
 });
@@ -27,7 +27,7 @@ test('starting another simulation asks whether to discard the paused one', async
 describe('with the full version', () => {
   beforeEach(async () => {
     await renderApp(await createUnlockedServices());
-    await pressControl('Simulation', 'tab');
+    await openTab('Simulation');
   });
 
   test('Standard runs 80 tasks in three hours', async () => {

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { createFreePack } from '../../test/packFixture';
-import { pressControl, renderApp } from '../../test/renderApp';
+import { openTab, pressControl, renderApp } from '../../test/renderApp';
 import { practiseQuestions, startAnsweredSimulation } from '../../test/storeActions';
 
 let services;
@@ -12,7 +12,7 @@ beforeEach(async () => {
     startAnsweredSimulation(stores, 10);
     stores.simulation.submitSimulation();
   });
-  await pressControl('Statistics', 'tab');
+  await openTab('Statistics');
 });
 
 test('a field has one bar per session that contained it', () => {

@@ -22,6 +22,10 @@ export class BackendError extends Error {
   }
 }
 
+export function isBackendError(error: unknown, reason: BackendError['reason']): boolean {
+  return error instanceof BackendError && error.reason === reason;
+}
+
 export interface ByteRange {
   offset: number;
   byteCount: number;

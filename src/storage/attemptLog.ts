@@ -35,6 +35,8 @@ export async function openAttemptLog(
 
   let lastIndex = Math.max(0, ...listKeySuffixes(storedKeys, keyPrefix).map(Number));
   let lastChunk = await readStoredChunk(lastIndex);
+  // An unreadable last chunk is not written to.
+  if (lastChunk.length === 0 && storedKeys.includes(`${keyPrefix}${lastIndex}`)) lastIndex += 1;
 
   async function readFromChunk(firstIndex: number): Promise<Attempt[]> {
     const chunks: Attempt[][] = [];

@@ -33,9 +33,21 @@ export async function openDeviceStorage(
 ): Promise<DeviceStorage> {
   const queue = createWriteQueue(keyValueStore, listeners.onFlushResult);
 
+  /** iOS rejects the read of a value whose bytes are damaged; such a value cannot be copied. */
+  async function readText(key: string): Promise<string | null> {
+    try {
+      return await queue.readLatest(key).catch(() => queue.readLatest(key));
+    } catch {
+      // Rejects if the whole storage is failing, and not only this value.
+      await keyValueStore.getAllKeys();
+      listeners.onUnreadableValue();
+      return null;
+    }
+  }
+
   const storage: DeviceStorage = {
     async readValue(key, schema) {
-      const text = await queue.readLatest(key);
+      const text = await readText(key);
       if (text === null) return null;
       const result = schema.safeParse(parseJson(text));
       if (result.success) return result.data;

@@ -1,6 +1,5 @@
 export const APP_KEYS = {
   version: 'vierfeld:version',
-  generation: 'vierfeld:generation',
   settings: 'vierfeld:settings',
   entitlement: 'vierfeld:entitlement',
   installedPack: 'vierfeld:installedPack',
@@ -19,6 +18,7 @@ export interface ProgressKeys {
   practiceMarks: string;
   studyGoal: string;
   snapshot: string;
+  commitMarker: string;
 }
 
 export function getProgressKeys(generation: number): ProgressKeys {
@@ -31,6 +31,7 @@ export function getProgressKeys(generation: number): ProgressKeys {
     practiceMarks: `${prefix}practiceMarks`,
     studyGoal: `${prefix}studyGoal`,
     snapshot: `${prefix}snapshot`,
+    commitMarker: `${prefix}committed`,
   };
 }
 

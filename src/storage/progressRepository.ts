@@ -13,7 +13,12 @@ import {
 } from '../schemas/progress';
 import { openAttemptLog, type AttemptLog } from './attemptLog';
 import type { DeviceStorage, StorageServices } from './deviceStorage';
-import { deleteOtherGenerations, readActiveGeneration, writeNextGeneration } from './generations';
+import {
+  commitGeneration,
+  deleteOtherGenerations,
+  findActiveGeneration,
+  writeGeneration,
+} from './generations';
 import { getProgressKeys, listKeySuffixes, type ProgressKeys } from './keys';
 import {
   createSimulationRepository,
@@ -34,14 +39,19 @@ export interface Progress extends ProgressValues, StoredSimulations {
   summary: ProgressSummary;
 }
 
-/** The storage of the generation that was active when it was opened. */
+/** The storage of one generation. */
 export interface ProgressRepository {
   attemptLog: AttemptLog;
   simulations: SimulationRepository;
   saveValue<Name extends keyof ProgressValues>(name: Name, value: ProgressValues[Name]): void;
   saveSnapshot(summary: ProgressSummary, history: HistoryEntry[]): Promise<void>;
-  /** Stores `data` as a new generation, all or nothing. Call `openProgress` afterwards. */
-  replaceProgress(data: ProgressData): Promise<void>;
+  /** Stores `data` as a new generation, all or nothing, and returns this repository's successor. */
+  replaceProgress(data: ProgressData): Promise<OpenedProgress>;
+}
+
+interface OpenedProgress {
+  progress: Progress;
+  repository: ProgressRepository;
 }
 
 async function readValues(storage: DeviceStorage, keys: ProgressKeys): Promise<ProgressValues> {
@@ -65,17 +75,13 @@ async function replayLog(log: AttemptLog, snapshot: Snapshot | null): Promise<Pr
   return applyAttempts(EMPTY_SUMMARY, await log.readAllAttempts());
 }
 
-export async function openProgress(
+async function openGeneration(
   services: StorageServices,
   storage: DeviceStorage,
-): Promise<{ progress: Progress; repository: ProgressRepository }> {
-  const { keyValueStore } = services;
-  const storedKeys = await keyValueStore.getAllKeys();
-  const generation = await readActiveGeneration(storage, storedKeys);
+  generation: number,
+): Promise<OpenedProgress> {
+  const storedKeys = await services.keyValueStore.getAllKeys();
   const keys = getProgressKeys(generation);
-  // A failed clean-up is repeated at the next launch.
-  await deleteOtherGenerations(keyValueStore, storedKeys, generation).catch(() => undefined);
-
   const attemptLog = await openAttemptLog(storage, keys.attemptChunkPrefix, storedKeys);
   const simulations = createSimulationRepository(storage, keys.simulationPrefix, attemptLog);
   const snapshot = await readSnapshot(services, keys.snapshot);
@@ -102,11 +108,41 @@ export async function openProgress(
       // A snapshot must not describe writes that are still queued.
       if (await storage.flushWrites()) await writeSnapshot(services, keys.snapshot, current);
     },
-    async replaceProgress(data) {
-      if (!(await storage.flushWrites())) throw new Error('Earlier writes are still failing');
-      await writeNextGeneration(keyValueStore, generation, data);
-    },
+    replaceProgress: (data) => replaceGeneration(services, storage, generation, data),
   };
   const values = await readValues(storage, keys);
   return { progress: { ...values, ...storedSimulations, summary }, repository };
+}
+
+async function replaceGeneration(
+  services: StorageServices,
+  storage: DeviceStorage,
+  generation: number,
+  data: ProgressData,
+): Promise<OpenedProgress> {
+  const { keyValueStore } = services;
+  if (!(await storage.flushWrites())) throw new Error('Earlier writes are still failing');
+  await deleteOtherGenerations(keyValueStore, generation);
+  let activeGeneration = generation;
+  try {
+    await writeGeneration(keyValueStore, generation + 1, data);
+    const opened = await openGeneration(services, storage, generation + 1);
+    // The commit is the last step that can fail, so a rejection means that nothing changed.
+    await commitGeneration(keyValueStore, generation + 1);
+    activeGeneration += 1;
+    return opened;
+  } finally {
+    await deleteOtherGenerations(keyValueStore, activeGeneration).catch(() => undefined);
+  }
+}
+
+export async function openProgress(
+  services: StorageServices,
+  storage: DeviceStorage,
+): Promise<OpenedProgress> {
+  const { keyValueStore } = services;
+  const generation = findActiveGeneration(await keyValueStore.getAllKeys());
+  // A failed clean-up is repeated at the next launch.
+  await deleteOtherGenerations(keyValueStore, generation).catch(() => undefined);
+  return openGeneration(services, storage, generation);
 }

@@ -20,12 +20,12 @@ function calculateChecksum(cryptography: Cryptography, json: string): Promise<st
   return cryptography.calculateSha256(new TextEncoder().encode(`${SNAPSHOT_REVISION}${json}`));
 }
 
-/** Returns null if the snapshot is missing or does not match its checksum. */
+/** Returns null if the snapshot is missing, unreadable or does not match its checksum. */
 export async function readSnapshot(
   { keyValueStore, cryptography }: StorageServices,
   key: string,
 ): Promise<Snapshot | null> {
-  const text = await keyValueStore.getItem(key);
+  const text = await keyValueStore.getItem(key).catch(() => null);
   if (text === null) return null;
   const json = text.slice(CHECKSUM_LENGTH);
   // A native checksum is several times faster than validating 1,000 question states with a schema.

@@ -48,7 +48,7 @@ export async function openAppStores(services: Services): Promise<AppStores> {
     filter: createFilterStore(),
     practice: createPracticeStore(services, storage, progress, content),
     progress,
-    purchase: createPurchaseStore(services, entitlements, content),
+    purchase: createPurchaseStore(services, entitlements),
     settings,
     simulation: createSimulationStore(services, progress, content),
     storageStatus,

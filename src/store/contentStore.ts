@@ -3,7 +3,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { createCatalog, type Catalog } from '../domain/catalog';
 import type { PackMetadata } from '../schemas/api';
 import { installedPackSchema, type InstalledPack } from '../schemas/purchase';
-import { BackendError } from '../services/backendClient';
+import { isBackendError } from '../services/backendClient';
 import {
   deleteOtherPacks,
   downloadPack,
@@ -14,7 +14,8 @@ import type { Services } from '../services/services';
 import type { DeviceStorage } from '../storage/deviceStorage';
 import { APP_KEYS } from '../storage/keys';
 
-export type DownloadFailure = PackError['reason'] | 'network' | 'server';
+export type DownloadFailure = PackError['reason'] | 'network' | 'refused' | 'server';
+type InstallResult = DownloadFailure | 'installed' | 'deferred';
 
 export type DownloadState =
   | { status: 'idle' }
@@ -39,14 +40,15 @@ interface InstallOptions {
 }
 
 export interface ContentStore extends StoreApi<ContentState> {
-  /** Reports a failure through `download`. Does nothing while a download is running. */
-  installFullPack(options: InstallOptions): Promise<void>;
+  /** Resolves to `deferred` while another download is running, or if `canInstall` says no. */
+  installFullPack(options: InstallOptions): Promise<InstallResult>;
   uninstallFullPack(): Promise<void>;
 }
 
 function getDownloadFailure(error: unknown): DownloadFailure {
   if (error instanceof PackError) return error.reason;
-  return error instanceof BackendError && error.reason === 'network' ? 'network' : 'server';
+  if (isBackendError(error, 'refused')) return 'refused';
+  return isBackendError(error, 'network') ? 'network' : 'server';
 }
 
 export async function openContentStore(
@@ -66,42 +68,48 @@ export async function openContentStore(
     return deleteOtherPacks(services, store.getState().installedPack).catch(() => undefined);
   }
 
-  async function installVersion(metadata: PackMetadata, options: InstallOptions): Promise<void> {
+  async function installVersion(
+    metadata: PackMetadata,
+    options: InstallOptions,
+  ): Promise<InstallResult> {
     const pack = await downloadPack(services, metadata, options.credential, (receivedBytes) => {
       const fraction = receivedBytes / metadata.byteSize;
       store.setState({ download: { status: 'running', fraction } });
     });
-    if (options.canInstall?.() === false) return;
+    if (options.canInstall?.() === false) return 'deferred';
     const downloadedAt = services.clock.getDate().toISOString();
     const installedPack: InstalledPack = { ...metadata, tier: 'FULL', downloadedAt };
     storage.writeValue(APP_KEYS.installedPack, installedPack);
     store.setState({ catalog: createCatalog(pack), installedPack });
     // The previous file must outlive the stored pointer to it.
     if (await storage.flushWrites()) await deleteUnusedFiles();
+    return 'installed';
   }
 
-  async function installLatestVersion(options: InstallOptions): Promise<void> {
+  async function installLatestVersion(options: InstallOptions): Promise<InstallResult> {
     const fetchMetadata = async (): Promise<PackMetadata> =>
       (await services.backendClient.getPackCatalog()).full;
     try {
-      await installVersion(options.metadata ?? (await fetchMetadata()), options);
+      return await installVersion(options.metadata ?? (await fetchMetadata()), options);
     } catch (error) {
-      const isWithdrawn = error instanceof BackendError && error.reason === 'notFound';
-      if (!isWithdrawn) throw error;
-      await installVersion(await fetchMetadata(), options);
+      if (!isBackendError(error, 'notFound')) throw error;
+      return installVersion(await fetchMetadata(), options);
     }
   }
 
   return {
     ...store,
     async installFullPack(options) {
-      if (store.getState().download.status === 'running') return;
+      if (store.getState().download.status === 'running') return 'deferred';
       store.setState({ download: { status: 'running', fraction: 0 } });
       try {
-        await installLatestVersion(options);
+        const result = await installLatestVersion(options);
         store.setState({ download: { status: 'idle' } });
+        return result;
       } catch (error) {
-        store.setState({ download: { status: 'failed', reason: getDownloadFailure(error) } });
+        const reason = getDownloadFailure(error);
+        store.setState({ download: { status: 'failed', reason } });
+        return reason;
       }
     },
     async uninstallFullPack() {

@@ -5,7 +5,7 @@ import {
   practiseQuestions,
   startAnsweredSimulation,
 } from '../../test/storeActions';
-import { APP_KEYS, UNREADABLE_KEY_PREFIX } from '../storage/keys';
+import { UNREADABLE_KEY_PREFIX } from '../storage/keys';
 
 const { questions } = createFreePack();
 let services;
@@ -39,6 +39,10 @@ async function launchCorrupted(key, corruptedValue) {
   return { app, exported, values };
 }
 
+function countOtherAttempts(key) {
+  return 125 - (key.includes(':attempts:') ? JSON.parse(intactValues.get(key)).length : 0);
+}
+
 describe.each([
   ['truncated', (value) => `${value.slice(0, value.length / 2)}\u0000`],
   ['of another shape', () => '{"unexpected":[null]}'],
@@ -55,25 +59,29 @@ describe.each([
   test('only the attempts in that value are missing', async () => {
     for (const [key, value] of intactValues) {
       const { exported } = await launchCorrupted(key, corruptValue(value));
-      const lostCount = key.includes(':attempts:') ? JSON.parse(value).length : 0;
-      expect(exported.attempts).toHaveLength(125 - lostCount);
+      expect(exported.attempts).toHaveLength(countOtherAttempts(key));
     }
   });
 
-  test('it is reported and preserved, unless it is the snapshot cache', async () => {
+  test('it is reported and preserved, if it holds user data', async () => {
     for (const [key, value] of intactValues) {
       const { app, values } = await launchCorrupted(key, corruptValue(value));
       const preservedValues = [...values]
         .filter(([name]) => name.startsWith(UNREADABLE_KEY_PREFIX))
         .map(([, text]) => text);
-      const isUserData = !key.endsWith(':snapshot');
+      const isUserData = !/:(snapshot|committed)$/.test(key);
       expect(app.storageStatus.getState().hasUnreadableValue).toBe(isUserData);
       expect(preservedValues).toEqual(isUserData ? [corruptValue(value)] : []);
     }
   });
 });
 
-test('a generation pointer without data does not delete the progress', async () => {
-  const { exported } = await launchCorrupted(APP_KEYS.generation, '7');
-  expect(exported.attempts).toHaveLength(125);
+test('with any one value whose read rejects, only the attempts in it are missing', async () => {
+  const { getItem } = services.keyValueStore;
+  for (const [key, value] of intactValues) {
+    services.keyValueStore.getItem = (name) =>
+      name === key ? Promise.reject(new Error('Invalid UTF-8')) : getItem(name);
+    const { exported } = await launchCorrupted(key, value);
+    expect(exported.attempts).toHaveLength(countOtherAttempts(key));
+  }
 });

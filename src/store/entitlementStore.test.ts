@@ -124,3 +124,37 @@ describe.each([
     expect(getCatalog().tier).toBe('FULL');
   });
 });
+
+describe('a refused download', () => {
+  beforeEach(() => app.content.uninstallFullPack());
+
+  test("succeeds after the store's token has renewed the restore code", async () => {
+    await app.entitlements.grantEntitlement({
+      ...app.entitlements.getState().entitlement,
+      restoreCode: 'AAAA-BBBB-CCCC-DDDD',
+    });
+    await relaunchAfterDays(0);
+    expect(getCatalog().tier).toBe('FULL');
+  });
+
+  test('locks at once if the order was refunded', async () => {
+    await backend.stub.refundOrder();
+    await relaunchAfterDays(0);
+    expect(app.entitlements.getState().entitlement).toBeNull();
+  });
+});
+
+test.each([
+  ['getPackCatalog', 'server', 1],
+  ['getPackCatalog', 'network', 2],
+  ['getPackRange', 'server', 1],
+  ['getPackRange', 'network', 2],
+])('%s failing as %s is called %i times in two launches', async (methodName, reason, expected) => {
+  backend.stub.publishPackVersion(2);
+  const request = jest
+    .spyOn(services.backendClient, methodName)
+    .mockRejectedValue(new BackendError(reason, 'failure'));
+  await relaunchAfterDays(7);
+  await relaunchAfterDays(1);
+  expect(request).toHaveBeenCalledTimes(expected);
+});

@@ -1,5 +1,10 @@
 import { createPack, createFreePack } from '../../test/packFixture';
-import { launchStores, practiseQuestions, restartStores } from '../../test/storeActions';
+import {
+  createUnlockedServices,
+  launchStores,
+  practiseQuestions,
+  restartStores,
+} from '../../test/storeActions';
 import { findCheckedAttempt, getCurrentItem } from './practiceStore';
 
 const { questions } = createFreePack();
@@ -79,8 +84,15 @@ test('sequential order continues after the last question practised', async () =>
   expect(getCurrentQuestionId(restarted)).toBe(second.id);
 });
 
-test('a question that a new pack removes leaves the open set', async () => {
+test('a question that a new full pack removes leaves the open set', async () => {
   const app = await launchWithSet();
-  app.services.freePack = createPack(questions.slice(1));
+  await createUnlockedServices(createPack(questions.slice(1), { tier: 'FULL' }), app.services);
   expect(getCurrentQuestionId(await restartStores(app))).toBe(second.id);
+});
+
+test('a set outlasts a missing pack file', async () => {
+  const app = await launchStores(await createUnlockedServices());
+  app.practice.startSet([{ questionId: 'HF3-300' }]);
+  app.services.packFileStore.files.clear();
+  expect(getCurrentQuestionId(await restartStores(app))).toBe('HF3-300');
 });

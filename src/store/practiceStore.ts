@@ -84,8 +84,9 @@ export function createPracticeStore(
 
   function removeUninstalledQuestions(): void {
     const { practiceSet } = progress.getState();
-    if (!practiceSet) return;
-    const { questionsById } = content.getState().catalog;
+    const { tier, questionsById } = content.getState().catalog;
+    // A question that the free pack lacks may return with the next download.
+    if (!practiceSet || tier === 'FREE') return;
     const remainingSet = removeUnavailableItems(practiceSet, (id) => questionsById.has(id));
     if (remainingSet.items.length < practiceSet.items.length) saveSet(remainingSet);
   }

@@ -166,3 +166,19 @@ test('export, reset and import give identical statistics, bookmarks, history and
     { numRuns: 30 },
   );
 });
+
+test.each([1, 2, 3])(
+  'an import whose key listing %i fails reports what is stored',
+  async (failingCall) => {
+    const app = await launchWithHistory(10);
+    const { getAllKeys } = app.services.keyValueStore;
+    let callCount = 0;
+    app.services.keyValueStore.getAllKeys = () =>
+      ++callCount === failingCall ? Promise.reject(new Error('I/O error')) : getAllKeys();
+    const expectedCount = await app.progress.replaceProgress(createProgressData(200)).then(
+      () => 200,
+      () => 10,
+    );
+    expect((await restartStores(app)).progress.getState().summary.attemptCount).toBe(expectedCount);
+  },
+);

@@ -61,8 +61,7 @@ export async function openProgressStore(
   }
 
   async function replaceProgress(data: ProgressData): Promise<void> {
-    await repository.replaceProgress(data);
-    const reopened = await openProgress(services, storage);
+    const reopened = await repository.replaceProgress(data);
     repository = reopened.repository;
     setState(reopened.progress);
     await saveSnapshot();

@@ -201,3 +201,25 @@ describe('restoring', () => {
     expect(await app.purchase.restoreWithCode(STUB_ORDER_ID, STUB_RESTORE_CODE)).toBe('refunded');
   });
 });
+
+test('a payment that the store captures despite an error is delivered', async () => {
+  services.billing.ownedPurchase = OWNED_PURCHASE;
+  jest.spyOn(services.billing, 'buy').mockRejectedValue(new BillingError('network', 'timeout'));
+  await app.purchase.buyFullVersion();
+  expect(getQuestionCount(app)).toBe(1000);
+});
+
+test('a pending payment that the store does not list stays pending', async () => {
+  jest.spyOn(services.billing, 'buy').mockResolvedValue({ status: 'pending' });
+  await app.purchase.buyFullVersion();
+  await app.purchase.synchronizePurchase();
+  expect(getStatus()).toBe('paymentPending');
+});
+
+test('a refunded purchase is not verified again on a return to the app', async () => {
+  await backend.stub.refundOrder();
+  await app.purchase.buyFullVersion();
+  const verifyPurchase = jest.spyOn(services.backendClient, 'verifyPurchase');
+  await app.purchase.synchronizePurchase();
+  expect(verifyPurchase).not.toHaveBeenCalled();
+});

@@ -1,10 +1,9 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { normalizeOrderId, normalizeRestoreCode } from '../domain/restoreCode';
-import { BackendError } from '../services/backendClient';
+import { isBackendError } from '../services/backendClient';
 import { BillingError, type StorePurchase } from '../services/billing';
 import type { Services } from '../services/services';
-import type { ContentStore } from './contentStore';
 import type { EntitlementStore } from './entitlementStore';
 
 export type Offer =
@@ -47,13 +46,16 @@ export function isPurchasePending(status: PurchaseStatus): boolean {
 }
 
 function isRefusal(error: unknown): boolean {
-  return error instanceof BackendError && ['refused', 'notFound'].includes(error.reason);
+  return isBackendError(error, 'refused') || isBackendError(error, 'notFound');
+}
+
+function isBillingUnavailable(error: unknown): boolean {
+  return error instanceof BillingError && error.reason === 'unavailable';
 }
 
 export function createPurchaseStore(
   { billing, backendClient }: Pick<Services, 'billing' | 'backendClient'>,
   entitlements: EntitlementStore,
-  content: ContentStore,
 ): PurchaseStore {
   const store = createStore<PurchaseState>(() => ({
     offer: { status: 'loading' },
@@ -63,17 +65,21 @@ export function createPurchaseStore(
   const isUnlocked = (): boolean => entitlements.getState().entitlement !== null;
   const canStartFlow = (): boolean => !isUnlocked() && !isPurchaseBusy(store.getState().status);
 
+  /** False during Apple's Ask to Buy: `buy` reports it as pending, but the store lists nothing. */
+  let isListedByStore = false;
+
   /** A failure is harmless, because every launch of an unlocked app repeats the call. */
   const finishPurchase = (): Promise<void> => billing.finishPurchase().catch(() => undefined);
 
   async function deliverPurchase({ orderId, token, state }: StorePurchase): Promise<void> {
+    isListedByStore = true;
     if (state === 'pending') return setStatus('paymentPending');
     setStatus('verifying');
     const reply = await backendClient.verifyPurchase(orderId, token).catch(() => null);
     if (!reply) return setStatus('verificationPending');
     if (!reply.fullUnlocked) return setStatus('refunded');
     if (await entitlements.grantEntitlement(reply)) await finishPurchase();
-    await content.installFullPack({ credential: token });
+    await entitlements.downloadFullPack(token);
     setStatus('idle');
   }
 
@@ -83,15 +89,28 @@ export function createPurchaseStore(
     else setStatus('nothingToRestore');
   }
 
+  async function continueOwnedPurchase(): Promise<void> {
+    // Undefined: the store did not answer, so a pending status stands until the next call.
+    const purchase = await billing.getOwnedPurchase().catch(() => undefined);
+    if (!canStartFlow() || store.getState().status === 'refunded') return;
+    if (purchase) return deliverPurchase(purchase);
+    if (purchase === null && isListedByStore) {
+      isListedByStore = false;
+      setStatus('idle');
+    }
+  }
+
   async function runStoreFlow(runSteps: () => Promise<void>): Promise<void> {
     if (!canStartFlow()) return;
     setStatus('waitingForStore');
     try {
       await runSteps();
     } catch (error) {
-      const isUnavailable = error instanceof BillingError && error.reason === 'unavailable';
-      if (isUnavailable) store.setState({ offer: { status: 'unavailable' }, status: 'idle' });
+      if (isBillingUnavailable(error))
+        store.setState({ offer: { status: 'unavailable' }, status: 'idle' });
       else setStatus('storeFailed');
+      // The store may have captured the payment despite the error.
+      await continueOwnedPurchase();
     }
   }
 
@@ -99,14 +118,15 @@ export function createPurchaseStore(
     ...store,
     async loadOffer() {
       const { status } = store.getState();
-      const isOngoing = isPurchaseBusy(status) || isPurchasePending(status);
+      const isOngoing = isPurchaseBusy(status) || (isPurchasePending(status) && isListedByStore);
       store.setState({ offer: { status: 'loading' }, status: isOngoing ? status : 'idle' });
       try {
         await backendClient.getPackCatalog();
         store.setState({ offer: { status: 'ready', price: await billing.getPrice() } });
       } catch (error) {
-        const isUnavailable = error instanceof BillingError && error.reason === 'unavailable';
-        store.setState({ offer: { status: isUnavailable ? 'unavailable' : 'offline' } });
+        store.setState({
+          offer: { status: isBillingUnavailable(error) ? 'unavailable' : 'offline' },
+        });
       }
     },
     buyFullVersion: () =>
@@ -129,22 +149,16 @@ export function createPurchaseStore(
         );
         if (!reply.fullUnlocked) return 'refunded';
         await entitlements.grantEntitlement(reply);
-        void content.installFullPack({ credential: reply.restoreCode });
+        void entitlements.downloadFullPack();
         return 'restored';
       } catch (error) {
         return isRefusal(error) ? 'refused' : 'retry';
       }
     },
     async synchronizePurchase() {
-      if (isUnlocked()) {
-        await finishPurchase();
-        return entitlements.maintainEntitlement();
-      }
-      // Undefined: the store did not answer, so a pending status stands until the next call.
-      const purchase = await billing.getOwnedPurchase().catch(() => undefined);
-      if (!canStartFlow()) return;
-      if (purchase) await deliverPurchase(purchase);
-      else if (purchase === null && isPurchasePending(store.getState().status)) setStatus('idle');
+      if (!isUnlocked()) return continueOwnedPurchase();
+      await finishPurchase();
+      await entitlements.maintainEntitlement();
     },
   };
 }

@@ -183,3 +183,12 @@ test('a session whose questions are uninstalled stays paused and unscored', asyn
     openSimulation: { status: 'PAUSED' },
   });
 });
+
+test('a session continues without a task that a newer full pack has removed', async () => {
+  const remainingTasks = getOpenTasks(app).slice(0, 9);
+  app.simulation.goToTask(9);
+  await createUnlockedServices(createPack(remainingTasks, { tier: 'FULL' }), app.services);
+  app = await restartStores(app);
+  app.simulation.resumeSimulation();
+  expect(getOpenSession()).toMatchObject({ status: 'IN_PROGRESS', taskIndex: 8 });
+});

@@ -4,6 +4,7 @@ import { findQuestions, hasAllQuestions } from '../domain/catalog';
 import { toggleItem } from '../domain/collections';
 import { createSimulation, type SimulationRequest } from '../domain/simulationDraw';
 import { scoreSimulation } from '../domain/simulationResult';
+import { adaptToCatalog } from '../domain/simulationTasks';
 import { calculateRemainingSec } from '../domain/simulationTimer';
 import type { Answer, OpenSimulation } from '../schemas/progress';
 import type { Services } from '../services/services';
@@ -17,7 +18,7 @@ const CHECKPOINT_INTERVAL_SEC = 3;
 export interface SimulationStore extends StoreApi<{ remainingSec: number }> {
   /** Discards the open simulation, if any, and starts the timer of a new one. */
   startSimulation(request: SimulationRequest): void;
-  /** Does nothing while any of the session's questions is not installed. */
+  /** Does nothing while the session's questions need a download. */
   resumeSimulation(): void;
   pauseSimulation(): void;
   /** Reads the clock: updates the countdown, stores it when due, and submits at 0. */
@@ -94,7 +95,8 @@ export function createSimulationStore(
     resumeSimulation() {
       const session = progress.getState().openSimulation;
       if (session?.status !== 'PAUSED') return;
-      if (hasAllQuestions(content.getState().catalog, session.questionIds)) startTimer(session);
+      const adaptedSession = adaptToCatalog(session, content.getState().catalog);
+      if (adaptedSession) startTimer(adaptedSession);
     },
     pauseSimulation: () => changeRunningSession(() => ({ status: 'PAUSED' })),
     updateTimer() {

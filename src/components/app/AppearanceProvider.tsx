@@ -1,9 +1,10 @@
 import { useLocales } from 'expo-localization';
+import { NavigationBar } from 'expo-navigation-bar';
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect, useMemo, type ReactNode } from 'react';
 import { I18nextProvider } from 'react-i18next';
-import { useColorScheme } from 'react-native';
+import { Appearance, Platform, useColorScheme } from 'react-native';
 
 import { COLOR_SCHEMES } from '../../constants/theme';
 import { ColorSchemeContext } from '../../hooks/useTheme';
@@ -28,10 +29,17 @@ export function AppearanceProvider({
     void setBackgroundColorAsync(COLOR_SCHEMES[scheme].background);
   }, [scheme]);
 
+  // Android styles its navigation bar and its date dialog from this override.
+  useEffect(() => {
+    if (Platform.OS === 'android')
+      Appearance.setColorScheme(theme === 'system' ? 'unspecified' : theme);
+  }, [theme]);
+
   return (
     <I18nextProvider i18n={i18n}>
       <ColorSchemeContext value={scheme}>
         <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
+        <NavigationBar style="auto" />
         {children}
       </ColorSchemeContext>
     </I18nextProvider>

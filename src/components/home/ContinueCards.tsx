@@ -2,9 +2,10 @@ import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { hasAllQuestions } from '../../domain/catalog';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { usePausedSimulation } from '../../hooks/usePausedSimulation';
-import { useProgress } from '../../hooks/useStores';
+import { useCatalog, useProgress } from '../../hooks/useStores';
 import { ListCard } from '../ui/Card';
 import { IconTile } from '../ui/IconTile';
 import { ListRow } from '../ui/ListRow';
@@ -31,8 +32,11 @@ export function ContinuePracticeCard(): ReactNode {
   const navigation = useAppNavigation();
   const isFocused = useIsFocused();
   const set = useProgress((progress) => progress.practiceSet);
+  const catalog = useCatalog();
   // Without focus, the set is the one that is just opening.
   if (!set || !isFocused) return null;
+  const remainingIds = set.items.slice(set.outcomes.length).map((item) => item.questionId);
+  if (!hasAllQuestions(catalog, remainingIds)) return null;
   return (
     <ListCard tone="primary">
       <ListRow

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
-import { RADIUS, SPACING, type ColorName } from '../../constants/theme';
+import { RADIUS, type ColorName } from '../../constants/theme';
 import { findQuestions } from '../../domain/catalog';
 import { findWrongQuestions } from '../../domain/practice';
 import { useAppNavigation, useOpenTab } from '../../hooks/useAppNavigation';
@@ -14,6 +14,9 @@ import { Row } from '../ui/Layout';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
+/** Below this window width at normal text size, the shortcuts form two rows. */
+const FOUR_COLUMN_WIDTH = 360;
+
 interface ShortcutProps {
   icon: IconName;
   color?: ColorName;
@@ -22,8 +25,14 @@ interface ShortcutProps {
 }
 
 function Shortcut({ icon, color, label, onPress }: ShortcutProps): ReactNode {
+  const { width, fontScale } = useWindowDimensions();
+  const minWidth = width / fontScale >= FOUR_COLUMN_WIDTH ? '22%' : '45%';
   return (
-    <Touchable label={label} onPress={onPress} style={[useSurfaceStyle(), styles.shortcut]}>
+    <Touchable
+      label={label}
+      onPress={onPress}
+      style={[useSurfaceStyle(), styles.shortcut, { minWidth }]}
+    >
       <IconTile icon={icon} color={color} />
       <Text variant="caption" color="textSubdued" isCentered>
         {label}
@@ -41,47 +50,40 @@ export function Shortcuts(): ReactNode {
   const bookmarks = useProgress((progress) => progress.bookmarks);
   const mistakeCount = findWrongQuestions(catalog.questions, questionStates).length;
   const bookmarkCount = findQuestions(catalog, bookmarks).length;
-  // Two pairs, so that large text wraps into a 2 × 2 grid.
   return (
     <Row isWrapping>
-      <Row isWrapping style={styles.pair}>
-        <Shortcut
-          icon="albums-outline"
-          label={t('practice.title')}
-          onPress={() => openTab('PracticeSetup')}
-        />
-        <Shortcut
-          icon="stopwatch-outline"
-          label={t('simulation.title')}
-          onPress={() => openTab('SimulationSetup')}
-        />
-      </Row>
-      <Row isWrapping style={styles.pair}>
-        <Shortcut
-          icon="refresh"
-          color="error"
-          label={t('home.mistakes', { count: mistakeCount })}
-          onPress={() => navigation.navigate('Mistakes')}
-        />
-        <Shortcut
-          icon="bookmark-outline"
-          color="warning"
-          label={t('home.bookmarks', { count: bookmarkCount })}
-          onPress={() => navigation.navigate('Bookmarks')}
-        />
-      </Row>
+      <Shortcut
+        icon="albums-outline"
+        label={t('practice.title')}
+        onPress={() => openTab('PracticeSetup')}
+      />
+      <Shortcut
+        icon="stopwatch-outline"
+        label={t('simulation.title')}
+        onPress={() => openTab('SimulationSetup')}
+      />
+      <Shortcut
+        icon="refresh"
+        color="error"
+        label={t('home.mistakes', { count: mistakeCount })}
+        onPress={() => navigation.navigate('Mistakes')}
+      />
+      <Shortcut
+        icon="bookmark-outline"
+        color="warning"
+        label={t('home.bookmarks', { count: bookmarkCount })}
+        onPress={() => navigation.navigate('Bookmarks')}
+      />
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  pair: { flexGrow: 1, maxWidth: '100%' },
   shortcut: {
     flexGrow: 1,
-    minWidth: 76,
     alignItems: 'center',
     gap: 6,
-    paddingHorizontal: SPACING.xs,
+    paddingHorizontal: 2,
     paddingVertical: 10,
     borderRadius: RADIUS.card,
   },

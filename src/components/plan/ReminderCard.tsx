@@ -1,6 +1,6 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Linking } from 'react-native';
+import { AppState, Linking } from 'react-native';
 import { useStore } from 'zustand';
 
 import { useFormatter } from '../../hooks/useFormatter';
@@ -52,11 +52,15 @@ export function ReminderCard(): ReactNode {
   const isEnabled = useStore(settings, (state) => state.isReminderEnabled);
   const [isDenied, setIsDenied] = useState(false);
 
-  // The permission can be withdrawn in the system settings after the reminder was switched on.
+  // The permission can be granted or withdrawn in the system settings at any time.
   useEffect(() => {
-    if (isEnabled)
-      void reminderScheduler.hasPermission().then((isGranted) => setIsDenied(!isGranted));
-  }, [isEnabled, reminderScheduler]);
+    if (!isEnabled && !isDenied) return;
+    const readPermission = async (): Promise<void> =>
+      setIsDenied(!(await reminderScheduler.hasPermission()));
+    void readPermission();
+    const subscription = AppState.addEventListener('change', readPermission);
+    return () => subscription.remove();
+  }, [isDenied, isEnabled, reminderScheduler]);
 
   async function switchReminder(shouldEnable: boolean): Promise<void> {
     const text = t('reminder.notification', { returnObjects: true });

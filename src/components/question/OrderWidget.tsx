@@ -55,7 +55,8 @@ export function OrderWidget(props: Required<WidgetProps> & { header: ReactNode }
         onAnswerChange(data);
       }}
       ListHeaderComponent={<View style={styles.header}>{header}</View>}
-      activationDistance={1}
+      // Above the scroll threshold, so that a swipe beside the handles still scrolls.
+      activationDistance={20}
       dragHitSlop={DRAG_AREA}
       autoscrollThreshold={-1}
       dragItemOverflow

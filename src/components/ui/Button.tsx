@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { createContext, useContext, type ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { BUTTON_HEIGHT, RADIUS, SPACING, type ColorName } from '../../constants/theme';
@@ -17,6 +17,9 @@ const PALETTES: Record<ButtonVariant | 'disabled', { text: ColorName; fill?: Col
   disabled: { text: 'textHint', fill: 'surfaceRaised' },
 };
 
+/** Buttons grow only in a row. In a column, Yoga would stretch them to the available height. */
+const IsInRowContext = createContext(false);
+
 interface ButtonProps {
   label: string;
   onPress(): void;
@@ -33,6 +36,7 @@ interface ButtonProps {
 export function Button(props: ButtonProps): ReactNode {
   const { label, onPress, variant = 'primary', icon, isIconOnly, isDisabled, isBusy } = props;
   const colors = useColors();
+  const isGrowing = useContext(IsInRowContext) && !isIconOnly;
   const { text, fill } = PALETTES[isDisabled ? 'disabled' : variant];
   return (
     <Touchable
@@ -43,8 +47,7 @@ export function Button(props: ButtonProps): ReactNode {
       style={[
         styles.button,
         fill && { backgroundColor: colors[fill] },
-        variant === 'primary' && styles.primary,
-        isIconOnly && styles.iconOnly,
+        isGrowing && { flexGrow: variant === 'primary' ? 6 : 1 },
       ]}
     >
       {isBusy && <ActivityIndicator aria-hidden color={colors[text]} />}
@@ -60,12 +63,15 @@ export function Button(props: ButtonProps): ReactNode {
 
 /** Places buttons side by side, and stacks them when their labels need the room. */
 export function ButtonRow({ children }: { children: ReactNode }): ReactNode {
-  return <View style={styles.row}>{children}</View>;
+  return (
+    <View style={styles.row}>
+      <IsInRowContext value>{children}</IsInRowContext>
+    </View>
+  );
 }
 
 const styles = StyleSheet.create({
   button: {
-    flexGrow: 1,
     maxWidth: '100%',
     minHeight: BUTTON_HEIGHT,
     flexDirection: 'row',
@@ -76,7 +82,5 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.sm,
     borderRadius: RADIUS.button,
   },
-  primary: { flexGrow: 6 },
-  iconOnly: { flexGrow: 0 },
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
 });

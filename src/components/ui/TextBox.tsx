@@ -29,6 +29,8 @@ export function TextBox({
       autoComplete="off"
       autoCapitalize="none"
       spellCheck={false}
+      // Also gives iOS's number pad a Done button.
+      enterKeyHint="done"
       maxFontSizeMultiplier={2}
       keyboardAppearance={useContext(ColorSchemeContext)}
       placeholderTextColor={colors.textHint}

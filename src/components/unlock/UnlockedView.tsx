@@ -17,7 +17,7 @@ import { UnlockHeadline } from './UnlockHeadline';
 export function UnlockedView({ entitlement }: { entitlement: Entitlement }): ReactNode {
   const { t } = useTranslation();
   const openTab = useOpenTab();
-  const { content, purchase } = useStores();
+  const { content, entitlements, purchase } = useStores();
   const { catalog, download } = useStore(content);
   const isOffline = useStore(purchase, ({ offer }) => offer.status === 'offline');
   const isInstalled = catalog.tier === 'FULL';
@@ -29,7 +29,7 @@ export function UnlockedView({ entitlement }: { entitlement: Entitlement }): Rea
       icon="cloud-download-outline"
       label={t(download.status === 'failed' ? 'common.retry' : 'download.start')}
       isBusy={download.status === 'running'}
-      onPress={() => content.installFullPack({ credential: entitlement.restoreCode })}
+      onPress={entitlements.downloadFullPack}
     />
   );
 

@@ -86,6 +86,7 @@ export const purchaseTexts = {
     failed: 'Download fehlgeschlagen, versuche es erneut',
     reasons: {
       network: 'Die Verbindung wurde unterbrochen. Es geht an derselben Stelle weiter.',
+      refused: 'Der Server erkennt deinen Kauf nicht. Schreib uns an die Adresse im Impressum.',
       server: 'Der Server liefert die Fragen gerade nicht aus.',
       corrupt: 'Die Datei kam beschädigt an und wurde verworfen.',
       storage: 'Die Datei ließ sich nicht speichern. Gib etwas Speicher frei.',

@@ -89,6 +89,7 @@ export const purchaseTexts: typeof germanTexts = {
     failed: 'Download failed, try again',
     reasons: {
       network: 'The connection was interrupted. The download resumes where it stopped.',
+      refused: 'The server does not recognise your purchase. Write to the address in the imprint.',
       server: 'The server is not delivering the questions right now.',
       corrupt: 'The file arrived damaged and was discarded.',
       storage: 'The file could not be saved. Free up some storage.',
