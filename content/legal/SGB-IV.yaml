@@ -3,7 +3,7 @@ title: 'Sozialgesetzbuch IV: Sozialversicherung'
 sections:
   - section: '§ 4'
     title: 'Versicherung bei Entsendung'
-    summary: 'Wer aus einem deutschen Beschäftigungsverhältnis ins Ausland entsandt wird, bleibt in der deutschen Sozialversicherung. Der Einsatz muss dafür von vornherein zeitlich begrenzt sein, durch Vertrag oder nach seiner Art (Abs. 1). Diese Wirkung heißt Ausstrahlung. Sie erfasst auch Auslandsaufenthalte während der Ausbildung. Prüfungsfalle: Die Ausstrahlung allein verhindert nicht, dass das Gastland eigene Beiträge verlangt.'
+    summary: 'Wer aus einem deutschen Beschäftigungsverhältnis ins Ausland entsandt wird, bleibt in der deutschen Sozialversicherung. Der Einsatz muss dafür von vornherein zeitlich begrenzt sein, durch Vertrag oder nach seiner Art (Abs. 1). Diese Wirkung heißt Ausstrahlung. Sie erfasst auch Auslandsaufenthalte während der Ausbildung. EU-Recht und Sozialversicherungsabkommen gehen dieser Regel vor (§ 6 SGB IV). Prüfungsfalle: Die Ausstrahlung allein verhindert nicht, dass das Gastland eigene Beiträge verlangt.'
   - section: '§ 14'
     title: 'Arbeitsentgelt'
     summary: 'In der Sozialversicherung zählt jede Einnahme aus einer Beschäftigung zum Arbeitsentgelt, ob laufend oder einmalig. Name und Form der Leistung sind gleichgültig. Es genügt, dass sie mit der Beschäftigung zusammenhängt (Abs. 1). Erfasst sind also grundsätzlich auch Sachbezüge und Prämien, etwa für das Werben neuer Auszubildender. Prüfungsfalle: Auch eine freiwillige Zahlung ohne Rechtsanspruch ist Arbeitsentgelt.'
