@@ -467,20 +467,18 @@ questions:
     difficulty: NORMAL
     points: 2
     scenario: laboratory-reference
-    stem: 'Thores Ausbildungszeugnis wird auf Papier ausgestellt; Vollmachten hat die Inhaberin dafür nicht erteilt. Welche Unterschriften sieht das BBiG vor?'
+    stem: 'Herr Tietz möchte später als Ausbilder für Chemielaboranten bestellt werden und außerdem im Prüfungsausschuss der IHK Abschlussprüfungen abnehmen. Wofür schreiben BBiG und AEVO grundsätzlich einen Nachweis der berufs- und arbeitspädagogischen Eignung vor?'
     options:
-      - text: 'Die von Frau Dr. Quade ist Pflicht, Ihre eigene soll hinzukommen.'
+      - text: 'Für die Bestellung im Labor, aber nicht für die Berufung in den Ausschuss'
         correct: true
-      - text: 'Ihre eigene ist Pflicht, die von Frau Dr. Quade soll hinzukommen.'
-        rationale: 'Das Zeugnis schuldet die Ausbildende als Vertragspartnerin, nicht der von ihr bestellte Ausbilder.'
-      - text: 'Die von Frau Dr. Quade ist Pflicht, die von Frau Tran soll hinzukommen.'
-        rationale: 'Ausbilderprüfung und lange Betreuung machen Frau Tran ohne Bestellung nicht zur Ausbilderin.'
-      - text: 'Ihre eigene und die von Frau Dr. Quade sind gleichermaßen zwingend.'
-        rationale: 'Für die Unterschrift des Ausbilders enthält das Gesetz lediglich eine Soll-Vorschrift.'
-      - text: 'Ihre eigene ist Pflicht, die von Frau Tran soll hinzukommen.'
-        rationale: 'So fehlte die Ausbildende, während eine Unterschrift von Ausbildungsbeauftragten nicht vorgesehen ist.'
-    explanation: 'Bestimmen Sie zuerst die Rollen. Ausbildende ist, wer den Vertrag geschlossen hat, also Frau Dr. Quade. Ausbilder sind Sie, weil Sie dazu bestellt wurden. Frau Tran wirkt als Ausbildungsbeauftragte mit. Das schriftliche Zeugnis muss die Ausbildende ausstellen und damit unterschreiben. Hat sie die Ausbildung nicht selbst durchgeführt, soll zusätzlich der Ausbilder unterzeichnen.'
-    legalRefs: ['§ 16 Abs. 1 BBiG', '§ 28 Abs. 2 BBiG', '§ 28 Abs. 3 BBiG']
+      - text: 'Für die Berufung in den Ausschuss, aber nicht für die Bestellung im Labor'
+        rationale: 'Seine Erfahrung als Ausbildungsbeauftragter ersetzt den Nachweis nicht von selbst, und für Prüfende gilt die AEVO nicht.'
+      - text: 'Sowohl für die Bestellung im Labor als auch für die Berufung in den Ausschuss'
+        rationale: 'Prüfende müssen sachkundig und für das Prüfungswesen geeignet sein; eine Ausbilderprüfung nennt das Gesetz dafür nicht.'
+      - text: 'Weder für die Bestellung im Labor noch für die Berufung in den Ausschuss'
+        rationale: 'Wer die Ausbildung in diesem IHK-Beruf verantwortet, fällt unter die Nachweispflicht der AEVO.'
+    explanation: 'Für beide Rollen gelten eigene Maßstäbe. Ein bestellter Ausbilder muss fachlich geeignet sein, und dazu gehört grundsätzlich der pädagogische Nachweis nach der AEVO. Mitglieder eines Prüfungsausschusses müssen dagegen für die Prüfungsgebiete sachkundig und für die Mitwirkung im Prüfungswesen geeignet sein. Das beurteilt die IHK bei der Berufung. Als erfahrener Chemielaborant kann Herr Tietz also Prüfer werden, bevor er die Ausbilderprüfung abgelegt hat.'
+    legalRefs: ['§ 40 Abs. 1 BBiG', '§ 30 Abs. 1 BBiG', '§ 1 AEVO']
 
   - id: cross-field-cases-22
     type: MC_SINGLE

@@ -5,6 +5,7 @@ summary:
   - 'Beschlüsse: Zwei Drittel der Mitglieder, mindestens drei, müssen mitwirken. Bei Stimmengleichheit entscheidet die Stimme des Vorsitzes.'
   - 'Bewertung: Prüferdelegationen bewerten einzelne Leistungen abschließend. Gesamtnote und Bestehen beschließt der Ausschuss. Liegen zwei Einzelbewertungen höchstens zehn Prozent der erreichbaren Punkte auseinander, gilt ihr Durchschnitt.'
   - 'Prüfungsordnung: Die Kammer regelt darin das Verfahren, etwa Bewertungsmaßstäbe, Täuschung und Wiederholung. Was geprüft wird und wann bestanden ist, steht in der Ausbildungsordnung.'
+  - 'Rücktritt: Vor Beginn der Prüfung kostet er keinen Versuch. Wer später abbricht oder fehlt, muss unverzüglich einen wichtigen Grund nachweisen und erhält sonst null Punkte.'
   - 'Notenschlüssel: Sehr gut beginnt bei 92 Punkten, gut bei 81, befriedigend bei 67, ausreichend bei 50 und mangelhaft bei 30.'
   - 'Wiederholung: Eine nicht bestandene Prüfung kann zweimal wiederholt werden. Mindestens ausreichende selbstständige Leistungen bleiben auf Antrag zwei Jahre lang anrechenbar.'
   - 'Ergebnis und Zeugnis: Der Betrieb erhält die Ergebnisse auf Verlangen. Auszubildende können eine englische und eine französische Übersetzung sowie den Ausweis der Berufsschulnote beantragen.'
@@ -314,22 +315,22 @@ questions:
     type: NUMBERS
     difficulty: NORMAL
     points: 2
-    stem: 'Ihre angehenden Buchhändler haben Fragen zur Abschlussprüfung gesammelt. Welche davon beantwortet die Prüfungsordnung der IHK?'
+    stem: 'Ihre angehenden Buchhändler sind zur Abschlussprüfung angemeldet und fragen nach Rücktritt und Nichtteilnahme. Die Prüfungsordnung Ihrer IHK folgt der Musterprüfungsordnung. Welche Auskünfte treffen zu?'
     options:
-      - text: 'Wie viele Minuten dauert die Prüfung in den einzelnen Bereichen?'
-        rationale: 'Die Prüfungszeiten legt die Ausbildungsordnung für den Beruf bundesweit fest.'
-      - text: 'Ab wie vielen Punkten gibt es die Note „gut“?'
+      - text: 'Wer ohne Nachricht und ohne Grund fernbleibt, wird behandelt, als wäre er nicht angemeldet.'
+        rationale: 'Ohne wichtigen Grund wird die versäumte Prüfung mit null Punkten bewertet.'
+      - text: 'Wer vor Beginn der Prüfung schriftlich zurücktritt, verliert auch ohne Begründung keinen Versuch.'
         correct: true
-      - text: 'In wie vielen Bereichen brauchen wir zum Bestehen ein „ausreichend“?'
-        rationale: 'Die Bestehensregel ist von Beruf zu Beruf verschieden und steht in der Ausbildungsordnung.'
-      - text: 'Welche buchhändlerischen Fertigkeiten müssen wir nachweisen?'
-        rationale: 'Das sind die Prüfungsanforderungen, ein Pflichtbestandteil der Ausbildungsordnung.'
-      - text: 'Was geschieht, wenn jemand die Prüfung erheblich stört?'
+      - text: 'Wer nach dem Lesen der Aufgaben nichts abgibt, kann noch folgenlos zurücktreten.'
+        rationale: 'Die Prüfung hat dann begonnen, sodass ein Rücktritt ohne wichtigen Grund null Punkte bedeutet.'
+      - text: 'Wer nur am Prüfungstag krank ist, kann das durch eine Bestätigung des Ausbilders nachweisen.'
+        rationale: 'Bei Krankheit ist auch für einen einzigen Tag ein ärztliches Attest erforderlich.'
+      - text: 'Wer aus wichtigem Grund einen Termin versäumt, behält schon erbrachte selbstständige Prüfungsleistungen.'
         correct: true
-      - text: 'Welche Angaben enthält das Prüfungszeugnis?'
+      - text: 'Wer sich auf einen wichtigen Grund berufen will, darf damit nicht bis zum Ergebnis warten.'
         correct: true
-    explanation: 'Die Prüfungsordnung erlässt die zuständige Stelle mit Genehmigung der obersten Landesbehörde. Sie regelt berufsübergreifend das Verfahren, darunter Zulassung, Bewertungsmaßstäbe, Zeugnisse, die Folgen von Verstößen und die Wiederholung. Alles, was nur für einen bestimmten Beruf gilt, finden Sie dagegen in dessen Ausbildungsordnung: Prüfungsbereiche, Anforderungen, Zeiten, Gewichtung und Bestehensregel.'
-    legalRefs: ['§ 47 Abs. 1 BBiG', '§ 47 Abs. 2 BBiG', '§ 5 Abs. 1 Satz 1 Nr. 5 BBiG']
+    explanation: 'Entscheidend ist der Beginn der Prüfung. Vorher können Angemeldete schriftlich zurücktreten; die Prüfung gilt dann als nicht abgelegt. Wer später abbricht oder einfach fehlt, erhält null Punkte, wenn kein wichtiger Grund vorliegt. Dieser ist unverzüglich mitzuteilen und nachzuweisen, bei Krankheit durch ein ärztliches Attest. Bereits erbrachte selbstständige Prüfungsleistungen bleiben dann erhalten. Diese Regeln stehen nicht im Gesetz, sondern in der Prüfungsordnung der Kammer.'
+    legalRefs: ['§ 3 Abs. 4 Nr. 1 AEVO']
 
   - id: exam-procedure-16
     type: ORDER

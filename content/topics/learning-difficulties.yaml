@@ -1,9 +1,9 @@
 topic: learning-difficulties
 summary:
-  - 'Ursachen: Endogene Ursachen liegen in der Person, exogene in Umfeld und Ausbildung. Klären Sie sie im Gespräch, bevor Sie Maßnahmen wählen. Diagnosen und Therapie überlassen Sie Fachleuten.'
+  - 'Ursachen: Endogene Ursachen liegen in der Person, exogene in Umfeld und Ausbildung. Klären Sie sie im Gespräch, bevor Sie Maßnahmen wählen. Eine Fehleranalyse trennt systematische Fehler von Flüchtigkeit. Bei erlernter Hilflosigkeit erscheint eigene Anstrengung zwecklos. Diagnosen und Therapie überlassen Sie Fachleuten.'
   - 'Abgrenzung: Lernlücken lassen sich aufholen. Eine Teilleistungsstörung betrifft dauerhaft einen Bereich wie Lesen oder Rechnen, eine Lernbehinderung das Lernen insgesamt.'
   - 'Lernhemmungen: Starke Gefühle (affektiv), ähnlicher Stoff sowie unmittelbar vorher (proaktiv) oder nachher (retroaktiv) Gelerntes stören das Behalten.'
-  - 'Förderung: Lernberatung knüpft an Stärken an. Der Förderplan nennt Ausgangslage, überprüfbare Ziele, Maßnahmen und Termine. Innere Differenzierung geschieht in der gemeinsamen Gruppe, äußere in getrennten Gruppen. Üben und Wiederholen sichern den Erfolg, angenehme Folgen verstärken erwünschtes Verhalten.'
+  - 'Förderung: Lösungsorientierte Lernberatung fragt nach Stärken und nach Ausnahmen vom Problem. Der Förderplan nennt Ausgangslage, überprüfbare Ziele, Maßnahmen und Termine. Innere Differenzierung geschieht in der gemeinsamen Gruppe, äußere in getrennten Gruppen. Üben und Wiederholen sichern den Erfolg, angenehme Folgen verstärken erwünschtes Verhalten.'
   - 'Assistierte Ausbildung: Ein Träger bietet im Auftrag der Agentur für Arbeit Stützunterricht, sozialpädagogische Begleitung und Hilfe für den Betrieb. Dieser bleibt verantwortlich. Die früheren ausbildungsbegleitenden Hilfen sind darin aufgegangen.'
   - 'Verlängerung: Die Kammer kann ausnahmsweise verlängern, wenn das Ausbildungsziel sonst nicht erreichbar ist. Den Antrag stellen die Auszubildenden; der Betrieb wird angehört. Elternzeit und Teilzeit verlängern kraft Gesetzes.'
   - 'Behinderung: Vorrang hat der anerkannte Ausbildungsberuf. Schwerbehinderte Auszubildende haben Anspruch auf einen behinderungsgerechten Arbeitsplatz und zählen für die Beschäftigungsquote doppelt. Das gilt auch für auf Antrag Gleichgestellte; Zusatzurlaub erhalten diese nicht. Der Integrationsfachdienst berät und begleitet, das Integrationsamt erhebt die Ausgleichsabgabe und bewilligt Leistungen.'
@@ -149,21 +149,21 @@ questions:
     difficulty: NORMAL
     points: 2
     scenario: painting-arithmetic
-    stem: 'Sie planen Hugos Förderstunden nach den didaktischen Prinzipien. Welche Elemente dienen in erster Linie dem Prinzip der Erfolgssicherung?'
+    stem: 'Sie führen mit Hugo eine Lernberatung nach dem lösungsorientierten Ansatz. Welche Fragen sind dafür kennzeichnend?'
     options:
-      - text: 'Sie lassen ihn einen schon verstandenen Aufgabentyp mehrmals rechnen.'
+      - text: '„Wann hat ein Aufmaß zuletzt gestimmt, und was war da anders?“'
         correct: true
-      - text: 'Sie fragen ihn die Formeln der vergangenen Woche ab.'
+      - text: '„Wie haben Sie eigentlich die Theorie für den Roller geschafft?“'
         correct: true
-      - text: 'Sie sagen ihm vorab genau, was er am Ende der Stunde können soll.'
-        rationale: 'Das gibt Orientierung und folgt dem Prinzip der Zielklarheit.'
-      - text: 'Sie lassen beim Erklären Fenster und Türen weg, damit er sicher folgen kann.'
-        rationale: 'Das Vereinfachen des Stoffs folgt dem Prinzip der Fasslichkeit.'
-      - text: 'Sie kleben zum Einstieg einen Quadratmeter auf der Wand ab.'
-        rationale: 'Eine sichtbare Fläche dient dem Prinzip der Anschauung.'
-      - text: 'Sie führen neue Formeln an einem Raum seiner aktuellen Baustelle ein.'
-        rationale: 'Der Bezug zum echten Auftrag folgt dem Prinzip der Praxisnähe.'
-    explanation: 'Erfolgssicherung setzt ein, nachdem etwas verstanden ist: Üben, Wiederholen, Zusammenfassen und Kontrollieren sollen das Gelernte dauerhaft verfügbar machen. Gerade bei Lernschwierigkeiten planen Sie dafür viel Zeit ein, sonst ist der Fortschritt bis zur nächsten Stunde verloren. Zielklarheit, Fasslichkeit, Anschauung und Praxisnähe helfen Hugo ebenfalls. Sie erleichtern hier aber den Zugang zu neuem Stoff.'
+      - text: '„Wann haben die Probleme in Mathe angefangen, und was war da los?“'
+        rationale: 'Die Frage erforscht die Geschichte des Problems, die dieser Ansatz bewusst beiseitelässt.'
+      - text: '„Wäre eine Stunde Nachhilfe pro Woche eine Lösung für Sie?“'
+        rationale: 'Hier stammt die Lösung von Ihnen, und Hugo kann sie bloß annehmen oder ablehnen.'
+      - text: '„Wollen wir den Lösungsweg noch einmal gemeinsam durchgehen?“'
+        rationale: 'Damit wechseln Sie von der Beratung in eine fachliche Unterweisung.'
+      - text: '„Woran liegt es Ihrer Meinung nach, dass Sie sich verrechnen?“'
+        rationale: 'Die Frage ist offen, lenkt den Blick aber auf die Ursachen des Scheiterns.'
+    explanation: 'Lösungsorientierte Beratung sucht nach dem, was schon funktioniert, und lässt die Ratsuchenden daraus eigene Schritte entwickeln. Typisch sind Fragen nach Ausnahmen vom Problem und nach Stärken, die sich anderswo bewährt haben. Ein gelungenes Aufmaß und die bestandene Rollerprüfung zeigen Hugo, dass und wie er lernen kann. Ursachensuche, Ratschläge und Erklärungen haben in der Förderung ihren Platz, kennzeichnen aber nicht diesen Ansatz.'
     legalRefs: ['§ 3 Abs. 3 Nr. 5 AEVO']
 
   - id: learning-difficulties-08
@@ -171,19 +171,19 @@ questions:
     difficulty: NORMAL
     points: 2
     scenario: painting-arithmetic
-    stem: 'Sie stellen mit Hugo einen Förderplan bis Ende März auf. Welcher Eintrag ist ein operationalisiertes Förderziel?'
+    stem: 'Für den Förderplan machen Sie eine Fehleranalyse. Hugo hat für eine Wand von 4 m mal 3 m eine Fläche von 14 m² notiert, für 5 m mal 2 m ebenfalls 14 m² und für 6 m mal 3 m richtig 18 m². Welche Förderung passt zu diesem Befund?'
     options:
-      - text: 'Hugo berechnet vier von fünf Wandflächen ohne Hilfe richtig.'
+      - text: 'Hugo legt Wände mit Schablonen von einem Quadratmeter aus.'
         correct: true
-      - text: 'Hugo übt zweimal pro Woche 30 Minuten lang an echten Aufmaßen.'
-        rationale: 'Das ist eine überprüfbare Maßnahme, die offenlässt, was Hugo am Ende können soll.'
-      - text: 'Hugo hat die drei wichtigsten Flächenformeln sicher verstanden.'
-        rationale: 'Es fehlt ein beobachtbares Verhalten, an dem sich das Verstehen zeigt.'
-      - text: 'Hugo bespricht zehn von zwölf Aufmaßen mit seinem Gesellen.'
-        rationale: 'Gezählt werden hier Besprechungen, also der Weg und nicht das erreichte Können.'
-      - text: 'Hugo verrechnet sich deutlich seltener als im Januar.'
-        rationale: 'Ohne Maßstab für „deutlich“ lässt sich nicht entscheiden, ob das Ziel erreicht ist.'
-    explanation: 'Ein Förderplan trennt Ausgangslage, Ziel, Maßnahmen, Zuständigkeiten und Kontrolltermin. Das Ziel beschreibt ein beobachtbares Können samt Bedingung und Maßstab: Flächen berechnen, ohne Hilfe, vier von fünf richtig. Übungszeiten und Besprechungen lassen sich zwar ebenfalls zählen, sind aber Maßnahmen. Wer beides verwechselt, hält den Plan für erfüllt, obwohl Hugo vielleicht noch immer nicht sicher rechnet.'
+      - text: 'Hugo übt jeden Tag zehn Minuten das kleine Einmaleins.'
+        rationale: 'Er verrechnet sich nicht, sondern führt ein unpassendes Verfahren fehlerfrei aus.'
+      - text: 'Hugo rechnet jedes Ergebnis zur Kontrolle ein zweites Mal nach.'
+        rationale: 'Das hilft gegen Flüchtigkeitsfehler; mit seinem Verfahren käme er wieder auf dieselben Zahlen.'
+      - text: 'Hugo löst die Aufgaben in einem ruhigen Raum ohne Zeitdruck.'
+        rationale: 'Konzentrationsfehler würden zufällig streuen, seine Ergebnisse folgen aber einer Regel.'
+      - text: 'Hugo nimmt seinen Weg bei der gelungenen Aufgabe als Muster.'
+        rationale: 'Dort stimmt das Ergebnis zufällig, weil Umfang und Fläche denselben Zahlenwert haben.'
+    explanation: 'Eine Fehleranalyse fragt, ob falsche Ergebnisse zufällig streuen oder einem Muster folgen. Hugo addiert jedes Mal alle vier Seiten und berechnet damit den Umfang. Auch die 18 lässt sich so erklären. Einen solchen systematischen Fehler beheben weder mehr Sorgfalt noch Rechendrill. Hugo braucht zuerst eine Vorstellung davon, was eine Fläche ist. Lassen Sie ihn einmal laut vorrechnen, um Ihre Vermutung abzusichern.'
     legalRefs: ['§ 3 Abs. 3 Nr. 5 AEVO']
 
   - id: learning-difficulties-09
@@ -211,19 +211,19 @@ questions:
     difficulty: NORMAL
     points: 2
     scenario: painting-arithmetic
-    stem: 'Im Mai prüfen Sie, was Hugos Förderung bewirkt hat. Er erklärt den geübten Rechenweg mit eigenen Worten und hat ihn in einer selbst gegliederten Merkhilfe dargestellt. In einem ähnlichen, aber neuen Raum misslingt ihm das Aufmaß. Welche Lernzielstufe ist die höchste erreichte, und welche folgt im Förderplan unmittelbar darauf?'
+    stem: 'Hugos Berufsschullehrerin vermutet hinter seinen Schwierigkeiten auch erlernte Hilflosigkeit. Welche Beobachtung würde das am stärksten stützen?'
     options:
-      - text: 'Erreicht ist die Reorganisation, es folgt der Transfer.'
+      - text: 'Hugo hält ein richtiges Ergebnis für Zufall und lässt die nächste Aufgabe unversucht.'
         correct: true
-      - text: 'Erreicht ist die Reorganisation, es folgt das Problemlösen.'
-        rationale: 'Vor neuartigen Problemen muss Hugo das Gelernte auf ähnliche Aufgaben übertragen können.'
-      - text: 'Erreicht ist die Reproduktion, es folgt der Transfer.'
-        rationale: 'Hugo kann mehr als wiedergeben, und zwischen diesen beiden Stufen liegt eine weitere.'
-      - text: 'Erreicht ist die Reproduktion, es folgt die Reorganisation.'
-        rationale: 'Eigene Worte und eine eigene Gliederung sind bereits Reorganisation.'
-      - text: 'Erreicht ist der Transfer, es folgt das Problemlösen.'
-        rationale: 'Eine Merkhilfe ordnet Bekanntes neu; an der Übertragung auf einen anderen Raum scheitert Hugo noch.'
-    explanation: 'Die Lernzielstufen zeigen, wo eine Förderung weitergehen muss: Reproduktion, Reorganisation, Transfer, Problemlösen. Hugo gibt den Rechenweg nicht bloß wieder, sondern ordnet und erklärt ihn selbstständig. Er hat also die Reorganisation erreicht. Der Transfer auf ähnliche neue Aufgaben fehlt noch. Erneutes Erklären brächte deshalb wenig; lassen Sie ihn wechselnde Räume aufmessen und bauen Sie Ihre Hilfen dabei schrittweise ab.'
+      - text: 'Hugo stellt sich ratlos, weil der Geselle ihm das lästige Rechnen dann abnimmt.'
+        rationale: 'Damit steuert er die Lage erfolgreich; sein Verhalten wird durch die Entlastung verstärkt.'
+      - text: 'Hugo übt vor jedem Test stundenlang und bekommt dann vor Aufregung nichts aufs Papier.'
+        rationale: 'Das spricht für Prüfungsangst, denn vom Üben verspricht er sich offenbar noch etwas.'
+      - text: 'Hugo bittet bei jedem neuen Aufgabentyp um ein Beispiel und rechnet es dann nach.'
+        rationale: 'Gezielt Hilfe zu holen, ist eine aktive Lernstrategie.'
+      - text: 'Hugo schiebt eine Fünf auf den Lärm im Raum und verlangt einen neuen Termin.'
+        rationale: 'Er sieht eine vorübergehende Ursache und erwartet, es beim nächsten Mal besser zu machen.'
+    explanation: 'Erlernte Hilflosigkeit entsteht, wenn jemand wiederholt erlebt, dass seine Anstrengung am Ergebnis nichts ändert. Er gibt dann auch bei lösbaren Aufgaben auf und schreibt sich Erfolge nicht mehr selbst zu. Mit Bequemlichkeit oder häufigem Fragen hat das nichts zu tun. Zusätzlicher Stoff allein würde Hugo dann wenig nützen. Er müsste in kleinen Schritten erleben, dass richtige Ergebnisse von seinem eigenen Vorgehen abhängen.'
     legalRefs: ['§ 3 Abs. 3 Nr. 5 AEVO']
 
   - id: learning-difficulties-11
