@@ -283,7 +283,8 @@ questions:
       - text: 'Wird die Laufzeit mündlich vereinbart, kommt kein Arbeitsvertrag zustande.'
         rationale: 'Der Formmangel trifft allein die Befristung; der Arbeitsvertrag selbst bleibt wirksam.'
     explanation: 'Eine Übernahme darf befristet werden. Das Gesetz erkennt es als sachlichen Grund an, wenn die Befristung an eine Ausbildung anschließt und den Übergang in eine weitere Beschäftigung erleichtern soll. Genau das ist bei Herrn Weidner geplant. Wirksam ist die Befristung nur in Schriftform; Textform genügt nicht. Lassen Sie den Vertrag deshalb vor der Arbeitsaufnahme unterschreiben. Fehlt die Form, bleibt der Arbeitsvertrag bestehen und gilt als unbefristet.'
-    legalRefs: ['§ 14 Abs. 1 Satz 2 Nr. 2 TzBfG', '§ 14 Abs. 4 TzBfG', '§ 15 Abs. 4 TzBfG', '§ 16 TzBfG']
+    legalRefs:
+      ['§ 14 Abs. 1 Satz 2 Nr. 2 TzBfG', '§ 14 Abs. 4 TzBfG', '§ 15 Abs. 4 TzBfG', '§ 16 TzBfG']
 
   - id: end-of-training-14
     type: ORDER

@@ -347,13 +347,37 @@ questions:
     gaps:
       - id: coordinatesGroup
         answer: 'demokratisch'
-        choices: ['autoritär', 'charismatisch', 'demokratisch', 'konsultativ', 'patriarchalisch', 'situativ']
+        choices:
+          [
+            'autoritär',
+            'charismatisch',
+            'demokratisch',
+            'konsultativ',
+            'patriarchalisch',
+            'situativ',
+          ]
       - id: sellsDecision
         answer: 'patriarchalisch'
-        choices: ['autoritär', 'charismatisch', 'demokratisch', 'konsultativ', 'patriarchalisch', 'situativ']
+        choices:
+          [
+            'autoritär',
+            'charismatisch',
+            'demokratisch',
+            'konsultativ',
+            'patriarchalisch',
+            'situativ',
+          ]
       - id: testsDecision
         answer: 'konsultativ'
-        choices: ['autoritär', 'charismatisch', 'demokratisch', 'konsultativ', 'patriarchalisch', 'situativ']
+        choices:
+          [
+            'autoritär',
+            'charismatisch',
+            'demokratisch',
+            'konsultativ',
+            'patriarchalisch',
+            'situativ',
+          ]
     explanation: 'Im Führungskontinuum wächst der Spielraum der Gruppe stufenweise. Autoritär heißt entscheiden und anordnen, patriarchalisch entscheiden und dafür werben. Beim konsultativen Stil, auch beratend genannt, kann die Gruppe eine vorläufige Entscheidung noch beeinflussen. Am demokratischen Ende entscheidet sie selbst, und die Ausbilderin koordiniert. Charismatische und situative Führung stammen aus anderen Einteilungen und sind keine Stufen des Kontinuums. Die übrigen Zwischenstufen benennen Lehrbücher nicht einheitlich.'
     legalRefs: ['§ 3 Abs. 3 Nr. 1 AEVO']
 
@@ -369,13 +393,16 @@ questions:
     gaps:
       - id: genuineness
         answer: 'Kongruenz'
-        choices: ['Akzeptanz', 'Empathie', 'Kongruenz', 'Konsequenz', 'Neutralität', 'Rollendistanz']
+        choices:
+          ['Akzeptanz', 'Empathie', 'Kongruenz', 'Konsequenz', 'Neutralität', 'Rollendistanz']
       - id: regard
         answer: 'Akzeptanz'
-        choices: ['Akzeptanz', 'Empathie', 'Kongruenz', 'Konsequenz', 'Neutralität', 'Rollendistanz']
+        choices:
+          ['Akzeptanz', 'Empathie', 'Kongruenz', 'Konsequenz', 'Neutralität', 'Rollendistanz']
       - id: understanding
         answer: 'Empathie'
-        choices: ['Akzeptanz', 'Empathie', 'Kongruenz', 'Konsequenz', 'Neutralität', 'Rollendistanz']
+        choices:
+          ['Akzeptanz', 'Empathie', 'Kongruenz', 'Konsequenz', 'Neutralität', 'Rollendistanz']
     explanation: 'Rogers nennt drei Haltungen, die eine lernförderliche Beziehung tragen. Kongruenz bedeutet Echtheit: Ihr Auftreten stimmt mit dem überein, was Sie denken. Akzeptanz ist die Wertschätzung der Person unabhängig von ihrer Leistung; sie verlangt nicht, jedes Verhalten gutzuheißen. Empathie heißt, eine Lage aus der Sicht des Gegenübers zu verstehen. Konsequenz, Neutralität und Rollendistanz können Ausbildern ebenfalls nützen, zählen aber nicht zu diesen Grundhaltungen.'
     legalRefs: ['§ 3 Abs. 3 Nr. 1 AEVO']
 
