@@ -416,7 +416,7 @@ questions:
         rationale: 'Die Tat steht nicht im Katalog des Jugendarbeitsschutzgesetzes und ist kein Verbrechen mit mindestens zwei Jahren Strafe.'
       - text: 'Bei einem Ausbilder fielen mehrere Auszubildende nacheinander durch die Abschlussprüfung.'
         rationale: 'Schlechte Ergebnisse können Anlass für eine Überprüfung sein, sind aber selbst kein Rechtsverstoß.'
-    explanation: 'Das Gesetz nennt zwei Fallgruppen. Die erste ist das Verbot, Kinder und Jugendliche zu beschäftigen; es folgt nur aus bestimmten Verurteilungen und Bußgeldern, nicht aus jeder Vorstrafe. Die zweite sind wiederholte oder schwere Verstöße gegen das Berufsbildungsrecht, für die es kein Urteil braucht. Dazu zählt, wer mehrfach nicht für die Berufsschule freistellt oder fortgesetzt zu wenig zahlt. Das Einverständnis der Auszubildenden ändert daran nichts.'
+    explanation: 'Das Gesetz nennt zwei Fallgruppen. Die erste ist das Verbot, Kinder und Jugendliche zu beschäftigen; es folgt vor allem aus bestimmten Verurteilungen und Bußgeldern, nicht aus jeder Vorstrafe. Die zweite sind wiederholte oder schwere Verstöße gegen das Berufsbildungsrecht, für die es kein Urteil braucht. Dazu zählt, wer mehrfach nicht für die Berufsschule freistellt oder fortgesetzt zu wenig zahlt. Das Einverständnis der Auszubildenden ändert daran nichts.'
     legalRefs: ['§ 29 BBiG', '§ 25 Abs. 1 JArbSchG', '§ 15 Abs. 1 BBiG', '§ 17 Abs. 1 BBiG']
 
   - id: suitability-20
