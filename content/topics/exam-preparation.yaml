@@ -338,7 +338,7 @@ questions:
       - 'Sechs Wochen vor dem Fachgespräch mit dem Gesprächstraining beginnen'
       - 'Selina das Ausbildungszeugnis ausstellen'
       - 'Vier Wochen nach dem Fachgespräch die Vorbereitung im Ausbilderteam auswerten'
-    explanation: 'Planen Sie von den festen Terminen aus. Der Nachteilsausgleich wird mit der Anmeldung beantragt, also bis zum 1. Februar und nicht erst nach der Einladung. Das Wiederholen beginnt Mitte Februar. Frei ist der 27. April als Tag vor der schriftlichen Prüfung. Das Gesprächstraining startet am 11. Mai. Mit der Bekanntgabe des Bestehens am 22. Juni endet die Ausbildung, sodass das Ausbildungszeugnis schon dann fällig wird. Die Auswertung folgt am 20. Juli.'
+    explanation: 'Planen Sie von den festen Terminen aus. Der Nachteilsausgleich wird nach den Prüfungsordnungen der Kammern mit der Anmeldung beantragt, also bis zum 1. Februar und nicht erst nach der Einladung. Das Wiederholen beginnt Mitte Februar. Frei ist der 27. April als Tag vor der schriftlichen Prüfung. Das Gesprächstraining startet am 11. Mai. Mit der Bekanntgabe des Bestehens am 22. Juni endet die Ausbildung, sodass das Ausbildungszeugnis schon dann fällig wird. Die Auswertung folgt am 20. Juli.'
     legalRefs:
       [
         '§ 3 Abs. 4 Nr. 1 AEVO',

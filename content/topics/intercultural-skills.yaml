@@ -149,7 +149,7 @@ questions:
     options:
       - text: 'Die beiden klären Neues weiter auf Dari und tragen Ihnen das Ergebnis auf Deutsch vor.'
         correct: true
-      - text: 'Die beiden sprechen über Fachliches Deutsch und heben sich Dari für die Pausen auf.'
+      - text: 'Die beiden besprechen Fachliches auf Deutsch und heben sich Dari für die Pausen auf.'
         rationale: 'Damit verlieren sie ihr stärkstes Mittel, schwierige Zusammenhänge zu durchdenken.'
       - text: 'Die beiden sprechen mit Ihnen Deutsch und schreiben ihre Berichte bis zur Prüfung auf Dari.'
         rationale: 'So bauen sie die deutsche Schriftsprache nicht auf, in der sie geprüft werden.'

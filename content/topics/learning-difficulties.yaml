@@ -421,7 +421,7 @@ questions:
             'Kammer',
             'Senior Expert Service',
           ]
-    explanation: 'Auch Geldsorgen können das Lernen belasten. In einer betrieblichen Ausbildung hilft dann die Berufsausbildungsbeihilfe der Agentur für Arbeit; BAföG ist für Schule und Studium gedacht. Ehrenamtliches Mentoring bietet der Senior Expert Service, bekannt unter dem Namen VerA: Fachleute im Ruhestand begleiten einzelne Auszubildende persönlich. Über eine Verlängerung der Ausbildung entscheidet die Kammer als zuständige Stelle. Das gilt auch bei Schwerbehinderung; das Integrationsamt kümmert sich um begleitende Hilfen und Kündigungsschutz.'
+    explanation: 'Auch Geldsorgen können das Lernen belasten. In einer betrieblichen Ausbildung hilft dann die Berufsausbildungsbeihilfe der Agentur für Arbeit; BAföG ist für Schule und Studium gedacht. Ehrenamtliches Mentoring bietet der Senior Expert Service mit seinem als VerA bekannten Programm: Fachleute im Ruhestand begleiten einzelne Auszubildende persönlich. Über eine Verlängerung der Ausbildung entscheidet die Kammer als zuständige Stelle. Das gilt auch bei Schwerbehinderung; das Integrationsamt kümmert sich um begleitende Hilfen und Kündigungsschutz.'
     legalRefs: ['§ 56 Abs. 1 SGB III', '§ 8 Abs. 2 BBiG', '§ 3 Abs. 3 Nr. 5 AEVO']
 
   - id: learning-difficulties-17

@@ -243,7 +243,7 @@ questions:
       - text: 'Es weist Esra als Star der Gruppe aus.'
         correct: true
       - text: 'Es weist zwei Mitglieder als Abgelehnte aus.'
-        rationale: 'Beide bleiben ohne Wahl, doch Enno wird abgelehnt und Frederik übersehen.'
+        rationale: 'Enno und Frederik bleiben beide ohne Wahl, doch Enno wird abgelehnt und Frederik übersehen.'
       - text: 'Es bildet die formelle Struktur der Gruppe ab.'
         rationale: 'Zuneigung und Ablehnung gehören zur informellen Struktur.'
       - text: 'Es sollte der Transparenz halber mit allen sechs gemeinsam ausgewertet werden.'
