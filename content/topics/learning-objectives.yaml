@@ -90,11 +90,11 @@ questions:
     scenario: bank-loans
     stem: 'Ordnen Sie die Aufgaben für Alina nach ihrer Lernzielstufe. Beginnen Sie mit der niedrigsten Stufe.'
     items:
-      - 'In einem Kundengespräch alle Prüfpunkte auswendig im gelernten Wortlaut nennen'
+      - 'In der Teambesprechung alle Prüfpunkte auswendig im gelernten Wortlaut nennen'
       - 'Die Prüfpunkte für die eigenen Unterlagen nach selbst gewählten Themen gliedern'
       - 'Einen Antrag auf einen Dispokredit sinngemäß nach den Prüfpunkten bearbeiten'
       - 'Ein Vorgehen für Anträge vorschlagen, auf die keine bekannte Regel passt'
-    explanation: 'Die Stufen richten sich nach der geistigen Eigenleistung. Gibt Alina Gelerntes unverändert wieder, ist das Reproduktion, selbst wenn ein Kunde zuhört. Gliedert sie denselben Stoff nach eigenen Gesichtspunkten, leistet sie eine Reorganisation. Beim Transfer überträgt sie die Regeln des Ratenkredits auf eine ähnliche, noch nicht behandelte Kreditart. Die höchste Stufe ist die Problemlösung: Das Gelernte reicht nicht mehr aus, und Alina entwickelt einen neuen Weg.'
+    explanation: 'Die Stufen richten sich nach der geistigen Eigenleistung. Gibt Alina Gelerntes unverändert wieder, ist das Reproduktion, selbst wenn das ganze Team zuhört. Gliedert sie denselben Stoff nach eigenen Gesichtspunkten, leistet sie eine Reorganisation. Beim Transfer überträgt sie die Regeln des Ratenkredits auf eine ähnliche, noch nicht behandelte Kreditart. Die höchste Stufe ist die Problemlösung: Das Gelernte reicht nicht mehr aus, und Alina entwickelt einen neuen Weg.'
     legalRefs: ['§ 3 Abs. 3 Nr. 3 AEVO']
 
   - id: learning-objectives-05

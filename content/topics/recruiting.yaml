@@ -31,7 +31,7 @@ questions:
       - text: 'Sie entnehmen der Ausbildungsordnung, welcher Schulabschluss mindestens nötig ist.'
         rationale: 'Ausbildungsordnungen regeln Inhalte und Prüfungen, aber keine schulischen Zugangsvoraussetzungen.'
       - text: 'Sie übernehmen die Prüfungsanforderungen des Berufs als Maßstab für die Bewerber.'
-        rationale: 'Sie beschreiben das Können am Ende der Ausbildung und überfordern jeden Anfänger.'
+        rationale: 'Prüfungsanforderungen beschreiben das Können am Ende der Ausbildung und überfordern jeden Anfänger.'
       - text: 'Sie legen die Merkmale der persönlichen und fachlichen Eignung aus dem Berufsbildungsrecht zugrunde.'
         rationale: 'Diese Merkmale gelten für Ausbildende und Ausbilder, nicht für Bewerber.'
     explanation: 'Das Anforderungsprofil beschreibt, was jemand mitbringen muss, um den Beruf in Ihrem Betrieb erlernen zu können. Ausgangspunkt sind die typischen Tätigkeiten und die Bedingungen vor Ort, etwa Montagen beim Kunden. Daraus leiten Sie Merkmale wie Handgeschick oder räumliches Denken ab. Ein fertiges Profil liefert das Recht nicht: Für eine duale Ausbildung ist kein Schulabschluss vorgeschrieben. Jede Hürde, die Sie setzen, verkleinert den Bewerberkreis.'
@@ -114,7 +114,7 @@ questions:
         rationale: 'Beratung und Schriftverkehr rechtfertigen diese Anforderung, die Menschen jeder Herkunft erfüllen können.'
       - text: '„Wer bei uns ein Praktikum gemacht hat, wird bevorzugt.“'
         rationale: 'Ein früheres Praktikum knüpft an keinen der im AGG genannten Gründe an.'
-    explanation: 'Auch Ausbildungsplätze müssen benachteiligungsfrei ausgeschrieben werden. Es kommt nicht auf den freundlichen Ton an, sondern darauf, ob ein geschütztes Merkmal ohne Rechtfertigung zur Bedingung wird. „Generation Z“ grenzt nach Geburtsjahrgängen und damit nach dem Alter ab. Die Muttersprache hängt mit der ethnischen Herkunft zusammen und lässt sich nicht erlernen. Verlangen dürfen Sie dagegen die Sprachkenntnisse und die Vorbildung, die zur Tätigkeit passen.'
+    explanation: 'Auch Ausbildungsplätze müssen benachteiligungsfrei ausgeschrieben werden. Es kommt nicht auf den freundlichen Ton an, sondern darauf, ob ein geschütztes Merkmal ohne Rechtfertigung zur Bedingung wird. „Generation Z“ grenzt nach Geburtsjahrgängen und damit nach dem Alter ab. Die Muttersprache hängt mit der ethnischen Herkunft zusammen und lässt sich nicht nachträglich erwerben. Verlangen dürfen Sie dagegen die Sprachkenntnisse und die Vorbildung, die zur Tätigkeit passen.'
     legalRefs: ['§ 11 AGG', '§ 1 AGG', '§ 3 Abs. 2 AGG', '§ 5 AGG']
 
   - id: recruiting-06

@@ -134,7 +134,7 @@ questions:
       - text: 'Beim Thema Altersteilzeit darf der Betriebsrat die JAV von der Sitzung ausschließen.'
         rationale: 'Einen Vertreter darf die JAV zu jeder Sitzung entsenden, auch bei Themen älterer Beschäftigter.'
       - text: 'Beim Thema Altersteilzeit hat die gesamte JAV ein Recht auf beratende Teilnahme.'
-        rationale: 'Alle Mitglieder dürfen kommen, wenn ein Punkt Jugendliche oder Auszubildende besonders betrifft.'
+        rationale: 'Die gesamte JAV hat dieses Recht nur bei Punkten, die Jugendliche oder Auszubildende besonders betreffen.'
       - text: 'Beim Thema Ausbildungsbeginn gibt Yella eine gemeinsame Stimme für die JAV ab.'
         rationale: 'Das Stimmrecht steht den einzelnen Mitgliedern zu und nicht dem Gremium.'
       - text: 'Beim Thema Ausbildungsbeginn nimmt die gesamte JAV teil, aber ohne Stimmrecht.'
