@@ -4,7 +4,7 @@ summary:
   - 'Vier Seiten: Schulz von Thun unterscheidet Sachinhalt, Selbstkundgabe, Beziehung und Appell. Im Eisbergmodell liegen Gefühle und Werte unter der Oberfläche.'
   - 'Watzlawick: Auch Schweigen ist Kommunikation. Worte sind digital, Körpersprache ist analog. Beziehungen verlaufen symmetrisch oder komplementär. Interpunktion bestimmt, was als Ursache gilt.'
   - 'Transaktionsanalyse: Das Eltern-Ich urteilt oder umsorgt, das Erwachsenen-Ich prüft, das Kind-Ich spielt, trotzt oder fügt sich.'
-  - 'Gesprächsführung: Paraphrasieren spiegelt Inhalte, Verbalisieren Gefühle. Ich-Botschaften zeigen eigenes Erleben. Metakommunikation behandelt das Gespräch selbst. Gewaltfreie Kommunikation reiht Beobachtung, Gefühl, Bedürfnis und Bitte.'
+  - 'Gesprächsführung: Paraphrasieren spiegelt Inhalte, Verbalisieren Gefühle. Ich-Botschaften nennen Verhalten, Folge und Gefühl. Metakommunikation behandelt das Gespräch selbst. Gewaltfreie Kommunikation reiht Beobachtung, Gefühl, Bedürfnis und Bitte.'
   - 'Konfliktarten: Gestritten wird um Ziele, Wege, knappe Mittel oder die Beziehung. Innere Konflikte betreffen eine Person. Kalte Konflikte zeigen sich als Rückzug. Mobbing ist systematisch und anhaltend.'
   - 'Eskalation nach Glasl: Auf Verhärtung folgen Debatte, Taten, Koalitionen, Gesichtsverlust, Drohungen, begrenzte Vernichtungsschläge, Zersplitterung und gemeinsamer Untergang.'
   - 'Lösungen: Beim Kompromiss verzichten beide, beim Konsens gewinnen beide. Harvard-Konzept und Mediation klären Interessen und sammeln Ideen vor dem Bewerten. Bei Belästigung muss der Betrieb einschreiten.'
@@ -515,7 +515,7 @@ questions:
         rationale: 'Im Verbund ändert sich der Lernort, während der Vertrag weiterläuft.'
       - text: 'Frieda kündigt nach einem Jahr und arbeitet seitdem dauerhaft als Lagerhelferin im selben Betrieb.'
         rationale: 'Sie bleibt zwar im Unternehmen, hat die Ausbildung aber tatsächlich abgebrochen.'
-    explanation: 'Eine vorzeitige Vertragslösung liegt vor, wenn der Ausbildungsvertrag durch Kündigung oder Aufhebungsvertrag vor der Zeit endet, auch in der Probezeit. Über den weiteren Weg sagt sie nichts. Edda wechselt den Betrieb, Eduard den Beruf; beide bleiben im dualen System. Fiona verlässt es zugunsten einer schulischen Ausbildung, Frieda bleibt ohne Abschluss. Die Lösungsquote ist deshalb höher als die Abbruchquote. Bestandene Prüfungen und Verbundphasen zählen zu keiner von beiden.'
+    explanation: 'Eine vorzeitige Vertragslösung liegt vor, wenn der Ausbildungsvertrag durch Kündigung oder Aufhebungsvertrag vor der Zeit endet, auch in der Probezeit. Über den weiteren Weg sagt sie nichts. Edda wechselt den Betrieb, Eduard den Beruf; beide bleiben im dualen System. Fiona verlässt es zugunsten einer schulischen Ausbildung, Frieda bleibt ohne Abschluss. Weil viele nur den Betrieb oder den Beruf wechseln, ist die Lösungsquote höher als die Abbruchquote. Bestandene Prüfungen und Verbundphasen zählen zu keiner von beiden.'
     legalRefs:
       ['§ 22 Abs. 1 BBiG', '§ 22 Abs. 2 Nr. 2 BBiG', '§ 21 Abs. 2 BBiG', '§ 3 Abs. 3 Nr. 7 AEVO']
 

@@ -127,7 +127,7 @@ questions:
       - text: 'Die Papierdicke mit der Messschraube ermitteln'
         correct: true
       - text: 'Eine unbekannte Störung an der Maschine eingrenzen'
-        rationale: 'Für eine unbekannte Störung gibt es keinen festen Ablauf, den er nachmachen könnte.'
+        rationale: 'Für eine unbekannte Störung gibt es keinen festen Ablauf, den der Auszubildende nachmachen könnte.'
       - text: 'Die Aufträge einer Schicht in eine günstige Folge bringen'
         rationale: 'Hier muss er abwägen und planen, was er eher an Fällen oder echten Planungsaufgaben lernt.'
       - text: 'Die Schritte der Plattenherstellung aufzählen'
@@ -237,9 +237,9 @@ questions:
       - text: 'Dilara schlägt Ihnen anhand fertiger Würfel eine Schnittfolge vor.'
         correct: true
       - text: 'Dilara führt jeden Handgriff gleichzeitig mit Ihnen aus, statt Ihnen erst dabei zuzusehen.'
-        rationale: 'Sie wird früher tätig, ahmt aber weiterhin einen vorgegebenen Ablauf nach.'
+        rationale: 'Dilara wird früher tätig, ahmt aber weiterhin einen vorgegebenen Ablauf nach.'
       - text: 'Dilara übt doppelt so lange am Brett, und Sie erklären dafür kürzer.'
-        rationale: 'Mehr Übung verlängert das Ausführen, ohne dass sie etwas plant oder entscheidet.'
+        rationale: 'Mehr Übung verlängert das Ausführen, ohne dass Dilara etwas plant oder entscheidet.'
       - text: 'Dilara prägt sich die Schnittfolge im eigenen Tempo anhand eines Videos ein.'
         rationale: 'Das Video ersetzt nur Ihr Vormachen und liefert den Lösungsweg ebenfalls fertig.'
       - text: 'Dilara arbeitet ohne Ihre Hilfe eine bebilderte Schrittliste ab.'
@@ -474,7 +474,7 @@ questions:
         rationale: 'Anekdoten sind anregende Zusätze, die das Interesse wachhalten.'
       - text: 'Herr Dietz beschränkt den Inhalt auf das Wesentliche.'
         rationale: 'Das verringert den Umfang und dient der Prägnanz, ändert aber weder Wortwahl noch Satzbau.'
-    explanation: 'Die vier Verständlichmacher sind Einfachheit, Gliederung und Ordnung, Kürze und Prägnanz sowie anregende Zusätze. Einfachheit meint die Sprache: kurze Sätze, geläufige Wörter und erklärte Fachbegriffe. Ein Text kann dadurch sogar länger werden. Wie viel gesagt wird, ist eine Frage der Kürze, in welcher Folge, eine Frage der Gliederung. Wer die Merkmale trennt, kann Herrn Dietz genau sagen, was er noch verbessern sollte.'
+    explanation: 'Die vier Verständlichmacher sind Einfachheit, Gliederung und Ordnung, Kürze und Prägnanz sowie anregende Zusätze. Einfachheit meint die Sprache: kurze Sätze, geläufige Wörter und erklärte Fachbegriffe. Ein Text kann dadurch sogar länger werden. Der Umfang gehört dagegen zum Merkmal Kürze, die Reihenfolge zum Merkmal Gliederung. Wer die Merkmale trennt, kann Herrn Dietz genau sagen, was er noch verbessern sollte.'
     legalRefs: ['§ 3 Abs. 3 Nr. 4 AEVO']
 
   - id: trainer-led-methods-21

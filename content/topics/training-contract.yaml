@@ -142,7 +142,7 @@ questions:
       - text: 'Frau Oberle muss für Luis einen familienfremden Ausbilder bestellen.'
         rationale: 'Wer persönlich und fachlich geeignet ist, darf auch das eigene Kind selbst ausbilden.'
     explanation: 'Normalerweise darf niemand als Vertreter eines anderen einen Vertrag mit sich selbst schließen. Von diesem Verbot des Insichgeschäfts nimmt das BBiG Eltern aus, die ihr Kind ausbilden. Frau Oberle handelt deshalb zugleich als Ausbildende und als gesetzliche Vertreterin. Inhaltlich gibt es keine Sonderregeln für Familien: Probezeit, Vergütung, Vertragsabfassung und Eintragung sind wie bei anderen Auszubildenden Pflicht.'
-    legalRefs: ['§ 10 Abs. 3 BBiG', '§ 181 BGB', '§ 20 BBiG']
+    legalRefs: ['§ 10 Abs. 3 BBiG', '§ 181 BGB', '§ 20 BBiG', '§ 17 Abs. 6 BBiG']
 
   - id: training-contract-07
     type: NUMBERS
