@@ -195,17 +195,15 @@ questions:
     scenario: wholesale-new-trainer
     stem: 'Sie wollen auf Viktors nachlassenden Einsatz reagieren und gehen vom Menschenbild der Theorie Y nach McGregor aus. Welche Maßnahme folgt daraus?'
     options:
-      - text: 'Sie übertragen ihm zusätzlich die Zuständigkeit für Reklamationen.'
+      - text: 'Sie übertragen ihm zusätzlich die Reklamationen und überlassen ihm die Kontrolle seiner Arbeit.'
         correct: true
-      - text: 'Sie stellen ihm für gute Wochenleistungen eine Prämie in Aussicht.'
-        rationale: 'Die Prämie setzt auf einen Anreiz von außen statt auf sein Interesse an der Arbeit.'
-      - text: 'Sie geben ihm mit klaren Tagesvorgaben mehr Orientierung.'
-        rationale: 'Dass Menschen am liebsten gelenkt werden, ist eine Annahme der Theorie X.'
-      - text: 'Sie entlasten ihn vorerst von schwierigen Entscheidungen.'
-        rationale: 'Das unterstellt, dass er Verantwortung scheut; nach Theorie Y sucht er sie.'
-      - text: 'Sie schauen häufiger bei ihm vorbei und lassen sich den Stand zeigen.'
-        rationale: 'Das ist engere Fremdkontrolle, während Theorie Y auf Selbstkontrolle vertraut.'
-    explanation: 'McGregor stellt zwei Menschenbilder gegenüber. Nach Theorie X meiden Menschen Anstrengung und Verantwortung; sie brauchen Vorgaben, Kontrolle und äußere Anreize. Nach Theorie Y wollen sie etwas leisten und steuern sich selbst, wenn die Arbeit das zulässt. Nachlassender Einsatz gilt dann als Folge zu enger Bedingungen, und Sie geben Viktor einen eigenen Verantwortungsbereich. Auch freundlich gemeinte Maßnahmen wie Prämien oder Entlastung können auf Theorie X beruhen.'
+      - text: 'Sie übertragen ihm zusätzlich die Reklamationen und geben ihm mit klaren Tagesvorgaben Orientierung.'
+        rationale: 'Die neue Aufgabe passt, doch dass Menschen am liebsten gelenkt werden, ist eine Annahme der Theorie X.'
+      - text: 'Sie entlasten ihn vorerst von schwierigen Entscheidungen und überlassen ihm die Kontrolle seiner Arbeit.'
+        rationale: 'Die Selbstkontrolle passt, doch die Entlastung unterstellt, dass er Verantwortung scheut; nach Theorie Y sucht er sie.'
+      - text: 'Sie entlasten ihn vorerst von schwierigen Entscheidungen und geben ihm mit klaren Tagesvorgaben Orientierung.'
+        rationale: 'Weniger Verantwortung und mehr Lenkung folgen beide aus dem Menschenbild der Theorie X.'
+    explanation: 'McGregor stellt zwei Menschenbilder gegenüber. Nach Theorie X meiden Menschen Anstrengung und Verantwortung; sie brauchen Vorgaben, Kontrolle und äußere Anreize. Nach Theorie Y wollen sie etwas leisten und steuern sich selbst, wenn die Arbeit das zulässt. Nachlassender Einsatz gilt dann als Folge zu enger Bedingungen, deshalb geben Sie Viktor mehr Verantwortung und vertrauen auf seine Selbstkontrolle. Auch freundlich gemeinte Maßnahmen wie Tagesvorgaben oder Entlastung können auf Theorie X beruhen.'
     legalRefs: ['§ 3 Abs. 3 Nr. 1 AEVO']
 
   - id: leadership-10
@@ -378,7 +376,7 @@ questions:
             'patriarchalisch',
             'situativ',
           ]
-    explanation: 'Im Führungskontinuum wächst der Spielraum der Gruppe stufenweise. Autoritär heißt entscheiden und anordnen, patriarchalisch entscheiden und dafür werben. Beim konsultativen Stil, auch beratend genannt, kann die Gruppe eine vorläufige Entscheidung noch beeinflussen. Am demokratischen Ende entscheidet sie selbst, und die Ausbilderin koordiniert. Charismatische und situative Führung stammen aus anderen Einteilungen und sind keine Stufen des Kontinuums. Die übrigen Zwischenstufen benennen Lehrbücher nicht einheitlich.'
+    explanation: 'Im Führungskontinuum wächst der Spielraum der Gruppe stufenweise. Autoritär heißt entscheiden und anordnen, patriarchalisch entscheiden und dafür werben. Beim konsultativen Stil, den manche Lehrbücher beratend nennen, kann die Gruppe eine vorläufige Entscheidung noch beeinflussen. Am demokratischen Ende entscheidet sie selbst, und die Ausbilderin koordiniert. Charismatische und situative Führung stammen aus anderen Einteilungen und sind keine Stufen des Kontinuums. Die übrigen Zwischenstufen benennen Lehrbücher nicht einheitlich.'
     legalRefs: ['§ 3 Abs. 3 Nr. 1 AEVO']
 
   - id: leadership-17

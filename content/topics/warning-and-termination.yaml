@@ -36,7 +36,7 @@ questions:
         rationale: 'Ein Ersatzplatz kann eine Einigung erleichtern, ist aber keine Voraussetzung der Kündigung aus wichtigem Grund.'
       - text: 'Beide Seiten können die Ausbildung einvernehmlich sofort beenden, ohne dass die IHK zustimmt.'
         correct: true
-    explanation: 'Nach der Probezeit kann der Betrieb nicht mehr ordentlich kündigen, gleichgültig wie klein er ist und welche Frist er anbietet. Eine abweichende Vereinbarung zulasten des Auszubildenden ist nichtig. Herrn Rademacher bliebe die fristlose Kündigung aus wichtigem Grund. Dafür reichen weder sinkende Umsätze noch schwache Leistungen trotz Bemühens. Möglich ist ein Aufhebungsvertrag, den Younes aber frei ablehnen kann.'
+    explanation: 'Nach der Probezeit kann der Betrieb nicht mehr ordentlich kündigen, gleichgültig wie klein er ist und welche Frist er anbietet. Eine abweichende Vereinbarung zulasten des Auszubildenden ist nichtig. Herrn Rademacher bliebe die fristlose Kündigung aus wichtigem Grund. Dafür reichen weder sinkende Umsätze noch schwache Leistungen trotz Bemühens. Möglich ist ein schriftlicher Aufhebungsvertrag, der weder eine Frist noch die Zustimmung der IHK braucht. Younes kann ihn aber frei ablehnen.'
     legalRefs: ['§ 22 Abs. 2 BBiG', '§ 25 BBiG']
 
   - id: warning-and-termination-02
@@ -55,7 +55,7 @@ questions:
       - text: 'Herr Rademacher muss die Gründe erst auf Younes’ Verlangen aufschreiben.'
         rationale: 'Diese Regel gilt für die fristlose Kündigung von Arbeitnehmern, während das BBiG strenger ist.'
       - text: 'Der Vorfall ist als Kündigungsgrund verbraucht und kann nur noch abgemahnt werden.'
-        rationale: 'Eine formnichtige Kündigung nimmt dem Betrieb nicht das Recht, fristgerecht neu zu kündigen.'
+        rationale: 'Eine formnichtige Kündigung nimmt dem Betrieb nicht das Recht, innerhalb der Zweiwochenfrist erneut fristlos zu kündigen.'
       - text: 'Das Ausbildungsverhältnis ist beendet, sofern ein Zeuge das Gespräch bestätigt.'
         rationale: 'Auch eine bewiesene mündliche Erläuterung ersetzt die schriftliche Angabe der Gründe nicht.'
     explanation: 'Nach der Probezeit muss die schriftliche Kündigung ihre Gründe angeben, also die Tatsachen, auf die sie sich stützt. Die Formel „aus wichtigem Grund“ nennt keine. Die Kündigung ist deshalb wegen Formmangels nichtig, so schwer der Vorwurf auch wiegt. Herr Rademacher kennt den Diebstahl aber erst seit vier Tagen. Innerhalb der Zweiwochenfrist kann er erneut kündigen und den Vorfall diesmal genau schildern.'

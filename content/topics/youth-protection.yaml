@@ -37,8 +37,8 @@ questions:
         rationale: 'Bis 23 Uhr dürfen Jugendliche in mehrschichtigen Betrieben arbeiten; die Eltern können die Grenze nicht verschieben.'
       - text: 'Samstags bis 22:30 Uhr, wenn sie am Sonntag und am Montag frei hat'
         rationale: 'Die Grenze von 22 Uhr gilt im Gaststättengewerbe auch vor freien Tagen.'
-    explanation: 'Im Gaststättengewerbe dürfen Jugendliche ab 16 Jahren bis 22 Uhr arbeiten. Diese Ausnahme entfällt am Abend vor einem Berufsschultag, wenn der Unterricht vor 9 Uhr beginnt; dann bleibt es bei 20 Uhr. Prüfen Sie also für jeden Abend den nächsten Morgen: Der Schulbeginn am Dienstag um 8 Uhr begrenzt den Montag. Freitags geht es erst um 9:45 Uhr los, sodass Jule donnerstags länger bleiben darf.'
-    legalRefs: ['§ 14 Abs. 2 Nr. 1 JArbSchG', '§ 14 Abs. 4 JArbSchG']
+    explanation: 'Im Gaststättengewerbe dürfen Jugendliche ab 16 Jahren bis 22 Uhr arbeiten. Diese Ausnahme entfällt am Abend vor einem Berufsschultag, wenn der Unterricht vor 9 Uhr beginnt; dann bleibt es bei 20 Uhr. Prüfen Sie also für jeden Abend den nächsten Morgen: Der Schulbeginn am Dienstag um 8 Uhr begrenzt den Montag. Freitags geht es erst um 9:45 Uhr los, sodass Jule donnerstags länger bleiben darf. Auf den Mittwoch folgt kein Schultag. Nach beiden Diensten bleiben ihr auch die vorgeschriebenen zwölf Stunden Freizeit.'
+    legalRefs: ['§ 14 Abs. 2 Nr. 1 JArbSchG', '§ 14 Abs. 4 JArbSchG', '§ 13 JArbSchG']
 
   - id: youth-protection-02
     type: MC_SINGLE
@@ -600,7 +600,7 @@ questions:
       - text: 'Auch ein fahrlässiger Verstoß ist eine Straftat, sobald er die Gesundheit gefährdet.'
         rationale: 'Die Strafvorschrift verlangt, dass der Verstoß selbst vorsätzlich begangen wird.'
       - text: 'Ab der zweiten Geldbuße darf der Arbeitgeber kraft Gesetzes keine Jugendlichen mehr beschäftigen.'
-        rationale: 'Dieses Verbot tritt erst mit der dritten rechtskräftig festgesetzten Geldbuße ein.'
+        rationale: 'Dieses Verbot tritt erst mit der dritten rechtskräftig festgesetzten Geldbuße innerhalb von fünf Jahren ein.'
     explanation: 'Wer Jugendliche vorsätzlich oder fahrlässig zu lange beschäftigt, handelt ordnungswidrig. Der Rahmen reicht bis 30.000 €; bei Fahrlässigkeit wie hier fällt die Geldbuße niedriger aus. Zur Straftat wird der Verstoß auf zwei Wegen: wenn er vorsätzlich begangen wird und Gesundheit oder Arbeitskraft des Jugendlichen gefährdet oder wenn der Arbeitgeber ihn beharrlich wiederholt. Dann droht eine Geldstrafe oder eine Freiheitsstrafe bis zu einem Jahr.'
     legalRefs: ['§ 58 Abs. 1 Nr. 5 JArbSchG', '§ 58 Abs. 4 JArbSchG', '§ 58 Abs. 5 JArbSchG']
 
