@@ -111,7 +111,7 @@ questions:
         rationale: 'Diese Rechnung zieht zwei volle Schultage und den Samstag ab und übersieht den Ersatzruhetag.'
       - text: 'Insgesamt höchstens 20,5 Stunden'
         rationale: 'Die Wochenstunden wären eingehalten, doch Tilda käme auf sechs statt fünf Tage.'
-    explanation: 'Im Gaststättengewerbe dürfen Jugendliche samstags arbeiten. Auch für einen kurzen Einsatz müssen sie aber an einem berufsschulfreien Arbeitstag derselben Woche ganz freigestellt werden. Von Montag, Mittwoch und Freitag bleiben daher zwei Tage mit zusammen 15 Stunden. An einem der beiden langen Schultage darf Tilda nicht beschäftigt werden. Am anderen zählen fünf Stunden Schule und 30 Minuten Weg, sodass bis zu den vereinbarten 7,5 Stunden noch zwei bleiben. Das ergibt 17 Stunden.'
+    explanation: 'Im Gaststättengewerbe dürfen Jugendliche samstags arbeiten. Auch für einen kurzen Einsatz müssen sie aber an einem berufsschulfreien Arbeitstag derselben Woche ganz freigestellt werden. Von Montag, Mittwoch und Freitag bleiben daher zwei Tage mit zusammen 15 Stunden. An einem der beiden langen Schultage darf Tilda nicht beschäftigt werden. Am anderen zählen fünf Stunden Schule und 30 Minuten Weg, sodass bis zu den vereinbarten 7,5 Stunden noch zwei bleiben. Das ergibt 17 Stunden, auch wenn die vereinbarte Wochenzeit damit nicht ausgeschöpft wird.'
     legalRefs:
       ['§ 16 Abs. 2 JArbSchG', '§ 16 Abs. 3 JArbSchG', '§ 9 Abs. 1 JArbSchG', '§ 9 Abs. 2 JArbSchG']
 
@@ -677,7 +677,7 @@ questions:
         choices: ['Geprüfte Berufsspezialist', 'Bachelor Professional', 'Master Professional']
       - id: frameworkLevel
         answer: '6'
-    explanation: 'Wer für seine bisherige Aufgabe neue Technik erlernt, erhält seine Handlungsfähigkeit durch Anpassungsfortbildung. Wird eine fortbestehende Stelle frei, entsteht Ersatzbedarf. Wollen Sie die Montageleitung aus den eigenen Reihen besetzen, passt die zweite Fortbildungsstufe: Der Bachelor Professional befähigt zu Fach- und Führungsfunktionen, während die erste Stufe das fachliche Können vertieft. Im DQR entsprechen die drei Fortbildungsstufen den Niveaus 5, 6 und 7.'
+    explanation: 'Wer für seine bisherige Aufgabe neue Technik erlernt, hält sein berufliches Können auf dem Stand der Zeit: Das ist Anpassungsfortbildung. Wird eine fortbestehende Stelle frei, entsteht Ersatzbedarf. Wollen Sie die Montageleitung aus den eigenen Reihen besetzen, passt die zweite Fortbildungsstufe: Der Bachelor Professional befähigt zu Fach- und Führungsfunktionen, während die erste Stufe das fachliche Können vertieft. Im DQR entsprechen die drei Fortbildungsstufen den Niveaus 5, 6 und 7.'
     legalRefs: ['§ 1 Abs. 4 BBiG', '§ 53c Abs. 2 BBiG', '§ 3 Abs. 1 Nr. 2 AEVO']
 
   - id: cross-field-cases-31
@@ -960,7 +960,7 @@ questions:
         rationale: 'Bei Beurteilungsgrundsätzen ersetzt ein Spruch der Einigungsstelle die fehlende Einigung.'
       - text: 'Ein späterer Wechsel auf vier Stufen, der die Tendenz zur Mitte eindämmen soll, wäre zustimmungspflichtig.'
         correct: true
-    explanation: 'Feste Merkmale und Stufen kennzeichnen die gebundene Beurteilung. Zugleich sind sie allgemeine Beurteilungsgrundsätze, deren Aufstellung und Änderung der Betriebsrat zustimmen muss. Im Streitfall entscheidet die Einigungsstelle. Da der Bogen die Auszubildenden betrifft, haben die Mitglieder der JAV bei diesem Beschluss Stimmrecht. Ein einheitlicher Bogen macht Urteile unabhängiger von der beurteilenden Person. Valide ist er erst, wenn seine Merkmale tatsächlich die Ausbildungsziele erfassen.'
+    explanation: 'Feste Merkmale und Stufen kennzeichnen die gebundene Beurteilung. Zugleich sind sie allgemeine Beurteilungsgrundsätze, deren Aufstellung und Änderung der Betriebsrat zustimmen muss. Das gilt auch für den Wechsel auf eine Skala ohne Mittelstufe. Im Streitfall entscheidet die Einigungsstelle. Die Mitglieder der JAV haben Stimmrecht, wenn ein Beschluss überwiegend Jugendliche oder Auszubildende betrifft; der Bogen gilt allein für die Auszubildenden. Ein einheitlicher Bogen macht Urteile unabhängiger von der beurteilenden Person. Valide ist er erst, wenn seine Merkmale tatsächlich die Ausbildungsziele erfassen.'
     legalRefs:
       ['§ 94 Abs. 1 BetrVG', '§ 94 Abs. 2 BetrVG', '§ 67 Abs. 2 BetrVG', '§ 3 Abs. 3 Nr. 8 AEVO']
 

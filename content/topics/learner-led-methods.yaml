@@ -492,7 +492,7 @@ questions:
         rationale: 'Auch Unrealistisches ist willkommen, weil es brauchbare Ideen anstoßen kann.'
       - text: '„Taschen, Tassen, Bierdeckel, Buttons, irgendwas mit Folie.“'
         rationale: 'Viele unausgereifte Stichworte entsprechen dem Grundsatz Menge vor Güte.'
-      - text: '„Stopp, Charlotte, Ihre Meinung dazu ist jetzt nicht gefragt.“'
+      - text: '„Stopp, Charlotte, Ihre Meinung zu Davids Einfall ist jetzt nicht gefragt.“'
         rationale: 'Das klingt schroff, setzt aber gerade die Regel durch, dass Ideen noch nicht kommentiert werden.'
     explanation: 'Das Brainstorming trennt das Finden von Ideen streng vom Bewerten. In der Sammelphase zählt die Menge, ausgefallene Einfälle sind erwünscht, und jeder darf an fremde Beiträge anknüpfen. Untersagt ist nicht nur offene Kritik. Auch wer einen Favoriten kürt oder freundlich nach der Machbarkeit fragt, bewertet bereits und engt das Denken der Gruppe ein. Solche Beiträge verschieben Sie als Moderator in die anschließende Auswertung.'
     legalRefs: ['§ 3 Abs. 3 Nr. 4 AEVO']
