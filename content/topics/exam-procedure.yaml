@@ -63,19 +63,17 @@ questions:
     difficulty: NORMAL
     points: 2
     scenario: agency-examiners
-    stem: 'Angenommen, Frau Sperling wird berufen und für einen Prüfungstag gebraucht. Aus welchem Grund dürfte die Geschäftsführerin die Freistellung nach dem Gesetz ablehnen?'
+    stem: 'Angenommen, Frau Sperling wird berufen und an allen sechs Prüfungstagen gebraucht. Wie weit reicht ihr Anspruch auf Freistellung nach dem Berufsbildungsgesetz?'
     options:
-      - text: 'Frau Sperling ist an diesem Tag bei einem unaufschiebbaren Termin mit dem Hauptkunden unersetzlich.'
+      - text: 'Der Anspruch umfasst alle sechs Tage; wichtige betriebliche Gründe haben Vorrang.'
         correct: true
-      - text: 'Frau Sperling hat das Amt angenommen, ohne die Zustimmung der Agentur einzuholen.'
-        rationale: 'Weder die Berufung noch die Freistellung hängt von einer Zustimmung des Arbeitgebers ab.'
-      - text: 'Frau Sperling wurde in diesem Kalenderjahr schon an fünf Arbeitstagen dafür freigestellt.'
-        rationale: 'Das Gesetz stellt auf die Erforderlichkeit ab und kennt keine Höchstzahl an Tagen.'
-      - text: 'Frau Sperling hat genug Überstunden, um das Amt in ihrer Freizeit auszuüben.'
-        rationale: 'Prüfende haben einen eigenen Anspruch auf Freistellung, der nicht von einem Zeitguthaben abhängt.'
-      - text: 'Die Agentur beschäftigt in der Regel nicht mehr als zehn Arbeitnehmer.'
-        rationale: 'Eine Ausnahme für Kleinbetriebe gibt es beim Kündigungsschutz, nicht bei der Freistellung von Prüfenden.'
-    explanation: 'Der Arbeitgeber muss Prüfende freistellen, wenn zwei Bedingungen erfüllt sind: Die Freistellung ist für ihre gesetzlichen Aufgaben erforderlich, und wichtige betriebliche Gründe stehen nicht entgegen. Ein bedeutender Termin, der sich weder verlegen noch anders besetzen lässt, ist ein solcher Grund. Allgemeine Skepsis oder der gewöhnliche Arbeitsanfall reichen dagegen nicht. Stimmen Sie die Prüfungstage deshalb früh mit der Geschäftsführerin ab.'
+      - text: 'Der Anspruch umfasst alle sechs Tage; wichtige betriebliche Gründe müssen zurückstehen.'
+        rationale: 'Anders als bei Auszubildenden, die zur Prüfung gehen, darf der Betrieb bei Prüfenden wichtige eigene Gründe einwenden.'
+      - text: 'Der Anspruch umfasst fünf Tage im Jahr; wichtige betriebliche Gründe haben Vorrang.'
+        rationale: 'Fünf Tage im Jahr sind beim Bildungsurlaub üblich; für Prüfende kennt das Gesetz keine Höchstzahl.'
+      - text: 'Der Anspruch umfasst fünf Tage im Jahr; wichtige betriebliche Gründe müssen zurückstehen.'
+        rationale: 'Ein festes Kontingent gibt es nicht, und an jedem einzelnen Tag können wichtige betriebliche Gründe entgegenstehen.'
+    explanation: 'Der Arbeitgeber muss Prüfende freistellen, wenn zwei Bedingungen erfüllt sind: Die Freistellung ist für ihre gesetzlichen Aufgaben erforderlich, und wichtige betriebliche Gründe stehen nicht entgegen. Die Zahl der Tage ist nicht begrenzt. Ablehnen dürfte die Agentur etwa wegen eines bedeutenden Kundentermins, der sich weder verlegen noch anders besetzen lässt. Allgemeine Skepsis oder der gewöhnliche Arbeitsanfall reichen dagegen nicht. Stimmen Sie die Prüfungstage deshalb früh mit der Geschäftsführerin ab.'
     legalRefs: ['§ 40 Abs. 6a BBiG']
 
   - id: exam-procedure-04

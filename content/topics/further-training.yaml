@@ -225,15 +225,15 @@ questions:
     options:
       - text: 'Die IHK darf das Zertifikat vergeben, ohne einen Prüfungsausschuss einzusetzen.'
         correct: true
-      - text: 'Ihr höchster Abschluss bleibt danach auf dem bisherigen DQR-Niveau.'
+      - text: 'Frau Zöllners höchster Abschluss bleibt danach auf dem bisherigen DQR-Niveau.'
         correct: true
-      - text: 'Den Abschlusstest darf sie laut Berufsbildungsgesetz höchstens zweimal wiederholen.'
+      - text: 'Den Abschlusstest darf Frau Zöllner laut Berufsbildungsgesetz höchstens zweimal wiederholen.'
         rationale: 'Der Test ist eine lehrgangsinterne Erfolgskontrolle, für die das Prüfungsrecht des Gesetzes nicht gilt.'
-      - text: 'Sie erreicht damit erst die unterste der drei Fortbildungsstufen.'
+      - text: 'Frau Zöllner erreicht damit erst die unterste der drei Fortbildungsstufen.'
         rationale: 'Schon die erste Stufe verlangt eine Fortbildungsprüfung und einen weit größeren Lernumfang.'
       - text: 'Die IHK muss sich die Inhalte von der obersten Landesbehörde bestätigen lassen.'
         rationale: 'Eine solche Bestätigung braucht eine Kammerregelung, deren Abschluss die Bezeichnung einer Fortbildungsstufe tragen soll.'
-      - text: 'Aufstiegs-BAföG erhält sie bei diesem Umfang lediglich als Darlehen.'
+      - text: 'Aufstiegs-BAföG erhält Frau Zöllner bei diesem Umfang lediglich als Darlehen.'
         rationale: 'Der Lehrgang wird daraus gar nicht gefördert: Er bereitet auf keinen Fortbildungsabschluss vor und ist zu kurz.'
     explanation: 'Der Zusatz „IHK“ allein macht aus einem Lehrgang keinen Fortbildungsabschluss. Ein Zertifikat bescheinigt die Teilnahme und einen bestandenen internen Test. Für den Onlineshop kann das genau das Richtige sein, eine höhere Qualifikationsstufe erreicht Frau Zöllner damit aber nicht. Fortbildungsabschlüsse beruhen auf einer Rechtsvorschrift und werden in einer öffentlich-rechtlichen Prüfung vor einem Prüfungsausschuss erworben.'
     legalRefs: ['§ 53 Abs. 1 BBiG', '§ 54 Abs. 1 BBiG', '§ 2 Abs. 1 AFBG']

@@ -129,7 +129,7 @@ questions:
     scenario: tree-nursery-names
     stem: 'Sie überlegen, wie Sie mit Bjarnes Hinweis auf seinen Lerntyp umgehen. Welche Vorgehensweisen entsprechen dem Stand der Lernforschung?'
     options:
-      - text: 'Sie lassen ihn wie die anderen Blätter betrachten, befühlen und benennen.'
+      - text: 'Sie lassen alle drei Auszubildenden die Blätter betrachten, befühlen und benennen.'
         correct: true
       - text: 'Sie wählen den Sinneskanal danach, woran das Gehölz zu erkennen ist.'
         correct: true
@@ -358,7 +358,7 @@ questions:
         rationale: 'Die Erfahrung war unangenehm, hilft ihr aber jetzt; der Transfer ist positiv.'
       - text: 'Asya hat nach einem Urlaub mehrere Zimmerkürzel vergessen.'
         rationale: 'Die Kürzel sind mangels Gebrauch verblasst, ohne dass ein altes Muster falsch angewendet wird.'
-    explanation: 'Transfer ist die Wirkung von früher Gelerntem auf eine neue Aufgabe. Positiv ist er, wenn er sie erleichtert, negativ, wenn er zu Fehlern führt. Das droht, wo zwei Situationen gleich aussehen, aber Verschiedenes verlangen: dieselbe Taste mit anderer Funktion oder ein vertrautes Wort, das im Englischen „commission“ heißt. Sprechen Sie bei Auszubildenden mit Vorerfahrung solche Unterschiede ausdrücklich an. Wird Gelerntes bloß nicht genutzt, fehlt der Transfer.'
+    explanation: 'Transfer ist die Wirkung von früher Gelerntem auf eine neue Aufgabe. Positiv ist er, wenn er sie erleichtert, negativ, wenn er zu Fehlern führt. Das droht, wo zwei Situationen gleich aussehen, aber Verschiedenes verlangen: dieselbe Taste mit anderer Funktion oder dasselbe Wort mit anderer Bedeutung. Die Provision heißt auf Englisch „commission“. Sprechen Sie bei Auszubildenden mit Vorerfahrung solche Unterschiede ausdrücklich an. Wird Gelerntes bloß nicht genutzt, fehlt der Transfer.'
     legalRefs: ['§ 3 Abs. 3 Nr. 1 AEVO']
 
   - id: learning-conditions-17
