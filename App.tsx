@@ -8,6 +8,8 @@ import { AppearanceProvider } from './src/components/app/AppearanceProvider';
 import { RecoveryView } from './src/components/app/RecoveryView';
 import { RenderErrorBoundary } from './src/components/app/RenderErrorBoundary';
 import { ToastHost } from './src/components/app/ToastHost';
+import { HyphenatorContext } from './src/components/ui/Text';
+import { createHyphenator } from './src/domain/hyphenation';
 import { useAppLifecycle } from './src/hooks/useAppLifecycle';
 import { useAppStartup } from './src/hooks/useAppStartup';
 import { useReminderSchedule } from './src/hooks/useReminderSchedule';
@@ -28,11 +30,15 @@ function LoadedApp({ services, stores }: AppDependencies): ReactNode {
   const dependencies = useMemo(() => ({ services, stores }), [services, stores]);
   const theme = useStore(stores.settings, (settings) => settings.theme);
   const language = useStore(stores.settings, (settings) => settings.language);
+  const hyphenatedWords = useStore(stores.content, ({ catalog }) => catalog.hyphenatedWords);
+  const hyphenateText = useMemo(() => createHyphenator(hyphenatedWords), [hyphenatedWords]);
   return (
     <DependencyContext value={dependencies}>
       <AppearanceProvider theme={theme} language={language}>
         <RenderErrorBoundary onError={stores.simulation.pauseSimulation}>
-          <AppNavigation />
+          <HyphenatorContext value={hyphenateText}>
+            <AppNavigation />
+          </HyphenatorContext>
           <ToastHost />
           <BackgroundEffects />
         </RenderErrorBoundary>

@@ -70,6 +70,7 @@ export function createPack(questions: Question[], overrides: Partial<Pack> = {})
     legalReferenceDate: '2027-01-02',
     questions,
     topics: createTopics(),
+    hyphenatedWords: [],
     legalSummaries: [
       {
         law: 'BBiG',

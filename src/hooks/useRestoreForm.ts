@@ -1,6 +1,6 @@
-import { useState } from 'react';
+import { useState, type RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
+import { Keyboard, type TextInput } from 'react-native';
 
 import { normalizeOrderId, normalizeRestoreCode } from '../domain/restoreCode';
 import type { RestoreResult } from '../store/purchaseStore';
@@ -21,7 +21,10 @@ interface RestoreForm {
   submitForm(): Promise<void>;
 }
 
-export function useRestoreForm(): RestoreForm {
+export function useRestoreForm(
+  orderIdInput: RefObject<TextInput | null>,
+  codeInput: RefObject<TextInput | null>,
+): RestoreForm {
   const { t } = useTranslation();
   const { purchase } = useStores();
   const [orderId, setOrderId] = useState('');
@@ -48,7 +51,10 @@ export function useRestoreForm(): RestoreForm {
     isSubmitting: status === 'submitting',
     failure: status === 'refused' || status === 'refunded' || status === 'retry' ? status : null,
     async submitForm() {
-      if (isOrderIdMissing || isCodeMissing) return setStatus('incomplete');
+      if (isOrderIdMissing || isCodeMissing) {
+        (isOrderIdMissing ? orderIdInput : codeInput).current?.focus();
+        return setStatus('incomplete');
+      }
       Keyboard.dismiss();
       setStatus('submitting');
       setStatus(await purchase.restoreWithCode(orderId, code));

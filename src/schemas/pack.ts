@@ -31,6 +31,8 @@ export const packSchema = z.object({
   topics: z.array(topicSchema),
   /** Sorted by law, then by section number. */
   legalSummaries: z.array(legalSummarySchema),
+  /** The pack's long words with soft hyphens, because iOS does not hyphenate by itself. */
+  hyphenatedWords: z.array(textSchema),
 });
 
 export type Pack = z.infer<typeof packSchema>;

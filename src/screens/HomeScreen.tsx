@@ -33,12 +33,14 @@ export function HomeScreen(): ReactNode {
   const plan = useDailyPlan();
   const readiness = useReadiness();
   const attemptCount = useProgress(({ summary }) => summary.attemptCount);
+  const openSimulationId = useProgress(({ openSimulation }) => openSimulation?.id);
   const isFirstUse = attemptCount === 0;
   const openStudyPlan = (): void => navigation.navigate('StudyPlan');
 
   return (
     <Screen header={<HomeHeader isFirstUse={isFirstUse} daysUntilExam={plan.daysUntilExam} />}>
-      <ScrollArea>
+      {/* The key scrolls back to the top, where a new simulation's Continue card appears. */}
+      <ScrollArea key={openSimulationId}>
         <ReadinessCard readiness={readiness} attemptCount={attemptCount}>
           <PlanButton plan={plan} isFirstUse={isFirstUse} />
         </ReadinessCard>

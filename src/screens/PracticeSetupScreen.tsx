@@ -39,7 +39,13 @@ export function PracticeSetupScreen(): ReactNode {
   const footer = (
     <>
       {count === 0 && (
-        <Notice tone="warning" icon="funnel-outline" isAnnounced message={t('practice.noMatch')} />
+        <Notice
+          tone="warning"
+          icon="funnel-outline"
+          isAnnounced
+          isPinned
+          message={t('practice.noMatch')}
+        />
       )}
       <Button
         label={t('practice.start', { count })}
@@ -72,6 +78,7 @@ export function PracticeSetupScreen(): ReactNode {
           <SectionLabel>{t('practice.order')}</SectionLabel>
           <ChipGroup
             label={t('practice.order')}
+            isInRow
             values={PRACTICE_ORDERS}
             selectedValue={filter.order}
             getLabel={(order) => t(`practice.orders.${order}`)}
@@ -83,6 +90,7 @@ export function PracticeSetupScreen(): ReactNode {
           <SectionLabel>{t('practice.size')}</SectionLabel>
           <ChipGroup
             label={t('practice.size')}
+            isInRow
             values={SET_SIZES}
             selectedValue={resolveSetSize(filter.size, matches.length)}
             getLabel={(size) => (size === 'all' ? t('common.all') : String(size))}

@@ -25,8 +25,9 @@ export function RestoreScreen({ navigation }: ScreenProps<'Restore'>): ReactNode
   const { entitlements, purchase } = useStores();
   const isUnlocked = useStore(entitlements, ({ entitlement }) => entitlement !== null);
   const isStoreBusy = useStore(purchase, ({ status }) => isPurchaseBusy(status));
-  const form = useRestoreForm();
+  const orderIdInput = useRef<TextInput>(null);
   const codeInput = useRef<TextInput>(null);
+  const form = useRestoreForm(orderIdInput, codeInput);
 
   useEffect(() => {
     if (isUnlocked) navigation.popTo('Unlock');
@@ -38,6 +39,7 @@ export function RestoreScreen({ navigation }: ScreenProps<'Restore'>): ReactNode
         <Notice
           tone="error"
           isAnnounced
+          isPinned
           {...t(`restore.failures.${form.failure}`, { returnObjects: true })}
         />
       )}
@@ -70,6 +72,7 @@ export function RestoreScreen({ navigation }: ScreenProps<'Restore'>): ReactNode
             </Text>
             <FormField
               {...form.orderIdField}
+              ref={orderIdInput}
               label={t('restore.orderId')}
               maxLength={MAX_INPUT_LENGTH}
               autoCapitalize="characters"

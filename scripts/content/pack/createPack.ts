@@ -3,6 +3,7 @@ import type { Question } from '../../../src/schemas/question';
 import { type Content, findTopic, listQuestions } from '../source/content';
 import { createLegalSummaries } from './createLegalSummaries';
 import { createQuestion } from './createQuestion';
+import { listHyphenatedWords } from './listHyphenatedWords';
 
 function createTopics(content: Content, questions: Question[]): Topic[] {
   const usedTopicIds = new Set(questions.map((question) => question.topic));
@@ -23,7 +24,7 @@ export function createPack(content: Content, tier: Pack['tier']): Pack {
   const questions = listQuestions(content)
     .map((context) => createQuestion(context, version))
     .filter((question) => tier === 'FULL' || question.free);
-  return {
+  const pack = {
     version,
     tier,
     legalReferenceDate,
@@ -31,4 +32,6 @@ export function createPack(content: Content, tier: Pack['tier']): Pack {
     topics: createTopics(content, questions),
     legalSummaries: createLegalSummaries(content.laws, questions),
   };
+  const packText = JSON.stringify(pack).replaceAll('\\n', ' ');
+  return { ...pack, hyphenatedWords: listHyphenatedWords(packText) };
 }

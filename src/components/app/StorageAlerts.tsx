@@ -16,6 +16,7 @@ export function StorageAlerts(): ReactNode {
       <Notice
         tone="error"
         isAnnounced
+        isPinned
         {...t('storage.writeFailed', { returnObjects: true })}
         action={action}
       />
@@ -30,6 +31,7 @@ export function StorageAlerts(): ReactNode {
       <Notice
         tone="warning"
         isAnnounced
+        isPinned
         {...t('storage.unreadable', { returnObjects: true })}
         action={action}
       />

@@ -5,12 +5,17 @@ import { useFormatter } from '../../hooks/useFormatter';
 import { useCatalog } from '../../hooks/useStores';
 import type { LegalSummary } from '../../schemas/pack';
 import { Column, Divider } from '../ui/Layout';
+import { Notice } from '../ui/Notice';
 import { Text } from '../ui/Text';
+
+/** Introduces the optional last part of a summary. It is content, and so stays German. */
+const TRAP_LABEL = 'Prüfungsfalle';
 
 export function LegalSummaryText({ legalSummary }: { legalSummary: LegalSummary }): ReactNode {
   const { t } = useTranslation();
   const { formatFullDate } = useFormatter();
   const { legalReferenceDate } = useCatalog();
+  const [rule, trap] = legalSummary.summary.split(` ${TRAP_LABEL}: `);
   return (
     <Column gap="md">
       <Column>
@@ -19,7 +24,8 @@ export function LegalSummaryText({ legalSummary }: { legalSummary: LegalSummary 
           {legalSummary.lawTitle}
         </Text>
       </Column>
-      <Text accessibilityLanguage="de">{legalSummary.summary}</Text>
+      <Text accessibilityLanguage="de">{rule}</Text>
+      {trap !== undefined && <Notice tone="warning" title={TRAP_LABEL} message={trap} />}
       <Divider />
       <Text variant="small" color="textHint">
         {t('legal.summaryNote', { date: formatFullDate(legalReferenceDate) })}

@@ -8,7 +8,7 @@ import { getGapContext, isNumberGap } from '../../domain/cloze';
 import { isGapCorrect } from '../../domain/scoring';
 import { useSurfaceStyle } from '../ui/Card';
 import { Icon } from '../ui/Icon';
-import { Column, Row } from '../ui/Layout';
+import { Column } from '../ui/Layout';
 import { Sheet } from '../ui/Sheet';
 import { COMPACT_FONT_SCALE, Text } from '../ui/Text';
 import { TextBox } from '../ui/TextBox';
@@ -76,7 +76,7 @@ const REVEALED_GAP_LOOKS = {
   gapSolution: { tone: 'success', icon: 'arrow-forward' },
 } as const;
 
-function RevealedGap({
+export function RevealedGap({
   kind,
   text,
 }: {
@@ -116,12 +116,7 @@ export function ClozeGap({
     const solution = question.correct[gapIndex] ?? '';
     if (isGapCorrect(question, answer, gapIndex))
       return <RevealedGap kind="correctGap" text={solution} />;
-    return (
-      <Row gap="xs" isWrapping style={styles.shrinking}>
-        <RevealedGap kind="wrongGap" text={value.trim() || t('question.emptyGap')} />
-        <RevealedGap kind="gapSolution" text={solution} />
-      </Row>
-    );
+    return <RevealedGap kind="wrongGap" text={value.trim() || t('question.emptyGap')} />;
   }
 
   const label = t('question.gap', { number: gapIndex + 1 });
@@ -169,7 +164,6 @@ const styles = StyleSheet.create({
   emptyDropdown: { borderStyle: 'dashed', backgroundColor: 'transparent' },
   revealed: { minHeight: 32, paddingHorizontal: SPACING.sm },
   dashed: { borderStyle: 'dashed' },
-  shrinking: { flexShrink: 1 },
   numberInput: { width: 80, paddingHorizontal: SPACING.xs, textAlign: 'center' },
   termInput: { flexShrink: 1, width: 220, minWidth: 0 },
 });

@@ -3,9 +3,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
 import { parseClozeLines } from '../../domain/cloze';
+import { isGapCorrect } from '../../domain/scoring';
 import { Card } from '../ui/Card';
 import { Text } from '../ui/Text';
-import { ClozeGap } from './ClozeGap';
+import { ClozeGap, RevealedGap } from './ClozeGap';
 import type { WidgetProps } from './widgetProps';
 
 /** One view per word, so that lines wrap around the gaps. The screen reader gets one sentence. */
@@ -31,6 +32,35 @@ function Affix({ text }: { text: string }): ReactNode {
   );
 }
 
+interface GapWithAffixesProps extends WidgetProps {
+  segment: { gapIndex: number; prefix: string; suffix: string };
+}
+
+/**
+ * A wrong answer and its solution are separate items of the line. In a nested wrapping row,
+ * Yoga's floating-point error would stack them although they fit.
+ */
+function GapWithAffixes({ segment, ...props }: GapWithAffixesProps): ReactNode {
+  const { gapIndex, prefix, suffix } = segment;
+  const { question, answer, onAnswerChange } = props;
+  const isSolutionShown = !onAnswerChange && !isGapCorrect(question, answer, gapIndex);
+  return (
+    <>
+      <View style={styles.gapWithAffixes}>
+        <Affix text={prefix} />
+        <ClozeGap {...props} gapIndex={gapIndex} />
+        {!isSolutionShown && <Affix text={suffix} />}
+      </View>
+      {isSolutionShown && (
+        <View style={styles.gapWithAffixes}>
+          <RevealedGap kind="gapSolution" text={question.correct[gapIndex] ?? ''} />
+          <Affix text={suffix} />
+        </View>
+      )}
+    </>
+  );
+}
+
 export function ClozeWidget(props: WidgetProps): ReactNode {
   return (
     <Card>
@@ -40,11 +70,7 @@ export function ClozeWidget(props: WidgetProps): ReactNode {
             segment.kind === 'text' ? (
               <Words key={index} text={segment.text} />
             ) : (
-              <View key={index} style={styles.gapWithAffixes}>
-                <Affix text={segment.prefix} />
-                <ClozeGap {...props} gapIndex={segment.gapIndex} />
-                <Affix text={segment.suffix} />
-              </View>
+              <GapWithAffixes key={index} {...props} segment={segment} />
             ),
           )}
         </View>

@@ -29,7 +29,7 @@ export function WeightingBar({ taskCounts }: { taskCounts: FieldCounts }): React
             <Text variant="smallStrong" color={field}>
               {taskCounts[field]}
             </Text>
-            {` × ${t(`fields.${field}.short`)}`}
+            {`\u2009×\u2009${t(`fields.${field}.short`)}`}
           </Text>
         ))}
       </Row>

@@ -15,15 +15,22 @@ interface ChipGroupProps<Value> {
   getLabel(value: Value): string;
   getIcon?(value: Value): IconName;
   onSelect(value: NoInfer<Value>): void;
+  /** Set when the parent is a row, where the group is only as wide as its chips. */
+  isInRow?: boolean;
 }
 
 /** A single choice among a few short values. */
 export function ChipGroup<Value extends string | number>(props: ChipGroupProps<Value>): ReactNode {
-  const { label, values, selectedValue, getLabel, getIcon, onSelect } = props;
+  const { label, values, selectedValue, getLabel, getIcon, onSelect, isInRow } = props;
   const selectedSurface = useSurfaceStyle('primary');
   const unselectedSurface = useSurfaceStyle();
   return (
-    <Row role="radiogroup" aria-label={label} isWrapping style={styles.group}>
+    <Row
+      role="radiogroup"
+      aria-label={label}
+      isWrapping
+      style={[styles.group, isInRow && styles.groupInRow]}
+    >
       {values.map((value) => {
         const isSelected = value === selectedValue;
         const color = isSelected ? 'text' : 'textSubdued';
@@ -49,6 +56,8 @@ export function ChipGroup<Value extends string | number>(props: ChipGroupProps<V
 
 const styles = StyleSheet.create({
   group: { maxWidth: '100%' },
+  // Without spare width, Yoga's floating-point error can wrap the last chip although it fits.
+  groupInRow: { flexGrow: 0.01 },
   chip: {
     maxWidth: '100%',
     minWidth: MIN_TOUCH_SIZE,

@@ -4,6 +4,10 @@ import { StyleSheet, View, type ViewProps } from 'react-native';
 import { MAX_CONTENT_WIDTH, SPACING } from '../../constants/theme';
 import { useColors } from '../../hooks/useTheme';
 
+const GAP_STYLES = StyleSheet.create(
+  Object.fromEntries(Object.entries(SPACING).map(([name, gap]) => [name, { gap }])),
+);
+
 interface ColumnProps extends ViewProps {
   gap?: keyof typeof SPACING;
   /** Takes the space that its siblings leave. */
@@ -17,9 +21,7 @@ interface RowProps extends ColumnProps {
 }
 
 export function Column({ gap, isFlexible, style, ...props }: ColumnProps): ReactNode {
-  return (
-    <View {...props} style={[gap && { gap: SPACING[gap] }, isFlexible && layout.flexible, style]} />
-  );
+  return <View {...props} style={[gap && GAP_STYLES[gap], isFlexible && layout.flexible, style]} />;
 }
 
 export function Row({

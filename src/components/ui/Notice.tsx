@@ -6,7 +6,7 @@ import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useColors } from '../../hooks/useTheme';
 import { Icon, type IconName } from './Icon';
 import { Column, Row } from './Layout';
-import { Text } from './Text';
+import { COMPACT_FONT_SCALE, Text } from './Text';
 import { Touchable } from './Touchable';
 
 const DEFAULT_ICONS: Record<Tone, IconName> = {
@@ -25,6 +25,8 @@ export interface NoticeProps {
   action?: { label: string; onPress(): void };
   /** Has the screen reader speak the notice when it appears. */
   isAnnounced?: boolean;
+  /** Limits the font scale in a screen's header or footer, which does not scroll. */
+  isPinned?: boolean;
 }
 
 export function Notice({
@@ -34,21 +36,31 @@ export function Notice({
   message,
   action,
   isAnnounced,
+  isPinned,
 }: NoticeProps): ReactNode {
   const { foreground, background } = TONES[tone];
   const backgroundColor = useColors()[background];
+  const textProps = isPinned ? { maxFontSizeMultiplier: COMPACT_FONT_SCALE } : {};
   useAnnouncement(isAnnounced ? (title ?? message) : null);
   return (
     <Row gap="md" isTopAligned style={[styles.notice, { backgroundColor }]}>
       <Icon name={icon ?? DEFAULT_ICONS[tone]} color={foreground} />
       <Column isFlexible>
-        {title !== undefined && <Text variant="bodyStrong">{title}</Text>}
-        <Text variant="small" color="textSubdued">
+        {title !== undefined && (
+          <Text {...textProps} variant="bodyStrong">
+            {title}
+          </Text>
+        )}
+        <Text {...textProps} variant="small" color="textSubdued">
           {message}
         </Text>
         {action && (
           <Touchable label={action.label} onPress={() => action.onPress()} style={styles.action}>
-            <Text variant="bodyStrong" color={tone === 'neutral' ? 'primaryText' : foreground}>
+            <Text
+              {...textProps}
+              variant="bodyStrong"
+              color={tone === 'neutral' ? 'primaryText' : foreground}
+            >
               {action.label}
             </Text>
           </Touchable>

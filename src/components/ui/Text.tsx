@@ -1,11 +1,14 @@
-import type { ReactNode } from 'react';
+import { createContext, useContext, type ReactNode } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 
 import { TYPOGRAPHY, type ColorName } from '../../constants/theme';
+import type { Hyphenator } from '../../domain/hyphenation';
 import { useColors } from '../../hooks/useTheme';
 
 /** The scale limit for a number inside a shape of fixed size, such as a ring or a tile. */
 export const COMPACT_FONT_SCALE = 1.3;
+
+export const HyphenatorContext = createContext<Hyphenator>((text) => text);
 
 interface TextProps extends NativeTextProps {
   variant?: keyof typeof TYPOGRAPHY;
@@ -20,9 +23,11 @@ export function Text({
   isCentered,
   isTabular,
   style,
+  children,
   ...props
 }: TextProps): ReactNode {
   const colors = useColors();
+  const hyphenateText = useContext(HyphenatorContext);
   return (
     <NativeText
       android_hyphenationFrequency="normal"
@@ -36,7 +41,9 @@ export function Text({
         isTabular && styles.tabular,
         style,
       ]}
-    />
+    >
+      {typeof children === 'string' ? hyphenateText(children) : children}
+    </NativeText>
   );
 }
 

@@ -1,7 +1,7 @@
 export const homeTexts = {
   home: {
     title: 'Start',
-    tagline: 'Dein Trainer für die AEVO-Prüfung',
+    tagline: 'Fit für die AEVO-Prüfung',
     greeting: {
       morning: 'Guten Morgen',
       afternoon: 'Guten Tag',
@@ -79,8 +79,8 @@ export const homeTexts = {
     answeredToday_zero: 'Deine Wiederholungen kommen später',
     answeredToday_one: 'Heute eine Frage beantwortet',
     answeredToday_other: 'Heute {{count}} Fragen beantwortet',
-    examDate: 'Prüfungstermin',
-    setExamDate: 'Prüfungstermin eintragen',
+    examDate: 'Prüfungs\u00adtermin',
+    setExamDate: 'Prüfungs\u00adtermin eintragen',
     examDateBenefit: 'Dein Tagesplan richtet sich danach',
     removeExamDate: 'Prüfungstermin entfernen',
     dailyLimit: 'Tageslimit',

@@ -100,7 +100,7 @@ export const purchaseTexts = {
     formTitle: 'Oder mit Code',
     formExplanation: 'Beide Angaben stehen auf deinem bisherigen Gerät unter Mehr › Vollversion.',
     orderId: 'Bestellnummer',
-    code: 'Wiederherstellungscode',
+    code: 'Wieder\u00adherstellungs\u00adcode',
     orderIdMissing: 'Gib deine Bestellnummer ein.',
     codeMissing: 'Gib deinen Code ein.',
     withCode: 'Mit Code wiederherstellen',

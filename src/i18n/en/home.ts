@@ -3,7 +3,7 @@ import type { homeTexts as germanTexts } from '../de/home';
 export const homeTexts: typeof germanTexts = {
   home: {
     title: 'Home',
-    tagline: 'Your trainer for the AEVO exam',
+    tagline: 'Your AEVO exam trainer',
     greeting: {
       morning: 'Good morning',
       afternoon: 'Good afternoon',
