@@ -4,6 +4,8 @@ import path from 'node:path';
 import { packSchema } from '../../../src/schemas/pack';
 import type { Content } from '../source/content';
 import {
+  createBlueprint,
+  createBlueprintTopic,
   createChoiceQuestion,
   createClozeQuestion,
   createContent,
@@ -71,7 +73,7 @@ test.each([
   ['a byte order mark', (text: string) => `\ufeff${text}`],
   ['decomposed umlauts', (text: string) => text.normalize('NFD')],
 ])('sources with %s build the same bytes', (_description, transformText) => {
-  const content = createContentWithQuestions(createClozeQuestion());
+  const content = createContentWithQuestions(createClozeQuestion({ free: true }));
 
   expect(buildFullPack(content, transformText)).toBe(buildFullPack(content));
 });
@@ -88,7 +90,7 @@ test.each([
   ['unknown-scenario', createChoiceQuestion({ scenario: 'bakery' })],
   ['app-schema', createChoiceQuestion({ options: createOptions(createTexts(4), 2) })],
 ])('stops on a violation of %s', (rule, question) => {
-  writeContent(directory, createContentWithQuestions(question));
+  writeContent(directory, createContentWithQuestions({ ...question, free: true }));
 
   expect(buildPacks(directory)).toMatchObject({
     outputFiles: [],
@@ -102,11 +104,23 @@ test('builds although a legal summary is missing', () => {
   expect(buildPacks(directory).findings).toEqual([]);
 });
 
-test('only warns if there is no topic file', () => {
-  rmSync(path.join(directory, 'topics'), { recursive: true });
+test('stops if a blueprint topic has no file', () => {
+  const blueprint = createBlueprint({
+    topics: [createBlueprintTopic(), createBlueprintTopic({ id: 'assessment' })],
+  });
+  writeContent(directory, createContent({ blueprint }));
 
-  expect(buildPacks(directory).findings).toMatchObject([
-    { severity: 'warning', rule: 'missing-topic' },
-    { severity: 'warning', rule: 'empty-pack' },
-  ]);
+  expect(buildPacks(directory)).toMatchObject({
+    outputFiles: [],
+    findings: [{ severity: 'error', rule: 'missing-topic' }],
+  });
+});
+
+test('stops if no question is free', () => {
+  writeContent(directory, createContentWithQuestions(createChoiceQuestion({ free: false })));
+
+  expect(buildPacks(directory)).toMatchObject({
+    outputFiles: [],
+    findings: [{ severity: 'error', rule: 'empty-pack' }],
+  });
 });

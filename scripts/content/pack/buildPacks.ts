@@ -4,9 +4,10 @@ import path from 'node:path';
 
 import type { Pack } from '../../../src/schemas/pack';
 import { questionSchema } from '../../../src/schemas/question';
-import { createError, createWarning, type Finding, isError } from '../finding';
+import { createError, type Finding, isError } from '../finding';
+import { checkEmptyFreePack, checkMissingTopics } from '../rules/completeness';
 import { checkIntegrity } from '../rules/integrity';
-import { type Content, listMissingTopicIds, listQuestions } from '../source/content';
+import { type Content, listQuestions } from '../source/content';
 import { loadContent } from '../source/loadContent';
 import { createPack } from './createPack';
 import { createQuestion } from './createQuestion';
@@ -46,21 +47,6 @@ function checkAppSchema(content: Content): Finding[] {
   });
 }
 
-function checkCompleteness(content: Content): Finding[] {
-  const findings: Finding[] = [];
-  const location = { file: content.directory };
-  const missingCount = listMissingTopicIds(content).length;
-  if (missingCount > 0) {
-    const message = `Topics without a file: ${missingCount}; their counts come from the blueprint`;
-    findings.push(createWarning('missing-topic', location, message));
-  }
-  if (!listQuestions(content).some(({ question }) => question.free)) {
-    const message = 'No question has `free: true`; the empty free pack does not match `packSchema`';
-    findings.push(createWarning('empty-pack', location, message));
-  }
-  return findings;
-}
-
 /** Writes the packs to `<contentDirectory>/dist`. Writes nothing if there is an error finding. */
 export function buildPacks(contentDirectory: string): {
   outputFiles: OutputFile[];
@@ -69,10 +55,16 @@ export function buildPacks(contentDirectory: string): {
   const { content, findings: loadFindings } = loadContent(contentDirectory);
   if (!content) return { outputFiles: [], findings: loadFindings };
 
-  const findings = [...loadFindings, ...checkIntegrity(content), ...checkAppSchema(content)];
+  const findings = [
+    ...loadFindings,
+    ...checkMissingTopics(content),
+    ...checkEmptyFreePack(content),
+    ...checkIntegrity(content),
+    ...checkAppSchema(content),
+  ];
   if (findings.some(isError)) return { outputFiles: [], findings };
 
   const outputFiles = createOutputFiles(content);
   for (const { file, pack } of outputFiles) writeFileAtomically(file, JSON.stringify(pack));
-  return { outputFiles, findings: [...findings, ...checkCompleteness(content)] };
+  return { outputFiles, findings };
 }

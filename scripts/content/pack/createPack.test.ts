@@ -2,7 +2,6 @@ import type { Question } from '../../../src/schemas/question';
 import { getSectionKey } from '../source/citedSections';
 import type { SourceQuestion } from '../source/schemas';
 import {
-  createBlueprint,
   createBlueprintTopic,
   createChoiceQuestion,
   createClozeQuestion,
@@ -46,14 +45,6 @@ test('replaces a scenario key with its text', () => {
   const pack = createPack(createContent({ topics: [topic] }), 'FULL');
 
   expect(pack.questions[0]?.scenario).toBe('Sie bilden aus.');
-});
-
-test('takes the count of a topic without a file from the blueprint', () => {
-  const blueprint = createBlueprint({ topics: [createBlueprintTopic({ questionCount: 24 })] });
-
-  const pack = createPack(createContent({ blueprint, topics: [] }), 'FREE');
-
-  expect(pack.topics).toMatchObject([{ id: 'probation', fullQuestionCount: 24 }]);
 });
 
 test('sorts legal summaries by relevance, law name and section number', () => {

@@ -1,20 +1,20 @@
 import type { Pack, Topic } from '../../../src/schemas/pack';
 import type { Question } from '../../../src/schemas/question';
-import { type Content, findTopic, listQuestions } from '../source/content';
+import { type Content, listQuestions } from '../source/content';
 import { createLegalSummaries } from './createLegalSummaries';
 import { createQuestion } from './createQuestion';
 import { listHyphenatedWords } from './listHyphenatedWords';
 
 function createTopics(content: Content, questions: Question[]): Topic[] {
   const usedTopicIds = new Set(questions.map((question) => question.topic));
-  return content.blueprint.topics.map(({ id, field, title, questionCount }) => {
-    const topic = findTopic(content, id);
+  return content.topics.map((topic) => {
+    const { id, field, title } = topic.blueprint;
     return {
       id,
       field,
       title,
-      fullQuestionCount: topic?.questions.length ?? questionCount,
-      summary: topic && usedTopicIds.has(id) ? topic.summary : [],
+      fullQuestionCount: topic.questions.length,
+      summary: usedTopicIds.has(id) ? topic.summary : [],
     };
   });
 }

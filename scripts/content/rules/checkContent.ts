@@ -8,6 +8,7 @@ import {
   checkDuplicateCitations,
 } from './citations';
 import { checkClozeInstruction, checkGaps } from './cloze';
+import { checkMissingTopics } from './completeness';
 import {
   checkEqualOptionSets,
   checkRepeatedSentences,
@@ -29,7 +30,7 @@ import {
   checkOptionLengths,
   checkRationales,
 } from './options';
-import { checkMissingTopics, checkPackQuotas } from './packQuotas';
+import { checkPackQuotas } from './packQuotas';
 import { checkExplanationLength, checkIdFormat, checkPoints } from './question';
 import { checkCrossFieldScenario, checkScenarioLengths, checkUnusedScenarios } from './scenarios';
 import { checkSubjectQuotas, checkTopicQuotas } from './topicQuotas';

@@ -4,8 +4,8 @@ import {
   countFieldQuestions,
   countTypeQuestions,
 } from '../figures/countQuestions';
-import { createError, type Finding } from '../finding';
-import { type Content, listMissingTopicIds } from '../source/content';
+import type { Finding } from '../finding';
+import type { Content } from '../source/content';
 import { checkRange, createRange, type RangeCheck } from './checkRange';
 
 type Quota = Omit<RangeCheck, 'location'>;
@@ -75,11 +75,4 @@ export function checkPackQuotas(content: Content): Finding[] {
     ...listOverallQuotas(content),
   ];
   return quotas.flatMap((quota) => checkRange({ ...quota, location: { file: content.directory } }));
-}
-
-export function checkMissingTopics(content: Content): Finding[] {
-  const missingIds = listMissingTopicIds(content);
-  if (missingIds.length === 0) return [];
-  const message = `Blueprint topics without a valid file: ${missingIds.join(', ')}`;
-  return [createError('missing-topic', { file: content.directory }, message)];
 }

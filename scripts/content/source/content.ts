@@ -49,14 +49,6 @@ export function listAnswerTexts(question: SourceQuestion): string[] {
   return question.options.map((option) => option.text);
 }
 
-export function findTopic({ topics }: Content, topicId: string): LoadedTopic | undefined {
-  return topics.find((topic) => topic.blueprint.id === topicId);
-}
-
-export function listMissingTopicIds(content: Content): string[] {
-  return content.blueprint.topics.map(({ id }) => id).filter((id) => !findTopic(content, id));
-}
-
 /** Returns the base name of the files of `law`, for example `SGB-III` for `SGB III`. */
 export function getLawFileName(law: string): string {
   return law.replaceAll(' ', '-');
