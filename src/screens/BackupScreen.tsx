@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { PointSection } from '../components/content/PointSection';
-import { ImportPreviewDialog } from '../components/statistics/ImportPreviewDialog';
+import { ImportPreviewDialog } from '../components/backup/ImportPreviewDialog';
 import { Button } from '../components/ui/Button';
 import { Card } from '../components/ui/Card';
 import { IconTile } from '../components/ui/IconTile';
 import { Row } from '../components/ui/Layout';
 import { Notice } from '../components/ui/Notice';
+import { PointSection } from '../components/ui/PointSection';
 import { Screen } from '../components/ui/Screen';
 import { ScreenHeader } from '../components/ui/ScreenHeader';
 import { ScrollArea } from '../components/ui/ScrollArea';

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { PointSection } from '../components/content/PointSection';
-import { GradeTable } from '../components/simulation/GradeTable';
+import { GradeTable } from '../components/info/GradeTable';
 import { WeightingBar } from '../components/simulation/WeightingBar';
 import { Notice } from '../components/ui/Notice';
+import { PointSection } from '../components/ui/PointSection';
 import { Screen } from '../components/ui/Screen';
 import { ScreenHeader } from '../components/ui/ScreenHeader';
 import { ScrollArea } from '../components/ui/ScrollArea';

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { PurchaseStatusCard } from '../components/home/PurchaseStatusCard';
 import { ListCard } from '../components/ui/Card';
 import { IconTile } from '../components/ui/IconTile';
 import { ListRow } from '../components/ui/ListRow';
@@ -10,6 +9,7 @@ import { TabHeader } from '../components/ui/ScreenHeader';
 import { ScrollArea } from '../components/ui/ScrollArea';
 import { Section } from '../components/ui/Section';
 import { Text } from '../components/ui/Text';
+import { PurchaseStatusCard } from '../components/unlock/PurchaseStatusCard';
 import { useAppNavigation } from '../hooks/useAppNavigation';
 import { useCatalog, useServices } from '../hooks/useStores';
 

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { OperatorCard } from '../components/app/OperatorCard';
-import { PointSection } from '../components/content/PointSection';
+import { OperatorCard } from '../components/info/OperatorCard';
+import { PointSection } from '../components/ui/PointSection';
 import { Screen } from '../components/ui/Screen';
 import { ScreenHeader } from '../components/ui/ScreenHeader';
 import { ScrollArea } from '../components/ui/ScrollArea';

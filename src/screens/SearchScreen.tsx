@@ -1,7 +1,7 @@
 import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { SearchResults } from '../components/content/SearchResults';
+import { SearchResults } from '../components/search/SearchResults';
 import { Button } from '../components/ui/Button';
 import { Column, Row } from '../components/ui/Layout';
 import { ProgressBar } from '../components/ui/ProgressBar';

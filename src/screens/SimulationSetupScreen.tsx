@@ -1,11 +1,9 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ContinueSimulationCard } from '../components/home/ContinueCards';
-import {
-  FreeSimulationForm,
-  FreeSimulationNotice,
-} from '../components/simulation/FreeSimulationForm';
+import { ContinueSimulationCard } from '../components/simulation/ContinueSimulationCard';
+import { FreeSimulationForm } from '../components/simulation/FreeSimulationForm';
+import { FreeSimulationNotice } from '../components/simulation/FreeSimulationNotice';
 import { HistoryRow } from '../components/simulation/HistoryRow';
 import { SimulationKindCard } from '../components/simulation/SimulationKindCard';
 import { StartSimulationButton } from '../components/simulation/StartSimulationButton';

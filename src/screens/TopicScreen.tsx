@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 
 import { FieldTile } from '../components/content/FieldTile';
 import { LockedContentNotice } from '../components/content/LockedContentNotice';
-import { PointList } from '../components/content/PointList';
 import { TallyRow } from '../components/content/TallyRow';
 import { UnavailableContent } from '../components/content/UnavailableContent';
 import { Button } from '../components/ui/Button';
 import { Card, ListCard } from '../components/ui/Card';
+import { PointList } from '../components/ui/PointList';
 import { Screen } from '../components/ui/Screen';
 import { ScreenHeader } from '../components/ui/ScreenHeader';
 import { ScrollArea } from '../components/ui/ScrollArea';

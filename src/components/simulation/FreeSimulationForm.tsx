@@ -6,10 +6,8 @@ import {
   FREE_TASK_COUNT_RANGE,
   type FreeSimulationOptions,
 } from '../../domain/simulationDraw';
-import { useCatalog } from '../../hooks/useStores';
 import { FieldPicker } from '../content/FieldPicker';
 import { ListCard } from '../ui/Card';
-import { Notice } from '../ui/Notice';
 import { NumberStepper } from '../ui/NumberStepper';
 import { Section } from '../ui/Section';
 
@@ -46,15 +44,4 @@ export function FreeSimulationForm({ options, onChange }: FreeSimulationFormProp
       </Section>
     </>
   );
-}
-
-/** Says why a simulation with `options` cannot start, or will have fewer tasks. */
-export function FreeSimulationNotice({ options }: { options: FreeSimulationOptions }): ReactNode {
-  const { t } = useTranslation();
-  const { questions } = useCatalog();
-  const availableCount = questions.filter(({ field }) => options.fields.includes(field)).length;
-  if (availableCount >= options.taskCount) return null;
-  const message =
-    availableCount === 0 ? t('simulation.noField') : t('simulation.capped', { availableCount });
-  return <Notice tone="warning" message={message} isAnnounced />;
 }

@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 
 import type { SearchResult } from '../../domain/search';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { LegalSummaryPreview } from '../content/LegalSummaryPreview';
+import { PreviewCard } from '../content/PreviewCard';
+import { QuestionPreview } from '../content/QuestionPreview';
 import { IconTile } from '../ui/IconTile';
-import { LegalSummaryPreview } from './LegalSummaryPreview';
-import { PreviewCard } from './PreviewCard';
-import { QuestionPreview } from './QuestionPreview';
 
 export function SearchResultPreview({ result }: { result: SearchResult }): ReactNode {
   const { t } = useTranslation();

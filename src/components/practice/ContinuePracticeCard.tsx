@@ -4,27 +4,10 @@ import { useTranslation } from 'react-i18next';
 
 import { hasAllQuestions } from '../../domain/catalog';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { usePausedSimulation } from '../../hooks/usePausedSimulation';
 import { useCatalog, useProgress } from '../../hooks/useStores';
 import { ListCard } from '../ui/Card';
 import { IconTile } from '../ui/IconTile';
 import { ListRow } from '../ui/ListRow';
-
-export function ContinueSimulationCard(): ReactNode {
-  const { t } = useTranslation();
-  const pausedSimulation = usePausedSimulation();
-  if (!pausedSimulation) return null;
-  return (
-    <ListCard tone="warning">
-      <ListRow
-        title={t('home.continueSimulation')}
-        subtitle={pausedSimulation.statusText}
-        leading={<IconTile icon="pause" color="warning" />}
-        onPress={pausedSimulation.continueSimulation}
-      />
-    </ListCard>
-  );
-}
 
 /** Appears when the app was closed during a practice set. */
 export function ContinuePracticeCard(): ReactNode {

@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { RADIUS, type ColorName } from '../../constants/theme';
 import { useColors } from '../../hooks/useTheme';
-import { Column, layout, Row } from '../ui/Layout';
-import { Text } from '../ui/Text';
+import { Column, layout, Row } from './Layout';
+import { Text } from './Text';
 
 const LEAD_IN = /^[^:]{1,50}:(?= )/;
 

@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 
 import { formatSectionCitation } from '../../domain/catalog';
 import type { SearchResult } from '../../domain/search';
+import { LockedContentNotice } from '../content/LockedContentNotice';
 import { EmptyState } from '../ui/EmptyState';
 import { ItemList } from '../ui/ItemList';
 import { ScrollArea } from '../ui/ScrollArea';
 import { SectionLabel } from '../ui/Section';
-import { LockedContentNotice } from './LockedContentNotice';
 import { SearchResultPreview } from './SearchResultPreview';
 
 function getResultKey(result: SearchResult): string {

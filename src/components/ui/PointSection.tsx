@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 
-import { Card } from '../ui/Card';
-import type { IconName } from '../ui/Icon';
-import { IconTile } from '../ui/IconTile';
-import { Column, Row } from '../ui/Layout';
-import { Text } from '../ui/Text';
+import { Card } from './Card';
+import type { IconName } from './Icon';
+import { IconTile } from './IconTile';
+import { Column, Row } from './Layout';
 import { PointList } from './PointList';
+import { Text } from './Text';
 
 interface PointSectionProps {
   icon: IconName;
