@@ -2,6 +2,7 @@ import { act, fireEvent, render, screen, within } from '@testing-library/react-n
 import { AppState, type AppStateStatus } from 'react-native';
 
 import { App } from '../App';
+import { createPracticeItems } from '../src/domain/practice';
 import { DOUBLE_TAP_INTERVAL_MS } from '../src/hooks/useDoubleTapGuard';
 import type { Question } from '../src/schemas/question';
 import type { AppStores } from '../src/store/appStores';
@@ -59,7 +60,7 @@ export async function openFromMore(name: RegExp) {
 export async function renderPracticeSet(questions: Question[]) {
   const services = await renderApp(
     createFakeServices({ freePack: createPack(questions) }),
-    ({ practice }) => practice.startSet(questions.map(({ id }) => ({ questionId: id }))),
+    ({ practice }) => practice.startSet(createPracticeItems(questions)),
   );
   await pressControl(/^Resume practice/);
   return services;

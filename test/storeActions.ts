@@ -1,3 +1,4 @@
+import { createPracticeItems } from '../src/domain/practice';
 import type { SimulationRequest } from '../src/domain/simulationDraw';
 import type { Pack } from '../src/schemas/pack';
 import type { Question } from '../src/schemas/question';
@@ -50,7 +51,7 @@ export async function practiseQuestions(
   questions: Question[],
   isCorrect = true,
 ) {
-  stores.practice.startSet(questions.map(({ id }) => ({ questionId: id })));
+  stores.practice.startSet(createPracticeItems(questions));
   for (const question of questions) {
     await stores.practice.checkAnswer(
       question,

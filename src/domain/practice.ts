@@ -1,4 +1,9 @@
-import type { PracticeMarks, PracticeOutcome, PracticeSet } from '../schemas/progress';
+import type {
+  PracticeItem,
+  PracticeMarks,
+  PracticeOutcome,
+  PracticeSet,
+} from '../schemas/progress';
 import type { Field, Question } from '../schemas/question';
 import { shuffleItems, type Random } from './random';
 import type { QuestionResults } from './statistics';
@@ -71,6 +76,14 @@ export function drawPracticeQuestions(
       ? shuffleItems(matches, context.random)
       : continueSequence(matches, context.allQuestions, context.sequentialCursor);
   return ordered.slice(0, countSetQuestions(filter.size, matches.length));
+}
+
+export function createPracticeItems(questions: Question[]): PracticeItem[] {
+  return questions.map(({ id }) => ({ questionId: id }));
+}
+
+export function getCurrentItem(set: PracticeSet | null): PracticeItem | undefined {
+  return set?.items[set.outcomes.length];
 }
 
 export function isSetComplete(set: PracticeSet): boolean {

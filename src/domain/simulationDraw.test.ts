@@ -3,7 +3,8 @@ import * as fc from 'fast-check';
 import { createFreePack, createFullPack } from '../../test/packFixture';
 import { FIELDS } from '../schemas/question';
 import { createCatalog, findQuestions } from './catalog';
-import { countByField, createSimulation } from './simulationDraw';
+import { countByField } from './fieldCounts';
+import { createSimulation } from './simulationDraw';
 
 const fullCatalog = createCatalog(createFullPack());
 

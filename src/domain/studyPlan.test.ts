@@ -1,8 +1,8 @@
 import { addDays, createTestAttempt } from '../../test/answers';
 import { createFreePack, createFullPack } from '../../test/packFixture';
 import { createCatalog, findQuestions } from './catalog';
+import { countByField } from './fieldCounts';
 import { applyAttempts, EMPTY_SUMMARY } from './progressSummary';
-import { countByField } from './simulationDraw';
 import { calculateDailyPlan } from './studyPlan';
 import { selectDailyItems, selectExtraItems } from './studySelection';
 

@@ -1,8 +1,8 @@
 import type { PracticeItem } from '../schemas/progress';
 import { FIELDS, type Question } from '../schemas/question';
 import { groupBy, sortBy } from './collections';
+import { apportionByExamWeight, countByField } from './fieldCounts';
 import { findWrongQuestions } from './practice';
-import { apportionByExamWeight, countByField } from './simulationDraw';
 import {
   allocateSet,
   calculateDailyPlan,
@@ -46,7 +46,7 @@ function selectNewQuestions(input: PlanInput, count: number): Question[] {
   return input.questions.filter((question) => selected.has(question));
 }
 
-function createItems(questions: Question[], reason: PracticeItem['reason']): PracticeItem[] {
+function createPlanItems(questions: Question[], reason: PracticeItem['reason']): PracticeItem[] {
   return questions.map(({ id }) => ({ questionId: id, reason }));
 }
 
@@ -56,9 +56,12 @@ function sortOldestFirst(questions: Question[], { questionStates }: PlanInput): 
 
 function selectItems(input: PlanInput, pools: QuestionPools, counts: PlanCounts): PracticeItem[] {
   return [
-    ...createItems(sortOldestFirst(pools.mistakes, input).slice(0, counts.mistakeCount), 'mistake'),
-    ...createItems(pools.dueReviews.slice(0, counts.reviewCount), 'review'),
-    ...createItems(selectNewQuestions(input, counts.newCount), 'new'),
+    ...createPlanItems(
+      sortOldestFirst(pools.mistakes, input).slice(0, counts.mistakeCount),
+      'mistake',
+    ),
+    ...createPlanItems(pools.dueReviews.slice(0, counts.reviewCount), 'review'),
+    ...createPlanItems(selectNewQuestions(input, counts.newCount), 'new'),
   ];
 }
 

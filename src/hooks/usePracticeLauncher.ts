@@ -1,5 +1,6 @@
 import { sortBy } from '../domain/collections';
 import type { PracticeFilter } from '../domain/practice';
+import { createPracticeItems } from '../domain/practice';
 import type { PracticeItem } from '../schemas/progress';
 import type { Question } from '../schemas/question';
 import { useAppNavigation } from './useAppNavigation';
@@ -27,7 +28,7 @@ export function usePracticeLauncher(): PracticeLauncher {
   }
 
   function startQuestions(questions: Question[]): void {
-    launchSet(() => practice.startSet(questions.map(({ id }) => ({ questionId: id }))));
+    launchSet(() => practice.startSet(createPracticeItems(questions)));
   }
 
   return {

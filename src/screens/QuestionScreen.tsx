@@ -6,13 +6,13 @@ import { PracticeBadges } from '../components/practice/PracticeBadges';
 import { PracticeQuestion } from '../components/practice/PracticeQuestion';
 import { QuestionHeader } from '../components/question/QuestionHeader';
 import { IconButton } from '../components/ui/IconButton';
+import { getCurrentItem } from '../domain/practice';
 import { hasSameScenario } from '../domain/presentation';
 import { useBackOverride } from '../hooks/useAppNavigation';
 import { useRetainedValue } from '../hooks/useRetainedValue';
 import { useCatalog, useProgress, useStores } from '../hooks/useStores';
 import type { ScreenProps } from '../navigation/types';
 import type { PracticeSet } from '../schemas/progress';
-import { getCurrentItem } from '../store/practiceStore';
 
 export function QuestionScreen({ navigation }: ScreenProps<'Question'>): ReactNode {
   const { t } = useTranslation();

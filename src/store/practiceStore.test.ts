@@ -5,7 +5,8 @@ import {
   practiseQuestions,
   restartStores,
 } from '../../test/storeActions';
-import { findCheckedAttempt, getCurrentItem } from './practiceStore';
+import { getCurrentItem } from '../domain/practice';
+import { findCheckedAttempt } from './practiceStore';
 
 const { questions } = createFreePack();
 const [first, second, third] = questions;

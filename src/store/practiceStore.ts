@@ -2,7 +2,9 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { createAttempt } from '../domain/attempt';
 import {
+  createPracticeItems,
   drawPracticeQuestions,
+  getCurrentItem,
   isSetComplete,
   removeUnavailableItems,
   updatePracticeMarks,
@@ -38,10 +40,6 @@ export interface PracticeStore extends StoreApi<PracticeState> {
   advanceSet(): PracticeSet | null;
   /** Ends the set early and returns it. */
   closeSet(): PracticeSet | null;
-}
-
-export function getCurrentItem(set: PracticeSet | null): PracticeItem | undefined {
-  return set?.items[set.outcomes.length];
 }
 
 /** Returns the current question's attempt. It comes from the log, so it survives a kill. */
@@ -103,7 +101,7 @@ export function createPracticeStore(
         sequentialCursor: progress.getState().practiceMarks.sequentialCursor,
         random: createSeededRandom(cryptography.createUuid()),
       });
-      const items = questions.map(({ id }) => ({ questionId: id }));
+      const items = createPracticeItems(questions);
       startSet(items, filter.order === 'sequential' ? 'sequential' : 'standard');
     },
     async checkAnswer(question, answer) {

@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { SPACING } from '../../constants/theme';
 import { countLockedQuestions, getFieldTopics } from '../../domain/catalog';
 import { toggleItem } from '../../domain/collections';
-import { countByField } from '../../domain/simulationDraw';
+import { countByField } from '../../domain/fieldCounts';
 import { useCatalog } from '../../hooks/useStores';
 import { FIELDS, type Field } from '../../schemas/question';
 import { ListCard } from '../ui/Card';
