@@ -5,6 +5,7 @@ import { Platform } from 'react-native';
 
 import { createPackDirectory } from '../server/test/packDirectory';
 import { createBackendClient } from '../src/services/backendClient';
+import { createMemoryKeyValueStore } from '../test/memoryKeyValueStore';
 import { createFakeBilling } from './billing.fake';
 import {
   PENDING_DURATION_SECONDS,
@@ -23,7 +24,7 @@ jest.mock('expo-web-browser', () => ({ openAuthSessionAsync: jest.fn() }));
 jest.mock('react-native', () => ({ Platform: { OS: 'web' } }));
 
 const packDirectory = createPackDirectory();
-const storedValues = new Map<string, string>();
+const keyValueStore = createMemoryKeyValueStore();
 
 let app: FastifyInstance;
 let backendUrl: string;
@@ -31,14 +32,7 @@ let serverTimeMs: number;
 
 /** Each call stands for a launch of the app on the same device. */
 function createBilling() {
-  return createFakeBilling(backendUrl, createBackendClient(backendUrl), {
-    getItem: async (key) => storedValues.get(key) ?? null,
-    async setItem(key, value) {
-      storedValues.set(key, value);
-    },
-    getAllKeys: jest.fn(),
-    multiRemove: jest.fn(),
-  });
+  return createFakeBilling(backendUrl, createBackendClient(backendUrl), keyValueStore);
 }
 
 async function submitCheckout(pageUrl: string, outcome: CheckoutOutcome) {
@@ -54,7 +48,7 @@ function buyWithOutcome(outcome: CheckoutOutcome) {
 }
 
 beforeEach(async () => {
-  storedValues.clear();
+  keyValueStore.values.clear();
   serverTimeMs = Date.now();
   app = await createDevApp({
     repository: createMemoryOrderRepository(),

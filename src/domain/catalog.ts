@@ -51,11 +51,6 @@ export function countLockedQuestions(catalog: Catalog, topics: Topic[]): number 
   return countFullQuestions(topics) - availableCount;
 }
 
-/** Returns for example `§ 22 BBiG`. */
-export function formatSectionCitation({ section, law }: LegalSummary): string {
-  return `${section} ${law}`;
-}
-
 export function findLegalSummary(catalog: Catalog, citation: string): LegalSummary | undefined {
   const reference = parseLegalReference(citation);
   return catalog.legalSummaries.find(

@@ -14,3 +14,11 @@ export function parseLegalReference(citation: string): LegalReference | null {
   const [, section, paragraph = null, law] = REFERENCE_PATTERN.exec(citation) ?? [];
   return section && law ? { section, paragraph, law } : null;
 }
+
+/** Returns the citation of a whole section, for example `§ 22 BBiG`. */
+export function formatSectionCitation({
+  section,
+  law,
+}: Pick<LegalReference, 'section' | 'law'>): string {
+  return `${section} ${law}`;
+}

@@ -13,6 +13,15 @@ export function useOpenTab(): (tab: keyof TabParams) => void {
   return (tab) => navigation.popTo('Tabs', { screen: tab });
 }
 
+/** Returns a function that closes the calling screen. */
+export function useCloseScreen(): () => void {
+  const navigation = useAppNavigation();
+  return () => {
+    // Without the focus check, a double tap would also close the screen below.
+    if (navigation.isFocused()) navigation.goBack();
+  };
+}
+
 /** Makes Android's back button and iOS's back gesture call `onBack` instead of leaving. */
 export function useBackOverride(isEnabled: boolean, onBack: () => void): void {
   const navigation = useAppNavigation();

@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { FieldTile } from '../components/content/FieldTile';
 import { LockedContentNotice } from '../components/content/LockedContentNotice';
-import { TallyRow } from '../components/content/TallyRow';
+import { TallyCard } from '../components/content/TallyCard';
 import { TopicRow } from '../components/content/TopicRow';
 import { Button } from '../components/ui/Button';
 import { ListCard } from '../components/ui/Card';
@@ -36,14 +35,7 @@ export function FieldScreen({ route }: ScreenProps<'Field'>): ReactNode {
       }
     >
       <ScrollArea>
-        <ListCard>
-          <TallyRow
-            title={t('topics.progress')}
-            field={field}
-            questions={questions}
-            leading={<FieldTile field={field} />}
-          />
-        </ListCard>
+        <TallyCard field={field} questions={questions} />
         <Section title={t('topics.title')}>
           <ListCard>
             {topics.map((topic) => (

@@ -12,15 +12,19 @@ import { BackButton } from '../components/ui/ScreenHeader';
 import { findQuestions } from '../domain/catalog';
 import { hasSameScenario, shuffleQuestion } from '../domain/presentation';
 import { filterTaskIds } from '../domain/simulationResult';
+import { useCloseScreen } from '../hooks/useAppNavigation';
 import { useCatalog } from '../hooks/useStores';
 import type { ScreenProps } from '../navigation/types';
 
 export function TaskReviewScreen({ route, navigation }: ScreenProps<'TaskReview'>): ReactNode {
   const { t } = useTranslation();
+  const closeScreen = useCloseScreen();
   const { session, filter, questionId } = route.params;
   const tasks = findQuestions(useCatalog(), filterTaskIds(session, filter));
   const index = tasks.findIndex(({ id }) => id === questionId);
-  const [previousTask, task, nextTask] = [tasks[index - 1], tasks[index], tasks[index + 1]];
+  const task = tasks[index];
+  const previousTask = tasks[index - 1];
+  const nextTask = tasks[index + 1];
   if (!task) return <UnavailableContent />;
 
   const answer = session.answers[questionId] ?? [];
@@ -56,10 +60,7 @@ export function TaskReviewScreen({ route, navigation }: ScreenProps<'TaskReview'
             onPress={() => navigation.setParams({ questionId: nextTask.id })}
           />
         ) : (
-          <Button
-            label={t('result.backToResult')}
-            onPress={() => navigation.isFocused() && navigation.goBack()}
-          />
+          <Button label={t('result.backToResult')} onPress={closeScreen} />
         )}
       </ButtonRow>
     </>

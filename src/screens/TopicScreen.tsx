@@ -1,12 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { FieldTile } from '../components/content/FieldTile';
 import { LockedContentNotice } from '../components/content/LockedContentNotice';
-import { TallyRow } from '../components/content/TallyRow';
+import { TallyCard } from '../components/content/TallyCard';
 import { UnavailableContent } from '../components/content/UnavailableContent';
 import { Button } from '../components/ui/Button';
-import { Card, ListCard } from '../components/ui/Card';
+import { Card } from '../components/ui/Card';
 import { PointList } from '../components/ui/PointList';
 import { Screen } from '../components/ui/Screen';
 import { ScreenHeader } from '../components/ui/ScreenHeader';
@@ -36,14 +35,7 @@ export function TopicScreen({ route }: ScreenProps<'Topic'>): ReactNode {
       }
     >
       <ScrollArea>
-        <ListCard>
-          <TallyRow
-            title={t('topics.progress')}
-            field={field}
-            questions={questions}
-            leading={<FieldTile field={field} />}
-          />
-        </ListCard>
+        <TallyCard field={field} questions={questions} />
         <Section title={t('topics.summary')}>
           <Card>
             <PointList points={topic.summary} color={field} />

@@ -1,3 +1,4 @@
+import { parseJson } from '../domain/json';
 import type { PackMetadata } from '../schemas/api';
 import { packSchema, type Pack } from '../schemas/pack';
 import type { Services } from './services';
@@ -62,16 +63,13 @@ async function downloadFromOffset(
 
 /** Returns null unless `text` is the full pack that `metadata` describes. */
 function parseFullPack(text: string, metadata: PackMetadata): Pack | null {
-  try {
-    const pack = packSchema.parse(JSON.parse(text));
-    const matchesMetadata =
-      pack.tier === 'FULL' &&
-      pack.version === metadata.version &&
-      pack.questions.length === metadata.questionCount;
-    return matchesMetadata ? pack : null;
-  } catch {
-    return null;
-  }
+  const { data: pack } = packSchema.safeParse(parseJson(text));
+  if (!pack) return null;
+  const matchesMetadata =
+    pack.tier === 'FULL' &&
+    pack.version === metadata.version &&
+    pack.questions.length === metadata.questionCount;
+  return matchesMetadata ? pack : null;
 }
 
 /**

@@ -1,6 +1,7 @@
+import { formatSectionCitation } from '../../../src/domain/legalReference';
 import type { LegalSummary } from '../../../src/schemas/pack';
 import type { Question } from '../../../src/schemas/question';
-import { getCitedSectionKeys, getSectionKey } from '../source/citedSections';
+import { getCitedSectionKeys } from '../source/citedSections';
 import type { LegalFile } from '../source/schemas';
 
 const LAWS_BY_RELEVANCE = ['BBiG', 'AEVO', 'JArbSchG', 'BetrVG'];
@@ -26,6 +27,6 @@ export function createLegalSummaries(laws: LegalFile[], questions: Question[]): 
     .flatMap(({ law, title, sections }) =>
       sections.map((section) => ({ law, lawTitle: title, ...section })),
     )
-    .filter((summary) => citedKeys.has(getSectionKey(summary)))
+    .filter((summary) => citedKeys.has(formatSectionCitation(summary)))
     .sort(compareSummaries);
 }

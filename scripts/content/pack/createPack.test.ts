@@ -1,5 +1,5 @@
+import { formatSectionCitation } from '../../../src/domain/legalReference';
 import type { Question } from '../../../src/schemas/question';
-import { getSectionKey } from '../source/citedSections';
 import type { SourceQuestion } from '../source/schemas';
 import {
   createBlueprintTopic,
@@ -61,7 +61,7 @@ test('sorts legal summaries by relevance, law name and section number', () => {
     ],
   });
 
-  expect(createPack(content, 'FULL').legalSummaries.map(getSectionKey)).toEqual(expected);
+  expect(createPack(content, 'FULL').legalSummaries.map(formatSectionCitation)).toEqual(expected);
 });
 
 describe('the free pack', () => {
@@ -92,6 +92,6 @@ describe('the free pack', () => {
   });
 
   test('has only the legal summaries of its questions', () => {
-    expect(pack.legalSummaries.map(getSectionKey)).toEqual(['§ 20 BBiG']);
+    expect(pack.legalSummaries.map(formatSectionCitation)).toEqual(['§ 20 BBiG']);
   });
 });

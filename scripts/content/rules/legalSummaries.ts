@@ -1,5 +1,6 @@
+import { formatSectionCitation } from '../../../src/domain/legalReference';
 import { createError, type Finding, type SourceLocation } from '../finding';
-import { getCitedSectionKeys, getSectionKey } from '../source/citedSections';
+import { getCitedSectionKeys } from '../source/citedSections';
 import { type Content, listQuestions } from '../source/content';
 import { listLegalSummaryTexts } from '../source/listTexts';
 import { countWords } from '../text/words';
@@ -11,7 +12,7 @@ const WORD_COUNT = { min: 30, max: 120 };
 function listSummarizedSections({ laws }: Content): { key: string; location: SourceLocation }[] {
   return laws.flatMap(({ file, law, sections }) =>
     sections.map(({ section }) => ({
-      key: getSectionKey({ section, law }),
+      key: formatSectionCitation({ section, law }),
       location: { file, entry: section },
     })),
   );

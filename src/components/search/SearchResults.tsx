@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { formatSectionCitation } from '../../domain/catalog';
+import { formatSectionCitation } from '../../domain/legalReference';
 import type { SearchResult } from '../../domain/search';
 import { LockedContentNotice } from '../content/LockedContentNotice';
 import { EmptyState } from '../ui/EmptyState';

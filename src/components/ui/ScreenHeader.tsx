@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useCloseScreen } from '../../hooks/useAppNavigation';
 import { IconButton } from './IconButton';
 import { Column, Row } from './Layout';
 import { COMPACT_FONT_SCALE, Text } from './Text';
@@ -34,13 +34,12 @@ function TitleBlock({
 
 export function BackButton({ kind = 'back' }: { kind?: 'back' | 'close' }): ReactNode {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
+  const closeScreen = useCloseScreen();
   return (
     <IconButton
       icon={kind === 'back' ? 'chevron-back' : 'close'}
       label={t(`common.${kind}`)}
-      // Without the focus check, a double tap would also close the screen below.
-      onPress={() => navigation.isFocused() && navigation.goBack()}
+      onPress={closeScreen}
     />
   );
 }
