@@ -3,7 +3,7 @@ import type { Field } from '../schemas/question';
 import { toDayNumber } from './localDate';
 import { scheduleReview, type Memory } from './reviewSchedule';
 
-export const ACCURACY_WINDOW = 200;
+const ACCURACY_WINDOW = 200;
 export const TREND_LENGTH = 10;
 
 /** The `…Day` values are day numbers (see `toDayNumber`). */
@@ -22,7 +22,7 @@ export interface QuestionState {
 /** Keyed by question ID; a question without an attempt has no entry. */
 export type QuestionStates = Record<string, QuestionState>;
 
-export interface TrendEntry {
+interface TrendEntry {
   sessionId: string;
   answeredCount: number;
   correctCount: number;

@@ -14,7 +14,7 @@ export const GRADE_SCALE: readonly { grade: Grade; minScore: number }[] = [
 ];
 
 /** Returns the distinct keys or digits of an MC or NUMBERS answer. */
-export function getChosenKeys(answer: Answer): string[] {
+function getChosenKeys(answer: Answer): string[] {
   return [...new Set(answer.filter((key) => key !== ''))];
 }
 

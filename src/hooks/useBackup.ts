@@ -10,10 +10,10 @@ import { toLocalDate } from '../domain/localDate';
 import type { Backup } from '../schemas/backup';
 import { useServices, useStores } from './useStores';
 
-export type BackupFailure = BackupProblem | 'exportFailed' | 'readFailed' | 'writeFailed';
+type BackupFailure = BackupProblem | 'exportFailed' | 'readFailed' | 'writeFailed';
 type BackupStep = 'exporting' | 'reading' | 'importing';
 
-export type BackupState =
+type BackupState =
   | { status: 'idle' | 'imported' }
   | { status: 'busy'; step: BackupStep }
   | { status: 'preview'; backup: Backup }

@@ -45,7 +45,6 @@ export type Question = z.infer<typeof questionShapeSchema>;
 export type Field = Question['field'];
 export type QuestionType = Question['type'];
 export type Option = z.infer<typeof optionSchema>;
-export type Gap = z.infer<typeof gapSchema>;
 
 function isSolvable({ type, options, correct, gaps, stem }: Question): boolean {
   if (type === 'CLOZE') {

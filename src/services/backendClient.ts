@@ -26,12 +26,12 @@ export function isBackendError(error: unknown, reason: BackendError['reason']): 
   return error instanceof BackendError && error.reason === reason;
 }
 
-export interface ByteRange {
+interface ByteRange {
   offset: number;
   byteCount: number;
 }
 
-export type PackRangeReply =
+type PackRangeReply =
   /** 206: between 1 and `byteCount` bytes, starting at `offset`. */
   | { kind: 'partial'; bytes: Uint8Array }
   /** 200: the server ignored the Range header and sent the whole file. */

@@ -5,7 +5,7 @@ import type { Services } from '../services/services';
 import { APP_KEYS, UNREADABLE_KEY_PREFIX } from './keys';
 import { createWriteQueue } from './writeQueue';
 
-export const STORAGE_VERSION = 1;
+const STORAGE_VERSION = 1;
 
 export class NewerStorageVersionError extends Error {}
 

@@ -40,7 +40,7 @@ export interface Progress extends ProgressValues, StoredSimulations {
 }
 
 /** The storage of one generation. */
-export interface ProgressRepository {
+interface ProgressRepository {
   attemptLog: AttemptLog;
   simulations: SimulationRepository;
   saveValue<Name extends keyof ProgressValues>(name: Name, value: ProgressValues[Name]): void;

@@ -14,7 +14,7 @@ import type { Services } from '../services/services';
 import type { DeviceStorage } from '../storage/deviceStorage';
 import { APP_KEYS } from '../storage/keys';
 
-export type DownloadFailure = PackError['reason'] | 'network' | 'refused' | 'server';
+type DownloadFailure = PackError['reason'] | 'network' | 'refused' | 'server';
 type InstallResult = DownloadFailure | 'installed' | 'deferred';
 
 export type DownloadState =

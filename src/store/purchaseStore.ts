@@ -6,8 +6,7 @@ import { BillingError, type StorePurchase } from '../services/billing';
 import type { Services } from '../services/services';
 import type { EntitlementStore } from './entitlementStore';
 
-export type Offer =
-  { status: 'loading' | 'offline' | 'unavailable' } | { status: 'ready'; price: string };
+type Offer = { status: 'loading' | 'offline' | 'unavailable' } | { status: 'ready'; price: string };
 
 export type PurchaseStatus =
   | 'idle'

@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-export interface Toast {
+interface Toast {
   message: string;
   action?: { label: string; onPress(): void };
 }

@@ -45,7 +45,7 @@ function listSyntaxErrors(document: Document): { offset: number; message: string
 }
 
 /** Parses and validates `text`. `file` only labels the findings. */
-export function parseYaml<Data>(
+function parseYaml<Data>(
   text: string,
   file: string,
   schema: z.ZodMiniType<Data>,
