@@ -19,7 +19,7 @@ export const installedPackSchema = z.extend(packMetadataSchema, {
 
 export const updateCheckSchema = z.object({
   checkedAt: z.iso.datetime(),
-  /** Null if no update is waiting. */
+  /** The backend's newest pack. Null after a failed check, or once that pack needs no retry. */
   latestPack: z.nullable(packMetadataSchema),
 });
 

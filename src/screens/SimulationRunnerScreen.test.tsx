@@ -22,7 +22,7 @@ const freePack = createPack([
 ]);
 let services;
 
-async function passSeconds(seconds) {
+async function advanceClock(seconds) {
   services.clock.advanceSeconds(seconds);
   await advanceTimers();
 }
@@ -48,7 +48,7 @@ test('a tick re-renders only the clock', async () => {
     screen.UNSAFE_root.findAll(({ type }) => type === 'Text').map(({ props }) => props);
   await advanceTimers(1000);
   const previousProps = new Set(getTextProps());
-  await passSeconds(5);
+  await advanceClock(5);
   expect(
     getTextProps()
       .filter((props) => !previousProps.has(props))
@@ -57,21 +57,21 @@ test('a tick re-renders only the clock', async () => {
 });
 
 test('the clock has the warning colour for the last 10 %', async () => {
-  await passSeconds(1350);
+  await advanceClock(1350);
   expect(screen.getByRole('timer')).toHaveStyle({ color: COLOR_SCHEMES.dark.warning });
 });
 
 test('going to the background pauses and hides the task', async () => {
   await changeAppState('background');
-  await passSeconds(600);
+  await advanceClock(600);
   expect(screen.getByText(/25:00 left/)).toBeOnTheScreen();
   expect(screen.queryByText('Fragetext numbers')).toBeNull();
 });
 
 test('the back gesture pauses and returns to Home', async () => {
-  await passSeconds(60);
+  await advanceClock(60);
   await performBackGesture();
-  await passSeconds(600);
+  await advanceClock(600);
   expect(screen.getByLabelText('Home')).toBeSelected();
   expect(screen.getByRole('button', { name: /^Continue.*24:00 left/ })).toBeOnTheScreen();
 });
@@ -101,7 +101,7 @@ test.each([
   ['submit dialog', openSubmitDialog],
 ])('the session expires while the %s is open', async (_name, openOverlay) => {
   await openOverlay();
-  await passSeconds(1500);
+  await advanceClock(1500);
   await advanceTimers();
   expect(screen.getByText('Time is up')).toBeOnTheScreen();
 });

@@ -4,7 +4,7 @@ import type { KeyValueStore } from '../services/services';
 import { ATTEMPTS_PER_CHUNK } from './attemptLog';
 import { getProgressKeys, parseGeneration } from './keys';
 
-/** Returns the newest committed generation. Only key names count, so no value can mislead it. */
+/** Returns the newest committed generation. It reads no value, so a corrupt one has no effect. */
 export function findActiveGeneration(storedKeys: readonly string[]): number {
   const generations = new Set(storedKeys.flatMap((key) => parseGeneration(key) ?? []));
   const committed = [...generations].filter((generation) =>
@@ -17,9 +17,10 @@ export async function deleteOtherGenerations(
   keyValueStore: KeyValueStore,
   activeGeneration: number,
 ): Promise<void> {
-  const staleKeys = (await keyValueStore.getAllKeys()).filter(
-    (key) => (parseGeneration(key) ?? activeGeneration) !== activeGeneration,
-  );
+  const staleKeys = (await keyValueStore.getAllKeys()).filter((key) => {
+    const generation = parseGeneration(key);
+    return generation !== null && generation !== activeGeneration;
+  });
   if (staleKeys.length > 0) await keyValueStore.multiRemove(staleKeys);
 }
 

@@ -8,7 +8,7 @@ import type { StorageServices } from './deviceStorage';
 const SNAPSHOT_REVISION = 1;
 const CHECKSUM_LENGTH = 64;
 
-/** A cache that spares the launch from reading old attempts and finished simulations. */
+/** A cache that lets the launch skip old attempts and finished simulations. */
 export interface Snapshot {
   /** The last attempt that `summary` includes. */
   logPosition: LogPosition | null;

@@ -35,12 +35,12 @@ interface InstallOptions {
   credential: string;
   /** Fetched from the backend if omitted. */
   metadata?: PackMetadata;
-  /** Asked after the download. If it returns false, the file is kept for a later call. */
+  /** Called after the download. If it returns false, the file is kept for a later call. */
   canInstall?(): boolean;
 }
 
 export interface ContentStore extends StoreApi<ContentState> {
-  /** Resolves to `deferred` while another download is running, or if `canInstall` says no. */
+  /** Resolves to `deferred` during another download, or if `canInstall` returns false. */
   installFullPack(options: InstallOptions): Promise<InstallResult>;
   uninstallFullPack(): Promise<void>;
 }

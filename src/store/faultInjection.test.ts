@@ -108,6 +108,7 @@ test('no acknowledged answer is lost or counted twice under kills and failed wri
         keyValueStore.scheduleFault(fault);
         const nextModel = await ACTIONS[actionName](app, model, `token-${index}`);
         await app.flushWrites();
+        // Retries the write that the fault may have rejected.
         await app.flushWrites();
 
         // The action that a kill interrupts is unacknowledged: it applies fully or not at all.

@@ -11,7 +11,7 @@ import type { Services } from '../services/services';
 import type { ContentStore } from './contentStore';
 import type { ProgressStore } from './progressStore';
 
-/** With rounding and one tick of delay, a kill gives back less than 5 seconds. */
+/** With rounding and one tick of delay, the stored `remainingSec` is less than 5 seconds stale. */
 const CHECKPOINT_INTERVAL_SEC = 3;
 
 /** Runs the open simulation. Its own state is only the countdown, so a tick notifies only clocks. */

@@ -32,6 +32,7 @@ export function createPack(content: Content, tier: Pack['tier']): Pack {
     topics: createTopics(content, questions),
     legalSummaries: createLegalSummaries(content.laws, questions),
   };
+  // Otherwise the `n` of an escaped line break would join the following word.
   const packText = JSON.stringify(pack).replaceAll('\\n', ' ');
   return { ...pack, hyphenatedWords: listHyphenatedWords(packText) };
 }

@@ -3,7 +3,7 @@ import { type Content, getFilledStem, listAnswerTexts, listQuestions } from '../
 import { listScenarioTexts, listTexts, type TextKind } from '../source/listTexts';
 import { splitSentences } from '../text/sentences';
 import { findSimilarPairs } from '../text/similarity';
-import { countWords, normalizeText } from '../text/words';
+import { countWords, normalizeWords } from '../text/words';
 import { findDuplicates } from './findDuplicates';
 
 const NEAR_DUPLICATE_SIMILARITY = 0.5;
@@ -46,7 +46,7 @@ export function checkSimilarScenarios({ topics }: Content): Finding[] {
 export function checkEqualOptionSets(content: Content): Finding[] {
   const contexts = listQuestions(content).filter(({ question }) => question.type !== 'CLOZE');
   const pairs = findDuplicates(contexts, ({ question }) =>
-    listAnswerTexts(question).map(normalizeText).sort().join('\n'),
+    listAnswerTexts(question).map(normalizeWords).sort().join('\n'),
   );
   return pairs.map(({ original, duplicate }) =>
     createError(
@@ -63,7 +63,7 @@ export function checkRepeatedSentences(content: Content): Finding[] {
       .filter((sentence) => countWords(sentence) >= MIN_UNIQUE_WORD_COUNTS[kind])
       .map((sentence) => ({ sentence, location })),
   );
-  const pairs = findDuplicates(sentences, ({ sentence }) => normalizeText(sentence));
+  const pairs = findDuplicates(sentences, ({ sentence }) => normalizeWords(sentence));
   return pairs.map(({ original, duplicate }) => {
     const message = `"${duplicate.sentence}" also occurs in ${formatLocation(original.location)}`;
     return createError('repeated-sentence', duplicate.location, message);

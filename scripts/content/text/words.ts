@@ -8,7 +8,7 @@ export function tokenizeText(text: string): string[] {
   return text.toLowerCase().match(/[\p{L}\d]+/gu) ?? [];
 }
 
-export function normalizeText(text: string): string {
+export function normalizeWords(text: string): string {
   return tokenizeText(text).join(' ');
 }
 

@@ -18,7 +18,7 @@ interface PreviewCardProps {
   onPress(): void;
 }
 
-/** A list entry that opens a question, a topic or a legal summary. */
+/** A list entry that opens a question, a reviewed task, a topic or a legal summary. */
 export function PreviewCard(props: PreviewCardProps): ReactNode {
   const { caption, captionColor = 'primaryText', text, leading, action, onPress } = props;
   return (

@@ -44,7 +44,7 @@ export function TopicRow({ topic, subtitle }: TopicRowProps): ReactNode {
       <IconButton
         icon="play"
         color={field}
-        label={t('topics.practiseNamed', { title })}
+        label={t('topics.practiseTopic', { title })}
         onPress={() => startUnsolvedFirst(questions)}
       />
     </Row>

@@ -15,7 +15,7 @@ import { SectionLabel } from '../ui/Section';
 import { Text } from '../ui/Text';
 import { ReadinessGoals } from './ReadinessGoals';
 
-function describeWhatIsMissing(readiness: Readiness, attemptCount: number, t: TFunction): string {
+function describeMissingGoals(readiness: Readiness, attemptCount: number, t: TFunction): string {
   if (readiness.level === 'ready') return t('readiness.allGoalsMet');
   if (readiness.level === 'notEnoughData') {
     return t('readiness.answersNeeded', { count: MIN_ATTEMPTS_FOR_READINESS - attemptCount });
@@ -62,7 +62,7 @@ export function ReadinessCard({
           <SectionLabel>{t('readiness.question')}</SectionLabel>
           <Text variant="heading">{t(`readiness.levels.${readiness.level}`)}</Text>
           <Text variant="small" color="textSubdued">
-            {describeWhatIsMissing(readiness, attemptCount, t)}
+            {describeMissingGoals(readiness, attemptCount, t)}
           </Text>
         </>
       }

@@ -14,7 +14,7 @@ interface PlanAdviceProps {
   onAdjust?(): void;
 }
 
-/** The one most pressing remark about the plan, if there is any. */
+/** Shows the notice with the highest priority that applies to `plan`, if any. */
 export function PlanAdvice({ plan, onAdjust }: PlanAdviceProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();

@@ -21,7 +21,7 @@ export function PlanButton({
       <Button
         variant="secondary"
         icon="add"
-        label={t('plan.goOn')}
+        label={t('plan.startExtraSet')}
         onPress={() => startItems(selectExtraItems(plan.input))}
       />
     );

@@ -62,7 +62,7 @@ export function ReminderCard(): ReactNode {
     return () => subscription.remove();
   }, [isDenied, isEnabled, reminderScheduler]);
 
-  async function switchReminder(shouldEnable: boolean): Promise<void> {
+  async function setReminderEnabled(shouldEnable: boolean): Promise<void> {
     const text = t('reminder.notification', { returnObjects: true });
     const isGranted = shouldEnable && (await reminderScheduler.requestPermission(text));
     setIsDenied(shouldEnable && !isGranted);
@@ -78,7 +78,7 @@ export function ReminderCard(): ReactNode {
           title={t('reminder.title')}
           subtitle={t('reminder.description')}
           isOn={isActive}
-          onChange={switchReminder}
+          onChange={setReminderEnabled}
         />
         {isActive && <ReminderTimeRow />}
       </ListCard>

@@ -57,8 +57,11 @@ export function PracticeQuestion(props: PracticeQuestionProps): ReactNode {
     Keyboard.dismiss();
     void practice.checkAnswer(question, answer);
     if (!settings.getState().isHapticsEnabled) return;
-    const { Success, Error } = NotificationFeedbackType;
-    void notificationAsync(isAnswerCorrect(question, answer) ? Success : Error);
+    void notificationAsync(
+      isAnswerCorrect(question, answer)
+        ? NotificationFeedbackType.Success
+        : NotificationFeedbackType.Error,
+    );
   }
 
   const footer = attempt ? (

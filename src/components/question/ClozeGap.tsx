@@ -70,7 +70,7 @@ function DropdownGap({ label, value, choices, context, onChange }: DropdownGapPr
   );
 }
 
-const REVEALED_GAP_LOOKS = {
+const REVEALED_GAP_VARIANTS = {
   correctGap: { tone: 'success', icon: 'checkmark-circle' },
   wrongGap: { tone: 'error', icon: 'close-circle' },
   gapSolution: { tone: 'success', icon: 'arrow-forward' },
@@ -80,11 +80,11 @@ export function RevealedGap({
   kind,
   text,
 }: {
-  kind: keyof typeof REVEALED_GAP_LOOKS;
+  kind: keyof typeof REVEALED_GAP_VARIANTS;
   text: string;
 }): ReactNode {
   const { t } = useTranslation();
-  const { tone, icon } = REVEALED_GAP_LOOKS[kind];
+  const { tone, icon } = REVEALED_GAP_VARIANTS[kind];
   return (
     <View
       accessible

@@ -64,8 +64,12 @@ export function DialogPanel(props: DialogProps): ReactNode {
 }
 
 export function Dialog(props: DialogProps): ReactNode {
+  function cancelUnlessBusy(): void {
+    if (!props.isBusy) props.onCancel();
+  }
+
   return (
-    <Overlay label={props.title} onClose={() => !props.isBusy && props.onCancel()}>
+    <Overlay label={props.title} onClose={cancelUnlessBusy}>
       <DialogPanel {...props} />
     </Overlay>
   );

@@ -18,7 +18,7 @@ interface SwitchRowProps {
   onChange(isOn: boolean): void;
 }
 
-/** The whole row is the switch, for the thumb and for the screen reader. */
+/** The whole row is the switch, both as touch target and for the screen reader. */
 export function SwitchRow({ icon, title, subtitle, isOn, onChange }: SwitchRowProps): ReactNode {
   const styles = useStyles();
   const thumbPosition = useAnimatedStyle(() => ({

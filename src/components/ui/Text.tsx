@@ -5,7 +5,7 @@ import { TYPOGRAPHY, type ColorName } from '../../constants/theme';
 import type { Hyphenator } from '../../domain/hyphenation';
 import { useColors } from '../../hooks/useTheme';
 
-/** The scale limit for a number inside a shape of fixed size, such as a ring or a tile. */
+/** The font scale limit for text that cannot scroll or grow, as in a header, footer or tile. */
 export const COMPACT_FONT_SCALE = 1.3;
 
 export const HyphenatorContext = createContext<Hyphenator>((text) => text);

@@ -71,7 +71,7 @@ export const homeTexts = {
     today: 'Heute',
     start_one: 'Heute lernen · {{count}} Frage',
     start_other: 'Heute lernen · {{count}} Fragen',
-    goOn: 'Weiterlernen',
+    startExtraSet: 'Weiterlernen',
     progress: 'Heute {{doneCount}} von {{totalCount}} Fragen',
     minutesLeft: 'Noch etwa {{minutes}} Minuten',
     finished: 'Tagesziel geschafft',

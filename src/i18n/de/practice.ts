@@ -108,7 +108,7 @@ export const practiceTexts = {
     progress: 'Dein Stand',
     weakest: 'Schwächste Themen',
     practise: 'Üben',
-    practiseNamed: '{{title}} üben',
+    practiseTopic: '{{title}} üben',
     practiseMixed_one: 'Gemischt üben · {{count}} Frage',
     practiseMixed_other: 'Gemischt üben · {{count}} Fragen',
   },

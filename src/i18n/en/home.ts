@@ -73,7 +73,7 @@ export const homeTexts: typeof germanTexts = {
     today: 'Today',
     start_one: 'Study today · {{count}} question',
     start_other: 'Study today · {{count}} questions',
-    goOn: 'Keep going',
+    startExtraSet: 'Keep going',
     progress: '{{doneCount}} of {{totalCount}} questions today',
     minutesLeft: 'About {{minutes}} minutes left',
     finished: 'Done for today',

@@ -109,7 +109,7 @@ export const practiceTexts: typeof germanTexts = {
     progress: 'Your progress',
     weakest: 'Weakest topics',
     practise: 'Practise',
-    practiseNamed: 'Practise {{title}}',
+    practiseTopic: 'Practise {{title}}',
     practiseMixed_one: 'Mixed practice · {{count}} question',
     practiseMixed_other: 'Mixed practice · {{count}} questions',
   },
