@@ -52,9 +52,13 @@ test.each([
   expect(screen.getByText(expectedText)).toBeOnTheScreen();
 });
 
-test('an exhausted free tier can still go on', async () => {
+test('an exhausted free tier shows a notice', async () => {
   await renderApp(undefined, (stores) => practiseQuestions(stores, questions));
   expect(screen.getByText('All free questions answered')).toBeOnTheScreen();
+});
+
+test('an exhausted free tier offers an extra set', async () => {
+  await renderApp(undefined, (stores) => practiseQuestions(stores, questions));
   await pressControl('Keep going');
   expect(screen.getByText('Question 1 of 10')).toBeOnTheScreen();
 });

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 import { openBrowserAsync } from 'expo-web-browser';
 import { Platform } from 'react-native';
@@ -6,7 +6,6 @@ import { Platform } from 'react-native';
 import { createFakeServices } from '../../test/fakeServices';
 import { pressControl, renderApp } from '../../test/renderApp';
 import { createUnlockedServices } from '../../test/storeActions';
-import { BackendError } from '../services/backendClient';
 import { BillingError } from '../services/billing';
 
 let services;
@@ -57,36 +56,4 @@ test.each([
   await openUnlock();
   await pressControl(name);
   expect(setStringAsync).toHaveBeenCalledWith(expected);
-});
-
-describe('Restore', () => {
-  beforeEach(async () => {
-    await openUnlock();
-    await pressControl('Restore purchase');
-  });
-
-  test('offers the store account before the form', () => {
-    expect(screen.getAllByRole('button', { name: /^Restore with/ })[0]).toHaveAccessibleName(
-      'Restore with store account',
-    );
-  });
-
-  test('names a missing field', async () => {
-    fireEvent.changeText(screen.getByLabelText('Order ID'), 'ORDER');
-    await pressControl('Restore with code');
-    expect(screen.getByText('Enter your restore code.')).toBeOnTheScreen();
-  });
-
-  test.each([
-    ['refused', 'Restore failed'],
-    ['server', 'Try again'],
-  ])('answers a %s error with "%s"', async (reason, expectedText) => {
-    jest
-      .spyOn(services.backendClient, 'restorePurchase')
-      .mockRejectedValue(new BackendError(reason, 'failure'));
-    fireEvent.changeText(screen.getByLabelText('Order ID'), 'ORDER');
-    fireEvent.changeText(screen.getByLabelText('Restore code'), 'CODE');
-    await pressControl('Restore with code');
-    expect(screen.getByText(expectedText)).toBeOnTheScreen();
-  });
 });

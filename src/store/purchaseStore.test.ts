@@ -38,9 +38,15 @@ describe('buying', () => {
     expect(getQuestionCount(app)).toBe(1000);
   });
 
-  test('opens the store once for a double tap, and not again once unlocked', async () => {
+  test('opens the store once for a double tap', async () => {
     const buy = jest.spyOn(services.billing, 'buy');
     await Promise.all([app.purchase.buyFullVersion(), app.purchase.buyFullVersion()]);
+    expect(buy).toHaveBeenCalledTimes(1);
+  });
+
+  test('does not open the store again once unlocked', async () => {
+    const buy = jest.spyOn(services.billing, 'buy');
+    await app.purchase.buyFullVersion();
     await app.purchase.buyFullVersion();
     expect(buy).toHaveBeenCalledTimes(1);
   });
