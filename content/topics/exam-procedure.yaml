@@ -132,7 +132,7 @@ questions:
       - text: 'Es gilt der günstigere Wert von 54 Punkten, also „ausreichend“.'
         rationale: 'Eine Regel, nach der im Zweifel die bessere Bewertung zählt, enthält das Gesetz nicht.'
       - text: 'Ein vorab bestimmtes drittes Mitglied bewertet die Arbeit.'
-        rationale: 'Das geschieht erst bei mehr als zehn Prozent der erreichbaren Punkte, hier also bei mehr als zehn Punkten Abstand.'
+        rationale: 'Das geschieht erst bei einer Abweichung von mehr als zehn Prozent der erreichbaren Punkte, hier also bei mehr als zehn Punkten Abstand.'
       - text: 'Der gesamte Ausschuss stimmt über die Bewertung ab.'
         rationale: 'Auch wenn eine Notengrenze zwischen den Bewertungen liegt, geht die Arbeit nicht an den Ausschuss zurück.'
     explanation: 'Bewerten zwei Mitglieder eine Leistung unabhängig voneinander, kommt es auf den Abstand an. Beträgt er nicht mehr als zehn Prozent der erreichbaren Punkte, zählt der Durchschnitt. Zehn von 100 Punkten liegen genau auf dieser Grenze, sodass sich 49 Punkte ergeben. Dass die beiden Bewertungen verschiedenen Noten entsprechen, spielt keine Rolle. Erst bei größerem Abstand entscheidet ein vorab bestimmtes weiteres Mitglied.'

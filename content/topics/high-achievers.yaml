@@ -108,7 +108,7 @@ questions:
     options:
       - text: 'Der Betrieb darf die Vermittlung trotz Gorans Begabung ablehnen.'
         correct: true
-      - text: 'Goran muss auch bei dringendem betrieblichem Bedarf einverstanden sein.'
+      - text: 'Auch bei dringendem betrieblichem Bedarf ist Gorans Einverständnis nötig.'
         correct: true
       - text: 'Der Betrieb muss mindestens eine der vorgesehenen Zusatzqualifikationen anbieten.'
         rationale: 'Die Ausbildungsordnung eröffnet eine Möglichkeit, ohne den Betrieb zu einem Angebot zu verpflichten.'

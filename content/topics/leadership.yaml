@@ -94,7 +94,7 @@ questions:
       - text: 'Bei diesem Stil ist die Arbeitsmenge meist geringer als bei Laissez-faire.'
         rationale: 'Am wenigsten leisten Gruppen typischerweise beim Laissez-faire-Stil, dem Ziele und Lenkung fehlen.'
       - text: 'Ihre klaren Vorgaben entsprechen Management by Objectives.'
-        rationale: 'Beim Führen mit Zielen wählen die Auszubildenden den Weg selbst; Frau Radtke schreibt gerade ihn vor.'
+        rationale: 'Beim Führen mit Zielen wählen die Auszubildenden den Weg selbst; genau diesen Weg schreibt Frau Radtke vor.'
       - text: 'Ihr sofortiges Reagieren kennzeichnet den situativen Stil.'
         rationale: 'Situativ führt, wer den Stil an Person und Aufgabe anpasst; sie behandelt alle gleich.'
       - text: 'Bei diesem Stil sind Spannungen in der Gruppe seltener als beim kooperativen.'

@@ -137,7 +137,7 @@ questions:
         rationale: 'Damit verliert er den Anblick der Pflanzen, die er später mit den Augen bestimmen muss.'
       - text: 'Sie testen auch die anderen und beschränken sich bei jedem auf den stärksten Kanal.'
         rationale: 'Die Festlegung auf einen Kanal bringt keinen belegten Vorteil und verschenkt die übrigen Sinne.'
-      - text: 'Sie lassen ihn Steckbriefe lesen, während Sie weitere Merkmale erzählen.'
+      - text: 'Sie lassen ihn Steckbriefe lesen, während Sie weitere Merkmale erläutern.'
         rationale: 'Zwei verschiedene Texte zur selben Zeit stören einander, statt sich zu ergänzen.'
       - text: 'Sie prüfen seinen Lernerfolg anhand vorgelesener Beschreibungen statt an Zweigen.'
         rationale: 'Die Kontrolle muss zum Lernziel passen, und das ist das Bestimmen echter Gehölze.'

@@ -215,12 +215,12 @@ questions:
       - text: 'Ein 22-jähriger Ausbildungsuchender mit Schulabschluss, dem es noch an Ausdauer und Zuverlässigkeit fehlt'
         correct: true
       - text: 'Eine sozial benachteiligte 19-Jährige ohne Schulabschluss, die statt einer Ausbildung den direkten Einstieg in eine Bürotätigkeit sucht'
-        rationale: 'Die EQ steht Ausbildungsuchenden offen und dient nicht dem Einstieg in eine ungelernte Tätigkeit.'
+        rationale: 'Die Einstiegsqualifizierung steht Ausbildungsuchenden offen und dient nicht dem Einstieg in eine ungelernte Tätigkeit.'
       - text: 'Ein lernbeeinträchtigter Auszubildender der Klinik, der begleitend zum ersten Ausbildungsjahr Grundlagen nachholen soll'
         rationale: 'Er hat bereits einen Ausbildungsplatz, für ihn kommt die Assistierte Ausbildung in Betracht.'
       - text: 'Eine arbeitslos gemeldete Bürokauffrau, die sich nach langer Familienzeit wieder einarbeiten möchte'
         rationale: 'Sie sucht Arbeit im erlernten Beruf und braucht dafür eine Weiterbildung statt einer Ausbildungsvorbereitung.'
-    explanation: 'Die EQ ist eine Brücke in die Ausbildung. Förderungsfähig sind drei Gruppen: gemeldete Bewerber, die aus individuellen Gründen schwer zu vermitteln und auch nach der Nachvermittlung unversorgt sind, Ausbildungsuchende ohne volle Ausbildungsreife sowie lernbeeinträchtigte und sozial benachteiligte Ausbildungsuchende. Ein Schulabschluss steht dem nicht entgegen. Wer keine Ausbildung sucht oder schon eine absolviert, gehört trotz Unterstützungsbedarf nicht dazu.'
+    explanation: 'Die Einstiegsqualifizierung ist eine Brücke in die Ausbildung. Förderungsfähig sind drei Gruppen: gemeldete Bewerber, die aus individuellen Gründen schwer zu vermitteln und auch nach der Nachvermittlung unversorgt sind, Ausbildungsuchende ohne volle Ausbildungsreife sowie lernbeeinträchtigte und sozial benachteiligte Ausbildungsuchende. Ein Schulabschluss steht dem nicht entgegen. Wer keine Ausbildung sucht oder schon eine absolviert, gehört trotz Unterstützungsbedarf nicht dazu.'
     legalRefs: ['§ 54a Abs. 4 SGB III']
 
   - id: pre-vocational-programs-10

@@ -344,7 +344,7 @@ questions:
         correct: true
       - text: '„Neuanschaffungen stimmt. Und Sie meinten sicher steigende Preise?“'
         correct: true
-      - text: '„Neuanschaffungen stimmt, das andere nicht. Rechnen Sie es an einem Sofa durch.“'
+      - text: '„Neuanschaffungen stimmt, das andere nicht. Rechnen Sie es am Beispiel eines Sofas durch.“'
         rationale: 'Die Rückmeldung ist klar und sachlich, und die Berichtigung bleibt Carlottas eigene Leistung.'
       - text: '„Welche Preise meinen Sie, wie wirken sie, und was heißt das für den Beitrag?“'
         correct: true

@@ -200,7 +200,7 @@ questions:
       - text: '„… stets zu unserer vollen Zufriedenheit.“'
         rationale: 'Das bedeutet „gut“ und ließe sich nur auf den letzten Abschnitt oder die Kammerprüfung stützen.'
       - text: '„… zu unserer Zufriedenheit.“'
-        rationale: 'Ohne Zusatz steht die Formel für „ausreichend“, was er nur in einem Abschnitt war.'
+        rationale: 'Ohne Zusatz steht die Formel für „ausreichend“; so wurde er nur in einem Abschnitt beurteilt.'
       - text: '„… im Großen und Ganzen zu unserer Zufriedenheit.“'
         rationale: 'Das klingt nach einem Durchschnitt mit Schwankungen, wird aber als „mangelhaft“ gelesen.'
     explanation: 'Das Zeugnis gibt die betriebliche Leistung der gesamten Ausbildung wieder. Vier der sechs Beurteilungen lauten auf 3, die beiden Abweichungen gleichen sich aus. Das Gesamtbild ist „befriedigend“, und dafür steht „zu unserer vollen Zufriedenheit“. Die Steigerung am Schluss können Sie zusätzlich würdigen. Die Note der Kammerprüfung bewertet eine andere Leistung und ersetzt die Beurteilungen nicht.'
