@@ -1,6 +1,6 @@
 import type { OpenSimulation } from '../schemas/progress';
 import { FIELDS, type Field, type Question } from '../schemas/question';
-import { groupBy, sumBy } from './collections';
+import { groupBy } from './collections';
 import {
   apportionByExamWeight,
   countByField,
