@@ -6,7 +6,7 @@ summary:
   - 'Üben: Probeprüfungen bilden Inhalte, Aufgabenformen und Zeiten der echten Prüfung ab. Abrufen aus dem Gedächtnis festigt mehr als erneutes Lesen. Operatoren wie Nennen, Erläutern und Beurteilen bestimmen die Tiefe der Antwort.'
   - 'Prüfungsangst: Vermeiden entlastet kurz und erhält die Angst. Schrittweise Gewöhnung und bewältigte Pannen bauen sie ab.'
   - 'Freistellung: Frei sind die Prüfungszeit und der Arbeitstag unmittelbar vor der schriftlichen Abschlussprüfung, auch für Volljährige. Pausen und Wege zwischen Prüfungsort und Betrieb werden angerechnet.'
-  - 'Kosten: Erforderliche Werkzeuge und Werkstoffe stellt der Betrieb kostenlos.'
+  - 'Kosten: Erforderliche Werkzeuge und Werkstoffe stellt der Betrieb kostenlos. Für freiwillige Vorbereitungskurse schuldet er nach dem BBiG weder Gebühr noch Freistellung.'
   - 'Mündliche Ergänzungsprüfung: Sie kann ein knappes Scheitern abwenden. Das bisherige Ergebnis zählt dabei doppelt.'
 scenarios:
   bookshop-first-exams: 'Sie bilden in der Buchhandlung Zaunkönig zum ersten Mal aus. Sofia ist im zweiten Ausbildungsjahr und hat die Einladung zur Zwischenprüfung erhalten. Stefan legt in sechs Monaten die Abschlussprüfung als Buchhändler ab. In seiner Berufsschulklasse ist viel Unterricht ausgefallen, und auch im Betrieb sind Sie mit dem Ausbildungsplan im Rückstand. Dafür hat er Ihr Antiquariat für Seekarten gründlich kennengelernt, das Sie zusätzlich in den Plan aufgenommen haben.'
@@ -26,13 +26,13 @@ questions:
         correct: true
       - text: 'Er liest das Kapitel zweimal konzentriert und markiert dabei die Kernaussagen.'
         rationale: 'Erneutes Lesen macht den Text vertraut, übt aber nicht, ihn ohne Vorlage abzurufen.'
-      - text: 'Er überträgt die Merksätze aus dem Buch von Hand auf farbige Karten.'
-        rationale: 'Beim Abschreiben liegt die Antwort vor ihm; nützlich würden die Karten erst beim Abfragen.'
+      - text: 'Er geht das Kapitel durch und schreibt dabei von Hand eine eigene Zusammenfassung.'
+        rationale: 'Zusammenfassen hilft beim Verstehen, doch mit dem Text vor Augen übt er das Erinnern nicht.'
       - text: 'Er hört das Kapitel als Aufnahme und liest dabei im Buch mit.'
         rationale: 'Auch über zwei Sinne nimmt er den Stoff bloß ein weiteres Mal auf.'
       - text: 'Er liest frühere Prüfungsaufgaben zusammen mit ihren Musterlösungen durch.'
         rationale: 'Mit der Lösung vor Augen erkennt er Richtiges wieder, ohne es selbst hervorzubringen.'
-    explanation: 'Wer verstandenen Stoff aus dem Gedächtnis abruft, behält ihn länger als durch erneutes Lesen, Hören oder Abschreiben. Das nennt man Testeffekt. Der Abruf ist mühsamer und fühlt sich weniger erfolgreich an, zeigt Stefan aber auch, was ihm wirklich fehlt. Bauen Sie die Prüfungsvorbereitung deshalb auf Selbstabfragen und Aufgaben ohne Vorlage auf, und lassen Sie die Antworten anschließend kontrollieren.'
+    explanation: 'Wer verstandenen Stoff aus dem Gedächtnis abruft, behält ihn länger als durch erneutes Lesen, Hören oder Zusammenfassen mit Vorlage. Das nennt man Testeffekt. Der Abruf ist mühsamer und fühlt sich weniger erfolgreich an, zeigt Stefan aber auch, was ihm wirklich fehlt. Bauen Sie die Prüfungsvorbereitung deshalb auf Selbstabfragen und Aufgaben ohne Vorlage auf, und lassen Sie die Antworten anschließend kontrollieren.'
     legalRefs: ['§ 3 Abs. 4 Nr. 1 AEVO']
 
   - id: exam-preparation-02
@@ -232,20 +232,18 @@ questions:
     difficulty: NORMAL
     points: 2
     scenario: agency-exam-week
-    stem: 'In einer Übungsklausur heißt es: „Beurteilen Sie Radiospots als Werbemittel für ein örtliches Möbelhaus.“ Mit welchem Satz träfe Frau Zeiler, was dieser Operator verlangt?'
+    stem: 'Die IHK bietet an zwei Freitagvormittagen einen Kurs zur Prüfungsvorbereitung an, den die Berufsschule empfiehlt. Frau Zeiler möchte teilnehmen. Was kann sie nach dem BBiG ohne besondere Vereinbarung von der Agentur verlangen?'
     options:
-      - text: '„Die Spots lohnen sich kaum, weil die meisten Hörer außerhalb des Einzugsgebiets wohnen.“'
+      - text: 'Weder eine Freistellung noch die Kursgebühr'
         correct: true
-      - text: '„Ein Vorteil von Spots ist die hohe Reichweite, Nachteile sind das fehlende Bild und die Kosten.“'
-        rationale: 'Sie stellt Vor- und Nachteile gegenüber, kommt aber zu keinem Urteil für das Möbelhaus.'
-      - text: '„Nach meiner Einschätzung sind die Spots für dieses Möbelhaus insgesamt gut geeignet.“'
-        rationale: 'Ohne Kriterium und Begründung bleibt das eine bloße Meinung.'
-      - text: '„Spots wirken über Wiederholung, weil die Hörer sie meist nebenbei wahrnehmen, etwa im Auto.“'
-        rationale: 'Das erläutert die Wirkungsweise, sagt aber nicht, ob sich die Spots hier eignen.'
-      - text: '„Spots sind schneller einsetzbar als Plakate und lassen sich wie diese regional buchen.“'
-        rationale: 'Gemeinsamkeiten und Unterschiede herauszuarbeiten, gehört zum Operator „Vergleichen“.'
-    explanation: 'Der Operator einer Aufgabe bestimmt, was die Antwort leisten muss. „Beurteilen“ verlangt ein eigenes Ergebnis für den Fall, das sich auf fachliche Kriterien stützt, hier auf den Streuverlust. Wer nur Vor- und Nachteile nennt, Zusammenhänge erläutert oder vergleicht, bleibt das Urteil schuldig. Wer ohne Grund urteilt, äußert nur eine Meinung. Lassen Sie Frau Zeiler beim Üben deshalb zuerst den Operator markieren.'
-    legalRefs: ['§ 3 Abs. 4 Nr. 1 AEVO']
+      - text: 'Eine bezahlte Freistellung und die Kursgebühr'
+        rationale: 'Beides käme bei einer vorgeschriebenen oder vereinbarten Ausbildungsmaßnahme in Betracht, nicht bei einem freiwilligen Kurs.'
+      - text: 'Eine bezahlte Freistellung, aber nicht die Kursgebühr'
+        rationale: 'Freizustellen ist für Berufsschule und Prüfungen; eine Empfehlung macht den Kurs zu keinem von beiden.'
+      - text: 'Die Kursgebühr, aber keine Freistellung'
+        rationale: 'Kostenlos sind die erforderlichen Ausbildungsmittel, zu denen ein zusätzlicher Kurs nicht zählt.'
+    explanation: 'Für Ausbildungsmaßnahmen außerhalb des Betriebs muss die Agentur freistellen, wenn öffentlich-rechtliche Vorschriften oder ein Vertrag sie vorsehen. Ein Vorbereitungskurs bleibt dagegen freiwillig, auch wenn die Kammer ihn anbietet und die Berufsschule dazu rät. Er ist auch kein Ausbildungsmittel wie Werkzeug, Material oder Fachliteratur. Die Agentur darf Frau Zeiler also selbst auf die Prüfung vorbereiten. Viele Betriebe übernehmen Zeit und Gebühr trotzdem; das sollten Sie vor der Anmeldung klären.'
+    legalRefs: ['§ 15 Abs. 1 Satz 2 Nr. 4 BBiG', '§ 14 Abs. 1 Nr. 3 BBiG']
 
   - id: exam-preparation-12
     type: CLOZE

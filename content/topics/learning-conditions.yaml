@@ -1,12 +1,12 @@
 topic: learning-conditions
 summary:
   - 'Lernen: Erfahrung verändert Verhalten, Wissen oder Einstellungen dauerhaft. Reifung und Ermüdung zählen nicht dazu. Informelles Lernen geschieht außerhalb organisierter Angebote.'
-  - 'Konditionierung: Klassische Konditionierung koppelt eine unwillkürliche Reaktion an einen neuen Reiz. Verstärkung macht Verhalten häufiger: Angenehmes kommt hinzu (positiv) oder Unangenehmes entfällt (negativ).'
+  - 'Konditionierung: Klassische Konditionierung koppelt eine unwillkürliche Reaktion an einen neuen Reiz. Verstärkung macht Verhalten häufiger: Angenehmes kommt hinzu (positiv) oder Unangenehmes entfällt (negativ). Ständige Verstärkung baut Verhalten auf, unregelmäßige festigt es, ausbleibende löscht es.'
   - 'Modell und Einsicht: Am Modell lernt man durch Beobachten anderer. Einsicht entsteht plötzlich und lässt sich übertragen. Stört früher Gelerntes, spricht man von negativem Transfer.'
   - 'Konstruktivismus: Wissen lässt sich nicht übertragen. Jeder baut es auf seinem Vorwissen selbst auf.'
-  - 'Gedächtnis: Eindrücke gelangen über Ultrakurzzeit- und Arbeitsgedächtnis ins Langzeitgedächtnis. Bündeln Sie Stoff, sprechen Sie mehrere Sinne an und wiederholen Sie früh, dann in wachsenden Abständen. Feste Lerntypen sind nicht belegt.'
+  - 'Gedächtnis: Eindrücke gelangen über Ultrakurzzeit- und Arbeitsgedächtnis ins Langzeitgedächtnis. Verknüpfen Sie Neues mit Bekanntem (Elaboration), sprechen Sie mehrere Sinne an und wiederholen Sie früh, dann in wachsenden Abständen. Feste Lerntypen sind nicht belegt.'
   - 'Leistungsverlauf: Auf das Hoch am Vormittag folgen ein Mittagstief und ein kleineres Hoch am späten Nachmittag. Lernplateaus gehen vorüber.'
-  - 'Didaktische Prinzipien: Dazu gehören Anschaulichkeit, Aktivität, Praxisnähe, Zielklarheit, Fasslichkeit und Erfolgssicherung (üben, wiederholen, kontrollieren). Induktiv führt der Weg vom Einzelfall zur Regel, deduktiv umgekehrt.'
+  - 'Didaktische Prinzipien: Dazu gehören Anschaulichkeit, Aktivität, Praxisnähe, Zielklarheit, Fasslichkeit (vom Leichten zum Schweren) und Erfolgssicherung (üben, wiederholen, kontrollieren). Induktiv führt der Weg vom Einzelfall zur Regel, deduktiv umgekehrt.'
   - 'Didaktische Reduktion: Quantitativ kürzen Sie den Stoff, qualitativ vereinfachen Sie ihn. Fachlich richtig muss er bleiben.'
   - 'Fehlerkultur: Fehler werden benannt und ohne Schuldzuweisung ausgewertet. Psychologische Sicherheit zeigt sich in Fragen und Widerspruch. Bei Gefahr endet das Ausprobieren.'
   - 'Selbstgesteuertes Lernen: Metakognition heißt, das eigene Lernen zu planen, zu überwachen und anzupassen. Lernkartei, Loci-Methode, Mindmap und die Lesemethode SQ3R sind Werkzeuge für verschiedene Stoffe.'
@@ -107,19 +107,19 @@ questions:
     difficulty: NORMAL
     points: 2
     scenario: tree-nursery-names
-    stem: 'Diesmal wollen Sie das Arbeitsgedächtnis der Auszubildenden durch Chunking entlasten. Wie gehen Sie vor?'
+    stem: 'Diesmal wollen Sie das didaktische Prinzip der Fasslichkeit stärker beachten. Welche Änderung dient in erster Linie diesem Prinzip?'
     options:
-      - text: 'Sie stellen die Gehölze als Ahorne, Eichen, Linden und Weiden mit je fünf Arten vor.'
+      - text: 'Sie behandeln die schwer bestimmbaren Gehölze zuletzt.'
         correct: true
-      - text: 'Sie stellen die Gehölze in alphabetischer Folge vor und nummerieren sie durch.'
-        rationale: 'Auch nummeriert bleiben es 20 Einzelheiten ohne inhaltlichen Zusammenhang.'
-      - text: 'Sie lassen jeden Namen fünfmal im Chor nachsprechen, bevor der nächste folgt.'
-        rationale: 'Nachsprechen hält einen Namen kurz präsent, verringert aber nicht die Zahl der Einheiten.'
-      - text: 'Sie reichen zu jedem Namen einen Zweig mit Blättern und Knospen herum.'
-        rationale: 'So verbinden Sie Wort und Sinneseindruck, ohne den Stoff zu bündeln.'
-      - text: 'Sie verlegen die Einführung in einen ruhigen Raum ohne Ablenkung.'
-        rationale: 'Ruhe schont die Aufmerksamkeit und lässt den Aufbau des Stoffs unverändert.'
-    explanation: 'Das Arbeitsgedächtnis kann nur wenige Einheiten gleichzeitig halten; je nach Lehrbuch werden etwa vier bis sieben genannt. Wie viel in einer Einheit steckt, ist dagegen offen. Beim Chunking fassen Sie deshalb Einzelheiten zu sinnvollen Bündeln zusammen. Aus 20 unverbundenen Namen werden vier Gattungen, deren Arten einen Namensteil und wichtige Merkmale teilen. Die übrigen Maßnahmen können ebenfalls helfen, beruhen aber auf anderen Wirkungen.'
+      - text: 'Sie geben den Auszubildenden von jedem Gehölz einen Zweig in die Hand.'
+        rationale: 'Das Original zu sehen und zu befühlen dient vor allem dem Prinzip der Anschauung.'
+      - text: 'Sie wiederholen am Ende der Einheit die wichtigsten Merkmale in wenigen Sätzen.'
+        rationale: 'Eine Zusammenfassung festigt bereits Gelerntes und gehört zur Erfolgssicherung.'
+      - text: 'Sie sagen zu Beginn in einem Satz, was am Abend alle können sollen.'
+        rationale: 'Das schafft Zielklarheit, ändert aber nichts an der Schwierigkeit des Stoffs.'
+      - text: 'Sie lassen die Gehölze für eine Kundenbestellung zusammenstellen.'
+        rationale: 'Ein echter Auftrag folgt dem Prinzip der Praxisnähe.'
+    explanation: 'Fasslichkeit heißt, die Schwierigkeit des Stoffs so zu stufen, dass die Lernenden folgen können. Dazu dienen didaktische Regeln wie „vom Leichten zum Schweren“, „vom Bekannten zum Unbekannten“ und „vom Einfachen zum Zusammengesetzten“. Sie beginnen also mit Gehölzen, die an einem einzigen Merkmal zu erkennen sind, und steigern dann die Anforderung. Die übrigen Änderungen sind ebenfalls sinnvoll, folgen aber jeweils einem eigenen Prinzip.'
     legalRefs: ['§ 3 Abs. 3 Nr. 1 AEVO']
 
   - id: learning-conditions-06
@@ -127,21 +127,21 @@ questions:
     difficulty: NORMAL
     points: 2
     scenario: tree-nursery-names
-    stem: 'Sie überlegen, wie Sie mit Bjarnes Hinweis auf seinen Lerntyp umgehen. Welche Vorgehensweisen entsprechen dem Stand der Lernforschung?'
+    stem: 'Statt Bjarne auf einen Lerntyp festzulegen, empfehlen Sie ihm für die botanischen Namen Elaborationsstrategien. Welche Tipps gehören dazu?'
     options:
-      - text: 'Sie lassen alle drei Auszubildenden die Blätter betrachten, befühlen und benennen.'
+      - text: '„Überlegen Sie, an welches deutsche Wort Sie der Name erinnert.“'
         correct: true
-      - text: 'Sie wählen den Sinneskanal danach, woran das Gehölz zu erkennen ist.'
+      - text: '„Fragen Sie sich, wo Ihnen das Gehölz im Alltag schon begegnet ist.“'
         correct: true
-      - text: 'Sie ersetzen seine Bildkarten durch Hördateien mit denselben Inhalten.'
-        rationale: 'Damit verliert er den Anblick der Pflanzen, die er später mit den Augen bestimmen muss.'
-      - text: 'Sie testen auch die anderen und beschränken sich bei jedem auf den stärksten Kanal.'
-        rationale: 'Die Festlegung auf einen Kanal bringt keinen belegten Vorteil und verschenkt die übrigen Sinne.'
-      - text: 'Sie lassen ihn Steckbriefe lesen, während Sie weitere Merkmale erläutern.'
-        rationale: 'Zwei verschiedene Texte zur selben Zeit stören einander, statt sich zu ergänzen.'
-      - text: 'Sie prüfen seinen Lernerfolg anhand vorgelesener Beschreibungen statt an Zweigen.'
-        rationale: 'Die Kontrolle muss zum Lernziel passen, und das ist das Bestimmen echter Gehölze.'
-    explanation: 'Viele Lehrbücher stellen Lerntypen vor, wissenschaftlich belegt sind feste Typen jedoch nicht. Einig sind sich beide Seiten in der praktischen Folgerung: Sprechen Sie bei allen Lernenden mehrere Sinne an, die sich sinnvoll ergänzen. Welche das sind, hängt vom Stoff ab. Eine Blattform muss man sehen, eine raue Blattseite fühlen, einen Duft riechen. Bjarne darf zusätzlich mit Hördateien lernen, sollte aber nicht darauf festgelegt werden.'
+      - text: '„Arbeiten Sie einen genauen Plan aus, wann Sie welche Namen lernen.“'
+        rationale: 'Ein Lernplan steuert das Lernen, verbindet die Namen aber mit nichts Bekanntem.'
+      - text: '„Übertragen Sie die Angaben aus dem Katalog sorgfältig in ausführliche Steckbriefe.“'
+        rationale: 'Auch gründliches Abschreiben wiederholt den Stoff, ohne ihm eigene Gedanken hinzuzufügen.'
+      - text: '„Ordnen Sie die Namen in einer Tabelle nach Gattungen.“'
+        rationale: 'Den neuen Stoff in sich zu gliedern ist eine Organisationsstrategie.'
+      - text: '„Fragen Sie sich ab, bis Sie jeden Namen dreimal gewusst haben.“'
+        rationale: 'Abfragen festigt durch Wiederholung, knüpft aber nicht an Bjarnes Vorwissen an.'
+    explanation: 'Elaborieren heißt, Neues mit vorhandenem Wissen zu verknüpfen, etwa durch Eselsbrücken, eigene Beispiele oder Erlebnisse. Denkt Bjarne bei „Tilia cordata“ an eine Kordel oder an die Linde auf seinem Schulhof, findet er den Namen später leichter wieder. Ordnen, Wiederholen und Planen helfen ebenfalls, sind aber andere Lernstrategien. Feste Lerntypen stehen zwar in vielen Lehrbüchern, sind wissenschaftlich jedoch nicht belegt. Sprechen Sie deshalb bei allen Auszubildenden mehrere Sinne an.'
     legalRefs: ['§ 3 Abs. 3 Nr. 1 AEVO']
 
   - id: learning-conditions-07
@@ -538,50 +538,21 @@ questions:
     difficulty: NORMAL
     points: 2
     stem: |-
-      Frau Böhm bildet Bankkaufleute aus. Welcher didaktischen Regel folgt sie jeweils vor allem?
-      Sie lässt Zins und Tilgung mit Münzstapeln legen und danach als Formel schreiben: {{coins}}
-      Sie übt Begrüßung, Bedarfsfrage und Angebot einzeln und danach als ganzes Gespräch: {{conversation}}
-      Sie erklärt, was für jeden Kredit gilt, und danach die Eigenheiten der Baufinanzierung; beides ist für die Gruppe neu: {{loans}}
-      Solche Regeln dienen dem Prinzip der {{principle}}.
+      Der angehende Bankkaufmann Arno soll sich angewöhnen, Beratungen sofort zu dokumentieren. Außerdem sucht er in Schulungen mit Zwischenrufen Beachtung. Ergänzen Sie Ihren Plan nach der Theorie des Verstärkungslernens.
+      Um das Dokumentieren rasch aufzubauen, loben Sie es {{acquisition}}.
+      Damit es später möglichst lange ohne Lob anhält, loben Sie es danach {{maintenance}}.
+      Auf die Zwischenrufe reagiert ab sofort niemand mehr. Dieses Vorgehen heißt {{extinction}}.
     gaps:
-      - id: coins
-        answer: 'vom Konkreten zum Abstrakten'
-        choices:
-          [
-            'vom Allgemeinen zum Besonderen',
-            'vom Einfachen zum Zusammengesetzten',
-            'vom Konkreten zum Abstrakten',
-            'vom Nahen zum Fernen',
-          ]
-      - id: conversation
-        answer: 'vom Einfachen zum Zusammengesetzten'
-        choices:
-          [
-            'vom Allgemeinen zum Besonderen',
-            'vom Einfachen zum Zusammengesetzten',
-            'vom Konkreten zum Abstrakten',
-            'vom Nahen zum Fernen',
-          ]
-      - id: loans
-        answer: 'vom Allgemeinen zum Besonderen'
-        choices:
-          [
-            'vom Allgemeinen zum Besonderen',
-            'vom Einfachen zum Zusammengesetzten',
-            'vom Konkreten zum Abstrakten',
-            'vom Nahen zum Fernen',
-          ]
-      - id: principle
-        answer: 'Fasslichkeit'
-        choices:
-          [
-            'Erfolgssicherung',
-            'Fasslichkeit',
-            'Individualisierung',
-            'Selbsttätigkeit',
-            'Zielklarheit',
-          ]
-    explanation: 'Das Prinzip der Fasslichkeit verlangt, Stoff so in Schritte zu gliedern, dass die Lernenden folgen können. Die didaktischen Regeln nennen dafür bewährte Richtungen. Münzen sind greifbar, die Formel ist abstrakt. Einzeln geübte Gesprächsteile werden zu einer Gesamthandlung zusammengesetzt. Die Grundsätze aller Kredite bilden den allgemeinen Rahmen für einen Sonderfall. Vom Nahen zum Fernen ginge Frau Böhm, wenn sie von der eigenen Filiale zum europäischen Bankensystem führte.'
+      - id: acquisition
+        answer: 'jedes Mal'
+        choices: ['jedes Mal', 'jedes dritte Mal', 'jeden Freitag', 'unregelmäßig']
+      - id: maintenance
+        answer: 'unregelmäßig'
+        choices: ['jedes Mal', 'jedes dritte Mal', 'jeden Freitag', 'unregelmäßig']
+      - id: extinction
+        answer: 'Löschung'
+        choices: ['Desensibilisierung', 'Gegenkonditionierung', 'Löschung', 'negative Verstärkung']
+    explanation: 'Ein neues Verhalten wird am schnellsten gelernt, wenn es jedes Mal verstärkt wird. Am beständigsten wird es, wenn die Verstärkung danach gelegentlich und unvorhersehbar kommt: Arno gewöhnt sich daran, auch ohne Lob weiterzumachen. Bleibt der bisherige Verstärker ganz aus, hier die Beachtung, spricht man von Löschung. Die Zwischenrufe können dabei zunächst zunehmen, bevor sie seltener werden. Negative Verstärkung würde ein Verhalten dagegen häufiger machen, weil etwas Unangenehmes entfällt.'
     legalRefs: ['§ 3 Abs. 3 Nr. 1 AEVO']
 
   - id: learning-conditions-26
