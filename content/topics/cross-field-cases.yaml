@@ -211,21 +211,21 @@ questions:
     difficulty: NORMAL
     points: 2
     scenario: online-shop-first-trainees
-    stem: 'Sie legen für Talia Beruf und Ausbildungsplan fest. Ihre Eltern wären mit jeder Lösung einverstanden. Welche Lösungen lässt das BBiG zu?'
+    stem: 'Sie legen für beide Bewerber Beruf und Ausbildungsplan fest. Der „Shopmanager“ entspräche inhaltlich keinem anerkannten Beruf. Alle Beteiligten, auch Talias Eltern, wären mit jeder Lösung einverstanden. Welche Lösungen lässt das BBiG zu?'
     options:
-      - text: 'Kauffrau im E-Commerce; die kaufmännische Steuerung lernt sie in einem fremden Betrieb.'
+      - text: 'Talia wird Kauffrau im E-Commerce; die kaufmännische Steuerung lernt sie in einem fremden Betrieb.'
         correct: true
-      - text: 'Kauffrau im E-Commerce; ein Bildungsträger schließt die Lücke, Shopmanager-Inhalte kommen hinzu.'
+      - text: 'Quirin wird Shopmanager; der Plan lässt die kaufmännische Steuerung aus und endet ohne Kammerprüfung.'
         correct: true
-      - text: 'Kauffrau im E-Commerce; die kaufmännische Steuerung bleibt dem Berufsschulunterricht überlassen.'
+      - text: 'Talia wird Kauffrau im E-Commerce; die Lücke schließt der reguläre Unterricht der Berufsschule.'
         rationale: 'Der reguläre Unterricht entlastet den Betrieb nicht von Inhalten, die er nach der Ausbildungsordnung schuldet.'
-      - text: 'Kauffrau im E-Commerce; gleichwertige Shopmanager-Inhalte treten an die Stelle der Lücke.'
-        rationale: 'Das Berufsbild enthält Mindestinhalte, die sich ergänzen, aber nicht austauschen lassen.'
-      - text: 'Shopmanagerin; der Plan ist sachlich und zeitlich gegliedert und endet mit einem IHK-Zertifikat.'
+      - text: 'Quirin wird Kaufmann im E-Commerce; gleichwertige Shopmanager-Inhalte treten an die Stelle der Lücke.'
+        rationale: 'Das Berufsbild enthält Mindestinhalte, die sich auch bei Volljährigen nicht austauschen lassen.'
+      - text: 'Talia wird Shopmanagerin; der Plan ist sachlich und zeitlich gegliedert und endet mit einem IHK-Zertifikat.'
         rationale: 'Weder eine Gliederung noch ein Zertifikat macht aus dem eigenen Programm einen anerkannten Ausbildungsberuf.'
-      - text: 'Shopmanagerin; der Plan übernimmt den Großteil eines anerkannten Berufs.'
-        rationale: 'Auch ein eng angelehnter Hausberuf ist nicht anerkannt und scheidet für eine Minderjährige aus.'
-    explanation: 'Jugendliche dürfen grundsätzlich nur in anerkannten Ausbildungsberufen ausgebildet werden; das Einverständnis der Eltern ändert daran nichts. Für Talia bleibt damit die Kauffrau im E-Commerce. Mit dieser Wahl ist das gesamte Berufsbild verbindlich. Was der Betrieb nicht selbst vermitteln kann, muss der Ausbildungsplan einer Maßnahme außerhalb der Ausbildungsstätte zuweisen, etwa bei einem Partnerbetrieb oder Bildungsträger. Eigene Inhalte darf Frau Tillmann zusätzlich aufnehmen.'
+      - text: 'Quirin wird Kaufmann im E-Commerce; die Lücke schließt er mit einem Fernkurs auf eigene Kosten.'
+        rationale: 'Die Kosten für Pflichtinhalte darf der Betrieb den Auszubildenden nicht auferlegen.'
+    explanation: 'Jugendliche dürfen grundsätzlich nur in anerkannten Ausbildungsberufen ausgebildet werden; das Einverständnis der Eltern ändert daran nichts. Für Talia bleibt damit die Kauffrau im E-Commerce. Der volljährige Quirin darf dagegen den Hausberuf lernen, erwirbt so aber keinen anerkannten Abschluss. Im anerkannten Beruf ist für beide das gesamte Berufsbild verbindlich. Was der Betrieb nicht selbst vermitteln kann, muss er auf seine Kosten außerhalb vermitteln lassen, etwa bei einem Partnerbetrieb.'
     legalRefs: ['§ 4 Abs. 3 BBiG', '§ 4 Abs. 4 BBiG', '§ 27 Abs. 2 BBiG', '§ 3 Abs. 2 Nr. 1 AEVO']
 
   - id: cross-field-cases-10
@@ -857,21 +857,21 @@ questions:
     difficulty: NORMAL
     points: 2
     scenario: catering-food-waste
-    stem: 'Sie verankern die Standardberufsbildposition im Ausbildungsplan und formulieren den Auftrag zu den Speiseresten. Welche Festlegungen sind fachlich richtig?'
+    stem: 'Sie verankern die Standardberufsbildposition im Ausbildungsplan und suchen dazu ein Lernziel aus dem affektiven Bereich. Welche Festlegungen passen?'
     options:
-      - text: 'Im Plan erhält die Position keinen eigenen Block, sondern läuft in den Fachabschnitten mit.'
+      - text: 'Im Plan erhält die Position keine eigenen Wochen, sondern läuft in den Fachabschnitten mit.'
         correct: true
-      - text: 'Im Auftrag zählen auch Warenkosten und Arbeitsbelastung als Kriterien der Nachhaltigkeit.'
+      - text: 'Lernziel: Die Auszubildenden achten im Küchenalltag von sich aus auf sparsamen Wareneinsatz.'
         correct: true
-      - text: 'Im Plan erhält die Position die acht Projektwochen als Block und ist damit vermittelt.'
+      - text: 'Im Plan erhält die Position die acht Projektwochen als eigenen Block, statt nebenher mitzulaufen.'
         rationale: 'Ein einzelnes Projekt deckt nicht ab, was während der gesamten Ausbildung zu vermitteln ist.'
       - text: 'Im Plan erscheint die Position als Zusatzqualifikation, die gesondert geprüft wird.'
         rationale: 'Standardberufsbildpositionen gehören zu den Mindestinhalten und gehen nicht über das Berufsbild hinaus.'
-      - text: 'Im Auftrag zählen Biogas aus Resten und kleinere Portionen als gleichrangige Lösungen.'
-        rationale: 'In der Abfallhierarchie steht das Vermeiden vor jeder Verwertung.'
-      - text: 'Im Auftrag werden die gesparten Entsorgungskosten als Rebound-Effekt ausgewiesen.'
-        rationale: 'Ein Rebound-Effekt ist kein Zusatznutzen, sondern ein Mehrverbrauch, der Einsparungen aufzehrt.'
-    explanation: 'Die Standardberufsbildposition „Umweltschutz und Nachhaltigkeit“ wird während der gesamten Ausbildung zusammen mit den Fachinhalten vermittelt. Im Plan taucht sie daher bei Einkauf, Lagerung und Zubereitung immer wieder auf; das Projekt ist ein Baustein davon. Nachhaltigkeit hat eine ökologische, eine wirtschaftliche und eine soziale Seite. Ein guter Auftrag lässt die Auszubildenden deshalb neben der Abfallmenge auch die Kosten und die Folgen für das Küchenteam abwägen.'
+      - text: 'Lernziel: Die Auszubildenden erläutern, warum Lebensmittel Wertschätzung verdienen.'
+        rationale: 'Gründe zu erläutern ist eine kognitive Leistung, die auch ohne die passende Haltung gelingt.'
+      - text: 'Lernziel: Die Auszubildenden erkennen, welche Gefühle und Vorlieben Kinder zum Wegwerfen verleiten.'
+        rationale: 'Wer Ursachen untersucht, lernt kognitiv, auch wenn es dabei um die Gefühle anderer geht.'
+    explanation: 'Die Standardberufsbildposition „Umweltschutz und Nachhaltigkeit“ wird während der gesamten Ausbildung zusammen mit den Fachinhalten vermittelt. Im Plan taucht sie daher bei Einkauf, Lagerung und Zubereitung immer wieder auf; das Projekt ist ein Baustein davon. Affektive Lernziele betreffen die eigenen Einstellungen und Werte der Auszubildenden. Sie zeigen sich daran, dass jemand unaufgefordert sparsam arbeitet. Wissen über Werte oder Gefühle gehört dagegen zum kognitiven Bereich.'
     legalRefs: ['§ 3 Abs. 2 Nr. 1 AEVO', '§ 3 Abs. 3 Nr. 3 AEVO']
 
   - id: cross-field-cases-40

@@ -212,21 +212,21 @@ questions:
     difficulty: NORMAL
     points: 2
     scenario: brewery-support-roles
-    stem: 'In Ihrer Vorlage begründen Sie die Wahl der Fachkraft für Lagerlogistik. Welche Argumente betreffen gesetzliche Voraussetzungen und nicht bloß die Zweckmäßigkeit?'
+    stem: 'In Ihrer Vorlage begründen Sie die Wahl der Fachkraft für Lagerlogistik. Welche Argumente betreffen Voraussetzungen nach dem Berufsbildungsgesetz und nicht bloß die Zweckmäßigkeit?'
     options:
       - text: '„Vom Wareneingang bis zum Versand fallen bei uns alle Abläufe an.“'
         correct: true
-      - text: '„Im Lager arbeiten genug Fachkräfte für zwei Plätze.“'
+      - text: '„Das Lager ist mit sechs gelernten Leuten gut besetzt.“'
         correct: true
-      - text: '„Eine Berufsschule mit Fachklasse ist in zumutbarer Zeit erreichbar.“'
-        rationale: 'Ein naher Schulort hilft bei der Bewerbersuche, ist aber keine Bedingung für die Ausbildung.'
-      - text: '„Für den Beruf ist die Vergütung tariflich geregelt.“'
-        rationale: 'Ausbilden darf ein Betrieb auch ohne Tarifvertrag, sofern er angemessen vergütet.'
+      - text: '„Die Berufsschule hat uns zwei Plätze in der Fachklasse bestätigt.“'
+        rationale: 'Die Beschulung organisiert das Land; von einer Zusage der Schule hängt das Einstellen nicht ab.'
+      - text: '„Unsere Bewerber bringen mindestens den Hauptschulabschluss mit.“'
+        rationale: 'Das ist ein Auswahlkriterium des Betriebs, das Gesetz verlangt keinen Schulabschluss.'
       - text: '„Wir können einen eigenen Bedarf an Absolventen nachweisen.“'
         rationale: 'Der Bedarf ist ein wirtschaftlicher Grund; Betriebe dürfen auch darüber hinaus ausbilden.'
-      - text: '„Für die Grundausbildung steht ein eigenes Übungslager bereit.“'
-        rationale: 'Eine vom Betriebsablauf getrennte Übungsstätte verlangt das Gesetz nicht.'
-    explanation: 'Eine gute Begründung trennt das Dürfen vom Wollen. Gesetzlich nötig sind eine Ausbildungsstätte, deren Abläufe die Inhalte des Berufs abdecken, ein angemessenes Verhältnis von Fachkräften zu Auszubildenden und geeignetes Ausbildungspersonal. Ob sich der Beruf auch lohnt, entscheiden Personalbedarf, Kosten, Bewerberlage und Schulstandort. Diese Gründe überzeugen die Geschäftsführung, spielen für die Eintragung der Verträge aber keine Rolle.'
+      - text: '„Das Lager besteht seit mehr als drei Jahren.“'
+        rationale: 'Wie lange ein Betrieb oder eine Abteilung schon bestehen muss, schreibt das Gesetz nicht vor.'
+    explanation: 'Eine gute Begründung trennt das Dürfen vom Wollen. Gesetzlich nötig sind eine Ausbildungsstätte, deren Abläufe die Inhalte des Berufs abdecken, ein angemessenes Verhältnis von Fachkräften zu Auszubildenden und geeignetes Ausbildungspersonal. Ob sich der Beruf auch lohnt, entscheiden Personalbedarf, Kosten, die Vorbildung der Bewerber und das Angebot der Berufsschule. Diese Gründe überzeugen die Geschäftsführung, sind aber keine Bedingung für die Eintragung der Verträge.'
     legalRefs: ['§ 27 Abs. 1 BBiG', '§ 3 Abs. 1 Nr. 4 AEVO']
 
   - id: occupation-selection-11
