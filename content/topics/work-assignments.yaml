@@ -1,13 +1,13 @@
 topic: work-assignments
 summary:
-  - 'Lern- und Arbeitsaufgabe: Sie entsteht aus Ausbildungsplan und betrieblichen Prozessen. Echte Arbeit wird um eigenes Erarbeiten und Auswerten ergänzt. Ein exemplarischer Auftrag steht für viele ähnliche Fälle. Gefährliches, Seltenes und reine Fertigkeiten werden zunächst geübt.'
+  - 'Lern- und Arbeitsaufgabe: Sie entsteht aus betrieblichen Prozessen und dem Ausbildungsplan, der Berufsbild und Rahmenplan konkretisiert. Echte Arbeit wird um eigenes Erarbeiten und Auswerten ergänzt. Ein exemplarischer Auftrag steht für viele ähnliche Fälle.'
   - 'Auftragsblatt: Sie nennen Situation, Lernziele, Rahmen und Kriterien für Produkt und Prozess. Den Arbeitsplan erstellen die Auszubildenden. Ergebnisoffene Aufträge erlauben mehrere Lösungen.'
   - 'Zuschnitt: Anfänger erhalten kleine, aber vollständige Aufgaben. Komplexität wächst durch Unbekanntes und Abhängigkeiten. Scaffolding macht schwierige Aufträge durch Hilfen lösbar, die nach und nach entfallen. Die Sozialform folgt dem Ziel.'
   - 'Aufgaben verändern: Enlargement ergänzt Gleichwertiges, Enrichment Planung und Kontrolle, Rotation wechselt den Arbeitsplatz.'
   - 'Kundenauftrag: Auf die Analyse folgen Planung, Durchführung und Auswertung. Geschäftsprozesse überschreiten Abteilungsgrenzen.'
-  - 'Lernen im Betrieb: Erkundungen folgen eigenen Fragen. In Lerninseln bearbeiten Teams echte Aufträge nahe am Arbeitsprozess.'
-  - 'Übergabe: Aufgabe, Befugnis und Verantwortung müssen sich decken. Prüfen Sie das Verständnis, planen Sie Lernzeit ein und setzen Sie Freigaben vor bindende Schritte. Werkstoffe bleiben kostenlos.'
-  - 'Nachhaltigkeit: Ökologie, Ökonomie und Soziales gehören in alltägliche Aufträge. Zielkonflikte werden abgewogen; Suffizienz senkt den Bedarf, Rebound-Effekte zehren Einsparungen auf. Bei Abfall gilt: vermeiden, wiederverwenden, recyceln, anders verwerten, beseitigen.'
+  - 'Lernen im Betrieb: Erkundungen folgen eigenen Fragen. In Lerninseln bearbeiten Teams echte Aufträge nahe am Arbeitsprozess. Auch Juniorfirma und Beistellmethode haben Ernstcharakter; Lehrgang, Fallmethode und Planspiel bieten einen Schonraum.'
+  - 'Übergabe: Aufgabe, Befugnis und Verantwortung müssen sich decken. Im kontrollierten Dialog geben beide Seiten das Gehörte wieder, bevor sie antworten. Planen Sie Fachgespräche zum Entscheiden und Bewerten ein und setzen Sie Freigaben vor bindende Schritte. Werkstoffe bleiben kostenlos.'
+  - 'Nachhaltigkeit: Ökologie, Ökonomie und Soziales gehören in alltägliche Aufträge; Zielkonflikte werden abgewogen. Effizienz erreicht dasselbe mit weniger Aufwand, Suffizienz senkt den Bedarf, Konsistenz setzt auf Kreisläufe und erneuerbare Energien. Rebound-Effekte zehren Einsparungen auf.'
 scenarios:
   workshop-orders: 'Sie bilden im Kfz-Betrieb Eschbach die angehende Kfz-Mechatronikerin Femke (19, 2. Ausbildungsjahr) aus. Sie wechselt Lampen und Anbauteile routiniert, liest Stromlaufpläne und misst sicher mit dem Multimeter. Mit vernetzten Steuergeräten hatte sie noch nichts zu tun. Laut Ausbildungsplan soll sie jetzt lernen, Fehler in elektrischen Anlagen systematisch einzugrenzen. Bisher hat sie vor allem ausgeführt, was auf der Auftragskarte stand. Sie wollen Kundenaufträge künftig gezielter zum Lernen nutzen.'
   plumbing-bathrooms: 'Die Fiedler Sanitärtechnik GmbH saniert in einem Mehrfamilienhaus acht Bäder. Sie setzen dort zwei angehende Anlagenmechaniker ein. Emilia (17) ist im 1. Ausbildungsjahr, kann messen, anzeichnen und bohren und soll ihren ersten eigenen Auftrag erhalten. Ferris (20) ist im 3. Ausbildungsjahr und montiert Vorwandinstallationen nach fertigen Unterlagen fehlerfrei. Die Eigentümerin hat außerdem angefragt, ob sich im Erdgeschoss ein Gäste-WC einbauen lässt.'
@@ -65,16 +65,15 @@ questions:
     points: 3
     scenario: workshop-orders
     stem: |-
-      Femke soll einen Auftrag als vollständige Handlung bearbeiten; der Kunde holt den Wagen um 16 Uhr ab. Sie rechnen für Informieren, Planen und Entscheiden mit je 30 Minuten, für das Ausführen mit dem Doppelten der Richtzeit von 2 Stunden, für das Bewerten mit 60 und das Kontrollieren mit 30 Minuten. Von 12 bis 13 Uhr ist Pause.
-      Auf die Zeit nach der Abholung verschieben können Sie das {{deferredPhase}}.
-      Femke muss dann spätestens um {{startHour}} Uhr beginnen.
+      Femke bearbeitet ab 8 Uhr einen Auftrag als vollständige Handlung; von 12 bis 13 Uhr ist Pause. Ihre alphabetische Liste nennt die Dauer in Minuten: Ausführen 150, Bewerten 30, Entscheiden 30, Informieren 60, Kontrollieren 60, Planen 60. Sie halten sich die beiden Phasen frei, in deren Mittelpunkt nach dem Modell ein Fachgespräch mit Ihnen steht.
+      Die erste dieser Phasen beginnt um {{firstMeetingHour}} Uhr.
+      Die zweite beginnt um {{secondMeetingHour}} Uhr.
     gaps:
-      - id: deferredPhase
-        answer: 'Bewerten'
-        choices: ['Bewerten', 'Entscheiden', 'Informieren', 'Kontrollieren']
-      - id: startHour
-        answer: '9'
-    explanation: 'Wer Kundenaufträge zum Lernen nutzt, darf nicht mit der Richtzeit einer Fachkraft planen. Vor der Abholung liegen 90 Minuten für Informieren, Planen und Entscheiden, vier Stunden Ausführung und 30 Minuten Kontrolle, denn der Wagen muss geprüft vom Hof gehen. Mit der Pause sind das sieben Stunden, also beginnt Femke um 9 Uhr. Das Bewerten blickt auf Vorgehen und Lernertrag zurück. Es lässt sich verschieben, sollte aber nie entfallen.'
+      - id: firstMeetingHour
+        answer: '10'
+      - id: secondMeetingHour
+        answer: '15'
+    explanation: 'Femke informiert sich und plant von 8 bis 10 Uhr selbstständig. Dann folgt das Entscheiden: Im Fachgespräch begründet sie ihren Plan, und Sie geben ihn frei. Das Ausführen dauert mit der Pause von 10:30 bis 14 Uhr. Beim Kontrollieren steht ihr eigener Soll-Ist-Vergleich im Mittelpunkt. Um 15 Uhr beginnt das Bewerten, bei dem Sie im zweiten Fachgespräch gemeinsam Schlüsse aus Ergebnis und Vorgehen ziehen.'
     legalRefs: ['§ 3 Abs. 3 Nr. 3 AEVO']
 
   - id: work-assignments-04
@@ -104,21 +103,21 @@ questions:
     difficulty: NORMAL
     points: 2
     scenario: plumbing-bathrooms
-    stem: 'Für Ferris wollen Sie die Komplexität seiner Montageaufträge erhöhen. Welche Änderungen leisten das?'
+    stem: 'Ferris soll für die Bäder Vorschläge zu allen drei Strategien der Nachhaltigkeit entwickeln. Zur Konsistenz fehlt ihm noch etwas. Auf welche Ansätze lenken Sie ihn?'
     options:
-      - text: 'Er bekommt für das nächste Bad unvollständige Unterlagen.'
+      - text: 'Das Wasser mit Sonnenwärme statt mit Erdgas erhitzen'
         correct: true
-      - text: 'Er muss seine Termine mit Fliesenleger und Elektrikerin vereinbaren.'
+      - text: 'Rohre wählen, aus denen sich später wieder Rohre herstellen lassen'
         correct: true
-      - text: 'Er muss Sonderwünsche in einem festen Budget unterbringen.'
-        correct: true
-      - text: 'Er übernimmt statt eines Bades vier baugleiche Bäder.'
-        rationale: 'Der Umfang wächst, die Überlegungen bleiben in jedem Bad dieselben.'
-      - text: 'Er muss die Elemente beim Ausrichten auf den Millimeter genau einstellen.'
-        rationale: 'Das fordert mehr Sorgfalt bei derselben Tätigkeit, aber keine zusätzliche Entscheidung.'
-      - text: 'Er bekommt eine Prüfliste mit dreißig statt zehn Einzelschritten.'
-        rationale: 'Eine feinere Vorgabe nimmt ihm Denkarbeit ab.'
-    explanation: 'Komplex wird ein Auftrag, wenn Informationen fehlen, mehrere Beteiligte voneinander abhängen oder Ziele miteinander konkurrieren. Dann muss Ferris selbst Maße aufnehmen, sich abstimmen und abwägen, wie es später von einem Gesellen erwartet wird. Größere Mengen, engere Toleranzen und längere Listen machen die Arbeit dagegen aufwendiger, ohne dass neue Zusammenhänge zu durchdenken wären. Sagen Sie ihm vorab, dass das Schließen der Lücken zum Auftrag gehört.'
+      - text: 'In allen acht Bädern einheitlich dieselben Sparbrausen einbauen'
+        rationale: 'Sparbrausen steigern die Effizienz; mit Einheitlichkeit hat Konsistenz hier nichts zu tun.'
+      - text: 'Die Leitungen so dämmen, dass die Wassertemperatur gleichmäßig bleibt'
+        rationale: 'Weniger Wärmeverlust bei gleichem Nutzen ist ein Gewinn an Effizienz.'
+      - text: 'Die Mieter dafür gewinnen, dauerhaft kürzer zu duschen'
+        rationale: 'Wer sein Verhalten einschränkt, folgt der Strategie der Suffizienz.'
+      - text: 'Auf Badewannen und zweite Waschbecken durchgehend verzichten'
+        rationale: 'Der Verzicht senkt den Bedarf und zählt damit zur Suffizienz.'
+    explanation: 'Mit drei Strategien können Auszubildende jeden Auftrag auf Nachhaltigkeit prüfen. Effizienz erreicht denselben Nutzen mit weniger Energie und Material. Suffizienz fragt, ob auch weniger genügt. Konsistenz setzt nicht an der Menge an, sondern wirtschaftet anders, nämlich naturverträglich mit erneuerbaren Energien und geschlossenen Stoffkreisläufen. Sonnenwärme und wiederverwertbare Rohre gehören deshalb dazu, selbst wenn die Mieter genauso viel warmes Wasser verbrauchen wie zuvor.'
     legalRefs: ['§ 3 Abs. 3 Nr. 3 AEVO']
 
   - id: work-assignments-06
@@ -414,19 +413,17 @@ questions:
     difficulty: NORMAL
     points: 2
     scenario: event-conference
-    stem: 'Sie haben Elvis den Auftrag erläutert. Mit welchem Satz prüfen Sie am zuverlässigsten, ob er ihn verstanden hat?'
+    stem: 'Damit kein Missverständnis unbemerkt bleibt, übergeben Sie Elvis den Auftrag in einem kontrollierten Dialog. Wie läuft das Gespräch ab?'
     options:
-      - text: '„Womit fangen Sie an, und woran merken Sie, dass Sie fertig sind?“'
+      - text: 'Elvis gibt jede Ihrer Aussagen wieder, bevor er etwas dazu sagt; Sie tun umgekehrt dasselbe.'
         correct: true
-      - text: '„Welche Fragen haben Sie noch? Sie dürfen mich alles fragen.“'
-        rationale: 'Die Einladung setzt voraus, dass er seine Lücken kennt und eingesteht.'
-      - text: '„Wiederholen Sie bitte möglichst wortgetreu, was ich gesagt habe.“'
-        rationale: 'Nachsprechen kann er auch, was er nicht verstanden hat.'
-      - text: '„Wie sicher fühlen Sie sich auf einer Skala von eins bis zehn?“'
-        rationale: 'Auch wer einen Auftrag falsch aufgefasst hat, kann sich sehr sicher fühlen.'
-      - text: '„Welchen Teil soll ich Ihnen zur Sicherheit noch einmal erklären?“'
-        rationale: 'Danach reden wieder Sie, und seine Vorstellung vom Auftrag bleibt unbekannt.'
-    explanation: 'Ob ein Auftrag angekommen ist, erkennen Sie erst, wenn der Auszubildende ihn in eigene Überlegungen übersetzt. Lassen Sie Elvis deshalb das Ziel und die ersten Schritte mit seinen Worten beschreiben. Dabei zeigen sich auch Missverständnisse, die er selbst nicht bemerkt oder nicht zugeben möchte. Selbsteinschätzungen und Angebote zum Nachfragen sind freundlich, liefern diesen Nachweis aber ebenso wenig wie wörtliches Wiederholen.'
+      - text: 'Elvis gibt jede Ihrer Aussagen wieder, bevor er etwas dazu sagt; Sie haken still eine Liste ab.'
+        rationale: 'So erfährt Elvis weder, ob er richtig liegt, noch, ob seine Einwände bei Ihnen angekommen sind.'
+      - text: 'Elvis beantwortet nach jedem Abschnitt eine Verständnisfrage; Sie haken still eine Liste ab.'
+        rationale: 'Das ist ein Abfragen, bei dem allein Elvis geprüft wird.'
+      - text: 'Elvis beantwortet nach jedem Abschnitt eine Verständnisfrage; Sie tun umgekehrt dasselbe.'
+        rationale: 'Einzelne Fragen sind Stichproben und ersetzen nicht die Wiedergabe des Gehörten.'
+    explanation: 'Im kontrollierten Dialog wird nicht der Auszubildende kontrolliert, sondern das gegenseitige Verstehen. Wer zugehört hat, gibt das Gesagte sinngemäß wieder. Erst wenn der andere die Wiedergabe bestätigt hat, folgt der eigene Beitrag, und die Rollen wechseln. So zeigen sich auch Missverständnisse, die Elvis selbst nicht bemerkt oder nicht zugeben möchte. Weil die Technik Zeit kostet, lohnt sie sich vor allem bei wichtigen Absprachen.'
     legalRefs: ['§ 3 Abs. 3 Nr. 3 AEVO']
 
   - id: work-assignments-20
@@ -523,15 +520,15 @@ questions:
     type: ORDER
     difficulty: NORMAL
     points: 2
-    stem: 'In einem Auftrag zur Nachhaltigkeit haben Ihre Auszubildenden Vorschläge zum Abfall im Lager gesammelt. Ordnen Sie diese nach der fünfstufigen Abfallhierarchie, beginnend mit dem höchsten Rang.'
+    stem: 'Ihr Auszubildender im Lager soll eine Inventur als vollständige Handlung bearbeiten. Das Thema taucht in fünf Unterlagen auf. Ordnen Sie diese so, dass jede die vorherige konkretisiert.'
     items:
-      - 'Kleinere Kartons wählen, die ohne Füllmaterial auskommen'
-      - 'Weggeworfene Paletten aussortieren und instand setzen'
-      - 'Stretchfolie sortenrein sammeln und zu Granulat verarbeiten lassen'
-      - 'Holzreste an ein Heizkraftwerk abgeben, das daraus Fernwärme erzeugt'
-      - 'Mineralische Reste auf einer zugelassenen Deponie ablagern lassen'
-    explanation: 'An der Spitze der Abfallhierarchie steht die Vermeidung, hier durch passende Kartons. Es folgt die Vorbereitung zur Wiederverwendung, bei der ein Gegenstand geprüft oder repariert wird und erhalten bleibt. Beim Recycling bleibt nur der Werkstoff erhalten. Danach kommt die sonstige, vor allem energetische Verwertung und zuletzt die Beseitigung. Mit dieser Rangfolge können Auszubildende ihre Ideen zur Nachhaltigkeit selbst bewerten und erkennen, dass Mülltrennung erst der dritte Schritt ist.'
-    legalRefs: ['§ 3 Abs. 3 Nr. 3 AEVO']
+      - 'Ausbildungsberufsbild'
+      - 'Ausbildungsrahmenplan'
+      - 'Betrieblicher Ausbildungsplan'
+      - 'Lern- und Arbeitsaufgabe'
+      - 'Arbeitsplan'
+    explanation: 'Das Ausbildungsberufsbild nennt die Mindestinhalte des Berufs in Stichworten. Der Ausbildungsrahmenplan fächert sie auf und gliedert sie sachlich und zeitlich. Der betriebliche Ausbildungsplan überträgt das auf Ihre Abteilungen und Termine. Daraus und aus der anstehenden Inventur entwickeln Sie die Lern- und Arbeitsaufgabe. Der Arbeitsplan steht am Ende: Ihn erstellt der Auszubildende selbst, wenn er für diese Aufgabe Schritte, Hilfsmittel und Zeiten festlegt.'
+    legalRefs: ['§ 3 Abs. 3 Nr. 3 AEVO', '§ 5 Abs. 1 BBiG']
 
   - id: work-assignments-25
     type: CLOZE
@@ -562,19 +559,19 @@ questions:
     type: NUMBERS
     difficulty: NORMAL
     points: 2
-    stem: 'Ihr Heizungsbaubetrieb bildet möglichst an echten Kundenaufträgen aus. Für welche Lernziele ist eine eigens gestellte Übungsaufgabe dennoch die bessere Wahl?'
+    stem: 'Ihr großer Heizungsbaubetrieb bildet vor allem an Kundenaufträgen aus. Für einige Aufgaben suchen Sie einen Schonraum, in dem Fehler keinen echten Auftrag treffen. Welche Vorhaben bieten ihn?'
     options:
-      - text: 'Durch viele Wiederholungen eine gleichmäßige Lötnaht erreichen'
+      - text: 'Das Löten nach der Lehrgangsmethode vermitteln'
         correct: true
-      - text: 'Erleben, welche Folgen die eigene Sorgfalt für andere hat'
-        rationale: 'Verantwortung wird erst spürbar, wenn jemand das Ergebnis wirklich braucht.'
-      - text: 'Bei starkem Gasgeruch in der richtigen Reihenfolge handeln'
+      - text: 'Heizkreisverteiler in einer Lerninsel vormontieren lassen'
+        rationale: 'Eine Lerninsel bearbeitet echte Aufträge mit den üblichen Qualitätsanforderungen.'
+      - text: 'Die Reklamation eines Kunden nach der Fallmethode bearbeiten lassen'
         correct: true
-      - text: 'Mit ungeplanten Änderungen im Ablauf einer Baustelle zurechtkommen'
-        rationale: 'Die Unwägbarkeiten einer Baustelle lassen sich in einer vorbereiteten Übung kaum nachbilden.'
-      - text: 'Den Zeitbedarf von Arbeiten in bewohnten Räumen realistisch einschätzen'
-        rationale: 'Unter Übungsbedingungen fehlen gerade die Umstände, die beim Kunden Zeit kosten.'
-      - text: 'Eine Störung erkennen, die bei den Kunden alle paar Jahre auftritt'
+      - text: 'Die Wartung von Thermen nach der Beistellmethode vermitteln'
+        rationale: 'Dabei arbeiten die Auszubildenden im Tagesgeschäft einer Fachkraft mit.'
+      - text: 'Angebote in einer Juniorfirma kalkulieren lassen'
+        rationale: 'Anders als eine Übungsfirma verkauft die Juniorfirma echte Leistungen gegen echtes Geld.'
+      - text: 'Den Einsatz der Monteure in einem Planspiel steuern lassen'
         correct: true
-    explanation: 'Echte Aufträge bieten Ernstcharakter, Kundenkontakt und unvorhersehbare Bedingungen. Daran wachsen Verantwortung, Flexibilität und ein realistischer Blick. Eine Übungsaufgabe ist überlegen, wenn eine Fertigkeit viele ungestörte Wiederholungen braucht, wenn Fehler im Ernstfall gefährlich wären oder wenn ein Inhalt zu selten vorkommt, um ihn planmäßig zu vermitteln. Führen Sie das Geübte anschließend so bald wie möglich in die Praxis zurück.'
+    explanation: 'Lehrgang, Fallmethode und Planspiel lösen das Lernen vom laufenden Geschäft: Gearbeitet wird an Übungsstücken, an einem aufbereiteten Fall oder in einem Modell. Das lohnt sich, wenn eine Fertigkeit viele Wiederholungen braucht, Fehler teuer wären oder ein Inhalt selten vorkommt. Lerninsel, Juniorfirma und Beistellmethode haben dagegen Ernstcharakter, denn das Ergebnis wird wirklich gebraucht. Führen Sie das Geübte so bald wie möglich in echte Aufträge zurück.'
     legalRefs: ['§ 3 Abs. 3 Nr. 3 AEVO']
