@@ -286,7 +286,7 @@ questions:
     options:
       - text: 'Ob für seine Wohnregion ein erheblicher Platzmangel festgestellt ist'
         correct: true
-      - text: 'Ob für seinen Wunschberuf ein erheblicher Fachkräftemangel festgestellt ist'
+      - text: 'Ob für seinen Wunschberuf ein Fachkräftemangel festgestellt ist'
         rationale: 'Die Förderung ist nicht auf Engpassberufe beschränkt.'
       - text: 'Ob er seit mindestens zwölf Monaten ausbildungsuchend gemeldet ist'
         rationale: 'Verlangt werden hinreichende Bemühungen, aber keine bestimmte Wartezeit.'

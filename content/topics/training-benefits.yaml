@@ -237,7 +237,7 @@ questions:
     scenario: clinic-administration
     stem: 'Herr Vogt verlangt mehr Effizienz: Die Nettokosten je Platz sollen sinken, berechnet nach dem Modell des Bundesinstituts für Berufsbildung. Welche Vorschläge erreichen das auf zulässige Weise?'
     options:
-      - text: 'Schon in der Probezeit ersetzen echte Abrechnungen bei gleicher Anleitung die Übungsfälle.'
+      - text: 'Schon in der Probezeit bearbeiten die Auszubildenden bei gleicher Anleitung echte Abrechnungen statt Übungsfälle.'
         correct: true
       - text: 'Minderjährige arbeiten künftig am kurzen zweiten Schultag der Woche für die restliche Ausbildungszeit im Klinikum mit.'
         correct: true
