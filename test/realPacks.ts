@@ -3,9 +3,10 @@ import path from 'node:path';
 
 import type { Pack } from '../src/schemas/pack';
 
-function readPack(fileName: string): Pack {
-  return JSON.parse(readFileSync(path.join(__dirname, '../content/dist', fileName), 'utf8'));
+function readPackText(fileName: string) {
+  return readFileSync(path.join(__dirname, '../content/dist', fileName), 'utf8');
 }
 
-export const freePack = readPack('bundled.json');
-export const fullPack = readPack(`full-${freePack.version}.json`);
+export const freePack: Pack = JSON.parse(readPackText('bundled.json'));
+export const fullPackText = readPackText(`full-${freePack.version}.json`);
+export const fullPack: Pack = JSON.parse(fullPackText);

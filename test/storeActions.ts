@@ -1,4 +1,5 @@
 import { createPracticeItems } from '../src/domain/practice';
+import { serializePack } from '../scripts/content/pack/serializePack';
 import type { SimulationRequest } from '../src/domain/simulationDraw';
 import type { Pack } from '../src/schemas/pack';
 import type { Question } from '../src/schemas/question';
@@ -24,7 +25,7 @@ export async function createUnlockedServices(
   pack: Pack = createFullPack(),
   services = createFakeServices(),
 ) {
-  const bytes = new TextEncoder().encode(JSON.stringify(pack));
+  const bytes = new TextEncoder().encode(serializePack(pack));
   const timestamp = services.clock.getDate().toISOString();
   const metadata = {
     version: pack.version,

@@ -11,6 +11,7 @@ import { type Content, listQuestions } from '../source/content';
 import { loadContent } from '../source/loadContent';
 import { createPack } from './createPack';
 import { createQuestion } from './createQuestion';
+import { serializePack } from './serializePack';
 
 interface OutputFile {
   file: string;
@@ -65,6 +66,6 @@ export function buildPacks(contentDirectory: string): {
   if (findings.some(isError)) return { outputFiles: [], findings };
 
   const outputFiles = createOutputFiles(content);
-  for (const { file, pack } of outputFiles) writeFileAtomically(file, JSON.stringify(pack));
+  for (const { file, pack } of outputFiles) writeFileAtomically(file, serializePack(pack));
   return { outputFiles, findings };
 }

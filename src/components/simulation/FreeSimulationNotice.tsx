@@ -13,5 +13,5 @@ export function FreeSimulationNotice({ options }: { options: FreeSimulationOptio
   if (availableCount >= options.taskCount) return null;
   const message =
     availableCount === 0 ? t('simulation.noField') : t('simulation.capped', { availableCount });
-  return <Notice tone="warning" message={message} isAnnounced />;
+  return <Notice tone="warning" message={message} isAnnounced isPinned />;
 }

@@ -6,7 +6,7 @@ import { useColors } from '../../hooks/useTheme';
 import { Column, layout, Row } from './Layout';
 import { Text } from './Text';
 
-const LEAD_IN = /^[^:]{1,50}:(?= )/;
+const LEAD_IN = /^[^:]{1,60}:(?= )/;
 
 /** A bullet list. A point's lead-in term, up to its colon, is emphasised. */
 export function PointList({
