@@ -525,7 +525,7 @@ questions:
         rationale: 'Durchweg zu gute Noten zeigen eine Tendenz zur Milde, kein Übergewicht der letzten Eindrücke.'
       - text: '„Sie tapeziert glänzend und lackiert schwach, also eine Eins und eine Vier“: Kontrastfehler'
         rationale: 'Verschiedene Leistungen getrennt zu bewerten ist richtig; beim Kontrastfehler wäre eine andere Person der Maßstab.'
-    explanation: 'Beim Primäreffekt, auch Primacy-Effekt genannt, legt der erste Eindruck das Urteil fest. Spätere Beobachtungen wie die Patzer werden passend gedeutet oder als Ausnahme abgetan. Beim Halo-Effekt färbt ein auffälliges Merkmal auf andere ab. Das geschieht auch zum Nachteil: Vom Äußeren wird auf die Sorgfalt geschlossen, ohne die Arbeit anzusehen. Verlangen Sie deshalb zu jedem Merkmal eigene Belege aus dem gesamten Halbjahr.'
+    explanation: 'Beim Primäreffekt, auch Primacy-Effekt genannt, legt der erste Eindruck das Urteil fest. Spätere Beobachtungen wie die Patzer werden passend gedeutet oder als Ausnahme abgetan. Beim Halo-Effekt färbt ein auffälliges Merkmal auf andere ab. Das geschieht auch zum Nachteil und heißt dann mitunter Horn-Effekt: Vom Äußeren wird auf die Sorgfalt geschlossen, ohne die Arbeit anzusehen. Verlangen Sie deshalb zu jedem Merkmal eigene Belege aus dem gesamten Halbjahr.'
     legalRefs: ['§ 3 Abs. 3 Nr. 8 AEVO']
 
   - id: assessment-23

@@ -301,7 +301,7 @@ questions:
     options:
       - text: '„Darias Dokumentationen reichen für eine Übergabe an Kunden noch nicht aus.“'
         correct: true
-      - text: '„Daria braucht für Dokumentationen länger als die anderen ihres Jahrgangs.“'
+      - text: '„Mit ihren Dokumentationen liegt Daria zurzeit im Mittelfeld ihres Jahrgangs.“'
         rationale: 'Der Vergleich mit anderen zeigt nicht, ob ihr gemessen an den Anforderungen des Berufs etwas fehlt.'
       - text: '„Daria und ich sind uns einig, welchen Auftrag sie übernimmt und wie ich sie begleite.“'
         rationale: 'Das ist die Lernvereinbarung, die einen festgestellten Lernbedarf voraussetzt.'

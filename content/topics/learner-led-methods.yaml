@@ -308,7 +308,7 @@ questions:
       Anhand der Unterlagen einer missglückten Hochzeitsfeier spielen sie Alternativen gedanklich durch und begründen einen besseren Plan: {{pastEvent}}
       Mit einem selbst verfassten Leitfaden begleiten sie einen Vormittag lang das Serviceteam und berichten danach: {{siteVisit}}
       Entlang Ihrer schriftlichen Fragen recherchiert jeder zu einem Dessert, plant die Herstellung, bereitet es zu und prüft es: {{guidedTask}}
-      Sie richten das Sommerfest der Belegschaft aus, von der Idee bis zur Abrechnung: {{realEvent}}
+      Die Auszubildenden richten das Sommerfest der Belegschaft aus, von der Idee bis zur Abrechnung: {{realEvent}}
     gaps:
       - id: pastEvent
         answer: 'Fallmethode'

@@ -129,7 +129,7 @@ questions:
     scenario: toolmaker-workshop
     stem: 'Ein Meister beklagt sich bei Ihnen über Herrn Osei. In welchem Fall hat dieser eine Pflicht aus dem BBiG verletzt?'
     options:
-      - text: 'Er hat überlasteten Kollegen geholfen, statt eine aufgetragene, ihm längst vertraute Feilübung auszuführen.'
+      - text: 'Er hat überlasteten Kollegen geholfen, statt die aufgetragene Feilübung an einem Reststück auszuführen.'
         correct: true
       - text: 'Er hat trotz Vorbereitung die dritte Klassenarbeit in Folge mit „mangelhaft“ geschrieben.'
         rationale: 'Wer sich vorbereitet, erfüllt seine Lernpflicht; bestimmte Noten schuldet er nicht.'

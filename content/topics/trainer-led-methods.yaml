@@ -4,7 +4,7 @@ summary:
   - 'Vier-Stufen-Methode: Auf das Vorbereiten folgen Vormachen und Erklären, Nachmachen und Erklärenlassen sowie selbstständiges Üben. Sie ist ausbilderzentriert und eignet sich für Fertigkeiten mit festem Ablauf, fördert aber kaum Planen und Zusammenarbeit. In der modifizierten Form erarbeiten die Auszubildenden die Schritte mit; noch selbstständiger lernen sie mit Leittext und Projekt.'
   - 'Vormachen und Nachmachen: Der Auszubildende schaut aus Ihrer Blickrichtung zu. Erst begründen Sie die Handgriffe, dann er. Falsche Griffe korrigieren Sie vor dem Üben.'
   - 'Arbeitszergliederung: Sie folgt dem Arbeitsablauf und nennt Lernabschnitte (Was?), Kernpunkte (Wie?) und Begründungen (Warum?). Der Unterweisungsentwurf ergänzt Adressaten, Lernziel, Methode, Medien und Erfolgskontrolle.'
-  - 'Lehrgespräch: Sie führen fragend-entwickelnd vom Vorwissen zu einer neuen Einsicht, oft induktiv vom Beispiel zur Regel. Vor einer Gruppe ist das Frontalunterricht. Was sich nicht herleiten lässt, teilen Sie mit. Am Ende prüfen Sie das Lernziel bei jedem Einzelnen.'
+  - 'Lehrgespräch: Sie führen fragend-entwickelnd vom Vorwissen zu einer neuen Einsicht, oft induktiv vom Beispiel zur Regel. Mit mehreren ist die Sozialform das Plenum. Was sich nicht herleiten lässt, teilen Sie mit. Am Ende prüfen Sie das Lernziel bei jedem Einzelnen.'
   - 'Fragetechnik: Fragen Sie offen und an alle gerichtet, warten Sie und rufen Sie dann auf. Meiden Sie Suggestivfragen, Kettenfragen und das Wiederholen von Antworten (Ausbilderecho). Impulse wie eine Behauptung oder ein wortlos gezeigter Gegenstand öffnen ein weiteres Denkfeld.'
   - 'Kurzvortrag: Er informiert viele in kurzer Zeit und braucht kein Vorwissen, lässt die Zuhörer aber passiv. Verständlich machen ihn Einfachheit, Gliederung, Kürze und anregende Zusätze.'
   - 'Demonstration und lautes Denken: Die Demonstration veranschaulicht einen Vorgang, ohne dass er nachgemacht wird. Lautes Denken legt die Überlegungen einer Fachkraft samt Irrwegen offen.'
@@ -626,9 +626,9 @@ questions:
     scenario: prepress-observation
     stem: 'Ihnen sind mehrere Gewohnheiten von Frau Dahl aufgefallen. Von welcher raten Sie ihr nach den Regeln für das Lehrgespräch ab?'
     options:
-      - text: 'Frau Dahl wiederholt die richtigen Antworten noch einmal deutlich für die ganze Gruppe.'
+      - text: 'Frau Dahl wiederholt jede richtige Antwort noch einmal wörtlich für die ganze Gruppe.'
         correct: true
-      - text: 'Frau Dahl nimmt Dunja dran, ohne dass diese sich gemeldet hat.'
+      - text: 'Frau Dahl nimmt hin und wieder Dunja dran, ohne dass diese sich gemeldet hat.'
         rationale: 'Ein freundlicher Aufruf bezieht auch die ein, die das Denken sonst Cedric überlassen.'
       - text: 'Frau Dahl sagt erst nach der Frage, wer sie beantworten soll.'
         rationale: 'Das ist die empfohlene Reihenfolge, denn bis zum Aufruf überlegen alle mit.'
@@ -653,12 +653,12 @@ questions:
         answer: 'erarbeitend'
         choices: ['darbietend', 'entdecken lassend', 'erarbeitend']
       - id: socialForm
-        answer: 'Frontalunterricht'
-        choices: ['Einzelarbeit', 'Frontalunterricht', 'Gruppenarbeit', 'Partnerarbeit']
+        answer: 'Arbeit im Plenum'
+        choices: ['Arbeit im Plenum', 'Einzelarbeit', 'Gruppenarbeit', 'Partnerarbeit']
       - id: reasoning
         answer: 'induktiv'
         choices: ['deduktiv', 'dialektisch', 'induktiv']
-    explanation: 'Entsteht die Erkenntnis im gelenkten Wechsel von Frage und Antwort, ist die Lehrform erarbeitend. Darbietend würde Herr Decker die Regel fertig liefern, entdecken lassend überließe er den Auszubildenden auch den Weg. Weil alle zugleich von ihm geführt werden und jeder Beitrag über ihn läuft, ist die Sozialform Frontalunterricht, auch Plenum genannt. Gruppenarbeit wäre es erst, wenn sie untereinander eine Aufgabe lösten. Der Weg von Einzelfällen zur Regel heißt induktiv.'
+    explanation: 'Entsteht die Erkenntnis im gelenkten Wechsel von Frage und Antwort, ist die Lehrform erarbeitend. Darbietend würde Herr Decker die Regel fertig liefern, entdecken lassend überließe er den Auszubildenden auch den Weg. Weil alle zugleich von ihm geführt werden und jeder Beitrag über ihn läuft, arbeiten sie im Plenum. Manche Lehrbücher nennen das Frontalunterricht, andere meinen damit nur den Vortrag. Gruppenarbeit wäre es erst, wenn sie untereinander eine Aufgabe lösten. Der Weg von Einzelfällen zur Regel heißt induktiv.'
     legalRefs: ['§ 3 Abs. 3 Nr. 4 AEVO']
 
   - id: trainer-led-methods-28

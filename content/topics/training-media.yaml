@@ -2,7 +2,7 @@ topic: training-media
 summary:
   - 'Medienwahl: Lernziel und Zielgruppe bestimmen das Medium. Originale eignen sich zum Einüben, Modelle zeigen Verborgenes und vereinfachen. Folien ergänzen das gesprochene Wort, statt es zu wiederholen.'
   - 'Ausbildungsmittel: Mit Lehrmitteln veranschaulichen Sie, mit Lernmitteln lernen die Auszubildenden selbst, mit Arbeitsmitteln wird die berufliche Aufgabe erledigt.'
-  - 'Medienkompetenz: Baacke unterscheidet Medienkritik (auch am eigenen Verhalten), Medienkunde (Wissen und Gerätebedienung), Mediennutzung und Mediengestaltung.'
+  - 'Medienkompetenz: Baacke unterscheidet Medienkritik (auch am eigenen Verhalten), Medienkunde (Wissen über Medien), Mediennutzung (aufnehmend oder interaktiv) und Mediengestaltung.'
   - 'Lernformate: Blended Learning verzahnt Online- und Präsenzphasen. Im Flipped Classroom geht das Selbststudium dem gemeinsamen Üben voraus. Synchron heißt gleichzeitig, asynchron zeitversetzt. Microlearning bietet kurze, abgeschlossene Einheiten.'
   - 'Digitale Werkzeuge: Lernplattformen (LMS) organisieren Kurse, E-Portfolios dokumentieren den eigenen Lernweg. Ein Web Based Training bearbeitet jeder allein, im virtuellen Klassenzimmer trifft man sich live. Adaptive Programme reagieren auf den Lernstand.'
   - 'Simulation und Spiel: Augmented Reality ergänzt die Umgebung, Virtual Reality ersetzt sie. Gamification fügt Spielelemente hinzu, ein Lernspiel ist ein ganzes Spiel.'
@@ -120,13 +120,13 @@ questions:
     points: 2
     stem: |-
       Sie wollen die Medienkompetenz Ihrer angehenden Köche fördern. Welche der vier Dimensionen nach Baacke spricht der Auftrag jeweils vor allem an? Begriffe können mehrfach vorkommen.
-      Sich die Bedienung des neuen Küchentablets aneignen: {{deviceOperation}}
+      Im Kundenportal des Großhändlers die Wochenbestellung zusammenstellen: {{onlineOrder}}
       Das eigene Verhalten in sozialen Netzwerken überdenken: {{selfReflection}}
       In Erfahrung bringen, welche Fachzeitschriften und Rezeptportale es gibt: {{mediaOverview}}
       Eine neuartige Form für das digitale Rezeptbuch erfinden: {{newFormat}}
     gaps:
-      - id: deviceOperation
-        answer: 'Medienkunde'
+      - id: onlineOrder
+        answer: 'Mediennutzung'
         choices: ['Mediengestaltung', 'Medienkritik', 'Medienkunde', 'Mediennutzung']
       - id: selfReflection
         answer: 'Medienkritik'
@@ -137,7 +137,7 @@ questions:
       - id: newFormat
         answer: 'Mediengestaltung'
         choices: ['Mediengestaltung', 'Medienkritik', 'Medienkunde', 'Mediennutzung']
-    explanation: 'Medienkunde umfasst bei Baacke das Wissen über Medien und auch die Fähigkeit, neue Geräte zu bedienen. Mediennutzung meint dagegen, Angebote aufzunehmen oder sich interaktiv an ihnen zu beteiligen. Medienkritik richtet sich nicht nur auf fremde Inhalte, sondern ebenso auf das eigene Handeln. Mediengestaltung schafft Neues. Wer ein Tablet sicher bedient, ist also noch nicht medienkompetent: Planen Sie Aufträge für alle vier Dimensionen ein.'
+    explanation: 'Mediennutzung heißt bei Baacke, Angebote aufzunehmen oder wie bei der Bestellung interaktiv zu verwenden. Medienkritik richtet sich nicht nur auf fremde Inhalte, sondern ebenso auf das eigene Handeln. Medienkunde ist das Wissen über Medien und ihre Angebote. Mediengestaltung schafft Neues. Das Bedienen von Geräten zählt Baacke zur Medienkunde; manche Darstellungen ordnen es der Nutzung zu. Für Medienkompetenz genügt es jedenfalls nicht: Planen Sie Aufträge für alle vier Dimensionen ein.'
     legalRefs: ['§ 3 Abs. 3 Nr. 4 AEVO']
 
   - id: training-media-06

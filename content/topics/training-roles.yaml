@@ -380,7 +380,7 @@ questions:
         rationale: 'Ohne einschlägigen Abschluss bräuchte er erst eine Zuerkennung oder ein erfolgreiches Feststellungsverfahren.'
       - text: 'Ab März wird der Meister eines Nachbarbetriebs bestellt, der den Facharbeitern für Rückfragen bereitsteht.'
         rationale: 'Wer lediglich Rückfragen beantwortet, bildet nicht selbst aus und wäre Ausbilder auf dem Papier.'
-    explanation: 'Eine kurze Abwesenheit können mitwirkende Fachkräfte überbrücken, weil Sie die Ausbildung weiterhin steuern und im Wesentlichen selbst durchführen. Bei zehn Monaten Elternzeit trifft das nicht mehr zu. Der Betrieb muss dann jemanden bestellen, der persönlich und fachlich geeignet ist und tatsächlich ausbildet. Die Meisterprüfung belegt den beruflichen und den pädagogischen Teil der fachlichen Eignung; eine Befristung schadet nicht. Praxis und Ausbilderprüfung allein genügen dagegen nicht. Den Wechsel teilt der Betrieb der IHK mit.'
+    explanation: 'Eine kurze Abwesenheit können mitwirkende Fachkräfte überbrücken, weil Sie die Ausbildung weiterhin steuern und im Wesentlichen selbst durchführen. Bei zehn Monaten Elternzeit trifft das nicht mehr zu. Der Betrieb muss dann jemanden bestellen, der persönlich und fachlich geeignet ist und tatsächlich ausbildet. Zusammen mit angemessener Berufspraxis belegt die Meisterprüfung den beruflichen und den pädagogischen Teil der fachlichen Eignung; eine Befristung schadet nicht. Praxis und Ausbilderprüfung allein genügen dagegen nicht. Den Wechsel teilt der Betrieb der IHK mit.'
     legalRefs: ['§ 28 BBiG', '§ 30 Abs. 2 BBiG', '§ 6 Abs. 2 AEVO', '§ 19 Abs. 1 Nr. 2 BBiG']
 
   - id: training-roles-17
