@@ -251,8 +251,8 @@ questions:
     options:
       - text: '„Muss man dir denn alles dreimal sagen?“ – „Welche Kabel fehlen noch?“'
         correct: true
-      - text: '„Räum gefälligst deinen Kram vom Pult!“ – „Nö, jetzt erst recht nicht!“'
-        rationale: 'Das angesprochene Kind-Ich antwortet trotzig dem Eltern-Ich; trotz des Streits verläuft das parallel.'
+      - text: '„Räum gefälligst deinen Kram vom Pult!“ – „Bitte nicht schimpfen, ich mach’s ja schon.“'
+        rationale: 'Das angesprochene Kind-Ich fügt sich dem Eltern-Ich; trotz des scharfen Tons verläuft das parallel.'
       - text: '„Nach meiner Rechnung reichen zwölf Scheinwerfer.“ – „Nein, ich komme auf sechzehn.“'
         rationale: 'Die Inhalte widersprechen sich, doch beide reden von Erwachsenen-Ich zu Erwachsenen-Ich.'
       - text: '„Die Neuen haben kein Benehmen.“ – „Und pünktlich sind sie auch nie.“'

@@ -91,7 +91,7 @@ questions:
     options:
       - text: 'Wer mehr als die Hälfte des Abschnitts versäumt, dessen Ausbildung verlängert sich bei voller Vergütung entsprechend.'
         rationale: 'Über eine solche Verlängerung entscheidet die IHK auf Antrag der Auszubildenden.'
-      - text: 'Die Mälzerei setzt die Auszubildenden für Lernaufträge in der Produktion ein, ohne dafür etwas zu zahlen.'
+      - text: 'Die Mälzerei setzt die Auszubildenden für Lernaufträge in der Produktion ein, ohne der Brauerei dafür etwas zu zahlen.'
         correct: true
       - text: 'Für die drei Monate geht der Ausbildungsvertrag zu unveränderten Bedingungen auf die Mälzerei über.'
         rationale: 'Die Betriebe können den Auszubildenden nicht durch eine Absprache untereinander einen anderen Vertragspartner geben.'

@@ -262,7 +262,7 @@ questions:
         rationale: 'Die Topfgröße gehört zu den Bedingungen; wie gut er topfen muss, bleibt offen.'
       - text: 'Bastian beherrscht nach drei Tagen das Schärfen am Abziehstein.'
         rationale: 'Die Frist sagt nicht, woran Sie das „Beherrschen“ erkennen.'
-      - text: 'Bastian steckt ohne Liste in fünf Minuten zu 20 Jungpflanzen das richtige Etikett.'
+      - text: 'Bastian versieht 20 verschiedene Jungpflanzen ohne Liste in fünf Minuten mit dem richtigen Namensetikett.'
         rationale: 'Das Ziel ist operationalisiert, verlangt aber vor allem das Erkennen der Pflanzen und ist damit kognitiv.'
       - text: 'Bastian übt 30 Minuten lang, feines Saatgut von Hand auf zehn Schalen zu verteilen.'
         rationale: 'Der Satz beschreibt eine Übung und nicht das Können an ihrem Ende.'

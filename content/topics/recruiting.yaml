@@ -7,7 +7,7 @@ summary:
   - 'Wege: Beim Active Sourcing sprechen Sie Einzelne direkt an. Ausbildungsbotschafter sind Auszubildende, die ihren Beruf in Schulen vorstellen. Empfehlungen sind günstig, verengen aber den Bewerberkreis.'
   - 'Agentur für Arbeit: Sie vermittelt unentgeltlich, erwartet Rückmeldungen und überlässt Ihnen die Auswahl. Sie ist früh einzuschalten, wenn Sie pflichtgemäß prüfen, ob schwerbehinderte Menschen für freie Plätze infrage kommen.'
   - 'Praktika: Vollzeitschulpflichtige dürfen im Betriebspraktikum bis zu sieben Stunden täglich und 35 wöchentlich leichte Tätigkeiten übernehmen. Schulpraktika sind über die Schule unfallversichert, Ferienpraktika über den Betrieb.'
-  - 'Berufsorientierung: Girls’Day und Boys’Day zeigen ab Klasse 5 Berufe, in denen das eigene Geschlecht selten ist. Es folgen Potenzialanalyse und Betriebspraktikum, nach der Schulzeit das geförderte Berufsorientierungspraktikum.'
+  - 'Berufsorientierung: Girls’Day und Boys’Day zeigen ab Klasse 5 Berufe, in denen das eigene Geschlecht selten ist. Auf die Potenzialanalyse folgen Berufsfelderkundung und Betriebspraktikum, nach der Schulzeit das geförderte Berufsorientierungspraktikum.'
   - 'Berufsausbildungsbeihilfe: Sie hilft Bedürftigen, die nicht bei den Eltern wohnen. Bei Minderjährigen muss der Betrieb in der Regel zu weit vom Elternhaus entfernt sein.'
   - 'Zeitplan: Rechnen Sie vom Vertragsschluss zurück und planen Sie eine Woche für den Betriebsrat ein. Schnelle Verträge verringern Absprünge.'
 scenarios:
@@ -148,13 +148,13 @@ questions:
     difficulty: NORMAL
     points: 2
     scenario: clinic-advertisement
-    stem: 'Über die Anzeige hinaus will die Klinik ihre Nachwuchswerbung auf die Stationen der Berufsorientierung abstimmen. Ordnen Sie die Angebote danach, ab wann junge Menschen üblicherweise teilnehmen können, das früheste zuerst.'
+    stem: 'Über die Anzeige hinaus will die Klinik ihre Nachwuchswerbung auf die Stationen der Berufsorientierung abstimmen. Ordnen Sie die Angebote danach, wann sie auf dem Weg zur Berufswahl üblicherweise vorgesehen sind, das früheste zuerst.'
     items:
-      - 'Boys’Day in einem Betrieb'
       - 'Potenzialanalyse'
-      - 'Zweiwöchiges Betriebspraktikum der Schule'
-      - 'Von der Agentur für Arbeit gefördertes Berufsorientierungspraktikum'
-    explanation: 'Boys’Day und Girls’Day stehen Kindern schon ab der fünften Klasse offen. Die Potenzialanalyse folgt meist in Klasse 7 oder 8 und zeigt Stärken, ohne auf einen Beruf festzulegen. Darauf baut das Betriebspraktikum auf, je nach Land und Schulform ab Klasse 8 oder 9. Das Berufsorientierungspraktikum steht trotz seines Namens am Ende: Die Agentur fördert es nur, wenn jemand die Vollzeitschulpflicht erfüllt hat, keine Schule besucht und ausbildungsuchend gemeldet ist. Darüber kann die Klinik auch kurzfristig Auszubildende gewinnen.'
+      - 'Berufsfelderkundung'
+      - 'Schülerbetriebspraktikum'
+      - 'Berufsorientierungspraktikum nach dem SGB III'
+    explanation: 'Die Potenzialanalyse findet meist in Klasse 7 oder 8 statt und zeigt Stärken, ohne auf einen Beruf festzulegen. Bei der Berufsfelderkundung erproben die Jugendlichen diese Stärken tageweise in mehreren Bereichen. Darauf baut das längere Schülerbetriebspraktikum auf. Das Berufsorientierungspraktikum steht trotz seines Namens am Ende: Die Agentur für Arbeit fördert es nur, wenn jemand die Vollzeitschulpflicht erfüllt hat, keine Schule besucht und ausbildungsuchend gemeldet ist. Darüber kann die Klinik auch kurzfristig Auszubildende gewinnen.'
     legalRefs: ['§ 48a Abs. 1 SGB III', '§ 3 Abs. 2 Nr. 4 AEVO']
 
   - id: recruiting-08
@@ -321,9 +321,9 @@ questions:
         choices:
           [
             'auf den Beruf neugierig machen',
-            'umfassend über den Beruf informieren',
-            'das Image des Unternehmens pflegen',
-            'Identifikation mit dem Team stiften',
+            'die Eignung für den Beruf klären',
+            'Einwände gegen Schichtdienst entkräften',
+            'die Bindung an den Betrieb festigen',
           ]
       - id: thirdStage
         answer: 'mit persönlichen Vorteilen locken'
@@ -331,7 +331,7 @@ questions:
           [
             'mit persönlichen Vorteilen locken',
             'den Arbeitsalltag ausgewogen darstellen',
-            'Details zum Ausbildungsablauf liefern',
+            'Details zum Auswahlverfahren liefern',
             'zum Dialog mit Auszubildenden einladen',
           ]
       - id: fourthStage
@@ -343,7 +343,7 @@ questions:
             'einen Ausblick auf die Karriere geben',
             'die Argumente zusammenfassen',
           ]
-    explanation: 'AIDA steht für Attention, Interest, Desire und Action. Der Blick aus dem Führerstand sorgt für Aufmerksamkeit. Die zweite Stufe weckt Interesse, ohne schon alles zu erklären. Auf der dritten machen persönliche Vorteile daraus den Wunsch, gerade hier zu lernen. Die vierte fordert zum Handeln auf und zeigt einen einfachen Bewerbungsweg. Anforderungen, Ablauf und die Schattenseiten des Berufs sind wichtige Informationen, etwa für die Karriereseite, bilden aber keine Stufe der Formel.'
+    explanation: 'AIDA steht für Attention, Interest, Desire und Action. Der Blick aus dem Führerstand sorgt für Aufmerksamkeit. Die zweite Stufe weckt Interesse, ohne schon alles zu erklären. Auf der dritten machen persönliche Vorteile daraus den Wunsch, gerade hier zu lernen. Die vierte fordert zum Handeln auf und zeigt einen einfachen Bewerbungsweg. Anforderungen, Auswahlverfahren und die Schattenseiten des Berufs sind wichtige Informationen, etwa für die Karriereseite, bilden aber keine Stufe der Formel.'
     legalRefs: ['§ 3 Abs. 2 Nr. 4 AEVO']
 
   - id: recruiting-16

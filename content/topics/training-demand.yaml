@@ -186,7 +186,7 @@ questions:
     options:
       - text: 'Zwei Maschinenführer werden auf eigenen Wunsch dauerhaft in der Instandhaltung eingesetzt.'
         correct: true
-      - text: 'Die Instandhalter leisten drei Monate lang freiwillig bezahlte Überstunden.'
+      - text: 'Die Instandhalter leisten freiwillig drei Monate lang bezahlte Überstunden.'
         correct: true
       - text: 'Der Stellenplan der Instandhaltung wird auf Wunsch des Teams um vier Stellen erweitert.'
         rationale: 'Über die Personalplanung ist der Betriebsrat zu unterrichten; zustimmen muss er erst der einzelnen Besetzung.'

@@ -192,7 +192,7 @@ questions:
         rationale: 'Der vereinbarte Plan bindet auch die Auszubildenden, selbst wo er über das Minimum hinausgeht.'
       - text: 'Für den Abschnitt braucht der Verlag eine Ausnahmegenehmigung der IHK.'
         rationale: 'Wer die Mindestinhalte ergänzt, weicht von der Ausbildungsordnung nicht ab und braucht keine Ausnahme.'
-    explanation: 'Die Ausbildungsordnung legt nur das Minimum fest. Der Verlag darf betriebsspezifische Inhalte ergänzen, wenn sie dem Ausbildungszweck dienen und die Pflichtinhalte nicht verdrängen. Der Ausbildungsplan ist aber kein bloß internes Papier, sondern Teil des Vertrags: Was darin steht, bindet beide Seiten. Geprüft wird trotzdem nach der Ausbildungsordnung. Zu einer Zusatzqualifikation mit Kammerprüfung wird ein solcher Abschnitt nicht; er erscheint stattdessen im Ausbildungszeugnis des Verlags.'
+    explanation: 'Die Ausbildungsordnung legt nur das Minimum fest. Der Verlag darf betriebsspezifische Inhalte ergänzen, wenn sie dem Ausbildungszweck dienen und die Pflichtinhalte nicht verdrängen. Der Ausbildungsplan ist aber kein bloß internes Papier, sondern Teil des Vertrags: Was darin steht, bindet beide Seiten. Geprüft wird trotzdem nach der Ausbildungsordnung. Zu einer Zusatzqualifikation mit Kammerprüfung wird der Abschnitt durch den Plan nicht; er erscheint aber im Ausbildungszeugnis des Verlags.'
     legalRefs:
       [
         '§ 11 Abs. 1 Satz 2 Nr. 2 BBiG',
@@ -486,7 +486,7 @@ questions:
     difficulty: NORMAL
     points: 2
     scenario: dairy-review
-    stem: 'Sie wollen herausfinden, auf welcher Planungsebene die Lernziele verloren gegangen sind. Ordnen Sie die Unterlagen von der allgemeinsten bis zur feinsten Ebene.'
+    stem: 'Sie wollen herausfinden, auf welcher Planungsebene die Lernziele verloren gegangen sind. Ordnen Sie die Unterlagen so, wie sie in der Planung aufeinander folgen: von der allgemeinsten Vorgabe bis zur Umsetzung im Ausbildungsalltag.'
     items:
       - 'Ausbildungsberufsbild'
       - 'Ausbildungsrahmenplan'
