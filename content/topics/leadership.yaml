@@ -289,7 +289,7 @@ questions:
         rationale: 'Eine Beispiellösung nähme den Lösungsweg vorweg, den Daria selbst finden soll.'
       - text: 'Sie prüfen jedes Teilergebnis und geben zeitnah Verbesserungstipps.'
         rationale: 'Laufende Fremdkontrolle mit Lösungshinweisen nähme Daria das Prüfen und Nachbessern ab.'
-    explanation: 'In der Lernprozessbegleitung lernen Auszubildende an einer Aufgabe, die sie noch nicht beherrschen, aber bewältigen können. Sie als Ausbilder wählen diese Aufgabe nach dem Lernbedarf aus, beobachten das Vorgehen und werten es gemeinsam aus. Informieren, Planen und Prüfen liegen bei Daria; deshalb nennen Sie Quellen statt Lösungen. Vorgegebene Etappen, Beispiellösungen und laufende Korrekturen sind sinnvolle Mittel der Unterweisung, würden hier aber vorwegnehmen, was gelernt werden soll.'
+    explanation: 'In der Lernprozessbegleitung lernen Auszubildende an einer Aufgabe, die sie noch nicht beherrschen, aber bewältigen können. Sie als Ausbilder wählen diese Aufgabe nach dem Lernbedarf aus, beobachten das Vorgehen und werten es mit Daria aus. Informieren, Planen und Prüfen liegen bei Daria; deshalb nennen Sie Quellen statt Lösungen. Vorgegebene Etappen, Beispiellösungen und laufende Korrekturen sind sinnvolle Mittel der Unterweisung, würden hier aber vorwegnehmen, was gelernt werden soll.'
     legalRefs: ['§ 3 Abs. 3 Nr. 1 AEVO']
 
   - id: leadership-14
@@ -309,7 +309,7 @@ questions:
         rationale: 'Mit dem Informieren beginnt Darias Arbeit am Auftrag; Ihre Begleitung setzt schon vor dessen Auswahl ein.'
       - text: '„Daria lernt als Nächstes am besten an einem echten Kundenauftrag.“'
         rationale: 'Damit ist ein Lernweg gewählt, ohne dass feststeht, was sie auf ihm lernen soll.'
-    explanation: 'Lernprozessbegleitung beginnt damit, den individuellen Lernbedarf festzustellen. Er ist der Abstand zwischen dem, was der Beruf verlangt, und dem, was Daria bei der Arbeit bisher zeigt. Ein Vergleich mit dem Jahrgang ersetzt diesen Maßstab nicht. Erst wenn Sie den Bedarf mit ihr geklärt haben, suchen Sie einen Lernweg und treffen eine Lernvereinbarung. Danach übergeben Sie die aufbereitete Aufgabe, beobachten das Vorgehen und werten es gemeinsam aus.'
+    explanation: 'Lernprozessbegleitung beginnt damit, den individuellen Lernbedarf festzustellen. Er ist der Abstand zwischen dem, was der Beruf verlangt, und dem, was Daria bei der Arbeit bisher zeigt. Ein Vergleich mit dem Jahrgang ersetzt diesen Maßstab nicht. Erst wenn Sie den Bedarf mit ihr geklärt haben, suchen Sie einen Lernweg und treffen eine Lernvereinbarung. Danach übergeben Sie die aufbereitete Aufgabe, beobachten das Vorgehen und werten es mit Daria aus.'
     legalRefs: ['§ 3 Abs. 3 Nr. 1 AEVO']
 
   - id: leadership-15

@@ -204,7 +204,7 @@ questions:
         correct: true
       - text: 'Die Selbstkontrolle tritt an die Stelle von Frau Conradis Kontrolle.'
         rationale: 'Die Fremdkontrolle bleibt, denn erst der Vergleich schult die Selbsteinschätzung.'
-      - text: 'Die Arbeitswege der Auszubildenden werden einheitlicher.'
+      - text: 'Die Vorgehensweisen der Auszubildenden werden einheitlicher.'
         rationale: 'Wenn jeder selbst plant, unterscheiden sich die Wege stärker als beim Nachmachen.'
       - text: 'Auch neue, gefährliche Handgriffe lassen sich nun ohne Vormachen vermitteln.'
         rationale: 'Riskante Fertigkeiten brauchen weiterhin eine persönliche Unterweisung.'
@@ -307,7 +307,7 @@ questions:
       Ihre angehenden Köche beschäftigen sich mit dem Bankettgeschäft. Wählen Sie jeweils die genaueste Bezeichnung der Methode; Begriffe können mehrfach vorkommen.
       Anhand der Unterlagen einer missglückten Hochzeitsfeier spielen sie Alternativen gedanklich durch und begründen einen besseren Plan: {{pastEvent}}
       Mit einem selbst verfassten Leitfaden begleiten sie einen Vormittag lang das Serviceteam und berichten danach: {{siteVisit}}
-      Entlang Ihrer schriftlichen Fragen recherchiert jeder zu einem Dessert, plant die Herstellung, bereitet es zu und prüft es: {{guidedTask}}
+      Mithilfe Ihrer schriftlichen Fragen recherchiert jeder zu einem Dessert, plant die Herstellung, bereitet es zu und prüft es: {{guidedTask}}
       Die Auszubildenden richten das Sommerfest der Belegschaft aus, von der Idee bis zur Abrechnung: {{realEvent}}
     gaps:
       - id: pastEvent

@@ -99,7 +99,7 @@ questions:
         rationale: 'Der Satz erklärt den Fehlschlag mit fehlender Begabung und lässt weitere erwarten.'
       - text: '„Ich habe Ihnen den Schaltplan diesmal zu knapp erklärt.“'
         rationale: 'Das ist fair, legt den nächsten Erfolg aber in Ihre Hand statt in Aylas.'
-    explanation: 'Ursachen lassen sich danach ordnen, ob sie in der Person oder außerhalb liegen und ob sie dauerhaft oder veränderlich sind. Nach einem Misserfolg spornt eine Erklärung an, die in der Person liegt und die sie selbst steuern kann: Anstrengung, Sorgfalt oder Vorgehen. Gründlicher lesen kann Ayla schon beim nächsten Versuch. Tröstende Hinweise auf Pech oder Umstände bieten ihr keinen Ansatzpunkt. Am meisten schadet der Verweis auf mangelnde Begabung.'
+    explanation: 'Ursachen lassen sich danach ordnen, ob sie in der Person oder außerhalb liegen und ob sie dauerhaft oder veränderlich sind. Nach einem Misserfolg spornt der Hinweis auf eine Ursache an, die in der Person liegt und die diese selbst steuern kann: Anstrengung, Sorgfalt oder Vorgehen. Gründlicher lesen kann Ayla schon beim nächsten Versuch. Tröstende Hinweise auf Pech oder Umstände bieten ihr keinen Ansatzpunkt. Am meisten schadet der Verweis auf mangelnde Begabung.'
     legalRefs: ['§ 3 Abs. 3 Nr. 1 AEVO']
 
   - id: motivation-and-feedback-05

@@ -287,7 +287,7 @@ questions:
         rationale: 'Bis dahin hätten sich die falschen Bewegungen eingeschliffen; Sie korrigieren sie beim Nachmachen.'
       - text: 'Der vorrangige Lernbereich ändert sich, auch wenn das Thema dasselbe ist wie in einer Einzelunterweisung.'
         rationale: 'Es wechselt die Sozialform, während das Lernziel psychomotorisch bleibt.'
-    explanation: 'Mit der Gruppenunterweisung ändert sich die Sozialform, Methode und Lernziel bleiben gleich. Weil Sie Ablauf und Lösungsweg vorgeben, ist sie ausbilderzentriert. Wirtschaftlich ist sie vor allem beim Vormachen in der zweiten Stufe, das Sie nicht für jeden neu ansetzen müssen. Der Engpass ist die dritte Stufe: Jeder muss unter Ihren Augen schneiden und erklären, und falsche Griffe werden berichtigt, bevor er allein übt.'
+    explanation: 'Mit der Gruppenunterweisung ändert sich die Sozialform, Methode und Lernziel bleiben gleich. Weil Sie Ablauf und Lösungsweg vorgeben, bleibt die Unterweisung ausbilderzentriert. Wirtschaftlich ist sie vor allem beim Vormachen in der zweiten Stufe, das Sie nicht für jeden neu ansetzen müssen. Der Engpass ist die dritte Stufe: Jeder muss unter Ihren Augen schneiden und erklären, und falsche Griffe werden berichtigt, bevor er allein übt.'
     legalRefs: ['§ 3 Abs. 3 Nr. 4 AEVO']
 
   - id: trainer-led-methods-14
@@ -309,7 +309,7 @@ questions:
         rationale: 'Eine unbekannte Bedienfolge muss gezeigt und am Rechner geübt werden.'
       - text: 'Im Gespräch mit aufgebrachten Kunden sicher auftreten'
         rationale: 'Sicheres Auftreten entsteht durch Erproben, etwa im Rollenspiel, und nicht durch Reden darüber.'
-    explanation: 'Ein Lehrgespräch hat zwei Voraussetzungen: Die Auszubildenden bringen Vorwissen oder Erfahrungen mit, und das Neue lässt sich daraus durch Nachdenken gewinnen. Wer Hausratbeiträge berechnet hat, kann auf regional verschiedene Risiken schließen. Wer Schadenaufnahmen gehört hat, kann ableiten, was der Versicherer wissen muss. Unbekannte Festlegungen und fremde Sachgebiete brauchen dagegen erst Information, Fertigkeiten und Verhalten brauchen Übung.'
+    explanation: 'Ein Lehrgespräch hat zwei Voraussetzungen: Die Auszubildenden bringen Vorwissen oder Erfahrungen mit, und das Neue lässt sich daraus durch Nachdenken gewinnen. Wer Hausratbeiträge berechnet hat, kann auf regional verschiedene Risiken schließen. Wer bei der Aufnahme von Schäden zugehört hat, kann ableiten, was der Versicherer wissen muss. Unbekannte Festlegungen und fremde Sachgebiete brauchen dagegen erst Information, Fertigkeiten und Verhalten brauchen Übung.'
     legalRefs: ['§ 3 Abs. 3 Nr. 4 AEVO']
 
   - id: trainer-led-methods-15

@@ -194,7 +194,7 @@ questions:
         rationale: 'Aufträge außer Haus zu vergeben ist eine unternehmerische Entscheidung und keine Einstellung.'
       - text: 'Zwei durch Rente frei werdende Stellen im Websaal werden zugunsten der Instandhaltung gestrichen.'
         rationale: 'Wo der Betrieb Stellen vorhält, gehört zur Personalplanung, über die der Betriebsrat lediglich mitberät.'
-    explanation: 'Ausbildung wirkt erst nach Jahren. Schneller hilft die interne Personalbeschaffung durch Versetzung oder Mehrarbeit, doch beides hängt vom Betriebsrat ab. Einer Versetzung muss er in Unternehmen mit mehr als 20 Wahlberechtigten zustimmen, bei vorübergehend verlängerter Arbeitszeit bestimmt er mit. Das Einverständnis der Betroffenen ersetzt seine Beteiligung nicht. Wie viele Stellen es wo gibt und welche Aufträge außer Haus gehen, entscheidet dagegen am Ende die Geschäftsführerin.'
+    explanation: 'Ausbildung wirkt erst nach Jahren. Schneller hilft die interne Personalbeschaffung durch Versetzung oder Mehrarbeit, doch beides hängt vom Betriebsrat ab. Eine Versetzung braucht in Unternehmen mit mehr als 20 Wahlberechtigten seine Zustimmung; bei vorübergehend verlängerter Arbeitszeit bestimmt er mit. Das Einverständnis der Betroffenen ersetzt seine Beteiligung nicht. Wie viele Stellen es wo gibt und welche Aufträge außer Haus gehen, entscheidet dagegen am Ende die Geschäftsführerin.'
     legalRefs:
       [
         '§ 99 Abs. 1 BetrVG',

@@ -137,7 +137,7 @@ questions:
       - id: newFormat
         answer: 'Mediengestaltung'
         choices: ['Mediengestaltung', 'Medienkritik', 'Medienkunde', 'Mediennutzung']
-    explanation: 'Mediennutzung heißt bei Baacke, Angebote aufzunehmen oder wie bei der Bestellung interaktiv zu verwenden. Medienkritik richtet sich nicht nur auf fremde Inhalte, sondern ebenso auf das eigene Handeln. Medienkunde ist das Wissen über Medien und ihre Angebote. Mediengestaltung schafft Neues. Das Bedienen von Geräten zählt Baacke zur Medienkunde; manche Darstellungen ordnen es der Nutzung zu. Für Medienkompetenz genügt es jedenfalls nicht: Planen Sie Aufträge für alle vier Dimensionen ein.'
+    explanation: 'Mediennutzung heißt bei Baacke, Angebote aufzunehmen oder wie bei der Bestellung interaktiv zu verwenden. Medienkritik richtet sich nicht nur auf fremde Inhalte, sondern ebenso auf das eigene Handeln. Medienkunde ist das Wissen über Medien und ihre Angebote. Mediengestaltung schafft Neues. Das Bedienen von Geräten zählt Baacke zur Medienkunde; manche Darstellungen ordnen es der Nutzung zu. Das Bedienen allein macht jedenfalls noch keine Medienkompetenz aus: Planen Sie Aufträge für alle vier Dimensionen ein.'
     legalRefs: ['§ 3 Abs. 3 Nr. 4 AEVO']
 
   - id: training-media-06
