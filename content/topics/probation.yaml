@@ -440,13 +440,13 @@ questions:
     options:
       - text: 'Der Brief wird ihr am 30. November nach Feierabend ausgehändigt; sie verweigert die Quittung.'
         correct: true
-      - text: 'Der Brief wird am 24. November aufgegeben und wegen eines Poststreiks am 1. Dezember zugestellt.'
+      - text: 'Der Brief wird am 24. November aufgegeben und wegen eines Poststreiks am 2. Dezember zugestellt.'
         rationale: 'Verzögerungen auf dem Postweg gehen zulasten des Absenders, selbst wenn er nichts dafür kann.'
-      - text: 'Der Brief liegt seit dem 26. November in ihrem Briefkasten; sie findet ihn am 2. Dezember.'
+      - text: 'Der Brief liegt seit dem 26. November in ihrem Briefkasten; sie findet ihn am 1. Dezember.'
         correct: true
-      - text: 'Sie liest am 29. November einen Scan des Briefs und erhält das Original am 1. Dezember.'
+      - text: 'Sie liest am 29. November einen Scan des Briefs; das Original erhält sie zwei Tage später.'
         rationale: 'Der Scan wahrt die Schriftform nicht, und das Original kommt einen Tag zu spät.'
-      - text: 'Der Brief wird ihr am 29. November zu Hause übergeben, während sie krankgeschrieben ist.'
+      - text: 'Der Brief wird ihr am 29. November zu Hause übergeben, weil sie bis zum 3. Dezember krankgeschrieben ist.'
         correct: true
       - text: 'Der Brief wird ihr am 1. Dezember übergeben, weil sie am Vortag in der Berufsschule war.'
         rationale: 'Ein Schultag schiebt das Ende der Probezeit nicht hinaus.'
