@@ -59,6 +59,19 @@ export class AppDriver {
     await this.getButton(name).last().tap();
   }
 
+  /** Taps twice at one position, so that the second tap hits whatever is there by then. */
+  async doubleTap(element: Locator, widthFraction = 0.5) {
+    await element.tap({ trial: true });
+    const { x, y, width, height } = (await element.boundingBox())!;
+    const tapPosition = () => this.page.touchscreen.tap(x + width * widthFraction, y + height / 2);
+    // A paused clock keeps the taps 150 ms apart, however slow the machine is.
+    await this.page.clock.pauseAt(await this.page.evaluate(() => Date.now() + 5000));
+    await tapPosition();
+    await this.page.clock.runFor(150);
+    await tapPosition();
+    await this.page.clock.resume();
+  }
+
   /** Taps the first row or card whose label contains `title`. */
   async tapRow(title: string, role: 'button' | 'radio' | 'checkbox' | 'switch' = 'button') {
     await this.page.getByRole(role, { name: title }).first().tap();

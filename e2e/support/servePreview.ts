@@ -13,11 +13,13 @@ const OUTPUT_DIRECTORY = path.join(DEV_DIRECTORY, 'dist', String(PREVIEW_PORT));
 /** Exports the dev entry point for the browser, and serves it beside the dev backend. */
 async function servePreview() {
   // Metro caches inlined environment variables, so `--clear` applies the backend's port.
+  // Gesture handling depends on class names, so `--no-minify` matches `npm run dev`.
   const exportArguments = [
     'export',
     '--platform',
     'web',
     '--clear',
+    '--no-minify',
     '--output-dir',
     OUTPUT_DIRECTORY,
   ];

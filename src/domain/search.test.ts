@@ -28,6 +28,7 @@ test.each([
   ['Kuendigung', ['notice']],
   ['KÜNDIGUNG'.normalize('NFD'), ['notice']],
   ['„Kündigung“?', ['notice']],
+  ['§22bbig', ['notice']],
   ['§22 bbig', ['notice']],
   ['§\u00a022  BBiG ', ['notice']],
   ['zeugnis', ['reference', 'notice']],

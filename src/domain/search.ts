@@ -58,9 +58,10 @@ export function createSearchEntry(result: SearchResult): SearchEntry {
   };
 }
 
-/** Splits `query` into normalised words without surrounding punctuation. */
+/** Splits `query` into normalised words without surrounding punctuation; `§22bbig` is two. */
 export function parseQuery(query: string): string[] {
   return normalizeSearchText(query)
+    .replace(/(§\d+)([a-z]{2,})/g, '$1 $2')
     .split(' ')
     .map((word) => word.replace(/^["'„“‚‘»«(]+|["'“”‘’»«),.;:!?]+$/g, ''))
     .filter((word) => word !== '');

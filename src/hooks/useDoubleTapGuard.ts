@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 
-export const DOUBLE_TAP_INTERVAL_MS = 400;
+export const DOUBLE_TAP_INTERVAL_MS = 350;
 
 /** True just after mounting, when a tap is probably meant for the button that was there before. */
 export function useDoubleTapGuard(): boolean {

@@ -16,9 +16,12 @@ import type { PracticeSet } from '../schemas/progress';
 
 export function QuestionScreen({ navigation }: ScreenProps<'Question'>): ReactNode {
   const { t } = useTranslation();
-  const { practice } = useStores();
+  const { practice, progress } = useStores();
   const { questionsById } = useCatalog();
-  const activeSet = useProgress((progress) => progress.practiceSet);
+  const [setId] = useState(progress.getState().practiceSet?.id);
+  const activeSet = useProgress(({ practiceSet }) =>
+    practiceSet?.id === setId ? practiceSet : null,
+  );
   const set = useRetainedValue(activeSet);
   const [endedSet, setEndedSet] = useState<PracticeSet | null>(null);
 
@@ -30,7 +33,8 @@ export function QuestionScreen({ navigation }: ScreenProps<'Question'>): ReactNo
   useEffect(() => {
     if (activeSet || !navigation.isFocused()) return;
     const hasSummary = endedSet && endedSet.kind !== 'single' && endedSet.outcomes.length > 0;
-    if (hasSummary) navigation.replace('SetSummary', { set: endedSet });
+    // `popTo` also replaces the summary of the set whose mistakes this one repeated.
+    if (hasSummary) navigation.popTo('SetSummary', { set: endedSet });
     else navigation.goBack();
   }, [activeSet, endedSet, navigation]);
 
@@ -58,7 +62,7 @@ export function QuestionScreen({ navigation }: ScreenProps<'Question'>): ReactNo
         question,
         previousItem && questionsById.get(previousItem.questionId),
       )}
-      onAdvance={() => setEndedSet(practice.advanceSet())}
+      onAdvance={() => activeSet && setEndedSet(practice.advanceSet())}
     />
   );
 }

@@ -93,6 +93,7 @@ describe('after a refund', () => {
 
 test.each([
   ['being offline', () => Promise.reject(new BackendError('network', 'offline'))],
+  ['a server error', () => Promise.reject(new BackendError('server', 'status 503'))],
   ['a 403', () => Promise.reject(new BackendError('refused', 'unknown order'))],
   [
     'a refund of another order',

@@ -97,3 +97,14 @@ test('a set outlasts a missing pack file', async () => {
   app.services.packFileStore.files.clear();
   expect(getCurrentQuestionId(await restartStores(app))).toBe('HF3-300');
 });
+
+test('looking up a single question keeps the open set', async () => {
+  const app = await launchWithSet();
+  app.practice.startSet([{ questionId: third.id }], 'single');
+  await app.practice.checkAnswer(third, third.correct);
+  app.practice.advanceSet();
+  expect([getCurrentQuestionId(app), getCurrentQuestionId(await restartStores(app))]).toEqual([
+    first.id,
+    first.id,
+  ]);
+});

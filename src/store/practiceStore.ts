@@ -34,7 +34,7 @@ interface PracticeState {
 export interface PracticeStore extends StoreApi<PracticeState> {
   startSet(items: PracticeItem[], kind?: PracticeSet['kind']): void;
   startFilteredSet(matches: Question[], filter: PracticeFilter): void;
-  /** Does nothing if the current question is already checked. */
+  /** Does nothing unless `question` is the current one and is unchecked. */
   checkAnswer(question: Question, answer: Answer): Promise<void>;
   /** Moves past the current question, skipping it if unchecked. Returns the set if that ends it. */
   advanceSet(): PracticeSet | null;
@@ -62,8 +62,15 @@ export function createPracticeStore(
 ): PracticeStore {
   const store = createStore<PracticeState>(() => ({ isSavingAnswer: false }));
 
-  function saveSet(set: PracticeSet): void {
-    progress.saveValue('practiceSet', isSetComplete(set) ? null : set);
+  /** The stored set that a single question covers. */
+  let coveredSet: PracticeSet | null = null;
+
+  /** A single question stays in memory, so that looking one up keeps the stored set resumable. */
+  function saveSet(set: PracticeSet, isEnded = isSetComplete(set)): void {
+    if (set.kind !== 'single') return progress.saveValue('practiceSet', isEnded ? null : set);
+    const { practiceSet } = progress.getState();
+    if (practiceSet?.kind !== 'single') coveredSet = practiceSet;
+    progress.setState({ practiceSet: isEnded ? coveredSet : set });
   }
 
   function startSet(items: PracticeItem[], kind: PracticeSet['kind'] = 'standard'): void {
@@ -106,7 +113,8 @@ export function createPracticeStore(
     },
     async checkAnswer(question, answer) {
       const { practiceSet } = progress.getState();
-      if (!practiceSet || findCheckedAttempt(progress.getState())) return;
+      const isCurrent = getCurrentItem(practiceSet)?.questionId === question.id;
+      if (!practiceSet || !isCurrent || findCheckedAttempt(progress.getState())) return;
       store.setState({ isSavingAnswer: true });
       progress.recordAttempt(
         createAttempt(question, answer, {
@@ -132,7 +140,7 @@ export function createPracticeStore(
       const attempt = findCheckedAttempt(progress.getState());
       const closedSet =
         practiceSet && attempt ? completeCurrentItem(practiceSet, attempt) : practiceSet;
-      progress.saveValue('practiceSet', null);
+      if (closedSet) saveSet(closedSet, true);
       return closedSet;
     },
   };

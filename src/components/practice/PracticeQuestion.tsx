@@ -49,6 +49,9 @@ export function PracticeQuestion(props: PracticeQuestionProps): ReactNode {
   const [input, setInput] = useState<Answer>([]);
   const answer = question.type === 'ORDER' ? getVisibleOrder(shuffledQuestion, input) : input;
 
+  // Check starts enabled for an ORDER question, where Next or Start just was.
+  const isGuarded = useDoubleTapGuard();
+
   const loggedAttempt = useProgress(findCheckedAttempt);
   const isSavingAnswer = useStore(practice, (state) => state.isSavingAnswer);
   const attempt = useRetainedValue(isSavingAnswer ? null : loggedAttempt);
@@ -75,7 +78,7 @@ export function PracticeQuestion(props: PracticeQuestionProps): ReactNode {
       <Button
         label={t('question.check')}
         isDisabled={getAnswerStatus(question, answer) === 'empty'}
-        isGuarded={isSavingAnswer}
+        isGuarded={isGuarded || isSavingAnswer}
         onPress={checkAnswer}
       />
     </ButtonRow>

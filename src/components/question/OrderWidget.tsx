@@ -17,6 +17,8 @@ const DROP_SPRING = {
   overshootClamping: true,
   energyThreshold: 1e-4,
 };
+/** The list scrolls natively without its gesture handler, which would cancel a fast drag. */
+const SCROLL_GESTURE_PROPS = { enabled: false };
 const DRAG_AREA = { right: 0, width: DRAG_HANDLE_WIDTH + SPACING.lg };
 
 /** The drag list must be the screen's scroller, so it also renders the question's `header`. */
@@ -34,6 +36,7 @@ export function OrderWidget(props: Required<WidgetProps> & { header: ReactNode }
 
   return (
     <DraggableFlatList
+      {...SCROLL_GESTURE_PROPS}
       data={keys}
       // Remounting the rows after a drop avoids a flicker. A move by button keeps them, and the focus.
       keyExtractor={(key) => `${dropCount}:${key}`}

@@ -55,10 +55,7 @@ export function ResultReport({ session }: { session: FinishedSimulation }): Reac
       )}
       <ScoreCard session={session} />
       <FieldScoreTable fieldScores={session.fieldScores} />
-      <Notice
-        title={unseenShare === null ? undefined : unseenText}
-        message={t('result.difficultyNote')}
-      />
+      <Notice title={unseenText} message={t('result.difficultyNote')} />
       <WeakTopicList weakTopics={findSessionWeakTopics(answeredTasks, session.correctIds)} />
       <Section title={t('result.review')}>
         <ChipGroup

@@ -7,7 +7,7 @@ import {
   getTaskOverviews,
   type TaskCounts,
 } from '../../domain/simulationTasks';
-import { useDoubleTapGuard } from '../../hooks/useDoubleTapGuard';
+import { DOUBLE_TAP_INTERVAL_MS, useDoubleTapGuard } from '../../hooks/useDoubleTapGuard';
 import { useStores } from '../../hooks/useStores';
 import type { OpenSimulation } from '../../schemas/progress';
 import type { Question } from '../../schemas/question';
@@ -63,7 +63,8 @@ export function RunnerOverlay({
 
   function openTask(taskIndex: number): void {
     simulation.goToTask(taskIndex);
-    onClose();
+    // The grid stays for the second tap of a double tap, which would otherwise change an answer.
+    setTimeout(onClose, DOUBLE_TAP_INTERVAL_MS);
   }
 
   const gridFooter = (

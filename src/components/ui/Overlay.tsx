@@ -8,6 +8,23 @@ import { useColors } from '../../hooks/useTheme';
 import { layout } from './Layout';
 import { SlideIn } from './SlideIn';
 
+/** Remounted for each panel, so that the double tap that opened a panel does not close it. */
+function Backdrop({ onClose }: { onClose(): void }): ReactNode {
+  const colors = useColors();
+  const isGuarded = useDoubleTapGuard();
+  return (
+    <SlideIn distance={0} style={[StyleSheet.absoluteFill, { backgroundColor: colors.backdrop }]}>
+      <Pressable
+        aria-hidden
+        tabIndex={-1}
+        disabled={isGuarded}
+        onPress={onClose}
+        style={layout.flexible}
+      />
+    </SlideIn>
+  );
+}
+
 interface OverlayProps {
   label: string;
   onClose(): void;
@@ -20,9 +37,7 @@ interface OverlayProps {
  * closes, so a flow with two panels swaps the children of one `Overlay`.
  */
 export function Overlay({ label, onClose, children }: OverlayProps): ReactNode {
-  const colors = useColors();
   const insets = useSafeAreaInsets();
-  const isGuarded = useDoubleTapGuard();
   return (
     <Modal
       aria-label={label}
@@ -35,18 +50,7 @@ export function Overlay({ label, onClose, children }: OverlayProps): ReactNode {
         onAccessibilityEscape={onClose}
         style={[styles.container, { paddingTop: insets.top + SPACING.xl }]}
       >
-        <SlideIn
-          distance={0}
-          style={[StyleSheet.absoluteFill, { backgroundColor: colors.backdrop }]}
-        >
-          <Pressable
-            aria-hidden
-            tabIndex={-1}
-            disabled={isGuarded}
-            onPress={onClose}
-            style={layout.flexible}
-          />
-        </SlideIn>
+        <Backdrop key={label} onClose={onClose} />
         {children}
       </View>
     </Modal>

@@ -64,6 +64,7 @@ export const simulationTexts: typeof germanTexts = {
     fieldColumn: 'Field of action',
     pointsColumn: 'Points',
     total: 'Total',
+    unseenShare_zero: 'You had seen every task before',
     unseenShare_one: '{{share}} correct on one unseen task',
     unseenShare_other: '{{share}} correct on {{count}} unseen tasks',
     difficultyNote: 'Many questions are deliberately harder than the real exam.',
