@@ -90,7 +90,8 @@ export function applyAttempts(summary: ProgressSummary, attempts: Attempt[]): Pr
     const state = updateQuestionState(questionStates[attempt.questionId], attempt, attemptCount);
     questionStates[attempt.questionId] = state;
     trends[attempt.field] = updateTrend(trends[attempt.field], attempt);
-    if (!studyDays.includes(state.lastDay)) studyDays = [...studyDays, state.lastDay];
+    // The day is nearly always the last one, so searching from the end keeps a replay linear.
+    if (studyDays.lastIndexOf(state.lastDay) === -1) studyDays = [...studyDays, state.lastDay];
     if (attempt.source === 'PRACTICE') lastPracticeAttempt = attempt;
     attemptCount += 1;
   }

@@ -2,7 +2,8 @@ import { screen } from '@testing-library/react-native';
 
 import { pressControl, renderApp } from '../../test/renderApp';
 
-const getListedStems = () => screen.getAllByText(/^Fragetext/).map(({ props }) => props.children);
+const getListedStems = () =>
+  screen.getAllByText(/^Fragetext/).flatMap(({ props }) => props.children);
 
 beforeEach(async () => {
   await renderApp(undefined, ({ progress }) =>

@@ -52,7 +52,7 @@ test('a tick re-renders only the clock', async () => {
   expect(
     getTextProps()
       .filter((props) => !previousProps.has(props))
-      .map(({ children }) => children),
+      .flatMap(({ children }) => children),
   ).toEqual(['24:55']);
 });
 
@@ -140,7 +140,9 @@ describe('the result', () => {
     ['Flagged 1', ['Fragetext numbers']],
   ])('filters by "%s"', async (filter, expected) => {
     await pressControl(filter, 'radio');
-    expect(screen.getAllByText(/^Fragetext/).map(({ props }) => props.children)).toEqual(expected);
+    expect(screen.getAllByText(/^Fragetext/).flatMap(({ props }) => props.children)).toEqual(
+      expected,
+    );
   });
 
   test('reviews a task with its solution', async () => {

@@ -1,4 +1,4 @@
-import { createContext, useContext, type ReactNode } from 'react';
+import { Children, createContext, useContext, type ReactNode } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 
 import { TYPOGRAPHY, type ColorName } from '../../constants/theme';
@@ -42,7 +42,9 @@ export function Text({
         style,
       ]}
     >
-      {typeof children === 'string' ? hyphenateText(children) : children}
+      {Children.map(children, (child) =>
+        typeof child === 'string' ? hyphenateText(child) : child,
+      )}
     </NativeText>
   );
 }
