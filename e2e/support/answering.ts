@@ -17,7 +17,22 @@ export async function getCurrentQuestion({ page }: AppDriver) {
   return fullPack.questions.find(({ id }) => testId === `question-${id}`)!;
 }
 
-/** Drags each item upwards, one position at a time, until the list is in the order of `keys`. */
+/** Covers the gap between rows and the list's activation distance. */
+const EXTRA_DRAG_PX = 24;
+
+/** A drag that starts while the list still measures the previous drop is lost, so it is repeated. */
+async function dragOnePositionUp(app: AppDriver, text: string, index: number) {
+  const handle = app.page.getByTestId(`drag-handle-${index}`);
+  const movedItem = app.getButton(`${index}. ${text}`);
+  await expect(async () => {
+    if (await movedItem.isVisible()) return;
+    await handle.evaluate((element) => element.scrollIntoView({ block: 'center' }));
+    const previousBox = await app.page.getByTestId(`drag-handle-${index - 1}`).boundingBox();
+    await app.dragElement(handle, { x: 0, y: -previousBox!.height - EXTRA_DRAG_PX });
+    await expect(movedItem).toBeVisible({ timeout: 5000 });
+  }).toPass({ timeout: 20_000 });
+}
+
 async function dragIntoOrder(app: AppDriver, question: Question, keys: string[]) {
   for (const [targetIndex, key] of keys.entries()) {
     const text = getOptionText(question, key);
@@ -25,11 +40,7 @@ async function dragIntoOrder(app: AppDriver, question: Question, keys: string[])
       .getButton(/^\d\. /)
       .evaluateAll((items) => items.map((item) => item.ariaLabel!.slice(3)));
     for (let index = labels.indexOf(text); index > targetIndex; index -= 1) {
-      const handle = app.page.getByTestId(`drag-handle-${index}`);
-      await handle.evaluate((element) => element.scrollIntoView({ block: 'center' }));
-      const previousBox = await app.page.getByTestId(`drag-handle-${index - 1}`).boundingBox();
-      await app.dragElement(handle, { x: 0, y: -previousBox!.height - 10 });
-      await expect(app.getButton(`${index}. ${text}`)).toBeVisible();
+      await dragOnePositionUp(app, text, index);
     }
   }
 }
