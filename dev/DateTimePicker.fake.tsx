@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../src/components/ui/Button';
 import { Sheet } from '../src/components/ui/Sheet';
 import { FONTS, RADIUS, SPACING } from '../src/constants/theme';
-import { toLocalDate } from '../src/domain/localDate';
+import { toLocalDate } from '../src/utils/localDate';
 import { ColorSchemeContext, useColors } from '../src/hooks/useTheme';
 import type { DateTimePickerProps } from '../src/services/services';
 

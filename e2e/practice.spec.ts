@@ -1,4 +1,4 @@
-import { getStemPreview } from '../src/domain/presentation';
+import { getStemPreview } from '../src/domain/question/presentation';
 import { freePack } from '../test/realPacks';
 import { practiseQuestions } from '../test/storeActions';
 import {

@@ -1,4 +1,4 @@
-import { createSimulation } from '../src/domain/simulationDraw';
+import { createSimulation } from '../src/domain/simulation/simulationDraw';
 import { fullPack } from '../test/realPacks';
 import { answerCurrentQuestion, enterAnswer } from './support/answering';
 import type { AppDriver } from './support/AppDriver';

@@ -1,4 +1,4 @@
-import { toDayNumber } from '../src/domain/localDate';
+import { toDayNumber } from '../src/utils/localDate';
 import type { Attempt } from '../src/schemas/progress';
 import type { Question } from '../src/schemas/question';
 

@@ -2,7 +2,7 @@ import { act, fireEvent, render, screen, within } from '@testing-library/react-n
 import { AppState, type AppStateStatus } from 'react-native';
 
 import { App } from '../App';
-import { createPracticeItems } from '../src/domain/practice';
+import { createPracticeItems } from '../src/domain/practice/practice';
 import { DOUBLE_TAP_INTERVAL_MS } from '../src/hooks/useDoubleTapGuard';
 import type { Question } from '../src/schemas/question';
 import type { AppStores } from '../src/store/appStores';

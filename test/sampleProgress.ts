@@ -1,12 +1,12 @@
 import { randomUUID } from 'node:crypto';
 
-import { createAttempt } from '../src/domain/attempt';
-import { MS_PER_DAY } from '../src/domain/localDate';
-import { EMPTY_SUMMARY } from '../src/domain/progressSummary';
-import { createSeededRandom } from '../src/domain/random';
-import { createSimulation } from '../src/domain/simulationDraw';
-import { scoreSimulation } from '../src/domain/simulationResult';
-import { DEFAULT_STUDY_GOAL } from '../src/domain/studyPlan';
+import { createAttempt } from '../src/domain/progress/attempt';
+import { MS_PER_DAY } from '../src/utils/localDate';
+import { EMPTY_SUMMARY } from '../src/domain/progress/progressSummary';
+import { createSeededRandom } from '../src/utils/random';
+import { createSimulation } from '../src/domain/simulation/simulationDraw';
+import { scoreSimulation } from '../src/domain/simulation/simulationResult';
+import { DEFAULT_STUDY_GOAL } from '../src/domain/plan/studyPlan';
 import type { ProgressData } from '../src/schemas/backup';
 import type { Question } from '../src/schemas/question';
 import { createWrongAnswer } from './answers';

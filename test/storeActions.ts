@@ -1,6 +1,6 @@
-import { createPracticeItems } from '../src/domain/practice';
+import { createPracticeItems } from '../src/domain/practice/practice';
 import { serializePack } from '../scripts/content/pack/serializePack';
-import type { SimulationRequest } from '../src/domain/simulationDraw';
+import type { SimulationRequest } from '../src/domain/simulation/simulationDraw';
 import type { Pack } from '../src/schemas/pack';
 import type { Question } from '../src/schemas/question';
 import { getPackFileName } from '../src/services/packInstaller';

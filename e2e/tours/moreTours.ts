@@ -1,4 +1,4 @@
-import { serializeBackup } from '../../src/domain/backup';
+import { serializeBackup } from '../../src/domain/backup/backup';
 import { APP_KEYS } from '../../src/storage/keys';
 import { fullPack } from '../../test/realPacks';
 import { createSampleProgress } from '../../test/sampleProgress';

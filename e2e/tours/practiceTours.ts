@@ -1,4 +1,4 @@
-import { sortBy } from '../../src/domain/collections';
+import { sortBy } from '../../src/utils/collections';
 import { QUESTION_TYPES, type Question } from '../../src/schemas/question';
 import { freePack, fullPack } from '../../test/realPacks';
 import { answerCurrentQuestion } from '../support/answering';

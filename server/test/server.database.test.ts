@@ -1,4 +1,4 @@
-import { normalizeRestoreCode } from '../../src/domain/restoreCode';
+import { normalizeRestoreCode } from '../../src/domain/purchase/restoreCode';
 import { purchaseReplySchema } from '../../src/schemas/api';
 import { startServerProcess, type ServerProcess } from './serverProcess';
 import { signTransaction } from './storeFixtures';

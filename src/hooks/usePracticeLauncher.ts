@@ -1,6 +1,6 @@
-import { sortBy } from '../domain/collections';
-import type { PracticeFilter } from '../domain/practice';
-import { createPracticeItems } from '../domain/practice';
+import { sortBy } from '../utils/collections';
+import type { PracticeFilter } from '../domain/practice/practice';
+import { createPracticeItems } from '../domain/practice/practice';
 import type { PracticeItem } from '../schemas/progress';
 import type { Question } from '../schemas/question';
 import { useAppNavigation } from './useAppNavigation';

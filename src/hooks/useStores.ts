@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { createContext, useContext, useSyncExternalStore } from 'react';
 import { useStore } from 'zustand';
 
-import type { Catalog } from '../domain/catalog';
+import type { Catalog } from '../domain/content/catalog';
 import type { Services } from '../services/services';
 import type { Progress } from '../storage/progressRepository';
 import type { AppStores } from '../store/appStores';

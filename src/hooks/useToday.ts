@@ -1,7 +1,7 @@
 import { useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 
-import { toLocalDate, type LocalDate } from '../domain/localDate';
+import { toLocalDate, type LocalDate } from '../utils/localDate';
 import { useServices } from './useStores';
 
 const POLL_INTERVAL_MS = 60_000;

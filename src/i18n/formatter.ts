@@ -1,4 +1,4 @@
-import type { LocalDate } from '../domain/localDate';
+import type { LocalDate } from '../utils/localDate';
 
 /** A null share or score is shown as a dash. */
 export interface Formatter {

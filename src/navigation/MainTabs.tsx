@@ -1,11 +1,11 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 
-import { HomeScreen } from '../screens/HomeScreen';
-import { MoreScreen } from '../screens/MoreScreen';
-import { PracticeSetupScreen } from '../screens/PracticeSetupScreen';
-import { SimulationSetupScreen } from '../screens/SimulationSetupScreen';
-import { StatisticsScreen } from '../screens/StatisticsScreen';
+import { HomeScreen } from '../screens/home/HomeScreen';
+import { MoreScreen } from '../screens/settings/MoreScreen';
+import { PracticeSetupScreen } from '../screens/practice/PracticeSetupScreen';
+import { SimulationSetupScreen } from '../screens/simulation/SimulationSetupScreen';
+import { StatisticsScreen } from '../screens/progress/StatisticsScreen';
 import { TabBar } from './TabBar';
 import type { TabParams } from './types';
 

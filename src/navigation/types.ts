@@ -1,7 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
-import type { TaskFilter } from '../domain/simulationResult';
+import type { TaskFilter } from '../domain/simulation/simulationResult';
 import type { FinishedSimulation, PracticeSet } from '../schemas/progress';
 import type { Field } from '../schemas/question';
 

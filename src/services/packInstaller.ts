@@ -1,4 +1,4 @@
-import { parseJson } from '../domain/json';
+import { parseJson } from '../utils/json';
 import type { PackMetadata } from '../schemas/api';
 import { packSchema, type Pack } from '../schemas/pack';
 import type { Services } from './services';

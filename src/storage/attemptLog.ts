@@ -1,6 +1,6 @@
 import * as z from 'zod/mini';
 
-import { splitIntoChunks } from '../domain/collections';
+import { splitIntoChunks } from '../utils/collections';
 import { attemptSchema, type Attempt } from '../schemas/progress';
 import type { DeviceStorage } from './deviceStorage';
 import { listKeySuffixes } from './keys';

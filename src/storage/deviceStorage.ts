@@ -1,6 +1,6 @@
 import * as z from 'zod/mini';
 
-import { parseJson } from '../domain/json';
+import { parseJson } from '../utils/json';
 import type { Services } from '../services/services';
 import { APP_KEYS, UNREADABLE_KEY_PREFIX } from './keys';
 import { createWriteQueue } from './writeQueue';

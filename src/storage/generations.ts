@@ -1,4 +1,4 @@
-import { splitIntoChunks } from '../domain/collections';
+import { splitIntoChunks } from '../utils/collections';
 import type { ProgressData } from '../schemas/backup';
 import type { KeyValueStore } from '../services/services';
 import { ATTEMPTS_PER_CHUNK } from './attemptLog';

@@ -1,6 +1,10 @@
-import { applyAttempts, EMPTY_SUMMARY, type ProgressSummary } from '../domain/progressSummary';
-import type { HistoryEntry } from '../domain/simulationResult';
-import { DEFAULT_STUDY_GOAL } from '../domain/studyPlan';
+import {
+  applyAttempts,
+  EMPTY_SUMMARY,
+  type ProgressSummary,
+} from '../domain/progress/progressSummary';
+import type { HistoryEntry } from '../domain/simulation/simulationResult';
+import { DEFAULT_STUDY_GOAL } from '../domain/plan/studyPlan';
 import type { ProgressData } from '../schemas/backup';
 import {
   practiceMarksSchema,

@@ -3,7 +3,7 @@ import {
   sortHistory,
   toHistoryEntry,
   type HistoryEntry,
-} from '../domain/simulationResult';
+} from '../domain/simulation/simulationResult';
 import {
   simulationSchema,
   type Attempt,

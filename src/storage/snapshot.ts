@@ -1,5 +1,5 @@
-import type { ProgressSummary } from '../domain/progressSummary';
-import type { HistoryEntry } from '../domain/simulationResult';
+import type { ProgressSummary } from '../domain/progress/progressSummary';
+import type { HistoryEntry } from '../domain/simulation/simulationResult';
 import type { Cryptography } from '../services/services';
 import type { LogPosition } from './attemptLog';
 import type { StorageServices } from './deviceStorage';

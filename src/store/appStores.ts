@@ -1,6 +1,6 @@
 import type { StoreApi } from 'zustand/vanilla';
 
-import type { PracticeFilter } from '../domain/practice';
+import type { PracticeFilter } from '../domain/practice/practice';
 import type { Services } from '../services/services';
 import { openDeviceStorage } from '../storage/deviceStorage';
 import { openContentStore, type ContentStore } from './contentStore';

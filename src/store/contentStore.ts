@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { createCatalog, type Catalog } from '../domain/catalog';
+import { createCatalog, type Catalog } from '../domain/content/catalog';
 import type { PackMetadata } from '../schemas/api';
 import { installedPackSchema, type InstalledPack } from '../schemas/purchase';
 import { isBackendError } from '../services/backendClient';

@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { MS_PER_DAY } from '../domain/localDate';
+import { MS_PER_DAY } from '../utils/localDate';
 import type { PurchaseReply } from '../schemas/api';
 import {
   entitlementSchema,

@@ -5,8 +5,8 @@ import { createFakeServices } from '../../test/fakeServices';
 import { createFaultyKeyValueStore } from '../../test/faultyKeyValueStore';
 import { createFreePack } from '../../test/packFixture';
 import { launchStores } from '../../test/storeActions';
-import { applyAttempts, EMPTY_SUMMARY } from '../domain/progressSummary';
-import { DEFAULT_STUDY_GOAL } from '../domain/studyPlan';
+import { applyAttempts, EMPTY_SUMMARY } from '../domain/progress/progressSummary';
+import { DEFAULT_STUDY_GOAL } from '../domain/plan/studyPlan';
 
 const freePack = createFreePack();
 

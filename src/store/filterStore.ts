@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import type { PracticeFilter } from '../domain/practice';
+import type { PracticeFilter } from '../domain/practice/practice';
 import { FIELDS } from '../schemas/question';
 
 /** The choices of the practice setup; they last until the app closes. */

@@ -5,7 +5,7 @@ import {
   practiseQuestions,
   restartStores,
 } from '../../test/storeActions';
-import { getCurrentItem } from '../domain/practice';
+import { getCurrentItem } from '../domain/practice/practice';
 import { findCheckedAttempt } from './practiceStore';
 
 const { questions } = createFreePack();

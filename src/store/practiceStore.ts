@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { createAttempt } from '../domain/attempt';
+import { createAttempt } from '../domain/progress/attempt';
 import {
   createPracticeItems,
   drawPracticeQuestions,
@@ -9,8 +9,8 @@ import {
   removeUnavailableItems,
   updatePracticeMarks,
   type PracticeFilter,
-} from '../domain/practice';
-import { createSeededRandom } from '../domain/random';
+} from '../domain/practice/practice';
+import { createSeededRandom } from '../utils/random';
 import type {
   Answer,
   Attempt,

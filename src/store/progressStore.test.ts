@@ -10,8 +10,8 @@ import {
   restartStores,
   startAnsweredSimulation,
 } from '../../test/storeActions';
-import { parseBackup, serializeBackup } from '../domain/backup';
-import { DEFAULT_STUDY_GOAL } from '../domain/studyPlan';
+import { parseBackup, serializeBackup } from '../domain/backup/backup';
+import { DEFAULT_STUDY_GOAL } from '../domain/plan/studyPlan';
 import { NewerStorageVersionError } from '../storage/deviceStorage';
 import { APP_KEYS } from '../storage/keys';
 

@@ -1,7 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { applyAttempts } from '../domain/progressSummary';
-import { isFinished, toHistoryEntry } from '../domain/simulationResult';
+import { applyAttempts } from '../domain/progress/progressSummary';
+import { isFinished, toHistoryEntry } from '../domain/simulation/simulationResult';
 import type { ProgressData } from '../schemas/backup';
 import type { Attempt, FinishedSimulation, OpenSimulation } from '../schemas/progress';
 import type { DeviceStorage, StorageServices } from '../storage/deviceStorage';

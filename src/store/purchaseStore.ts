@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { normalizeOrderId, normalizeRestoreCode } from '../domain/restoreCode';
+import { normalizeOrderId, normalizeRestoreCode } from '../domain/purchase/restoreCode';
 import { isBackendError } from '../services/backendClient';
 import { BillingError, type StorePurchase } from '../services/billing';
 import type { Services } from '../services/services';

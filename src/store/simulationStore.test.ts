@@ -13,7 +13,7 @@ import {
   calculateUnseenShare,
   filterTaskIds,
   findLastStandardScore,
-} from '../domain/simulationResult';
+} from '../domain/simulation/simulationResult';
 
 let app;
 const getOpenSession = (stores = app) => stores.progress.getState().openSimulation;

@@ -1,11 +1,11 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { findQuestions, hasAllQuestions } from '../domain/catalog';
-import { toggleItem } from '../domain/collections';
-import { createSimulation, type SimulationRequest } from '../domain/simulationDraw';
-import { scoreSimulation } from '../domain/simulationResult';
-import { adaptToCatalog } from '../domain/simulationTasks';
-import { calculateRemainingSec } from '../domain/simulationTimer';
+import { findQuestions, hasAllQuestions } from '../domain/content/catalog';
+import { toggleItem } from '../utils/collections';
+import { createSimulation, type SimulationRequest } from '../domain/simulation/simulationDraw';
+import { scoreSimulation } from '../domain/simulation/simulationResult';
+import { adaptToCatalog } from '../domain/simulation/simulationTasks';
+import { calculateRemainingSec } from '../domain/simulation/simulationTimer';
 import type { Answer, OpenSimulation } from '../schemas/progress';
 import type { Services } from '../services/services';
 import type { ContentStore } from './contentStore';

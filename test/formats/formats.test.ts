@@ -2,7 +2,7 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { parseBackup } from '../../src/domain/backup';
+import { parseBackup } from '../../src/domain/backup/backup';
 import { packSchema } from '../../src/schemas/pack';
 import { createFakeServices } from '../fakeServices';
 import { launchStores } from '../storeActions';

@@ -1,4 +1,4 @@
-import { formatSectionCitation } from '../../../src/domain/legalReference';
+import { formatSectionCitation } from '../../../src/domain/content/legalReference';
 import type { LegalSummary } from '../../../src/schemas/pack';
 import type { Question } from '../../../src/schemas/question';
 import { getCitedSectionKeys } from '../source/citedSections';

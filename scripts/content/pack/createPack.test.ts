@@ -1,4 +1,4 @@
-import { formatSectionCitation } from '../../../src/domain/legalReference';
+import { formatSectionCitation } from '../../../src/domain/content/legalReference';
 import type { Question } from '../../../src/schemas/question';
 import type { SourceQuestion } from '../source/schemas';
 import {

@@ -1,4 +1,4 @@
-import { createHyphenator } from '../../../src/domain/hyphenation';
+import { createHyphenator } from '../../../src/domain/content/hyphenation';
 import { listHyphenatedWords } from './listHyphenatedWords';
 
 test('only the long words of a text are displayed with soft hyphens', () => {

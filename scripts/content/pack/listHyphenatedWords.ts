@@ -1,6 +1,6 @@
 import { hyphenateSync } from 'hyphen/de';
 
-import { LONG_WORD_PATTERN } from '../../../src/domain/hyphenation';
+import { LONG_WORD_PATTERN } from '../../../src/domain/content/hyphenation';
 
 /** Returns the distinct long words of `text` with soft hyphens, none within 4 letters of an end. */
 export function listHyphenatedWords(text: string): string[] {

@@ -1,4 +1,4 @@
-import { parseLegalReference } from '../../../src/domain/legalReference';
+import { parseLegalReference } from '../../../src/domain/content/legalReference';
 import { createError, createWarning, type Finding } from '../finding';
 import { getCitedSectionKeys } from '../source/citedSections';
 import type { QuestionContext } from '../source/content';

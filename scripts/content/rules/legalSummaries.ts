@@ -1,4 +1,4 @@
-import { formatSectionCitation } from '../../../src/domain/legalReference';
+import { formatSectionCitation } from '../../../src/domain/content/legalReference';
 import { createError, type Finding, type SourceLocation } from '../finding';
 import { getCitedSectionKeys } from '../source/citedSections';
 import { type Content, listQuestions } from '../source/content';

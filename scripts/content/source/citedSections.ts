@@ -1,4 +1,7 @@
-import { formatSectionCitation, parseLegalReference } from '../../../src/domain/legalReference';
+import {
+  formatSectionCitation,
+  parseLegalReference,
+} from '../../../src/domain/content/legalReference';
 
 /** Returns a key such as `§ 22 BBiG` for each well-formed entry of `citations`. */
 export function getCitedSectionKeys(citations: string[]): Set<string> {

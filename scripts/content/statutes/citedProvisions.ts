@@ -1,4 +1,4 @@
-import { parseLegalReference } from '../../../src/domain/legalReference';
+import { parseLegalReference } from '../../../src/domain/content/legalReference';
 import { createError, type Finding } from '../finding';
 import { checkCitationGrammar } from '../rules/citations';
 import { type Content, getLawFileName, listQuestions } from '../source/content';

@@ -1,4 +1,4 @@
-import { normalizeOrderId, normalizeRestoreCode } from '../../../src/domain/restoreCode';
+import { normalizeOrderId, normalizeRestoreCode } from '../../../src/domain/purchase/restoreCode';
 import type { PurchaseReply } from '../../../src/schemas/api';
 import { InvalidCredentialError, PaymentPendingError } from '../errors';
 import type { StoreVerifier, VerifiedPurchase } from '../stores/storeVerifier';

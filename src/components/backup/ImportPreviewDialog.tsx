@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { toLocalDate } from '../../domain/localDate';
+import { toLocalDate } from '../../utils/localDate';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useProgress } from '../../hooks/useStores';
 import type { Backup } from '../../schemas/backup';

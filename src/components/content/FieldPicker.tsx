@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
-import { countLockedQuestions, getFieldTopics } from '../../domain/catalog';
-import { toggleItem } from '../../domain/collections';
-import { countByField } from '../../domain/fieldCounts';
+import { countLockedQuestions, getFieldTopics } from '../../domain/content/catalog';
+import { toggleItem } from '../../utils/collections';
+import { countByField } from '../../domain/content/fieldCounts';
 import { useCatalog } from '../../hooks/useStores';
 import { FIELDS, type Field } from '../../schemas/question';
 import { ListCard } from '../ui/Card';

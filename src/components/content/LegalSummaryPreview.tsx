@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { formatSectionCitation } from '../../domain/legalReference';
+import { formatSectionCitation } from '../../domain/content/legalReference';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import type { LegalSummary } from '../../schemas/pack';
 import { IconTile } from '../ui/IconTile';

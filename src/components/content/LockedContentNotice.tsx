@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { countLockedQuestions } from '../../domain/catalog';
+import { countLockedQuestions } from '../../domain/content/catalog';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useCatalog } from '../../hooks/useStores';
 import type { Topic } from '../../schemas/pack';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
-import { findTopic } from '../../domain/catalog';
-import { getStemPreview } from '../../domain/presentation';
+import { findTopic } from '../../domain/content/catalog';
+import { getStemPreview } from '../../domain/question/presentation';
 import { usePracticeLauncher } from '../../hooks/usePracticeLauncher';
 import { useCatalog } from '../../hooks/useStores';
 import type { Question } from '../../schemas/question';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
-import { tallyQuestions } from '../../domain/statistics';
+import { tallyQuestions } from '../../domain/progress/statistics';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useProgress } from '../../hooks/useStores';
 import type { Field, Question } from '../../schemas/question';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getTopicQuestions } from '../../domain/catalog';
+import { getTopicQuestions } from '../../domain/content/catalog';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { usePracticeLauncher } from '../../hooks/usePracticeLauncher';
 import { useCatalog } from '../../hooks/useStores';

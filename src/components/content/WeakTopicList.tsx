@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { findTopic } from '../../domain/catalog';
-import type { WeakTopic } from '../../domain/statistics';
+import { findTopic } from '../../domain/content/catalog';
+import type { WeakTopic } from '../../domain/progress/statistics';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useCatalog } from '../../hooks/useStores';
 import { ListCard } from '../ui/Card';

@@ -6,7 +6,7 @@ import {
   MIN_ATTEMPTS_FOR_READINESS,
   SIMULATION_GOAL,
   type Readiness,
-} from '../../domain/readiness';
+} from '../../domain/progress/readiness';
 import { useFormatter } from '../../hooks/useFormatter';
 import { Divider } from '../ui/Layout';
 import { ProgressRing } from '../ui/ProgressRing';

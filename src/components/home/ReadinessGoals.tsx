@@ -8,7 +8,7 @@ import {
   floorShare,
   SIMULATION_GOAL,
   type Readiness,
-} from '../../domain/readiness';
+} from '../../domain/progress/readiness';
 import { useFormatter } from '../../hooks/useFormatter';
 import { Icon } from '../ui/Icon';
 import { Row } from '../ui/Layout';

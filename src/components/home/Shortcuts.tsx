@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { RADIUS, type ColorName } from '../../constants/theme';
-import { findQuestions } from '../../domain/catalog';
-import { findWrongQuestions } from '../../domain/practice';
+import { findQuestions } from '../../domain/content/catalog';
+import { findWrongQuestions } from '../../domain/practice/practice';
 import { useAppNavigation, useOpenTab } from '../../hooks/useAppNavigation';
 import { useCatalog, useProgress } from '../../hooks/useStores';
 import { useSurfaceStyle } from '../ui/Card';

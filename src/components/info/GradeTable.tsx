@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { GRADE_SCALE, isPassingScore } from '../../domain/scoring';
+import { GRADE_SCALE, isPassingScore } from '../../domain/question/scoring';
 import { Badge } from '../ui/Badge';
 import { Column, Row } from '../ui/Layout';
 import { Text } from '../ui/Text';

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { parseLocalDate, toLocalDate } from '../../domain/localDate';
+import { parseLocalDate, toLocalDate } from '../../utils/localDate';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useProgress, useServices, useStores } from '../../hooks/useStores';
 import { useToday } from '../../hooks/useToday';

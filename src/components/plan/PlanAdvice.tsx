@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { lacksOnlySimulation } from '../../domain/readiness';
+import { lacksOnlySimulation } from '../../domain/progress/readiness';
 import { useAppNavigation, useOpenTab } from '../../hooks/useAppNavigation';
-import type { TodayPlan } from '../../hooks/useDailyPlan';
-import { useReadiness } from '../../hooks/useReadiness';
+import type { TodayPlan } from './useDailyPlan';
+import { useReadiness } from '../progress/useReadiness';
 import { useCatalog } from '../../hooks/useStores';
 import { Notice } from '../ui/Notice';
 

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { selectDailyItems, selectExtraItems } from '../../domain/studySelection';
-import type { TodayPlan } from '../../hooks/useDailyPlan';
+import { selectDailyItems, selectExtraItems } from '../../domain/plan/studySelection';
+import type { TodayPlan } from './useDailyPlan';
 import { usePracticeLauncher } from '../../hooks/usePracticeLauncher';
 import { Button } from '../ui/Button';
 

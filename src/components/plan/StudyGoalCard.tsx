@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { DAILY_LIMIT_RANGE } from '../../domain/studyPlan';
+import { DAILY_LIMIT_RANGE } from '../../domain/plan/studyPlan';
 import { useProgress, useStores } from '../../hooks/useStores';
 import { ListCard } from '../ui/Card';
 import { IconButton } from '../ui/IconButton';

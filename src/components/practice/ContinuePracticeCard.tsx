@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { hasAllQuestions } from '../../domain/catalog';
+import { hasAllQuestions } from '../../domain/content/catalog';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useCatalog, useProgress } from '../../hooks/useStores';
 import { ListCard } from '../ui/Card';

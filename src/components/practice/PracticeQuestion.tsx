@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { useStore } from 'zustand';
 
-import { getAnswerStatus, getVisibleOrder } from '../../domain/answerInput';
-import { shuffleQuestion } from '../../domain/presentation';
-import { isAnswerCorrect } from '../../domain/scoring';
+import { getAnswerStatus, getVisibleOrder } from '../../domain/question/answerInput';
+import { shuffleQuestion } from '../../domain/question/presentation';
+import { isAnswerCorrect } from '../../domain/question/scoring';
 import { useDoubleTapGuard } from '../../hooks/useDoubleTapGuard';
 import { useRetainedValue } from '../../hooks/useRetainedValue';
 import { useProgress, useStores } from '../../hooks/useStores';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ACCURACY_GOAL } from '../../domain/readiness';
+import { ACCURACY_GOAL } from '../../domain/progress/readiness';
 import { useFormatter } from '../../hooks/useFormatter';
 import { FigureCard } from '../ui/FigureCard';
 import { ProgressRing } from '../ui/ProgressRing';

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { toggleDigit, toggleOption } from '../../domain/answerInput';
+import { toggleDigit, toggleOption } from '../../domain/question/answerInput';
 import { Column } from '../ui/Layout';
 import { RevealedOption } from './RevealedOption';
 import { SelectableOption } from './SelectableOption';

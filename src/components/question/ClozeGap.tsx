@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../constants/theme';
-import { setAnswerPart } from '../../domain/answerInput';
-import { getGapContext, isNumberGap } from '../../domain/cloze';
-import { isGapCorrect } from '../../domain/scoring';
+import { setAnswerPart } from '../../domain/question/answerInput';
+import { getGapContext, isNumberGap } from '../../domain/question/cloze';
+import { isGapCorrect } from '../../domain/question/scoring';
 import { useSurfaceStyle } from '../ui/Card';
 import { Icon } from '../ui/Icon';
 import { Column } from '../ui/Layout';

@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
-import { parseClozeLines } from '../../domain/cloze';
-import { isGapCorrect } from '../../domain/scoring';
+import { parseClozeLines } from '../../domain/question/cloze';
+import { isGapCorrect } from '../../domain/question/scoring';
 import { Card } from '../ui/Card';
 import { Text } from '../ui/Text';
 import { ClozeGap, RevealedGap } from './ClozeGap';

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { MIN_TOUCH_SIZE, SPACING } from '../../constants/theme';
-import { findLegalSummary, findTopic } from '../../domain/catalog';
-import { formatSectionCitation } from '../../domain/legalReference';
+import { findLegalSummary, findTopic } from '../../domain/content/catalog';
+import { formatSectionCitation } from '../../domain/content/legalReference';
 import { useCatalog } from '../../hooks/useStores';
 import type { LegalSummary } from '../../schemas/pack';
 import type { Question } from '../../schemas/question';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, type TextInput } from 'react-native';
 
 import { FONTS } from '../../constants/theme';
-import { setAnswerPart } from '../../domain/answerInput';
+import { setAnswerPart } from '../../domain/question/answerInput';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { Column, layout, Row } from '../ui/Layout';
 import { COMPACT_FONT_SCALE, Text } from '../ui/Text';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { sortBy } from '../../domain/collections';
+import { sortBy } from '../../utils/collections';
 import { IconTile } from '../ui/IconTile';
 import { Column } from '../ui/Layout';
 import { SectionLabel } from '../ui/Section';

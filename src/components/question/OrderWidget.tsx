@@ -4,8 +4,8 @@ import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import DraggableFlatList from 'react-native-draggable-flatlist';
 
 import { MAX_CONTENT_WIDTH, SPACING } from '../../constants/theme';
-import { getVisibleOrder } from '../../domain/answerInput';
-import { moveItem } from '../../domain/collections';
+import { getVisibleOrder } from '../../domain/question/answerInput';
+import { moveItem } from '../../utils/collections';
 import { DRAG_HANDLE_WIDTH, OrderItem } from './OrderItem';
 import type { WidgetProps } from './widgetProps';
 

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { findTopic } from '../../domain/catalog';
+import { findTopic } from '../../domain/content/catalog';
 import { useCatalog } from '../../hooks/useStores';
 import type { Question } from '../../schemas/question';
 import { Badge } from '../ui/Badge';

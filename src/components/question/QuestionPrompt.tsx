@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getPrompt } from '../../domain/presentation';
-import { countGivenParts } from '../../domain/scoring';
+import { getPrompt } from '../../domain/question/presentation';
+import { countGivenParts } from '../../domain/question/scoring';
 import { Column } from '../ui/Layout';
 import { Text } from '../ui/Text';
 import type { WidgetProps } from './widgetProps';

@@ -5,7 +5,7 @@ import { I18nextProvider } from 'react-i18next';
 import { createWrongAnswer } from '../../../test/answers';
 import { createFakeServices } from '../../../test/fakeServices';
 import { fullPack } from '../../../test/realPacks';
-import { getPrompt, shuffleQuestion } from '../../domain/presentation';
+import { getPrompt, shuffleQuestion } from '../../domain/question/presentation';
 import { DependencyContext } from '../../hooks/useStores';
 import { createI18n } from '../../i18n/createI18n';
 import { openAppStores } from '../../store/appStores';

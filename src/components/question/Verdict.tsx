@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { countCorrectParts, countGivenParts } from '../../domain/scoring';
+import { countCorrectParts, countGivenParts } from '../../domain/question/scoring';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import type { Answer } from '../../schemas/progress';
 import type { Question } from '../../schemas/question';

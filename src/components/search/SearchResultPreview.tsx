@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { SearchResult } from '../../domain/search';
+import type { SearchResult } from '../../domain/search/search';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { LegalSummaryPreview } from '../content/LegalSummaryPreview';
 import { PreviewCard } from '../content/PreviewCard';

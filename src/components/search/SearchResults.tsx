@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { formatSectionCitation } from '../../domain/legalReference';
-import type { SearchResult } from '../../domain/search';
+import { formatSectionCitation } from '../../domain/content/legalReference';
+import type { SearchResult } from '../../domain/search/search';
 import { LockedContentNotice } from '../content/LockedContentNotice';
 import { EmptyState } from '../ui/EmptyState';
 import { ItemList } from '../ui/ItemList';

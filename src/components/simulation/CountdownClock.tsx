@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
-import { formatCountdown, isTimeLow } from '../../domain/simulationTimer';
+import { formatCountdown, isTimeLow } from '../../domain/simulation/simulationTimer';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useStores } from '../../hooks/useStores';
 import { Icon } from '../ui/Icon';

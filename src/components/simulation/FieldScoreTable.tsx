@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
-import { sumFieldScores } from '../../domain/simulationResult';
+import { sumFieldScores } from '../../domain/simulation/simulationResult';
 import { useFormatter } from '../../hooks/useFormatter';
 import type { FieldScore } from '../../schemas/progress';
 import type { Field } from '../../schemas/question';

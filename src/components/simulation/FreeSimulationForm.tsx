@@ -5,7 +5,7 @@ import {
   FREE_MINUTES_RANGE,
   FREE_TASK_COUNT_RANGE,
   type FreeSimulationOptions,
-} from '../../domain/simulationDraw';
+} from '../../domain/simulation/simulationDraw';
 import { FieldPicker } from '../content/FieldPicker';
 import { ListCard } from '../ui/Card';
 import { NumberStepper } from '../ui/NumberStepper';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { FreeSimulationOptions } from '../../domain/simulationDraw';
+import type { FreeSimulationOptions } from '../../domain/simulation/simulationDraw';
 import { useCatalog } from '../../hooks/useStores';
 import { Notice } from '../ui/Notice';
 

@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Tone } from '../../constants/theme';
-import { SIMULATION_GOAL } from '../../domain/readiness';
-import { isPassingScore } from '../../domain/scoring';
-import type { HistoryEntry } from '../../domain/simulationResult';
+import { SIMULATION_GOAL } from '../../domain/progress/readiness';
+import { isPassingScore } from '../../domain/question/scoring';
+import type { HistoryEntry } from '../../domain/simulation/simulationResult';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useFormatter } from '../../hooks/useFormatter';
 import { Badge } from '../ui/Badge';

@@ -1,15 +1,15 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { findQuestions } from '../../domain/catalog';
+import { findQuestions } from '../../domain/content/catalog';
 import {
   calculateUnseenShare,
   filterTaskIds,
   getTaskOutcome,
   TASK_FILTERS,
   type TaskFilter,
-} from '../../domain/simulationResult';
-import { findSessionWeakTopics } from '../../domain/statistics';
+} from '../../domain/simulation/simulationResult';
+import { findSessionWeakTopics } from '../../domain/progress/statistics';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useCatalog } from '../../hooks/useStores';

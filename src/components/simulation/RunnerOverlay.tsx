@@ -6,7 +6,7 @@ import {
   findNextOpenTask,
   getTaskOverviews,
   type TaskCounts,
-} from '../../domain/simulationTasks';
+} from '../../domain/simulation/simulationTasks';
 import { DOUBLE_TAP_INTERVAL_MS, useDoubleTapGuard } from '../../hooks/useDoubleTapGuard';
 import { useStores } from '../../hooks/useStores';
 import type { OpenSimulation } from '../../schemas/progress';

@@ -2,9 +2,9 @@ import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
-import { findQuestions } from '../../domain/catalog';
-import { hasSameScenario, shuffleQuestion } from '../../domain/presentation';
-import { useSimulationTimer } from '../../hooks/useSimulationTimer';
+import { findQuestions } from '../../domain/content/catalog';
+import { hasSameScenario, shuffleQuestion } from '../../domain/question/presentation';
+import { useSimulationTimer } from './useSimulationTimer';
 import { useCatalog, useStores } from '../../hooks/useStores';
 import type { OpenSimulation } from '../../schemas/progress';
 import { QuestionBadges } from '../question/QuestionBadges';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getNextGrade, isPassingScore } from '../../domain/scoring';
+import { getNextGrade, isPassingScore } from '../../domain/question/scoring';
 import { useFormatter } from '../../hooks/useFormatter';
 import type { FinishedSimulation } from '../../schemas/progress';
 import { Badge } from '../ui/Badge';

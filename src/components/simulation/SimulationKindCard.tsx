@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
-import { sumFieldCounts } from '../../domain/fieldCounts';
-import { PRESET_SIMULATIONS } from '../../domain/simulationDraw';
+import { sumFieldCounts } from '../../domain/content/fieldCounts';
+import { PRESET_SIMULATIONS } from '../../domain/simulation/simulationDraw';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import type { SimulationKind } from '../../schemas/progress';
 import { Card } from '../ui/Card';

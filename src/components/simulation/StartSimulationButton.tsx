@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
-import type { SimulationRequest } from '../../domain/simulationDraw';
+import type { SimulationRequest } from '../../domain/simulation/simulationDraw';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useStores } from '../../hooks/useStores';
 import { Button } from '../ui/Button';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
 import { MAX_CONTENT_WIDTH, MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../constants/theme';
-import type { TaskOverview } from '../../domain/simulationTasks';
+import type { TaskOverview } from '../../domain/simulation/simulationTasks';
 import { createStylesHook } from '../../hooks/useTheme';
 import { Icon } from '../ui/Icon';
 import { layout, Row } from '../ui/Layout';

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getStemPreview } from '../../domain/presentation';
-import { getTaskOutcome } from '../../domain/simulationResult';
+import { getStemPreview } from '../../domain/question/presentation';
+import { getTaskOutcome } from '../../domain/simulation/simulationResult';
 import type { FinishedSimulation } from '../../schemas/progress';
 import type { Question } from '../../schemas/question';
 import { PreviewCard } from '../content/PreviewCard';

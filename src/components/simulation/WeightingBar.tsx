@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { RADIUS } from '../../constants/theme';
-import type { FieldCounts } from '../../domain/fieldCounts';
+import type { FieldCounts } from '../../domain/content/fieldCounts';
 import { useColors } from '../../hooks/useTheme';
 import { FIELDS } from '../../schemas/question';
 import { Column, Row } from '../ui/Layout';

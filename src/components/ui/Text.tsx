@@ -2,7 +2,7 @@ import { Children, createContext, useContext, type ReactNode } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 
 import { TYPOGRAPHY, type ColorName } from '../../constants/theme';
-import type { Hyphenator } from '../../domain/hyphenation';
+import type { Hyphenator } from '../../domain/content/hyphenation';
 import { useColors } from '../../hooks/useTheme';
 
 /** The font scale limit for text that cannot scroll or grow, as in a header, footer or tile. */

@@ -1,0 +1,100 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { MIN_TOUCH_SIZE, SPACING } from '../../constants/theme';
+import { findTopic, getFieldQuestions, getTopicQuestions } from '../../domain/content/catalog';
+import { TREND_LENGTH } from '../../domain/progress/progressSummary';
+import { ACCURACY_GOAL } from '../../domain/progress/readiness';
+import { findWeakTopics, tallyQuestions } from '../../domain/progress/statistics';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useFormatter } from '../../hooks/useFormatter';
+import { usePracticeLauncher } from '../../hooks/usePracticeLauncher';
+import { useCatalog, useProgress } from '../../hooks/useStores';
+import type { Topic } from '../../schemas/pack';
+import type { Field } from '../../schemas/question';
+import { FieldTile } from '../content/FieldTile';
+import { Card } from '../ui/Card';
+import { layout } from '../ui/Layout';
+import { ListRow } from '../ui/ListRow';
+import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
+import { BarChart } from './BarChart';
+
+function WeakestTopicLink({ topic: { id, title } }: { topic: Topic }): ReactNode {
+  const { t } = useTranslation();
+  const catalog = useCatalog();
+  const { startUnsolvedFirst } = usePracticeLauncher();
+  const description = t('statistics.weakestTopic', { title });
+  return (
+    <Touchable
+      label={`${description}, ${t('topics.practise')}`}
+      onPress={() => startUnsolvedFirst(getTopicQuestions(catalog, id))}
+      style={styles.link}
+    >
+      <Text variant="small" color="textSubdued" style={layout.flexible}>
+        {description}
+      </Text>
+      <Text variant="smallStrong" color="primaryText">
+        {t('topics.practise')}
+      </Text>
+    </Touchable>
+  );
+}
+
+export function FieldTrendCard({ field }: { field: Field }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { formatPercent } = useFormatter();
+  const catalog = useCatalog();
+  const { questionStates, trends } = useProgress((progress) => progress.summary);
+
+  const questions = getFieldQuestions(catalog, field);
+  const { answeredCount, totalCount, correctShare } = tallyQuestions(questions, questionStates);
+  const shares = trends[field].map((entry) => entry.correctCount / entry.answeredCount);
+  const [weakest] = findWeakTopics(questions, questionStates);
+  const weakestTopic = weakest && findTopic(catalog, weakest.topicId);
+  const title = t(`fields.${field}.title`);
+  const subtitle = t('common.answeredOf', { answeredCount, totalCount });
+  const share = formatPercent(correctShare);
+
+  return (
+    <Card style={[styles.card, shares.length > 0 && styles.cardWithChart]}>
+      <ListRow
+        title={title}
+        subtitle={subtitle}
+        label={`${title}, ${subtitle}, ${t('common.shareCorrect', { share })}`}
+        leading={<FieldTile field={field} />}
+        trailing={
+          <Text variant="heading" allowFontScaling={false}>
+            {share}
+          </Text>
+        }
+        onPress={() => navigation.navigate('Field', { field })}
+      />
+      {shares.length > 0 && (
+        <BarChart
+          label={t('statistics.trend', { values: shares.map(formatPercent).join(', ') })}
+          height={56}
+          slotCount={TREND_LENGTH}
+          bars={shares.map((fraction) => ({ fraction, color: field }))}
+          guides={[{ fraction: ACCURACY_GOAL, label: formatPercent(ACCURACY_GOAL) }]}
+        />
+      )}
+      {weakestTopic && <WeakestTopicLink topic={weakestTopic} />}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 0, paddingVertical: SPACING.xs },
+  cardWithChart: { paddingBottom: SPACING.lg },
+  link: {
+    minHeight: MIN_TOUCH_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingVertical: SPACING.sm,
+    marginBottom: -SPACING.md,
+  },
+});

@@ -1,0 +1,33 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { HistoryEntry } from '../../domain/simulation/simulationResult';
+import { HistoryRow } from '../simulation/HistoryRow';
+import { ListCard } from '../ui/Card';
+import { IconButton } from '../ui/IconButton';
+import { Column, Row } from '../ui/Layout';
+
+export function HistoryCard({
+  entry,
+  onDelete,
+}: {
+  entry: HistoryEntry;
+  onDelete(): void;
+}): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <ListCard>
+      <Row>
+        <Column isFlexible>
+          <HistoryRow entry={entry} />
+        </Column>
+        <IconButton
+          icon="trash-outline"
+          color="textSubdued"
+          label={t('statistics.deleteEntry')}
+          onPress={onDelete}
+        />
+      </Row>
+    </ListCard>
+  );
+}

@@ -1,0 +1,53 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { TREND_LENGTH } from '../../domain/progress/progressSummary';
+import { calculateStreak, tallyQuestions } from '../../domain/progress/statistics';
+import { useOpenTab } from '../../hooks/useAppNavigation';
+import { useFormatter } from '../../hooks/useFormatter';
+import { useCatalog, useProgress } from '../../hooks/useStores';
+import { useToday } from '../../hooks/useToday';
+import { FIELDS } from '../../schemas/question';
+import { FigureCard } from '../ui/FigureCard';
+import { Notice } from '../ui/Notice';
+import { Section } from '../ui/Section';
+import { FieldTrendCard } from './FieldTrendCard';
+import { ScoreChart } from './ScoreChart';
+
+/** Everything on Statistics above the list of simulations. */
+export function StatisticsOverview(): ReactNode {
+  const { t } = useTranslation();
+  const openTab = useOpenTab();
+  const { formatPercent } = useFormatter();
+  const { questionStates, studyDays } = useProgress((progress) => progress.summary);
+  const history = useProgress((progress) => progress.history);
+  const { answeredCount, correctShare } = tallyQuestions(useCatalog().questions, questionStates);
+  const streak = calculateStreak(studyDays, useToday());
+  return (
+    <>
+      <FigureCard
+        figures={[
+          { label: t('statistics.questions'), value: t('common.number', { value: answeredCount }) },
+          { label: t('question.correct'), value: formatPercent(correctShare) },
+          { label: t('statistics.streak'), value: t('statistics.days', { count: streak }) },
+        ]}
+      />
+      <Section title={t('statistics.recentSessions', { sessionCount: TREND_LENGTH })}>
+        {FIELDS.map((field) => (
+          <FieldTrendCard key={field} field={field} />
+        ))}
+      </Section>
+      <Section title={t('statistics.simulations')}>
+        {history.length > 0 ? (
+          <ScoreChart history={history} />
+        ) : (
+          <Notice
+            icon="stopwatch-outline"
+            message={t('statistics.noSimulations')}
+            action={{ label: t('plan.openSimulation'), onPress: () => openTab('SimulationSetup') }}
+          />
+        )}
+      </Section>
+    </>
+  );
+}

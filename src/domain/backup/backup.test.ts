@@ -1,0 +1,45 @@
+import * as fc from 'fast-check';
+
+import { createTestAttempt } from '../../../test/answers';
+import { parseBackup, serializeBackup } from './backup';
+import { DEFAULT_STUDY_GOAL } from '../plan/studyPlan';
+
+const attempt = createTestAttempt();
+const text = serializeBackup(
+  { studyGoal: DEFAULT_STUDY_GOAL, bookmarks: ['HF1-0'], simulations: [], attempts: [attempt] },
+  new Date(0),
+);
+const backup = JSON.parse(text);
+const serializeWith = (changes) => JSON.stringify({ ...backup, ...changes });
+
+test.each([
+  ['unchanged', text],
+  ['with a byte order mark', `\ufeff${text}`],
+  ['indented with CRLF', JSON.stringify(backup, null, 2).replace(/\n/g, '\r\n')],
+])('a backup opens %s', (_description, fileText) => {
+  expect(parseBackup(fileText)).toEqual({ backup });
+});
+
+test.each([
+  ['an empty file', '', 'truncated'],
+  ['a PDF', '%PDF-1.7', 'foreign'],
+  ['other JSON', '{"version":1}', 'foreign'],
+  ['JSON null', 'null', 'foreign'],
+  ['a newer version', serializeWith({ version: 2, attempts: 'other shape' }), 'newer'],
+  [
+    'an invalid attempt',
+    serializeWith({ attempts: [{ ...attempt, localDate: '2027-02-30' }] }),
+    'damaged',
+  ],
+  ['a repeated attempt', serializeWith({ attempts: [attempt, attempt] }), 'damaged'],
+])('%s is refused', (_description, fileText, problem) => {
+  expect(parseBackup(fileText)).toEqual({ problem });
+});
+
+test('a file cut anywhere after its format name is reported as truncated', () => {
+  fc.assert(
+    fc.property(fc.integer({ min: text.indexOf(','), max: text.length - 1 }), (length) => {
+      expect(parseBackup(text.slice(0, length))).toEqual({ problem: 'truncated' });
+    }),
+  );
+});

@@ -1,0 +1,22 @@
+import type { Answer, Attempt } from '../../schemas/progress';
+import type { Question } from '../../schemas/question';
+import { toLocalDate } from '../../utils/localDate';
+import { isAnswerCorrect } from '../question/scoring';
+
+export function createAttempt(
+  question: Question,
+  answer: Answer,
+  context: Pick<Attempt, 'id' | 'sessionId' | 'source'> & { date: Date },
+): Attempt {
+  return {
+    id: context.id,
+    questionId: question.id,
+    field: question.field,
+    sessionId: context.sessionId,
+    answeredAt: context.date.toISOString(),
+    localDate: toLocalDate(context.date),
+    answer,
+    correct: isAnswerCorrect(question, answer),
+    source: context.source,
+  };
+}

@@ -1,0 +1,103 @@
+import type { Attempt } from '../../schemas/progress';
+import type { Field } from '../../schemas/question';
+import { toDayNumber } from '../../utils/localDate';
+import { scheduleReview, type Memory } from './reviewSchedule';
+
+const ACCURACY_WINDOW = 200;
+export const TREND_LENGTH = 10;
+
+/** The `…Day` values are day numbers (see `toDayNumber`). */
+export interface QuestionState {
+  lastCorrect: boolean;
+  timesSeen: number;
+  timesCorrect: number;
+  /** Position in the log, which orders attempts even if the device's clock was changed. */
+  lastAttemptIndex: number;
+  firstDay: number;
+  lastDay: number;
+  dueDay: number;
+  memory: Memory;
+}
+
+/** Keyed by question ID; a question without an attempt has no entry. */
+export type QuestionStates = Record<string, QuestionState>;
+
+interface TrendEntry {
+  sessionId: string;
+  answeredCount: number;
+  correctCount: number;
+}
+
+/** Everything that screens read from the attempt log. Its size does not grow per attempt. */
+export interface ProgressSummary {
+  attemptCount: number;
+  questionStates: QuestionStates;
+  /** The results of the last `ACCURACY_WINDOW` attempts. */
+  recentResults: boolean[];
+  /** Per field, the last `TREND_LENGTH` sessions that contained it, oldest first. */
+  trends: Record<Field, TrendEntry[]>;
+  studyDays: number[];
+  lastPracticeAttempt: Attempt | null;
+}
+
+export const EMPTY_SUMMARY: ProgressSummary = {
+  attemptCount: 0,
+  questionStates: {},
+  recentResults: [],
+  trends: { HF1: [], HF2: [], HF3: [], HF4: [], CROSS: [] },
+  studyDays: [],
+  lastPracticeAttempt: null,
+};
+
+function updateQuestionState(
+  state: QuestionState | undefined,
+  attempt: Attempt,
+  attemptIndex: number,
+): QuestionState {
+  const day = toDayNumber(attempt.localDate);
+  const elapsedDays = Math.max(0, day - (state?.lastDay ?? day));
+  const review = scheduleReview(state?.memory ?? null, elapsedDays, attempt.correct);
+  return {
+    lastCorrect: attempt.correct,
+    timesSeen: (state?.timesSeen ?? 0) + 1,
+    timesCorrect: (state?.timesCorrect ?? 0) + Number(attempt.correct),
+    lastAttemptIndex: attemptIndex,
+    firstDay: state?.firstDay ?? day,
+    lastDay: day,
+    dueDay: day + review.intervalDays,
+    memory: review.memory,
+  };
+}
+
+function updateTrend(trend: TrendEntry[], { sessionId, correct }: Attempt): TrendEntry[] {
+  const previous = trend.find((entry) => entry.sessionId === sessionId);
+  const updated = {
+    sessionId,
+    answeredCount: (previous?.answeredCount ?? 0) + 1,
+    correctCount: (previous?.correctCount ?? 0) + Number(correct),
+  };
+  return [...trend.filter((entry) => entry !== previous), updated].slice(-TREND_LENGTH);
+}
+
+/** Folds `attempts` into a copy of `summary`. */
+export function applyAttempts(summary: ProgressSummary, attempts: Attempt[]): ProgressSummary {
+  if (attempts.length === 0) return summary;
+  const questionStates = { ...summary.questionStates };
+  const trends = { ...summary.trends };
+  let { attemptCount, studyDays, lastPracticeAttempt } = summary;
+
+  for (const attempt of attempts) {
+    const state = updateQuestionState(questionStates[attempt.questionId], attempt, attemptCount);
+    questionStates[attempt.questionId] = state;
+    trends[attempt.field] = updateTrend(trends[attempt.field], attempt);
+    // The day is nearly always the last one, so searching from the end keeps a replay linear.
+    if (studyDays.lastIndexOf(state.lastDay) === -1) studyDays = [...studyDays, state.lastDay];
+    if (attempt.source === 'PRACTICE') lastPracticeAttempt = attempt;
+    attemptCount += 1;
+  }
+
+  const recentResults = summary.recentResults
+    .concat(attempts.map((attempt) => attempt.correct))
+    .slice(-ACCURACY_WINDOW);
+  return { attemptCount, questionStates, recentResults, trends, studyDays, lastPracticeAttempt };
+}

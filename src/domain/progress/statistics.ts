@@ -1,0 +1,76 @@
+import type { Question } from '../../schemas/question';
+import { groupBy, sortBy } from '../../utils/collections';
+import { toDayNumber, type LocalDate } from '../../utils/localDate';
+import type { ProgressSummary } from './progressSummary';
+import { ACCURACY_GOAL, calculateReadiness, type Readiness } from './readiness';
+import { findLastStandardScore, type HistoryEntry } from '../simulation/simulationResult';
+
+const MIN_ANSWERS_FOR_WEAK_TOPIC = 3;
+const MAX_WEAK_TOPICS = 3;
+
+/** The latest result per question ID; an unanswered question has no entry. */
+export type QuestionResults = Record<string, { lastCorrect: boolean }>;
+
+export interface Tally {
+  totalCount: number;
+  answeredCount: number;
+  /** The share of answered questions whose last attempt was correct; null if there are none. */
+  correctShare: number | null;
+}
+
+export interface WeakTopic {
+  topicId: string;
+  correctShare: number;
+}
+
+export function tallyQuestions(questions: Question[], results: QuestionResults): Tally {
+  const answered = questions.filter(({ id }) => results[id]);
+  const correctCount = answered.filter(({ id }) => results[id]?.lastCorrect).length;
+  return {
+    totalCount: questions.length,
+    answeredCount: answered.length,
+    correctShare: answered.length === 0 ? null : correctCount / answered.length,
+  };
+}
+
+/** Returns the topics below the accuracy goal that have enough answers, weakest first. */
+export function findWeakTopics(questions: Question[], results: QuestionResults): WeakTopic[] {
+  const topicGroups = [...groupBy(questions, (question) => question.topic)];
+  const weakTopics = topicGroups.flatMap(([topicId, topicQuestions]) => {
+    const { answeredCount, correctShare } = tallyQuestions(topicQuestions, results);
+    if (correctShare === null || answeredCount < MIN_ANSWERS_FOR_WEAK_TOPIC) return [];
+    return correctShare < ACCURACY_GOAL ? [{ topicId, correctShare }] : [];
+  });
+  return sortBy(weakTopics, (topic) => topic.correctShare).slice(0, MAX_WEAK_TOPICS);
+}
+
+/** Counts consecutive study days up to `today`, or up to yesterday if today has no attempt yet. */
+export function calculateStreak(studyDays: number[], today: LocalDate): number {
+  const days = new Set(studyDays);
+  const todayNumber = toDayNumber(today);
+  const lastDay = days.has(todayNumber) ? todayNumber : todayNumber - 1;
+  let streak = 0;
+  while (days.has(lastDay - streak)) streak += 1;
+  return streak;
+}
+
+export function assessReadiness(
+  questions: Question[],
+  summary: ProgressSummary,
+  history: HistoryEntry[],
+): Readiness {
+  return calculateReadiness({
+    attemptCount: summary.attemptCount,
+    answeredCount: tallyQuestions(questions, summary.questionStates).answeredCount,
+    availableCount: questions.length,
+    recentResults: summary.recentResults,
+    lastSimulationScore: findLastStandardScore(history),
+  });
+}
+
+/** Like `findWeakTopics`, from only the answers of one practice set or simulation. */
+export function findSessionWeakTopics(answered: Question[], correctIds: string[]): WeakTopic[] {
+  const correctIdSet = new Set(correctIds);
+  const results = answered.map(({ id }) => [id, { lastCorrect: correctIdSet.has(id) }] as const);
+  return findWeakTopics(answered, Object.fromEntries(results));
+}

@@ -1,0 +1,44 @@
+import { screen } from '@testing-library/react-native';
+
+import { createFreePack } from '../../../test/packFixture';
+import { openFromMore, pressControl, renderApp } from '../../../test/renderApp';
+import { practiseQuestions } from '../../../test/storeActions';
+
+let services;
+let storedValues;
+
+beforeEach(async () => {
+  services = await renderApp(undefined, (stores) =>
+    practiseQuestions(stores, createFreePack().questions),
+  );
+  storedValues = new Map(services.keyValueStore.values);
+  await openFromMore(/^Backup/);
+});
+
+test.each([
+  ['{"format":"vierfeld-backup","vers', 100, /is incomplete/],
+  ['{"name":"other"}', 100, /not a Vierfeld backup/],
+  ['{"format":"vierfeld-backup","version":2}', 100, /newer version/],
+  ['', 50_000_001, /larger than 50 MB/],
+])('the file %j of %i bytes is refused with its cause', async (text, byteSize, message) => {
+  services.backupFileStore.pickFile = async () => ({ byteSize, readText: async () => text });
+  await pressControl('Choose a file');
+  expect(screen.getByText(message)).toBeOnTheScreen();
+  expect(services.keyValueStore.values).toEqual(storedValues);
+});
+
+test('a cancelled preview changes nothing', async () => {
+  await pressControl('Export backup');
+  await pressControl('Choose a file');
+  expect(screen.getByText('30 answers')).toBeOnTheScreen();
+  await pressControl('Cancel');
+  expect(services.keyValueStore.values).toEqual(storedValues);
+});
+
+test('an import that cannot be stored is reported', async () => {
+  await pressControl('Export backup');
+  await pressControl('Choose a file');
+  services.keyValueStore.isFull = true;
+  await pressControl('Replace progress');
+  expect(screen.getByText(/could not be saved/)).toBeOnTheScreen();
+});

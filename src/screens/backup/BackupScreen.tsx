@@ -1,0 +1,85 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ImportPreviewDialog } from '../../components/backup/ImportPreviewDialog';
+import { Button } from '../../components/ui/Button';
+import { Card } from '../../components/ui/Card';
+import { IconTile } from '../../components/ui/IconTile';
+import { Row } from '../../components/ui/Layout';
+import { Notice } from '../../components/ui/Notice';
+import { PointSection } from '../../components/ui/PointSection';
+import { Screen } from '../../components/ui/Screen';
+import { ScreenHeader } from '../../components/ui/ScreenHeader';
+import { ScrollArea } from '../../components/ui/ScrollArea';
+import { Text } from '../../components/ui/Text';
+import { useBackOverride } from '../../hooks/useAppNavigation';
+import { useBackup } from '../../components/backup/useBackup';
+import { useStores } from '../../hooks/useStores';
+
+export function BackupScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { toasts } = useStores();
+  const { state, exportBackup, pickBackup, importBackup, cancelImport } = useBackup();
+  const step = state.status === 'busy' ? state.step : null;
+  const isImportBusy = step === 'reading' || step === 'importing';
+  // An answer given during the import would be written to the progress that it replaces.
+  useBackOverride(step === 'importing', () =>
+    toasts.showToast({ message: t('backup.steps.importing') }),
+  );
+
+  const footer = (
+    <Button
+      icon="share-outline"
+      label={t(step === 'exporting' ? 'backup.steps.exporting' : 'backup.export')}
+      isBusy={step === 'exporting'}
+      isDisabled={isImportBusy}
+      onPress={exportBackup}
+    />
+  );
+
+  return (
+    <Screen header={<ScreenHeader title={t('backup.title')} />} footer={footer}>
+      {/* The key scrolls back to the top, where the outcome appears. */}
+      <ScrollArea
+        key={state.status === 'failed' || state.status === 'imported' ? 'outcome' : 'form'}
+      >
+        {state.status === 'failed' && (
+          <Notice
+            tone="error"
+            isAnnounced
+            title={t(`backup.failures.${state.reason}`)}
+            message={t('backup.unchanged')}
+          />
+        )}
+        {state.status === 'imported' && (
+          <Notice tone="success" isAnnounced {...t('backup.imported', { returnObjects: true })} />
+        )}
+        <PointSection icon="share-outline" {...t('backup.exportCard', { returnObjects: true })} />
+        <Card>
+          <Row gap="md">
+            <IconTile icon="download-outline" />
+            <Text role="heading" variant="stem">
+              {t('backup.importTitle')}
+            </Text>
+          </Row>
+          <Text color="textSubdued">{t('backup.importExplanation')}</Text>
+          <Button
+            variant="secondary"
+            icon="folder-open-outline"
+            label={t(isImportBusy ? `backup.steps.${step}` : 'backup.pickFile')}
+            isBusy={isImportBusy}
+            isDisabled={step === 'exporting'}
+            onPress={pickBackup}
+          />
+        </Card>
+      </ScrollArea>
+      {state.status === 'preview' && (
+        <ImportPreviewDialog
+          backup={state.backup}
+          onConfirm={() => importBackup(state.backup)}
+          onCancel={cancelImport}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,50 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { LockedContentNotice } from '../../components/content/LockedContentNotice';
+import { TallyCard } from '../../components/content/TallyCard';
+import { TopicRow } from '../../components/content/TopicRow';
+import { Button } from '../../components/ui/Button';
+import { ListCard } from '../../components/ui/Card';
+import { Screen } from '../../components/ui/Screen';
+import { ScreenHeader } from '../../components/ui/ScreenHeader';
+import { ScrollArea } from '../../components/ui/ScrollArea';
+import { Section } from '../../components/ui/Section';
+import { getFieldQuestions, getFieldTopics } from '../../domain/content/catalog';
+import { countSetQuestions, type PracticeFilter } from '../../domain/practice/practice';
+import { usePracticeLauncher } from '../../hooks/usePracticeLauncher';
+import { useCatalog } from '../../hooks/useStores';
+import type { ScreenProps } from '../../navigation/types';
+
+export function FieldScreen({ route }: ScreenProps<'Field'>): ReactNode {
+  const { t } = useTranslation();
+  const { startFiltered } = usePracticeLauncher();
+  const catalog = useCatalog();
+  const { field } = route.params;
+  const topics = getFieldTopics(catalog, field);
+  const questions = getFieldQuestions(catalog, field);
+  const filter: PracticeFilter = { fields: [field], mode: 'all', order: 'random', size: null };
+  return (
+    <Screen
+      header={<ScreenHeader title={t(`fields.${field}.title`)} />}
+      footer={
+        <Button
+          label={t('topics.practiseMixed', { count: countSetQuestions(null, questions.length) })}
+          onPress={() => startFiltered(questions, filter)}
+        />
+      }
+    >
+      <ScrollArea>
+        <TallyCard field={field} questions={questions} />
+        <Section title={t('topics.title')}>
+          <ListCard>
+            {topics.map((topic) => (
+              <TopicRow key={topic.id} topic={topic} />
+            ))}
+          </ListCard>
+        </Section>
+        <LockedContentNotice topics={topics} />
+      </ScrollArea>
+    </Screen>
+  );
+}

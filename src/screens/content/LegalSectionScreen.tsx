@@ -1,0 +1,53 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { LegalSummaryText } from '../../components/content/LegalSummaryText';
+import { QuestionPreview } from '../../components/content/QuestionPreview';
+import { UnavailableContent } from '../../components/content/UnavailableContent';
+import { Button } from '../../components/ui/Button';
+import { Card } from '../../components/ui/Card';
+import { ItemList } from '../../components/ui/ItemList';
+import { Screen } from '../../components/ui/Screen';
+import { ScreenHeader } from '../../components/ui/ScreenHeader';
+import { Section } from '../../components/ui/Section';
+import { findCitingQuestions, findLegalSummary } from '../../domain/content/catalog';
+import { usePracticeLauncher } from '../../hooks/usePracticeLauncher';
+import { useCatalog } from '../../hooks/useStores';
+import type { ScreenProps } from '../../navigation/types';
+
+export function LegalSectionScreen({ route }: ScreenProps<'LegalSection'>): ReactNode {
+  const { t } = useTranslation();
+  const { startUnsolvedFirst } = usePracticeLauncher();
+  const catalog = useCatalog();
+  const { citation } = route.params;
+  const legalSummary = findLegalSummary(catalog, citation);
+  if (!legalSummary) return <UnavailableContent />;
+  const questions = findCitingQuestions(catalog, legalSummary);
+
+  const listHeader = (
+    <>
+      <Card>
+        <LegalSummaryText legalSummary={legalSummary} />
+      </Card>
+      <Section title={t('legal.citingQuestions')} />
+    </>
+  );
+  return (
+    <Screen
+      header={<ScreenHeader title={citation} />}
+      footer={
+        <Button
+          label={t('practice.practiseCount', { count: questions.length })}
+          onPress={() => startUnsolvedFirst(questions)}
+        />
+      }
+    >
+      <ItemList
+        items={questions}
+        getKey={(question) => question.id}
+        header={listHeader}
+        renderItem={(question) => <QuestionPreview question={question} />}
+      />
+    </Screen>
+  );
+}

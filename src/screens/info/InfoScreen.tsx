@@ -1,0 +1,47 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { GradeTable } from '../../components/info/GradeTable';
+import { WeightingBar } from '../../components/simulation/WeightingBar';
+import { Notice } from '../../components/ui/Notice';
+import { PointSection } from '../../components/ui/PointSection';
+import { Screen } from '../../components/ui/Screen';
+import { ScreenHeader } from '../../components/ui/ScreenHeader';
+import { ScrollArea } from '../../components/ui/ScrollArea';
+import { Section } from '../../components/ui/Section';
+import { PRESET_SIMULATIONS } from '../../domain/simulation/simulationDraw';
+import { useFormatter } from '../../hooks/useFormatter';
+import { useCatalog } from '../../hooks/useStores';
+
+export function InfoScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { formatFullDate } = useFormatter();
+  const date = formatFullDate(useCatalog().legalReferenceDate);
+  const cards = t('info.cards', { returnObjects: true });
+  return (
+    <Screen header={<ScreenHeader title={t('info.title')} subtitle={t('legal.date', { date })} />}>
+      <ScrollArea>
+        <Section title={t('info.fixedByAevo')}>
+          <PointSection icon="layers-outline" {...cards.structure} />
+          <PointSection icon="grid-outline" {...cards.fields} />
+          <PointSection icon="easel-outline" {...cards.practicalPart} />
+          <PointSection icon="refresh" {...cards.retakes} />
+        </Section>
+        <Section title={t('info.chamberPractice')}>
+          <PointSection icon="tablet-portrait-outline" {...cards.procedure} />
+          <PointSection icon="ribbon-outline" {...cards.grades}>
+            <GradeTable />
+          </PointSection>
+        </Section>
+        <Section title={t('info.thisApp')}>
+          <PointSection icon="stopwatch-outline" {...cards.weighting}>
+            <WeightingBar taskCounts={PRESET_SIMULATIONS.STANDARD.taskCounts} />
+          </PointSection>
+          <PointSection icon="list-outline" {...cards.questionTypes} />
+          <PointSection icon="speedometer-outline" {...cards.readiness} />
+        </Section>
+        <Notice {...t('info.disclaimer', { returnObjects: true })} />
+      </ScrollArea>
+    </Screen>
+  );
+}

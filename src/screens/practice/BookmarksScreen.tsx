@@ -1,0 +1,74 @@
+import { useRef, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { BookmarkRow } from '../../components/practice/BookmarkRow';
+import { Button } from '../../components/ui/Button';
+import { EmptyState } from '../../components/ui/EmptyState';
+import { ItemList } from '../../components/ui/ItemList';
+import { Screen } from '../../components/ui/Screen';
+import { ScreenHeader } from '../../components/ui/ScreenHeader';
+import { ScrollArea } from '../../components/ui/ScrollArea';
+import { findQuestions } from '../../domain/content/catalog';
+import { useOpenTab } from '../../hooks/useAppNavigation';
+import { usePracticeLauncher } from '../../hooks/usePracticeLauncher';
+import { DOUBLE_TAP_INTERVAL_MS } from '../../hooks/useDoubleTapGuard';
+import { useCatalog, useProgress, useServices, useStores } from '../../hooks/useStores';
+
+export function BookmarksScreen(): ReactNode {
+  const { t } = useTranslation();
+  const openTab = useOpenTab();
+  const { startQuestions } = usePracticeLauncher();
+  const { progress, toasts } = useStores();
+  const { clock } = useServices();
+  const lastRemovalMs = useRef(-Infinity);
+  const bookmarks = useProgress((state) => state.bookmarks);
+  const questions = findQuestions(useCatalog(), bookmarks);
+
+  function removeWithUndo(questionId: string): void {
+    // The second tap of a double tap lands on the row that has moved up.
+    if (clock.getMonotonicMs() - lastRemovalMs.current < DOUBLE_TAP_INTERVAL_MS) return;
+    lastRemovalMs.current = clock.getMonotonicMs();
+    const index = bookmarks.indexOf(questionId);
+    progress.removeBookmark(questionId);
+    toasts.showToast({
+      message: t('bookmarks.removed'),
+      action: { label: t('common.undo'), onPress: () => progress.addBookmark(questionId, index) },
+    });
+  }
+
+  if (questions.length === 0) {
+    const action = { label: t('practice.open'), onPress: () => openTab('PracticeSetup') };
+    return (
+      <Screen header={<ScreenHeader title={t('bookmarks.title')} />}>
+        <ScrollArea>
+          <EmptyState
+            icon="bookmark-outline"
+            color="warning"
+            {...t('bookmarks.empty', { returnObjects: true })}
+            action={action}
+          />
+        </ScrollArea>
+      </Screen>
+    );
+  }
+
+  return (
+    <Screen
+      header={<ScreenHeader title={t('bookmarks.title')} subtitle={t('bookmarks.swipeHint')} />}
+      footer={
+        <Button
+          label={t('practice.start', { count: questions.length })}
+          onPress={() => startQuestions(questions)}
+        />
+      }
+    >
+      <ItemList
+        items={questions}
+        getKey={(question) => question.id}
+        renderItem={(question) => (
+          <BookmarkRow question={question} onRemove={() => removeWithUndo(question.id)} />
+        )}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,28 @@
+import { screen } from '@testing-library/react-native';
+
+import { doubleTapButton, openTab, pressControl, renderApp } from '../../../test/renderApp';
+
+let services;
+
+beforeEach(async () => {
+  services = await renderApp();
+  await openTab('Practice');
+});
+
+test('an empty filter says so and disables Start', async () => {
+  await pressControl('Wrong 0', 'radio');
+  expect(screen.getByText('No questions match')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Start' })).toBeDisabled();
+});
+
+test('the set has the chosen size', async () => {
+  await pressControl('10', 'radio');
+  await pressControl(/^Start/);
+  expect(screen.getByText('Question 1 of 10')).toBeOnTheScreen();
+});
+
+test('a double tap on Start creates one set', async () => {
+  const setItem = jest.spyOn(services.keyValueStore, 'setItem');
+  await doubleTapButton(/^Start/);
+  expect(setItem).toHaveBeenCalledTimes(1);
+});

@@ -1,0 +1,117 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { notificationAsync } from 'expo-haptics';
+import { AccessibilityInfo, Linking } from 'react-native';
+
+import { createQuestion } from '../../../test/packFixture';
+import {
+  advanceTimers,
+  doubleTapButton,
+  performBackGesture,
+  pressControl,
+  readStoredProgress,
+  renderPracticeSet,
+} from '../../../test/renderApp';
+
+const createQuestions = (...overrides) =>
+  overrides.map((fields, index) => createQuestion({ id: `q${index}`, ...fields }));
+
+async function checkOption(name) {
+  await pressControl(name, 'radio');
+  await pressControl('Check');
+}
+
+describe.each([
+  ['Option A', 'success', 'Correct. 2 points'],
+  ['Option B', 'error', 'Incorrect. 0 points'],
+])('checking %s', (option, feedbackType, announcement) => {
+  beforeEach(async () => {
+    await renderPracticeSet(createQuestions({}));
+    await checkOption(option);
+  });
+
+  test(`gives ${feedbackType} haptics`, () => {
+    expect(notificationAsync).toHaveBeenCalledWith(feedbackType);
+  });
+
+  test('announces the verdict', () => {
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(announcement);
+  });
+});
+
+test('a double tap on Check records one attempt', async () => {
+  const services = await renderPracticeSet(createQuestions({}, {}));
+  await pressControl('Option A', 'radio');
+  await doubleTapButton('Check');
+  expect((await readStoredProgress(services)).summary.attemptCount).toBe(1);
+});
+
+test('a tap just after Check does not skip the explanation', async () => {
+  await renderPracticeSet(createQuestions({}, {}));
+  await pressControl('Option A', 'radio');
+  fireEvent.press(screen.getByRole('button', { name: 'Check' }));
+  await advanceTimers(150);
+  await pressControl('Next');
+  expect(screen.getByText('Erklärung zu q0')).toBeOnTheScreen();
+});
+
+test.each([
+  ['§ 20 BBiG', 'Die Probezeit dauert einen bis vier Monate.'],
+  ['In brief', 'Merksatz: Kern von Thema HF1 0'],
+])('the chip "%s" opens its summary', async (chip, summary) => {
+  await renderPracticeSet(createQuestions({}));
+  await checkOption('Option A');
+  await pressControl(chip);
+  expect(screen.getByText(summary)).toBeOnTheScreen();
+});
+
+test('a new scenario is open', async () => {
+  await renderPracticeSet(createQuestions({ scenario: 'Erste Lage' }, { scenario: 'Zweite Lage' }));
+  await pressControl('Scenario');
+  await pressControl('Skip');
+  expect(screen.getByText('Zweite Lage')).toBeOnTheScreen();
+});
+
+test('a repeated scenario is collapsed and marked as the same', async () => {
+  await renderPracticeSet(createQuestions({ scenario: 'Lage' }, { scenario: 'Lage' }));
+  await pressControl('Skip');
+  expect(screen.getByRole('button', { name: 'Same scenario' })).toBeCollapsed();
+});
+
+test.each([
+  ['the close button', () => pressControl('Close')],
+  ['the back gesture', performBackGesture],
+])('%s shows the summary, with skipped questions apart', async (_name, closeSet) => {
+  await renderPracticeSet(createQuestions({}, {}, {}));
+  await pressControl('Skip');
+  await checkOption('Option A');
+  await closeSet();
+  expect(screen.getByText('1 of 1 correct')).toBeOnTheScreen();
+});
+
+test('the summary names a weak topic', async () => {
+  await renderPracticeSet(createQuestions({}, {}, {}));
+  for (const option of ['Option A', 'Option B', 'Option B']) {
+    await checkOption(option);
+    await pressControl('Next');
+  }
+  expect(screen.getByRole('button', { name: 'Thema HF1 0, 33% correct' })).toBeOnTheScreen();
+});
+
+test('a failed write is shown until a retry stores it', async () => {
+  const services = await renderPracticeSet(createQuestions({}));
+  services.keyValueStore.isFull = true;
+  await checkOption('Option A');
+  expect(screen.getByText('Not saved')).toBeOnTheScreen();
+
+  services.keyValueStore.isFull = false;
+  await advanceTimers(5000);
+  expect(screen.queryByText('Not saved')).toBeNull();
+});
+
+test('without a mail app, a report shows the address', async () => {
+  Linking.openURL.mockRejectedValueOnce(new Error('No handler'));
+  await renderPracticeSet(createQuestions({}));
+  await checkOption('Option A');
+  await pressControl('Report this question');
+  expect(screen.getByText(/mail@operator\.example/)).toBeOnTheScreen();
+});

@@ -1,0 +1,66 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { HistoryCard } from '../../components/progress/HistoryCard';
+import { ResetProgressButton } from '../../components/progress/ResetProgressButton';
+import { StatisticsOverview } from '../../components/progress/StatisticsOverview';
+import { Dialog } from '../../components/ui/Dialog';
+import { EmptyState } from '../../components/ui/EmptyState';
+import { ItemList } from '../../components/ui/ItemList';
+import { Screen } from '../../components/ui/Screen';
+import { TabHeader } from '../../components/ui/ScreenHeader';
+import { ScrollArea } from '../../components/ui/ScrollArea';
+import { useOpenTab } from '../../hooks/useAppNavigation';
+import { useProgress, useStores } from '../../hooks/useStores';
+
+export function StatisticsScreen(): ReactNode {
+  const { t } = useTranslation();
+  const openTab = useOpenTab();
+  const { progress } = useStores();
+  const history = useProgress((state) => state.history);
+  const hasAttempts = useProgress(({ summary }) => summary.attemptCount > 0);
+  const hasBookmarks = useProgress(({ bookmarks }) => bookmarks.length > 0);
+  const [entryIdToDelete, setEntryIdToDelete] = useState<string | null>(null);
+  const header = <TabHeader title={t('statistics.title')} />;
+
+  if (!hasAttempts && history.length === 0) {
+    const action = { label: t('practice.open'), onPress: () => openTab('PracticeSetup') };
+    return (
+      <Screen header={header}>
+        <ScrollArea>
+          <EmptyState
+            icon="bar-chart-outline"
+            {...t('statistics.empty', { returnObjects: true })}
+            action={action}
+          />
+          {hasBookmarks && <ResetProgressButton />}
+        </ScrollArea>
+      </Screen>
+    );
+  }
+
+  return (
+    <Screen header={header}>
+      <ItemList
+        items={history}
+        getKey={(entry) => entry.id}
+        header={<StatisticsOverview />}
+        footer={<ResetProgressButton />}
+        renderItem={(entry) => (
+          <HistoryCard entry={entry} onDelete={() => setEntryIdToDelete(entry.id)} />
+        )}
+      />
+      {entryIdToDelete !== null && (
+        <Dialog
+          {...t('statistics.deleteDialog', { returnObjects: true })}
+          isDestructive
+          onCancel={() => setEntryIdToDelete(null)}
+          onConfirm={() => {
+            progress.deleteSimulation(entryIdToDelete);
+            setEntryIdToDelete(null);
+          }}
+        />
+      )}
+    </Screen>
+  );
+}

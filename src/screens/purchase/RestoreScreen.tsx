@@ -1,0 +1,97 @@
+import { useEffect, useRef, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { TextInput } from 'react-native';
+import { useStore } from 'zustand';
+
+import { Button } from '../../components/ui/Button';
+import { Card } from '../../components/ui/Card';
+import { FormField } from '../../components/ui/FormField';
+import { Notice } from '../../components/ui/Notice';
+import { Screen } from '../../components/ui/Screen';
+import { ScreenHeader } from '../../components/ui/ScreenHeader';
+import { ScrollArea } from '../../components/ui/ScrollArea';
+import { Section } from '../../components/ui/Section';
+import { Text } from '../../components/ui/Text';
+import { PurchaseStatusNotice } from '../../components/purchase/PurchaseStatusNotice';
+import { useRestoreForm } from '../../components/purchase/useRestoreForm';
+import { useStores } from '../../hooks/useStores';
+import type { ScreenProps } from '../../navigation/types';
+import { isPurchaseBusy } from '../../store/purchaseStore';
+
+const MAX_INPUT_LENGTH = 100;
+
+export function RestoreScreen({ navigation }: ScreenProps<'Restore'>): ReactNode {
+  const { t } = useTranslation();
+  const { entitlements, purchase } = useStores();
+  const isUnlocked = useStore(entitlements, ({ entitlement }) => entitlement !== null);
+  const isStoreBusy = useStore(purchase, ({ status }) => isPurchaseBusy(status));
+  const orderIdInput = useRef<TextInput>(null);
+  const codeInput = useRef<TextInput>(null);
+  const form = useRestoreForm(orderIdInput, codeInput);
+
+  useEffect(() => {
+    if (isUnlocked) navigation.popTo('Unlock');
+  }, [isUnlocked, navigation]);
+
+  const footer = (
+    <>
+      {form.failure && (
+        <Notice
+          tone="error"
+          isAnnounced
+          isPinned
+          {...t(`restore.failures.${form.failure}`, { returnObjects: true })}
+        />
+      )}
+      <Button
+        label={t(form.failure === 'retry' ? 'common.retry' : 'restore.withCode')}
+        variant={form.hasInput ? 'primary' : 'secondary'}
+        isBusy={form.isSubmitting}
+        onPress={form.submitForm}
+      />
+    </>
+  );
+
+  return (
+    <Screen header={<ScreenHeader title={t('restore.title')} />} footer={footer}>
+      <ScrollArea>
+        <Card>
+          <Text color="textSubdued">{t('restore.storeExplanation')}</Text>
+          <Button
+            label={t('restore.withStore')}
+            variant={form.hasInput ? 'secondary' : 'primary'}
+            isBusy={isStoreBusy}
+            onPress={purchase.restoreFromStore}
+          />
+        </Card>
+        <PurchaseStatusNotice />
+        <Section title={t('restore.formTitle')}>
+          <Card>
+            <Text variant="small" color="textSubdued">
+              {t('restore.formExplanation')}
+            </Text>
+            <FormField
+              {...form.orderIdField}
+              ref={orderIdInput}
+              label={t('restore.orderId')}
+              maxLength={MAX_INPUT_LENGTH}
+              autoCapitalize="characters"
+              enterKeyHint="next"
+              submitBehavior="submit"
+              onSubmitEditing={() => codeInput.current?.focus()}
+            />
+            <FormField
+              {...form.codeField}
+              ref={codeInput}
+              label={t('restore.code')}
+              maxLength={MAX_INPUT_LENGTH}
+              autoCapitalize="characters"
+              enterKeyHint="go"
+              onSubmitEditing={form.submitForm}
+            />
+          </Card>
+        </Section>
+      </ScrollArea>
+    </Screen>
+  );
+}

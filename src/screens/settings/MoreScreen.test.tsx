@@ -1,0 +1,15 @@
+import { screen } from '@testing-library/react-native';
+
+import { openFromMore, renderApp } from '../../../test/renderApp';
+
+test.each([
+  [/^Study plan/, '20 new questions'],
+  [/^Legal reference/, 'BBiG · 1 section'],
+  [/^Privacy/, 'Operator name'],
+  [/^Imprint/, 'Operator address'],
+  [/^Licences/, '@babel/runtime'],
+])('%s shows "%s"', async (name, expectedText) => {
+  await renderApp();
+  await openFromMore(name);
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
+});

@@ -1,0 +1,55 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { RepeatFooter } from '../../components/practice/RepeatFooter';
+import { ResultReport } from '../../components/simulation/ResultReport';
+import { EmptyState } from '../../components/ui/EmptyState';
+import { Screen } from '../../components/ui/Screen';
+import { ScreenHeader } from '../../components/ui/ScreenHeader';
+import { findQuestions } from '../../domain/content/catalog';
+import { filterTaskIds } from '../../domain/simulation/simulationResult';
+import { useFinishedSimulation } from '../../components/simulation/useFinishedSimulation';
+import { useFormatter } from '../../hooks/useFormatter';
+import { useCatalog } from '../../hooks/useStores';
+import type { ScreenProps } from '../../navigation/types';
+
+export function SimulationResultScreen({
+  route,
+  navigation,
+}: ScreenProps<'SimulationResult'>): ReactNode {
+  const { t } = useTranslation();
+  const { formatDay } = useFormatter();
+  const catalog = useCatalog();
+  const session = useFinishedSimulation(route.params.simulationId);
+
+  if (session === 'loading' || session === 'unreadable') {
+    return (
+      <Screen header={<ScreenHeader kind="close" title={t('result.title')} />}>
+        {session === 'unreadable' && (
+          <EmptyState
+            icon="document-outline"
+            color="warning"
+            {...t('result.unreadable', { returnObjects: true })}
+            action={{ label: t('common.back'), onPress: navigation.goBack }}
+          />
+        )}
+      </Screen>
+    );
+  }
+
+  const subtitle = t('result.subtitle', {
+    kind: t(`simulation.shortKinds.${session.kind}`),
+    day: formatDay(session.localDate),
+    minutes: Math.max(1, Math.round((session.durationSec - session.remainingSec) / 60)),
+  });
+  return (
+    <Screen
+      header={<ScreenHeader kind="close" title={t('result.title')} subtitle={subtitle} />}
+      footer={
+        <RepeatFooter wrongQuestions={findQuestions(catalog, filterTaskIds(session, 'wrong'))} />
+      }
+    >
+      <ResultReport session={session} />
+    </Screen>
+  );
+}

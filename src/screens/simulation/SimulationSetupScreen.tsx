@@ -1,0 +1,72 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ContinueSimulationCard } from '../../components/simulation/ContinueSimulationCard';
+import { FreeSimulationForm } from '../../components/simulation/FreeSimulationForm';
+import { FreeSimulationNotice } from '../../components/simulation/FreeSimulationNotice';
+import { HistoryRow } from '../../components/simulation/HistoryRow';
+import { SimulationKindCard } from '../../components/simulation/SimulationKindCard';
+import { StartSimulationButton } from '../../components/simulation/StartSimulationButton';
+import { ListCard } from '../../components/ui/Card';
+import { Screen } from '../../components/ui/Screen';
+import { TabHeader } from '../../components/ui/ScreenHeader';
+import { ScrollArea } from '../../components/ui/ScrollArea';
+import { Section } from '../../components/ui/Section';
+import type { FreeSimulationOptions } from '../../domain/simulation/simulationDraw';
+import { useCatalog, useProgress } from '../../hooks/useStores';
+import type { SimulationKind } from '../../schemas/progress';
+import { FIELDS } from '../../schemas/question';
+
+const KINDS: SimulationKind[] = ['STANDARD', 'SHORT', 'FREE'];
+const DEFAULT_FREE_OPTIONS: FreeSimulationOptions = {
+  fields: [...FIELDS],
+  taskCount: 20,
+  minutes: 45,
+};
+const RECENT_ENTRY_COUNT = 3;
+
+export function SimulationSetupScreen(): ReactNode {
+  const { t } = useTranslation();
+  const hasFullPack = useCatalog().tier === 'FULL';
+  const history = useProgress((progress) => progress.history);
+  const [chosenKind, setChosenKind] = useState<SimulationKind>('STANDARD');
+  const [freeOptions, setFreeOptions] = useState(DEFAULT_FREE_OPTIONS);
+  const kind = hasFullPack ? chosenKind : 'SHORT';
+
+  const footer = (
+    <>
+      {kind === 'FREE' && <FreeSimulationNotice options={freeOptions} />}
+      <StartSimulationButton request={kind === 'FREE' ? { kind, ...freeOptions } : { kind }} />
+    </>
+  );
+
+  return (
+    <Screen
+      header={<TabHeader title={t('simulation.title')} subtitle={t('simulation.subtitle')} />}
+      footer={footer}
+    >
+      <ScrollArea>
+        <ContinueSimulationCard />
+        {KINDS.map((cardKind) => (
+          <SimulationKindCard
+            key={cardKind}
+            kind={cardKind}
+            isSelected={cardKind === kind}
+            isLocked={!hasFullPack && cardKind !== 'SHORT'}
+            onSelect={() => setChosenKind(cardKind)}
+          />
+        ))}
+        {kind === 'FREE' && <FreeSimulationForm options={freeOptions} onChange={setFreeOptions} />}
+        {history.length > 0 && (
+          <Section title={t('simulation.recent')}>
+            <ListCard>
+              {history.slice(0, RECENT_ENTRY_COUNT).map((entry) => (
+                <HistoryRow key={entry.id} entry={entry} />
+              ))}
+            </ListCard>
+          </Section>
+        )}
+      </ScrollArea>
+    </Screen>
+  );
+}
