@@ -5,7 +5,7 @@ import { Platform } from 'react-native';
 
 import { createPackDirectory } from '../server/test/packDirectory';
 import { createBackendClient } from '../src/services/backendClient';
-import { createMemoryKeyValueStore } from '../test/memoryKeyValueStore';
+import { createMemoryKeyValueStorage } from '../test/memoryKeyValueStorage';
 import { createFakeBilling } from './billing.fake';
 import {
   PENDING_DURATION_SECONDS,
@@ -24,7 +24,7 @@ jest.mock('expo-web-browser', () => ({ openAuthSessionAsync: jest.fn() }));
 jest.mock('react-native', () => ({ Platform: { OS: 'web' } }));
 
 const packDirectory = createPackDirectory();
-const keyValueStore = createMemoryKeyValueStore();
+const keyValueStorage = createMemoryKeyValueStorage();
 
 let app: FastifyInstance;
 let backendUrl: string;
@@ -32,7 +32,7 @@ let serverTimeMs: number;
 
 /** Each call stands for a launch of the app on the same device. */
 function createBilling() {
-  return createFakeBilling(backendUrl, createBackendClient(backendUrl), keyValueStore);
+  return createFakeBilling(backendUrl, createBackendClient(backendUrl), keyValueStorage);
 }
 
 async function submitCheckout(pageUrl: string, outcome: CheckoutOutcome) {
@@ -48,7 +48,7 @@ function buyWithOutcome(outcome: CheckoutOutcome) {
 }
 
 beforeEach(async () => {
-  keyValueStore.values.clear();
+  keyValueStorage.values.clear();
   serverTimeMs = Date.now();
   app = await createDevApp({
     repository: createMemoryOrderRepository(),

@@ -6,7 +6,7 @@ import * as z from 'zod/mini';
 
 import type { BackendClient } from '../src/services/backendClient';
 import { BillingError, type Billing, type StorePurchase } from '../src/services/billing';
-import type { KeyValueStore } from '../src/services/services';
+import type { KeyValueStorage } from '../src/services/services';
 
 const CHECKOUT_KEY = 'dev:checkout';
 const REQUEST_TIMEOUT_MS = 15_000;
@@ -59,18 +59,18 @@ function getPurchase(checkout: Checkout | null): StorePurchase | null {
 export function createFakeBilling(
   backendUrl: string,
   backendClient: BackendClient,
-  keyValueStore: KeyValueStore,
+  keyValueStorage: KeyValueStorage,
 ): Billing {
   const sandboxUrl = `${backendUrl}/sandbox`;
   const httpClient = createAxiosInstance({ baseURL: sandboxUrl, timeout: REQUEST_TIMEOUT_MS });
 
   async function readCheckout(): Promise<Checkout | null> {
-    const json = await keyValueStore.getItem(CHECKOUT_KEY);
+    const json = await keyValueStorage.getItem(CHECKOUT_KEY);
     return json === null ? null : checkoutSchema.parse(JSON.parse(json));
   }
 
   function writeCheckout(checkout: Checkout): Promise<void> {
-    return keyValueStore.setItem(CHECKOUT_KEY, JSON.stringify(checkout));
+    return keyValueStorage.setItem(CHECKOUT_KEY, JSON.stringify(checkout));
   }
 
   async function fetchCheckout(checkoutId: string): Promise<Checkout> {

@@ -9,10 +9,10 @@ import { NativeDateTimePicker } from '../src/components/plan/NativeDateTimePicke
 import { createBackendClient } from '../src/services/backendClient';
 import { deviceServices } from '../src/services/deviceServices';
 import type { Services } from '../src/services/services';
-import { browserBackupFileStore } from './backupFileStore.fake';
+import { browserBackupFileStorage } from './backupFileStorage.fake';
 import { createFakeBilling } from './billing.fake';
 import { BrowserDateTimePicker } from './DateTimePicker.fake';
-import { createBrowserPackFileStore } from './packFileStore.fake';
+import { createBrowserPackFileStorage } from './packFileStorage.fake';
 import { browserReminderScheduler } from './reminderScheduler.fake';
 
 const isBrowser = Platform.OS === 'web';
@@ -25,8 +25,8 @@ function getBackendUrl(): string {
 
 function createBrowserStandIns(): Partial<Services> {
   return {
-    packFileStore: createBrowserPackFileStore(),
-    backupFileStore: browserBackupFileStore,
+    packFileStorage: createBrowserPackFileStorage(),
+    backupFileStorage: browserBackupFileStorage,
     reminderScheduler: browserReminderScheduler,
     DateTimePicker: BrowserDateTimePicker,
   };
@@ -52,7 +52,7 @@ const services: Services = {
     },
   },
   backendClient,
-  billing: createFakeBilling(backendUrl, backendClient, deviceServices.keyValueStore),
+  billing: createFakeBilling(backendUrl, backendClient, deviceServices.keyValueStorage),
   DateTimePicker: NativeDateTimePicker,
   ...(isBrowser && createBrowserStandIns()),
 };

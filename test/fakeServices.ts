@@ -4,8 +4,8 @@ import type { Pack } from '../src/schemas/pack';
 import { BackendError, type BackendClient } from '../src/services/backendClient';
 import type { BuyResult, StorePurchase } from '../src/services/billing';
 import type { PickedFile, Services } from '../src/services/services';
-import { createMemoryKeyValueStore } from './memoryKeyValueStore';
-import { createMemoryPackFileStore } from './memoryPackFileStore';
+import { createMemoryKeyValueStorage } from './memoryKeyValueStorage';
+import { createMemoryPackFileStorage } from './memoryPackFileStorage';
 import { createFreePack } from './packFixture';
 
 export const TEST_TODAY = '2027-01-08';
@@ -72,7 +72,7 @@ function createMemoryReminderScheduler() {
   return scheduler;
 }
 
-function createMemoryBackupFileStore() {
+function createMemoryBackupFileStorage() {
   const store = {
     /** The last shared file, which the picker then returns. */
     content: null as string | null,
@@ -109,7 +109,7 @@ export function createFakeServices(options: FakeServiceOptions = {}) {
       },
     },
     freePack: options.freePack ?? createFreePack(),
-    keyValueStore: createMemoryKeyValueStore(),
+    keyValueStorage: createMemoryKeyValueStorage(),
     clock: createManualClock(),
     cryptography: {
       createUuid: (): string => randomUUID(),
@@ -118,8 +118,8 @@ export function createFakeServices(options: FakeServiceOptions = {}) {
     },
     billing: createMemoryBilling(backendClient, purchaseToken),
     backendClient,
-    packFileStore: createMemoryPackFileStore(),
-    backupFileStore: createMemoryBackupFileStore(),
+    packFileStorage: createMemoryPackFileStorage(),
+    backupFileStorage: createMemoryBackupFileStorage(),
     reminderScheduler: createMemoryReminderScheduler(),
     DateTimePicker: (() => null) as Services['DateTimePicker'],
   } satisfies Services;

@@ -33,7 +33,7 @@ export async function createUnlockedServices(
     byteSize: bytes.length,
     checksum: await services.cryptography.calculateSha256(bytes),
   };
-  await services.packFileStore.appendBytes(getPackFileName(metadata), bytes);
+  await services.packFileStorage.appendBytes(getPackFileName(metadata), bytes);
   const installedPack = { ...metadata, tier: 'FULL', downloadedAt: timestamp };
   const entitlement = {
     fullUnlocked: true,
@@ -41,8 +41,8 @@ export async function createUnlockedServices(
     restoreCode: 'ABCD-EFGH',
     verifiedAt: timestamp,
   };
-  services.keyValueStore.values.set(APP_KEYS.installedPack, JSON.stringify(installedPack));
-  services.keyValueStore.values.set(APP_KEYS.entitlement, JSON.stringify(entitlement));
+  services.keyValueStorage.values.set(APP_KEYS.installedPack, JSON.stringify(installedPack));
+  services.keyValueStorage.values.set(APP_KEYS.entitlement, JSON.stringify(entitlement));
   return services;
 }
 

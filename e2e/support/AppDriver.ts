@@ -33,7 +33,7 @@ export class AppDriver {
         localStorage.clear();
         entries.forEach(([key, value]) => localStorage.setItem(key, value));
       },
-      [...stores.services.keyValueStore.values],
+      [...stores.services.keyValueStorage.values],
     );
     await this.restartApp();
   }

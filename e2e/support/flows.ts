@@ -2,7 +2,7 @@ import { expect } from '@playwright/test';
 
 import type { Question } from '../../src/schemas/question';
 import { createFakeServices } from '../../test/fakeServices';
-import { createMemoryKeyValueStore } from '../../test/memoryKeyValueStore';
+import { createMemoryKeyValueStorage } from '../../test/memoryKeyValueStorage';
 import { fullPack } from '../../test/realPacks';
 import { launchStores } from '../../test/storeActions';
 import type { AppDriver } from './AppDriver';
@@ -87,6 +87,6 @@ export async function readDeviceStorage({ page }: AppDriver) {
   const entries = await page.evaluate(() => Object.entries<string>(localStorage));
   return launchStores({
     ...createFakeServices({ freePack: fullPack }),
-    keyValueStore: createMemoryKeyValueStore(new Map(entries)),
+    keyValueStorage: createMemoryKeyValueStorage(new Map(entries)),
   });
 }

@@ -84,7 +84,7 @@ export const FONTS = {
 export const TYPOGRAPHY = {
   title: { fontFamily: FONTS.extraBold, fontSize: 28, lineHeight: 34, letterSpacing: -0.5 },
   heading: { fontFamily: FONTS.extraBold, fontSize: 22, lineHeight: 28, letterSpacing: -0.3 },
-  figure: { fontFamily: FONTS.extraBold, fontSize: 18, lineHeight: 24 },
+  metric: { fontFamily: FONTS.extraBold, fontSize: 18, lineHeight: 24 },
   stem: { fontFamily: FONTS.semiBold, fontSize: 17, lineHeight: 24 },
   button: { fontFamily: FONTS.semiBold, fontSize: 16, lineHeight: 22 },
   cloze: { fontFamily: FONTS.regular, fontSize: 16, lineHeight: 32 },

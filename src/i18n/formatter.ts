@@ -1,8 +1,8 @@
 import type { LocalDate } from '../utils/localDate';
 
-/** A null share or score is shown as a dash. */
+/** A null ratio or score is shown as a dash. */
 export interface Formatter {
-  formatPercent(share: number | null): string;
+  formatPercent(ratio: number | null): string;
   formatScore(score: number | null): string;
   formatDay(date: LocalDate): string;
   formatFullDate(date: LocalDate): string;

@@ -2,9 +2,9 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import bundledPack from '../../content/dist/bundled.json';
 import type { Pack } from '../schemas/pack';
-import { deviceBackupFileStore } from './deviceBackupFileStore';
+import { deviceBackupFileStorage } from './deviceBackupFileStorage';
 import { deviceCryptography } from './deviceCryptography';
-import { devicePackFileStore } from './devicePackFileStore';
+import { devicePackFileStorage } from './devicePackFileStorage';
 import { deviceReminderScheduler } from './deviceReminderScheduler';
 import type { Services } from './services';
 import { systemClock } from './systemClock';
@@ -13,10 +13,10 @@ import { systemClock } from './systemClock';
 export const deviceServices = {
   // `content:build` validates the pack; a JSON import only loses its literal types.
   freePack: bundledPack as Pack,
-  keyValueStore: AsyncStorage,
+  keyValueStorage: AsyncStorage,
   clock: systemClock,
   cryptography: deviceCryptography,
-  packFileStore: devicePackFileStore,
-  backupFileStore: deviceBackupFileStore,
+  packFileStorage: devicePackFileStorage,
+  backupFileStorage: deviceBackupFileStorage,
   reminderScheduler: deviceReminderScheduler,
 } satisfies Partial<Services>;

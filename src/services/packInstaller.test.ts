@@ -5,9 +5,9 @@ import { createServer, type ServerResponse } from 'node:http';
 import type { AddressInfo } from 'node:net';
 
 import {
-  createMemoryPackFileStore,
-  type MemoryPackFileStore,
-} from '../../test/memoryPackFileStore';
+  createMemoryPackFileStorage,
+  type MemoryPackFileStorage,
+} from '../../test/memoryPackFileStorage';
 import { createFullPack } from '../../test/packFixture';
 import type { PackMetadata } from '../schemas/api';
 import { createBackendClient } from './backendClient';
@@ -25,7 +25,7 @@ const FAULT_OFFSET = 2 * RANGE_BYTE_SIZE;
 
 let servedBytes: Buffer;
 let metadata: PackMetadata;
-let packFileStore: MemoryPackFileStore;
+let packFileStorage: MemoryPackFileStorage;
 let requestedOffsets: number[];
 /** Replaces the response to the next request that starts at `FAULT_OFFSET`. */
 let sendFault: ((response: ServerResponse, rangeBytes: Buffer) => void) | null;
@@ -48,7 +48,7 @@ function createServices(timeoutMs?: number) {
   const { port } = server.address() as AddressInfo;
   return {
     backendClient: createBackendClient(`http://127.0.0.1:${port}`, timeoutMs),
-    packFileStore,
+    packFileStorage,
     cryptography: {
       createUuid: randomUUID,
       calculateSha256: async (bytes: Uint8Array) => calculateSha256(bytes),
@@ -74,14 +74,14 @@ function flipFirstByte(bytes: Buffer): Buffer {
 
 const runDownload = (timeoutMs?: number) =>
   downloadPack(createServices(timeoutMs), metadata, 'CODE-1', jest.fn());
-const storeBytes = (bytes: Buffer) => packFileStore.appendBytes(getPackFileName(metadata), bytes);
-const getStoredByteSize = () => packFileStore.getByteSize(getPackFileName(metadata));
+const storeBytes = (bytes: Buffer) => packFileStorage.appendBytes(getPackFileName(metadata), bytes);
+const getStoredByteSize = () => packFileStorage.getByteSize(getPackFileName(metadata));
 
 beforeAll(() => once(server.listen(0, '127.0.0.1'), 'listening'));
 afterAll(() => server.close().closeAllConnections());
 beforeEach(() => {
   serveText(JSON.stringify(fullPack));
-  packFileStore = createMemoryPackFileStore();
+  packFileStorage = createMemoryPackFileStorage();
   requestedOffsets = [];
   sendFault = null;
 });
@@ -198,14 +198,14 @@ describe('downloadPack with a faulty response', () => {
     sendFault = (response) => response.writeHead(416).end();
 
     await expect(runDownload()).rejects.toMatchObject({ reason: 'corrupt' });
-    expect(packFileStore.files.size).toBe(0);
+    expect(packFileStorage.files.size).toBe(0);
   });
 
   test('discards the file after a flipped byte', async () => {
     sendFault = (response, rangeBytes) => response.writeHead(206).end(flipFirstByte(rangeBytes));
 
     await expect(runDownload()).rejects.toMatchObject({ reason: 'corrupt' });
-    expect(packFileStore.files.size).toBe(0);
+    expect(packFileStorage.files.size).toBe(0);
   });
 
   test.each([
@@ -218,14 +218,14 @@ describe('downloadPack with a faulty response', () => {
     serveText(text);
 
     await expect(runDownload()).rejects.toMatchObject({ reason: 'corrupt' });
-    expect(packFileStore.files.size).toBe(0);
+    expect(packFileStorage.files.size).toBe(0);
   });
 });
 
 describe('downloadPack on a full disk', () => {
   beforeEach(() => {
-    const { appendBytes } = packFileStore;
-    jest.spyOn(packFileStore, 'appendBytes').mockImplementationOnce(async (fileName, bytes) => {
+    const { appendBytes } = packFileStorage;
+    jest.spyOn(packFileStorage, 'appendBytes').mockImplementationOnce(async (fileName, bytes) => {
       await appendBytes(fileName, bytes.subarray(0, 500));
       throw new Error('ENOSPC');
     });
@@ -264,18 +264,18 @@ describe('readInstalledPack', () => {
 describe('deleteOtherPacks', () => {
   beforeEach(async () => {
     await storeBytes(servedBytes);
-    await packFileStore.appendBytes(getPackFileName({ ...metadata, version: 1 }), servedBytes);
+    await packFileStorage.appendBytes(getPackFileName({ ...metadata, version: 1 }), servedBytes);
   });
 
   test('keeps only the file that the metadata names', async () => {
     await deleteOtherPacks(createServices(), metadata);
 
-    expect(await packFileStore.listFiles()).toEqual([getPackFileName(metadata)]);
+    expect(await packFileStorage.listFiles()).toEqual([getPackFileName(metadata)]);
   });
 
   test('deletes every file if the metadata is null', async () => {
     await deleteOtherPacks(createServices(), null);
 
-    expect(await packFileStore.listFiles()).toEqual([]);
+    expect(await packFileStorage.listFiles()).toEqual([]);
   });
 });

@@ -7,7 +7,7 @@ export const MAX_PACK_BYTE_SIZE = 20 * 1000 * 1000;
 /** Small enough to arrive within the request timeout on a slow mobile connection. */
 export const RANGE_BYTE_SIZE = 64 * 1024;
 
-type PackServices = Pick<Services, 'backendClient' | 'packFileStore' | 'cryptography'>;
+type PackServices = Pick<Services, 'backendClient' | 'packFileStorage' | 'cryptography'>;
 
 export class PackError extends Error {
   /** `corrupt`: the file does not match its metadata or the schema. `storage`: file I/O failed. */
@@ -28,10 +28,10 @@ function throwStorageError(error: unknown): never {
 }
 
 async function matchesChecksum(
-  { packFileStore, cryptography }: PackServices,
+  { packFileStorage, cryptography }: PackServices,
   metadata: PackMetadata,
 ): Promise<boolean> {
-  const bytes = await packFileStore.readBytes(getPackFileName(metadata));
+  const bytes = await packFileStorage.readBytes(getPackFileName(metadata));
   return (await cryptography.calculateSha256(bytes)) === metadata.checksum;
 }
 
@@ -43,7 +43,7 @@ async function downloadFromOffset(
   startOffset: number,
   onProgress: (receivedBytes: number) => void,
 ): Promise<boolean> {
-  const { backendClient, packFileStore } = services;
+  const { backendClient, packFileStorage } = services;
   const fileName = getPackFileName(metadata);
   let offset = startOffset;
   while (offset < metadata.byteSize) {
@@ -52,10 +52,10 @@ async function downloadFromOffset(
     const reply = await backendClient.getPackRange(metadata, credential, { offset, byteCount });
     if (reply.kind === 'unsatisfiable') return false;
     if (reply.kind === 'complete') {
-      await packFileStore.deleteFile(fileName).catch(throwStorageError);
+      await packFileStorage.deleteFile(fileName).catch(throwStorageError);
       offset = 0;
     }
-    await packFileStore.appendBytes(fileName, reply.bytes).catch(throwStorageError);
+    await packFileStorage.appendBytes(fileName, reply.bytes).catch(throwStorageError);
     offset += reply.bytes.length;
   }
   return matchesChecksum(services, metadata).catch(throwStorageError);
@@ -88,12 +88,12 @@ export async function downloadPack(
   if (metadata.byteSize > MAX_PACK_BYTE_SIZE) {
     throw new PackError('tooLarge', `byteSize ${metadata.byteSize} exceeds ${MAX_PACK_BYTE_SIZE}`);
   }
-  const { packFileStore } = services;
+  const { packFileStorage } = services;
   const fileName = getPackFileName(metadata);
   const deleteFile = (): Promise<void> =>
-    packFileStore.deleteFile(fileName).catch(throwStorageError);
+    packFileStorage.deleteFile(fileName).catch(throwStorageError);
 
-  const startOffset = await packFileStore.getByteSize(fileName).catch(throwStorageError);
+  const startOffset = await packFileStorage.getByteSize(fileName).catch(throwStorageError);
   let isIntact = await downloadFromOffset(services, metadata, credential, startOffset, onProgress);
   if (!isIntact && startOffset > 0) {
     // The previously stored bytes may be the damaged ones, so restart once without them.
@@ -106,7 +106,7 @@ export async function downloadPack(
   }
   onProgress(metadata.byteSize);
 
-  const text = await packFileStore.readText(fileName).catch(throwStorageError);
+  const text = await packFileStorage.readText(fileName).catch(throwStorageError);
   const pack = parseFullPack(text, metadata);
   if (!pack) {
     await deleteFile();
@@ -123,7 +123,7 @@ export async function readInstalledPack(
   try {
     if (!(await matchesChecksum(services, metadata))) return null;
     // The checksum proves that `downloadPack` validated these bytes, so launch skips the schema.
-    return JSON.parse(await services.packFileStore.readText(getPackFileName(metadata))) as Pack;
+    return JSON.parse(await services.packFileStorage.readText(getPackFileName(metadata))) as Pack;
   } catch {
     return null;
   }
@@ -131,12 +131,12 @@ export async function readInstalledPack(
 
 /** Deletes every pack file, partial downloads included, except the one that `metadata` names. */
 export async function deleteOtherPacks(
-  { packFileStore }: PackServices,
+  { packFileStorage }: PackServices,
   metadata: PackMetadata | null,
 ): Promise<void> {
   const retainedFileName = metadata && getPackFileName(metadata);
-  const fileNames = await packFileStore.listFiles().catch(throwStorageError);
+  const fileNames = await packFileStorage.listFiles().catch(throwStorageError);
   for (const fileName of fileNames.filter((name) => name !== retainedFileName)) {
-    await packFileStore.deleteFile(fileName).catch(throwStorageError);
+    await packFileStorage.deleteFile(fileName).catch(throwStorageError);
   }
 }

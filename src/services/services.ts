@@ -6,7 +6,7 @@ import type { BackendClient } from './backendClient';
 import type { Billing } from './billing';
 
 /** The subset of AsyncStorage that the app uses. */
-export interface KeyValueStore {
+export interface KeyValueStorage {
   getItem(key: string): Promise<string | null>;
   setItem(key: string, value: string): Promise<void>;
   getAllKeys(): Promise<readonly string[]>;
@@ -26,7 +26,7 @@ export interface Cryptography {
 }
 
 /** The files in the app's pack directory. */
-export interface PackFileStore {
+export interface PackFileStorage {
   listFiles(): Promise<string[]>;
   /** Returns 0 for a missing file. */
   getByteSize(fileName: string): Promise<number>;
@@ -43,7 +43,7 @@ export interface PickedFile {
   readText(): Promise<string>;
 }
 
-export interface BackupFileStore {
+export interface BackupFileStorage {
   /** Offers `content` as a JSON file through the share sheet. */
   shareFile(fileName: string, content: string): Promise<void>;
   /** Returns null if the user cancels the picker. */
@@ -78,13 +78,13 @@ export interface DateTimePickerProps {
 export interface Services {
   configuration: BuildConfiguration;
   freePack: Pack;
-  keyValueStore: KeyValueStore;
+  keyValueStorage: KeyValueStorage;
   clock: Clock;
   cryptography: Cryptography;
   billing: Billing;
   backendClient: BackendClient;
-  packFileStore: PackFileStore;
-  backupFileStore: BackupFileStore;
+  packFileStorage: PackFileStorage;
+  backupFileStorage: BackupFileStorage;
   reminderScheduler: ReminderScheduler;
   /** Open for as long as it is mounted. */
   DateTimePicker: ComponentType<DateTimePickerProps>;

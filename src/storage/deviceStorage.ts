@@ -9,7 +9,7 @@ const STORAGE_VERSION = 1;
 
 export class NewerStorageVersionError extends Error {}
 
-export type StorageServices = Pick<Services, 'keyValueStore' | 'cryptography'>;
+export type StorageServices = Pick<Services, 'keyValueStorage' | 'cryptography'>;
 
 export interface StorageListeners {
   onFlushResult(isStored: boolean): void;
@@ -28,10 +28,10 @@ export interface DeviceStorage {
 
 /** Rejects with `NewerStorageVersionError`, without writing, if a newer app wrote the data. */
 export async function openDeviceStorage(
-  { keyValueStore, cryptography }: StorageServices,
+  { keyValueStorage, cryptography }: StorageServices,
   listeners: StorageListeners,
 ): Promise<DeviceStorage> {
-  const queue = createWriteQueue(keyValueStore, listeners.onFlushResult);
+  const queue = createWriteQueue(keyValueStorage, listeners.onFlushResult);
 
   /** iOS rejects the read of a value whose bytes are damaged; such a value cannot be copied. */
   async function readText(key: string): Promise<string | null> {
@@ -39,7 +39,7 @@ export async function openDeviceStorage(
       return await queue.readLatest(key).catch(() => queue.readLatest(key));
     } catch {
       // Rejects if the whole storage is failing, and not only this value.
-      await keyValueStore.getAllKeys();
+      await keyValueStorage.getAllKeys();
       listeners.onUnreadableValue();
       return null;
     }

@@ -1,6 +1,6 @@
 import { splitIntoChunks } from '../utils/collections';
 import type { ProgressData } from '../schemas/backup';
-import type { KeyValueStore } from '../services/services';
+import type { KeyValueStorage } from '../services/services';
 import { ATTEMPTS_PER_CHUNK } from './attemptLog';
 import { getProgressKeys, parseGeneration } from './keys';
 
@@ -14,25 +14,25 @@ export function findActiveGeneration(storedKeys: readonly string[]): number {
 }
 
 export async function deleteOtherGenerations(
-  keyValueStore: KeyValueStore,
+  keyValueStorage: KeyValueStorage,
   activeGeneration: number,
 ): Promise<void> {
-  const staleKeys = (await keyValueStore.getAllKeys()).filter((key) => {
+  const staleKeys = (await keyValueStorage.getAllKeys()).filter((key) => {
     const generation = parseGeneration(key);
     return generation !== null && generation !== activeGeneration;
   });
-  if (staleKeys.length > 0) await keyValueStore.multiRemove(staleKeys);
+  if (staleKeys.length > 0) await keyValueStorage.multiRemove(staleKeys);
 }
 
 /** The data has no effect until `commitGeneration`. */
 export async function writeGeneration(
-  keyValueStore: KeyValueStore,
+  keyValueStorage: KeyValueStorage,
   generation: number,
   data: ProgressData,
 ): Promise<void> {
   const keys = getProgressKeys(generation);
   const writeValue = (key: string, value: unknown): Promise<void> =>
-    keyValueStore.setItem(key, JSON.stringify(value));
+    keyValueStorage.setItem(key, JSON.stringify(value));
 
   await writeValue(keys.studyGoal, data.studyGoal);
   await writeValue(keys.bookmarks, data.bookmarks);
@@ -44,6 +44,9 @@ export async function writeGeneration(
   }
 }
 
-export function commitGeneration(keyValueStore: KeyValueStore, generation: number): Promise<void> {
-  return keyValueStore.setItem(getProgressKeys(generation).commitMarker, 'true');
+export function commitGeneration(
+  keyValueStorage: KeyValueStorage,
+  generation: number,
+): Promise<void> {
+  return keyValueStorage.setItem(getProgressKeys(generation).commitMarker, 'true');
 }

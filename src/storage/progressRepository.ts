@@ -84,7 +84,7 @@ async function openGeneration(
   storage: DeviceStorage,
   generation: number,
 ): Promise<OpenedProgress> {
-  const storedKeys = await services.keyValueStore.getAllKeys();
+  const storedKeys = await services.keyValueStorage.getAllKeys();
   const keys = getProgressKeys(generation);
   const attemptLog = await openAttemptLog(storage, keys.attemptChunkPrefix, storedKeys);
   const simulations = createSimulationRepository(storage, keys.simulationPrefix, attemptLog);
@@ -124,19 +124,19 @@ async function replaceGeneration(
   generation: number,
   data: ProgressData,
 ): Promise<OpenedProgress> {
-  const { keyValueStore } = services;
+  const { keyValueStorage } = services;
   if (!(await storage.flushWrites())) throw new Error('Earlier writes are still failing');
-  await deleteOtherGenerations(keyValueStore, generation);
+  await deleteOtherGenerations(keyValueStorage, generation);
   let activeGeneration = generation;
   try {
-    await writeGeneration(keyValueStore, generation + 1, data);
+    await writeGeneration(keyValueStorage, generation + 1, data);
     const opened = await openGeneration(services, storage, generation + 1);
     // The commit is the last step that can fail, so a rejection means that nothing changed.
-    await commitGeneration(keyValueStore, generation + 1);
+    await commitGeneration(keyValueStorage, generation + 1);
     activeGeneration += 1;
     return opened;
   } finally {
-    await deleteOtherGenerations(keyValueStore, activeGeneration).catch(() => undefined);
+    await deleteOtherGenerations(keyValueStorage, activeGeneration).catch(() => undefined);
   }
 }
 
@@ -144,9 +144,9 @@ export async function openProgress(
   services: StorageServices,
   storage: DeviceStorage,
 ): Promise<OpenedProgress> {
-  const { keyValueStore } = services;
-  const generation = findActiveGeneration(await keyValueStore.getAllKeys());
+  const { keyValueStorage } = services;
+  const generation = findActiveGeneration(await keyValueStorage.getAllKeys());
   // A failed clean-up is repeated at the next launch.
-  await deleteOtherGenerations(keyValueStore, generation).catch(() => undefined);
+  await deleteOtherGenerations(keyValueStorage, generation).catch(() => undefined);
   return openGeneration(services, storage, generation);
 }

@@ -22,10 +22,10 @@ function calculateChecksum(cryptography: Cryptography, json: string): Promise<st
 
 /** Returns null if the snapshot is missing, unreadable or does not match its checksum. */
 export async function readSnapshot(
-  { keyValueStore, cryptography }: StorageServices,
+  { keyValueStorage, cryptography }: StorageServices,
   key: string,
 ): Promise<Snapshot | null> {
-  const text = await keyValueStore.getItem(key).catch(() => null);
+  const text = await keyValueStorage.getItem(key).catch(() => null);
   if (text === null) return null;
   const json = text.slice(CHECKSUM_LENGTH);
   // A native checksum is several times faster than validating 1,000 question states with a schema.
@@ -35,11 +35,11 @@ export async function readSnapshot(
 
 /** Bypasses the write queue: a failure only lengthens the next replay and must not block answers. */
 export async function writeSnapshot(
-  { keyValueStore, cryptography }: StorageServices,
+  { keyValueStorage, cryptography }: StorageServices,
   key: string,
   snapshot: Snapshot,
 ): Promise<void> {
   const json = JSON.stringify(snapshot);
   const checksum = await calculateChecksum(cryptography, json);
-  await keyValueStore.setItem(key, `${checksum}${json}`).catch(() => undefined);
+  await keyValueStorage.setItem(key, `${checksum}${json}`).catch(() => undefined);
 }

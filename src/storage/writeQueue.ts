@@ -1,4 +1,4 @@
-import type { KeyValueStore } from '../services/services';
+import type { KeyValueStorage } from '../services/services';
 
 interface Write {
   key: string;
@@ -19,7 +19,7 @@ export interface WriteQueue {
 }
 
 export function createWriteQueue(
-  keyValueStore: KeyValueStore,
+  keyValueStorage: KeyValueStorage,
   onFlushResult: (isStored: boolean) => void,
 ): WriteQueue {
   const pendingWrites: Write[] = [];
@@ -28,8 +28,8 @@ export function createWriteQueue(
   async function applyPendingWrites(): Promise<boolean> {
     try {
       for (let write = pendingWrites[0]; write; write = pendingWrites[0]) {
-        if (write.value === null) await keyValueStore.multiRemove([write.key]);
-        else await keyValueStore.setItem(write.key, write.value);
+        if (write.value === null) await keyValueStorage.multiRemove([write.key]);
+        else await keyValueStorage.setItem(write.key, write.value);
         pendingWrites.shift();
       }
       return true;
@@ -58,7 +58,7 @@ export function createWriteQueue(
 
   async function readLatest(key: string): Promise<string | null> {
     const pendingWrite = pendingWrites.filter((write) => write.key === key).pop();
-    return pendingWrite ? pendingWrite.value : keyValueStore.getItem(key);
+    return pendingWrite ? pendingWrite.value : keyValueStorage.getItem(key);
   }
 
   return { enqueueWrite, flushWrites, readLatest };

@@ -24,12 +24,12 @@ beforeAll(async () => {
   app.practice.startSet([{ questionId: questions[0].id }]);
   await app.flushWrites();
   services = app.services;
-  intactValues = new Map(services.keyValueStore.values);
+  intactValues = new Map(services.keyValueStorage.values);
 });
 
 /** Launches with `corruptedValue` under `key`, and then reads everything through an export. */
 async function launchCorrupted(key, corruptedValue) {
-  const { values } = services.keyValueStore;
+  const { values } = services.keyValueStorage;
   values.clear();
   intactValues.forEach((value, otherKey) => values.set(otherKey, value));
   values.set(key, corruptedValue);
@@ -77,9 +77,9 @@ describe.each([
 });
 
 test('with any one value whose read rejects, only the attempts in it are missing', async () => {
-  const { getItem } = services.keyValueStore;
+  const { getItem } = services.keyValueStorage;
   for (const [key, value] of intactValues) {
-    services.keyValueStore.getItem = (name) =>
+    services.keyValueStorage.getItem = (name) =>
       name === key ? Promise.reject(new Error('Invalid UTF-8')) : getItem(name);
     const { exported } = await launchCorrupted(key, value);
     expect(exported.attempts).toHaveLength(countOtherAttempts(key));

@@ -31,7 +31,7 @@ describe('a new pack version', () => {
 
   test('replaces the installed pack and its file', async () => {
     await relaunchAfterDays(7);
-    expect([getCatalog().version, services.packFileStore.files.size]).toEqual([2, 1]);
+    expect([getCatalog().version, services.packFileStorage.files.size]).toEqual([2, 1]);
   });
 
   test('waits until the open simulation is submitted', async () => {
@@ -57,9 +57,9 @@ describe('a new pack version', () => {
   });
 
   test('leaves the installed pack in use if its checksum fails', async () => {
-    const { appendBytes } = services.packFileStore;
+    const { appendBytes } = services.packFileStorage;
     jest
-      .spyOn(services.packFileStore, 'appendBytes')
+      .spyOn(services.packFileStorage, 'appendBytes')
       .mockImplementation((name, bytes) => appendBytes(name, bytes.fill(0, 0, 1)));
     await relaunchAfterDays(7);
     expect(getCatalog()).toMatchObject({ tier: 'FULL', version: 1 });
@@ -110,7 +110,7 @@ describe.each([
   ['damaged', (files) => files.forEach((bytes) => bytes.fill(32, 100, 101))],
 ])('with the installed pack %s', (_description, damageFiles) => {
   beforeEach(async () => {
-    damageFiles(services.packFileStore.files);
+    damageFiles(services.packFileStorage.files);
     await relaunchAfterDays(0);
   });
 

@@ -2,7 +2,7 @@ import * as fc from 'fast-check';
 
 import { createTestAttempt } from '../../test/answers';
 import { createFakeServices } from '../../test/fakeServices';
-import { createFaultyKeyValueStore } from '../../test/faultyKeyValueStore';
+import { createFaultyKeyValueStorage } from '../../test/faultyKeyValueStorage';
 import { createFreePack } from '../../test/packFixture';
 import { launchStores } from '../../test/storeActions';
 import { applyAttempts, EMPTY_SUMMARY } from '../domain/progress/progressSummary';
@@ -98,23 +98,23 @@ test('no acknowledged answer is lost or counted twice under kills and failed wri
       const launchApp = () =>
         launchStores({
           ...createFakeServices({ freePack }),
-          keyValueStore: createFaultyKeyValueStore(values, faultCounts),
+          keyValueStorage: createFaultyKeyValueStorage(values, faultCounts),
         });
       let app = await launchApp();
       let model = await ACTIONS.importBackup(app, null, 'initial');
 
       for (const [index, { actionName, fault }] of stepList.entries()) {
-        const { keyValueStore } = app.services;
-        keyValueStore.scheduleFault(fault);
+        const { keyValueStorage } = app.services;
+        keyValueStorage.scheduleFault(fault);
         const nextModel = await ACTIONS[actionName](app, model, `token-${index}`);
         await app.flushWrites();
         // Retries the write that the fault may have rejected.
         await app.flushWrites();
 
         // The action that a kill interrupts is unacknowledged: it applies fully or not at all.
-        const allowedModels = keyValueStore.isKilled ? [model, nextModel] : [nextModel];
-        keyValueStore.scheduleFault(null);
-        if (keyValueStore.isKilled) app = await launchApp();
+        const allowedModels = keyValueStorage.isKilled ? [model, nextModel] : [nextModel];
+        keyValueStorage.scheduleFault(null);
+        if (keyValueStorage.isKilled) app = await launchApp();
         model = await readModel(app);
         expect(allowedModels).toContainEqual(model);
       }

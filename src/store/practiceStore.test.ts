@@ -94,7 +94,7 @@ test('a question that a new full pack removes leaves the open set', async () => 
 test('a set outlasts a missing pack file', async () => {
   const app = await launchStores(await createUnlockedServices());
   app.practice.startSet([{ questionId: 'HF3-300' }]);
-  app.services.packFileStore.files.clear();
+  app.services.packFileStorage.files.clear();
   expect(getCurrentQuestionId(await restartStores(app))).toBe('HF3-300');
 });
 

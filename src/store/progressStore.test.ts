@@ -33,7 +33,7 @@ describe.each([0, 49, 50, 5049])('with %i attempts', (attemptCount) => {
     const app = await launchWithHistory(attemptCount);
     app.practice.startSet([{ questionId: questions[0].id }]);
     await app.flushWrites();
-    const setItem = jest.spyOn(app.services.keyValueStore, 'setItem');
+    const setItem = jest.spyOn(app.services.keyValueStorage, 'setItem');
     await app.practice.checkAnswer(questions[0], ['a']);
     expect(setItem).toHaveBeenCalledTimes(1);
     expect(setItem.mock.calls[0][1].length).toBeLessThan(16_000);
@@ -41,7 +41,7 @@ describe.each([0, 49, 50, 5049])('with %i attempts', (attemptCount) => {
 
   test('a launch reads one chunk of the log', async () => {
     const app = await launchWithHistory(attemptCount);
-    const getItem = jest.spyOn(app.services.keyValueStore, 'getItem');
+    const getItem = jest.spyOn(app.services.keyValueStorage, 'getItem');
     await restartStores(app);
     expect(getItem.mock.calls.filter(([key]) => key.includes(':attempts:'))).toHaveLength(1);
   });
@@ -57,7 +57,7 @@ describe('a failed write', () => {
   let app;
   beforeEach(async () => {
     app = await launchStores();
-    app.services.keyValueStore.isFull = true;
+    app.services.keyValueStorage.isFull = true;
     await practiseQuestions(app, questions.slice(0, 3));
   });
 
@@ -66,16 +66,16 @@ describe('a failed write', () => {
   });
 
   test('loses nothing once a retry succeeds', async () => {
-    app.services.keyValueStore.isFull = false;
+    app.services.keyValueStorage.isFull = false;
     expect((await restartStores(app)).progress.getState().summary.attemptCount).toBe(3);
   });
 });
 
 test('a newer storage version is refused without a write', async () => {
   const services = createFakeServices();
-  services.keyValueStore.values.set(APP_KEYS.version, '2');
+  services.keyValueStorage.values.set(APP_KEYS.version, '2');
   await expect(launchStores(services)).rejects.toThrow(NewerStorageVersionError);
-  expect([...services.keyValueStore.values]).toEqual([[APP_KEYS.version, '2']]);
+  expect([...services.keyValueStorage.values]).toEqual([[APP_KEYS.version, '2']]);
 });
 
 describe('a reset', () => {
@@ -94,7 +94,7 @@ describe('a reset', () => {
   });
 
   test('leaves no answer in storage', () => {
-    expect([...app.services.keyValueStore.values.values()].join()).not.toContain(questions[0].id);
+    expect([...app.services.keyValueStorage.values.values()].join()).not.toContain(questions[0].id);
   });
 
   test('keeps the entitlement and the pack', () => {
@@ -107,13 +107,13 @@ describe('a reset', () => {
 
 test('a failed import changes nothing', async () => {
   const app = await launchWithHistory(10);
-  const { keyValueStore } = app.services;
-  const storedValues = new Map(keyValueStore.values);
-  const { setItem } = keyValueStore;
-  keyValueStore.setItem = (key, value) =>
+  const { keyValueStorage } = app.services;
+  const storedValues = new Map(keyValueStorage.values);
+  const { setItem } = keyValueStorage;
+  keyValueStorage.setItem = (key, value) =>
     key.endsWith(':attempts:2') ? Promise.reject(new Error('full')) : setItem(key, value);
   await expect(app.progress.replaceProgress(createProgressData(200))).rejects.toThrow('full');
-  expect(keyValueStore.values).toEqual(storedValues);
+  expect(keyValueStorage.values).toEqual(storedValues);
 });
 
 test('progress on locked questions survives an import and an export on the free tier', async () => {
@@ -171,9 +171,9 @@ test.each([1, 2, 3])(
   'an import whose key listing %i fails reports what is stored',
   async (failingCall) => {
     const app = await launchWithHistory(10);
-    const { getAllKeys } = app.services.keyValueStore;
+    const { getAllKeys } = app.services.keyValueStorage;
     let callCount = 0;
-    app.services.keyValueStore.getAllKeys = () =>
+    app.services.keyValueStorage.getAllKeys = () =>
       ++callCount === failingCall ? Promise.reject(new Error('I/O error')) : getAllKeys();
     const expectedCount = await app.progress.replaceProgress(createProgressData(200)).then(
       () => 200,

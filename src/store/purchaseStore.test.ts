@@ -52,10 +52,10 @@ describe('buying', () => {
   });
 
   test('changes nothing when cancelled', async () => {
-    const storedValues = new Map(services.keyValueStore.values);
+    const storedValues = new Map(services.keyValueStorage.values);
     jest.spyOn(services.billing, 'buy').mockResolvedValue({ status: 'cancelled' });
     await app.purchase.buyFullVersion();
-    expect([getStatus(), services.keyValueStore.values]).toEqual(['cancelled', storedValues]);
+    expect([getStatus(), services.keyValueStorage.values]).toEqual(['cancelled', storedValues]);
   });
 
   test('restores a product that is already owned', async () => {
@@ -65,7 +65,7 @@ describe('buying', () => {
   });
 
   test('does not finish the transaction while the entitlement cannot be stored', async () => {
-    services.keyValueStore.isFull = true;
+    services.keyValueStorage.isFull = true;
     await app.purchase.buyFullVersion();
     expect(services.billing.isFinished).toBe(false);
   });
@@ -82,14 +82,14 @@ describe('an app that is killed', () => {
 
   test.each([
     ['after the payment', 'backendClient', 'verifyPurchase', 0],
-    ['after the verification', 'keyValueStore', 'setItem', 0],
+    ['after the verification', 'keyValueStorage', 'setItem', 0],
     ['after storing the entitlement', 'billing', 'finishPurchase', 0],
     ['after finishing the transaction', 'backendClient', 'getPackCatalog', 0],
     ['after fetching the metadata', 'backendClient', 'getPackRange', 0],
     ['during the download', 'backendClient', 'getPackRange', 3],
-    ['after the download', 'packFileStore', 'readBytes', 0],
-    ['after validating the pack', 'keyValueStore', 'setItem', 1],
-    ['after the installation', 'packFileStore', 'listFiles', 0],
+    ['after the download', 'packFileStorage', 'readBytes', 0],
+    ['after validating the pack', 'keyValueStorage', 'setItem', 1],
+    ['after the installation', 'packFileStorage', 'listFiles', 0],
   ])('%s is unlocked at the next launch', async (_step, serviceName, methodName, callIndex) => {
     const blocked = blockAtCall(services[serviceName], methodName, callIndex);
     void app.purchase.buyFullVersion();

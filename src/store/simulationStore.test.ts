@@ -10,7 +10,7 @@ import {
   startAnsweredSimulation,
 } from '../../test/storeActions';
 import {
-  calculateUnseenShare,
+  calculateUnseenRatio,
   filterTaskIds,
   findLastStandardScore,
 } from '../domain/simulation/simulationResult';
@@ -120,10 +120,10 @@ describe('submitting', () => {
     expect((await readLatestResult()).answers).toEqual(answers);
   });
 
-  test('reports the share correct among tasks never seen before', async () => {
+  test('reports the correct ratio among tasks never seen before', async () => {
     await practiseQuestions(app, getOpenTasks(app).slice(0, 2));
     app.simulation.submitSimulation();
-    expect(calculateUnseenShare(await readLatestResult())).toBe(2 / 8);
+    expect(calculateUnseenRatio(await readLatestResult())).toBe(2 / 8);
   });
 });
 

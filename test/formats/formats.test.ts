@@ -23,11 +23,11 @@ describe('device storage version 1', () => {
   beforeAll(async () => {
     const services = createFakeServices();
     for (const [key, value] of Object.entries(JSON.parse(readFixture('storage-1.json')))) {
-      services.keyValueStore.values.set(key, value);
+      services.keyValueStorage.values.set(key, value);
     }
     const packBytes = readFixture('pack-1.json');
     const checksum = await services.cryptography.calculateSha256(packBytes);
-    await services.packFileStore.appendBytes(`full-1-${checksum}.json`, packBytes);
+    await services.packFileStorage.appendBytes(`full-1-${checksum}.json`, packBytes);
     app = await launchStores(services);
   });
 

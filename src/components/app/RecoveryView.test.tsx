@@ -6,14 +6,14 @@ import { APP_KEYS } from '../../storage/keys';
 
 test('data of a newer version asks for an update', async () => {
   const services = createFakeServices();
-  services.keyValueStore.values.set(APP_KEYS.version, '2');
+  services.keyValueStorage.values.set(APP_KEYS.version, '2');
   await renderApp(services);
   expect(screen.getByText('Please update Vierfeld')).toBeOnTheScreen();
 });
 
 test('a failed read at launch can be retried', async () => {
   const services = createFakeServices();
-  jest.spyOn(services.keyValueStore, 'getAllKeys').mockRejectedValueOnce(new Error('I/O error'));
+  jest.spyOn(services.keyValueStorage, 'getAllKeys').mockRejectedValueOnce(new Error('I/O error'));
   await renderApp(services);
   await pressControl('Try again');
   expect(screen.getByText('Start your first question')).toBeOnTheScreen();

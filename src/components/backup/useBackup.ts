@@ -28,7 +28,7 @@ interface BackupFlow {
 }
 
 export function useBackup(): BackupFlow {
-  const { backupFileStore, clock } = useServices();
+  const { backupFileStorage, clock } = useServices();
   const { progress } = useStores();
   const [state, setState] = useState<BackupState>({ status: 'idle' });
 
@@ -51,12 +51,12 @@ export function useBackup(): BackupFlow {
       runStep('exporting', 'exportFailed', async () => {
         const date = clock.getDate();
         const content = serializeBackup(await progress.exportProgress(), date);
-        await backupFileStore.shareFile(`vierfeld-${toLocalDate(date)}.json`, content);
+        await backupFileStorage.shareFile(`vierfeld-${toLocalDate(date)}.json`, content);
         return { status: 'idle' };
       }),
     pickBackup: () =>
       runStep('reading', 'readFailed', async () => {
-        const file = await backupFileStore.pickFile();
+        const file = await backupFileStorage.pickFile();
         if (!file) return { status: 'idle' };
         if (file.byteSize > MAX_BACKUP_BYTES) return { status: 'failed', reason: 'tooLarge' };
         const result = parseBackup(await file.readText());

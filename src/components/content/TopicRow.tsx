@@ -9,7 +9,7 @@ import type { Topic } from '../../schemas/pack';
 import { IconButton } from '../ui/IconButton';
 import { Column, Row } from '../ui/Layout';
 import { ListRow } from '../ui/ListRow';
-import { TallyRow } from './TallyRow';
+import { StatisticsRow } from './StatisticsRow';
 
 interface TopicRowProps {
   topic: Topic;
@@ -36,7 +36,7 @@ export function TopicRow({ topic, subtitle }: TopicRowProps): ReactNode {
     <Row gap="lg">
       <Column isFlexible>
         {subtitle === undefined ? (
-          <TallyRow title={title} field={field} questions={questions} onPress={openTopic} />
+          <StatisticsRow title={title} field={field} questions={questions} onPress={openTopic} />
         ) : (
           <ListRow title={title} subtitle={subtitle} trailing={null} onPress={openTopic} />
         )}

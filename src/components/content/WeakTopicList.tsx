@@ -17,9 +17,9 @@ export function WeakTopicList({ weakTopics }: { weakTopics: WeakTopic[] }): Reac
   return (
     <Section title={t('topics.weakest')}>
       <ListCard>
-        {weakTopics.map(({ topicId, correctShare }) => {
+        {weakTopics.map(({ topicId, correctRatio }) => {
           const topic = findTopic(catalog, topicId);
-          const subtitle = t('common.shareCorrect', { share: formatPercent(correctShare) });
+          const subtitle = t('common.correctRatio', { ratio: formatPercent(correctRatio) });
           return topic && <TopicRow key={topicId} topic={topic} subtitle={subtitle} />;
         })}
       </ListCard>

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import {
   ACCURACY_GOAL,
   COVERAGE_GOAL,
-  floorShare,
+  floorRatio,
   SIMULATION_GOAL,
   type Readiness,
 } from '../../domain/progress/readiness';
@@ -26,7 +26,7 @@ function Goal({ label, value, goal, isMet }: GoalProps): ReactNode {
   return (
     <View accessible style={styles.goal}>
       <Row gap="xs">
-        <Text variant="figure">{value}</Text>
+        <Text variant="metric">{value}</Text>
         {isMet && <Icon name="checkmark-circle" color="success" size={16} />}
       </Row>
       <Text variant="small" color="textSubdued">
@@ -46,13 +46,13 @@ export function ReadinessGoals({ readiness }: { readiness: Readiness }): ReactNo
     <Row isWrapping isTopAligned>
       <Goal
         label={t('readiness.coverage')}
-        value={formatPercent(floorShare(readiness.coverage))}
+        value={formatPercent(floorRatio(readiness.coverage))}
         goal={formatPercent(COVERAGE_GOAL)}
         isMet={readiness.missingQuestionCount === 0}
       />
       <Goal
         label={t('readiness.accuracy')}
-        value={formatPercent(floorShare(readiness.accuracy))}
+        value={formatPercent(floorRatio(readiness.accuracy))}
         goal={formatPercent(ACCURACY_GOAL)}
         isMet={readiness.isAccuracyMet}
       />

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ACCURACY_GOAL } from '../../domain/progress/readiness';
 import { useFormatter } from '../../hooks/useFormatter';
-import { FigureCard } from '../ui/FigureCard';
+import { MetricCard } from '../ui/MetricCard';
 import { ProgressRing } from '../ui/ProgressRing';
 import { RingCard } from '../ui/RingCard';
 import { Text } from '../ui/Text';
@@ -14,10 +14,10 @@ interface SetScoreCardProps {
   skippedCount: number;
 }
 
-function getRating(share: number | null): 'none' | 'low' | 'good' | 'perfect' {
-  if (share === null) return 'none';
-  if (share === 1) return 'perfect';
-  return share >= ACCURACY_GOAL ? 'good' : 'low';
+function getRating(ratio: number | null): 'none' | 'low' | 'good' | 'perfect' {
+  if (ratio === null) return 'none';
+  if (ratio === 1) return 'perfect';
+  return ratio >= ACCURACY_GOAL ? 'good' : 'low';
 }
 
 export function SetScoreCard({
@@ -28,19 +28,19 @@ export function SetScoreCard({
   const { t } = useTranslation();
   const { formatPercent } = useFormatter();
   const totalCount = correctCount + wrongCount;
-  const share = totalCount === 0 ? null : correctCount / totalCount;
-  const rating = getRating(share);
+  const ratio = totalCount === 0 ? null : correctCount / totalCount;
+  const rating = getRating(ratio);
   return (
     <>
       <RingCard
         ring={
           <ProgressRing
             size={104}
-            fraction={share ?? 0}
+            fraction={ratio ?? 0}
             color={rating === 'low' ? 'primaryText' : 'success'}
           >
             <Text variant="heading" allowFontScaling={false}>
-              {formatPercent(share)}
+              {formatPercent(ratio)}
             </Text>
           </ProgressRing>
         }
@@ -55,8 +55,8 @@ export function SetScoreCard({
           </>
         }
       />
-      <FigureCard
-        figures={[
+      <MetricCard
+        metrics={[
           { label: t('question.correct'), value: String(correctCount), color: 'success' },
           { label: t('result.filters.wrong'), value: String(wrongCount), color: 'error' },
           { label: t('summary.skipped'), value: String(skippedCount) },

@@ -6,7 +6,7 @@ import { MIN_TOUCH_SIZE, SPACING } from '../../constants/theme';
 import { findTopic, getFieldQuestions, getTopicQuestions } from '../../domain/content/catalog';
 import { TREND_LENGTH } from '../../domain/progress/progressSummary';
 import { ACCURACY_GOAL } from '../../domain/progress/readiness';
-import { findWeakTopics, tallyQuestions } from '../../domain/progress/statistics';
+import { findWeakTopics, calculateAnswerStatistics } from '../../domain/progress/statistics';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useFormatter } from '../../hooks/useFormatter';
 import { usePracticeLauncher } from '../../hooks/usePracticeLauncher';
@@ -50,34 +50,37 @@ export function FieldTrendCard({ field }: { field: Field }): ReactNode {
   const { questionStates, trends } = useProgress((progress) => progress.summary);
 
   const questions = getFieldQuestions(catalog, field);
-  const { answeredCount, totalCount, correctShare } = tallyQuestions(questions, questionStates);
-  const shares = trends[field].map((entry) => entry.correctCount / entry.answeredCount);
+  const { answeredCount, totalCount, correctRatio } = calculateAnswerStatistics(
+    questions,
+    questionStates,
+  );
+  const ratios = trends[field].map((entry) => entry.correctCount / entry.answeredCount);
   const [weakest] = findWeakTopics(questions, questionStates);
   const weakestTopic = weakest && findTopic(catalog, weakest.topicId);
   const title = t(`fields.${field}.title`);
   const subtitle = t('common.answeredOf', { answeredCount, totalCount });
-  const share = formatPercent(correctShare);
+  const ratio = formatPercent(correctRatio);
 
   return (
-    <Card style={[styles.card, shares.length > 0 && styles.cardWithChart]}>
+    <Card style={[styles.card, ratios.length > 0 && styles.cardWithChart]}>
       <ListRow
         title={title}
         subtitle={subtitle}
-        label={`${title}, ${subtitle}, ${t('common.shareCorrect', { share })}`}
+        label={`${title}, ${subtitle}, ${t('common.correctRatio', { ratio })}`}
         leading={<FieldTile field={field} />}
         trailing={
           <Text variant="heading" allowFontScaling={false}>
-            {share}
+            {ratio}
           </Text>
         }
         onPress={() => navigation.navigate('Field', { field })}
       />
-      {shares.length > 0 && (
+      {ratios.length > 0 && (
         <BarChart
-          label={t('statistics.trend', { values: shares.map(formatPercent).join(', ') })}
+          label={t('statistics.trend', { values: ratios.map(formatPercent).join(', ') })}
           height={56}
           slotCount={TREND_LENGTH}
-          bars={shares.map((fraction) => ({ fraction, color: field }))}
+          bars={ratios.map((fraction) => ({ fraction, color: field }))}
           guides={[{ fraction: ACCURACY_GOAL, label: formatPercent(ACCURACY_GOAL) }]}
         />
       )}

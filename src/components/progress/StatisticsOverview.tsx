@@ -2,13 +2,13 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { TREND_LENGTH } from '../../domain/progress/progressSummary';
-import { calculateStreak, tallyQuestions } from '../../domain/progress/statistics';
+import { calculateStreak, calculateAnswerStatistics } from '../../domain/progress/statistics';
 import { useOpenTab } from '../../hooks/useAppNavigation';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useCatalog, useProgress } from '../../hooks/useStores';
 import { useToday } from '../../hooks/useToday';
 import { FIELDS } from '../../schemas/question';
-import { FigureCard } from '../ui/FigureCard';
+import { MetricCard } from '../ui/MetricCard';
 import { Notice } from '../ui/Notice';
 import { Section } from '../ui/Section';
 import { FieldTrendCard } from './FieldTrendCard';
@@ -21,14 +21,17 @@ export function StatisticsOverview(): ReactNode {
   const { formatPercent } = useFormatter();
   const { questionStates, studyDays } = useProgress((progress) => progress.summary);
   const history = useProgress((progress) => progress.history);
-  const { answeredCount, correctShare } = tallyQuestions(useCatalog().questions, questionStates);
+  const { answeredCount, correctRatio } = calculateAnswerStatistics(
+    useCatalog().questions,
+    questionStates,
+  );
   const streak = calculateStreak(studyDays, useToday());
   return (
     <>
-      <FigureCard
-        figures={[
+      <MetricCard
+        metrics={[
           { label: t('statistics.questions'), value: t('common.number', { value: answeredCount }) },
-          { label: t('question.correct'), value: formatPercent(correctShare) },
+          { label: t('question.correct'), value: formatPercent(correctRatio) },
           { label: t('statistics.streak'), value: t('statistics.days', { count: streak }) },
         ]}
       />

@@ -26,7 +26,7 @@ export function CountdownClock({
       {isLow && <Icon name="alarm-outline" color="warning" />}
       <Text
         role="timer"
-        variant={isCompact ? 'figure' : 'heading'}
+        variant={isCompact ? 'metric' : 'heading'}
         color={isLow ? 'warning' : 'text'}
         maxFontSizeMultiplier={COMPACT_FONT_SCALE}
         isTabular

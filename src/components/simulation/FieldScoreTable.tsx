@@ -30,9 +30,9 @@ function ScoreRow({
         <Text variant={field ? 'body' : 'bodyStrong'}>
           {field ? t(`fields.${field}.title`) : t('result.total')}
         </Text>
-        <Row style={styles.figures}>
+        <Row style={styles.metrics}>
           <Text variant="small" color="textSubdued" isTabular>{`${points} / ${max}`}</Text>
-          <Text variant="bodyStrong" style={styles.share}>
+          <Text variant="bodyStrong" style={styles.ratio}>
             {formatPercent(points / max)}
           </Text>
         </Row>
@@ -50,11 +50,11 @@ export function FieldScoreTable({ fieldScores }: { fieldScores: FieldScore[] }):
         <Text variant="label" color="textHint">
           {t('result.fieldColumn')}
         </Text>
-        <Row style={styles.figures}>
+        <Row style={styles.metrics}>
           <Text variant="label" color="textHint">
             {t('result.pointsColumn')}
           </Text>
-          <Text variant="label" color="textHint" style={styles.share}>
+          <Text variant="label" color="textHint" style={styles.ratio}>
             %
           </Text>
         </Row>
@@ -70,6 +70,6 @@ export function FieldScoreTable({ fieldScores }: { fieldScores: FieldScore[] }):
 const styles = StyleSheet.create({
   row: { paddingVertical: SPACING.md },
   cells: { rowGap: 0 },
-  figures: { marginLeft: 'auto' },
-  share: { minWidth: 48, textAlign: 'right' },
+  metrics: { marginLeft: 'auto' },
+  ratio: { minWidth: 48, textAlign: 'right' },
 });

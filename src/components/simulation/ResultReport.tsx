@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { findQuestions } from '../../domain/content/catalog';
 import {
-  calculateUnseenShare,
+  calculateUnseenRatio,
   filterTaskIds,
   getTaskOutcome,
   TASK_FILTERS,
@@ -37,10 +37,10 @@ export function ResultReport({ session }: { session: FinishedSimulation }): Reac
   const answeredTasks = getTasks('all').filter(
     (task) => getTaskOutcome(session, task) !== 'unanswered',
   );
-  const unseenShare = calculateUnseenShare(session);
-  const unseenText = t('result.unseenShare', {
+  const unseenRatio = calculateUnseenRatio(session);
+  const unseenText = t('result.unseenRatio', {
     count: session.unseenIds.length,
-    share: formatPercent(unseenShare),
+    ratio: formatPercent(unseenRatio),
   });
 
   const header = (

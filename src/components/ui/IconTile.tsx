@@ -21,7 +21,7 @@ export function IconTile({
       {'icon' in content ? (
         <Icon name={content.icon} color={color} size={size / 2} />
       ) : (
-        <Text variant="figure" color={color} maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
+        <Text variant="metric" color={color} maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
           {content.text}
         </Text>
       )}

@@ -22,9 +22,9 @@ test.each([
 
 test.each([
   ['an empty file', '', 'truncated'],
-  ['a PDF', '%PDF-1.7', 'foreign'],
-  ['other JSON', '{"version":1}', 'foreign'],
-  ['JSON null', 'null', 'foreign'],
+  ['a PDF', '%PDF-1.7', 'unknownFormat'],
+  ['other JSON', '{"version":1}', 'unknownFormat'],
+  ['JSON null', 'null', 'unknownFormat'],
   ['a newer version', serializeWith({ version: 2, attempts: 'other shape' }), 'newer'],
   [
     'an invalid attempt',

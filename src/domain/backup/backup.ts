@@ -11,7 +11,7 @@ import { isFinished } from '../simulation/simulationResult';
 
 export const MAX_BACKUP_BYTES = 50_000_000;
 
-export type BackupProblem = 'tooLarge' | 'truncated' | 'foreign' | 'newer' | 'damaged';
+export type BackupProblem = 'tooLarge' | 'truncated' | 'unknownFormat' | 'newer' | 'damaged';
 export type BackupParseResult = { backup: Backup } | { problem: BackupProblem };
 
 export function serializeBackup(data: ProgressData, exportDate: Date): string {
@@ -42,10 +42,10 @@ export function parseBackup(fileText: string): BackupParseResult {
   const text = fileText.trim();
   const json = parseJson(text);
   if (json === undefined) {
-    return { problem: text === '' || text.includes(BACKUP_FORMAT) ? 'truncated' : 'foreign' };
+    return { problem: text === '' || text.includes(BACKUP_FORMAT) ? 'truncated' : 'unknownFormat' };
   }
   const header = backupHeaderSchema.safeParse(json);
-  if (!header.success) return { problem: 'foreign' };
+  if (!header.success) return { problem: 'unknownFormat' };
   if (header.data.version > BACKUP_VERSION) return { problem: 'newer' };
   const { data: backup } = backupSchema.safeParse(json);
   return backup && isConsistent(backup) ? { backup } : { problem: 'damaged' };

@@ -86,16 +86,16 @@ function calculateDailyTarget(
   backlog: { unseenCount: number; repetitionCount: number },
 ): { targetCount: number; requiredDailyCount: number } {
   const daysLeft = countDaysUntilExam(studyGoal, today) ?? 0;
-  const calculateDailyShare = (count: number): number =>
+  const calculateDailyCount = (count: number): number =>
     daysLeft > 0 ? Math.ceil(count / daysLeft) : 0;
   const seenCount = questions.length - backlog.unseenCount;
-  const requiredDailyCount = calculateDailyShare(
+  const requiredDailyCount = calculateDailyCount(
     countMissingQuestions(seenCount, questions.length),
   );
   // Each new question is matched by at least one repetition.
   const repetitionCount = Math.max(
     requiredDailyCount,
-    calculateDailyShare(backlog.repetitionCount),
+    calculateDailyCount(backlog.repetitionCount),
   );
   const neededCount = Math.max(BASE_DAILY_COUNT, requiredDailyCount + repetitionCount);
   return { targetCount: Math.min(neededCount, studyGoal.dailyLimit), requiredDailyCount };

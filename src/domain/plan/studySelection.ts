@@ -15,7 +15,7 @@ import {
 const EXTRA_SET_SIZE = 10;
 
 /**
- * Ranks the unseen questions by their topic's Laplace-smoothed share correct. Each question counts
+ * Ranks the unseen questions by their topic's Laplace-smoothed correct ratio. Each question counts
  * those before it in its topic as correct, so that one weak topic does not fill the whole set.
  */
 function rankUnseenQuestions({ questions, questionStates }: PlanInput): Question[] {

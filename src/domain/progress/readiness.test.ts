@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 
-import { calculateReadiness, floorShare, lacksOnlySimulation } from './readiness';
+import { calculateReadiness, floorRatio, lacksOnlySimulation } from './readiness';
 
 function createReadiness({ correctCount = 140, ...overrides } = {}) {
   return calculateReadiness({
@@ -86,6 +86,6 @@ test.each([
 test.each([
   [0.699, 0.69],
   [0.29, 0.29],
-])('the share %d is floored to %d', (share, expected) => {
-  expect(floorShare(share)).toBe(expected);
+])('the ratio %d is floored to %d', (ratio, expected) => {
+  expect(floorRatio(ratio)).toBe(expected);
 });

@@ -33,9 +33,9 @@ export function countMissingQuestions(answeredCount: number, availableCount: num
   return Math.max(0, Math.ceil(availableCount * COVERAGE_GOAL) - answeredCount);
 }
 
-/** Rounds down to a whole percent, so that a share just below a goal never displays as the goal. */
-export function floorShare(share: number): number {
-  return Math.floor(share * 100 + ROUNDING_TOLERANCE) / 100;
+/** Rounds down to a whole percent, so that a ratio just below a goal never displays as the goal. */
+export function floorRatio(ratio: number): number {
+  return Math.floor(ratio * 100 + ROUNDING_TOLERANCE) / 100;
 }
 
 function calculatePercentage(coverage: number, accuracy: number, score: number): number {

@@ -1,32 +1,34 @@
 import { createQuestion } from '../../../test/packFixture';
 import { toDayNumber } from '../../utils/localDate';
-import { calculateStreak, findSessionWeakTopics, tallyQuestions } from './statistics';
+import { calculateStreak, findSessionWeakTopics, calculateAnswerStatistics } from './statistics';
 
 const createTopicQuestions = (topic, count) =>
   Array.from({ length: count }, (_, index) => createQuestion({ id: `${topic}${index}`, topic }));
 
-test('the share correct counts the last attempt of each answered question', () => {
+test('the correct ratio counts the last attempt of each answered question', () => {
   const results = { a0: { lastCorrect: true }, a1: { lastCorrect: false } };
-  expect(tallyQuestions(createTopicQuestions('a', 5), results)).toEqual({
+  expect(calculateAnswerStatistics(createTopicQuestions('a', 5), results)).toEqual({
     totalCount: 5,
     answeredCount: 2,
-    correctShare: 0.5,
+    correctRatio: 0.5,
   });
 });
 
 test('a removed question leaves the counts', () => {
-  expect(tallyQuestions(createTopicQuestions('a', 2), { removed: { lastCorrect: true } })).toEqual({
+  expect(
+    calculateAnswerStatistics(createTopicQuestions('a', 2), { removed: { lastCorrect: true } }),
+  ).toEqual({
     totalCount: 2,
     answeredCount: 0,
-    correctShare: null,
+    correctRatio: null,
   });
 });
 
 test('weak topics are those below 70 %, weakest first', () => {
   const answered = ['a', 'b', 'c'].flatMap((topic) => createTopicQuestions(topic, 4));
   expect(findSessionWeakTopics(answered, ['a0', 'a1', 'b0', 'c0', 'c1', 'c2'])).toEqual([
-    { topicId: 'b', correctShare: 0.25 },
-    { topicId: 'a', correctShare: 0.5 },
+    { topicId: 'b', correctRatio: 0.25 },
+    { topicId: 'a', correctRatio: 0.5 },
   ]);
 });
 

@@ -11,25 +11,28 @@ const MAX_WEAK_TOPICS = 3;
 /** The latest result per question ID; an unanswered question has no entry. */
 export type QuestionResults = Record<string, { lastCorrect: boolean }>;
 
-export interface Tally {
+export interface AnswerStatistics {
   totalCount: number;
   answeredCount: number;
-  /** The share of answered questions whose last attempt was correct; null if there are none. */
-  correctShare: number | null;
+  /** The ratio of answered questions whose last attempt was correct; null if there are none. */
+  correctRatio: number | null;
 }
 
 export interface WeakTopic {
   topicId: string;
-  correctShare: number;
+  correctRatio: number;
 }
 
-export function tallyQuestions(questions: Question[], results: QuestionResults): Tally {
+export function calculateAnswerStatistics(
+  questions: Question[],
+  results: QuestionResults,
+): AnswerStatistics {
   const answered = questions.filter(({ id }) => results[id]);
   const correctCount = answered.filter(({ id }) => results[id]?.lastCorrect).length;
   return {
     totalCount: questions.length,
     answeredCount: answered.length,
-    correctShare: answered.length === 0 ? null : correctCount / answered.length,
+    correctRatio: answered.length === 0 ? null : correctCount / answered.length,
   };
 }
 
@@ -37,11 +40,11 @@ export function tallyQuestions(questions: Question[], results: QuestionResults):
 export function findWeakTopics(questions: Question[], results: QuestionResults): WeakTopic[] {
   const topicGroups = [...groupBy(questions, (question) => question.topic)];
   const weakTopics = topicGroups.flatMap(([topicId, topicQuestions]) => {
-    const { answeredCount, correctShare } = tallyQuestions(topicQuestions, results);
-    if (correctShare === null || answeredCount < MIN_ANSWERS_FOR_WEAK_TOPIC) return [];
-    return correctShare < ACCURACY_GOAL ? [{ topicId, correctShare }] : [];
+    const { answeredCount, correctRatio } = calculateAnswerStatistics(topicQuestions, results);
+    if (correctRatio === null || answeredCount < MIN_ANSWERS_FOR_WEAK_TOPIC) return [];
+    return correctRatio < ACCURACY_GOAL ? [{ topicId, correctRatio }] : [];
   });
-  return sortBy(weakTopics, (topic) => topic.correctShare).slice(0, MAX_WEAK_TOPICS);
+  return sortBy(weakTopics, (topic) => topic.correctRatio).slice(0, MAX_WEAK_TOPICS);
 }
 
 /** Counts consecutive study days up to `today`, or up to yesterday if today has no attempt yet. */
@@ -61,7 +64,7 @@ export function assessReadiness(
 ): Readiness {
   return calculateReadiness({
     attemptCount: summary.attemptCount,
-    answeredCount: tallyQuestions(questions, summary.questionStates).answeredCount,
+    answeredCount: calculateAnswerStatistics(questions, summary.questionStates).answeredCount,
     availableCount: questions.length,
     recentResults: summary.recentResults,
     lastSimulationScore: findLastStandardScore(history),

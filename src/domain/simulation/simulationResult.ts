@@ -90,8 +90,8 @@ export function filterTaskIds(session: FinishedSimulation, filter: TaskFilter): 
   );
 }
 
-/** Returns the share correct among tasks never seen before; null if there were none. */
-export function calculateUnseenShare({ unseenIds, correctIds }: FinishedSimulation): number | null {
+/** Returns the correct ratio among tasks never seen before; null if there were none. */
+export function calculateUnseenRatio({ unseenIds, correctIds }: FinishedSimulation): number | null {
   if (unseenIds.length === 0) return null;
   return unseenIds.filter((id) => correctIds.includes(id)).length / unseenIds.length;
 }

@@ -15,7 +15,7 @@ export const commonTexts = {
     undo: 'Rückgängig',
     number: '{{value, number}}',
     answeredOf: '{{answeredCount}} von {{totalCount}} beantwortet',
-    shareCorrect: '{{share}} richtig',
+    correctRatio: '{{ratio}} richtig',
     locked: '{{count}} gesperrt',
     points_one: '{{count}} Punkt',
     points_other: '{{count}} Punkte',

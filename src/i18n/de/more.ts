@@ -69,7 +69,7 @@ export const moreTexts = {
     failures: {
       tooLarge: 'Die Datei ist größer als 50 MB.',
       truncated: 'Die Datei ist unvollständig. Übertrage sie noch einmal.',
-      foreign: 'Die Datei ist keine Vierfeld-Sicherung.',
+      unknownFormat: 'Die Datei ist keine Vierfeld-Sicherung.',
       newer: 'Die Sicherung stammt aus einer neueren Version. Aktualisiere die App.',
       damaged: 'Die Sicherung enthält beschädigte Einträge.',
       readFailed: 'Die Datei ließ sich nicht öffnen.',

@@ -63,9 +63,9 @@ export const simulationTexts = {
     fieldColumn: 'Handlungsfeld',
     pointsColumn: 'Punkte',
     total: 'Gesamt',
-    unseenShare_zero: 'Alle Aufgaben kanntest du schon',
-    unseenShare_one: '{{share}} richtig bei einer neuen Aufgabe',
-    unseenShare_other: '{{share}} richtig bei {{count}} neuen Aufgaben',
+    unseenRatio_zero: 'Alle Aufgaben kanntest du schon',
+    unseenRatio_one: '{{ratio}} richtig bei einer neuen Aufgabe',
+    unseenRatio_other: '{{ratio}} richtig bei {{count}} neuen Aufgaben',
     difficultyNote: 'Viele Fragen sind bewusst schwerer als in der echten Prüfung.',
     review: 'Aufgaben durchsehen',
     filters: {

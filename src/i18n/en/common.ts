@@ -17,7 +17,7 @@ export const commonTexts: typeof germanTexts = {
     undo: 'Undo',
     number: '{{value, number}}',
     answeredOf: '{{answeredCount}} of {{totalCount}} answered',
-    shareCorrect: '{{share}} correct',
+    correctRatio: '{{ratio}} correct',
     locked: '{{count}} locked',
     points_one: '{{count}} point',
     points_other: '{{count}} points',

@@ -71,7 +71,7 @@ export const moreTexts: typeof germanTexts = {
     failures: {
       tooLarge: 'The file is larger than 50 MB.',
       truncated: 'The file is incomplete. Transfer it again.',
-      foreign: 'The file is not a Vierfeld backup.',
+      unknownFormat: 'The file is not a Vierfeld backup.',
       newer: 'The backup comes from a newer version. Update the app.',
       damaged: 'The backup holds damaged entries.',
       readFailed: 'The file could not be opened.',

@@ -64,9 +64,9 @@ export const simulationTexts: typeof germanTexts = {
     fieldColumn: 'Field of action',
     pointsColumn: 'Points',
     total: 'Total',
-    unseenShare_zero: 'You had seen every task before',
-    unseenShare_one: '{{share}} correct on one unseen task',
-    unseenShare_other: '{{share}} correct on {{count}} unseen tasks',
+    unseenRatio_zero: 'You had seen every task before',
+    unseenRatio_one: '{{ratio}} correct on one unseen task',
+    unseenRatio_other: '{{ratio}} correct on {{count}} unseen tasks',
     difficultyNote: 'Many questions are deliberately harder than the real exam.',
     review: 'Review tasks',
     filters: {

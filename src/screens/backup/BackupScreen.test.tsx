@@ -11,7 +11,7 @@ beforeEach(async () => {
   services = await renderApp(undefined, (stores) =>
     practiseQuestions(stores, createFreePack().questions),
   );
-  storedValues = new Map(services.keyValueStore.values);
+  storedValues = new Map(services.keyValueStorage.values);
   await openFromMore(/^Backup/);
 });
 
@@ -21,10 +21,10 @@ test.each([
   ['{"format":"vierfeld-backup","version":2}', 100, /newer version/],
   ['', 50_000_001, /larger than 50 MB/],
 ])('the file %j of %i bytes is refused with its cause', async (text, byteSize, message) => {
-  services.backupFileStore.pickFile = async () => ({ byteSize, readText: async () => text });
+  services.backupFileStorage.pickFile = async () => ({ byteSize, readText: async () => text });
   await pressControl('Choose a file');
   expect(screen.getByText(message)).toBeOnTheScreen();
-  expect(services.keyValueStore.values).toEqual(storedValues);
+  expect(services.keyValueStorage.values).toEqual(storedValues);
 });
 
 test('a cancelled preview changes nothing', async () => {
@@ -32,13 +32,13 @@ test('a cancelled preview changes nothing', async () => {
   await pressControl('Choose a file');
   expect(screen.getByText('30 answers')).toBeOnTheScreen();
   await pressControl('Cancel');
-  expect(services.keyValueStore.values).toEqual(storedValues);
+  expect(services.keyValueStorage.values).toEqual(storedValues);
 });
 
 test('an import that cannot be stored is reported', async () => {
   await pressControl('Export backup');
   await pressControl('Choose a file');
-  services.keyValueStore.isFull = true;
+  services.keyValueStorage.isFull = true;
   await pressControl('Replace progress');
   expect(screen.getByText(/could not be saved/)).toBeOnTheScreen();
 });

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { LockedContentNotice } from '../../components/content/LockedContentNotice';
-import { TallyCard } from '../../components/content/TallyCard';
+import { StatisticsCard } from '../../components/content/StatisticsCard';
 import { TopicRow } from '../../components/content/TopicRow';
 import { Button } from '../../components/ui/Button';
 import { ListCard } from '../../components/ui/Card';
@@ -35,7 +35,7 @@ export function FieldScreen({ route }: ScreenProps<'Field'>): ReactNode {
       }
     >
       <ScrollArea>
-        <TallyCard field={field} questions={questions} />
+        <StatisticsCard field={field} questions={questions} />
         <Section title={t('topics.title')}>
           <ListCard>
             {topics.map((topic) => (

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { LockedContentNotice } from '../../components/content/LockedContentNotice';
-import { TallyCard } from '../../components/content/TallyCard';
+import { StatisticsCard } from '../../components/content/StatisticsCard';
 import { UnavailableContent } from '../../components/content/UnavailableContent';
 import { Button } from '../../components/ui/Button';
 import { Card } from '../../components/ui/Card';
@@ -35,7 +35,7 @@ export function TopicScreen({ route }: ScreenProps<'Topic'>): ReactNode {
       }
     >
       <ScrollArea>
-        <TallyCard field={field} questions={questions} />
+        <StatisticsCard field={field} questions={questions} />
         <Section title={t('topics.summary')}>
           <Card>
             <PointList points={topic.summary} color={field} />

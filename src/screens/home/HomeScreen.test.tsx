@@ -76,7 +76,7 @@ test('Continue offers the download when the questions are not installed', async 
   const services = await createUnlockedServices();
   await renderApp(services, (stores) => {
     startAnsweredSimulation(stores, 5, { kind: 'STANDARD' });
-    services.packFileStore.files.clear();
+    services.packFileStorage.files.clear();
   });
   await pressControl(/^Continue/);
   expect(screen.getByRole('button', { name: 'Download questions' })).toBeOnTheScreen();

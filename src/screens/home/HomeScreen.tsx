@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { FieldTile } from '../../components/content/FieldTile';
-import { TallyRow } from '../../components/content/TallyRow';
+import { StatisticsRow } from '../../components/content/StatisticsRow';
 import { HomeHeader } from '../../components/home/HomeHeader';
 import { ReadinessCard } from '../../components/home/ReadinessCard';
 import { Shortcuts } from '../../components/home/Shortcuts';
@@ -59,7 +59,7 @@ export function HomeScreen(): ReactNode {
         <Section title={t('fields.title')}>
           <ListCard>
             {FIELDS.map((field) => (
-              <TallyRow
+              <StatisticsRow
                 key={field}
                 title={t(`fields.${field}.title`)}
                 field={field}

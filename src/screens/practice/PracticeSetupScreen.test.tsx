@@ -22,7 +22,7 @@ test('the set has the chosen size', async () => {
 });
 
 test('a double tap on Start creates one set', async () => {
-  const setItem = jest.spyOn(services.keyValueStore, 'setItem');
+  const setItem = jest.spyOn(services.keyValueStorage, 'setItem');
   await doubleTapButton(/^Start/);
   expect(setItem).toHaveBeenCalledTimes(1);
 });

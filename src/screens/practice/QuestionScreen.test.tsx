@@ -99,11 +99,11 @@ test('the summary names a weak topic', async () => {
 
 test('a failed write is shown until a retry stores it', async () => {
   const services = await renderPracticeSet(createQuestions({}));
-  services.keyValueStore.isFull = true;
+  services.keyValueStorage.isFull = true;
   await checkOption('Option A');
   expect(screen.getByText('Not saved')).toBeOnTheScreen();
 
-  services.keyValueStore.isFull = false;
+  services.keyValueStorage.isFull = false;
   await advanceTimers(5000);
   expect(screen.queryByText('Not saved')).toBeNull();
 });

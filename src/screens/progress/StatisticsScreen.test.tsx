@@ -30,7 +30,7 @@ test('a history entry can be deleted', async () => {
 });
 
 test('a reset that cannot be stored is reported', async () => {
-  services.keyValueStore.isFull = true;
+  services.keyValueStorage.isFull = true;
   await pressControl('Reset all progress');
   await pressControl('Reset');
   expect(screen.getByText(/^The reset failed/)).toBeOnTheScreen();

@@ -122,7 +122,7 @@ describe('the result', () => {
     await pressControl('Submit now');
   });
 
-  test('shows the score, the total row, the unseen share and the difficulty note', () => {
+  test('shows the score, the total row, the unseen ratio and the difficulty note', () => {
     for (const text of [
       '66.7',
       'Grade 4',

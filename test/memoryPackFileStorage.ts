@@ -1,14 +1,14 @@
 import { Buffer } from 'node:buffer';
 
-import type { PackFileStore } from '../src/services/services';
+import type { PackFileStorage } from '../src/services/services';
 
-export interface MemoryPackFileStore extends PackFileStore {
+export interface MemoryPackFileStorage extends PackFileStorage {
   /** File contents by file name. */
   files: Map<string, Uint8Array<ArrayBuffer>>;
 }
 
-export function createMemoryPackFileStore(): MemoryPackFileStore {
-  const files: MemoryPackFileStore['files'] = new Map();
+export function createMemoryPackFileStorage(): MemoryPackFileStorage {
+  const files: MemoryPackFileStorage['files'] = new Map();
 
   async function readBytes(fileName: string) {
     const bytes = files.get(fileName);

@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import type { Field, Question } from '../../schemas/question';
 import { ListCard } from '../ui/Card';
 import { FieldTile } from './FieldTile';
-import { TallyRow } from './TallyRow';
+import { StatisticsRow } from './StatisticsRow';
 
 /** The progress on `questions`, at the top of a field's or a topic's screen. */
-export function TallyCard({
+export function StatisticsCard({
   field,
   questions,
 }: {
@@ -17,7 +17,7 @@ export function TallyCard({
   const { t } = useTranslation();
   return (
     <ListCard>
-      <TallyRow
+      <StatisticsRow
         title={t('topics.progress')}
         field={field}
         questions={questions}

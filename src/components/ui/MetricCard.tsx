@@ -5,18 +5,18 @@ import type { ColorName } from '../../constants/theme';
 import { Card } from './Card';
 import { Text } from './Text';
 
-interface Figure {
+interface Metric {
   label: string;
   value: string;
   color?: ColorName;
 }
 
 /** A few headline numbers side by side. */
-export function FigureCard({ figures }: { figures: Figure[] }): ReactNode {
+export function MetricCard({ metrics }: { metrics: Metric[] }): ReactNode {
   return (
     <Card style={styles.card}>
-      {figures.map(({ label, value, color }) => (
-        <View key={label} accessible style={styles.figure}>
+      {metrics.map(({ label, value, color }) => (
+        <View key={label} accessible style={styles.metric}>
           <Text variant="heading" color={color}>
             {value}
           </Text>
@@ -31,5 +31,5 @@ export function FigureCard({ figures }: { figures: Figure[] }): ReactNode {
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', flexWrap: 'wrap' },
-  figure: { flexGrow: 1, maxWidth: '100%', alignItems: 'center' },
+  metric: { flexGrow: 1, maxWidth: '100%', alignItems: 'center' },
 });

@@ -2,7 +2,7 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
-import { deviceBackupFileStore } from './deviceBackupFileStore';
+import { deviceBackupFileStorage } from './deviceBackupFileStorage';
 
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
@@ -21,7 +21,7 @@ function pickDocument(name: string, content: string) {
     canceled: false,
     assets: [{ uri: copy.uri, name, lastModified: 0 }],
   });
-  return deviceBackupFileStore.pickFile();
+  return deviceBackupFileStorage.pickFile();
 }
 
 afterEach(() => {
@@ -30,7 +30,7 @@ afterEach(() => {
 });
 
 test('shares the content as a JSON file', async () => {
-  await deviceBackupFileStore.shareFile('backup.json', '{"version":1}');
+  await deviceBackupFileStorage.shareFile('backup.json', '{"version":1}');
 
   const [file] = listFiles(Paths.cache);
   expect(await file?.text()).toBe('{"version":1}');
@@ -41,8 +41,8 @@ test('shares the content as a JSON file', async () => {
 });
 
 test('keeps only the latest export in the cache', async () => {
-  await deviceBackupFileStore.shareFile('first.json', '{}');
-  await deviceBackupFileStore.shareFile('second.json', '{}');
+  await deviceBackupFileStorage.shareFile('first.json', '{}');
+  await deviceBackupFileStorage.shareFile('second.json', '{}');
 
   expect(listFiles(Paths.cache).map((file) => file.name)).toEqual(['second.json']);
 });
@@ -70,5 +70,5 @@ test('keeps only the latest picked file in the cache, even if none is read', asy
 test('returns null if the picker is cancelled', async () => {
   jest.mocked(getDocumentAsync).mockResolvedValue({ canceled: true, assets: null });
 
-  expect(await deviceBackupFileStore.pickFile()).toBeNull();
+  expect(await deviceBackupFileStorage.pickFile()).toBeNull();
 });

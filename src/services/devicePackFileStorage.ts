@@ -1,12 +1,12 @@
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
 
-import type { PackFileStore } from './services';
+import type { PackFileStorage } from './services';
 
 /** Inside the document directory, because the system can purge the cache while offline. */
 const getDirectory = (): Directory => new Directory(Paths.document, 'packs');
 const getFile = (fileName: string): File => new File(getDirectory(), fileName);
 
-export const devicePackFileStore: PackFileStore = {
+export const devicePackFileStorage: PackFileStorage = {
   async listFiles() {
     const directory = getDirectory();
     return directory.exists ? directory.list().map((entry) => entry.name) : [];

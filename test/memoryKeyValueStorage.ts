@@ -1,4 +1,4 @@
-export function createMemoryKeyValueStore(values = new Map<string, string>()) {
+export function createMemoryKeyValueStorage(values = new Map<string, string>()) {
   const store = {
     values,
     /** While true, writes reject as they do on a full disk. */

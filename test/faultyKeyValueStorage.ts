@@ -1,4 +1,4 @@
-import { createMemoryKeyValueStore } from './memoryKeyValueStore';
+import { createMemoryKeyValueStorage } from './memoryKeyValueStorage';
 
 interface Fault {
   /** `failedWrite` rejects one write. `kill` rejects it and all later ones of this instance. */
@@ -8,7 +8,7 @@ interface Fault {
 }
 
 /** The storage as one app process sees it. Counts each fault that occurs in `faultCounts`. */
-export function createFaultyKeyValueStore(
+export function createFaultyKeyValueStorage(
   values: Map<string, string>,
   faultCounts: Record<Fault['kind'], number>,
 ) {
@@ -25,7 +25,7 @@ export function createFaultyKeyValueStore(
   }
 
   const store = {
-    ...createMemoryKeyValueStore(values),
+    ...createMemoryKeyValueStorage(values),
     isKilled: false,
     scheduleFault(fault: Fault | null) {
       scheduledFault = fault;

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
-import { tallyQuestions } from '../../domain/progress/statistics';
+import { calculateAnswerStatistics } from '../../domain/progress/statistics';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useProgress } from '../../hooks/useStores';
 import type { Field, Question } from '../../schemas/question';
@@ -12,7 +12,7 @@ import { ListRow } from '../ui/ListRow';
 import { ProgressBar } from '../ui/ProgressBar';
 import { Text } from '../ui/Text';
 
-interface TallyRowProps {
+interface StatisticsRowProps {
   title: string;
   field: Field;
   questions: Question[];
@@ -20,15 +20,24 @@ interface TallyRowProps {
   onPress?(): void;
 }
 
-/** The answered and correct shares of a field or a topic. */
-export function TallyRow({ title, field, questions, leading, onPress }: TallyRowProps): ReactNode {
+/** The answered and correct ratios of a field or a topic. */
+export function StatisticsRow({
+  title,
+  field,
+  questions,
+  leading,
+  onPress,
+}: StatisticsRowProps): ReactNode {
   const { t } = useTranslation();
   const { formatPercent } = useFormatter();
   const questionStates = useProgress(({ summary }) => summary.questionStates);
-  const { answeredCount, totalCount, correctShare } = tallyQuestions(questions, questionStates);
+  const { answeredCount, totalCount, correctRatio } = calculateAnswerStatistics(
+    questions,
+    questionStates,
+  );
   const answeredText = t('common.answeredOf', { answeredCount, totalCount });
-  const share = formatPercent(correctShare);
-  const correctText = correctShare === null ? share : t('common.shareCorrect', { share });
+  const ratio = formatPercent(correctRatio);
+  const correctText = correctRatio === null ? ratio : t('common.correctRatio', { ratio });
   return (
     <ListRow
       title={title}
@@ -39,7 +48,7 @@ export function TallyRow({ title, field, questions, leading, onPress }: TallyRow
     >
       <Column gap="xs" style={styles.details}>
         <ProgressBar fraction={answeredCount / Math.max(1, totalCount)} color={field} />
-        <Row isSpread isWrapping style={styles.figures}>
+        <Row isSpread isWrapping style={styles.metrics}>
           <Text variant="small" color="textSubdued">
             {answeredText}
           </Text>
@@ -52,4 +61,4 @@ export function TallyRow({ title, field, questions, leading, onPress }: TallyRow
   );
 }
 
-const styles = StyleSheet.create({ details: { paddingTop: SPACING.xs }, figures: { rowGap: 0 } });
+const styles = StyleSheet.create({ details: { paddingTop: SPACING.xs }, metrics: { rowGap: 0 } });

@@ -1,7 +1,7 @@
-import type { BackupFileStore } from '../src/services/services';
+import type { BackupFileStorage } from '../src/services/services';
 
 /** Replaces the share sheet with a download, and the document picker with a file input. */
-export const browserBackupFileStore: BackupFileStore = {
+export const browserBackupFileStorage: BackupFileStorage = {
   async shareFile(fileName, content) {
     const link = document.createElement('a');
     link.href = URL.createObjectURL(new Blob([content], { type: 'application/json' }));

@@ -1,4 +1,4 @@
-import type { PackFileStore } from '../src/services/services';
+import type { PackFileStorage } from '../src/services/services';
 
 const DATABASE_NAME = 'dev:packs';
 const OBJECT_STORE_NAME = 'files';
@@ -13,7 +13,7 @@ function openDatabase(): Promise<IDBDatabase> {
 }
 
 /** Keeps the pack files of the browser preview in IndexedDB, so that they survive a reload. */
-export function createBrowserPackFileStore(): PackFileStore {
+export function createBrowserPackFileStorage(): PackFileStorage {
   let databasePromise: Promise<IDBDatabase> | undefined;
 
   /** Resolves with the request's result once its transaction has committed. */

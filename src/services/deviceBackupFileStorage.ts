@@ -2,7 +2,7 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
-import type { BackupFileStore } from './services';
+import type { BackupFileStorage } from './services';
 
 /** Deletes the previous call's copy, so that the directory never holds more than one file. */
 function recreateCacheDirectory(directoryName: string): Directory {
@@ -12,7 +12,7 @@ function recreateCacheDirectory(directoryName: string): Directory {
   return directory;
 }
 
-export const deviceBackupFileStore: BackupFileStore = {
+export const deviceBackupFileStorage: BackupFileStorage = {
   async shareFile(fileName, content) {
     const file = new File(recreateCacheDirectory('backup-export'), fileName);
     file.write(content);
