@@ -86,7 +86,7 @@ module.exports = defineConfig([
         {
           patterns: [
             {
-              regex: '^(?!\\.|zod/mini$|ts-fsrs$)',
+              regex: '^(?!\\.|zod/mini$|ts-fsrs$|es-toolkit/)',
               message: 'The domain and the schemas import no React, Expo or I/O.',
             },
           ],

@@ -1,4 +1,5 @@
-import { sortBy } from '../../src/utils/collections';
+import { sortBy } from 'es-toolkit/array/sortBy';
+
 import { QUESTION_TYPES, type Question } from '../../src/schemas/question';
 import { freePack, fullPack } from '../../test/realPacks';
 import { answerCurrentQuestion } from '../support/answering';
@@ -75,7 +76,7 @@ export const visitLongestContent: Tour = async (app, captureState) => {
   await app.launchApp();
   await buyFullVersion(app);
   for (const [name, getLength] of Object.entries(lengthGetters)) {
-    await openQuestion(app, sortBy(fullPack.questions, getLength).at(-1)!);
+    await openQuestion(app, sortBy(fullPack.questions, [getLength]).at(-1)!);
     await captureState(name);
     await answerCurrentQuestion(app, false);
     await captureState(`${name}-input`);

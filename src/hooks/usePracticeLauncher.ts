@@ -1,4 +1,5 @@
-import { sortBy } from '../utils/collections';
+import { sortBy } from 'es-toolkit/array/sortBy';
+
 import type { PracticeFilter } from '../domain/practice/practice';
 import { createPracticeItems } from '../domain/practice/practice';
 import type { PracticeItem } from '../schemas/progress';
@@ -37,7 +38,7 @@ export function usePracticeLauncher(): PracticeLauncher {
     startFiltered: (matches, filter) => launchSet(() => practice.startFilteredSet(matches, filter)),
     startUnsolvedFirst(questions) {
       const { questionStates } = progress.getState().summary;
-      startQuestions(sortBy(questions, ({ id }) => (questionStates[id]?.lastCorrect ? 1 : 0)));
+      startQuestions(sortBy(questions, [({ id }) => (questionStates[id]?.lastCorrect ? 1 : 0)]));
     },
     openQuestion: (questionId) => launchSet(() => practice.startSet([{ questionId }], 'single')),
   };

@@ -1,6 +1,6 @@
+import { chunk } from 'es-toolkit/array/chunk';
 import * as z from 'zod/mini';
 
-import { splitIntoChunks } from '../utils/collections';
 import { attemptSchema, type Attempt } from '../schemas/progress';
 import type { DeviceStorage } from './deviceStorage';
 import { listKeySuffixes } from './keys';
@@ -49,7 +49,7 @@ export async function openAttemptLog(
   return {
     appendAttempts(attempts) {
       const firstIndex = lastIndex;
-      splitIntoChunks([...lastChunk, ...attempts], ATTEMPTS_PER_CHUNK).forEach((chunk, offset) => {
+      chunk([...lastChunk, ...attempts], ATTEMPTS_PER_CHUNK).forEach((chunk, offset) => {
         const isUnchanged = offset === 0 && chunk.length === lastChunk.length;
         lastIndex = firstIndex + offset;
         lastChunk = chunk;

@@ -1,4 +1,5 @@
-import { splitIntoChunks } from '../utils/collections';
+import { chunk } from 'es-toolkit/array/chunk';
+
 import type { ProgressData } from '../schemas/backup';
 import type { KeyValueStorage } from '../services/services';
 import { ATTEMPTS_PER_CHUNK } from './attemptLog';
@@ -39,8 +40,8 @@ export async function writeGeneration(
   for (const session of data.simulations) {
     await writeValue(`${keys.simulationPrefix}${session.id}`, session);
   }
-  for (const [index, chunk] of splitIntoChunks(data.attempts, ATTEMPTS_PER_CHUNK).entries()) {
-    await writeValue(`${keys.attemptChunkPrefix}${index}`, chunk);
+  for (const [index, attempts] of chunk(data.attempts, ATTEMPTS_PER_CHUNK).entries()) {
+    await writeValue(`${keys.attemptChunkPrefix}${index}`, attempts);
   }
 }
 

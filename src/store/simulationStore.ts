@@ -1,7 +1,7 @@
+import { xor } from 'es-toolkit/array/xor';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { findQuestions, hasAllQuestions } from '../domain/content/catalog';
-import { toggleItem } from '../utils/collections';
 import { createSimulation, type SimulationRequest } from '../domain/simulation/simulationDraw';
 import { scoreSimulation } from '../domain/simulation/simulationResult';
 import { adaptToCatalog } from '../domain/simulation/simulationTasks';
@@ -113,7 +113,7 @@ export function createSimulationStore(
     setAnswer: (questionId, answer) =>
       changeRunningSession(({ answers }) => ({ answers: { ...answers, [questionId]: answer } })),
     toggleFlag: (questionId) =>
-      changeRunningSession(({ flagged }) => ({ flagged: toggleItem(flagged, questionId) })),
+      changeRunningSession(({ flagged }) => ({ flagged: xor(flagged, [questionId]) })),
     goToTask: (taskIndex) => changeRunningSession(() => ({ taskIndex })),
   };
 }

@@ -1,5 +1,3 @@
-import { sortBy } from './collections';
-
 /** Returns a number in [0, 1). */
 export type Random = () => number;
 
@@ -18,5 +16,6 @@ export function createSeededRandom(seed: string): Random {
 }
 
 export function shuffleItems<T>(items: readonly T[], random: Random): T[] {
-  return sortBy(items, random);
+  const entries = items.map((item) => ({ item, sortKey: random() }));
+  return entries.sort((left, right) => left.sortKey - right.sortKey).map(({ item }) => item);
 }

@@ -1,10 +1,10 @@
+import { xor } from 'es-toolkit/array/xor';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
 import { countLockedQuestions, getFieldTopics } from '../../domain/content/catalog';
-import { toggleItem } from '../../utils/collections';
 import { countByField } from '../../domain/content/fieldCounts';
 import { useCatalog } from '../../hooks/useStores';
 import { FIELDS, type Field } from '../../schemas/question';
@@ -37,7 +37,7 @@ export function FieldPicker({ selectedFields, onChange }: FieldPickerProps): Rea
             lockLabel={lockedCount > 0 ? t('common.locked', { count: lockedCount }) : undefined}
             leading={<FieldTile field={field} />}
             trailing={<SelectionMark shape="checkbox" isChecked={isSelected} />}
-            onPress={() => onChange(toggleItem(selectedFields, field))}
+            onPress={() => onChange(xor(selectedFields, [field]))}
             style={styles.row}
           />
         );

@@ -1,7 +1,7 @@
+import { sortBy } from 'es-toolkit/array/sortBy';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { sortBy } from '../../utils/collections';
 import { IconTile } from '../ui/IconTile';
 import { Column } from '../ui/Layout';
 import { SectionLabel } from '../ui/Section';
@@ -12,7 +12,7 @@ import type { WidgetProps } from './widgetProps';
 /** Lists the items in the correct sequence, each with the position that the user gave it. */
 export function OrderSolution({ question, answer }: WidgetProps): ReactNode {
   const { t } = useTranslation();
-  const items = sortBy(question.options, ({ key }) => question.correct.indexOf(key));
+  const items = sortBy(question.options, [({ key }) => question.correct.indexOf(key)]);
   const isAnswered = answer.length > 0;
   return (
     <Column gap="sm">

@@ -5,7 +5,7 @@ import DraggableFlatList from 'react-native-draggable-flatlist';
 
 import { MAX_CONTENT_WIDTH, SPACING } from '../../constants/theme';
 import { getVisibleOrder } from '../../domain/question/answerInput';
-import { moveItem } from '../../utils/collections';
+import { moveItem } from '../../utils/moveItem';
 import { DRAG_HANDLE_WIDTH, OrderItem } from './OrderItem';
 import type { WidgetProps } from './widgetProps';
 

@@ -1,12 +1,14 @@
+import { groupBy } from 'es-toolkit/array/groupBy';
+import { sumBy } from 'es-toolkit/math/sumBy';
+
 import type { LegalSummary, Pack, Topic } from '../../schemas/pack';
 import type { Field, Question } from '../../schemas/question';
-import { groupBy, sumBy } from '../../utils/collections';
 import { parseLegalReference } from './legalReference';
 
 /** A pack with lookup tables. */
 export interface Catalog extends Pack {
   questionsById: Map<string, Question>;
-  questionsByTopic: Map<string, Question[]>;
+  questionsByTopic: Record<string, Question[]>;
 }
 
 export function createCatalog(pack: Pack): Catalog {
@@ -35,7 +37,7 @@ export function getFieldTopics(catalog: Catalog, field: Field): Topic[] {
 }
 
 export function getTopicQuestions(catalog: Catalog, topicId: string): Question[] {
-  return catalog.questionsByTopic.get(topicId) ?? [];
+  return catalog.questionsByTopic[topicId] ?? [];
 }
 
 export function getFieldQuestions(catalog: Catalog, field: Field): Question[] {

@@ -1,5 +1,6 @@
+import { sumBy } from 'es-toolkit/math/sumBy';
+
 import { FIELDS, type Field, type Question } from '../../schemas/question';
-import { sumBy } from '../../utils/collections';
 
 export type FieldCounts = Record<Field, number>;
 

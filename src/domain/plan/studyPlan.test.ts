@@ -107,11 +107,7 @@ test('new questions are weighted like the exam', () => {
 });
 
 test('new questions come from the weakest topic of their field', () => {
-  const attempts = createAttempts(
-    catalog.questionsByTopic.get('HF3-topic-9').slice(0, 5),
-    0,
-    false,
-  );
+  const attempts = createAttempts(catalog.questionsByTopic['HF3-topic-9'].slice(0, 5), 0, false);
   const topics = selectQuestions({ attempts })
     .filter(({ field }) => field === 'HF3')
     .map(({ topic }) => topic);

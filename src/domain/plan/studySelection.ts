@@ -1,6 +1,8 @@
+import { groupBy } from 'es-toolkit/array/groupBy';
+import { sortBy } from 'es-toolkit/array/sortBy';
+
 import type { PracticeItem } from '../../schemas/progress';
 import { FIELDS, type Question } from '../../schemas/question';
-import { groupBy, sortBy } from '../../utils/collections';
 import { apportionByExamWeight, countByField } from '../content/fieldCounts';
 import { findWrongQuestions } from '../practice/practice';
 import {
@@ -19,7 +21,7 @@ const EXTRA_SET_SIZE = 10;
  * those before it in its topic as correct, so that one weak topic does not fill the whole set.
  */
 function rankUnseenQuestions({ questions, questionStates }: PlanInput): Question[] {
-  const topicGroups = [...groupBy(questions, (question) => question.topic).values()];
+  const topicGroups = Object.values(groupBy(questions, (question) => question.topic));
   const candidates = topicGroups.flatMap((topicQuestions) => {
     const unseen = topicQuestions.filter(({ id }) => !questionStates[id]);
     const answeredCount = topicQuestions.length - unseen.length;
@@ -40,7 +42,7 @@ function selectNewQuestions(input: PlanInput, count: number): Question[] {
   const counts = apportionByExamWeight(count, countByField(ranked), countByField(seen));
   const rankedByField = groupBy(ranked, (question) => question.field);
   const selected = new Set(
-    FIELDS.flatMap((field) => rankedByField.get(field)?.slice(0, counts[field]) ?? []),
+    FIELDS.flatMap((field) => rankedByField[field]?.slice(0, counts[field]) ?? []),
   );
   // Pack order keeps the questions of one scenario adjacent.
   return input.questions.filter((question) => selected.has(question));
@@ -51,7 +53,7 @@ function createPlanItems(questions: Question[], reason: PracticeItem['reason']):
 }
 
 function sortOldestFirst(questions: Question[], { questionStates }: PlanInput): Question[] {
-  return sortBy(questions, ({ id }) => questionStates[id]?.lastAttemptIndex ?? 0);
+  return sortBy(questions, [({ id }) => questionStates[id]?.lastAttemptIndex ?? 0]);
 }
 
 function selectItems(input: PlanInput, pools: QuestionPools, counts: PlanCounts): PracticeItem[] {
@@ -68,7 +70,7 @@ function selectItems(input: PlanInput, pools: QuestionPools, counts: PlanCounts)
 /** Returns what is left of today's plan: mistakes (oldest first), due reviews, new questions. */
 export function selectDailyItems(input: PlanInput): PracticeItem[] {
   const pools = partitionQuestions(input);
-  const dueReviews = sortBy(pools.dueReviews, ({ id }) => input.questionStates[id]?.dueDay ?? 0);
+  const dueReviews = sortBy(pools.dueReviews, [({ id }) => input.questionStates[id]?.dueDay ?? 0]);
   return selectItems(input, { ...pools, dueReviews }, calculateDailyPlan(input));
 }
 

@@ -1,5 +1,7 @@
+import { groupBy } from 'es-toolkit/array/groupBy';
+import { sortBy } from 'es-toolkit/array/sortBy';
+
 import type { Question } from '../../schemas/question';
-import { groupBy, sortBy } from '../../utils/collections';
 import { toDayNumber, type LocalDate } from '../../utils/localDate';
 import type { ProgressSummary } from './progressSummary';
 import { ACCURACY_GOAL, calculateReadiness, type Readiness } from './readiness';
@@ -38,13 +40,13 @@ export function calculateAnswerStatistics(
 
 /** Returns the topics below the accuracy goal that have enough answers, weakest first. */
 export function findWeakTopics(questions: Question[], results: QuestionResults): WeakTopic[] {
-  const topicGroups = [...groupBy(questions, (question) => question.topic)];
+  const topicGroups = Object.entries(groupBy(questions, (question) => question.topic));
   const weakTopics = topicGroups.flatMap(([topicId, topicQuestions]) => {
     const { answeredCount, correctRatio } = calculateAnswerStatistics(topicQuestions, results);
     if (correctRatio === null || answeredCount < MIN_ANSWERS_FOR_WEAK_TOPIC) return [];
     return correctRatio < ACCURACY_GOAL ? [{ topicId, correctRatio }] : [];
   });
-  return sortBy(weakTopics, (topic) => topic.correctRatio).slice(0, MAX_WEAK_TOPICS);
+  return sortBy(weakTopics, [(topic) => topic.correctRatio]).slice(0, MAX_WEAK_TOPICS);
 }
 
 /** Counts consecutive study days up to `today`, or up to yesterday if today has no attempt yet. */

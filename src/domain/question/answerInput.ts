@@ -1,6 +1,7 @@
+import { xor } from 'es-toolkit/array/xor';
+
 import type { Answer } from '../../schemas/progress';
 import type { Question } from '../../schemas/question';
-import { toggleItem } from '../../utils/collections';
 import { countGivenParts } from './scoring';
 
 export type AnswerStatus = 'empty' | 'incomplete' | 'complete';
@@ -12,7 +13,7 @@ export function getAnswerStatus(question: Question, answer: Answer = []): Answer
 }
 
 export function toggleOption(question: Question, answer: Answer, key: string): Answer {
-  return question.type === 'MC_SINGLE' ? [key] : toggleItem(answer, key);
+  return question.type === 'MC_SINGLE' ? [key] : xor(answer, [key]);
 }
 
 /** Sets the gap or digit box at `index`, padding the earlier ones with empty strings. */

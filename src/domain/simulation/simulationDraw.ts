@@ -1,6 +1,7 @@
+import { groupBy } from 'es-toolkit/array/groupBy';
+
 import type { OpenSimulation } from '../../schemas/progress';
 import { FIELDS, type Field, type Question } from '../../schemas/question';
-import { groupBy } from '../../utils/collections';
 import {
   apportionByExamWeight,
   countByField,
@@ -45,11 +46,8 @@ function getFreeTaskCounts(questions: Question[], options: FreeSimulationOptions
 function drawTasks(questions: Question[], taskCounts: FieldCounts, random: Random): Question[] {
   const questionsByField = groupBy(questions, (question) => question.field);
   return FIELDS.flatMap((field) => {
-    const drawn = shuffleItems(questionsByField.get(field) ?? [], random).slice(
-      0,
-      taskCounts[field],
-    );
-    return [...groupBy(drawn, (question) => question.scenario ?? question.id).values()].flat();
+    const drawn = shuffleItems(questionsByField[field] ?? [], random).slice(0, taskCounts[field]);
+    return Object.values(groupBy(drawn, (question) => question.scenario ?? question.id)).flat();
   });
 }
 

@@ -1,13 +1,16 @@
+import { groupBy } from 'es-toolkit/array/groupBy';
+import { sortBy } from 'es-toolkit/array/sortBy';
+import { sumBy } from 'es-toolkit/math/sumBy';
+
 import type {
   FieldScore,
   FinishedSimulation,
   OpenSimulation,
   SimulationSession,
 } from '../../schemas/progress';
-import type { Question } from '../../schemas/question';
+import { FIELDS, type Question } from '../../schemas/question';
 import { getAnswerStatus } from '../question/answerInput';
 import { createAttempt } from '../progress/attempt';
-import { groupBy, sortBy, sumBy } from '../../utils/collections';
 import { toLocalDate } from '../../utils/localDate';
 import type { ProgressSummary } from '../progress/progressSummary';
 import { calculateGrade, calculateScore } from '../question/scoring';
@@ -33,10 +36,11 @@ export function isFinished(session: SimulationSession): session is FinishedSimul
 }
 
 function calculateFieldScores(tasks: Question[], correctIds: string[]): FieldScore[] {
-  return [...groupBy(tasks, (task) => task.field)].map(([field, fieldTasks]) => ({
+  const tasksByField = groupBy(tasks, (task) => task.field);
+  return FIELDS.filter((field) => field in tasksByField).map((field) => ({
     field,
-    points: sumBy(fieldTasks, (task) => (correctIds.includes(task.id) ? task.points : 0)),
-    max: sumBy(fieldTasks, (task) => task.points),
+    points: sumBy(tasksByField[field], (task) => (correctIds.includes(task.id) ? task.points : 0)),
+    max: sumBy(tasksByField[field], (task) => task.points),
   }));
 }
 
@@ -103,7 +107,7 @@ export function toHistoryEntry(session: FinishedSimulation): HistoryEntry {
 
 /** Sorts newest first, the order that every `history` parameter has. */
 export function sortHistory(entries: HistoryEntry[]): HistoryEntry[] {
-  return sortBy(entries, (entry) => -entry.sequenceNumber);
+  return sortBy(entries, [(entry) => -entry.sequenceNumber]);
 }
 
 export function findLastStandardScore(history: HistoryEntry[]): number | null {

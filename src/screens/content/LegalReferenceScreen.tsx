@@ -1,3 +1,4 @@
+import { groupBy } from 'es-toolkit/array/groupBy';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -8,7 +9,6 @@ import { ListRow } from '../../components/ui/ListRow';
 import { Screen } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
 import { ScrollArea } from '../../components/ui/ScrollArea';
-import { groupBy } from '../../utils/collections';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useCatalog } from '../../hooks/useStores';
 import type { ScreenProps } from '../../navigation/types';
@@ -22,7 +22,7 @@ export function LegalReferenceScreen({ navigation }: ScreenProps<'LegalReference
     <Screen header={<ScreenHeader title={t('legal.title')} subtitle={subtitle} />}>
       <ScrollArea>
         <ListCard>
-          {[...groupBy(legalSummaries, ({ law }) => law)].map(([law, sections]) => (
+          {Object.entries(groupBy(legalSummaries, ({ law }) => law)).map(([law, sections]) => (
             <ListRow
               key={law}
               title={`${law} · ${t('legal.sections', { count: sections.length })}`}
