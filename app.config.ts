@@ -8,7 +8,7 @@ import { APPLICATION_ID, readBuildConfiguration } from './config/buildConfigurat
 import { LAUNCH_BACKGROUND_COLOR, NOTIFICATION_COLOR } from './config/colors';
 import { PRIVACY_MANIFEST } from './config/privacyManifest';
 
-/** Increment for every store upload. */
+/** Increment for every marketplace upload. */
 const BUILD_NUMBER = 1;
 
 export default function createAppConfig(): ExpoConfig {

@@ -9,7 +9,7 @@ import { buildConfigurationSchema } from './src/schemas/buildConfiguration';
 import { createBackendClient } from './src/services/backendClient';
 import { deviceServices } from './src/services/deviceServices';
 import type { Services } from './src/services/services';
-import { createStoreBilling } from './src/services/storeBilling';
+import { createMarketplaceBilling } from './src/services/marketplaceBilling';
 
 const configuration = buildConfigurationSchema.parse(
   Constants.expoConfig?.extra?.buildConfiguration,
@@ -20,7 +20,7 @@ const services: Services = {
   ...deviceServices,
   configuration,
   backendClient,
-  billing: createStoreBilling(storeBillingModule, configuration.productId, backendClient),
+  billing: createMarketplaceBilling(storeBillingModule, configuration.productId, backendClient),
   DateTimePicker: NativeDateTimePicker,
 };
 

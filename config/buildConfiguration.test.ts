@@ -10,8 +10,8 @@ test('returns a configuration that matches the schema', () => {
   expect(buildConfigurationSchema.parse(configuration)).toEqual(configuration);
 });
 
-test('derives the store page URLs from the identifiers', () => {
-  expect(readBuildConfiguration(EXAMPLE_BUILD_VARIABLES).storePageUrls).toEqual({
+test('derives the marketplace page URLs from the identifiers', () => {
+  expect(readBuildConfiguration(EXAMPLE_BUILD_VARIABLES).marketplaceUrls).toEqual({
     ios: 'https://apps.apple.com/app/id1234567890',
     android: 'https://play.google.com/store/apps/details?id=de.vierfeld.app',
   });

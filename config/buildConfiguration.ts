@@ -46,7 +46,7 @@ export function readBuildConfiguration(environment: Environment): BuildConfigura
     appVersion: version,
     backendUrl: variables.VIERFELD_BACKEND_URL,
     productId: PRODUCT_ID,
-    storePageUrls: {
+    marketplaceUrls: {
       ios: `https://apps.apple.com/app/id${variables.VIERFELD_APP_STORE_ID}`,
       android: `https://play.google.com/store/apps/details?id=${APPLICATION_ID}`,
     },

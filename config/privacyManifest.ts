@@ -5,7 +5,7 @@ type PrivacyManifest = NonNullable<ExpoConfig['ios']>['privacyManifests'];
 export const PRIVACY_MANIFEST: PrivacyManifest = {
   NSPrivacyTracking: false,
   NSPrivacyTrackingDomains: [],
-  // The backend stores the store's order ID to verify and restore the purchase.
+  // The backend stores the marketplace's order ID to verify and restore the purchase.
   NSPrivacyCollectedDataTypes: [
     {
       NSPrivacyCollectedDataType: 'NSPrivacyCollectedDataTypePurchaseHistory',

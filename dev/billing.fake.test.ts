@@ -11,7 +11,7 @@ import {
   PENDING_DURATION_SECONDS,
   SANDBOX_PRICE,
   type CheckoutOutcome,
-} from './server/checkoutStore';
+} from './server/checkoutRepository';
 import { createDevApp } from './server/devApp';
 import { createMemoryOrderRepository } from './server/memoryOrderRepository';
 

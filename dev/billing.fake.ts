@@ -5,7 +5,7 @@ import { Platform } from 'react-native';
 import * as z from 'zod/mini';
 
 import type { BackendClient } from '../src/services/backendClient';
-import { BillingError, type Billing, type StorePurchase } from '../src/services/billing';
+import { BillingError, type Billing, type MarketplacePurchase } from '../src/services/billing';
 import type { KeyValueStorage } from '../src/services/services';
 
 const CHECKOUT_KEY = 'dev:checkout';
@@ -49,13 +49,13 @@ async function openCheckoutPage(pageUrl: string): Promise<void> {
   }
 }
 
-function getPurchase(checkout: Checkout | null): StorePurchase | null {
+function getPurchase(checkout: Checkout | null): MarketplacePurchase | null {
   if (checkout?.status !== 'purchased' && checkout?.status !== 'pending') return null;
   const { checkoutId, status, orderId = null, token } = checkout;
   return { orderId, token: token ?? checkoutId, state: status };
 }
 
-/** Billing through the dev backend's sandbox. The stored checkout acts as the store account. */
+/** Billing through the dev backend's sandbox. The stored checkout acts as the marketplace account. */
 export function createFakeBilling(
   backendUrl: string,
   backendClient: BackendClient,
@@ -82,18 +82,18 @@ export function createFakeBilling(
     return checkoutSchema.parse({ ...response.data, checkoutId });
   }
 
-  async function getOwnedPurchase(): Promise<StorePurchase | null> {
+  async function getOwnedPurchase(): Promise<MarketplacePurchase | null> {
     const storedCheckout = await readCheckout();
     if (storedCheckout?.status !== 'open' && storedCheckout?.status !== 'pending') {
       return getPurchase(storedCheckout);
     }
-    // Like a store, answer from the on-device record while offline.
+    // Like a marketplace, answer from the on-device record while offline.
     const checkout = await fetchCheckout(storedCheckout.checkoutId).catch(() => storedCheckout);
     if (checkout.status !== storedCheckout.status) await writeCheckout(checkout);
     return getPurchase(checkout);
   }
 
-  async function runCheckout(): Promise<StorePurchase | null> {
+  async function runCheckout(): Promise<MarketplacePurchase | null> {
     const { checkoutId } = await httpClient
       .post<unknown>('/checkouts', {})
       .then((response) => checkoutIdReplySchema.parse(response.data))

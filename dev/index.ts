@@ -44,7 +44,7 @@ const services: Services = {
     appVersion: 'dev',
     backendUrl,
     productId: 'vierfeld_full',
-    storePageUrls: { ios: `${backendUrl}/health`, android: `${backendUrl}/health` },
+    marketplaceUrls: { ios: `${backendUrl}/health`, android: `${backendUrl}/health` },
     operator: {
       name: 'Vierfeld (Entwicklungsversion)',
       address: 'Anschrift aus der Build-Konfiguration',

@@ -2,7 +2,10 @@ import { createMemoryOrderRepository } from '../dev/server/memoryOrderRepository
 import { createApp } from '../server/src/app';
 import { deriveRestoreCode, formatCode } from '../server/src/orders/credentials';
 import { createOrderService } from '../server/src/orders/orderService';
-import type { StoreVerifier, VerifiedPurchase } from '../server/src/stores/storeVerifier';
+import type {
+  MarketplaceVerifier,
+  VerifiedPurchase,
+} from '../server/src/marketplaces/marketplaceVerifier';
 import { createPackDirectory } from '../server/test/packDirectory';
 
 export const STUB_ORDER_ID = 'GPA.1234-5678-9012-34567';
@@ -10,7 +13,7 @@ export const STUB_PURCHASE_TOKEN = 'stub-purchase-token-of-the-fixed-order';
 
 const RESTORE_CODE_SECRET = 'stub-restore-code-secret';
 const STUB_PURCHASE: VerifiedPurchase = {
-  store: 'stub',
+  marketplace: 'stub',
   purchaseKey: STUB_PURCHASE_TOKEN,
   token: STUB_PURCHASE_TOKEN,
   orderId: STUB_ORDER_ID,
@@ -21,7 +24,7 @@ const STUB_PURCHASE: VerifiedPurchase = {
 
 export const STUB_RESTORE_CODE = formatCode(deriveRestoreCode(RESTORE_CODE_SECRET, STUB_PURCHASE));
 
-const stubVerifier: StoreVerifier = {
+const stubVerifier: MarketplaceVerifier = {
   matchesToken: (token) => token === STUB_PURCHASE_TOKEN,
   verifyToken: () => Promise.resolve(STUB_PURCHASE),
 };

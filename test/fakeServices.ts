@@ -2,7 +2,7 @@ import { createHash, randomUUID } from 'node:crypto';
 
 import type { Pack } from '../src/schemas/pack';
 import { BackendError, type BackendClient } from '../src/services/backendClient';
-import type { BuyResult, StorePurchase } from '../src/services/billing';
+import type { BuyResult, MarketplacePurchase } from '../src/services/billing';
 import type { PickedFile, Services } from '../src/services/services';
 import { createMemoryKeyValueStorage } from './memoryKeyValueStorage';
 import { createMemoryPackFileStorage } from './memoryPackFileStorage';
@@ -40,7 +40,7 @@ export function createOfflineBackendClient(): BackendClient {
 
 function createMemoryBilling(backendClient: BackendClient, purchaseToken: string) {
   const billing = {
-    ownedPurchase: null as StorePurchase | null,
+    ownedPurchase: null as MarketplacePurchase | null,
     isFinished: false,
     getPrice: async () => '9,99 €',
     async buy(): Promise<BuyResult> {
@@ -101,7 +101,10 @@ export function createFakeServices(options: FakeServiceOptions = {}) {
       appVersion: '1.0.0',
       backendUrl: 'https://backend.example',
       productId: 'vierfeld_full',
-      storePageUrls: { ios: 'https://store.example/ios', android: 'https://store.example/android' },
+      marketplaceUrls: {
+        ios: 'https://store.example/ios',
+        android: 'https://store.example/android',
+      },
       operator: {
         name: 'Operator name',
         address: 'Operator address',

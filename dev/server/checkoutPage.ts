@@ -6,7 +6,7 @@ import {
   SANDBOX_PRICE,
   type CheckoutOutcome,
   type CheckoutReply,
-} from './checkoutStore';
+} from './checkoutRepository';
 
 const STYLESHEET = readFileSync(path.join(__dirname, 'checkoutPage.css'), 'utf8');
 

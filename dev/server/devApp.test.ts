@@ -1,7 +1,7 @@
 import type { FastifyInstance } from 'fastify';
 
 import { createPackDirectory } from '../../server/test/packDirectory';
-import type { CheckoutOutcome, CheckoutReply } from './checkoutStore';
+import type { CheckoutOutcome, CheckoutReply } from './checkoutRepository';
 import { createDevApp } from './devApp';
 import { createMemoryOrderRepository } from './memoryOrderRepository';
 

@@ -2,13 +2,13 @@ import { fastifyCors } from '@fastify/cors';
 import type { FastifyInstance } from 'fastify';
 
 import { createApp, type AppOptions } from '../../server/src/app';
-import { createCheckoutStore } from './checkoutStore';
+import { createCheckoutRepository } from './checkoutRepository';
 import { registerSandboxRoutes } from './sandboxRoutes';
 import { createSandboxVerifier } from './sandboxVerifier';
 
 type DevAppOptions = Pick<AppOptions, 'repository' | 'packDirectory' | 'getCurrentTime'>;
 
-/** Returns the production routes with a sandbox in place of the stores, and CORS for the preview. */
+/** Returns the production routes with a sandbox in place of the marketplaces, and CORS for the preview. */
 export async function createDevApp(options: DevAppOptions): Promise<FastifyInstance> {
   const { getCurrentTime = () => new Date() } = options;
   const app = await createApp({
@@ -22,6 +22,8 @@ export async function createDevApp(options: DevAppOptions): Promise<FastifyInsta
     exposedHeaders: ['Accept-Ranges', 'Content-Range', 'ETag', 'Retry-After'],
     maxAge: 600,
   });
-  await app.register(registerSandboxRoutes, { checkoutStore: createCheckoutStore(getCurrentTime) });
+  await app.register(registerSandboxRoutes, {
+    checkoutRepository: createCheckoutRepository(getCurrentTime),
+  });
   return app;
 }

@@ -3,7 +3,7 @@ import * as z from 'zod/mini';
 
 import { parseInput } from '../../server/src/http/parseInput';
 import { renderCheckoutPage } from './checkoutPage';
-import { CHECKOUT_OUTCOMES, SANDBOX_PRICE, type CheckoutStore } from './checkoutStore';
+import { CHECKOUT_OUTCOMES, SANDBOX_PRICE, type CheckoutRepository } from './checkoutRepository';
 
 const RETURN_PROTOCOLS = ['exp:', 'vierfeld:', 'vierfeld-dev:'];
 
@@ -27,10 +27,10 @@ function parseReturnUrl(query: unknown): string | null {
 /** A Fastify plugin, so that the form parser applies to the sandbox routes only. */
 export async function registerSandboxRoutes(
   app: FastifyInstance,
-  { checkoutStore }: { checkoutStore: CheckoutStore },
+  { checkoutRepository }: { checkoutRepository: CheckoutRepository },
 ): Promise<void> {
   function sendPage(reply: FastifyReply, checkoutId: string): FastifyReply {
-    const { status } = checkoutStore.getCheckout(checkoutId);
+    const { status } = checkoutRepository.getCheckout(checkoutId);
     return reply.type('text/html; charset=utf-8').send(renderCheckoutPage(status));
   }
 
@@ -42,10 +42,10 @@ export async function registerSandboxRoutes(
 
   app.get('/sandbox/price', async () => ({ price: SANDBOX_PRICE }));
 
-  app.post('/sandbox/checkouts', async () => ({ checkoutId: checkoutStore.createCheckout() }));
+  app.post('/sandbox/checkouts', async () => ({ checkoutId: checkoutRepository.createCheckout() }));
 
   app.get<CheckoutRoute>('/sandbox/checkouts/:id', async (request) =>
-    checkoutStore.getCheckout(request.params.id),
+    checkoutRepository.getCheckout(request.params.id),
   );
 
   app.get<CheckoutRoute>('/sandbox/checkouts/:id/page', async (request, reply) =>
@@ -55,7 +55,7 @@ export async function registerSandboxRoutes(
   app.post<CheckoutRoute>('/sandbox/checkouts/:id/page', async (request, reply) => {
     const { outcome } = parseInput(formSchema, request.body);
     const returnUrl = parseReturnUrl(request.query);
-    checkoutStore.completeCheckout(request.params.id, outcome);
+    checkoutRepository.completeCheckout(request.params.id, outcome);
     return returnUrl ? reply.redirect(returnUrl, 303) : sendPage(reply, request.params.id);
   });
 }

@@ -1,7 +1,7 @@
 import { createHmac } from 'node:crypto';
 
 import { InvalidCredentialError, PaymentPendingError } from '../../server/src/errors';
-import type { StoreVerifier } from '../../server/src/stores/storeVerifier';
+import type { MarketplaceVerifier } from '../../server/src/marketplaces/marketplaceVerifier';
 
 const TOKEN_PREFIX = 'sandbox:';
 /** Constant, so that a token stays valid across restarts of the dev backend. */
@@ -13,7 +13,7 @@ export function createSandboxToken(orderId: string, capturedAt: Date): string {
   return `${payload}:${createHmac('sha256', SIGNING_KEY).update(payload).digest('base64url')}`;
 }
 
-export function createSandboxVerifier(getCurrentTime: () => Date): StoreVerifier {
+export function createSandboxVerifier(getCurrentTime: () => Date): MarketplaceVerifier {
   return {
     matchesToken: (token) => token.startsWith(TOKEN_PREFIX),
     async verifyToken(token) {
@@ -26,11 +26,11 @@ export function createSandboxVerifier(getCurrentTime: () => Date): StoreVerifier
         throw new PaymentPendingError();
       }
       return {
-        store: 'sandbox',
+        marketplace: 'sandbox',
         purchaseKey: orderId,
         token,
         orderId,
-        // Stands in for a paid purchase, so it does not expire like a store's test purchase.
+        // Stands in for a paid purchase, so it does not expire like a marketplace's test purchase.
         isSandbox: false,
         isRevoked: false,
         stateChangedAt: capturedAt,

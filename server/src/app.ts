@@ -11,7 +11,7 @@ import { registerPackRoutes } from './http/packRoutes';
 import { registerPurchaseRoutes } from './http/purchaseRoutes';
 import { createOrderService, type OrderServiceOptions } from './orders/orderService';
 import { createCatalogReader } from './packs/packCatalog';
-import type { NotificationVerifier } from './stores/storeVerifier';
+import type { NotificationVerifier } from './marketplaces/marketplaceVerifier';
 
 const MAX_BODY_BYTES = 64 * 1024;
 /** Leaves room for the longest accepted purchase token in `Authorization`. */

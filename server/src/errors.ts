@@ -22,7 +22,7 @@ export class InvalidCredentialError extends ApiError {
 
 export class PaymentPendingError extends ApiError {
   constructor() {
-    super(409, 'The store has not captured the payment yet');
+    super(409, 'The marketplace has not captured the payment yet');
   }
 }
 

@@ -2,8 +2,8 @@ import { readConfiguration } from './configuration';
 import { createPostgresOrderRepository } from './database/postgresOrderRepository';
 import { createOrderService } from './orders/orderService';
 import { runCommand } from './runCommand';
-import { createGooglePurchasesApi, createServiceAccountAuth } from './stores/googleClient';
-import { importVoidedPurchases } from './stores/googleVoidedPurchases';
+import { createGooglePurchasesApi, createServiceAccountAuth } from './marketplaces/googleClient';
+import { importVoidedPurchases } from './marketplaces/googleVoidedPurchases';
 
 async function importPlayRefunds(): Promise<void> {
   const { databaseUrl, google, restoreCodeSecret } = readConfiguration(process.env);

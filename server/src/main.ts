@@ -4,9 +4,9 @@ import { migrateDatabase } from './database/migrateDatabase';
 import { createPostgresOrderRepository } from './database/postgresOrderRepository';
 import { createCatalogReader } from './packs/packCatalog';
 import { runCommand } from './runCommand';
-import { createAppleVerifier } from './stores/appleVerifier';
-import { createGooglePurchasesApi, createServiceAccountAuth } from './stores/googleClient';
-import { createGoogleVerifier } from './stores/googleVerifier';
+import { createAppleVerifier } from './marketplaces/appleVerifier';
+import { createGooglePurchasesApi, createServiceAccountAuth } from './marketplaces/googleClient';
+import { createGoogleVerifier } from './marketplaces/googleVerifier';
 
 async function startServer(): Promise<void> {
   const configuration = readConfiguration(process.env);

@@ -9,7 +9,7 @@ import {
   DAY_MS,
   PURCHASE_TIME,
   signTransaction,
-} from './storeFixtures';
+} from './marketplaceFixtures';
 import { createTestBackend, type TestBackend } from './testBackend';
 
 let backend: TestBackend;

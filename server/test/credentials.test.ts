@@ -1,6 +1,6 @@
 import { deriveRestoreCode } from '../src/orders/credentials';
 
-const PURCHASE = { store: 'apple', purchaseKey: '1000' };
+const PURCHASE = { marketplace: 'apple', purchaseKey: '1000' };
 const EXPECTED_CODE = 'XYJXPJE6KGMFWK0G';
 
 test('the derivation is stable, because buyers keep their codes', () => {

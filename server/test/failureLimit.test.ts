@@ -1,5 +1,5 @@
 import { MAX_FAILURE_COUNT } from '../src/http/failureLimit';
-import { GOOGLE_TOKEN } from './storeFixtures';
+import { GOOGLE_TOKEN } from './marketplaceFixtures';
 import { createTestBackend, type TestBackend } from './testBackend';
 
 // Requests are injected, so these documentation addresses are never contacted.

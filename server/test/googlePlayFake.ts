@@ -1,14 +1,14 @@
 import { auth, type androidpublisher_v3 } from '@googleapis/androidpublisher';
 import Fastify, { type FastifyReply } from 'fastify';
 
-import { createGooglePurchasesApi } from '../src/stores/googleClient';
+import { createGooglePurchasesApi } from '../src/marketplaces/googleClient';
 import {
   APPLICATION_ID,
   GOOGLE_ORDER_ID,
   GOOGLE_TOKEN,
   PRODUCT_ID,
   PURCHASE_TIME,
-} from './storeFixtures';
+} from './marketplaceFixtures';
 
 const BASE_PATH = `/androidpublisher/v3/applications/${APPLICATION_ID}/purchases`;
 const TOKEN_PATH = `${BASE_PATH}/products/${PRODUCT_ID}/tokens`;

@@ -1,5 +1,5 @@
-import { convertGoogleError } from '../src/stores/googleClient';
-import { DAY_MS, GOOGLE_ORDER_ID, GOOGLE_TOKEN, PURCHASE_TIME } from './storeFixtures';
+import { convertGoogleError } from '../src/marketplaces/googleClient';
+import { DAY_MS, GOOGLE_ORDER_ID, GOOGLE_TOKEN, PURCHASE_TIME } from './marketplaceFixtures';
 import { createTestBackend, type TestBackend } from './testBackend';
 
 let backend: TestBackend;

@@ -8,7 +8,7 @@ const LATER = new Date('2027-01-01T00:00:00.001Z');
 function createOrder(): Order {
   return {
     purchaseKeyHash: randomUUID(),
-    store: 'apple',
+    marketplace: 'apple',
     orderId: randomUUID(),
     tokenHash: randomUUID(),
     restoreCodeHash: randomUUID(),

@@ -2,7 +2,7 @@ import { createHash } from 'node:crypto';
 
 import { packCatalogSchema } from '../../src/schemas/api';
 import { createFullPack } from '../../test/packFixture';
-import { GOOGLE_TOKEN } from './storeFixtures';
+import { GOOGLE_TOKEN } from './marketplaceFixtures';
 import { createTestBackend, type TestBackend } from './testBackend';
 
 let backend: TestBackend;
@@ -98,7 +98,7 @@ describe('GET /pack/full', () => {
     expect((await backend.downloadPack(restoreCode)).statusCode).toBe(200);
   });
 
-  test('accepts a verified token during a store outage', async () => {
+  test('accepts a verified token during a marketplace outage', async () => {
     await backend.verifyPurchase(GOOGLE_TOKEN);
     backend.googlePlay.failure = { status: 500, reason: 'backendError' };
 

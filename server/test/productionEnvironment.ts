@@ -2,7 +2,7 @@ import { generateKeyPairSync } from 'node:crypto';
 import path from 'node:path';
 
 import { createPackDirectory } from './packDirectory';
-import { APPLE_APP_ID, appleSigner, APPLICATION_ID, PRODUCT_ID } from './storeFixtures';
+import { APPLE_APP_ID, appleSigner, APPLICATION_ID, PRODUCT_ID } from './marketplaceFixtures';
 
 /** An X25519 key cannot sign, so a server that has one cannot contact Google. */
 function generateNonSigningKey(): string {

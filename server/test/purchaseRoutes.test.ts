@@ -1,4 +1,9 @@
-import { APPLE_ORDER_ID, GOOGLE_ORDER_ID, GOOGLE_TOKEN, signTransaction } from './storeFixtures';
+import {
+  APPLE_ORDER_ID,
+  GOOGLE_ORDER_ID,
+  GOOGLE_TOKEN,
+  signTransaction,
+} from './marketplaceFixtures';
 import { createTestBackend, type TestBackend } from './testBackend';
 
 let backend: TestBackend;
@@ -8,7 +13,7 @@ beforeEach(async () => {
 });
 afterEach(() => backend.close());
 
-test("verify replies with the store's order ID, not the client's", async () => {
+test("verify replies with the marketplace's order ID, not the client's", async () => {
   const response = await backend.postJson('/purchase/verify', {
     orderId: 'other',
     token: GOOGLE_TOKEN,

@@ -1,7 +1,7 @@
 import { normalizeRestoreCode } from '../../src/domain/purchase/restoreCode';
 import { purchaseReplySchema } from '../../src/schemas/api';
 import { startServerProcess, type ServerProcess } from './serverProcess';
-import { signTransaction } from './storeFixtures';
+import { signTransaction } from './marketplaceFixtures';
 import { createTestDatabase, type TestDatabase } from './testDatabase';
 
 let database: TestDatabase;

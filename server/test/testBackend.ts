@@ -1,9 +1,9 @@
 import { createMemoryOrderRepository } from '../../dev/server/memoryOrderRepository';
 import { createApp, type AppOptions } from '../src/app';
 import { createOrderService } from '../src/orders/orderService';
-import { createAppleVerifier } from '../src/stores/appleVerifier';
-import { createGoogleVerifier } from '../src/stores/googleVerifier';
-import { importVoidedPurchases } from '../src/stores/googleVoidedPurchases';
+import { createAppleVerifier } from '../src/marketplaces/appleVerifier';
+import { createGoogleVerifier } from '../src/marketplaces/googleVerifier';
+import { importVoidedPurchases } from '../src/marketplaces/googleVoidedPurchases';
 import { startGooglePlayFake } from './googlePlayFake';
 import { createPackDirectory } from './packDirectory';
 import {
@@ -12,7 +12,7 @@ import {
   APPLICATION_ID,
   PRODUCT_ID,
   PURCHASE_TIME,
-} from './storeFixtures';
+} from './marketplaceFixtures';
 
 export type TestBackend = Awaited<ReturnType<typeof createTestBackend>>;
 

@@ -6,7 +6,7 @@ export const buildConfigurationSchema = z.object({
   appVersion: textSchema,
   backendUrl: textSchema,
   productId: textSchema,
-  storePageUrls: z.object({ ios: textSchema, android: textSchema }),
+  marketplaceUrls: z.object({ ios: textSchema, android: textSchema }),
   /** Shown in the imprint and the privacy notice; `email` also receives question reports. */
   operator: z.object({ name: textSchema, address: textSchema, email: textSchema }),
 });

@@ -2,7 +2,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { normalizeOrderId, normalizeRestoreCode } from '../domain/purchase/restoreCode';
 import { isBackendError } from '../services/backendClient';
-import { BillingError, type StorePurchase } from '../services/billing';
+import { BillingError, type MarketplacePurchase } from '../services/billing';
 import type { Services } from '../services/services';
 import type { EntitlementStore } from './entitlementStore';
 
@@ -70,7 +70,7 @@ export function createPurchaseStore(
   /** A failure is harmless, because every launch of an unlocked app repeats the call. */
   const finishPurchase = (): Promise<void> => billing.finishPurchase().catch(() => undefined);
 
-  async function deliverPurchase({ orderId, token, state }: StorePurchase): Promise<void> {
+  async function deliverPurchase({ orderId, token, state }: MarketplacePurchase): Promise<void> {
     isListedByStore = true;
     if (state === 'pending') return setStatus('paymentPending');
     setStatus('verifying');

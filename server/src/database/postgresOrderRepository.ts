@@ -7,8 +7,8 @@ import type { Order, OrderRepository } from '../orders/orderRepository';
 const DATABASE_TIMEOUT_MS = 5000;
 
 const ORDER_COLUMNS = `
-  purchase_key_hash AS "purchaseKeyHash", store, order_id AS "orderId", token_hash AS "tokenHash",
-  restore_code_hash AS "restoreCodeHash", is_revoked AS "isRevoked",
+  purchase_key_hash AS "purchaseKeyHash", store AS marketplace, order_id AS "orderId",
+  token_hash AS "tokenHash", restore_code_hash AS "restoreCodeHash", is_revoked AS "isRevoked",
   state_changed_at AS "stateChangedAt", expires_at AS "expiresAt"`;
 
 /** Rows compare column by column, and true sorts after false, so a revocation wins a tie. */
@@ -62,7 +62,7 @@ export function createPostgresOrderRepository(databaseUrl: string): PostgresOrde
     async upsertOrder(order) {
       const [storedOrder] = await runQuery(UPSERT_ORDER, [
         order.purchaseKeyHash,
-        order.store,
+        order.marketplace,
         order.orderId,
         order.tokenHash,
         order.restoreCodeHash,

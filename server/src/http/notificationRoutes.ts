@@ -2,7 +2,7 @@ import type { FastifyInstance } from 'fastify';
 import * as z from 'zod/mini';
 
 import type { OrderService } from '../orders/orderService';
-import type { NotificationVerifier } from '../stores/storeVerifier';
+import type { NotificationVerifier } from '../marketplaces/marketplaceVerifier';
 import { parseInput } from './parseInput';
 
 const notificationBodySchema = z.object({ signedPayload: z.string().check(z.minLength(1)) });

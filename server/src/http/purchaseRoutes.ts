@@ -9,7 +9,7 @@ const MAX_TOKEN_LENGTH = 16 * 1024;
 const formFieldSchema = z.string().check(z.minLength(1), z.maxLength(256));
 
 const verifyBodySchema = z.object({
-  /** Not trusted: the reply carries the order ID that the store attests for `token`. */
+  /** Not trusted: the reply carries the order ID that the marketplace attests for `token`. */
   orderId: z.nullish(z.string().check(z.maxLength(256))),
   token: z.string().check(z.minLength(1), z.maxLength(MAX_TOKEN_LENGTH)),
 });

@@ -1,13 +1,13 @@
 export interface Order {
   purchaseKeyHash: string;
-  store: string;
+  marketplace: string;
   orderId: string;
-  /** Hash of the most recently verified token. Spares each download range a store call. */
+  /** Hash of the most recently verified token. Spares each download range a marketplace call. */
   tokenHash: string;
   restoreCodeHash: string;
   isRevoked: boolean;
   stateChangedAt: Date;
-  /** Null unless the purchase was made in a store's sandbox. */
+  /** Null unless the purchase was made in a marketplace's sandbox. */
   expiresAt: Date | null;
 }
 

@@ -1,7 +1,7 @@
 import { normalizeOrderId, normalizeRestoreCode } from '../../../src/domain/purchase/restoreCode';
 import type { PurchaseReply } from '../../../src/schemas/api';
 import { InvalidCredentialError, PaymentPendingError } from '../errors';
-import type { StoreVerifier, VerifiedPurchase } from '../stores/storeVerifier';
+import type { MarketplaceVerifier, VerifiedPurchase } from '../marketplaces/marketplaceVerifier';
 import {
   deriveOrderId,
   deriveRestoreCode,
@@ -16,13 +16,13 @@ const SANDBOX_VALIDITY_MS = 14 * 24 * 60 * 60 * 1000;
 
 export interface OrderServiceOptions {
   repository: OrderRepository;
-  verifiers: StoreVerifier[];
+  verifiers: MarketplaceVerifier[];
   restoreCodeSecret: string;
   getCurrentTime?: () => Date;
 }
 
 export interface OrderService {
-  /** Stores a grant or a revocation that the store has attested. Idempotent. */
+  /** Stores a grant or a revocation that the marketplace has attested. Idempotent. */
   recordPurchase(purchase: VerifiedPurchase): Promise<Order>;
   verifyPurchase(token: string): Promise<PurchaseReply>;
   restorePurchase(orderId: string, restoreCode: string): Promise<PurchaseReply>;
@@ -44,10 +44,10 @@ export function createOrderService(options: OrderServiceOptions): OrderService {
   }
 
   function recordPurchase(purchase: VerifiedPurchase): Promise<Order> {
-    const { store, isRevoked, isSandbox, stateChangedAt } = purchase;
+    const { marketplace, isRevoked, isSandbox, stateChangedAt } = purchase;
     return repository.upsertOrder({
       purchaseKeyHash: hashPurchaseKey(purchase),
-      store,
+      marketplace,
       orderId: purchase.orderId ?? deriveOrderId(restoreCodeSecret, purchase),
       tokenHash: hashCredential(purchase.token),
       restoreCodeHash: hashCredential(deriveRestoreCode(restoreCodeSecret, purchase)),
@@ -60,11 +60,11 @@ export function createOrderService(options: OrderServiceOptions): OrderService {
   async function verifyPurchase(token: string): Promise<PurchaseReply> {
     const verifier = verifiers.find((candidate) => candidate.matchesToken(token));
     if (!verifier) {
-      throw new InvalidCredentialError('token does not have the form of a store token');
+      throw new InvalidCredentialError('token does not have the form of a marketplace token');
     }
     const purchase = await verifier.verifyToken(token);
     const order = await recordPurchase(purchase);
-    // Acknowledged only once the order is stored: the store refunds an unacknowledged purchase.
+    // Acknowledged only once the order is stored: the marketplace refunds an unacknowledged purchase.
     if (isOrderActive(order)) {
       await purchase.acknowledgeDelivery?.();
     }

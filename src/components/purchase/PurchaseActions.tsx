@@ -13,10 +13,10 @@ import { COMPACT_FONT_SCALE, Text } from '../ui/Text';
 /** The price and the main button of the offer, in each of its states. */
 export function PurchaseActions(): ReactNode {
   const { t } = useTranslation();
-  const { storePageUrls } = useServices().configuration;
+  const { marketplaceUrls } = useServices().configuration;
   const { purchase } = useStores();
   const { offer, status } = useStore(purchase);
-  const storePageUrl = Platform.OS === 'ios' ? storePageUrls.ios : storePageUrls.android;
+  const marketplaceUrl = Platform.OS === 'ios' ? marketplaceUrls.ios : marketplaceUrls.android;
 
   if (status === 'verifying')
     return <Button label={t('unlock.verifying')} isBusy onPress={purchase.buyFullVersion} />;
@@ -40,7 +40,7 @@ export function PurchaseActions(): ReactNode {
         <Button
           icon="open-outline"
           label={t('unlock.openStorePage')}
-          onPress={() => openBrowserAsync(storePageUrl)}
+          onPress={() => openBrowserAsync(marketplaceUrl)}
         />
       );
     case 'ready':

@@ -17,14 +17,14 @@ export type CheckoutReply =
 type Checkout =
   { state: 'open' | 'cancelled' } | { state: 'ordered'; orderId: string; capturedAt: Date };
 
-export interface CheckoutStore {
+export interface CheckoutRepository {
   createCheckout(): string;
   getCheckout(checkoutId: string): CheckoutReply;
   /** The first outcome is final, so a resubmitted form changes nothing. */
   completeCheckout(checkoutId: string, outcome: CheckoutOutcome): void;
 }
 
-export function createCheckoutStore(getCurrentTime: () => Date): CheckoutStore {
+export function createCheckoutRepository(getCurrentTime: () => Date): CheckoutRepository {
   const checkouts = new Map<string, Checkout>();
 
   function createCheckout(): string {

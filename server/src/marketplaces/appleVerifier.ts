@@ -8,7 +8,11 @@ import {
 } from '@apple/app-store-server-library';
 
 import { InvalidCredentialError } from '../errors';
-import type { NotificationVerifier, StoreVerifier, VerifiedPurchase } from './storeVerifier';
+import type {
+  NotificationVerifier,
+  MarketplaceVerifier,
+  VerifiedPurchase,
+} from './marketplaceVerifier';
 
 /** A compact JWS. Its header is a JSON object, whose Base64 form starts with `eyJ`. */
 export const JWS_PATTERN = /^eyJ[\w-]+\.[\w-]+\.[\w-]*$/;
@@ -34,7 +38,7 @@ export interface AppleVerifierOptions {
 
 export function createAppleVerifier(
   options: AppleVerifierOptions,
-): StoreVerifier & NotificationVerifier {
+): MarketplaceVerifier & NotificationVerifier {
   const { rootCertificates, bundleId, appAppleId, productId } = options;
 
   function createVerifier(
@@ -87,8 +91,8 @@ export function createAppleVerifier(
     }
     const isSandbox = transaction.environment === Environment.SANDBOX;
     return {
-      // A separate store name keeps a free purchase from merging into a paid order of the same ID.
-      store: isSandbox ? 'apple-sandbox' : 'apple',
+      // A separate marketplace name keeps a free purchase from merging into a paid order of the same ID.
+      marketplace: isSandbox ? 'apple-sandbox' : 'apple',
       purchaseKey: originalTransactionId,
       token,
       orderId: originalTransactionId,

@@ -6,7 +6,7 @@ import type {
   StoreBillingModule,
 } from '../../modules/store-billing/types';
 import type { BackendClient } from './backendClient';
-import { BillingError, type Billing, type BuyResult, type StorePurchase } from './billing';
+import { BillingError, type Billing, type BuyResult, type MarketplacePurchase } from './billing';
 
 /** Device, account, storefront and configuration errors. Any other error is worth a retry. */
 const UNAVAILABLE_ERROR_CODES = new Set([
@@ -33,7 +33,7 @@ function throwBillingError(error: unknown): never {
 }
 
 /** Prefers a captured purchase to a pending one, and ignores every other state. */
-function findPurchase(purchases: NativePurchase[], productId: string): StorePurchase | null {
+function findPurchase(purchases: NativePurchase[], productId: string): MarketplacePurchase | null {
   const candidates = purchases.filter((purchase) => purchase.productIds.includes(productId));
   for (const state of ['purchased', 'pending'] as const) {
     const purchase = candidates.find((candidate) => candidate.state === state);
@@ -47,7 +47,7 @@ function mapPurchaseResult(result: NativePurchaseResult, productId: string): Buy
   if (result.outcome === 'pending') return { status: 'pending' };
   const purchase = result.outcome === 'success' ? findPurchase(result.purchases, productId) : null;
   if (!purchase) {
-    throw new BillingError('network', `The store returned no valid purchase of ${productId}`);
+    throw new BillingError('network', `The marketplace returned no valid purchase of ${productId}`);
   }
   return purchase.state === 'pending' ? { status: 'pending' } : { status: 'purchased', purchase };
 }
@@ -60,7 +60,7 @@ function mapPurchaseError(error: unknown): BuyResult {
 }
 
 /** Billing through StoreKit or Google Play. `nativeModule` is null where it is not linked. */
-export function createStoreBilling(
+export function createMarketplaceBilling(
   nativeModule: StoreBillingModule | null,
   productId: string,
   backendClient: BackendClient,

@@ -3,8 +3,8 @@ import {
   type GooglePurchasesApi,
   type VoidedPurchasePage,
 } from './googleClient';
-import { GOOGLE_STORE } from './googleVerifier';
-import type { VerifiedPurchase } from './storeVerifier';
+import { GOOGLE_MARKETPLACE } from './googleVerifier';
+import type { VerifiedPurchase } from './marketplaceVerifier';
 
 const PAGE_TIMEOUT_MS = 30_000;
 
@@ -33,7 +33,7 @@ export async function importVoidedPurchases(
     for (const { purchaseToken, orderId, voidedTimeMillis } of page.voidedPurchases ?? []) {
       if (purchaseToken) {
         await recordPurchase({
-          store: GOOGLE_STORE,
+          marketplace: GOOGLE_MARKETPLACE,
           purchaseKey: purchaseToken,
           token: purchaseToken,
           orderId: orderId || null,

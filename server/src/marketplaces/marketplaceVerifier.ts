@@ -1,7 +1,7 @@
-/** A purchase of this app's product, as the store attests it. */
+/** A purchase of this app's product, as the marketplace attests it. */
 export interface VerifiedPurchase {
-  store: string;
-  /** The store's stable identifier: Apple's `originalTransactionId` or Play's purchase token. */
+  marketplace: string;
+  /** The marketplace's stable identifier: Apple's `originalTransactionId` or Play's purchase token. */
   purchaseKey: string;
   token: string;
   /** Null if Google Play omits it. */
@@ -9,14 +9,14 @@ export interface VerifiedPurchase {
   /** True for a free test purchase, which is honoured for a limited time. */
   isSandbox: boolean;
   isRevoked: boolean;
-  /** When the store granted or revoked the purchase. Orders events that arrive out of sequence. */
+  /** When the marketplace granted or revoked the purchase. Orders events that arrive out of sequence. */
   stateChangedAt: Date;
-  /** Confirms delivery. Present only while the store waits for that confirmation. */
+  /** Confirms delivery. Present only while the marketplace waits for that confirmation. */
   acknowledgeDelivery?: () => Promise<void>;
 }
 
-export interface StoreVerifier {
-  /** Returns whether `token` has the form of this store's tokens. */
+export interface MarketplaceVerifier {
+  /** Returns whether `token` has the form of this marketplace's tokens. */
   matchesToken(token: string): boolean;
   /** Rejects with `InvalidCredentialError`, `PaymentPendingError` or `UnavailableError`. */
   verifyToken(token: string): Promise<VerifiedPurchase>;

@@ -1,9 +1,9 @@
 import { InvalidCredentialError, PaymentPendingError, UnavailableError } from '../errors';
 import { JWS_PATTERN } from './appleVerifier';
 import { convertGoogleError, type GooglePurchase, type GooglePurchasesApi } from './googleClient';
-import type { StoreVerifier } from './storeVerifier';
+import type { MarketplaceVerifier } from './marketplaceVerifier';
 
-export const GOOGLE_STORE = 'google';
+export const GOOGLE_MARKETPLACE = 'google';
 
 /** The token becomes a URL path segment; the minimum length also excludes `.` and `..`. */
 const TOKEN_PATTERN = /^[\w.-]{20,4096}$/;
@@ -17,7 +17,7 @@ export interface GoogleVerifierOptions {
   productId: string;
 }
 
-export function createGoogleVerifier(options: GoogleVerifierOptions): StoreVerifier {
+export function createGoogleVerifier(options: GoogleVerifierOptions): MarketplaceVerifier {
   const { purchasesApi, packageName, productId } = options;
 
   async function fetchPurchase(token: string): Promise<GooglePurchase> {
@@ -58,7 +58,7 @@ export function createGoogleVerifier(options: GoogleVerifierOptions): StoreVerif
       }
       const isAcknowledged = purchase.acknowledgementState === ACKNOWLEDGED;
       return {
-        store: GOOGLE_STORE,
+        marketplace: GOOGLE_MARKETPLACE,
         purchaseKey: token,
         token,
         orderId: purchase.orderId || null,

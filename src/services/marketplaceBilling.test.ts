@@ -1,6 +1,6 @@
 import type { NativePurchase, StoreBillingModule } from '../../modules/store-billing/types';
 import { BillingError } from './billing';
-import { createStoreBilling } from './storeBilling';
+import { createMarketplaceBilling } from './marketplaceBilling';
 
 const PRODUCT_ID = 'full_version';
 const storePurchase = { orderId: 'ORDER-1', token: 'token-1', state: 'purchased' } as const;
@@ -28,7 +28,7 @@ function createBilling(overrides: Partial<StoreBillingModule> = {}) {
     addListener: jest.fn(),
     ...overrides,
   };
-  return createStoreBilling(nativeModule, PRODUCT_ID, backendClient);
+  return createMarketplaceBilling(nativeModule, PRODUCT_ID, backendClient);
 }
 
 function mockRejection(code?: string) {
@@ -178,7 +178,7 @@ test('addPurchaseListener subscribes to the native event until it is unsubscribe
 });
 
 describe('without the native module', () => {
-  const billing = createStoreBilling(null, PRODUCT_ID, backendClient);
+  const billing = createMarketplaceBilling(null, PRODUCT_ID, backendClient);
 
   test.each(['getPrice', 'buy', 'syncPurchases', 'finishPurchase'] as const)(
     '%s rejects with reason unavailable',
