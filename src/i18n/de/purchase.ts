@@ -74,6 +74,14 @@ export const purchaseTexts = {
       },
     },
   },
+  missingContent: {
+    locked: { title: 'Mehr in der Vollversion', action: 'Vollversion freischalten' },
+    downloadNeeded: { title: 'Deine Vollversion ist noch nicht geladen', action: 'Inhalte laden' },
+    updateNeeded: {
+      title: 'Neue Inhalte für deine Vollversion',
+      action: 'Kostenloses Update laden',
+    },
+  },
   download: {
     start: 'Fragen laden',
     running: 'Fragen werden geladen',

@@ -77,6 +77,14 @@ export const purchaseTexts: typeof germanTexts = {
       },
     },
   },
+  missingContent: {
+    locked: { title: 'More in the full version', action: 'Unlock the full version' },
+    downloadNeeded: {
+      title: 'Your full version is not downloaded yet',
+      action: 'Download the content',
+    },
+    updateNeeded: { title: 'New content for your full version', action: 'Get the free update' },
+  },
   download: {
     start: 'Download questions',
     running: 'Downloading questions',

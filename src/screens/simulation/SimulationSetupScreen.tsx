@@ -12,8 +12,10 @@ import { Screen } from '../../components/ui/Screen';
 import { TabHeader } from '../../components/ui/ScreenHeader';
 import { ScrollArea } from '../../components/ui/ScrollArea';
 import { Section } from '../../components/ui/Section';
+import { isSimulationAvailable } from '../../domain/purchase/contentAccess';
 import type { FreeSimulationOptions } from '../../domain/simulation/simulationDraw';
-import { useCatalog, useProgress } from '../../hooks/useStores';
+import { useContentAccess } from '../../hooks/useContentAccess';
+import { useProgress } from '../../hooks/useStores';
 import type { SimulationKind } from '../../schemas/progress';
 import { FIELDS } from '../../schemas/question';
 
@@ -27,11 +29,11 @@ const RECENT_ENTRY_COUNT = 3;
 
 export function SimulationSetupScreen(): ReactNode {
   const { t } = useTranslation();
-  const hasFullPack = useCatalog().tier === 'FULL';
+  const access = useContentAccess();
   const history = useProgress((progress) => progress.history);
   const [chosenKind, setChosenKind] = useState<SimulationKind>('STANDARD');
   const [freeOptions, setFreeOptions] = useState(DEFAULT_FREE_OPTIONS);
-  const kind = hasFullPack ? chosenKind : 'SHORT';
+  const kind = isSimulationAvailable(chosenKind, access) ? chosenKind : 'SHORT';
 
   const footer = (
     <>
@@ -52,7 +54,7 @@ export function SimulationSetupScreen(): ReactNode {
             key={cardKind}
             kind={cardKind}
             isSelected={cardKind === kind}
-            isLocked={!hasFullPack && cardKind !== 'SHORT'}
+            isLocked={!isSimulationAvailable(cardKind, access)}
             onSelect={() => setChosenKind(cardKind)}
           />
         ))}
