@@ -5,6 +5,7 @@ import type { ExpoConfig } from 'expo/config';
 
 import { BLOCKED_ANDROID_PERMISSIONS } from './config/androidPermissions';
 import { APPLICATION_ID, readBuildConfiguration } from './config/buildConfiguration';
+import { BUILD_PROPERTIES } from './config/buildProperties';
 import { LAUNCH_BACKGROUND_COLOR, NOTIFICATION_COLOR } from './config/colors';
 import { PRIVACY_MANIFEST } from './config/privacyManifest';
 
@@ -41,6 +42,8 @@ export default function createAppConfig(): ExpoConfig {
       },
     },
     plugins: [
+      ['expo-build-properties', BUILD_PROPERTIES],
+      './config/plugins/withSingleTopActivity.ts',
       ['./config/plugins/withAsyncStorageSize.ts', { sizeInMegabytes: 200 }],
       [
         './config/plugins/withHttpsOnly.ts',

@@ -52,6 +52,23 @@ describe('release build', () => {
     });
   });
 
+  test('launches the Android activity as singleTop', () => {
+    expect(application.activity[0].$['android:launchMode']).toBe('singleTop');
+  });
+
+  test.each([
+    'android.enableMinifyInReleaseBuilds',
+    'android.enableShrinkResourcesInReleaseBuilds',
+  ])('sets %s', (key) => {
+    expect(android.gradleProperties).toContainEqual({ type: 'property', key, value: 'true' });
+  });
+
+  test('has an iOS scene manifest', () => {
+    expect(ios.infoPlist.UIApplicationSceneManifest).toHaveProperty(
+      'UISceneConfigurations.UIWindowSceneSessionRoleApplication',
+    );
+  });
+
   test('has no iOS entitlement', () => {
     expect(ios.entitlements).toEqual({});
   });
