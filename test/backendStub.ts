@@ -25,6 +25,8 @@ const STUB_PURCHASE: VerifiedPurchase = {
 export const STUB_RESTORE_CODE = formatCode(deriveRestoreCode(RESTORE_CODE_SECRET, STUB_PURCHASE));
 
 const stubVerifier: MarketplaceVerifier = {
+  marketplaces: [STUB_PURCHASE.marketplace],
+  usesApiQuota: false,
   matchesToken: (token) => token === STUB_PURCHASE_TOKEN,
   verifyToken: () => Promise.resolve(STUB_PURCHASE),
 };

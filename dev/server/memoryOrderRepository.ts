@@ -4,7 +4,9 @@ function mergeOrders(stored: Order, incoming: Order): Order {
   const timeDifference = incoming.stateChangedAt.getTime() - stored.stateChangedAt.getTime();
   const isNewerState =
     timeDifference > 0 || (timeDifference === 0 && incoming.isRevoked && !stored.isRevoked);
-  const { isRevoked, stateChangedAt, expiresAt } = isNewerState ? incoming : stored;
+  const { isRevoked, stateChangedAt } = isNewerState ? incoming : stored;
+  const expiresLater = (incoming.expiresAt?.getTime() ?? 0) > (stored.expiresAt?.getTime() ?? 0);
+  const { expiresAt } = expiresLater ? incoming : stored;
   return { ...incoming, orderId: stored.orderId, isRevoked, stateChangedAt, expiresAt };
 }
 

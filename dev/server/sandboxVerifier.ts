@@ -3,6 +3,7 @@ import { createHmac } from 'node:crypto';
 import { InvalidCredentialError, PaymentPendingError } from '../../server/src/errors';
 import type { MarketplaceVerifier } from '../../server/src/marketplaces/marketplaceVerifier';
 
+const SANDBOX_MARKETPLACE = 'sandbox';
 const TOKEN_PREFIX = 'sandbox:';
 /** Constant, so that a token stays valid across restarts of the dev backend. */
 const SIGNING_KEY = 'vierfeld-sandbox-signing-key';
@@ -15,6 +16,8 @@ export function createSandboxToken(orderId: string, capturedAt: Date): string {
 
 export function createSandboxVerifier(getCurrentTime: () => Date): MarketplaceVerifier {
   return {
+    marketplaces: [SANDBOX_MARKETPLACE],
+    usesApiQuota: false,
     matchesToken: (token) => token.startsWith(TOKEN_PREFIX),
     async verifyToken(token) {
       const [, orderId = '', timestamp] = token.split(':');
@@ -26,7 +29,7 @@ export function createSandboxVerifier(getCurrentTime: () => Date): MarketplaceVe
         throw new PaymentPendingError();
       }
       return {
-        marketplace: 'sandbox',
+        marketplace: SANDBOX_MARKETPLACE,
         purchaseKey: orderId,
         token,
         orderId,

@@ -4,7 +4,9 @@ import { fastifyRateLimit } from '@fastify/rate-limit';
 import { fastifyStatic } from '@fastify/static';
 import Fastify, { type FastifyInstance } from 'fastify';
 
+import type { PackCatalog } from '../../src/schemas/api';
 import { handleError, handleNotFound } from './http/errorHandlers';
+import { createFailureLimitFactory } from './http/failureLimit';
 import { createLoggerOptions, type LogOptions } from './http/logging';
 import { registerNotificationRoutes } from './http/notificationRoutes';
 import { registerPackRoutes } from './http/packRoutes';
@@ -28,7 +30,6 @@ export interface AppOptions extends OrderServiceOptions {
 
 export async function createApp(options: AppOptions): Promise<FastifyInstance> {
   const packDirectory = path.resolve(options.packDirectory);
-  const readCatalog = createCatalogReader(packDirectory);
   const orderService = createOrderService(options);
 
   const app = Fastify({
@@ -46,13 +47,22 @@ export async function createApp(options: AppOptions): Promise<FastifyInstance> {
   await app.register(fastifyRateLimit, { global: false });
   await app.register(fastifyStatic, { root: packDirectory, serve: false, cacheControl: false });
 
-  registerPurchaseRoutes(app, orderService);
-  registerPackRoutes(app, orderService, readCatalog);
+  const getFailureLimit = createFailureLimitFactory(app);
+  const readCatalog = createCatalogReader(packDirectory, (message) => app.log.error(message));
+
+  /** The app offers Buy only after this reply, so it fails while no purchase can be delivered. */
+  async function readDeliverableCatalog(): Promise<PackCatalog> {
+    await options.repository.checkConnection();
+    return readCatalog();
+  }
+
+  registerPurchaseRoutes(app, orderService, getFailureLimit);
+  registerPackRoutes(app, orderService, getFailureLimit, readDeliverableCatalog);
   if (options.appleNotificationVerifier) {
     registerNotificationRoutes(app, orderService, options.appleNotificationVerifier);
   }
   app.get('/health', async () => {
-    await Promise.all([options.repository.checkConnection(), readCatalog()]);
+    await readDeliverableCatalog();
     return { status: 'ok' };
   });
   return app;

@@ -2,8 +2,8 @@
 export class ApiError extends Error {
   readonly statusCode: number;
 
-  constructor(statusCode: number, message: string) {
-    super(message);
+  constructor(statusCode: number, message: string, options?: ErrorOptions) {
+    super(message, options);
     this.statusCode = statusCode;
   }
 }
@@ -15,8 +15,8 @@ export class InvalidInputError extends ApiError {
 }
 
 export class InvalidCredentialError extends ApiError {
-  constructor(message: string) {
-    super(403, message);
+  constructor(message: string, options?: ErrorOptions) {
+    super(403, message, options);
   }
 }
 
@@ -26,9 +26,18 @@ export class PaymentPendingError extends ApiError {
   }
 }
 
+export class RateLimitError extends ApiError {
+  readonly headers: Record<string, string>;
+
+  constructor(retryAfterSec: number) {
+    super(429, 'Too many invalid credentials');
+    this.headers = { 'retry-after': String(retryAfterSec) };
+  }
+}
+
 export class UnavailableError extends ApiError {
-  constructor(message: string) {
-    super(503, message);
+  constructor(message: string, options?: ErrorOptions) {
+    super(503, message, options);
   }
 }
 

@@ -2,6 +2,7 @@ import { createApp } from './app';
 import { readConfiguration } from './configuration';
 import { migrateDatabase } from './database/migrateDatabase';
 import { createPostgresOrderRepository } from './database/postgresOrderRepository';
+import { shutDownServer } from './http/shutdown';
 import { createCatalogReader } from './packs/packCatalog';
 import { runCommand } from './runCommand';
 import { createAppleVerifier } from './marketplaces/appleVerifier';
@@ -12,8 +13,8 @@ async function startServer(): Promise<void> {
   const configuration = readConfiguration(process.env);
   const { apple, google, productId, databaseUrl, packDirectory } = configuration;
 
-  // Missing or invalid packs stop the start.
-  const readCatalog = createCatalogReader(packDirectory);
+  // The server starts only with a valid pack of each tier.
+  const readCatalog = createCatalogReader(packDirectory, console.error);
   await readCatalog();
   await migrateDatabase(databaseUrl);
 
@@ -37,7 +38,7 @@ async function startServer(): Promise<void> {
   app.addHook('onClose', () => repository.close());
 
   for (const signal of ['SIGINT', 'SIGTERM']) {
-    process.once(signal, () => runCommand(() => app.close()));
+    process.once(signal, () => runCommand(() => shutDownServer(app)));
   }
   await app.listen({ host: configuration.host, port: configuration.port });
 }

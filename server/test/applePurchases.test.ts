@@ -83,15 +83,50 @@ test('an earlier token of the same order still authorizes a download', async () 
   expect((await backend.downloadPack(earlierToken)).statusCode).toBe(200);
 });
 
-test.each([
-  { ageMs: 14 * DAY_MS - 1, fullUnlocked: true },
-  { ageMs: 14 * DAY_MS, fullUnlocked: false },
-])('a sandbox purchase aged $ageMs ms has fullUnlocked $fullUnlocked', async (testCase) => {
-  backend.clock.time = PURCHASE_TIME + testCase.ageMs;
+describe('a sandbox purchase', () => {
+  const token = signTransaction({ environment: 'Sandbox' });
+  let restoreCode: string;
 
-  const response = await backend.verifyPurchase(signTransaction({ environment: 'Sandbox' }));
+  async function isCodeValid() {
+    return (await backend.restorePurchase(APPLE_ORDER_ID, restoreCode)).json().fullUnlocked;
+  }
 
-  expect(response.json()).toMatchObject({ fullUnlocked: testCase.fullUnlocked });
+  beforeEach(async () => {
+    restoreCode = await backend.getRestoreCode(token);
+  });
+
+  test('unlocks the device that presents it a year later', async () => {
+    backend.clock.time += 365 * DAY_MS;
+
+    expect((await backend.verifyPurchase(token)).json()).toMatchObject({ fullUnlocked: true });
+  });
+
+  test('authorizes a download a year later', async () => {
+    backend.clock.time += 365 * DAY_MS;
+
+    expect((await backend.downloadPack(token)).statusCode).toBe(200);
+  });
+
+  test.each([
+    { elapsedMs: 14 * DAY_MS - 1, expected: true },
+    { elapsedMs: 14 * DAY_MS, expected: false },
+  ])('restores $elapsedMs ms after the last verification: $expected', async (testCase) => {
+    backend.clock.time += 30 * DAY_MS;
+    await backend.verifyPurchase(token);
+
+    backend.clock.time += testCase.elapsedMs;
+
+    expect(await isCodeValid()).toBe(testCase.expected);
+  });
+
+  test('is not extended by a restore with its code', async () => {
+    backend.clock.time += 13 * DAY_MS;
+    await backend.restorePurchase(APPLE_ORDER_ID, restoreCode);
+
+    backend.clock.time += DAY_MS;
+
+    expect(await isCodeValid()).toBe(false);
+  });
 });
 
 test('a paid purchase does not expire', async () => {

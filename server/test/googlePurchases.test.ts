@@ -71,11 +71,21 @@ describe('verification', () => {
     expect(response.json()).toMatchObject({ fullUnlocked: false });
   });
 
-  test('a test purchase expires after 14 days', async () => {
+  test('a test purchase unlocks a year later', async () => {
     backend.googlePlay.purchase.purchaseType = 0;
-    backend.clock.time = PURCHASE_TIME + 14 * DAY_MS;
+    backend.clock.time += 365 * DAY_MS;
 
     const response = await backend.verifyPurchase(GOOGLE_TOKEN);
+
+    expect(response.json()).toMatchObject({ fullUnlocked: true });
+  });
+
+  test('the restore code of a test purchase lapses after 14 days', async () => {
+    backend.googlePlay.purchase.purchaseType = 0;
+    const restoreCode = await backend.getRestoreCode(GOOGLE_TOKEN);
+    backend.clock.time += 14 * DAY_MS;
+
+    const response = await backend.restorePurchase(GOOGLE_ORDER_ID, restoreCode);
 
     expect(response.json()).toMatchObject({ fullUnlocked: false });
   });

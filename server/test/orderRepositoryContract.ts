@@ -72,6 +72,7 @@ export function testOrderRepositoryContract(getRepository: () => OrderRepository
       superseded: { isRevoked: true },
       expected: { stateChangedAt: LATER, expiresAt: LATER },
     },
+    { name: 'a later expiry', superseded: { expiresAt: EARLIER }, expected: { expiresAt: LATER } },
   ])('$name', ({ superseded, expected }) => {
     test('wins when it arrives last', async () => {
       await repository.upsertOrder({ ...order, ...superseded });

@@ -1,7 +1,10 @@
 import { createHash } from 'node:crypto';
+import fs from 'node:fs/promises';
+import path from 'node:path';
 
 import { packCatalogSchema } from '../../src/schemas/api';
 import { createFullPack } from '../../test/packFixture';
+import { UnavailableError } from '../src/errors';
 import { GOOGLE_TOKEN } from './marketplaceFixtures';
 import { createTestBackend, type TestBackend } from './testBackend';
 
@@ -10,7 +13,10 @@ let backend: TestBackend;
 beforeEach(async () => {
   backend = await createTestBackend();
 });
-afterEach(() => backend.close());
+afterEach(async () => {
+  jest.restoreAllMocks();
+  await backend.close();
+});
 
 const RANGE_BYTES = 64 * 1024;
 
@@ -44,8 +50,55 @@ describe('GET /pack/free/meta', () => {
   test.each([
     ['is truncated', '{'],
     ['holds another version', JSON.stringify(createFullPack(1))],
-  ])('gets 503 if the latest file %s', async (_description, content) => {
+  ])('keeps the previous version if the latest file %s', async (_description, content) => {
     backend.packDirectory.writeFile('full-2.json', content);
+
+    expect((await fetchCatalog()).full.version).toBe(1);
+  });
+
+  test('keeps the previous version if the latest file cannot be read', async () => {
+    await fs.mkdir(path.join(backend.packDirectory.path, 'full-2.json'));
+
+    expect((await fetchCatalog()).full.version).toBe(1);
+  });
+
+  test('announces an invalid file once it is repaired', async () => {
+    backend.packDirectory.writeFile('full-2.json', '{');
+    await fetchCatalog();
+
+    backend.packDirectory.publishVersion(2);
+
+    expect((await fetchCatalog()).full.version).toBe(2);
+  });
+
+  test('logs an invalid file once', async () => {
+    backend.packDirectory.writeFile('full-2.json', '{');
+
+    await fetchCatalog();
+    await fetchCatalog();
+
+    expect(backend.logLines.filter((line) => line.includes('full-2.json'))).toHaveLength(1);
+  });
+
+  test('reads each pack once for 100 concurrent requests', async () => {
+    const readFile = jest.spyOn(fs, 'readFile');
+
+    await Promise.all(Array.from({ length: 100 }, fetchCatalog));
+
+    expect(readFile).toHaveBeenCalledTimes(2);
+  });
+
+  test('reads a file again after a failed read', async () => {
+    jest.spyOn(fs, 'readFile').mockRejectedValueOnce(new Error('EMFILE'));
+    await backend.app.inject('/pack/free/meta');
+
+    expect((await fetchCatalog()).free.version).toBe(1);
+  });
+
+  test('gets 503 during a database outage, so that the app sells nothing', async () => {
+    jest
+      .spyOn(backend.repository, 'checkConnection')
+      .mockRejectedValue(new UnavailableError('Database query failed'));
 
     expect((await backend.app.inject('/pack/free/meta')).statusCode).toBe(503);
   });

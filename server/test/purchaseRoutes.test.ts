@@ -1,3 +1,5 @@
+import { createDevApp } from '../../dev/server/devApp';
+import { createSandboxToken } from '../../dev/server/sandboxVerifier';
 import {
   APPLE_ORDER_ID,
   GOOGLE_ORDER_ID,
@@ -26,7 +28,7 @@ test('restore ignores letter case and spacing, and replies with the canonical va
   const restoreCode = await backend.getRestoreCode(GOOGLE_TOKEN);
 
   const response = await backend.restorePurchase(
-    ` ${GOOGLE_ORDER_ID.toLowerCase()} `,
+    ` ${GOOGLE_ORDER_ID.toLowerCase().replaceAll('-', ' – ')} `,
     restoreCode.toLowerCase().replaceAll('-', ' '),
   );
 
@@ -46,6 +48,32 @@ test('restore with the code of another order gets 403', async () => {
   const otherCode = await backend.getRestoreCode(GOOGLE_TOKEN);
 
   expect((await backend.restorePurchase(APPLE_ORDER_ID, otherCode)).statusCode).toBe(403);
+});
+
+describe('an order of the dev checkout in the same database', () => {
+  const orderId = 'SBX-11111-22222';
+  const token = createSandboxToken(orderId, new Date(0));
+  let restoreCode: string;
+
+  beforeEach(async () => {
+    const { repository, packDirectory } = backend;
+    const devApp = await createDevApp({ repository, packDirectory: packDirectory.path });
+    const request = { method: 'POST', url: '/purchase/verify', payload: { token } } as const;
+    restoreCode = (await devApp.inject(request)).json().restoreCode;
+    await devApp.close();
+  });
+
+  test('does not restore', async () => {
+    expect((await backend.restorePurchase(orderId, restoreCode)).statusCode).toBe(403);
+  });
+
+  test('does not download with its restore code', async () => {
+    expect((await backend.downloadPack(restoreCode)).statusCode).toBe(403);
+  });
+
+  test('does not download with its token', async () => {
+    expect((await backend.downloadPack(token)).statusCode).toBe(403);
+  });
 });
 
 test.each([

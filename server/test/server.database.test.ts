@@ -1,3 +1,7 @@
+import { once } from 'node:events';
+import { Agent, request } from 'node:http';
+import { setTimeout as delay } from 'node:timers/promises';
+
 import { normalizeRestoreCode } from '../../src/domain/purchase/restoreCode';
 import { purchaseReplySchema } from '../../src/schemas/api';
 import { startServerProcess, type ServerProcess } from './serverProcess';
@@ -78,11 +82,54 @@ test('the health check fails during a database outage and recovers after it', as
   await database.endOutage();
   const recoveryResponse = await fetch(`${firstServer.url}/health`);
 
-  expect([outageResponse.status, recoveryResponse.status]).toEqual([503, 200]);
+  expect(outageResponse.status).toBe(503);
+  expect(recoveryResponse.status).toBe(200);
 });
 
-test('SIGTERM ends the server with exit code 0', async () => {
-  const server = await startServerProcess(database.url);
+describe('on SIGTERM', () => {
+  let server: ServerProcess;
 
-  expect(await server.stopProcess()).toBe(0);
+  /** Resolves to a keep-alive request whose body the server is waiting for. */
+  async function startUpload() {
+    const upload = request(`${server.url}/purchase/verify`, {
+      method: 'POST',
+      agent: new Agent({ keepAlive: true }),
+      headers: { 'content-type': 'application/json', expect: '100-continue' },
+    });
+    await once(upload, 'continue');
+    return upload;
+  }
+
+  async function measureShutdownMs() {
+    const startMs = performance.now();
+    await server.stopProcess();
+    return performance.now() - startMs;
+  }
+
+  beforeEach(async () => {
+    server = await startServerProcess(database.url);
+  });
+
+  test('the server exits with code 0', async () => {
+    expect(await server.stopProcess()).toBe(0);
+  });
+
+  test('the server answers a request in flight, and exits before its timeout', async () => {
+    const upload = await startUpload();
+    const shutdownMs = measureShutdownMs();
+    await delay(500);
+
+    upload.end(JSON.stringify({ token: signTransaction() }));
+    const [response] = await once(upload, 'response');
+
+    expect(response.statusCode).toBe(200);
+    expect(await shutdownMs).toBeLessThan(8000);
+  });
+
+  test('a stalled upload delays the exit by less than 10 seconds', async () => {
+    const connectionReset = once(await startUpload(), 'error');
+
+    expect(await measureShutdownMs()).toBeLessThan(10_000);
+    await connectionReset;
+  });
 });

@@ -57,6 +57,7 @@ export async function createTestBackend(overrides: Partial<AppOptions> = {}) {
     clock,
     logLines,
     packDirectory,
+    repository: options.repository,
     googlePlay: googlePlay.state,
     postJson,
     verifyPurchase,

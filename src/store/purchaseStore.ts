@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { normalizeOrderId, normalizeRestoreCode } from '../domain/purchase/restoreCode';
+import { normalizeRestoreCode } from '../domain/purchase/restoreCode';
 import { isBackendError } from '../services/backendClient';
 import { BillingError, type MarketplacePurchase } from '../services/billing';
 import type { Services } from '../services/services';
@@ -142,10 +142,7 @@ export function createPurchaseStore(
       }),
     async restoreWithCode(orderId, restoreCode) {
       try {
-        const reply = await billing.restore(
-          normalizeOrderId(orderId),
-          normalizeRestoreCode(restoreCode),
-        );
+        const reply = await billing.restore(orderId, normalizeRestoreCode(restoreCode));
         if (!reply.fullUnlocked) return 'refunded';
         await entitlements.grantEntitlement(reply);
         void entitlements.downloadFullPack();

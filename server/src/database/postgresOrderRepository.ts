@@ -23,7 +23,7 @@ const UPSERT_ORDER = `
     token_hash = excluded.token_hash,
     restore_code_hash = excluded.restore_code_hash,
     is_revoked = CASE WHEN ${IS_NEWER_STATE} THEN excluded.is_revoked ELSE orders.is_revoked END,
-    expires_at = CASE WHEN ${IS_NEWER_STATE} THEN excluded.expires_at ELSE orders.expires_at END,
+    expires_at = GREATEST(excluded.expires_at, orders.expires_at),
     state_changed_at = GREATEST(excluded.state_changed_at, orders.state_changed_at)
   RETURNING ${ORDER_COLUMNS}`;
 
@@ -44,7 +44,9 @@ export function createPostgresOrderRepository(databaseUrl: string): PostgresOrde
     try {
       return (await pool.query<Order>(sql, values)).rows;
     } catch (error) {
-      throw new UnavailableError(`Database query failed: ${describeError(error)}`);
+      throw new UnavailableError(`Database query failed: ${describeError(error)}`, {
+        cause: error,
+      });
     }
   }
 

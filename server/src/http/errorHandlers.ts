@@ -4,7 +4,7 @@ import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 
 import { InvalidCredentialError } from '../errors';
 
-/** `@fastify/static` attaches `Content-Range` to its 416 error. */
+/** A `RateLimitError` and the 416 error of `@fastify/static` carry response headers. */
 type RouteError = FastifyError & { headers?: Record<string, string> };
 
 export function handleError(

@@ -5,7 +5,7 @@ import type { PackCatalog } from '../../../src/schemas/api';
 import { InvalidCredentialError } from '../errors';
 import type { OrderService } from '../orders/orderService';
 import { getPackFileName } from '../packs/packCatalog';
-import { createFailureLimitHooks } from './failureLimit';
+import type { FailureLimitFactory } from './failureLimit';
 import { parseInput } from './parseInput';
 
 const downloadQuerySchema = z.object({ version: z.string().check(z.regex(/^[1-9]\d{0,14}$/)) });
@@ -17,14 +17,15 @@ function getBearerCredential(request: FastifyRequest): string | undefined {
 export function registerPackRoutes(
   app: FastifyInstance,
   orderService: OrderService,
+  getFailureLimit: FailureLimitFactory,
   readCatalog: () => Promise<PackCatalog>,
 ): void {
   app.get('/pack/free/meta', () => readCatalog());
 
-  app.get('/pack/full', createFailureLimitHooks(app), async (request, reply) => {
+  app.get('/pack/full', async (request, reply) => {
     const { version } = parseInput(downloadQuerySchema, request.query);
     const credential = getBearerCredential(request);
-    if (!credential || !(await orderService.hasEntitlement(credential))) {
+    if (!credential || !(await orderService.hasEntitlement(credential, getFailureLimit(request)))) {
       throw new InvalidCredentialError('The Bearer credential matches no active order');
     }
     return reply.sendFile(getPackFileName('full', Number(version)));

@@ -2,7 +2,7 @@ import type { FastifyInstance } from 'fastify';
 import * as z from 'zod/mini';
 
 import type { OrderService } from '../orders/orderService';
-import { createFailureLimitHooks } from './failureLimit';
+import type { FailureLimitFactory } from './failureLimit';
 import { parseInput } from './parseInput';
 
 const MAX_TOKEN_LENGTH = 16 * 1024;
@@ -15,13 +15,17 @@ const verifyBodySchema = z.object({
 });
 const restoreBodySchema = z.object({ orderId: formFieldSchema, restoreCode: formFieldSchema });
 
-export function registerPurchaseRoutes(app: FastifyInstance, orderService: OrderService): void {
-  app.post('/purchase/verify', createFailureLimitHooks(app), async (request) => {
+export function registerPurchaseRoutes(
+  app: FastifyInstance,
+  orderService: OrderService,
+  getFailureLimit: FailureLimitFactory,
+): void {
+  app.post('/purchase/verify', async (request) => {
     const { token } = parseInput(verifyBodySchema, request.body);
-    return orderService.verifyPurchase(token);
+    return orderService.verifyPurchase(token, getFailureLimit(request));
   });
 
-  app.post('/purchase/restore', createFailureLimitHooks(app), async (request) => {
+  app.post('/purchase/restore', async (request) => {
     const { orderId, restoreCode } = parseInput(restoreBodySchema, request.body);
     return orderService.restorePurchase(orderId, restoreCode);
   });

@@ -14,6 +14,10 @@ import type {
   VerifiedPurchase,
 } from './marketplaceVerifier';
 
+const APPLE_MARKETPLACE = 'apple';
+/** A separate name keeps a free purchase from merging into a paid order of the same ID. */
+const APPLE_SANDBOX_MARKETPLACE = 'apple-sandbox';
+
 /** A compact JWS. Its header is a JSON object, whose Base64 form starts with `eyJ`. */
 export const JWS_PATTERN = /^eyJ[\w-]+\.[\w-]+\.[\w-]*$/;
 
@@ -70,7 +74,9 @@ export function createAppleVerifier(
           throw error;
         }
         if (!SANDBOX_FALLBACK_STATUSES.includes(error.status)) {
-          throw new InvalidCredentialError('The JWS has no valid App Store signature');
+          throw new InvalidCredentialError('The JWS has no valid App Store signature', {
+            cause: error,
+          });
         }
       }
     }
@@ -91,8 +97,7 @@ export function createAppleVerifier(
     }
     const isSandbox = transaction.environment === Environment.SANDBOX;
     return {
-      // A separate marketplace name keeps a free purchase from merging into a paid order of the same ID.
-      marketplace: isSandbox ? 'apple-sandbox' : 'apple',
+      marketplace: isSandbox ? APPLE_SANDBOX_MARKETPLACE : APPLE_MARKETPLACE,
       purchaseKey: originalTransactionId,
       token,
       orderId: originalTransactionId,
@@ -103,6 +108,8 @@ export function createAppleVerifier(
   }
 
   return {
+    marketplaces: [APPLE_MARKETPLACE, APPLE_SANDBOX_MARKETPLACE],
+    usesApiQuota: false,
     matchesToken: (token) => JWS_PATTERN.test(token),
 
     async verifyToken(token) {

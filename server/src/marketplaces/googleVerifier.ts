@@ -40,6 +40,8 @@ export function createGoogleVerifier(options: GoogleVerifierOptions): Marketplac
   }
 
   return {
+    marketplaces: [GOOGLE_MARKETPLACE],
+    usesApiQuota: true,
     matchesToken: (token) => TOKEN_PATTERN.test(token) && !JWS_PATTERN.test(token),
 
     async verifyToken(token) {

@@ -6,7 +6,7 @@ export interface VerifiedPurchase {
   token: string;
   /** Null if Google Play omits it. */
   orderId: string | null;
-  /** True for a free test purchase, which is honoured for a limited time. */
+  /** True for a free test purchase, whose restore code is valid for a limited time. */
   isSandbox: boolean;
   isRevoked: boolean;
   /** When the marketplace granted or revoked the purchase. Orders events that arrive out of sequence. */
@@ -16,6 +16,10 @@ export interface VerifiedPurchase {
 }
 
 export interface MarketplaceVerifier {
+  /** Every value of `VerifiedPurchase.marketplace` that this verifier returns. */
+  marketplaces: string[];
+  /** True if `verifyToken` calls an API whose quota all buyers share. */
+  usesApiQuota: boolean;
   /** Returns whether `token` has the form of this marketplace's tokens. */
   matchesToken(token: string): boolean;
   /** Rejects with `InvalidCredentialError`, `PaymentPendingError` or `UnavailableError`. */

@@ -7,7 +7,7 @@ export interface Order {
   restoreCodeHash: string;
   isRevoked: boolean;
   stateChangedAt: Date;
-  /** Null unless the purchase was made in a marketplace's sandbox. */
+  /** When the restore code of a sandbox purchase lapses. Null for a paid purchase. */
   expiresAt: Date | null;
 }
 
@@ -16,7 +16,8 @@ export interface OrderRepository {
   /**
    * Atomically inserts `order` or merges it into the one with the same `purchaseKeyHash`, and
    * returns the result. A merge keeps `orderId` and replaces `tokenHash` and `restoreCodeHash`.
-   * `isRevoked` and `expiresAt` follow the later `stateChangedAt`; a revocation wins a tie.
+   * `isRevoked` follows the later `stateChangedAt`, and a revocation wins a tie. `expiresAt` is
+   * the later of the dates that are not null.
    */
   upsertOrder(order: Order): Promise<Order>;
   findOrderByTokenHash(tokenHash: string): Promise<Order | null>;

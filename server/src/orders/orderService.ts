@@ -21,17 +21,38 @@ export interface OrderServiceOptions {
   getCurrentTime?: () => Date;
 }
 
+/** Limits the invalid tokens that one client can have checked through a marketplace's API. */
+export interface FailureLimit {
+  /** At the limit, rejects with `RateLimitError` and does not call `verifyToken`. */
+  runVerification(verifyToken: () => Promise<VerifiedPurchase>): Promise<VerifiedPurchase>;
+}
+
 export interface OrderService {
   /** Stores a grant or a revocation that the marketplace has attested. Idempotent. */
   recordPurchase(purchase: VerifiedPurchase): Promise<Order>;
-  verifyPurchase(token: string): Promise<PurchaseReply>;
+  verifyPurchase(token: string, failureLimit: FailureLimit): Promise<PurchaseReply>;
   restorePurchase(orderId: string, restoreCode: string): Promise<PurchaseReply>;
-  /** `credential` is a restore code or a purchase token. An unknown token is verified first. */
-  hasEntitlement(credential: string): Promise<boolean>;
+  /** `credential` is a restore code or a purchase token. An unknown or lapsed token is verified. */
+  hasEntitlement(credential: string, failureLimit: FailureLimit): Promise<boolean>;
 }
 
 export function createOrderService(options: OrderServiceOptions): OrderService {
   const { repository, verifiers, restoreCodeSecret, getCurrentTime = () => new Date() } = options;
+  const marketplaces = verifiers.flatMap((verifier) => verifier.marketplaces);
+
+  /** A shared database may hold orders of other marketplaces, such as the dev checkout. */
+  function filterByMarketplace(order: Order | null): Order | null {
+    return order && marketplaces.includes(order.marketplace) ? order : null;
+  }
+
+  function findOrderByToken(token: string): Promise<Order | null> {
+    return repository.findOrderByTokenHash(hashCredential(token)).then(filterByMarketplace);
+  }
+
+  function findOrderByCode(normalizedCode: string): Promise<Order | null> {
+    const codeHash = hashCredential(normalizedCode);
+    return repository.findOrderByRestoreCodeHash(codeHash).then(filterByMarketplace);
+  }
 
   function isOrderActive({ isRevoked, expiresAt }: Order): boolean {
     return !isRevoked && (expiresAt === null || getCurrentTime() < expiresAt);
@@ -53,18 +74,26 @@ export function createOrderService(options: OrderServiceOptions): OrderService {
       restoreCodeHash: hashCredential(deriveRestoreCode(restoreCodeSecret, purchase)),
       isRevoked,
       stateChangedAt,
-      expiresAt: isSandbox ? new Date(stateChangedAt.getTime() + SANDBOX_VALIDITY_MS) : null,
+      expiresAt: isSandbox ? new Date(getCurrentTime().getTime() + SANDBOX_VALIDITY_MS) : null,
     });
   }
 
-  async function verifyPurchase(token: string): Promise<PurchaseReply> {
+  async function verifyToken(token: string, failureLimit: FailureLimit): Promise<VerifiedPurchase> {
     const verifier = verifiers.find((candidate) => candidate.matchesToken(token));
     if (!verifier) {
       throw new InvalidCredentialError('token does not have the form of a marketplace token');
     }
-    const purchase = await verifier.verifyToken(token);
+    // Thousands of buyers can share an address, so the limit never applies to a known token.
+    const isLimited = verifier.usesApiQuota && !(await findOrderByToken(token));
+    return isLimited
+      ? failureLimit.runVerification(() => verifier.verifyToken(token))
+      : verifier.verifyToken(token);
+  }
+
+  async function verifyPurchase(token: string, failureLimit: FailureLimit): Promise<PurchaseReply> {
+    const purchase = await verifyToken(token, failureLimit);
     const order = await recordPurchase(purchase);
-    // Acknowledged only once the order is stored: the marketplace refunds an unacknowledged purchase.
+    // Acknowledged only once the order is stored: Google refunds an unacknowledged purchase.
     if (isOrderActive(order)) {
       await purchase.acknowledgeDelivery?.();
     }
@@ -73,25 +102,28 @@ export function createOrderService(options: OrderServiceOptions): OrderService {
 
   async function restorePurchase(orderId: string, restoreCode: string): Promise<PurchaseReply> {
     const normalizedCode = normalizeRestoreCode(restoreCode);
-    const order = await repository.findOrderByRestoreCodeHash(hashCredential(normalizedCode));
+    const order = await findOrderByCode(normalizedCode);
     if (!order || normalizeOrderId(order.orderId) !== normalizeOrderId(orderId)) {
       throw new InvalidCredentialError('orderId and restoreCode match no order');
     }
     return createReply(order, normalizedCode);
   }
 
-  async function hasEntitlement(credential: string): Promise<boolean> {
+  async function hasEntitlement(credential: string, failureLimit: FailureLimit): Promise<boolean> {
     const normalizedCode = normalizeRestoreCode(credential);
     if (normalizedCode.length === RESTORE_CODE_LENGTH) {
-      const order = await repository.findOrderByRestoreCodeHash(hashCredential(normalizedCode));
+      const order = await findOrderByCode(normalizedCode);
       return order !== null && isOrderActive(order);
     }
-    const order = await repository.findOrderByTokenHash(hashCredential(credential));
-    if (order) {
-      return isOrderActive(order);
+    const order = await findOrderByToken(credential);
+    if (order?.isRevoked) {
+      return false;
+    }
+    if (order && isOrderActive(order)) {
+      return true;
     }
     try {
-      return (await verifyPurchase(credential)).fullUnlocked;
+      return (await verifyPurchase(credential, failureLimit)).fullUnlocked;
     } catch (error) {
       if (error instanceof PaymentPendingError) {
         return false;

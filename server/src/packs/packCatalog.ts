@@ -6,27 +6,29 @@ import type { PackCatalog, PackMetadata } from '../../../src/schemas/api';
 import { packSchema } from '../../../src/schemas/pack';
 import { describeError, UnavailableError } from '../errors';
 
+/** A schema error lists every violation, which can be thousands. */
+const MAX_REASON_LENGTH = 1000;
+
 type Tier = keyof PackCatalog;
 
 export function getPackFileName(tier: Tier, version: number): string {
   return `${tier}-${version}.json`;
 }
 
-function findLatestFileName(fileNames: string[], tier: Tier): string {
-  const pattern = new RegExp(`^${tier}-([1-9]\\d*)\\.json$`);
-  const versions = fileNames.flatMap((fileName) => pattern.exec(fileName)?.[1] ?? []).map(Number);
-  if (versions.length === 0) {
-    throw new Error(`No file matches ${tier}-<version>.json`);
-  }
-  return getPackFileName(tier, Math.max(...versions));
+/** Returns the tier's pack files, from the highest version to the lowest. */
+function sortPackFileNames(fileNames: string[], tier: Tier): string[] {
+  const pattern = new RegExp(`^${tier}-([1-9]\\d{0,14})\\.json$`);
+  return fileNames
+    .flatMap((fileName) => pattern.exec(fileName)?.[1] ?? [])
+    .map(Number)
+    .sort((first, second) => second - first)
+    .map((version) => getPackFileName(tier, version));
 }
 
-async function readPackMetadata(filePath: string): Promise<PackMetadata> {
-  const bytes = await readFile(filePath);
+function parsePackMetadata(fileName: string, bytes: Buffer): PackMetadata {
   const pack = packSchema.parse(JSON.parse(bytes.toString('utf8')));
-  const fileName = path.basename(filePath);
   if (fileName !== getPackFileName(pack.tier === 'FULL' ? 'full' : 'free', pack.version)) {
-    throw new Error(`${fileName} holds tier ${pack.tier}, version ${pack.version}`);
+    throw new Error(`The file holds tier ${pack.tier}, version ${pack.version}`);
   }
   return {
     version: pack.version,
@@ -37,23 +39,55 @@ async function readPackMetadata(filePath: string): Promise<PackMetadata> {
 }
 
 /**
- * Returns a function that describes the latest pack of each tier. It lists `packDirectory` on every
- * call, so a new pack needs no restart, and reads a file again only after a change.
+ * Returns a function that describes the latest valid pack of each tier. It lists `packDirectory` on
+ * every call, so a new pack needs no restart. Each file is parsed once until it changes.
  */
-export function createCatalogReader(packDirectory: string): () => Promise<PackCatalog> {
-  const cache = new Map<Tier, { fingerprint: string; metadata: PackMetadata }>();
+export function createCatalogReader(
+  packDirectory: string,
+  logError: (message: string) => void,
+): () => Promise<PackCatalog> {
+  // Holds promises, so that concurrent calls share one read.
+  const cache = new Map<string, { fingerprint: string; metadata: Promise<PackMetadata | null> }>();
 
-  async function getLatestMetadata(fileNames: string[], tier: Tier): Promise<PackMetadata> {
-    const filePath = path.join(packDirectory, findLatestFileName(fileNames, tier));
-    const { size, mtimeMs } = await stat(filePath);
-    const fingerprint = `${filePath}:${size}:${mtimeMs}`;
-    const cached = cache.get(tier);
+  /** Resolves to null for an invalid pack. A failed read is not cached. */
+  async function readMetadata(fileName: string): Promise<PackMetadata | null> {
+    const bytes = await readFile(path.join(packDirectory, fileName)).catch((error: unknown) => {
+      cache.delete(fileName);
+      throw error;
+    });
+    try {
+      return parsePackMetadata(fileName, bytes);
+    } catch (error) {
+      const reason = describeError(error).slice(0, MAX_REASON_LENGTH);
+      logError(`Ignoring the invalid pack ${fileName}: ${reason}`);
+      return null;
+    }
+  }
+
+  async function getMetadata(fileName: string): Promise<PackMetadata | null> {
+    const { size, mtimeMs } = await stat(path.join(packDirectory, fileName));
+    const fingerprint = `${size}:${mtimeMs}`;
+    const cached = cache.get(fileName);
     if (cached?.fingerprint === fingerprint) {
       return cached.metadata;
     }
-    const metadata = await readPackMetadata(filePath);
-    cache.set(tier, { fingerprint, metadata });
+    const metadata = readMetadata(fileName);
+    cache.set(fileName, { fingerprint, metadata });
     return metadata;
+  }
+
+  async function getLatestMetadata(fileNames: string[], tier: Tier): Promise<PackMetadata> {
+    for (const fileName of sortPackFileNames(fileNames, tier)) {
+      try {
+        const metadata = await getMetadata(fileName);
+        if (metadata) {
+          return metadata;
+        }
+      } catch (error) {
+        logError(`Ignoring the unreadable pack ${fileName}: ${describeError(error)}`);
+      }
+    }
+    throw new Error(`No valid pack matches ${tier}-<version>.json`);
   }
 
   return async function readCatalog() {
@@ -66,6 +100,7 @@ export function createCatalogReader(packDirectory: string): () => Promise<PackCa
     } catch (error) {
       throw new UnavailableError(
         `Cannot read the packs in ${packDirectory}: ${describeError(error)}`,
+        { cause: error },
       );
     }
   };

@@ -14,7 +14,17 @@ describe('normalizeRestoreCode', () => {
 });
 
 describe('normalizeOrderId', () => {
-  test('ignores letter case and surrounding whitespace only', () => {
-    expect(normalizeOrderId('\u00a0gpa.1234-5678 ')).toBe('GPA.1234-5678');
+  test.each([
+    ['letter case', 'gpa.1234-5678'],
+    ['surrounding whitespace', '\u00a0GPA.1234-5678 '],
+    ['spaces', 'GPA. 1234 5678'],
+    ['missing punctuation', 'GPA12345678'],
+    ['en dashes', 'GPA.1234\u20135678'],
+  ])('ignores %s', (_description, input) => {
+    expect(normalizeOrderId(input)).toBe(normalizeOrderId('GPA.1234-5678'));
+  });
+
+  test('keeps different numbers apart', () => {
+    expect(normalizeOrderId('GPA.1234-5679')).not.toBe(normalizeOrderId('GPA.1234-5678'));
   });
 });

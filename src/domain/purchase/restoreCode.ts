@@ -14,7 +14,7 @@ export function normalizeRestoreCode(input: string): string {
     .replace(/[IL]/g, '1');
 }
 
-/** Returns the form in which order IDs are compared. Inner punctuation is part of the ID. */
+/** Returns the form in which order IDs are compared: like a restore code, and without dots. */
 export function normalizeOrderId(input: string): string {
-  return input.trim().toUpperCase();
+  return normalizeRestoreCode(input).replace(/\./g, '');
 }
