@@ -9,10 +9,43 @@ fields:
 typeCounts: { MC_SINGLE: 250, MC_MULTI: 480, ORDER: 40, NUMBERS: 110, CLOZE: 120 }
 typeCountTolerance: 20
 topicCountTolerance: 3
-minFreeQuestionsPerType: 4
 minQuestionsWithScenario: 600
 minQuestionsPerSubject: 4
-hardQuestionCount: { min: 350, max: 450 }
+
+# A question's level is its `points`.
+levelCounts:
+  - { level: 1, min: 120, max: 180 }
+  - { level: 2, min: 470, max: 530 }
+  - { level: 3, min: 290, max: 350 }
+  - { level: 4, min: 0, max: 30 }
+maxNormalMedianWordCount: 110
+minNormalCorePercentage: 85
+
+minGlossaryTerms: 250
+minKeyFigures: 80
+minExaminerQuestions: 120
+minExampleConcepts: 6
+# A free lesson needs as many free questions.
+minQuestionsPerLesson: 3
+
+minFreeQuestionsPerType: 4
+minFreeNormalQuestions: 24
+minFreeQuestionsInFreeLessons: 6
+# All lessons of a chapter, or its first `lessonCount`. Their terms and key figures are free too.
+freeLessons:
+  - { chapter: primer }
+  - { chapter: probation }
+  - { chapter: practical-exam, lessonCount: 1 }
+
+# The first questions of a new user, in this order. Each is free and NORMAL.
+starterQuestionCount: 5
+starterQuestions: []
+
+# The course has one chapter per topic, and these.
+chaptersBeforeTopics:
+  - { id: primer, title: 'Grundlagen' }
+chaptersAfterTopics:
+  - { id: exam-technique, title: 'Prüfungstechnik' }
 
 # In pack order. Each entry of `subjects` lists the keywords of one required subject: a question
 # counts for it if its stem, options, explanation or citations contain one, in any letter case.

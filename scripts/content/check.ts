@@ -1,8 +1,8 @@
 import { parseArgs } from 'node:util';
 
 import { CONTENT_DIRECTORY_OPTION, runCommand, TOPIC_OPTION } from './command';
-import { formatFigures, formatSolvedQuestions } from './figures/formatFigures';
-import { checkPack, checkTopics } from './rules/checkContent';
+import { formatLessonSizes, formatMetrics, formatSolvedQuestions } from './metrics/formatMetrics';
+import { checkPack, checkSelection, checkTopics } from './rules/checkContent';
 import { loadContent } from './source/loadContent';
 
 runCommand(() => {
@@ -12,9 +12,10 @@ runCommand(() => {
   const { content, findings } = loadContent(values['content-directory'], values.topic);
   if (!content) return findings;
 
-  console.log(formatFigures(content));
+  console.log(formatMetrics(content));
   if (!values.topic) return [...findings, ...checkTopics(content), ...checkPack(content)];
 
-  console.log(formatSolvedQuestions(content));
-  return [...findings, ...checkTopics(content)];
+  if (content.topics.length > 0) console.log(formatSolvedQuestions(content));
+  console.log(formatLessonSizes(content));
+  return [...findings, ...checkTopics(content), ...checkSelection(content)];
 });

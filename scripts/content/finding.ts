@@ -1,7 +1,7 @@
 export interface SourceLocation {
   file: string;
-  line?: number;
-  /** A question ID, or a label such as `scenario bakery-start` or `§ 22`. */
+  line: number;
+  /** An ID, or a label such as `scenario bakery-start` or `§ 22`. */
   entry?: string;
 }
 
@@ -20,12 +20,16 @@ export function createWarning(rule: string, location: SourceLocation, message: s
   return { severity: 'warning', rule, location, message };
 }
 
+export function convertToWarning(finding: Finding): Finding {
+  return { ...finding, severity: 'warning' };
+}
+
 export function isError(finding: Finding): boolean {
   return finding.severity === 'error';
 }
 
 export function formatLocation({ file, line, entry }: SourceLocation): string {
-  const position = line === undefined ? file : `${file}:${line}`;
+  const position = `${file}:${line}`;
   return entry === undefined ? position : `${position} (${entry})`;
 }
 

@@ -1,7 +1,7 @@
 import { parseArgs } from 'node:util';
 
 import { CONTENT_DIRECTORY_OPTION, runCommand, TOPIC_OPTION } from './command';
-import { listQuestions } from './source/content';
+import { listCitationLists } from './source/citations';
 import { loadContent } from './source/loadContent';
 import { checkCitedProvisions } from './statutes/citedProvisions';
 import { checkCopiedText } from './statutes/copiedText';
@@ -22,7 +22,7 @@ runCommand(() => {
   if (!content) return findings;
 
   const statutes = loadStatutes(xmlDirectory);
-  const citations = listQuestions(content).flatMap(({ question }) => question.legalRefs);
+  const citations = listCitationLists(content).flatMap((list) => list.citations);
   console.log(`Citations: ${citations.length}, statutes: ${statutes.size}`);
   return [
     ...findings,

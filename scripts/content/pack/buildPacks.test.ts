@@ -3,6 +3,7 @@ import path from 'node:path';
 
 import { packSchema } from '../../../src/schemas/pack';
 import type { Content } from '../source/content';
+import { createTexts } from '../testing/createText';
 import {
   createBlueprint,
   createBlueprintTopic,
@@ -12,7 +13,6 @@ import {
   createContentWithQuestions,
   createOptions,
   createOrderQuestion,
-  createTexts,
 } from '../testing/factories';
 import { createTemporaryDirectory, writeContent, writeSourceFile } from '../testing/writeContent';
 import { buildPacks } from './buildPacks';

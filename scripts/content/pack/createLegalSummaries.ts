@@ -1,7 +1,7 @@
 import { formatSectionCitation } from '../../../src/domain/content/legalReference';
 import type { LegalSummary } from '../../../src/schemas/pack';
 import type { Question } from '../../../src/schemas/question';
-import { getCitedSectionKeys } from '../source/citedSections';
+import { getCitedSectionKeys } from '../source/citations';
 import type { LegalFile } from '../source/schemas';
 
 const LAWS_BY_RELEVANCE = ['BBiG', 'AEVO', 'JArbSchG', 'BetrVG'];

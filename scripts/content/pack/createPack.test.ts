@@ -1,6 +1,7 @@
 import { formatSectionCitation } from '../../../src/domain/content/legalReference';
 import type { Question } from '../../../src/schemas/question';
 import type { SourceQuestion } from '../source/schemas';
+import { createTexts } from '../testing/createText';
 import {
   createBlueprintTopic,
   createChoiceQuestion,
@@ -10,7 +11,6 @@ import {
   createLaw,
   createOptions,
   createOrderQuestion,
-  createTexts,
   createTopic,
 } from '../testing/factories';
 import { createPack } from './createPack';

@@ -8,7 +8,7 @@ function getOptionKey({ type }: SourceQuestion, index: number): string {
   return type === 'NUMBERS' ? String(index + 1) : String.fromCharCode('a'.charCodeAt(0) + index);
 }
 
-function createAnswerFields(question: SourceQuestion): AnswerFields {
+export function createAnswerFields(question: SourceQuestion): AnswerFields {
   if (question.type === 'CLOZE') {
     return {
       options: [],

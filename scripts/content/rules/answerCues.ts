@@ -3,8 +3,8 @@ import {
   calculateSolveRate,
   CUE_STRATEGIES,
   listMultipleChoiceQuestions,
-} from '../figures/cueStrategies';
-import { formatPercentage } from '../figures/formatPercentage';
+} from '../metrics/cueStrategies';
+import { formatPercentage } from '../metrics/formatPercentage';
 import { createError, createWarning, type Finding } from '../finding';
 import type { Content } from '../source/content';
 
@@ -27,6 +27,6 @@ export function checkAnswerCues(content: Content): Finding[] {
     const message =
       `"${strategy.name}" solves ${formatPercentage(solveRate)} of ${questions.length} MC questions, ` +
       `expected within ${MAX_DEVIATION_IN_POINTS} points of chance (${formatPercentage(chanceRate)})`;
-    return [createFinding('answer-cue', { file: content.directory }, message)];
+    return [createFinding('answer-cue', content.blueprint.locate(), message)];
   });
 }

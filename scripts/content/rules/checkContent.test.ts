@@ -1,4 +1,5 @@
 import { formatFinding } from '../finding';
+import { createText, createTexts } from '../testing/createText';
 import {
   createChoiceQuestion,
   createClozeQuestion,
@@ -6,8 +7,6 @@ import {
   createContentWithQuestions,
   createOptions,
   createOrderQuestion,
-  createText,
-  createTexts,
 } from '../testing/factories';
 import { listQuestionViolations } from '../testing/violatedRules';
 import { checkPack, checkTopics } from './checkContent';
@@ -27,10 +26,10 @@ test.each([
   expect(listQuestionViolations(question)).toEqual([]);
 });
 
-test('a finding names the file, the question ID, the rule and the cause', () => {
+test('a finding names the file, the line, the question ID, the rule and the cause', () => {
   const content = createContentWithQuestions(createChoiceQuestion({ explanation: createText(3) }));
 
   expect(checkTopics(content).map(formatFinding)).toEqual([
-    'error topics/probation.yaml (probation-01) [explanation-length] Explanation word count is 3, expected 40 to 110',
+    'error topics/probation.yaml:1 (probation-01) [explanation-length] Explanation word count is 3, expected 25 to 110',
   ]);
 });

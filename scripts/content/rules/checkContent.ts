@@ -1,4 +1,6 @@
-import type { Finding } from '../finding';
+import { convertToWarning, type Finding } from '../finding';
+import { checkPublishedQuestions } from '../published/publishedQuestions';
+import { listCitationLists } from '../source/citations';
 import { type Content, listQuestions } from '../source/content';
 import { checkAnswerCues } from './answerCues';
 import {
@@ -8,20 +10,33 @@ import {
   checkDuplicateCitations,
 } from './citations';
 import { checkClozeInstruction, checkGaps } from './cloze';
-import { checkMissingTopics } from './completeness';
+import { checkMissingChapters, checkMissingTopics } from './completeness';
+import { checkCorePoints } from './corePoints';
 import {
   checkEqualOptionSets,
   checkRepeatedSentences,
   checkSimilarQuestions,
   checkSimilarScenarios,
 } from './duplicates';
+import { checkFreeTier } from './freeTier';
+import { checkGlossary } from './glossary';
 import { checkIntegrity } from './integrity';
+import { checkKeyFigures } from './keyFigures';
 import {
   checkDuplicateLegalSummaries,
   checkLegalSummaryLengths,
   checkMissingLegalSummaries,
   checkUnusedLegalSummaries,
 } from './legalSummaries';
+import {
+  checkExternalLessonLinks,
+  checkInternalLessonLinks,
+  checkLessonQuestionCounts,
+  checkQuestionLessons,
+} from './lessonLinks';
+import { checkLessons } from './lessons';
+import { checkMarkup } from './markup';
+import { checkNormalQuestions } from './normalQuestions';
 import {
   checkCorrectCount,
   checkDuplicateOptions,
@@ -31,8 +46,21 @@ import {
   checkRationales,
 } from './options';
 import { checkPackQuotas } from './packQuotas';
-import { checkExplanationLength, checkIdFormat, checkPoints } from './question';
-import { checkCrossFieldScenario, checkScenarioLengths, checkUnusedScenarios } from './scenarios';
+import { checkExaminerQuestions, checkExampleConcepts, checkExampleVariety } from './practicalExam';
+import {
+  checkExplanationLength,
+  checkExplanationParagraphs,
+  checkIdFormat,
+  checkPoints,
+  checkTakeaway,
+} from './question';
+import {
+  checkCaseSizes,
+  checkCrossFieldScenario,
+  checkScenarioAdjacency,
+  checkScenarioLengths,
+  checkUnusedScenarios,
+} from './scenarios';
 import { checkSubjectQuotas, checkTopicQuotas } from './topicQuotas';
 import { checkSummaryLeadIns, checkSummarySize } from './topicSummary';
 import {
@@ -46,6 +74,9 @@ const QUESTION_RULES = [
   checkIdFormat,
   checkPoints,
   checkExplanationLength,
+  checkExplanationParagraphs,
+  checkTakeaway,
+  checkQuestionLessons,
   checkCrossFieldScenario,
   checkOptionCount,
   checkCorrectCount,
@@ -59,17 +90,18 @@ const QUESTION_RULES = [
   checkCatchAllOptions,
   checkSequenceHints,
   checkAnswerInstruction,
-  checkCitationGrammar,
   checkCitationCount,
-  checkDuplicateCitations,
   checkCompetence,
 ];
+
+const CITATION_RULES = [checkCitationGrammar, checkDuplicateCitations];
 
 const TOPIC_RULES = [
   checkSummarySize,
   checkSummaryLeadIns,
-  checkScenarioLengths,
   checkUnusedScenarios,
+  checkScenarioAdjacency,
+  checkCorePoints,
 ];
 
 const TOPIC_SET_RULES = [
@@ -81,6 +113,16 @@ const TOPIC_SET_RULES = [
   checkEqualOptionSets,
   checkRepeatedSentences,
   checkAnswerCues,
+  checkScenarioLengths,
+  checkPublishedQuestions,
+  checkMarkup,
+  checkLessons,
+  checkInternalLessonLinks,
+  checkGlossary,
+  checkKeyFigures,
+  checkExaminerQuestions,
+  checkExampleConcepts,
+  checkExampleVariety,
 ];
 
 const PACK_RULES = [
@@ -89,19 +131,37 @@ const PACK_RULES = [
   checkDuplicateLegalSummaries,
   checkLegalSummaryLengths,
   checkMissingTopics,
+  checkMissingChapters,
   checkPackQuotas,
+  checkNormalQuestions,
+  checkExternalLessonLinks,
+  checkLessonQuestionCounts,
+  checkFreeTier,
 ];
 
-/** Applies the rules that hold for any subset of the topics. */
+/** Applies the rules that hold for any subset of the topics and chapters. */
 export function checkTopics(content: Content): Finding[] {
   return [
     ...listQuestions(content).flatMap((context) => QUESTION_RULES.flatMap((rule) => rule(context))),
     ...content.topics.flatMap((topic) => TOPIC_RULES.flatMap((rule) => rule(topic))),
+    ...listCitationLists(content).flatMap((list) => CITATION_RULES.flatMap((rule) => rule(list))),
     ...TOPIC_SET_RULES.flatMap((rule) => rule(content)),
   ];
 }
 
-/** Applies the rules that need all topics and legal files. */
+/** Applies the rules that need all source files. */
 export function checkPack(content: Content): Finding[] {
   return PACK_RULES.flatMap((rule) => rule(content));
+}
+
+/** Warns where the topics of a `--topic` run miss a target that only the whole pack must meet. */
+export function checkSelection(content: Content): Finding[] {
+  const topicChapters = content.chapters.filter(({ chapter }) =>
+    content.topics.some(({ topic }) => topic === chapter),
+  );
+  return [
+    ...content.topics.flatMap(checkCaseSizes),
+    ...checkNormalQuestions(content),
+    ...checkLessonQuestionCounts({ ...content, chapters: topicChapters }),
+  ].map(convertToWarning);
 }

@@ -1,6 +1,6 @@
 import { parseLegalReference } from '../../../src/domain/content/legalReference';
 import { createError, createWarning, type Finding } from '../finding';
-import { getCitedSectionKeys } from '../source/citedSections';
+import { type CitationList, getCitedSectionKeys } from '../source/citations';
 import type { QuestionContext } from '../source/content';
 import { checkRange } from './checkRange';
 import { findDuplicateTexts } from './findDuplicates';
@@ -15,8 +15,8 @@ function isWellFormed(citation: string): boolean {
   return reference.section.startsWith(reference.law === 'GG' ? 'Art.' : '§');
 }
 
-export function checkCitationGrammar({ question, location }: QuestionContext): Finding[] {
-  return question.legalRefs
+export function checkCitationGrammar({ citations, location }: CitationList): Finding[] {
+  return citations
     .filter((citation) => !isWellFormed(citation))
     .map((citation) =>
       createError('citation-grammar', location, `"${citation}" does not match ${CITATION_GRAMMAR}`),
@@ -33,8 +33,8 @@ export function checkCitationCount({ question, location }: QuestionContext): Fin
   });
 }
 
-export function checkDuplicateCitations({ question, location }: QuestionContext): Finding[] {
-  return findDuplicateTexts(question.legalRefs).map((citation) =>
+export function checkDuplicateCitations({ citations, location }: CitationList): Finding[] {
+  return findDuplicateTexts(citations).map((citation) =>
     createError('duplicate-citation', location, `"${citation}" occurs more than once`),
   );
 }

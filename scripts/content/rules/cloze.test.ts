@@ -1,4 +1,5 @@
-import { createClozeQuestion, createTexts } from '../testing/factories';
+import { createTexts } from '../testing/createText';
+import { createClozeQuestion } from '../testing/factories';
 import { listQuestionViolations } from '../testing/violatedRules';
 
 test('rejects a gap in the instruction line', () => {

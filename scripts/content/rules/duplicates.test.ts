@@ -1,4 +1,5 @@
-import { createChoiceQuestion, createOptions, createText, createTexts } from '../testing/factories';
+import { createText, createTexts } from '../testing/createText';
+import { createChoiceQuestion, createOptions } from '../testing/factories';
 import { listQuestionViolations, listTopicViolations } from '../testing/violatedRules';
 
 test('rejects a question that differs from another in a name and one option', () => {
@@ -29,7 +30,7 @@ test('rejects equal options in another order', () => {
 });
 
 test('rejects a scenario that differs from another in a name', () => {
-  const text = createText(40);
+  const text = createText(25);
   const scenarios = { bakery: `Jana ${text}`, garage: `Emre ${text}` };
   const questions = [
     createChoiceQuestion({ scenario: 'bakery' }),
@@ -41,10 +42,10 @@ test('rejects a scenario that differs from another in a name', () => {
 
 test('rejects a sentence that occurs in two explanations', () => {
   const sentence = 'Nach § 22 Abs. 1 gilt z. B. am 1. August keine Frist.';
-  const original = createChoiceQuestion({ explanation: `${sentence} Denn ${createText(40)}` });
+  const original = createChoiceQuestion({ explanation: `${sentence} Denn ${createText(25)}` });
   const duplicate = createChoiceQuestion({
     id: 'probation-02',
-    explanation: `${sentence} Denn ${createText(40)}`,
+    explanation: `${sentence} Denn ${createText(25)}`,
   });
 
   expect(listQuestionViolations(original, duplicate)).toEqual(['repeated-sentence']);
@@ -69,7 +70,7 @@ test('accepts a repeated formulaic stem', () => {
 });
 
 test('accepts a scenario that serves two questions', () => {
-  const scenarios = { bakery: createText(40) };
+  const scenarios = { bakery: createText(25) };
   const questions = [
     createChoiceQuestion({ scenario: 'bakery' }),
     createChoiceQuestion({ id: 'probation-02', scenario: 'bakery' }),

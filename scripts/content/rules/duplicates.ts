@@ -1,6 +1,8 @@
 import { createError, type Finding, formatLocation, type SourceLocation } from '../finding';
 import { type Content, getFilledStem, listAnswerTexts, listQuestions } from '../source/content';
-import { listScenarioTexts, listTexts, type TextKind } from '../source/listTexts';
+import { listScenarioTexts, listTexts, type SourceText, type TextKind } from '../source/listTexts';
+import type { Located } from '../source/located';
+import { stripEmphasis } from '../text/emphasis';
 import { splitSentences } from '../text/sentences';
 import { findSimilarPairs } from '../text/similarity';
 import { countWords, normalizeWords } from '../text/words';
@@ -8,14 +10,18 @@ import { findDuplicates } from './findDuplicates';
 
 const NEAR_DUPLICATE_SIMILARITY = 0.5;
 
-/** Shorter sentences may repeat: stems are formulaic, whereas every rationale must be specific. */
-const MIN_UNIQUE_WORD_COUNTS: Record<TextKind, number> = {
+/**
+ * Shorter sentences may repeat: stems are formulaic, whereas every rationale must be specific.
+ * The sentences of the other kinds, such as takeaways and definitions, may always repeat.
+ */
+const MIN_UNIQUE_WORD_COUNTS: Partial<Record<TextKind, number>> = {
   summary: 8,
   scenario: 8,
   stem: 14,
   answer: 8,
   rationale: 1,
   explanation: 8,
+  lesson: 8,
 };
 
 function checkSimilarity(
@@ -57,15 +63,33 @@ export function checkEqualOptionSets(content: Content): Finding[] {
   );
 }
 
-export function checkRepeatedSentences(content: Content): Finding[] {
-  const sentences = listTexts(content).flatMap(({ kind, text, location }) =>
-    splitSentences(text)
-      .filter((sentence) => countWords(sentence) >= MIN_UNIQUE_WORD_COUNTS[kind])
-      .map((sentence) => ({ sentence, location })),
+function listLongSentences(content: Content): SourceText[] {
+  return listTexts(content).flatMap(({ kind, text, location }) =>
+    splitSentences(stripEmphasis(text))
+      .filter((sentence) => countWords(sentence) >= (MIN_UNIQUE_WORD_COUNTS[kind] ?? Infinity))
+      .map((sentence) => ({ kind, text: sentence, location })),
   );
-  const pairs = findDuplicates(sentences, ({ sentence }) => normalizeWords(sentence));
+}
+
+/** A lesson may repeat a summary or another lesson, but no sentence of a question. */
+function isAllowedRepetition(original: SourceText, duplicate: SourceText): boolean {
+  return duplicate.kind === 'lesson' && (original.kind === 'lesson' || original.kind === 'summary');
+}
+
+export function checkRepeatedSentences(content: Content): Finding[] {
+  return findDuplicates(listLongSentences(content), ({ text }) => normalizeWords(text))
+    .filter(({ original, duplicate }) => !isAllowedRepetition(original, duplicate))
+    .map(({ original, duplicate }) => {
+      const message = `"${duplicate.text}" also occurs in ${formatLocation(original.location)}`;
+      return createError('repeated-sentence', duplicate.location, message);
+    });
+}
+
+/** For key figures and examiner questions, whose questions are too short to compare by similarity. */
+export function checkEqualQuestions(items: Located<{ question: string }>[]): Finding[] {
+  const pairs = findDuplicates(items, ({ question }) => normalizeWords(question));
   return pairs.map(({ original, duplicate }) => {
-    const message = `"${duplicate.sentence}" also occurs in ${formatLocation(original.location)}`;
-    return createError('repeated-sentence', duplicate.location, message);
+    const message = `Has the same question as ${formatLocation(original.locate('question'))}`;
+    return createError('equal-question', duplicate.locate('question'), message);
   });
 }

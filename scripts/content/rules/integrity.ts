@@ -1,11 +1,14 @@
-import { createError, type Finding } from '../finding';
+import { createError, type Finding, formatLocation } from '../finding';
 import { type Content, listQuestions, type QuestionContext } from '../source/content';
+import { listKeyFigures, listLessons, listTerms } from '../source/course';
+import { type Located, locateItems } from '../source/located';
 import { findDuplicates } from './findDuplicates';
 
-function checkUniqueIds(contexts: QuestionContext[]): Finding[] {
-  return findDuplicates(contexts, ({ question }) => question.id).map(({ original, duplicate }) =>
-    createError('duplicate-id', duplicate.location, `ID is already used in ${original.topic.file}`),
-  );
+function checkUniqueIds(items: Located<{ id: string }>[]): Finding[] {
+  return findDuplicates(items, ({ id }) => id).map(({ original, duplicate }) => {
+    const message = `ID is already used in ${formatLocation(original.locate())}`;
+    return createError('duplicate-id', duplicate.locate(), message);
+  });
 }
 
 function checkScenarioKey({ question, topic, location }: QuestionContext): Finding[] {
@@ -49,11 +52,16 @@ function checkGapAnswers({ question, location }: QuestionContext): Finding[] {
     );
 }
 
-/** The rules without which the app cannot show or score a question. They also stop the build. */
+/** The rules without which the app cannot show or score the content. They also stop the build. */
 export function checkIntegrity(content: Content): Finding[] {
   const contexts = listQuestions(content);
   return [
-    ...checkUniqueIds(contexts),
+    ...checkUniqueIds(content.topics.flatMap((topic) => locateItems(topic, 'questions'))),
+    ...checkUniqueIds(listLessons(content)),
+    ...checkUniqueIds(listTerms(content)),
+    ...checkUniqueIds(listKeyFigures(content)),
+    ...checkUniqueIds(content.examinerQuestions),
+    ...checkUniqueIds(content.exampleConcepts),
     ...contexts.flatMap(checkScenarioKey),
     ...contexts.flatMap(checkUniqueGapIds),
     ...contexts.flatMap(checkGapMarkers),

@@ -1,4 +1,5 @@
-import { createLaw, createText } from '../testing/factories';
+import { createText } from '../testing/createText';
+import { createLaw } from '../testing/factories';
 import { listPackViolations } from '../testing/violatedRules';
 
 test('rejects a cited section without a summary', () => {

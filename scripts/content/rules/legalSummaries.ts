@@ -1,7 +1,7 @@
 import { formatSectionCitation } from '../../../src/domain/content/legalReference';
 import { createError, type Finding, type SourceLocation } from '../finding';
-import { getCitedSectionKeys } from '../source/citedSections';
-import { type Content, listQuestions } from '../source/content';
+import { getCitedSectionKeys, listCitationLists } from '../source/citations';
+import type { Content } from '../source/content';
 import { listLegalSummaryTexts } from '../source/listTexts';
 import { countWords } from '../text/words';
 import { checkRange } from './checkRange';
@@ -10,20 +10,20 @@ import { findDuplicates } from './findDuplicates';
 const WORD_COUNT = { min: 30, max: 120 };
 
 function listSummarizedSections({ laws }: Content): { key: string; location: SourceLocation }[] {
-  return laws.flatMap(({ file, law, sections }) =>
-    sections.map(({ section }) => ({
+  return laws.flatMap(({ law, sections, locate }) =>
+    sections.map(({ section }, index) => ({
       key: formatSectionCitation({ section, law }),
-      location: { file, entry: section },
+      location: { ...locate('sections', index), entry: section },
     })),
   );
 }
 
-/** Reports each section once, at the first question that cites it. */
+/** Reports each section once, at its first citation. */
 export function checkMissingLegalSummaries(content: Content): Finding[] {
   const findings: Finding[] = [];
   const handledKeys = new Set(listSummarizedSections(content).map(({ key }) => key));
-  for (const { question, location } of listQuestions(content)) {
-    for (const key of getCitedSectionKeys(question.legalRefs)) {
+  for (const { citations, location } of listCitationLists(content)) {
+    for (const key of getCitedSectionKeys(citations)) {
       if (handledKeys.has(key)) continue;
       handledKeys.add(key);
       findings.push(createError('missing-legal-summary', location, `${key} has no summary`));
@@ -33,12 +33,12 @@ export function checkMissingLegalSummaries(content: Content): Finding[] {
 }
 
 export function checkUnusedLegalSummaries(content: Content): Finding[] {
-  const citations = listQuestions(content).flatMap(({ question }) => question.legalRefs);
+  const citations = listCitationLists(content).flatMap((list) => list.citations);
   const citedKeys = getCitedSectionKeys(citations);
   return listSummarizedSections(content)
     .filter(({ key }) => !citedKeys.has(key))
     .map(({ key, location }) =>
-      createError('unused-legal-summary', location, `No question cites ${key}`),
+      createError('unused-legal-summary', location, `Nothing cites ${key}`),
     );
 }
 

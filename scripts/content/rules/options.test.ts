@@ -1,10 +1,9 @@
+import { createText, createTexts } from '../testing/createText';
 import {
   createChoiceQuestion,
   createClozeQuestion,
   createOptions,
   createOrderQuestion,
-  createText,
-  createTexts,
 } from '../testing/factories';
 import { listQuestionViolations } from '../testing/violatedRules';
 

@@ -6,12 +6,12 @@ import {
 } from '../testing/factories';
 import { listPackViolations } from '../testing/violatedRules';
 
-test('rejects a blueprint topic without a file', () => {
+test('rejects a blueprint topic without its files', () => {
   const blueprint = createBlueprint({
     topics: [createBlueprintTopic(), createBlueprintTopic({ id: 'assessment' })],
   });
 
-  expect(listPackViolations({ blueprint })).toEqual(['missing-topic']);
+  expect(listPackViolations({ blueprint })).toEqual(['missing-topic', 'missing-chapter']);
 });
 
 test('rejects one question too many in a field', () => {
@@ -49,14 +49,26 @@ test('rejects too few questions with a scenario', () => {
   expect(listPackViolations({ blueprint })).toEqual(['scenario-quota']);
 });
 
-test('rejects too few HARD questions', () => {
-  const blueprint = createBlueprint({ hardQuestionCount: { min: 1, max: 2 } });
+test.each([
+  { level: 1, min: 0, max: 0 },
+  { level: 2, min: 1, max: 2 },
+])('rejects a level $level count outside $min to $max', (levelCount) => {
+  const blueprint = createBlueprint({ levelCounts: [levelCount] });
 
-  expect(listPackViolations({ blueprint })).toEqual(['hard-quota']);
+  expect(listPackViolations({ blueprint })).toEqual(['level-quota']);
 });
 
-test('rejects too many HARD questions', () => {
-  const questions = [createChoiceQuestion({ free: true, difficulty: 'HARD' })];
+test.each([
+  ['minGlossaryTerms', 'term-quota'],
+  ['minKeyFigures', 'key-figure-quota'],
+  ['minExaminerQuestions', 'examiner-question-quota'],
+  ['minExampleConcepts', 'example-quota'],
+])('rejects a count below %s', (key, rule) => {
+  expect(listPackViolations({ blueprint: createBlueprint({ [key]: 1 }) })).toEqual([rule]);
+});
 
-  expect(listPackViolations({ topics: [createTopic({ questions })] })).toEqual(['hard-quota']);
+test('rejects NORMAL questions whose median length exceeds the limit', () => {
+  const blueprint = createBlueprint({ maxNormalMedianWordCount: 21 });
+
+  expect(listPackViolations({ blueprint })).toEqual(['normal-length']);
 });

@@ -1,11 +1,12 @@
-import { createBlueprintTopic, createChoiceQuestion, createText } from '../testing/factories';
+import { createText } from '../testing/createText';
+import { createBlueprintTopic, createChoiceQuestion } from '../testing/factories';
 import { listTopicViolations } from '../testing/violatedRules';
 
 test.each([
-  ['HF3', 39],
-  ['HF3', 151],
-  ['CROSS', 99],
-  ['CROSS', 251],
+  ['HF3', 19],
+  ['HF3', 61],
+  ['CROSS', 39],
+  ['CROSS', 151],
 ] as const)('rejects a %s scenario of %i words', (field, wordCount) => {
   const violations = listTopicViolations({
     blueprint: createBlueprintTopic({ field }),

@@ -13,7 +13,7 @@ export function checkTopicQuotas({ topics, blueprint }: Content): Finding[] {
   return topics.flatMap((topic) =>
     checkRange({
       rule: 'topic-quota',
-      location: { file: topic.file },
+      location: topic.locate('questions'),
       label: 'Question count',
       actual: topic.questions.length,
       expected: createRange(topic.blueprint.questionCount, blueprint.topicCountTolerance),
@@ -26,7 +26,7 @@ export function checkSubjectQuotas({ topics, blueprint }: Content): Finding[] {
     (topic.blueprint.subjects ?? []).flatMap((keywords) =>
       checkRange({
         rule: 'subject-quota',
-        location: { file: topic.file },
+        location: topic.locate('questions'),
         label: `Count of questions that contain "${keywords.join('" or "')}"`,
         actual: topic.questions.filter((question) => containsKeyword(question, keywords)).length,
         expected: { min: blueprint.minQuestionsPerSubject },

@@ -8,18 +8,18 @@ const POINT_COUNT = { min: 6, max: 10 };
 const WORD_COUNT = { min: 150, max: 300 };
 const LEAD_IN = /^[^:]{1,60}: \S/;
 
-export function checkSummarySize({ file, summary }: LoadedTopic): Finding[] {
+export function checkSummarySize({ summary, locate }: LoadedTopic): Finding[] {
   return [
     ...checkRange({
       rule: 'summary-point-count',
-      location: { file },
+      location: locate('summary'),
       label: 'Summary point count',
       actual: summary.length,
       expected: POINT_COUNT,
     }),
     ...checkRange({
       rule: 'summary-length',
-      location: { file },
+      location: locate('summary'),
       label: 'Summary word count',
       actual: countWords(summary.join(' ')),
       expected: WORD_COUNT,

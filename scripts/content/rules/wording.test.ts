@@ -1,16 +1,11 @@
-import {
-  createChoiceQuestion,
-  createOptions,
-  createOrderQuestion,
-  createText,
-  createTexts,
-} from '../testing/factories';
+import { createText, createTexts } from '../testing/createText';
+import { createChoiceQuestion, createOptions, createOrderQuestion } from '../testing/factories';
 import { listQuestionViolations } from '../testing/violatedRules';
 
 test.each(['Antwort B', 'Option (3)', 'die letzte Aussage', 'die beiden ersten Antworten'])(
   'rejects the position reference "%s"',
   (phrase) => {
-    const question = createChoiceQuestion({ explanation: `${createText(40)} ${phrase}` });
+    const question = createChoiceQuestion({ explanation: `${createText(25)} ${phrase}` });
 
     expect(listQuestionViolations(question)).toEqual(['position-reference']);
   },
@@ -19,7 +14,7 @@ test.each(['Antwort B', 'Option (3)', 'die letzte Aussage', 'die beiden ersten A
 test.each(['die Antwort fällt knapp aus', 'die erste Abmahnung', 'seine erste Antwort'])(
   'accepts the phrase "%s"',
   (phrase) => {
-    const question = createChoiceQuestion({ explanation: `${createText(40)} ${phrase}` });
+    const question = createChoiceQuestion({ explanation: `${createText(25)} ${phrase}` });
 
     expect(listQuestionViolations(question)).toEqual([]);
   },
@@ -29,7 +24,7 @@ test('accepts a position reference in NUMBERS', () => {
   const question = createChoiceQuestion({
     type: 'NUMBERS',
     options: createOptions(createTexts(5), 2),
-    explanation: `${createText(40)} Aussage 3`,
+    explanation: `${createText(25)} Aussage 3`,
   });
 
   expect(listQuestionViolations(question)).toEqual([]);

@@ -1,4 +1,8 @@
+import type { ExaminerQuestion, ExampleConcept } from '../../../src/schemas/practicalExam';
 import type { SourceLocation } from '../finding';
+import type { Manifest } from '../published/manifestSchema';
+import type { ChapterFile } from './courseSchemas';
+import type { Located } from './located';
 import type {
   Blueprint,
   BlueprintTopic,
@@ -8,22 +12,23 @@ import type {
   TopicFile,
 } from './schemas';
 
-export interface LoadedTopic extends TopicFile {
-  file: string;
-  blueprint: BlueprintTopic;
-}
-
-export interface LoadedLaw extends LegalFile {
-  file: string;
-}
+export type LoadedTopic = Located<TopicFile> & { blueprint: BlueprintTopic };
+export type LoadedLaw = Located<LegalFile>;
+export type LoadedChapter = Located<ChapterFile>;
 
 export interface Content {
   directory: string;
-  settings: PackSettings;
-  blueprint: Blueprint;
+  settings: Located<PackSettings>;
+  blueprint: Located<Blueprint>;
   /** In blueprint order. */
   topics: LoadedTopic[];
   laws: LoadedLaw[];
+  /** In course order, followed by the practical exam. */
+  chapters: LoadedChapter[];
+  examinerQuestions: Located<ExaminerQuestion>[];
+  exampleConcepts: Located<ExampleConcept>[];
+  /** One per published version, oldest first. */
+  manifests: Manifest[];
 }
 
 export interface QuestionContext {
@@ -32,14 +37,38 @@ export interface QuestionContext {
   location: SourceLocation;
 }
 
-export function listQuestions({ topics }: Content): QuestionContext[] {
+export function listQuestions({ topics }: Pick<Content, 'topics'>): QuestionContext[] {
   return topics.flatMap((topic) =>
-    topic.questions.map((question) => ({
+    topic.questions.map((question, index) => ({
       question,
       topic,
-      location: { file: topic.file, entry: question.id },
+      location: { ...topic.locate('questions', index), entry: question.id },
     })),
   );
+}
+
+export function findScenarioText({ question, topic }: QuestionContext): string | undefined {
+  return question.scenario === undefined ? undefined : topic.scenarios[question.scenario];
+}
+
+export function isCoreQuestion({ question, topic }: QuestionContext): boolean {
+  return topic.corePoints.some(({ questions }) => questions.includes(question.id));
+}
+
+export interface Scenario {
+  key: string;
+  text: string;
+  questions: SourceQuestion[];
+  location: SourceLocation;
+}
+
+export function listScenarios({ scenarios, questions, locate }: LoadedTopic): Scenario[] {
+  return Object.entries(scenarios).map(([key, text]) => ({
+    key,
+    text,
+    questions: questions.filter((question) => question.scenario === key),
+    location: { ...locate('scenarios', key), entry: `scenario ${key}` },
+  }));
 }
 
 /** Returns the texts of the options, the ORDER items or the gap answers. */

@@ -117,6 +117,9 @@ test('ignores broken files outside the selected topics', () => {
   expect(loadContent(directory, ['probation']).findings).toEqual([]);
 });
 
-test('rejects a selected topic without a file', () => {
-  expect(loadContent(directory, ['assessment']).findings).toMatchObject([{ rule: 'missing-file' }]);
+test('rejects a selected topic without its topic file and course file', () => {
+  expect(loadContent(directory, ['assessment']).findings).toMatchObject([
+    { rule: 'missing-file' },
+    { rule: 'missing-file' },
+  ]);
 });

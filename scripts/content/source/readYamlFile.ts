@@ -1,10 +1,11 @@
 import { isUtf8 } from 'node:buffer';
 import { existsSync, readFileSync } from 'node:fs';
 
-import { type Document, isNode, LineCounter, parseDocument, visit } from 'yaml';
+import { type Document, isNode, LineCounter, parseDocument, Scalar, visit } from 'yaml';
 import * as z from 'zod/mini';
 
-import { createError, type Finding } from '../finding';
+import { createError, type Finding, type SourceLocation } from '../finding';
+import type { Located, Locator } from './located';
 
 z.config(z.locales.en());
 
@@ -14,6 +15,14 @@ export interface ParseResult<Data> {
   findings: Finding[];
 }
 
+export function createFailure(
+  rule: string,
+  location: SourceLocation,
+  message: string,
+): ParseResult<never> {
+  return { data: null, findings: [createError(rule, location, message)] };
+}
+
 /** Returns the offset of the node at `path` or, for a missing key, of its nearest ancestor. */
 function findOffset(document: Document, path: PropertyKey[]): number {
   const node = document.getIn(path, true);
@@ -21,8 +30,9 @@ function findOffset(document: Document, path: PropertyKey[]): number {
   return path.length > 0 ? findOffset(document, path.slice(0, -1)) : 0;
 }
 
-function findQuestionId(document: Document, [key, index]: PropertyKey[]): string | undefined {
-  const id = key === 'questions' ? document.getIn([key, index, 'id']) : undefined;
+/** Returns the ID of the top-level list item, such as a question or a lesson, that holds a path. */
+function findEntryId(document: Document, [key, index]: PropertyKey[]): string | undefined {
+  const id = document.getIn([key, index, 'id']);
   return typeof id === 'string' ? id : undefined;
 }
 
@@ -44,50 +54,74 @@ function listSyntaxErrors(document: Document): { offset: number; message: string
   return errors;
 }
 
-/** Parses and validates `text`. `file` only labels the findings. */
-function parseYaml<Data>(
+/**
+ * Finds the unquoted texts that a ` #` ends. A value counts as a text if `schema` also accepts it
+ * with ` #`, so a comment may follow an identifier, a number or a keyword.
+ */
+function listTruncatedTexts(document: Document, source: string, schema: z.ZodMiniType): Scalar[] {
+  const scalars: Scalar[] = [];
+  visit(document, {
+    Scalar(_key, scalar) {
+      const { type, range, value } = scalar;
+      if (type !== Scalar.PLAIN || !range || !/^[ \t]+#/.test(source.slice(range[1]))) return;
+      scalar.value = `${String(value)} #`;
+      if (schema.safeParse(document.toJS()).success) scalars.push(scalar);
+      scalar.value = value;
+    },
+  });
+  return scalars;
+}
+
+/** Parses and validates `text`. `file` only labels the locations. */
+function parseYaml<Data extends object>(
   text: string,
   file: string,
   schema: z.ZodMiniType<Data>,
-): ParseResult<Data> {
+): ParseResult<Located<Data>> {
+  const source = text.normalize('NFC').replaceAll('\r\n', '\n');
   const lineCounter = new LineCounter();
   // The failsafe schema keeps scalars as written: an unquoted `1.000` does not become 1.
-  const document = parseDocument(text.normalize('NFC').replaceAll('\r\n', '\n'), {
-    schema: 'failsafe',
-    prettyErrors: false,
-    lineCounter,
+  const document = parseDocument(source, { schema: 'failsafe', prettyErrors: false, lineCounter });
+  const locateOffset = (offset = 0): SourceLocation => ({
+    file,
+    line: Math.max(1, lineCounter.linePos(offset).line),
+  });
+  const locate: Locator = (...path) => ({
+    ...locateOffset(findOffset(document, path)),
+    entry: findEntryId(document, path),
   });
 
   // Later syntax errors are usually consequences of the first.
   const [syntaxError] = listSyntaxErrors(document);
   if (syntaxError) {
-    const { line } = lineCounter.linePos(syntaxError.offset);
-    return {
-      data: null,
-      findings: [createError('yaml-syntax', { file, line }, syntaxError.message)],
-    };
+    return createFailure('yaml-syntax', locateOffset(syntaxError.offset), syntaxError.message);
   }
 
   const result = schema.safeParse(document.toJS());
-  if (result.success) return { data: result.data, findings: [] };
+  if (!result.success) {
+    const findings = result.error.issues.map((issue) => {
+      const path = getIssuePath(issue);
+      const message = `${z.core.toDotPath(path) || 'root'}: ${issue.message}`;
+      return createError('schema', locate(...path), message);
+    });
+    return { data: null, findings };
+  }
 
-  const findings = result.error.issues.map((issue) => {
-    const path = getIssuePath(issue);
-    const { line } = lineCounter.linePos(findOffset(document, path));
-    const location = { file, line, entry: findQuestionId(document, path) };
-    return createError('schema', location, `${z.core.toDotPath(path) || 'root'}: ${issue.message}`);
+  const findings = listTruncatedTexts(document, source, schema).map(({ range, value }) => {
+    const message = `" #" starts a comment after the unquoted text "${String(value)}"; quote the text`;
+    return createError('truncated-text', locateOffset(range?.[1]), message);
   });
-  return { data: null, findings };
+  return { data: findings.length > 0 ? null : { ...result.data, locate }, findings };
 }
 
-export function readYamlFile<Data>(file: string, schema: z.ZodMiniType<Data>): ParseResult<Data> {
-  if (!existsSync(file)) {
-    return { data: null, findings: [createError('missing-file', { file }, 'File does not exist')] };
-  }
+export function readYamlFile<Data extends object>(
+  file: string,
+  schema: z.ZodMiniType<Data>,
+): ParseResult<Located<Data>> {
+  const location = { file, line: 1 };
+  if (!existsSync(file)) return createFailure('missing-file', location, 'File does not exist');
   const bytes = readFileSync(file);
-  if (!isUtf8(bytes)) {
-    return { data: null, findings: [createError('encoding', { file }, 'File is not valid UTF-8')] };
-  }
+  if (!isUtf8(bytes)) return createFailure('encoding', location, 'File is not valid UTF-8');
   // Unlike `Buffer.toString`, `TextDecoder` removes a byte order mark.
   return parseYaml(new TextDecoder().decode(bytes), file, schema);
 }

@@ -1,17 +1,13 @@
 import * as z from 'zod/mini';
 
 import { fieldSchema, QUESTION_TYPES } from '../../../src/schemas/question';
-
-// `parseYaml` yields every scalar as a string, so the schemas convert numbers and booleans.
-const textSchema = z.string().check(z.trim(), z.minLength(1, 'Expected a non-empty text'));
-const booleanSchema = z.stringbool({ truthy: ['true'], falsy: ['false'] });
-const integerSchema = z.pipe(
-  z.string().check(z.regex(/^\d+$/, 'Expected a non-negative integer')),
-  z.transform(Number),
-);
-const kebabCaseSchema = z
-  .string()
-  .check(z.regex(/^[a-z0-9]+(-[a-z0-9]+)*$/, 'Expected a kebab-case identifier'));
+import {
+  booleanSchema,
+  createOptionalListSchema,
+  integerSchema,
+  kebabCaseSchema,
+  textSchema,
+} from './scalarSchemas';
 
 const optionSchema = z.strictObject({
   text: textSchema,
@@ -30,8 +26,10 @@ const commonQuestionShape = {
   difficulty: z.enum(['NORMAL', 'HARD']),
   points: integerSchema.check(z.gte(1), z.lte(4)),
   free: z.optional(booleanSchema),
+  lessons: createOptionalListSchema(kebabCaseSchema),
   scenario: z.optional(kebabCaseSchema),
   stem: textSchema,
+  takeaway: z.optional(textSchema),
   explanation: textSchema,
   legalRefs: z.array(textSchema),
 };
@@ -57,6 +55,9 @@ const clozeQuestionSchema = z.strictObject({
 export const topicFileSchema = z.strictObject({
   topic: kebabCaseSchema,
   summary: z.array(textSchema),
+  corePoints: createOptionalListSchema(
+    z.strictObject({ point: textSchema, questions: z.array(kebabCaseSchema) }),
+  ),
   scenarios: z._default(z.record(kebabCaseSchema, textSchema), {}),
   questions: z.array(
     z.discriminatedUnion('type', [choiceQuestionSchema, orderQuestionSchema, clozeQuestionSchema]),
@@ -82,6 +83,8 @@ export const packSettingsSchema = z.strictObject({
   legalReferenceDate: z.iso.date(),
 });
 
+const blueprintChapterSchema = z.strictObject({ id: kebabCaseSchema, title: textSchema });
+
 const blueprintTopicSchema = z.strictObject({
   id: kebabCaseSchema,
   field: fieldSchema,
@@ -102,7 +105,25 @@ export const blueprintSchema = z.strictObject({
   minFreeQuestionsPerType: integerSchema,
   minQuestionsWithScenario: integerSchema,
   minQuestionsPerSubject: integerSchema,
-  hardQuestionCount: z.strictObject({ min: integerSchema, max: integerSchema }),
+  levelCounts: z.array(
+    z.strictObject({ level: integerSchema, min: integerSchema, max: integerSchema }),
+  ),
+  maxNormalMedianWordCount: integerSchema,
+  minNormalCorePercentage: integerSchema,
+  minGlossaryTerms: integerSchema,
+  minKeyFigures: integerSchema,
+  minExaminerQuestions: integerSchema,
+  minExampleConcepts: integerSchema,
+  minQuestionsPerLesson: integerSchema,
+  minFreeNormalQuestions: integerSchema,
+  minFreeQuestionsInFreeLessons: integerSchema,
+  freeLessons: z.array(
+    z.strictObject({ chapter: kebabCaseSchema, lessonCount: z.optional(integerSchema) }),
+  ),
+  starterQuestionCount: integerSchema,
+  starterQuestions: z.array(kebabCaseSchema),
+  chaptersBeforeTopics: z.array(blueprintChapterSchema),
+  chaptersAfterTopics: z.array(blueprintChapterSchema),
   topics: z.array(blueprintTopicSchema),
 });
 

@@ -1,7 +1,8 @@
 import { parseLegalReference } from '../../../src/domain/content/legalReference';
 import { createError, type Finding } from '../finding';
 import { checkCitationGrammar } from '../rules/citations';
-import { type Content, getLawFileName, listQuestions } from '../source/content';
+import { listCitationLists, listInlineCitationLists } from '../source/citations';
+import { type Content, getLawFileName } from '../source/content';
 import type { Statutes } from './loadStatutes';
 import type { Section } from './parseStatute';
 
@@ -72,18 +73,24 @@ function findViolation(citation: string, statutes: Statutes): Violation | null {
     : findParagraphViolation(citation, section, reference.paragraph);
 }
 
+function hasStatute(citation: string, statutes: Statutes): boolean {
+  const reference = parseLegalReference(citation);
+  return reference !== null && statutes.has(getLawFileName(reference.law));
+}
+
 /** Checks that each cited provision is in force. The XML does not number a `Satz`. */
 export function checkCitedProvisions(content: Content, statutes: Statutes): Finding[] {
-  const findings: Finding[] = [];
-  for (const context of listQuestions(content)) {
-    findings.push(...checkCitationGrammar(context));
-    for (const citation of context.question.legalRefs) {
+  // Running text can name a law that has no file, or continue with an ordinary noun.
+  const inlineLists = listInlineCitationLists(content).map(({ citations, location }) => ({
+    citations: citations.filter((citation) => hasStatute(citation, statutes)),
+    location,
+  }));
+  return [...listCitationLists(content), ...inlineLists].flatMap((list) => [
+    ...checkCitationGrammar(list),
+    ...list.citations.flatMap((citation) => {
       const violation = findViolation(citation, statutes);
-      if (!violation) continue;
-      findings.push(
-        createError(violation.rule, context.location, `"${citation}": ${violation.cause}`),
-      );
-    }
-  }
-  return findings;
+      if (!violation) return [];
+      return createError(violation.rule, list.location, `"${citation}": ${violation.cause}`);
+    }),
+  ]);
 }

@@ -1,4 +1,5 @@
 import { type Content, getLawFileName, type LoadedLaw, type LoadedTopic } from '../source/content';
+import type { Located } from '../source/located';
 import type {
   Blueprint,
   BlueprintTopic,
@@ -7,19 +8,9 @@ import type {
   OrderQuestion,
   SourceOption,
 } from '../source/schemas';
-
-let wordIndex = 0;
-
-/** Returns words of equal length that no other call returns, so no duplicate or cue rule applies. */
-export function createText(wordCount: number): string {
-  return Array.from({ length: wordCount }, () => `w${String(wordIndex++).padStart(6, '0')}`).join(
-    ' ',
-  );
-}
-
-export function createTexts(textCount: number): string[] {
-  return Array.from({ length: textCount }, () => createText(4));
-}
+import { createChapter } from './courseFactories';
+import { createLocator } from './createLocator';
+import { createText, createTexts } from './createText';
 
 export function createSummary(pointCount: number, wordsPerPoint: number): string[] {
   return Array.from({ length: pointCount }, () => `Begriff: ${createText(wordsPerPoint - 1)}`);
@@ -37,8 +28,10 @@ function createCommonFields(): Omit<OrderQuestion, 'type' | 'items'> {
     id: 'probation-01',
     difficulty: 'NORMAL',
     points: 1,
+    lessons: ['probation-duration'],
     stem: createText(6),
-    explanation: createText(40),
+    takeaway: createText(6),
+    explanation: createText(30),
     legalRefs: ['§ 20 BBiG'],
   };
 }
@@ -75,20 +68,22 @@ export function createBlueprintTopic(overrides: Partial<BlueprintTopic> = {}): B
 
 export function createTopic(overrides: Partial<LoadedTopic> = {}): LoadedTopic {
   const blueprint = overrides.blueprint ?? createBlueprintTopic();
+  const questions = overrides.questions ?? [createChoiceQuestion({ free: true })];
   return {
-    file: `topics/${blueprint.id}.yaml`,
+    locate: createLocator(`topics/${blueprint.id}.yaml`),
     blueprint,
     topic: blueprint.id,
     summary: createSummary(6, 25),
+    corePoints: [{ point: 'Dauer', questions: questions.map(({ id }) => id) }],
     scenarios: {},
-    questions: [createChoiceQuestion({ free: true })],
+    questions,
     ...overrides,
   };
 }
 
 export function createLaw(law: string, sections: string[], summary?: string): LoadedLaw {
   return {
-    file: `legal/${getLawFileName(law)}.yaml`,
+    locate: createLocator(`legal/${getLawFileName(law)}.yaml`),
     law,
     title: `Titel des ${law}`,
     sections: sections.map((section) => ({
@@ -99,9 +94,10 @@ export function createLaw(law: string, sections: string[], summary?: string): Lo
   };
 }
 
-export function createBlueprint(overrides: Partial<Blueprint> = {}): Blueprint {
+export function createBlueprint(overrides: Partial<Blueprint> = {}): Located<Blueprint> {
   const emptyField = { questionCount: 0, freeQuestionCount: 0 };
   return {
+    locate: createLocator('blueprint.yaml'),
     fields: {
       HF1: emptyField,
       HF2: emptyField,
@@ -115,7 +111,21 @@ export function createBlueprint(overrides: Partial<Blueprint> = {}): Blueprint {
     minFreeQuestionsPerType: 0,
     minQuestionsWithScenario: 0,
     minQuestionsPerSubject: 1,
-    hardQuestionCount: { min: 0, max: 0 },
+    levelCounts: [],
+    maxNormalMedianWordCount: 110,
+    minNormalCorePercentage: 85,
+    minGlossaryTerms: 0,
+    minKeyFigures: 0,
+    minExaminerQuestions: 0,
+    minExampleConcepts: 0,
+    minQuestionsPerLesson: 0,
+    minFreeNormalQuestions: 0,
+    minFreeQuestionsInFreeLessons: 0,
+    freeLessons: [],
+    starterQuestionCount: 0,
+    starterQuestions: [],
+    chaptersBeforeTopics: [],
+    chaptersAfterTopics: [],
     topics: [createBlueprintTopic()],
     ...overrides,
   };
@@ -126,10 +136,16 @@ export function createContent(overrides: Partial<Content> = {}): Content {
   const topics = overrides.topics ?? [createTopic()];
   return {
     directory: 'content',
-    settings: { version: 1, legalReferenceDate: '2027-01-02' },
+    settings: { version: 1, legalReferenceDate: '2027-01-02', locate: createLocator('pack.yaml') },
     blueprint: createBlueprint({ topics: topics.map((topic) => topic.blueprint) }),
     topics,
     laws: [createLaw('BBiG', ['§ 20'])],
+    chapters: [...topics.map(({ topic }) => topic), 'practical-exam'].map((chapter) =>
+      createChapter({ chapter }),
+    ),
+    examinerQuestions: [],
+    exampleConcepts: [],
+    manifests: [],
     ...overrides,
   };
 }

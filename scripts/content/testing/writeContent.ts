@@ -6,6 +6,9 @@ import { stringify } from 'yaml';
 
 import type { Content } from '../source/content';
 
+/** `loadContent` adds these keys, so a source file must not have them. */
+const LOADER_KEYS = ['locate', 'blueprint'];
+
 export function createTemporaryDirectory(): string {
   return mkdtempSync(path.join(tmpdir(), 'vierfeld-content-'));
 }
@@ -22,16 +25,15 @@ export function writeContent(
   content: Content,
   transformText = (text: string) => text,
 ): void {
-  function writeYaml(file: string, data: unknown): void {
-    writeSourceFile(directory, file, transformText(stringify(data)));
+  function writeYaml(file: string, data: object): void {
+    const text = stringify(data, (key, value) => (LOADER_KEYS.includes(key) ? undefined : value));
+    writeSourceFile(directory, file, transformText(text));
   }
 
-  writeYaml('pack.yaml', content.settings);
-  writeYaml('blueprint.yaml', content.blueprint);
-  for (const { file, topic, summary, scenarios, questions } of content.topics) {
-    writeYaml(file, { topic, summary, scenarios, questions });
+  const { settings, blueprint, topics, laws, chapters } = content;
+  for (const source of [settings, blueprint, ...topics, ...laws, ...chapters]) {
+    writeYaml(source.locate().file, source);
   }
-  for (const { file, law, title, sections } of content.laws) {
-    writeYaml(file, { law, title, sections });
-  }
+  writeYaml('practical-exam/examiner-questions.yaml', { questions: content.examinerQuestions });
+  writeYaml('practical-exam/examples.yaml', { examples: content.exampleConcepts });
 }

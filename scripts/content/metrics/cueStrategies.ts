@@ -48,7 +48,7 @@ export function calculateSolveProbability(
   return 1 / countCombinations(tiedCorrectCount + tiedWrongCount, tiedCorrectCount);
 }
 
-/** Returns the expected share of `questions` that `strategy` solves; 0 for no questions. */
+/** Returns the expected ratio of `questions` that `strategy` solves; 0 for no questions. */
 export function calculateSolveRate(questions: ChoiceQuestion[], strategy: CueStrategy): number {
   if (questions.length === 0) return 0;
   const probabilities = questions.map((question) => calculateSolveProbability(question, strategy));

@@ -1,8 +1,18 @@
+import { countBy } from 'es-toolkit/array/countBy';
+
 import { FIELDS, QUESTION_TYPES } from '../../../src/schemas/question';
-import type { Content } from '../source/content';
+import { type Content, listScenarios } from '../source/content';
+import {
+  countLessonWords,
+  listKeyFigures,
+  listLessonQuestions,
+  listLessons,
+  listTerms,
+} from '../source/course';
 import {
   countAllQuestions,
   countFieldQuestions,
+  countLevelQuestions,
   countTypeQuestions,
   type QuestionCounts,
 } from './countQuestions';
@@ -14,8 +24,10 @@ import {
   listMultipleChoiceQuestions,
 } from './cueStrategies';
 import { formatPercentage } from './formatPercentage';
+import { calculateNormalCoreRatio, calculateNormalMedianWordCount } from './normalQuestions';
 import { formatOptionBalance } from './optionBalance';
 
+const LEVELS = [1, 2, 3, 4];
 const LABEL_WIDTH = 28;
 const CELL_WIDTH = 10;
 const MIN_LISTED_PROBABILITY = 0.5;
@@ -40,6 +52,7 @@ function formatCounts({ topics }: Content): string[] {
     ...topics.map((topic) => formatCountRow(topic.blueprint.id, countAllQuestions([topic]))),
     ...fields.map((field) => formatCountRow(field, countFieldQuestions(topics, field))),
     ...QUESTION_TYPES.map((type) => formatCountRow(type, countTypeQuestions(topics, type))),
+    ...LEVELS.map((level) => formatCountRow(`Level ${level}`, countLevelQuestions(topics, level))),
     formatCountRow('Total', countAllQuestions(topics)),
   ];
 }
@@ -56,9 +69,43 @@ function formatCueRates(content: Content): string[] {
   ];
 }
 
-export function formatFigures(content: Content): string {
+function formatNormalQuestions(content: Content): string {
+  const wordCount = calculateNormalMedianWordCount(content);
+  const corePercentage = formatPercentage(calculateNormalCoreRatio(content));
+  return `NORMAL questions: median of ${wordCount} words, ${corePercentage} under a core point`;
+}
+
+function formatCaseSizes({ topics }: Content): string {
+  const counts = countBy(topics.flatMap(listScenarios), ({ questions }) => questions.length);
+  const parts = Object.entries(counts).map(([size, count]) => `${count} of size ${size}`);
+  return `Cases: ${parts.join(', ') || 'none'}`;
+}
+
+function formatCourseCounts(content: Content): string {
+  return [
+    `Lessons: ${listLessons(content).length}`,
+    `terms: ${listTerms(content).length}`,
+    `key figures: ${listKeyFigures(content).length}`,
+    `examiner questions: ${content.examinerQuestions.length}`,
+    `examples: ${content.exampleConcepts.length}`,
+  ].join(', ');
+}
+
+export function formatLessonSizes(content: Content): string {
+  const lines = listLessons(content).map((lesson) => {
+    const questionCount = listLessonQuestions(content, lesson.id).length;
+    return `  ${lesson.id}: ${countLessonWords(lesson)} words, ${questionCount} questions`;
+  });
+  return ['Lesson sizes:', ...lines].join('\n');
+}
+
+export function formatMetrics(content: Content): string {
+  if (content.topics.length === 0) return formatCourseCounts(content);
   return [
     ...formatCounts(content),
+    formatNormalQuestions(content),
+    formatCaseSizes(content),
+    formatCourseCounts(content),
     ...formatOptionBalance(content),
     ...formatCueRates(content),
   ].join('\n');

@@ -7,18 +7,18 @@ import { WORDING_MARKERS } from './wordingMarkers';
 /** Shorter words are mostly function words, which every option shares with its stem. */
 const MIN_ECHO_WORD_LENGTH = 8;
 
-function formatCorrectShare(options: SourceOption[]): string {
+function formatCorrectRatio(options: SourceOption[]): string {
   if (options.length === 0) return 'no options';
   const correctCount = options.filter((option) => option.correct).length;
   return `${Math.round((100 * correctCount) / options.length)} % of ${options.length}`;
 }
 
-function formatCorrectSharesByIndex(optionLists: SourceOption[][]): string {
+function formatCorrectRatiosByIndex(optionLists: SourceOption[][]): string {
   const length = Math.max(1, ...optionLists.map((options) => options.length));
-  const shares = Array.from({ length }, (_, index) =>
-    formatCorrectShare(optionLists.flatMap((options) => options[index] ?? [])),
+  const ratios = Array.from({ length }, (_, index) =>
+    formatCorrectRatio(optionLists.flatMap((options) => options[index] ?? [])),
   );
-  return shares.join(', ');
+  return ratios.join(', ');
 }
 
 function listEchoingOptions(content: Content): SourceOption[] {
@@ -34,7 +34,7 @@ function listEchoingOptions(content: Content): SourceOption[] {
   });
 }
 
-/** Returns one line per option feature. A share far from that of all options indicates a cue. */
+/** Returns one line per option feature. A ratio far from that of all options indicates a cue. */
 export function formatOptionBalance(content: Content): string[] {
   const questions = content.topics
     .flatMap((topic) => topic.questions)
@@ -48,13 +48,13 @@ export function formatOptionBalance(content: Content): string[] {
     .map((question) => question.options);
 
   return [
-    `Correct share of MC and NUMBERS options: ${formatCorrectShare(options)}`,
+    `Correct ratio of MC and NUMBERS options: ${formatCorrectRatio(options)}`,
     ...WORDING_MARKERS.map(({ name, pattern }) => {
       const markedOptions = options.filter(({ text }) => pattern.test(text));
-      return `  with ${name}: ${formatCorrectShare(markedOptions)}`;
+      return `  with ${name}: ${formatCorrectRatio(markedOptions)}`;
     }),
-    `  with a long word of the stem or scenario: ${formatCorrectShare(listEchoingOptions(content))}`,
-    `  MC by length rank, longest first: ${formatCorrectSharesByIndex(optionsByLength)}`,
-    `  NUMBERS by digit: ${formatCorrectSharesByIndex(statementLists)}`,
+    `  with a long word of the stem or scenario: ${formatCorrectRatio(listEchoingOptions(content))}`,
+    `  MC by length rank, longest first: ${formatCorrectRatiosByIndex(optionsByLength)}`,
+    `  NUMBERS by digit: ${formatCorrectRatiosByIndex(statementLists)}`,
   ];
 }

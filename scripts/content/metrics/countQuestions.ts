@@ -30,3 +30,8 @@ export function countTypeQuestions(topics: LoadedTopic[], type: QuestionType): Q
   const questions = topics.flatMap((topic) => topic.questions);
   return countQuestions(questions.filter((question) => question.type === type));
 }
+
+export function countLevelQuestions(topics: LoadedTopic[], level: number): QuestionCounts {
+  const questions = topics.flatMap((topic) => topic.questions);
+  return countQuestions(questions.filter((question) => question.points === level));
+}
