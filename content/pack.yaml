@@ -1,2 +1,2 @@
-version: 1
+version: 2
 legalReferenceDate: '2027-01-02'

@@ -1,9 +1,37 @@
+import type { Lesson, LessonOutline } from '../src/schemas/course';
 import type { Pack } from '../src/schemas/pack';
-import { FIELDS, QUESTION_TYPES, type Question, type QuestionType } from '../src/schemas/question';
+import {
+  FIELDS,
+  QUESTION_TYPES,
+  type Field,
+  type Question,
+  type QuestionType,
+} from '../src/schemas/question';
+import {
+  createExaminerQuestion,
+  createExampleConcept,
+  createGlossaryTerm,
+  createKeyFigure,
+  createLesson,
+} from './courseFixture';
 
 const FULL_COUNTS = { HF1: 200, HF2: 250, HF3: 400, HF4: 100, CROSS: 50 };
 const FREE_COUNTS = { HF1: 6, HF2: 7, HF3: 11, HF4: 4, CROSS: 2 };
 const QUESTIONS_PER_TOPIC = 25;
+/** The case of each question of a topic; `-` for none. */
+const CASE_PATTERN = 'aaa--bbbb-ccccc-dddd--eee';
+/** The level of each question of two topics. */
+const LEVEL_PATTERN = '1232221232231232323123232' + '1232221232231232323123234';
+const STARTER_QUESTION_IDS = ['HF3-0', 'HF1-0', 'HF2-0', 'HF4-0', 'HF3-1'];
+
+/** The topic whose lessons are free. */
+export const FREE_TOPIC_ID = 'HF3-topic-0';
+
+/** Only the first is free. */
+const LEGAL_SUMMARIES = [
+  { section: '§ 20', title: 'Probezeit', summary: 'Die Probezeit dauert einen bis vier Monate.' },
+  { section: '§ 21', title: 'Beendigung', summary: 'Der Vertrag endet mit dem Bestehen.' },
+].map((summary) => ({ law: 'BBiG', lawTitle: 'Berufsbildungsgesetz', ...summary }));
 
 function createAnswerFields(label: string, keys: string[], correct: string[]) {
   const options = keys.map((key) => ({
@@ -39,13 +67,18 @@ export function createQuestion(overrides: Partial<Question> = {}): Question {
     field,
     topic: `${field}-topic-0`,
     type,
+    scenarioId: null,
     scenario: null,
     stem: `Fragetext ${id}${type === 'CLOZE' ? gapText : ''}`,
     ...ANSWER_FIELDS[type],
     points: 2,
+    takeaway: null,
     explanation: `Erklärung zu ${id}`,
+    explanationMarks: [],
+    lessonIds: [],
     legalRefs: ['§ 20 BBiG'],
     difficulty: 'NORMAL',
+    core: true,
     free: true,
     ...overrides,
   };
@@ -63,47 +96,116 @@ function createTopics(): Pack['topics'] {
   );
 }
 
+function createLessons(chapterId: string): Lesson[] {
+  return [0, 1].map((index) => createLesson({ id: `${chapterId}-lesson-${index}`, chapterId }));
+}
+
+function createLessonOutlines(chapterId: string): LessonOutline[] {
+  return createLessons(chapterId).map(({ id, title, readingMinutes }) => ({
+    id,
+    chapterId,
+    title,
+    readingMinutes,
+  }));
+}
+
+function createChapters(): Pack['chapters'] {
+  return [
+    { id: 'primer', title: 'Grundlagen', field: null },
+    ...createTopics().map(({ id, title, field }) => ({ id, title, field })),
+    { id: 'exam-technique', title: 'Prüfungstechnik', field: null },
+  ].map((chapter) => ({ ...chapter, lessons: createLessonOutlines(chapter.id) }));
+}
+
+function isFreeLesson({ id, chapterId }: Lesson): boolean {
+  return ['primer', FREE_TOPIC_ID].includes(chapterId) || id === 'practical-exam-lesson-0';
+}
+
+/** Each chapter has two lessons, and each lesson one term and one key figure. */
 export function createPack(questions: Question[], overrides: Partial<Pack> = {}): Pack {
+  const isFull = overrides.tier === 'FULL';
+  const chapters = createChapters();
+  const courseLessons = chapters.flatMap(({ id }) => createLessons(id));
+  const allLessons = [...courseLessons, ...createLessons('practical-exam')];
+  const lessons = allLessons.filter((lesson) => isFull || isFreeLesson(lesson));
+  const examinerQuestions = Array.from({ length: 24 }, (_, index) => createExaminerQuestion(index));
+  const sections = LEGAL_SUMMARIES.map(({ section, title }) => ({ section, title }));
   return {
     version: 1,
     tier: 'FREE',
     legalReferenceDate: '2027-01-02',
     questions,
+    starterQuestionIds: [],
     topics: createTopics(),
     hyphenatedWords: [],
-    legalSummaries: [
-      {
-        law: 'BBiG',
-        lawTitle: 'Berufsbildungsgesetz',
-        section: '§ 20',
-        title: 'Probezeit',
-        summary: 'Die Probezeit dauert einen bis vier Monate.',
-      },
-    ],
+    legalSummaries: isFull ? LEGAL_SUMMARIES : LEGAL_SUMMARIES.slice(0, 1),
+    chapters,
+    practicalExamLessons: createLessonOutlines('practical-exam'),
+    laws: [{ law: 'BBiG', title: 'Berufsbildungsgesetz', sections }],
+    fullCounts: {
+      questions: 1000,
+      lessons: courseLessons.length,
+      practicalExamLessons: allLessons.length - courseLessons.length,
+      glossaryTerms: allLessons.length,
+      keyFigures: allLessons.length,
+      examinerQuestions: examinerQuestions.length,
+      exampleConcepts: 1,
+      legalSummaries: LEGAL_SUMMARIES.length,
+    },
+    lessons,
+    glossary: lessons
+      .map(({ id }) => createGlossaryTerm(id))
+      .sort((a, b) => a.term.localeCompare(b.term, 'de')),
+    keyFigures: lessons.map(({ id }, index) => createKeyFigure(id, index)),
+    examinerQuestions: isFull ? examinerQuestions : [],
+    exampleConcepts: isFull ? [createExampleConcept()] : [],
     ...overrides,
   };
 }
 
-/** Generates 1,000 questions with the blueprint's field totals. */
+/** Alternates between the topic's lessons. The first questions of two fields name another chapter too. */
+function listLessonIds(field: Field, topic: string, index: number): string[] {
+  const chapterIds = [topic];
+  if (field === 'HF1' && index < 6) chapterIds.push('primer');
+  if (field === 'CROSS' && index < 6) chapterIds.push('exam-technique');
+  return chapterIds.map((chapterId) => `${chapterId}-lesson-${index % 2}`);
+}
+
+function createFieldQuestion(field: Field, index: number, packVersion: number): Question {
+  const id = `${field}-${index}`;
+  const topicIndex = Math.floor(index / QUESTIONS_PER_TOPIC);
+  const topic = `${field}-topic-${topicIndex}`;
+  const caseLabel = CASE_PATTERN[index % QUESTIONS_PER_TOPIC];
+  const caseName = caseLabel === '-' ? null : `${field} ${topicIndex}${caseLabel}`;
+  const level = Number(LEVEL_PATTERN[index % LEVEL_PATTERN.length]);
+  return createQuestion({
+    id,
+    packVersion,
+    field,
+    topic,
+    type: QUESTION_TYPES[index % QUESTION_TYPES.length],
+    scenarioId: caseName && `${topic}/${caseLabel}`,
+    scenario: caseName && `Situation ${caseName}`,
+    points: level,
+    difficulty: level <= 2 ? 'NORMAL' : 'HARD',
+    core: level <= 2,
+    takeaway: `Kernsatz zu ${id}`,
+    lessonIds: listLessonIds(field, topic, index),
+    free: index < FREE_COUNTS[field],
+  });
+}
+
+/** Generates 1,000 questions with the blueprint's field totals and level mix. */
 export function createFullPack(version = 1): Pack {
   const questions = FIELDS.flatMap((field) =>
     Array.from({ length: FULL_COUNTS[field] }, (_, index) =>
-      createQuestion({
-        id: `${field}-${index}`,
-        packVersion: version,
-        field,
-        topic: `${field}-topic-${Math.floor(index / QUESTIONS_PER_TOPIC)}`,
-        type: QUESTION_TYPES[index % QUESTION_TYPES.length],
-        scenario: index % 5 < 3 ? `Situation ${field} ${Math.floor(index / 5)}` : null,
-        points: (index % 4) + 1,
-        free: index < FREE_COUNTS[field],
-      }),
+      createFieldQuestion(field, index, version),
     ),
   );
-  return createPack(questions, { version, tier: 'FULL' });
+  return createPack(questions, { version, tier: 'FULL', starterQuestionIds: STARTER_QUESTION_IDS });
 }
 
 export function createFreePack(version = 1): Pack {
   const questions = createFullPack(version).questions.filter((question) => question.free);
-  return createPack(questions, { version });
+  return createPack(questions, { version, starterQuestionIds: STARTER_QUESTION_IDS });
 }

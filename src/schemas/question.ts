@@ -1,5 +1,7 @@
 import * as z from 'zod/mini';
 
+import { markSchema } from './richText';
+
 /** The four fields of action and the cross-field cases, in exam order. */
 export const FIELDS = ['HF1', 'HF2', 'HF3', 'HF4', 'CROSS'] as const;
 export const QUESTION_TYPES = ['MC_SINGLE', 'MC_MULTI', 'ORDER', 'NUMBERS', 'CLOZE'] as const;
@@ -21,7 +23,7 @@ const gapSchema = z.object({
   choices: z.nullable(z.array(textSchema)),
 });
 
-const questionShapeSchema = z.object({
+const format1ShapeSchema = z.object({
   id: textSchema,
   packVersion: z.int().check(z.positive()),
   field: fieldSchema,
@@ -34,19 +36,35 @@ const questionShapeSchema = z.object({
   /** Option keys (in sequence for ORDER), or the accepted text per gap for CLOZE. */
   correct: z.array(textSchema).check(z.minLength(1)),
   gaps: z.array(gapSchema),
+  /** Also the question's level. */
   points: z.int().check(z.gte(1), z.lte(4)),
+  /** A blank line separates paragraphs. */
   explanation: textSchema,
   legalRefs: z.array(textSchema),
   difficulty: z.enum(['NORMAL', 'HARD']),
   free: z.boolean(),
 });
 
+const questionShapeSchema = z.extend(format1ShapeSchema, {
+  /** Equal for the questions of one case; null if `scenario` is. */
+  scenarioId: z.nullable(textSchema),
+  /** The one sentence to remember. */
+  takeaway: z.nullable(textSchema),
+  /** The glossary links in `explanation`. */
+  explanationMarks: z.array(markSchema),
+  /** The lessons that teach the answer, the main one first. */
+  lessonIds: z.array(textSchema),
+  /** Whether the question asks a point that every course teaches. */
+  core: z.boolean(),
+});
+
+export type Format1Question = z.infer<typeof format1ShapeSchema>;
 export type Question = z.infer<typeof questionShapeSchema>;
 export type Field = Question['field'];
 export type QuestionType = Question['type'];
 export type Option = z.infer<typeof optionSchema>;
 
-function isSolvable({ type, options, correct, gaps, stem }: Question): boolean {
+function isSolvable({ type, options, correct, gaps, stem }: Format1Question): boolean {
   if (type === 'CLOZE') {
     return (
       gaps.length === correct.length &&
@@ -59,6 +77,10 @@ function isSolvable({ type, options, correct, gaps, stem }: Question): boolean {
   return correct.every((key) => options.some((option) => option.key === key));
 }
 
-export const questionSchema = questionShapeSchema.check(
-  z.refine(isSolvable, '`correct` does not match the options or gaps'),
+const solvableCheck = z.refine<Format1Question>(
+  isSolvable,
+  '`correct` does not match the options or gaps',
 );
+
+export const format1QuestionSchema = format1ShapeSchema.check(solvableCheck);
+export const questionSchema = questionShapeSchema.check(solvableCheck);

@@ -1,6 +1,7 @@
+import { upgradePack } from '../domain/content/packUpgrade';
 import { parseJson } from '../utils/json';
 import type { PackMetadata } from '../schemas/api';
-import { packSchema, type Pack } from '../schemas/pack';
+import { packFileSchema, type Pack, type PackFile } from '../schemas/pack';
 import type { Services } from './services';
 
 export const MAX_PACK_BYTE_SIZE = 20 * 1000 * 1000;
@@ -63,13 +64,13 @@ async function downloadFromOffset(
 
 /** Returns null unless `text` is the full pack that `metadata` describes. */
 function parseFullPack(text: string, metadata: PackMetadata): Pack | null {
-  const { data: pack } = packSchema.safeParse(parseJson(text));
+  const { data: pack } = packFileSchema.safeParse(parseJson(text));
   if (!pack) return null;
   const matchesMetadata =
     pack.tier === 'FULL' &&
     pack.version === metadata.version &&
     pack.questions.length === metadata.questionCount;
-  return matchesMetadata ? pack : null;
+  return matchesMetadata ? upgradePack(pack) : null;
 }
 
 /**
@@ -123,7 +124,8 @@ export async function readInstalledPack(
   try {
     if (!(await matchesChecksum(services, metadata))) return null;
     // The checksum proves that `downloadPack` validated these bytes, so launch skips the schema.
-    return JSON.parse(await services.packFileStorage.readText(getPackFileName(metadata))) as Pack;
+    const text = await services.packFileStorage.readText(getPackFileName(metadata));
+    return upgradePack(JSON.parse(text) as PackFile);
   } catch {
     return null;
   }

@@ -3,7 +3,7 @@ import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { parseBackup } from '../../src/domain/backup/backup';
-import { packSchema } from '../../src/schemas/pack';
+import { packFileSchema } from '../../src/schemas/pack';
 import { createFakeServices } from '../fakeServices';
 import { launchStores } from '../storeActions';
 
@@ -48,7 +48,7 @@ describe('device storage version 1', () => {
 
 test('pack format 1 opens unchanged', () => {
   const pack = JSON.parse(readFixture('pack-1.json'));
-  expect(packSchema.parse(pack)).toEqual(pack);
+  expect(packFileSchema.parse(pack)).toEqual(pack);
 });
 
 test('backup version 1 imports whole', async () => {

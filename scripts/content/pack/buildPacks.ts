@@ -5,11 +5,12 @@ import path from 'node:path';
 import type { Pack } from '../../../src/schemas/pack';
 import { questionSchema } from '../../../src/schemas/question';
 import { createError, type Finding, isError } from '../finding';
+import { checkPublishedBytes } from '../published/publishedBytes';
 import { checkEmptyFreePack, checkMissingTopics } from '../rules/completeness';
 import { checkIntegrity } from '../rules/integrity';
 import { type Content, listQuestions } from '../source/content';
 import { loadContent } from '../source/loadContent';
-import { createPack } from './createPack';
+import { createPacks, type Packs } from './createPacks';
 import { createQuestion } from './createQuestion';
 import { serializePack } from './serializePack';
 
@@ -26,21 +27,25 @@ function writeFileAtomically(file: string, text: string): void {
   renameSync(temporaryFile, file);
 }
 
-function createOutputFiles(content: Content): OutputFile[] {
-  const outputDirectory = path.join(content.directory, 'dist');
+function writePacks(content: Content, packs: Packs): OutputFile[] {
   const { version } = content.settings;
-  const freePack = createPack(content, 'FREE');
-  return [
-    { file: path.join(outputDirectory, `free-${version}.json`), pack: freePack },
-    { file: path.join(outputDirectory, `full-${version}.json`), pack: createPack(content, 'FULL') },
+  const packsByFileName = {
+    [`free-${version}.json`]: packs.free,
+    [`full-${version}.json`]: packs.full,
     // The app imports the free pack under a name that does not depend on the version.
-    { file: path.join(outputDirectory, 'bundled.json'), pack: freePack },
-  ];
+    'bundled.json': packs.free,
+  };
+  return Object.entries(packsByFileName).map(([fileName, pack]) => {
+    const file = path.join(content.directory, 'dist', fileName);
+    writeFileAtomically(file, serializePack(pack));
+    return { file, pack };
+  });
 }
 
 function checkAppSchema(content: Content): Finding[] {
   return listQuestions(content).flatMap((context) => {
-    const { error } = questionSchema.safeParse(createQuestion(context, content.settings.version));
+    const question = createQuestion(context, content.settings.version, () => []);
+    const { error } = questionSchema.safeParse(question);
     if (!error) return [];
     const causes = error.issues.map((issue) => [...issue.path, issue.message].join(': '));
     const message = `Built question does not match \`questionSchema\`: ${causes.join('; ')}`;
@@ -65,7 +70,7 @@ export function buildPacks(contentDirectory: string): {
   ];
   if (findings.some(isError)) return { outputFiles: [], findings };
 
-  const outputFiles = createOutputFiles(content);
-  for (const { file, pack } of outputFiles) writeFileAtomically(file, serializePack(pack));
-  return { outputFiles, findings };
+  const packs = createPacks(content);
+  findings.push(...checkPublishedBytes(content, packs));
+  return { outputFiles: findings.some(isError) ? [] : writePacks(content, packs), findings };
 }

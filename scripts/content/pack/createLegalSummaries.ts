@@ -1,6 +1,5 @@
 import { formatSectionCitation } from '../../../src/domain/content/legalReference';
 import type { LegalSummary } from '../../../src/schemas/pack';
-import type { Question } from '../../../src/schemas/question';
 import { getCitedSectionKeys } from '../source/citations';
 import type { LegalFile } from '../source/schemas';
 
@@ -20,9 +19,9 @@ function compareSummaries(a: LegalSummary, b: LegalSummary): number {
   );
 }
 
-/** Returns the summaries of the sections that `questions` cite, in display order. */
-export function createLegalSummaries(laws: LegalFile[], questions: Question[]): LegalSummary[] {
-  const citedKeys = getCitedSectionKeys(questions.flatMap((question) => question.legalRefs));
+/** Returns the summaries of the sections in `citations`, in display order. */
+export function createLegalSummaries(laws: LegalFile[], citations: string[]): LegalSummary[] {
+  const citedKeys = getCitedSectionKeys(citations);
   return laws
     .flatMap(({ law, title, sections }) =>
       sections.map((section) => ({ law, lawTitle: title, ...section })),

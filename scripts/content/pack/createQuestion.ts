@@ -1,6 +1,7 @@
 import type { Question } from '../../../src/schemas/question';
-import type { QuestionContext } from '../source/content';
+import { findScenarioText, isCoreQuestion, type QuestionContext } from '../source/content';
 import type { SourceQuestion } from '../source/schemas';
+import { createTermLinker, type TermFinder } from './termLinks';
 
 type AnswerFields = Pick<Question, 'options' | 'correct' | 'gaps'>;
 
@@ -38,23 +39,30 @@ export function createAnswerFields(question: SourceQuestion): AnswerFields {
 }
 
 export function createQuestion(
-  { question, topic }: QuestionContext,
+  context: QuestionContext,
   packVersion: number,
+  findTerms: TermFinder,
 ): Question {
-  const scenario = question.scenario === undefined ? null : topic.scenarios[question.scenario];
+  const { question, topic } = context;
+  const linkTerms = createTermLinker(findTerms);
   return {
     id: question.id,
     packVersion,
     field: topic.blueprint.field,
     topic: topic.blueprint.id,
     type: question.type,
-    scenario: scenario ?? null,
+    scenarioId: question.scenario === undefined ? null : `${topic.topic}/${question.scenario}`,
+    scenario: findScenarioText(context) ?? null,
     stem: question.stem,
     ...createAnswerFields(question),
     points: question.points,
+    takeaway: question.takeaway ?? null,
     explanation: question.explanation,
+    explanationMarks: linkTerms({ text: question.explanation, marks: [] }).marks,
+    lessonIds: question.lessons,
     legalRefs: question.legalRefs,
     difficulty: question.difficulty,
+    core: isCoreQuestion(context),
     free: question.free ?? false,
   };
 }

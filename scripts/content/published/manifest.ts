@@ -3,14 +3,13 @@ import { createHash } from 'node:crypto';
 import { Document, visit } from 'yaml';
 
 import type { Question } from '../../../src/schemas/question';
+import type { Packs } from '../pack/createPacks';
+import { serializePack } from '../pack/serializePack';
 import type { Manifest, QuestionSignature } from './manifestSchema';
 
 const OPTION_HASH_LENGTH = 6;
 
-/** The serialized packs of one version. */
-export type PackTexts = Record<'free' | 'full', string>;
-
-export function calculateSha256(text: string): string {
+function calculateSha256(text: string): string {
   return createHash('sha256').update(text).digest('hex');
 }
 
@@ -25,11 +24,15 @@ export function createSignature({
   return { type, key: correct, options: hashes };
 }
 
-export function createManifest({ free, full }: PackTexts): Manifest {
-  const { version, questions }: { version: number; questions: Question[] } = JSON.parse(full);
+export function calculateChecksums({ free, full }: Packs): Manifest['checksums'] {
+  return { free: calculateSha256(serializePack(free)), full: calculateSha256(serializePack(full)) };
+}
+
+export function createManifest(packs: Packs): Manifest {
+  const { version, questions } = packs.full;
   return {
     version,
-    checksums: { free: calculateSha256(free), full: calculateSha256(full) },
+    checksums: calculateChecksums(packs),
     questions: Object.fromEntries(
       questions.map((question) => [question.id, createSignature(question)]),
     ),

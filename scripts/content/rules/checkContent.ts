@@ -1,4 +1,6 @@
 import { convertToWarning, type Finding } from '../finding';
+import { createPacks } from '../pack/createPacks';
+import { checkPublishedBytes } from '../published/publishedBytes';
 import { checkPublishedQuestions } from '../published/publishedQuestions';
 import { listCitationLists } from '../source/citations';
 import { type Content, listQuestions } from '../source/content';
@@ -151,7 +153,10 @@ export function checkTopics(content: Content): Finding[] {
 
 /** Applies the rules that need all source files. */
 export function checkPack(content: Content): Finding[] {
-  return PACK_RULES.flatMap((rule) => rule(content));
+  return [
+    ...PACK_RULES.flatMap((rule) => rule(content)),
+    ...checkPublishedBytes(content, createPacks(content)),
+  ];
 }
 
 /** Warns where the topics of a `--topic` run miss a target that only the whole pack must meet. */

@@ -1,32 +1,57 @@
 import { escapeRegExp } from 'es-toolkit/string/escapeRegExp';
 
-const NOUN_ENDING = '(?:e|en|n|s|es|er|ern|se|sen|ses|in|innen)?';
-const ADJECTIVE_ENDING = /(?<=\p{L}{3})e[mnrs]?$/u;
+const ADJECTIVE_ENDINGS = 'e[mnrs]?';
+const UMLAUTS: Record<string, string> = { a: 'ä', o: 'ö', u: 'ü' };
 
-function createWordSource(word: string, isLastWord: boolean): string {
-  const source = escapeRegExp(word);
-  if (!isLastWord) return source.replace(ADJECTIVE_ENDING, 'e[mnrs]?');
-  // An abbreviation such as "IHK" takes only the plural "s".
-  if (!/\p{Ll}$/u.test(word)) return `${source}s?`;
-  // A noun such as "Jugendliche" declines like an adjective.
-  return word.endsWith('e') ? `${source}[mnrs]?` : `${source}${NOUN_ENDING}`;
+/** The first rule whose `suffix` matches a noun replaces that match with its `endings`. */
+const DECLENSION_RULES = [
+  // Jugendlicher, Ausbildende
+  { suffix: /(?<=end|lich|igt|agt)er?$/, endings: ADJECTIVE_ENDINGS },
+  { suffix: /(?<=e)$/, endings: '[ns]?' },
+  { suffix: /(?<=nis)$/, endings: '(?:se[ns]?)?' },
+  { suffix: /(?<=ild|eld|ied)$/, endings: '(?:e?s|ern?)?' },
+  // Ausbilder, Mentor, Praktikant
+  { suffix: /(?<=[eo]r|[ae]nt)$/, endings: '(?:e|e?[ns]|in|innen)?' },
+  { suffix: /(?<=\p{Ll})$/u, endings: '(?:e|e?[ns])?' },
+  // IHK
+  { suffix: /$/, endings: 's?' },
+];
+
+function createNounSource(noun: string): string {
+  const rule = DECLENSION_RULES.find(({ suffix }) => suffix.test(noun));
+  const source = rule ? noun.replace(rule.suffix, rule.endings) : noun;
+  // Vertrag, Verträge
+  const pluralStem = noun.replace(
+    /[aou](?=u?[b-df-hj-np-tv-zß]+$)/,
+    (vowel) => UMLAUTS[vowel] ?? vowel,
+  );
+  return pluralStem === noun ? source : `(?:${source}|${pluralStem}en?)`;
 }
 
-/** A noun keeps its capital ("Lernen" is not "lernen"); a leading adjective can have either case. */
-function allowEitherInitialCase(source: string): string {
-  return source.replace(/^\p{L}/u, (letter) => `[${letter.toLowerCase()}${letter.toUpperCase()}]`);
+function createAdjectiveSource(word: string): string {
+  return word.replace(/(?<=\p{L}{3})e[mnrs]?$/u, ADJECTIVE_ENDINGS);
+}
+
+function createTermSource(name: string): string {
+  const words = escapeRegExp(name).split(/\s+/);
+  const source = words
+    .map((word, index) =>
+      index === words.length - 1 ? createNounSource(word) : createAdjectiveSource(word),
+    )
+    .join('\\s');
+  // A noun keeps its capital ("Lernen" is not "lernen"), whereas an adjective has either case.
+  if (words.length === 1 && /^\p{Lu}/u.test(name)) return source;
+  const [initial = ''] = name;
+  const variants = [initial.toLowerCase(), initial.toUpperCase()];
+  return variants.map((letter) => source.replace(initial, letter)).join('|');
 }
 
 /**
- * Matches the glossary term `name` with its usual German endings, but not as a part of a compound:
+ * Matches the glossary terms `names` with their usual German endings, but not within a compound:
  * "Zuständige Stelle" matches "zuständigen Stellen", and "JAV" does not match "JAV-Wahl".
+ * Capture group `n + 1` holds a match of `names[n]`; of two matching names, the earlier wins.
  */
-export function createTermPattern(name: string): RegExp {
-  const words = name.split(/\s+/);
-  const source = words
-    .map((word, index) => createWordSource(word, index === words.length - 1))
-    .join('\\s');
-  const isSingleNoun = words.length === 1 && /^\p{Lu}/u.test(name);
-  const casedSource = isSingleNoun ? source : allowEitherInitialCase(source);
-  return new RegExp(`(?<![\\p{L}\\d-])${casedSource}(?![\\p{L}\\d-])`, 'gu');
+export function createTermPattern(names: string[]): RegExp {
+  const alternatives = names.map((name) => `(${createTermSource(name)})`).join('|');
+  return new RegExp(`(?<![\\p{L}\\d-])(?:${alternatives})(?![\\p{L}\\d-])`, 'gu');
 }

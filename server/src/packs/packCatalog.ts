@@ -3,7 +3,7 @@ import { readdir, readFile, stat } from 'node:fs/promises';
 import path from 'node:path';
 
 import type { PackCatalog, PackMetadata } from '../../../src/schemas/api';
-import { packSchema } from '../../../src/schemas/pack';
+import { packFileSchema } from '../../../src/schemas/pack';
 import { describeError, UnavailableError } from '../errors';
 
 /** A schema error lists every violation, which can be thousands. */
@@ -26,7 +26,7 @@ function sortPackFileNames(fileNames: string[], tier: Tier): string[] {
 }
 
 function parsePackMetadata(fileName: string, bytes: Buffer): PackMetadata {
-  const pack = packSchema.parse(JSON.parse(bytes.toString('utf8')));
+  const pack = packFileSchema.parse(JSON.parse(bytes.toString('utf8')));
   if (fileName !== getPackFileName(pack.tier === 'FULL' ? 'full' : 'free', pack.version)) {
     throw new Error(`The file holds tier ${pack.tier}, version ${pack.version}`);
   }

@@ -1,7 +1,8 @@
-import { groupBy } from 'es-toolkit/array/groupBy';
 import { sumBy } from 'es-toolkit/math/sumBy';
 
+import type { Chapter, GlossaryTerm, KeyFigure, Lesson, LessonOutline } from '../../schemas/course';
 import type { LegalSummary, Pack, Topic } from '../../schemas/pack';
+import type { ExaminerQuestion, ExampleConcept } from '../../schemas/practicalExam';
 import type { Field, Question } from '../../schemas/question';
 import { parseLegalReference } from './legalReference';
 
@@ -9,13 +10,45 @@ import { parseLegalReference } from './legalReference';
 export interface Catalog extends Pack {
   questionsById: Map<string, Question>;
   questionsByTopic: Record<string, Question[]>;
+  questionsByScenario: Record<string, Question[]>;
+  questionsByLesson: Record<string, Question[]>;
+  /** Includes locked lessons and those of the practical exam. */
+  lessonOutlinesById: Map<string, LessonOutline>;
+  lessonsById: Map<string, Lesson>;
+  glossaryTermsById: Map<string, GlossaryTerm>;
+  keyFiguresById: Map<string, KeyFigure>;
+}
+
+function indexById<Item extends { id: string }>(items: Item[]): Map<string, Item> {
+  const itemsById = new Map<string, Item>();
+  for (const item of items) itemsById.set(item.id, item);
+  return itemsById;
+}
+
+function groupQuestions(
+  questions: Question[],
+): Pick<Catalog, 'questionsByTopic' | 'questionsByScenario' | 'questionsByLesson'> {
+  const questionsByTopic: Record<string, Question[]> = {};
+  const questionsByScenario: Record<string, Question[]> = {};
+  const questionsByLesson: Record<string, Question[]> = {};
+  for (const question of questions) {
+    const { topic, scenarioId, lessonIds } = question;
+    (questionsByTopic[topic] ??= []).push(question);
+    if (scenarioId !== null) (questionsByScenario[scenarioId] ??= []).push(question);
+    for (const lessonId of lessonIds) (questionsByLesson[lessonId] ??= []).push(question);
+  }
+  return { questionsByTopic, questionsByScenario, questionsByLesson };
 }
 
 export function createCatalog(pack: Pack): Catalog {
   return {
     ...pack,
-    questionsById: new Map(pack.questions.map((question) => [question.id, question])),
-    questionsByTopic: groupBy(pack.questions, (question) => question.topic),
+    ...groupQuestions(pack.questions),
+    questionsById: indexById(pack.questions),
+    lessonOutlinesById: indexById([...getCourseLessons(pack), ...pack.practicalExamLessons]),
+    lessonsById: indexById(pack.lessons),
+    glossaryTermsById: indexById(pack.glossary),
+    keyFiguresById: indexById(pack.keyFigures),
   };
 }
 
@@ -44,6 +77,11 @@ export function getFieldQuestions(catalog: Catalog, field: Field): Question[] {
   return catalog.questions.filter((question) => question.field === field);
 }
 
+/** Returns the questions of a case in the order of its events. */
+export function getScenarioQuestions(catalog: Catalog, scenarioId: string): Question[] {
+  return catalog.questionsByScenario[scenarioId] ?? [];
+}
+
 export function countFullQuestions(topics: Topic[]): number {
   return sumBy(topics, (topic) => topic.fullQuestionCount);
 }
@@ -66,4 +104,57 @@ export function findCitingQuestions(catalog: Catalog, { law, section }: LegalSum
   return catalog.questions.filter(({ legalRefs }) =>
     legalRefs.some((citation) => citation.startsWith(prefix) && citation.endsWith(suffix)),
   );
+}
+
+export function findChapter(catalog: Catalog, chapterId: string): Chapter | undefined {
+  return catalog.chapters.find((chapter) => chapter.id === chapterId);
+}
+
+/** Returns all lessons for the written exam in course order, locked ones included. */
+export function getCourseLessons({ chapters }: Pick<Pack, 'chapters'>): LessonOutline[] {
+  return chapters.flatMap((chapter) => chapter.lessons);
+}
+
+export function findLessonOutline(catalog: Catalog, lessonId: string): LessonOutline | undefined {
+  return catalog.lessonOutlinesById.get(lessonId);
+}
+
+/** Returns undefined for a locked lesson. */
+export function findLesson(catalog: Catalog, lessonId: string): Lesson | undefined {
+  return catalog.lessonsById.get(lessonId);
+}
+
+/** Returns the questions that name the lesson, as their main one or not. */
+export function getLessonQuestions(catalog: Catalog, lessonId: string): Question[] {
+  return catalog.questionsByLesson[lessonId] ?? [];
+}
+
+export function getLessonTerms(catalog: Catalog, lessonId: string): GlossaryTerm[] {
+  return catalog.glossary.filter((term) => term.lessonId === lessonId);
+}
+
+export function getLessonKeyFigures(catalog: Catalog, lessonId: string): KeyFigure[] {
+  return catalog.keyFigures.filter((keyFigure) => keyFigure.lessonId === lessonId);
+}
+
+export function findGlossaryTerm(catalog: Catalog, termId: string): GlossaryTerm | undefined {
+  return catalog.glossaryTermsById.get(termId);
+}
+
+export function findKeyFigure(catalog: Catalog, keyFigureId: string): KeyFigure | undefined {
+  return catalog.keyFiguresById.get(keyFigureId);
+}
+
+export function findExaminerQuestion(
+  catalog: Catalog,
+  questionId: string,
+): ExaminerQuestion | undefined {
+  return catalog.examinerQuestions.find((question) => question.id === questionId);
+}
+
+export function findExampleConcept(
+  catalog: Catalog,
+  exampleId: string,
+): ExampleConcept | undefined {
+  return catalog.exampleConcepts.find((example) => example.id === exampleId);
 }

@@ -13,10 +13,10 @@ import {
   createOrderQuestion,
   createTopic,
 } from '../testing/factories';
-import { createPack } from './createPack';
+import { createPacks } from './createPacks';
 
 function buildQuestion(question: SourceQuestion): Question | undefined {
-  return createPack(createContentWithQuestions(question), 'FULL').questions[0];
+  return createPacks(createContentWithQuestions(question)).full.questions[0];
 }
 
 test.each([
@@ -42,7 +42,7 @@ test('replaces a scenario key with its text', () => {
     questions: [createChoiceQuestion({ scenario: 'bakery' })],
   });
 
-  const pack = createPack(createContent({ topics: [topic] }), 'FULL');
+  const pack = createPacks(createContent({ topics: [topic] })).full;
 
   expect(pack.questions[0]?.scenario).toBe('Sie bilden aus.');
 });
@@ -61,7 +61,7 @@ test('sorts legal summaries by relevance, law name and section number', () => {
     ],
   });
 
-  expect(createPack(content, 'FULL').legalSummaries.map(formatSectionCitation)).toEqual(expected);
+  expect(createPacks(content).full.legalSummaries.map(formatSectionCitation)).toEqual(expected);
 });
 
 describe('the free pack', () => {
@@ -74,7 +74,7 @@ describe('the free pack', () => {
     topics: [freeTopic, paidTopic],
     laws: [createLaw('BBiG', ['§ 16', '§ 20'])],
   });
-  const pack = createPack(content, 'FREE');
+  const pack = createPacks(content).free;
 
   test('has only the free questions', () => {
     expect(pack.questions.map((question) => question.id)).toEqual(['probation-01']);

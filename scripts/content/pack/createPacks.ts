@@ -1,0 +1,59 @@
+import { getCourseLessons } from '../../../src/domain/content/catalog';
+import { createLawOutlines } from '../../../src/domain/content/packUpgrade';
+import type { LessonOutline } from '../../../src/schemas/course';
+import type { Pack } from '../../../src/schemas/pack';
+import type { Content } from '../source/content';
+import { listCourseChapters, listLessons, PRACTICAL_EXAM_ID } from '../source/course';
+import { listStrings } from '../text/listStrings';
+import { createLessonOutline } from './createLesson';
+import { createTierContent, type TierContent } from './createTierContent';
+import { listHyphenatedWords } from './listHyphenatedWords';
+
+export type Packs = Record<'free' | 'full', Pack>;
+
+type Outline = Pick<Pack, 'chapters' | 'practicalExamLessons' | 'laws' | 'fullCounts'>;
+
+/** Returns the fields with which both tiers describe the full version. */
+function createOutline(content: Content, fullContent: TierContent): Outline {
+  const lessons = listLessons(content).map(createLessonOutline);
+  const getChapterLessons = (id: string): LessonOutline[] =>
+    lessons.filter(({ chapterId }) => chapterId === id);
+  const chapters = listCourseChapters(content.blueprint).map((chapter) => ({
+    ...chapter,
+    lessons: getChapterLessons(chapter.id),
+  }));
+  const practicalExamLessons = getChapterLessons(PRACTICAL_EXAM_ID);
+  return {
+    chapters,
+    practicalExamLessons,
+    laws: createLawOutlines(fullContent.legalSummaries),
+    fullCounts: {
+      questions: fullContent.questions.length,
+      lessons: getCourseLessons({ chapters }).length,
+      practicalExamLessons: practicalExamLessons.length,
+      glossaryTerms: fullContent.glossary.length,
+      keyFigures: fullContent.keyFigures.length,
+      examinerQuestions: fullContent.examinerQuestions.length,
+      exampleConcepts: fullContent.exampleConcepts.length,
+      legalSummaries: fullContent.legalSummaries.length,
+    },
+  };
+}
+
+export function createPacks(content: Content): Packs {
+  const { version, legalReferenceDate } = content.settings;
+  const fullContent = createTierContent(content, 'FULL');
+  const commonFields = {
+    version,
+    legalReferenceDate,
+    starterQuestionIds: content.blueprint.starterQuestions,
+    ...createOutline(content, fullContent),
+  };
+
+  function createPack(tierContent: TierContent): Pack {
+    const pack = { ...commonFields, ...tierContent };
+    return { ...pack, hyphenatedWords: listHyphenatedWords(listStrings(pack).join(' ')) };
+  }
+
+  return { free: createPack(createTierContent(content, 'FREE')), full: createPack(fullContent) };
+}
