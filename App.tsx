@@ -1,5 +1,6 @@
 import { preventAutoHideAsync } from 'expo-splash-screen';
 import { useMemo, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
@@ -8,6 +9,7 @@ import { AppearanceProvider } from './src/components/app/AppearanceProvider';
 import { RecoveryView } from './src/components/app/RecoveryView';
 import { RenderErrorBoundary } from './src/components/app/RenderErrorBoundary';
 import { ToastHost } from './src/components/app/ToastHost';
+import { DoubleTapShield } from './src/components/ui/DoubleTapShield';
 import { HyphenatorContext } from './src/components/ui/Text';
 import { createHyphenator } from './src/domain/content/hyphenation';
 import { useAppLifecycle } from './src/components/app/useAppLifecycle';
@@ -51,7 +53,7 @@ export function App({ services }: { services: Services }): ReactNode {
   const { startup, retryStartup } = useAppStartup(services);
   if (startup.status === 'loading') return null;
   return (
-    <GestureHandlerRootView>
+    <GestureHandlerRootView style={styles.root}>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         {startup.status === 'ready' ? (
           <LoadedApp services={services} stores={startup.stores} />
@@ -61,6 +63,9 @@ export function App({ services }: { services: Services }): ReactNode {
           </AppearanceProvider>
         )}
       </SafeAreaProvider>
+      <DoubleTapShield />
     </GestureHandlerRootView>
   );
 }
+
+const styles = StyleSheet.create({ root: { flex: 1, overflow: 'hidden' } });

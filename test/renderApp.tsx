@@ -2,8 +2,8 @@ import { act, fireEvent, render, screen, within } from '@testing-library/react-n
 import { AppState, type AppStateStatus } from 'react-native';
 
 import { App } from '../App';
+import { DOUBLE_TAP_INTERVAL_MS } from '../src/components/ui/DoubleTapShield';
 import { createPracticeItems } from '../src/domain/practice/practice';
-import { DOUBLE_TAP_INTERVAL_MS } from '../src/hooks/useDoubleTapGuard';
 import type { Question } from '../src/schemas/question';
 import type { AppStores } from '../src/store/appStores';
 import { createFakeServices, type FakeServices } from './fakeServices';
@@ -31,7 +31,7 @@ export async function renderApp(
   return services;
 }
 
-/** Presses the topmost matching control, and waits out the double-tap guard. */
+/** Presses the topmost matching control, and renders the result. */
 export async function pressControl(name: string | RegExp, role = 'button') {
   fireEvent.press(screen.getAllByRole(role, { name }).at(-1)!);
   await advanceTimers();
@@ -39,9 +39,10 @@ export async function pressControl(name: string | RegExp, role = 'button') {
 
 export async function doubleTapButton(name: string | RegExp) {
   const button = screen.getByRole('button', { name });
+  const tapEvent = { nativeEvent: { pageX: 100, pageY: 100 } };
   act(() => {
-    fireEvent.press(button);
-    fireEvent.press(button);
+    fireEvent.press(button, tapEvent);
+    fireEvent.press(button, tapEvent);
   });
   await advanceTimers();
 }

@@ -59,17 +59,23 @@ export class AppDriver {
     await this.getButton(name).last().tap();
   }
 
-  /** Taps twice at one position, so that the second tap hits whatever is there by then. */
-  async doubleTap(element: Locator, widthFraction = 0.5) {
-    await element.tap({ trial: true });
-    const { x, y, width, height } = (await element.boundingBox())!;
-    const tapPosition = () => this.page.touchscreen.tap(x + width * widthFraction, y + height / 2);
-    // A paused clock keeps the taps 150 ms apart, however slow the machine is.
-    await this.page.clock.pauseAt(await this.page.evaluate(() => Date.now() + 5000));
-    await tapPosition();
-    await this.page.clock.runFor(150);
-    await tapPosition();
+  /** Taps where `elements` are now, 150 ms apart, so that a later tap hits what is there by then. */
+  async tapQuickly(elements: Locator[], widthFraction = 0.5) {
+    await elements.at(-1)!.tap({ trial: true });
+    const boxes = await Promise.all(
+      elements.map(async (element) => (await element.boundingBox())!),
+    );
+    // A paused clock keeps the interval, however slow the machine is.
+    await this.page.clock.pauseAt(await this.page.evaluate(() => Date.now() + 2000));
+    for (const { x, y, width, height } of boxes) {
+      await this.page.touchscreen.tap(x + width * widthFraction, y + height / 2);
+      await this.page.clock.runFor(150);
+    }
     await this.page.clock.resume();
+  }
+
+  async doubleTap(element: Locator, widthFraction?: number) {
+    await this.tapQuickly([element, element], widthFraction);
   }
 
   /** Taps the first row or card whose label contains `title`. */

@@ -16,10 +16,7 @@ export function useOpenTab(): (tab: keyof TabParams) => void {
 /** Returns a function that closes the calling screen. */
 export function useCloseScreen(): () => void {
   const navigation = useAppNavigation();
-  return () => {
-    // Without the focus check, a double tap would also close the screen below.
-    if (navigation.isFocused()) navigation.goBack();
-  };
+  return () => navigation.goBack();
 }
 
 /** Makes Android's back button and iOS's back gesture call `onBack` instead of leaving. */

@@ -22,8 +22,6 @@ export function usePracticeLauncher(): PracticeLauncher {
   const { practice, progress } = useStores();
 
   function launchSet(startSet: () => void): void {
-    // The second tap of a double tap arrives after the screen has lost focus.
-    if (!navigation.isFocused()) return;
     startSet();
     navigation.navigate('Question');
   }

@@ -7,7 +7,6 @@ import { useStore } from 'zustand';
 import { getAnswerStatus, getVisibleOrder } from '../../domain/question/answerInput';
 import { shuffleQuestion } from '../../domain/question/presentation';
 import { isAnswerCorrect } from '../../domain/question/scoring';
-import { useDoubleTapGuard } from '../../hooks/useDoubleTapGuard';
 import { useRetainedValue } from '../../hooks/useRetainedValue';
 import { useProgress, useStores } from '../../hooks/useStores';
 import type { Answer } from '../../schemas/progress';
@@ -17,19 +16,6 @@ import { QuestionView } from '../question/QuestionView';
 import { Verdict } from '../question/Verdict';
 import { Button, ButtonRow } from '../ui/Button';
 import { Screen } from '../ui/Screen';
-
-/** Skip and Next each appear where another button just was, so both guard against a double tap. */
-function AdvanceButton({ isSkip, onPress }: { isSkip?: boolean; onPress(): void }): ReactNode {
-  const { t } = useTranslation();
-  return (
-    <Button
-      label={t(isSkip ? 'question.skip' : 'common.next')}
-      variant={isSkip ? 'secondary' : 'primary'}
-      isGuarded={useDoubleTapGuard()}
-      onPress={onPress}
-    />
-  );
-}
 
 interface PracticeQuestionProps {
   question: Question;
@@ -49,9 +35,6 @@ export function PracticeQuestion(props: PracticeQuestionProps): ReactNode {
   const [input, setInput] = useState<Answer>([]);
   const answer = question.type === 'ORDER' ? getVisibleOrder(shuffledQuestion, input) : input;
 
-  // Check starts enabled for an ORDER question, where Next or Start just was.
-  const isGuarded = useDoubleTapGuard();
-
   const loggedAttempt = useProgress(findCheckedAttempt);
   const isSavingAnswer = useStore(practice, (state) => state.isSavingAnswer);
   const attempt = useRetainedValue(isSavingAnswer ? null : loggedAttempt);
@@ -70,15 +53,14 @@ export function PracticeQuestion(props: PracticeQuestionProps): ReactNode {
   const footer = attempt ? (
     <>
       <Verdict question={question} answer={attempt.answer} isCorrect={attempt.correct} />
-      <AdvanceButton onPress={onAdvance} />
+      <Button label={t('common.next')} onPress={onAdvance} />
     </>
   ) : (
     <ButtonRow>
-      <AdvanceButton isSkip onPress={onAdvance} />
+      <Button label={t('question.skip')} variant="secondary" onPress={onAdvance} />
       <Button
         label={t('question.check')}
         isDisabled={getAnswerStatus(question, answer) === 'empty'}
-        isGuarded={isGuarded || isSavingAnswer}
         onPress={checkAnswer}
       />
     </ButtonRow>

@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useOpenTab } from '../../hooks/useAppNavigation';
-import { useDoubleTapGuard } from '../../hooks/useDoubleTapGuard';
 import { usePracticeLauncher } from '../../hooks/usePracticeLauncher';
 import type { Question } from '../../schemas/question';
 import { Button, ButtonRow } from '../ui/Button';
@@ -12,22 +11,16 @@ export function RepeatFooter({ wrongQuestions }: { wrongQuestions: Question[] })
   const { t } = useTranslation();
   const openTab = useOpenTab();
   const { startQuestions } = usePracticeLauncher();
-  const isGuarded = useDoubleTapGuard();
   const hasWrongQuestions = wrongQuestions.length > 0;
   return (
     <ButtonRow>
       <Button
         label={t('common.home')}
         variant={hasWrongQuestions ? 'secondary' : 'primary'}
-        isGuarded={isGuarded}
         onPress={() => openTab('Home')}
       />
       {hasWrongQuestions && (
-        <Button
-          label={t('result.repeatWrong')}
-          isGuarded={isGuarded}
-          onPress={() => startQuestions(wrongQuestions)}
-        />
+        <Button label={t('result.repeatWrong')} onPress={() => startQuestions(wrongQuestions)} />
       )}
     </ButtonRow>
   );

@@ -7,7 +7,6 @@ import {
   getTaskOverviews,
   type TaskCounts,
 } from '../../domain/simulation/simulationTasks';
-import { DOUBLE_TAP_INTERVAL_MS, useDoubleTapGuard } from '../../hooks/useDoubleTapGuard';
 import { useStores } from '../../hooks/useStores';
 import type { OpenSimulation } from '../../schemas/progress';
 import type { Question } from '../../schemas/question';
@@ -54,7 +53,6 @@ export function RunnerOverlay({
 }: RunnerOverlayProps): ReactNode {
   const { t } = useTranslation();
   const { simulation } = useStores();
-  const isGuarded = useDoubleTapGuard();
   const [panel, setPanel] = useState(initialPanel);
   const overviews = getTaskOverviews(session, tasks);
   const nextOpenIndex = findNextOpenTask(overviews, session.taskIndex);
@@ -63,8 +61,7 @@ export function RunnerOverlay({
 
   function openTask(taskIndex: number): void {
     simulation.goToTask(taskIndex);
-    // The grid stays for the second tap of a double tap, which would otherwise change an answer.
-    setTimeout(onClose, DOUBLE_TAP_INTERVAL_MS);
+    onClose();
   }
 
   const gridFooter = (
@@ -72,15 +69,10 @@ export function RunnerOverlay({
       <Button
         label={t('runner.submit')}
         variant={nextOpenIndex === null ? 'primary' : 'secondary'}
-        isGuarded={isGuarded}
         onPress={() => setPanel('submit')}
       />
       {nextOpenIndex !== null && (
-        <Button
-          label={t('runner.nextOpenTask')}
-          isGuarded={isGuarded}
-          onPress={() => openTask(nextOpenIndex)}
-        />
+        <Button label={t('runner.nextOpenTask')} onPress={() => openTask(nextOpenIndex)} />
       )}
     </ButtonRow>
   );

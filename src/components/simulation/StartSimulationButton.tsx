@@ -22,8 +22,6 @@ export function StartSimulationButton({ request }: { request: SimulationRequest 
   }
 
   function requestStart(): void {
-    // The second tap of a double tap arrives after the screen has lost focus.
-    if (!navigation.isFocused()) return;
     Keyboard.dismiss();
     if (progress.getState().openSimulation) setIsConfirming(true);
     else startSimulation();

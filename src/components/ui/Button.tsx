@@ -29,8 +29,6 @@ interface ButtonProps {
   isIconOnly?: boolean;
   isDisabled?: boolean;
   isBusy?: boolean;
-  /** Ignores presses without looking disabled; see `useDoubleTapGuard`. */
-  isGuarded?: boolean;
 }
 
 export function Button(props: ButtonProps): ReactNode {
@@ -42,7 +40,7 @@ export function Button(props: ButtonProps): ReactNode {
     <Touchable
       label={label}
       aria-busy={isBusy}
-      disabled={isDisabled || isBusy || props.isGuarded}
+      disabled={isDisabled || isBusy}
       onPress={() => onPress()}
       style={[
         styles.button,

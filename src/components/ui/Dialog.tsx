@@ -4,7 +4,6 @@ import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { RADIUS, SPACING } from '../../constants/theme';
-import { useDoubleTapGuard } from '../../hooks/useDoubleTapGuard';
 import { createStylesHook } from '../../hooks/useTheme';
 import { Button } from './Button';
 import { Column } from './Layout';
@@ -29,7 +28,6 @@ export function DialogPanel(props: DialogProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const isGuarded = useDoubleTapGuard();
   return (
     <View style={[styles.frame, { paddingBottom: insets.bottom + SPACING.xl }]}>
       <SlideIn style={styles.panel}>
@@ -46,14 +44,12 @@ export function DialogPanel(props: DialogProps): ReactNode {
               label={props.confirmLabel}
               variant={props.isDestructive ? 'destructive' : 'primary'}
               isBusy={props.isBusy}
-              isGuarded={isGuarded}
               onPress={props.onConfirm}
             />
             <Button
               label={props.cancelLabel ?? t('common.cancel')}
               variant="secondary"
               isDisabled={props.isBusy}
-              isGuarded={isGuarded}
               onPress={props.onCancel}
             />
           </Column>

@@ -12,6 +12,7 @@ interface IconButtonProps {
   onPress(): void;
   color?: ColorName;
   isDisabled?: boolean;
+  isRepeatable?: boolean;
 }
 
 export function IconButton({
@@ -20,12 +21,14 @@ export function IconButton({
   onPress,
   color,
   isDisabled,
+  isRepeatable,
 }: IconButtonProps): ReactNode {
   const styles = useStyles();
   return (
     <Touchable
       label={label}
       disabled={isDisabled}
+      isRepeatable={isRepeatable}
       onPress={() => onPress()}
       style={[layout.centered, styles.button]}
     >

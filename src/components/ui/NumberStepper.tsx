@@ -49,6 +49,7 @@ export function NumberStepper({
         <IconButton
           icon="remove"
           label={t('stepper.decrease', { label })}
+          isRepeatable
           isDisabled={value <= range.min}
           onPress={() => changeValue(value - step)}
         />
@@ -66,6 +67,7 @@ export function NumberStepper({
         <IconButton
           icon="add"
           label={t('stepper.increase', { label })}
+          isRepeatable
           isDisabled={value >= range.max}
           onPress={() => changeValue(value + step)}
         />

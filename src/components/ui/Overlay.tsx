@@ -3,22 +3,19 @@ import { Modal, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SPACING } from '../../constants/theme';
-import { useDoubleTapGuard } from '../../hooks/useDoubleTapGuard';
 import { useColors } from '../../hooks/useTheme';
+import { DoubleTapShield, ignoreSecondTap } from './DoubleTapShield';
 import { layout } from './Layout';
 import { SlideIn } from './SlideIn';
 
-/** Remounted for each panel, so that the double tap that opened a panel does not close it. */
 function Backdrop({ onClose }: { onClose(): void }): ReactNode {
   const colors = useColors();
-  const isGuarded = useDoubleTapGuard();
   return (
     <SlideIn distance={0} style={[StyleSheet.absoluteFill, { backgroundColor: colors.backdrop }]}>
       <Pressable
         aria-hidden
         tabIndex={-1}
-        disabled={isGuarded}
-        onPress={onClose}
+        onPress={ignoreSecondTap(onClose)}
         style={layout.flexible}
       />
     </SlideIn>
@@ -50,8 +47,9 @@ export function Overlay({ label, onClose, children }: OverlayProps): ReactNode {
         onAccessibilityEscape={onClose}
         style={[styles.container, { paddingTop: insets.top + SPACING.xl }]}
       >
-        <Backdrop key={label} onClose={onClose} />
+        <Backdrop onClose={onClose} />
         {children}
+        <DoubleTapShield />
       </View>
     </Modal>
   );

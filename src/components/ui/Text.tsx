@@ -4,6 +4,7 @@ import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } fro
 import { TYPOGRAPHY, type ColorName } from '../../constants/theme';
 import type { Hyphenator } from '../../domain/content/hyphenation';
 import { useColors } from '../../hooks/useTheme';
+import { ignoreSecondTap } from './DoubleTapShield';
 
 /** The font scale limit for text that cannot scroll or grow, as in a header, footer or tile. */
 export const COMPACT_FONT_SCALE = 1.3;
@@ -24,6 +25,7 @@ export function Text({
   isTabular,
   style,
   children,
+  onPress,
   ...props
 }: TextProps): ReactNode {
   const colors = useColors();
@@ -33,6 +35,7 @@ export function Text({
       android_hyphenationFrequency="normal"
       maxFontSizeMultiplier={variant === 'title' || variant === 'heading' ? 1.4 : 2}
       {...props}
+      onPress={onPress && ignoreSecondTap(onPress)}
       style={[
         styles.text,
         TYPOGRAPHY[variant],

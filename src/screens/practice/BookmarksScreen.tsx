@@ -1,4 +1,4 @@
-import { useRef, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { BookmarkRow } from '../../components/practice/BookmarkRow';
@@ -11,23 +11,17 @@ import { ScrollArea } from '../../components/ui/ScrollArea';
 import { findQuestions } from '../../domain/content/catalog';
 import { useOpenTab } from '../../hooks/useAppNavigation';
 import { usePracticeLauncher } from '../../hooks/usePracticeLauncher';
-import { DOUBLE_TAP_INTERVAL_MS } from '../../hooks/useDoubleTapGuard';
-import { useCatalog, useProgress, useServices, useStores } from '../../hooks/useStores';
+import { useCatalog, useProgress, useStores } from '../../hooks/useStores';
 
 export function BookmarksScreen(): ReactNode {
   const { t } = useTranslation();
   const openTab = useOpenTab();
   const { startQuestions } = usePracticeLauncher();
   const { progress, toasts } = useStores();
-  const { clock } = useServices();
-  const lastRemovalMs = useRef(-Infinity);
   const bookmarks = useProgress((state) => state.bookmarks);
   const questions = findQuestions(useCatalog(), bookmarks);
 
   function removeWithUndo(questionId: string): void {
-    // The second tap of a double tap lands on the row that has moved up.
-    if (clock.getMonotonicMs() - lastRemovalMs.current < DOUBLE_TAP_INTERVAL_MS) return;
-    lastRemovalMs.current = clock.getMonotonicMs();
     const index = bookmarks.indexOf(questionId);
     progress.removeBookmark(questionId);
     toasts.showToast({
