@@ -50,7 +50,7 @@ function LoadedApp({ services, stores }: AppDependencies): ReactNode {
 }
 
 export function App({ services }: { services: Services }): ReactNode {
-  const { startup, retryStartup } = useAppStartup(services);
+  const { startup, retryStartup, skipFailedReads } = useAppStartup(services);
   if (startup.status === 'loading') return null;
   return (
     <GestureHandlerRootView style={styles.root}>
@@ -59,7 +59,11 @@ export function App({ services }: { services: Services }): ReactNode {
           <LoadedApp services={services} stores={startup.stores} />
         ) : (
           <AppearanceProvider theme="dark" language="system">
-            <RecoveryView reason={startup.status} onRetry={retryStartup} />
+            <RecoveryView
+              reason={startup.reason}
+              onRetry={retryStartup}
+              onSkip={startup.reason === 'stillUnreadable' ? skipFailedReads : undefined}
+            />
           </AppearanceProvider>
         )}
       </SafeAreaProvider>

@@ -99,7 +99,7 @@ test('an exported backup restores the progress on an empty device', async ({ app
   await app.openFromMore('Backup');
   await pickBackupFile(app, content);
   await expect(app.getText('5 answers')).toBeVisible();
-  await app.tapButton('Replace progress');
+  await app.tapButton('Merge progress');
   await expect(app.getText('Backup imported')).toBeVisible();
   await app.restartApp();
   await expect(app.getButton('5 mistakes')).toBeVisible();

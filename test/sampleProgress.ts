@@ -6,9 +6,8 @@ import { EMPTY_SUMMARY } from '../src/domain/progress/progressSummary';
 import { createSeededRandom } from '../src/utils/random';
 import { createSimulation } from '../src/domain/simulation/simulationDraw';
 import { scoreSimulation } from '../src/domain/simulation/simulationResult';
-import { DEFAULT_STUDY_GOAL } from '../src/domain/plan/studyPlan';
-import type { ProgressData } from '../src/schemas/backup';
 import type { Question } from '../src/schemas/question';
+import { EMPTY_PROGRESS_DATA, type ProgressData } from '../src/storage/progressData';
 import { createWrongAnswer } from './answers';
 
 const ATTEMPTS_PER_DAY = 100;
@@ -64,5 +63,5 @@ export function createSampleProgress({
   });
 
   const bookmarks = [...new Set(Array.from({ length: 12 }, () => pickQuestion().id))];
-  return { studyGoal: DEFAULT_STUDY_GOAL, bookmarks, simulations, attempts };
+  return { ...EMPTY_PROGRESS_DATA, bookmarks, simulations, attempts };
 }

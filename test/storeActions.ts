@@ -4,14 +4,14 @@ import type { SimulationRequest } from '../src/domain/simulation/simulationDraw'
 import type { Pack } from '../src/schemas/pack';
 import type { Question } from '../src/schemas/question';
 import { getPackFileName } from '../src/services/packInstaller';
-import { APP_KEYS } from '../src/storage/keys';
-import { openAppStores, type AppStores } from '../src/store/appStores';
+import { DEVICE_VALUES } from '../src/storage/deviceValues';
+import { openAppStores, type AppStores, type LaunchOptions } from '../src/store/appStores';
 import { createWrongAnswer } from './answers';
 import { createFakeServices, type FakeServices } from './fakeServices';
 import { createFullPack } from './packFixture';
 
-export async function launchStores(services = createFakeServices()) {
-  return { services, ...(await openAppStores(services)) };
+export async function launchStores(services = createFakeServices(), options?: LaunchOptions) {
+  return { services, ...(await openAppStores(services, options)) };
 }
 
 /** Simulates a kill after the queued writes, and the next launch. */
@@ -41,8 +41,11 @@ export async function createUnlockedServices(
     restoreCode: 'ABCD-EFGH',
     verifiedAt: timestamp,
   };
-  services.keyValueStorage.values.set(APP_KEYS.installedPack, JSON.stringify(installedPack));
-  services.keyValueStorage.values.set(APP_KEYS.entitlement, JSON.stringify(entitlement));
+  services.keyValueStorage.values.set(
+    DEVICE_VALUES.installedPack.key,
+    JSON.stringify(installedPack),
+  );
+  services.keyValueStorage.values.set(DEVICE_VALUES.entitlement.key, JSON.stringify(entitlement));
   return services;
 }
 
@@ -52,13 +55,14 @@ export async function practiseQuestions(
   questions: Question[],
   isCorrect = true,
 ) {
-  stores.practice.startSet(createPracticeItems(questions));
+  const setId = stores.practice.startSet(createPracticeItems(questions));
   for (const question of questions) {
     await stores.practice.checkAnswer(
+      setId,
       question,
       isCorrect ? question.correct : createWrongAnswer(question),
     );
-    stores.practice.advanceSet();
+    stores.practice.advanceSet(setId);
   }
   await stores.flushWrites();
 }

@@ -1,5 +1,6 @@
-import { serializeBackup } from '../../src/domain/backup/backup';
-import { APP_KEYS } from '../../src/storage/keys';
+import { serializeBackup } from '../../src/storage/backupFile';
+import { DEVICE_VALUES } from '../../src/storage/deviceValues';
+import { VERSION_KEY } from '../../src/storage/keys';
 import { fullPack } from '../../test/realPacks';
 import { createSampleProgress } from '../../test/sampleProgress';
 import { pickBackupFile } from '../support/flows';
@@ -67,14 +68,14 @@ export const visitMore: Tour = async (app, captureState) => {
 export const visitStorageFaults: Tour = async (app, captureState) => {
   const { t, page } = app;
   await app.launchApp();
-  await page.evaluate((key) => localStorage.setItem(key, '{'), APP_KEYS.updateCheck);
+  await page.evaluate((key) => localStorage.setItem(key, '{'), DEVICE_VALUES.updateCheck.key);
   await app.restartApp();
   await captureState('unreadable-value');
   await page.evaluate('void (Storage.prototype.setItem = () => { throw new Error("Disk full"); })');
   await app.tapButton(t('home.startFirstQuestion'));
   await captureState('failed-write');
   await app.restartApp();
-  await page.evaluate((key) => localStorage.setItem(key, '99'), APP_KEYS.version);
+  await page.evaluate((key) => localStorage.setItem(key, '99'), VERSION_KEY);
   await page.reload();
   await captureState('newer-version');
 };

@@ -12,7 +12,7 @@ export const visitProgress: Tour = async (app, captureState) => {
     simulationCount: 4,
     now: TOUR_DATE,
   });
-  await app.launchApp(({ progress }) => progress.replaceProgress(sample));
+  await app.launchApp(({ progress }) => progress.importProgress(sample));
   await buyFullVersion(app);
   await pickExamDate(app, '2027-01-27');
   await app.restartApp();

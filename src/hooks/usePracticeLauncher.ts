@@ -21,9 +21,8 @@ export function usePracticeLauncher(): PracticeLauncher {
   const navigation = useAppNavigation();
   const { practice, progress } = useStores();
 
-  function launchSet(startSet: () => void): void {
-    startSet();
-    navigation.navigate('Question');
+  function launchSet(startSet: () => string): void {
+    navigation.push('Question', { setId: startSet() });
   }
 
   function startQuestions(questions: Question[]): void {

@@ -15,7 +15,7 @@ export type TabParams = {
 
 export type StackParams = {
   Tabs: NavigatorScreenParams<TabParams>;
-  Question: undefined;
+  Question: { setId: string };
   SetSummary: { set: PracticeSet };
   SimulationRunner: undefined;
   SimulationResult: { simulationId: string };

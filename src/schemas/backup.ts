@@ -1,21 +1,16 @@
 import * as z from 'zod/mini';
 
-import { attemptSchema, questionIdsSchema, simulationSchema, studyGoalSchema } from './progress';
-
 export const BACKUP_FORMAT = 'vierfeld-backup';
-export const BACKUP_VERSION = 1;
 
-export const backupHeaderSchema = z.object({ format: z.literal(BACKUP_FORMAT), version: z.int() });
-
-export const backupSchema = z.object({
+/** Identifies a backup file of any version, including future ones. */
+export const backupHeaderSchema = z.looseObject({
   format: z.literal(BACKUP_FORMAT),
-  version: z.literal(BACKUP_VERSION),
-  exportedAt: z.iso.datetime(),
-  studyGoal: studyGoalSchema,
-  bookmarks: questionIdsSchema,
-  simulations: z.array(simulationSchema),
-  attempts: z.array(attemptSchema),
+  version: z.int().check(z.positive()),
 });
 
-export type Backup = z.infer<typeof backupSchema>;
-export type ProgressData = Pick<Backup, 'studyGoal' | 'bookmarks' | 'simulations' | 'attempts'>;
+/** The fields that every backup version so far has. The declared values and logs add theirs. */
+export const backupCoreSchema = z.object({
+  exportedAt: z.iso.datetime(),
+  simulations: z.array(z.unknown()),
+  attempts: z.array(z.unknown()),
+});

@@ -4,7 +4,8 @@ import { fieldSchema, textSchema } from './question';
 
 const countSchema = z.int().check(z.nonnegative());
 const answerSchema = z.array(z.string());
-export const questionIdsSchema = z.array(textSchema);
+// `abort` ends the validation of a damaged backup at the first empty ID.
+export const questionIdsSchema = z.array(z.string().check(z.minLength(1, { abort: true })));
 
 export const attemptSchema = z.object({
   id: textSchema,
@@ -61,23 +62,20 @@ export const simulationSchema = z
 
 export const practiceSetSchema = z.object({
   id: textSchema,
-  /** `sequential` moves the sequential cursor; `single` ends without a summary. */
-  kind: z.enum(['standard', 'sequential', 'single']),
+  /** `sequential` moves the sequential cursors. For `single` and `lesson`, see `isTemporarySet`. */
+  kind: z.enum(['standard', 'sequential', 'single', 'lesson']),
   items: z.array(
     z.object({
       questionId: textSchema,
       /** Why the daily plan chose the question. */
       reason: z.optional(z.enum(['mistake', 'review', 'new'])),
+      /** The answer and its result, once it is checked. */
+      answer: z.optional(answerSchema),
+      correct: z.optional(z.boolean()),
     }),
   ),
   /** One entry per completed item, so its length is the index of the current item. */
   outcomes: z.array(z.enum(['correct', 'wrong', 'skipped'])),
-});
-
-export const practiceMarksSchema = z.object({
-  skippedIds: questionIdsSchema,
-  /** The ID of the last question practised in sequential order. */
-  sequentialCursor: z.nullable(textSchema),
 });
 
 export const studyGoalSchema = z.object({
@@ -97,5 +95,4 @@ export type FieldScore = FinishedSimulation['fieldScores'][number];
 export type PracticeSet = z.infer<typeof practiceSetSchema>;
 export type PracticeItem = PracticeSet['items'][number];
 export type PracticeOutcome = PracticeSet['outcomes'][number];
-export type PracticeMarks = z.infer<typeof practiceMarksSchema>;
 export type StudyGoal = z.infer<typeof studyGoalSchema>;

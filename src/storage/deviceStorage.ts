@@ -1,70 +1,132 @@
-import * as z from 'zod/mini';
-
-import { parseJson } from '../utils/json';
 import type { Services } from '../services/services';
-import { APP_KEYS, UNREADABLE_KEY_PREFIX } from './keys';
+import { parseJson } from '../utils/json';
+import { getFallbackKey, getSkipMarkerKey, UNREADABLE_KEY_PREFIX } from './keys';
+import type { StoredValue } from './storedValue';
 import { createWriteQueue } from './writeQueue';
 
-const STORAGE_VERSION = 1;
+export class StorageReadError extends Error {
+  readonly keys: string[];
 
-export class NewerStorageVersionError extends Error {}
+  constructor(keys: string[], cause: unknown) {
+    super(`Reading failed for the keys ${keys.join(', ')}`, { cause });
+    this.keys = keys;
+  }
+}
 
 export type StorageServices = Pick<Services, 'keyValueStorage' | 'cryptography'>;
 
-export interface StorageListeners {
-  onFlushResult(isStored: boolean): void;
-  onUnreadableValue(): void;
+export interface StorageOptions {
+  /** The user has chosen to continue without the values that cannot be read. */
+  skipsFailedReads?: boolean;
+  /** `error` is null if all writes are stored. */
+  onFlushResult(error: Error | null): void;
+  onInvalidValue(): void;
 }
+
+type ReadResult = { status: 'found'; text: string } | { status: 'missing' | 'failed' };
 
 /** Validated JSON values on top of the write queue. */
 export interface DeviceStorage {
-  /** Returns null for a missing value, and for an unreadable one after preserving it. */
-  readValue<T>(key: string, schema: z.ZodMiniType<T>): Promise<T | null>;
-  writeValue(key: string, value: unknown): void;
-  deleteValue(key: string): void;
+  /**
+   * Returns the default for a missing value. An invalid one is first copied to another key. After a
+   * failed read, the value's fallback key takes its reads and writes, until a later read succeeds
+   * and merges the two.
+   */
+  readValue<T>(declaration: StoredValue<T>): Promise<T>;
+  /** Null deletes the value. */
+  writeValue<T>(declaration: StoredValue<T>, value: NoInfer<T>): void;
+  readText(key: string): Promise<ReadResult>;
+  /** Null deletes the key. */
+  writeText(key: string, text: string | null): void;
+  /** Returns an error for the keys that start with `keyPrefix` and whose last read failed. */
+  findReadError(keyPrefix: string): StorageReadError | null;
+  /** Rejects with `StorageReadError` if a read has failed that the user has not chosen to skip. */
+  assertNoFailedRead(): Promise<void>;
   /** Resolves to whether all writes so far are stored. */
   flushWrites(): Promise<boolean>;
 }
 
-/** Rejects with `NewerStorageVersionError`, without writing, if a newer app wrote the data. */
-export async function openDeviceStorage(
+export function createDeviceStorage(
   { keyValueStorage, cryptography }: StorageServices,
-  listeners: StorageListeners,
-): Promise<DeviceStorage> {
-  const queue = createWriteQueue(keyValueStorage, listeners.onFlushResult);
+  options: StorageOptions,
+): DeviceStorage {
+  const queue = createWriteQueue(keyValueStorage, options.onFlushResult);
+  /** The keys whose last read failed, each with its cause. */
+  const readFailures = new Map<string, unknown>();
 
-  /** iOS rejects the read of a value whose bytes are damaged; such a value cannot be copied. */
-  async function readText(key: string): Promise<string | null> {
+  async function readText(key: string, isRequired = false): Promise<ReadResult> {
     try {
-      return await queue.readLatest(key).catch(() => queue.readLatest(key));
-    } catch {
-      // Rejects if the whole storage is failing, and not only this value.
-      await keyValueStorage.getAllKeys();
-      listeners.onUnreadableValue();
-      return null;
+      const text = await queue.readLatest(key).catch(() => queue.readLatest(key));
+      if (text === null && isRequired) throw new Error(`Required key ${key} is missing`);
+      readFailures.delete(key);
+      return text === null ? { status: 'missing' } : { status: 'found', text };
+    } catch (error) {
+      readFailures.set(key, error);
+      return { status: 'failed' };
     }
   }
 
-  const storage: DeviceStorage = {
-    async readValue(key, schema) {
-      const text = await readText(key);
-      if (text === null) return null;
-      const result = schema.safeParse(parseJson(text));
-      if (result.success) return result.data;
-      queue.enqueueWrite(`${UNREADABLE_KEY_PREFIX}${cryptography.createUuid()}:${key}`, text);
-      queue.enqueueWrite(key, null);
-      listeners.onUnreadableValue();
-      return null;
+  function writeText(key: string, text: string | null): void {
+    if (!readFailures.has(key)) return queue.enqueueWrite(key, text);
+    writeText(getFallbackKey(key), text);
+    if (text !== null) return;
+    readFailures.delete(key);
+    queue.enqueueWrite(key, null);
+  }
+
+  /** A marker whose own read fails exists too. */
+  function hasSkipMarker(key: string): Promise<boolean> {
+    return queue.readLatest(getSkipMarkerKey(key)).then(Boolean, () => true);
+  }
+
+  function writeValue<T>({ key }: StoredValue<T>, value: T): void {
+    writeText(key, value === null ? null : JSON.stringify(value));
+  }
+
+  function parseValue<T>(declaration: StoredValue<T>, text: string): T {
+    const json = parseJson(text);
+    const result = declaration.schema.safeParse(json);
+    if (result.success) return result.data;
+    const value = declaration.salvage?.(json) ?? declaration.defaultValue;
+    writeText(`${UNREADABLE_KEY_PREFIX}${cryptography.createUuid()}:${declaration.key}`, text);
+    writeValue(declaration, value);
+    options.onInvalidValue();
+    return value;
+  }
+
+  async function readValue<T>(declaration: StoredValue<T>): Promise<T> {
+    const { key, defaultValue, isRequired } = declaration;
+    const fallback = { ...declaration, key: getFallbackKey(key), isRequired: false };
+    const result = await readText(key, isRequired);
+    if (result.status === 'failed') return readValue(fallback);
+
+    const value = result.status === 'found' ? parseValue(declaration, result.text) : defaultValue;
+    if (await hasSkipMarker(key)) writeText(getSkipMarkerKey(key), null);
+    if ((await readText(fallback.key)).status === 'missing') return value;
+    const mergedValue = declaration.merge(await readValue(fallback), value);
+    writeValue(declaration, mergedValue);
+    if (!readFailures.has(fallback.key)) writeText(fallback.key, null);
+    return mergedValue;
+  }
+
+  function findReadError(keyPrefix: string): StorageReadError | null {
+    const keys = [...readFailures.keys()].filter((key) => key.startsWith(keyPrefix));
+    return keys[0] ? new StorageReadError(keys, readFailures.get(keys[0])) : null;
+  }
+
+  return {
+    readValue,
+    writeValue,
+    readText,
+    writeText,
+    findReadError,
+    async assertNoFailedRead() {
+      for (const [key, cause] of readFailures) {
+        if (await hasSkipMarker(key)) continue;
+        if (!options.skipsFailedReads) throw new StorageReadError([key], cause);
+        writeText(getSkipMarkerKey(key), 'true');
+      }
     },
-    writeValue: (key, value) => queue.enqueueWrite(key, JSON.stringify(value)),
-    deleteValue: (key) => queue.enqueueWrite(key, null),
     flushWrites: queue.flushWrites,
   };
-
-  const version = await storage.readValue(APP_KEYS.version, z.int());
-  if (version === null) storage.writeValue(APP_KEYS.version, STORAGE_VERSION);
-  else if (version > STORAGE_VERSION) {
-    throw new NewerStorageVersionError(`Storage version ${version} exceeds ${STORAGE_VERSION}`);
-  }
-  return storage;
 }

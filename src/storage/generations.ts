@@ -1,9 +1,11 @@
 import { chunk } from 'es-toolkit/array/chunk';
 
-import type { ProgressData } from '../schemas/backup';
 import type { KeyValueStorage } from '../services/services';
-import { ATTEMPTS_PER_CHUNK } from './attemptLog';
+import { ENTRIES_PER_CHUNK } from './chunkedLog';
 import { getProgressKeys, parseGeneration } from './keys';
+import type { ProgressData } from './progressData';
+import { LOG_NAMES } from './progressLogs';
+import { VALUE_NAMES } from './progressValues';
 
 /** Returns the newest committed generation. It reads no value, so a corrupt one has no effect. */
 export function findActiveGeneration(storedKeys: readonly string[]): number {
@@ -25,7 +27,7 @@ export async function deleteOtherGenerations(
   if (staleKeys.length > 0) await keyValueStorage.multiRemove(staleKeys);
 }
 
-/** The data has no effect until `commitGeneration`. */
+/** Bypasses the write queue. The data has no effect until the commit marker is written. */
 export async function writeGeneration(
   keyValueStorage: KeyValueStorage,
   generation: number,
@@ -35,19 +37,13 @@ export async function writeGeneration(
   const writeValue = (key: string, value: unknown): Promise<void> =>
     keyValueStorage.setItem(key, JSON.stringify(value));
 
-  await writeValue(keys.studyGoal, data.studyGoal);
-  await writeValue(keys.bookmarks, data.bookmarks);
+  for (const name of VALUE_NAMES) await writeValue(`${keys.prefix}${name}`, data[name]);
   for (const session of data.simulations) {
     await writeValue(`${keys.simulationPrefix}${session.id}`, session);
   }
-  for (const [index, attempts] of chunk(data.attempts, ATTEMPTS_PER_CHUNK).entries()) {
-    await writeValue(`${keys.attemptChunkPrefix}${index}`, attempts);
+  for (const name of LOG_NAMES) {
+    for (const [index, entries] of chunk<unknown>(data[name], ENTRIES_PER_CHUNK).entries()) {
+      await writeValue(`${keys.prefix}${name}:${index}`, entries);
+    }
   }
-}
-
-export function commitGeneration(
-  keyValueStorage: KeyValueStorage,
-  generation: number,
-): Promise<void> {
-  return keyValueStorage.setItem(getProgressKeys(generation).commitMarker, 'true');
 }

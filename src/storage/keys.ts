@@ -1,36 +1,25 @@
-export const APP_KEYS = {
-  version: 'vierfeld:version',
-  settings: 'vierfeld:settings',
-  entitlement: 'vierfeld:entitlement',
-  installedPack: 'vierfeld:installedPack',
-  updateCheck: 'vierfeld:updateCheck',
-} as const;
-
+export const VERSION_KEY = 'vierfeld:version';
+export const MIGRATION_JOURNAL_KEY = 'vierfeld:migrationJournal';
 export const UNREADABLE_KEY_PREFIX = 'vierfeld:unreadable:';
 const PROGRESS_KEY_PREFIX = 'vierfeld:progress:';
 
 /** The keys of one generation of progress. Reset and import each start a new generation. */
 export interface ProgressKeys {
-  attemptChunkPrefix: string;
+  /** Precedes the name of each declared value and log. */
+  prefix: string;
   simulationPrefix: string;
-  bookmarks: string;
-  practiceSet: string;
-  practiceMarks: string;
-  studyGoal: string;
-  snapshot: string;
+  historySnapshot: string;
+  logSnapshotPrefix: string;
   commitMarker: string;
 }
 
 export function getProgressKeys(generation: number): ProgressKeys {
   const prefix = `${PROGRESS_KEY_PREFIX}${generation}:`;
   return {
-    attemptChunkPrefix: `${prefix}attempts:`,
+    prefix,
     simulationPrefix: `${prefix}simulation:`,
-    bookmarks: `${prefix}bookmarks`,
-    practiceSet: `${prefix}practiceSet`,
-    practiceMarks: `${prefix}practiceMarks`,
-    studyGoal: `${prefix}studyGoal`,
-    snapshot: `${prefix}snapshot`,
+    historySnapshot: `${prefix}snapshot`,
+    logSnapshotPrefix: `${prefix}snapshot:`,
     commitMarker: `${prefix}committed`,
   };
 }
@@ -41,6 +30,20 @@ export function parseGeneration(key: string): number | null {
   return parseInt(key.slice(PROGRESS_KEY_PREFIX.length), 10);
 }
 
+/** Returns the key that takes the writes to `key` while reading `key` fails. */
+export function getFallbackKey(key: string): string {
+  return `${key}:fallback`;
+}
+
+/** Returns the key that records the user's choice to continue without the value of `key`. */
+export function getSkipMarkerKey(key: string): string {
+  return `${key}:skipped`;
+}
+
+/** Lists what follows `prefix` in `keys`. A fallback key or skip marker counts as its value's key. */
 export function listKeySuffixes(keys: readonly string[], prefix: string): string[] {
-  return keys.filter((key) => key.startsWith(prefix)).map((key) => key.slice(prefix.length));
+  const suffixes = keys
+    .filter((key) => key.startsWith(prefix))
+    .map((key) => key.slice(prefix.length).replace(/(:fallback|:skipped)+$/, ''));
+  return [...new Set(suffixes)];
 }

@@ -1,56 +1,55 @@
-import {
-  applyAttempts,
-  EMPTY_SUMMARY,
-  type ProgressSummary,
-} from '../domain/progress/progressSummary';
+import { pick } from 'es-toolkit/object/pick';
+
+import { isSetOutdated } from '../domain/backup/mergeSessions';
+import { applyAttemptsToSet } from '../domain/practice/practice';
 import type { HistoryEntry } from '../domain/simulation/simulationResult';
-import { DEFAULT_STUDY_GOAL } from '../domain/plan/studyPlan';
-import type { ProgressData } from '../schemas/backup';
+import type { PracticeSet } from '../schemas/progress';
+import type { DeviceStorage, StorageReadError, StorageServices } from './deviceStorage';
+import { openFoldedLog, type FoldedLog } from './foldedLog';
+import { deleteOtherGenerations, findActiveGeneration, writeGeneration } from './generations';
+import { getProgressKeys, listKeySuffixes } from './keys';
+import type { ProgressData } from './progressData';
 import {
-  practiceMarksSchema,
-  practiceSetSchema,
-  questionIdsSchema,
-  studyGoalSchema,
-  type PracticeMarks,
-  type PracticeSet,
-  type StudyGoal,
-} from '../schemas/progress';
-import { openAttemptLog, type AttemptLog } from './attemptLog';
-import type { DeviceStorage, StorageServices } from './deviceStorage';
+  LOG_NAMES,
+  type LogEntries,
+  type LogEntry,
+  type LogName,
+  type LogStates,
+} from './progressLogs';
 import {
-  commitGeneration,
-  deleteOtherGenerations,
-  findActiveGeneration,
-  writeGeneration,
-} from './generations';
-import { getProgressKeys, listKeySuffixes, type ProgressKeys } from './keys';
+  getValueDeclaration,
+  VALUE_NAMES,
+  type ProgressValues,
+  type ValueName,
+} from './progressValues';
 import {
   createSimulationRepository,
   type SimulationRepository,
   type StoredSimulations,
 } from './simulationRepository';
-import { readSnapshot, writeSnapshot, type Snapshot } from './snapshot';
+import { createSnapshot } from './snapshot';
+import type { StoredValue } from './storedValue';
 
-/** The small values that are each stored whole under one key. */
-export interface ProgressValues {
-  bookmarks: string[];
-  practiceSet: PracticeSet | null;
-  practiceMarks: PracticeMarks;
-  studyGoal: StudyGoal;
-}
+/** Increment it when `HistoryEntry` changes. */
+const HISTORY_SNAPSHOT_REVISION = 2;
 
-export interface Progress extends ProgressValues, StoredSimulations {
-  summary: ProgressSummary;
-}
+export interface Progress extends ProgressValues, LogStates, StoredSimulations {}
+
+type Logs = { [Name in LogName]: FoldedLog<LogEntry<Name>> };
 
 /** The storage of one generation. */
-interface ProgressRepository {
-  attemptLog: AttemptLog;
+export interface ProgressRepository {
+  logs: Logs;
   simulations: SimulationRepository;
-  saveValue<Name extends keyof ProgressValues>(name: Name, value: ProgressValues[Name]): void;
-  saveSnapshot(summary: ProgressSummary, history: HistoryEntry[]): Promise<void>;
-  /** Stores `data` as a new generation, all or nothing, and returns this repository's successor. */
-  replaceProgress(data: ProgressData): Promise<OpenedProgress>;
+  saveValue<Name extends ValueName>(name: Name, value: ProgressValues[Name]): void;
+  saveSnapshots(history: HistoryEntry[]): Promise<void>;
+  /** Returns the data as of the call, without the parts that `findReadError` then reports. */
+  readData(progress: Progress): Promise<ProgressData>;
+  findReadError(): StorageReadError | null;
+  /** Writes and opens `data` as the next generation, which has no effect until it is committed. */
+  stageSuccessor(data: ProgressData): Promise<OpenedProgress>;
+  /** Queues the write that activates this generation, and then deletes the others. */
+  commitGeneration(): Promise<void>;
 }
 
 interface OpenedProgress {
@@ -58,25 +57,13 @@ interface OpenedProgress {
   repository: ProgressRepository;
 }
 
-async function readValues(storage: DeviceStorage, keys: ProgressKeys): Promise<ProgressValues> {
-  const [bookmarks, practiceSet, practiceMarks, studyGoal] = await Promise.all([
-    storage.readValue(keys.bookmarks, questionIdsSchema),
-    storage.readValue(keys.practiceSet, practiceSetSchema),
-    storage.readValue(keys.practiceMarks, practiceMarksSchema),
-    storage.readValue(keys.studyGoal, studyGoalSchema),
-  ]);
-  return {
-    bookmarks: bookmarks ?? [],
-    practiceSet,
-    practiceMarks: practiceMarks ?? { skippedIds: [], sequentialCursor: null },
-    studyGoal: studyGoal ?? DEFAULT_STUDY_GOAL,
-  };
-}
-
-async function replayLog(log: AttemptLog, snapshot: Snapshot | null): Promise<ProgressSummary> {
-  const newAttempts = snapshot?.logPosition && (await log.readAttemptsAfter(snapshot.logPosition));
-  if (snapshot && newAttempts) return applyAttempts(snapshot.summary, newAttempts);
-  return applyAttempts(EMPTY_SUMMARY, await log.readAllAttempts());
+/** Resolves to an object with the result of `loadField` for each of `names`. */
+async function loadFields<Result>(
+  names: (keyof Result)[],
+  loadField: (name: keyof Result) => Promise<unknown>,
+): Promise<Result> {
+  const entries = await Promise.all(names.map(async (name) => [name, await loadField(name)]));
+  return Object.fromEntries(entries);
 }
 
 async function openGeneration(
@@ -86,57 +73,95 @@ async function openGeneration(
 ): Promise<OpenedProgress> {
   const storedKeys = await services.keyValueStorage.getAllKeys();
   const keys = getProgressKeys(generation);
-  const attemptLog = await openAttemptLog(storage, keys.attemptChunkPrefix, storedKeys);
-  const simulations = createSimulationRepository(storage, keys.simulationPrefix, attemptLog);
-  const snapshot = await readSnapshot(services, keys.snapshot);
-  // Loading simulations can append attempts, so it precedes the replay.
-  const storedSimulations = await simulations.loadSimulations(
-    listKeySuffixes(storedKeys, keys.simulationPrefix),
-    snapshot?.history ?? [],
+  const logs = await loadFields<Logs>(LOG_NAMES, (name) =>
+    openFoldedLog(services, storage, { name, keys, storedKeys }),
   );
-  const summary = await replayLog(attemptLog, snapshot);
+  const simulations = createSimulationRepository(storage, keys.simulationPrefix, logs.attempts);
+  const historySnapshot = createSnapshot<HistoryEntry[]>(services, storage, {
+    key: keys.historySnapshot,
+    revision: HISTORY_SNAPSHOT_REVISION,
+  });
+
+  function getStoredValue<Name extends ValueName>(name: Name): StoredValue<ProgressValues[Name]> {
+    return { ...getValueDeclaration(name), key: `${keys.prefix}${name}` };
+  }
 
   const repository: ProgressRepository = {
-    attemptLog,
+    logs,
     simulations,
-    saveValue(name, value) {
-      if (value === null) storage.deleteValue(keys[name]);
-      else storage.writeValue(keys[name], value);
+    saveValue: (name, value) => storage.writeValue(getStoredValue(name), value),
+    async saveSnapshots(history) {
+      await historySnapshot.saveContent(history);
+      for (const name of LOG_NAMES) await logs[name].saveSnapshot();
     },
-    async saveSnapshot(currentSummary, history) {
-      const current = {
-        logPosition: attemptLog.getEndPosition(),
-        summary: currentSummary,
-        history,
+    async readData({ history, openSimulation, ...state }) {
+      const [entries, results] = await Promise.all([
+        loadFields<LogEntries>(LOG_NAMES, (name) => logs[name].readAllEntries()),
+        simulations.readSessions(history.map(({ id }) => id)),
+      ]);
+      return {
+        ...pick(state, VALUE_NAMES),
+        ...entries,
+        simulations: openSimulation ? [openSimulation, ...results] : results,
       };
-      // A snapshot must not describe writes that are still queued.
-      if (await storage.flushWrites()) await writeSnapshot(services, keys.snapshot, current);
     },
-    replaceProgress: (data) => replaceGeneration(services, storage, generation, data),
+    findReadError: () => storage.findReadError(keys.prefix),
+    stageSuccessor: (data) => stageSuccessor(services, storage, generation, data),
+    async commitGeneration() {
+      storage.writeText(keys.commitMarker, 'true');
+      if (await storage.flushWrites()) await cleanUpGenerations(services, generation);
+    },
   };
-  const values = await readValues(storage, keys);
-  return { progress: { ...values, ...storedSimulations, summary }, repository };
+
+  const values = await loadFields<ProgressValues>(VALUE_NAMES, (name) =>
+    storage.readValue(getStoredValue(name)),
+  );
+  const practiceSet = completeInterruptedCheck(repository, values.practiceSet);
+  const storedSimulations = await simulations.loadSimulations(
+    listKeySuffixes(storedKeys, keys.simulationPrefix),
+    (await historySnapshot.readContent()) ?? [],
+  );
+  // Loading the simulations can append attempts, so the folds are taken last.
+  const logStates: LogStates = Object.assign({}, ...LOG_NAMES.map((name) => logs[name].getState()));
+  return { progress: { ...values, practiceSet, ...storedSimulations, ...logStates }, repository };
 }
 
-async function replaceGeneration(
+/** Check writes the attempt and then the set, so after a kill the set can lack the last answer. */
+function completeInterruptedCheck(
+  repository: ProgressRepository,
+  set: PracticeSet | null,
+): PracticeSet | null {
+  const lastAttempt = repository.logs.attempts.getLastEntry();
+  if (!set || !lastAttempt || !isSetOutdated(set, [lastAttempt])) return set;
+  const completedSet = applyAttemptsToSet(set, [lastAttempt]);
+  repository.saveValue('practiceSet', completedSet);
+  return completedSet;
+}
+
+/** A failure only occupies space until the next launch repeats the deletion. */
+function cleanUpGenerations(services: StorageServices, activeGeneration: number): Promise<void> {
+  return deleteOtherGenerations(services.keyValueStorage, activeGeneration).catch(() => undefined);
+}
+
+async function stageSuccessor(
   services: StorageServices,
   storage: DeviceStorage,
   generation: number,
   data: ProgressData,
 ): Promise<OpenedProgress> {
-  const { keyValueStorage } = services;
   if (!(await storage.flushWrites())) throw new Error('Earlier writes are still failing');
-  await deleteOtherGenerations(keyValueStorage, generation);
-  let activeGeneration = generation;
+  await deleteOtherGenerations(services.keyValueStorage, generation);
   try {
-    await writeGeneration(keyValueStorage, generation + 1, data);
-    const opened = await openGeneration(services, storage, generation + 1);
-    // The commit is the last step that can fail, so a rejection means that nothing changed.
-    await commitGeneration(keyValueStorage, generation + 1);
-    activeGeneration += 1;
-    return opened;
-  } finally {
-    await deleteOtherGenerations(keyValueStorage, activeGeneration).catch(() => undefined);
+    await writeGeneration(services.keyValueStorage, generation + 1, data);
+    const successor = await openGeneration(services, storage, generation + 1);
+    const readError = successor.repository.findReadError();
+    if (!readError) return successor;
+    // Deleting through `storage` clears the failures, which would otherwise block the next import.
+    for (const key of readError.keys) storage.writeText(key, null);
+    throw new Error(`Generation ${generation + 1} cannot be read back`, { cause: readError });
+  } catch (error) {
+    await cleanUpGenerations(services, generation);
+    throw error;
   }
 }
 
@@ -144,9 +169,7 @@ export async function openProgress(
   services: StorageServices,
   storage: DeviceStorage,
 ): Promise<OpenedProgress> {
-  const { keyValueStorage } = services;
-  const generation = findActiveGeneration(await keyValueStorage.getAllKeys());
-  // A failed clean-up is repeated at the next launch.
-  await deleteOtherGenerations(keyValueStorage, generation).catch(() => undefined);
+  const generation = findActiveGeneration(await services.keyValueStorage.getAllKeys());
+  await cleanUpGenerations(services, generation);
   return openGeneration(services, storage, generation);
 }

@@ -1,3 +1,5 @@
+import { maxBy } from 'es-toolkit/array/maxBy';
+
 import {
   isFinished,
   sortHistory,
@@ -11,8 +13,9 @@ import {
   type OpenSimulation,
   type SimulationSession,
 } from '../schemas/progress';
-import type { AttemptLog } from './attemptLog';
 import type { DeviceStorage } from './deviceStorage';
+import type { FoldedLog } from './foldedLog';
+import { declareNullableValue, type StoredValue } from './storedValue';
 
 export interface StoredSimulations {
   history: HistoryEntry[];
@@ -23,7 +26,9 @@ export interface StoredSimulations {
 export interface SimulationRepository {
   /** Reads the sessions `ids` that `cachedHistory` lacks, and completes an interrupted submit. */
   loadSimulations(ids: string[], cachedHistory: HistoryEntry[]): Promise<StoredSimulations>;
-  /** Omits missing and unreadable sessions. */
+  /** Returns null for a missing or invalid session. Rejects with `StorageReadError`. */
+  readSession(id: string): Promise<SimulationSession | null>;
+  /** Omits the sessions that are missing or invalid, or whose read fails. */
   readSessions(ids: string[]): Promise<SimulationSession[]>;
   saveOpenSession(session: OpenSimulation): void;
   /** Also moves the session's `pendingAttempts` to the attempt log. */
@@ -34,27 +39,29 @@ export interface SimulationRepository {
 export function createSimulationRepository(
   storage: DeviceStorage,
   keyPrefix: string,
-  attemptLog: AttemptLog,
+  attemptLog: FoldedLog<Attempt>,
 ): SimulationRepository {
+  function declareSession(id: string): StoredValue<SimulationSession | null> {
+    return declareNullableValue(`${keyPrefix}${id}`, simulationSchema);
+  }
+
   function saveSession(session: SimulationSession): void {
-    storage.writeValue(`${keyPrefix}${session.id}`, session);
+    storage.writeValue(declareSession(session.id), session);
   }
 
   function completeSubmit(session: FinishedSimulation, unloggedAttempts: Attempt[]): void {
-    attemptLog.appendAttempts(unloggedAttempts);
+    attemptLog.appendEntries(unloggedAttempts);
     saveSession({ ...session, pendingAttempts: [] });
   }
 
   async function recoverSubmit(session: FinishedSimulation): Promise<void> {
-    const loggedIds = new Set((await attemptLog.readAllAttempts()).map(({ id }) => id));
+    const loggedIds = new Set((await attemptLog.readAllEntries()).map(({ id }) => id));
     const unloggedAttempts = session.pendingAttempts.filter(({ id }) => !loggedIds.has(id));
     completeSubmit(session, unloggedAttempts);
   }
 
   async function readSessions(ids: string[]): Promise<SimulationSession[]> {
-    const sessions = await Promise.all(
-      ids.map((id) => storage.readValue(`${keyPrefix}${id}`, simulationSchema)),
-    );
+    const sessions = await Promise.all(ids.map((id) => storage.readValue(declareSession(id))));
     return sessions.filter((session) => session !== null);
   }
 
@@ -62,16 +69,25 @@ export function createSimulationRepository(
     async loadSimulations(ids, cachedHistory) {
       const cachedEntries = new Map(cachedHistory.map((entry) => [entry.id, entry]));
       const history = ids.flatMap((id) => cachedEntries.get(id) ?? []);
-      let openSimulation: OpenSimulation | null = null;
+      const openSessions: OpenSimulation[] = [];
       for (const session of await readSessions(ids.filter((id) => !cachedEntries.has(id)))) {
         if (isFinished(session)) {
           if (session.pendingAttempts.length > 0) await recoverSubmit(session);
           history.push(toHistoryEntry(session));
         } else {
-          openSimulation = { ...session, status: 'PAUSED' };
+          openSessions.push({ ...session, status: 'PAUSED' });
         }
       }
+      // There are two if one was started while the other could not be read.
+      const openSimulation = maxBy(openSessions, ({ startedAt }) => Date.parse(startedAt)) ?? null;
       return { history: sortHistory(history), openSimulation };
+    },
+    async readSession(id) {
+      const declaration = declareSession(id);
+      const session = await storage.readValue(declaration);
+      const error = storage.findReadError(declaration.key);
+      if (error) throw error;
+      return session;
     },
     readSessions,
     saveOpenSession: saveSession,
@@ -80,6 +96,6 @@ export function createSimulationRepository(
       saveSession(session);
       completeSubmit(session, session.pendingAttempts);
     },
-    deleteSession: (id) => storage.deleteValue(`${keyPrefix}${id}`),
+    deleteSession: (id) => storage.writeValue(declareSession(id), null),
   };
 }

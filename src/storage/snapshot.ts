@@ -1,45 +1,38 @@
-import type { ProgressSummary } from '../domain/progress/progressSummary';
-import type { HistoryEntry } from '../domain/simulation/simulationResult';
-import type { Cryptography } from '../services/services';
-import type { LogPosition } from './attemptLog';
-import type { StorageServices } from './deviceStorage';
+import type { DeviceStorage, StorageServices } from './deviceStorage';
 
-/** Increment it when `Snapshot` or the fold changes; stored snapshots then fail their checksum. */
-const SNAPSHOT_REVISION = 1;
 const CHECKSUM_LENGTH = 64;
 
-/** A cache that lets the launch skip old attempts and finished simulations. */
-export interface Snapshot {
-  /** The last attempt that `summary` includes. */
-  logPosition: LogPosition | null;
-  summary: ProgressSummary;
-  history: HistoryEntry[];
+/** A checksummed cache of something that the launch could also compute from the stored data. */
+export interface Snapshot<T> {
+  /** Returns null if the snapshot is missing, unreadable, damaged or of another revision. */
+  readContent(): Promise<T | null>;
+  /** Does nothing if an earlier write is not stored, because `content` may describe it. */
+  saveContent(content: T): Promise<void>;
 }
 
-function calculateChecksum(cryptography: Cryptography, json: string): Promise<string> {
-  return cryptography.calculateSha256(new TextEncoder().encode(`${SNAPSHOT_REVISION}${json}`));
-}
-
-/** Returns null if the snapshot is missing, unreadable or does not match its checksum. */
-export async function readSnapshot(
+export function createSnapshot<T>(
   { keyValueStorage, cryptography }: StorageServices,
-  key: string,
-): Promise<Snapshot | null> {
-  const text = await keyValueStorage.getItem(key).catch(() => null);
-  if (text === null) return null;
-  const json = text.slice(CHECKSUM_LENGTH);
+  storage: DeviceStorage,
+  { key, revision }: { key: string; revision: number },
+): Snapshot<T> {
   // A native checksum is several times faster than validating 1,000 question states with a schema.
-  const isIntact = text.startsWith(await calculateChecksum(cryptography, json));
-  return isIntact ? (JSON.parse(json) as Snapshot) : null;
-}
+  function calculateChecksum(json: string): Promise<string> {
+    return cryptography.calculateSha256(new TextEncoder().encode(`${revision}${json}`));
+  }
 
-/** Bypasses the write queue: a failure only lengthens the next replay and must not block answers. */
-export async function writeSnapshot(
-  { keyValueStorage, cryptography }: StorageServices,
-  key: string,
-  snapshot: Snapshot,
-): Promise<void> {
-  const json = JSON.stringify(snapshot);
-  const checksum = await calculateChecksum(cryptography, json);
-  await keyValueStorage.setItem(key, `${checksum}${json}`).catch(() => undefined);
+  return {
+    async readContent() {
+      const text = await keyValueStorage.getItem(key).catch(() => null);
+      if (text === null) return null;
+      const json = text.slice(CHECKSUM_LENGTH);
+      return text.startsWith(await calculateChecksum(json)) ? (JSON.parse(json) as T) : null;
+    },
+    async saveContent(content) {
+      if (!(await storage.flushWrites())) return;
+      const json = JSON.stringify(content);
+      const checksum = await calculateChecksum(json);
+      // Bypasses the write queue: a failure only slows the next launch and must not block answers.
+      await keyValueStorage.setItem(key, `${checksum}${json}`).catch(() => undefined);
+    },
+  };
 }

@@ -20,29 +20,29 @@ export interface WriteQueue {
 
 export function createWriteQueue(
   keyValueStorage: KeyValueStorage,
-  onFlushResult: (isStored: boolean) => void,
+  onFlushResult: (error: Error | null) => void,
 ): WriteQueue {
   const pendingWrites: Write[] = [];
   let lastFlush = Promise.resolve(true);
 
-  async function applyPendingWrites(): Promise<boolean> {
+  async function applyPendingWrites(): Promise<Error | null> {
     try {
       for (let write = pendingWrites[0]; write; write = pendingWrites[0]) {
         if (write.value === null) await keyValueStorage.multiRemove([write.key]);
         else await keyValueStorage.setItem(write.key, write.value);
         pendingWrites.shift();
       }
-      return true;
-    } catch {
-      return false;
+      return null;
+    } catch (cause) {
+      return new Error(`Writing the key ${pendingWrites[0]?.key} failed`, { cause });
     }
   }
 
   function flushWrites(): Promise<boolean> {
     lastFlush = lastFlush.then(async () => {
-      const isStored = await applyPendingWrites();
-      onFlushResult(isStored);
-      return isStored;
+      const error = await applyPendingWrites();
+      onFlushResult(error);
+      return error === null;
     });
     return lastFlush;
   }

@@ -2,12 +2,14 @@ import type { StoreApi } from 'zustand/vanilla';
 
 import type { PracticeFilter } from '../domain/practice/practice';
 import type { Services } from '../services/services';
-import { openDeviceStorage } from '../storage/deviceStorage';
+import { createDeviceStorage } from '../storage/deviceStorage';
+import { trackStoredKeys } from '../storage/keyTracking';
+import { migrateDeviceStorage } from '../storage/migrations/deviceMigration';
 import { openContentStore, type ContentStore } from './contentStore';
 import { openEntitlementStore, type EntitlementStore } from './entitlementStore';
 import { createFilterStore } from './filterStore';
 import { createPracticeStore, type PracticeStore } from './practiceStore';
-import { openProgressStore, type ProgressStore } from './progressStore';
+import { openProgressStore, type ProgressStore, type ReadOptions } from './progressStore';
 import { createPurchaseStore, type PurchaseStore } from './purchaseStore';
 import { openSettingsStore, type SettingsStore } from './settingsStore';
 import { createSimulationStore, type SimulationStore } from './simulationStore';
@@ -29,24 +31,47 @@ export interface AppStores {
   flushWrites(): Promise<boolean>;
 }
 
-/** Loads everything that the first screen needs. Makes no network request. */
-export async function openAppStores(services: Services): Promise<AppStores> {
+export interface LaunchOptions extends ReadOptions {
+  /** The stored keys. A repeated launch in one process passes the same set; see `trackStoredKeys`. */
+  knownKeys?: Set<string>;
+}
+
+/**
+ * Loads everything that the first screen needs. Makes no network request. Rejects with
+ * `StorageReadError` if a stored value cannot be read.
+ */
+export async function openAppStores(
+  services: Services,
+  { knownKeys, skipsFailedReads }: LaunchOptions = {},
+): Promise<AppStores> {
   const storageStatus = createStorageStatusStore();
-  const storage = await openDeviceStorage(services, {
-    onFlushResult: (isStored) => storageStatus.setState({ hasFailedWrite: !isStored }),
-    onUnreadableValue: () => storageStatus.setState({ hasUnreadableValue: true }),
+  const storageServices = {
+    keyValueStorage: await trackStoredKeys(services.keyValueStorage, knownKeys),
+    cryptography: services.cryptography,
+  };
+  const storage = createDeviceStorage(storageServices, {
+    skipsFailedReads,
+    onFlushResult: (writeError) => storageStatus.setState({ writeError }),
+    onInvalidValue: () => storageStatus.setState({ hasInvalidValue: true }),
   });
+  await migrateDeviceStorage(storage, await storageServices.keyValueStorage.getAllKeys());
   const [settings, progress, content] = await Promise.all([
     openSettingsStore(storage),
-    openProgressStore(services, storage),
+    openProgressStore(storageServices, storage),
     openContentStore(services, storage),
   ]);
   const entitlements = await openEntitlementStore(services, storage, progress, content);
+  await storage.assertNoFailedRead();
+
+  const practice = createPracticeStore(services, storage, progress, content);
+  practice.removeWithdrawnQuestions();
+  content.subscribe(practice.removeWithdrawnQuestions);
+
   return {
     content,
     entitlements,
     filter: createFilterStore(),
-    practice: createPracticeStore(services, storage, progress, content),
+    practice,
     progress,
     purchase: createPurchaseStore(services, entitlements),
     settings,

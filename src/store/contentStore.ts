@@ -2,7 +2,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { createCatalog, type Catalog } from '../domain/content/catalog';
 import type { PackMetadata } from '../schemas/api';
-import { installedPackSchema, type InstalledPack } from '../schemas/purchase';
+import type { InstalledPack } from '../schemas/purchase';
 import { isBackendError } from '../services/backendClient';
 import {
   deleteOtherPacks,
@@ -12,7 +12,7 @@ import {
 } from '../services/packInstaller';
 import type { Services } from '../services/services';
 import type { DeviceStorage } from '../storage/deviceStorage';
-import { APP_KEYS } from '../storage/keys';
+import { DEVICE_VALUES } from '../storage/deviceValues';
 
 type DownloadFailure = PackError['reason'] | 'network' | 'refused' | 'server';
 type InstallResult = DownloadFailure | 'installed' | 'deferred';
@@ -55,7 +55,7 @@ export async function openContentStore(
   services: Services,
   storage: DeviceStorage,
 ): Promise<ContentStore> {
-  const storedPack = await storage.readValue(APP_KEYS.installedPack, installedPackSchema);
+  const storedPack = await storage.readValue(DEVICE_VALUES.installedPack);
   const fullPack = storedPack && (await readInstalledPack(services, storedPack));
   const store = createStore<ContentState>(() => ({
     catalog: createCatalog(fullPack ?? services.freePack),
@@ -79,7 +79,7 @@ export async function openContentStore(
     if (options.canInstall?.() === false) return 'deferred';
     const downloadedAt = services.clock.getDate().toISOString();
     const installedPack: InstalledPack = { ...metadata, tier: 'FULL', downloadedAt };
-    storage.writeValue(APP_KEYS.installedPack, installedPack);
+    storage.writeValue(DEVICE_VALUES.installedPack, installedPack);
     store.setState({ catalog: createCatalog(pack), installedPack });
     // The previous file must outlive the stored pointer to it.
     if (await storage.flushWrites()) await deleteUnusedFiles();
@@ -113,7 +113,7 @@ export async function openContentStore(
       }
     },
     async uninstallFullPack() {
-      storage.deleteValue(APP_KEYS.installedPack);
+      storage.writeValue(DEVICE_VALUES.installedPack, null);
       store.setState({ catalog: createCatalog(services.freePack), installedPack: null });
       await deleteUnusedFiles();
     },

@@ -2,16 +2,11 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { MS_PER_DAY } from '../utils/localDate';
 import type { PurchaseReply } from '../schemas/api';
-import {
-  entitlementSchema,
-  updateCheckSchema,
-  type Entitlement,
-  type UpdateCheck,
-} from '../schemas/purchase';
+import type { Entitlement, UpdateCheck } from '../schemas/purchase';
 import { isBackendError } from '../services/backendClient';
 import type { Services } from '../services/services';
 import type { DeviceStorage } from '../storage/deviceStorage';
-import { APP_KEYS } from '../storage/keys';
+import { DEVICE_VALUES } from '../storage/deviceValues';
 import type { ContentStore } from './contentStore';
 import type { ProgressStore } from './progressStore';
 
@@ -33,20 +28,20 @@ export async function openEntitlementStore(
   progress: ProgressStore,
   content: ContentStore,
 ): Promise<EntitlementStore> {
-  const storedEntitlement = await storage.readValue(APP_KEYS.entitlement, entitlementSchema);
-  let updateCheck = await storage.readValue(APP_KEYS.updateCheck, updateCheckSchema);
+  const storedEntitlement = await storage.readValue(DEVICE_VALUES.entitlement);
+  let updateCheck = await storage.readValue(DEVICE_VALUES.updateCheck);
   const store = createStore(() => ({ entitlement: storedEntitlement }));
 
   const grantEntitlement: EntitlementStore['grantEntitlement'] = (reply) => {
     const entitlement = { ...reply, verifiedAt: clock.getDate().toISOString() };
-    storage.writeValue(APP_KEYS.entitlement, entitlement);
+    storage.writeValue(DEVICE_VALUES.entitlement, entitlement);
     store.setState({ entitlement });
     return storage.flushWrites();
   };
 
   async function revokeEntitlement(): Promise<void> {
     await content.uninstallFullPack();
-    storage.deleteValue(APP_KEYS.entitlement);
+    storage.writeValue(DEVICE_VALUES.entitlement, null);
     store.setState({ entitlement: null });
   }
 
@@ -82,7 +77,7 @@ export async function openEntitlementStore(
 
   function saveUpdateCheck(check: UpdateCheck): void {
     updateCheck = check;
-    storage.writeValue(APP_KEYS.updateCheck, check);
+    storage.writeValue(DEVICE_VALUES.updateCheck, check);
   }
 
   function isCheckDue({ verifiedAt }: Entitlement): boolean {

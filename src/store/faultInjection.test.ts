@@ -6,7 +6,6 @@ import { createFaultyKeyValueStorage } from '../../test/faultyKeyValueStorage';
 import { createFreePack } from '../../test/packFixture';
 import { launchStores } from '../../test/storeActions';
 import { applyAttempts, EMPTY_SUMMARY } from '../domain/progress/progressSummary';
-import { DEFAULT_STUDY_GOAL } from '../domain/plan/studyPlan';
 
 const freePack = createFreePack();
 
@@ -17,9 +16,9 @@ const freePack = createFreePack();
 const ACTIONS = {
   async checkAnswer(app, model, token) {
     const question = freePack.questions[model.logged.length % 30];
-    app.practice.startSet([{ questionId: question.id }]);
-    await app.practice.checkAnswer(question, [token]);
-    app.practice.advanceSet();
+    const setId = app.practice.startSet([{ questionId: question.id }]);
+    await app.practice.checkAnswer(setId, question, [token]);
+    app.practice.advanceSet(setId);
     return { ...model, logged: [...model.logged, token] };
   },
   async answerTask(app, model, token) {
@@ -55,14 +54,13 @@ const ACTIONS = {
   },
   async importBackup(app, model, token) {
     // 48 attempts put the next chunk boundary within reach of the following actions.
-    const logged = Array.from({ length: 48 }, (_, index) => `${token}-${index}`);
-    const attempts = logged.map((answer) => createTestAttempt({ answer: [answer] }));
-    return app.progress
-      .replaceProgress({ studyGoal: DEFAULT_STUDY_GOAL, bookmarks: [], simulations: [], attempts })
-      .then(
-        () => ({ logged, open: [] }),
-        () => model,
-      );
+    const tokens = Array.from({ length: 48 }, (_, index) => `${token}-${index}`);
+    const answeredAt = app.services.clock.getDate().toISOString();
+    const attempts = tokens.map((answer) => createTestAttempt({ answer: [answer], answeredAt }));
+    return app.progress.importProgress({ attempts }).then(
+      () => ({ ...model, logged: [...model.logged, ...tokens] }),
+      () => model,
+    );
   },
 };
 
@@ -101,7 +99,7 @@ test('no acknowledged answer is lost or counted twice under kills and failed wri
           keyValueStorage: createFaultyKeyValueStorage(values, faultCounts),
         });
       let app = await launchApp();
-      let model = await ACTIONS.importBackup(app, null, 'initial');
+      let model = await ACTIONS.importBackup(app, { logged: [], open: [] }, 'initial');
 
       for (const [index, { actionName, fault }] of stepList.entries()) {
         const { keyValueStorage } = app.services;

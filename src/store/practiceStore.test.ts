@@ -1,3 +1,4 @@
+import { createWrongAnswer } from '../../test/answers';
 import { createPack, createFreePack } from '../../test/packFixture';
 import {
   createUnlockedServices,
@@ -6,105 +7,151 @@ import {
   restartStores,
 } from '../../test/storeActions';
 import { getCurrentItem } from '../domain/practice/practice';
-import { findCheckedAttempt } from './practiceStore';
 
 const { questions } = createFreePack();
 const [first, second, third] = questions;
 const SEQUENTIAL_FILTER = { order: 'sequential', size: 10 };
 
-async function launchWithSet() {
-  const app = await launchStores();
-  app.practice.startFilteredSet([first, second, third], SEQUENTIAL_FILTER);
-  return app;
+let app;
+let setId;
+
+beforeEach(async () => {
+  app = await launchStores();
+  setId = app.practice.startFilteredSet([first, second, third], SEQUENTIAL_FILTER);
+});
+
+const getStoredItem = (stores) => getCurrentItem(stores.progress.getState().practiceSet);
+
+function startFieldSequence(stores, field) {
+  const matches = questions.filter((question) => question.field === field);
+  return stores.practice.startFilteredSet(matches, SEQUENTIAL_FILTER);
 }
 
-const getCurrentQuestionId = (app) =>
-  getCurrentItem(app.progress.getState().practiceSet).questionId;
+async function answerTemporarySet(stores, question, kind) {
+  const temporaryId = stores.practice.startSet([{ questionId: question.id }], kind);
+  await stores.practice.checkAnswer(temporaryId, question, question.correct);
+  stores.practice.advanceSet(temporaryId);
+}
 
 test('an attempt holds its set and the local date', async () => {
-  const app = await launchWithSet();
-  await app.practice.checkAnswer(first, first.correct);
+  await app.practice.checkAnswer(setId, first, first.correct);
   expect((await app.progress.exportProgress()).attempts).toMatchObject([
-    {
-      sessionId: app.progress.getState().practiceSet.id,
-      localDate: '2027-01-08',
-      correct: true,
-      source: 'PRACTICE',
-    },
+    { sessionId: setId, localDate: '2027-01-08', correct: true, source: 'PRACTICE' },
   ]);
 });
 
 test('checking twice records one attempt', async () => {
-  const app = await launchWithSet();
   await Promise.all([
-    app.practice.checkAnswer(first, ['a']),
-    app.practice.checkAnswer(first, ['a']),
+    app.practice.checkAnswer(setId, first, ['a']),
+    app.practice.checkAnswer(setId, first, ['a']),
   ]);
   expect(app.progress.getState().summary.attemptCount).toBe(1);
 });
 
 test('a skipped question keeps its previous state', async () => {
-  const app = await launchStores();
   await practiseQuestions(app, [first], false);
   const { summary } = app.progress.getState();
-  app.practice.startSet([{ questionId: first.id }]);
-  app.practice.advanceSet();
+  app.practice.advanceSet(app.practice.startSet([{ questionId: first.id }]));
   expect(app.progress.getState().summary).toEqual(summary);
 });
 
+test('a skipped question is marked', () => {
+  app.practice.advanceSet(setId);
+  expect(app.progress.getState().skippedIds).toEqual([first.id]);
+});
+
+test('an answer removes the skipped mark', async () => {
+  app.practice.advanceSet(setId);
+  await practiseQuestions(app, [first]);
+  expect(app.progress.getState().skippedIds).toEqual([]);
+});
+
 test('closing a set counts the checked and skipped questions only', async () => {
-  const app = await launchWithSet();
-  app.practice.advanceSet();
-  await app.practice.checkAnswer(second, second.correct);
-  expect(app.practice.closeSet().outcomes).toEqual(['skipped', 'correct']);
+  app.practice.advanceSet(setId);
+  await app.practice.checkAnswer(setId, second, second.correct);
+  expect(app.practice.closeSet(setId).outcomes).toEqual(['skipped', 'correct']);
+});
+
+test('an ended set holds the answer of each item', async () => {
+  await app.practice.checkAnswer(setId, first, ['b']);
+  app.practice.advanceSet(setId);
+  const { items } = app.practice.closeSet(setId);
+  expect(items.map((item) => item.answer)).toEqual([['b'], undefined, undefined]);
 });
 
 test('a set continues at the same question after a kill', async () => {
-  const app = await launchWithSet();
-  app.practice.advanceSet();
+  app.practice.advanceSet(setId);
   const restarted = await restartStores(app);
   expect(restarted.progress.getState().practiceSet).toEqual(app.progress.getState().practiceSet);
 });
 
-test('a question stays checked after a kill', async () => {
-  const app = await launchWithSet();
-  await app.practice.checkAnswer(first, ['b']);
+test('a question stays checked after a kill and an answer outside the set', async () => {
+  await app.practice.checkAnswer(setId, first, createWrongAnswer(first));
   const restarted = await restartStores(app);
-  expect(findCheckedAttempt(restarted.progress.getState())).toMatchObject({ answer: ['b'] });
+  await answerTemporarySet(restarted, third, 'single');
+  expect(restarted.practice.closeSet(setId).outcomes).toEqual(['wrong']);
 });
 
-test('sequential order continues after the last question practised', async () => {
-  const app = await launchWithSet();
-  await app.practice.checkAnswer(first, first.correct);
-  app.practice.closeSet();
+test('a question stays checked after a kill between the writes of the attempt and the set', async () => {
+  await app.flushWrites();
+  const { values } = app.services.keyValueStorage;
+  const [key, uncheckedSet] = [...values].find(([name]) => name.endsWith(':practiceSet'));
+  await app.practice.checkAnswer(setId, first, ['b']);
+  values.set(key, uncheckedSet);
   const restarted = await restartStores(app);
-  restarted.practice.startFilteredSet(
-    restarted.content.getState().catalog.questions,
-    SEQUENTIAL_FILTER,
-  );
-  expect(getCurrentQuestionId(restarted)).toBe(second.id);
+  await answerTemporarySet(restarted, third, 'single');
+  expect(getStoredItem(await restartStores(restarted)).answer).toEqual(['b']);
+});
+
+describe('sequential order', () => {
+  beforeEach(async () => {
+    await app.practice.checkAnswer(setId, first, first.correct);
+    app.practice.closeSet(setId);
+  });
+
+  test('continues after the last question practised', async () => {
+    const restarted = await restartStores(app);
+    startFieldSequence(restarted, 'HF1');
+    expect(getStoredItem(restarted).questionId).toBe(second.id);
+  });
+
+  test('keeps its position in one field while another is practised', () => {
+    app.practice.advanceSet(startFieldSequence(app, 'HF2'));
+    startFieldSequence(app, 'HF1');
+    expect(getStoredItem(app).questionId).toBe(second.id);
+  });
+
+  test('starts at the first question after a reset', () => {
+    app.practice.resetSequence(['HF1']);
+    startFieldSequence(app, 'HF1');
+    expect(getStoredItem(app).questionId).toBe(first.id);
+  });
 });
 
 test('a question that a new full pack removes leaves the open set', async () => {
-  const app = await launchWithSet();
   await createUnlockedServices(createPack(questions.slice(1), { tier: 'FULL' }), app.services);
-  expect(getCurrentQuestionId(await restartStores(app))).toBe(second.id);
+  expect(getStoredItem(await restartStores(app)).questionId).toBe(second.id);
 });
 
 test('a set outlasts a missing pack file', async () => {
-  const app = await launchStores(await createUnlockedServices());
+  app = await launchStores(await createUnlockedServices());
   app.practice.startSet([{ questionId: 'HF3-300' }]);
   app.services.packFileStorage.files.clear();
-  expect(getCurrentQuestionId(await restartStores(app))).toBe('HF3-300');
+  expect(getStoredItem(await restartStores(app)).questionId).toBe('HF3-300');
 });
 
-test('looking up a single question keeps the open set', async () => {
-  const app = await launchWithSet();
-  app.practice.startSet([{ questionId: third.id }], 'single');
-  await app.practice.checkAnswer(third, third.correct);
-  app.practice.advanceSet();
-  expect([getCurrentQuestionId(app), getCurrentQuestionId(await restartStores(app))]).toEqual([
-    first.id,
-    first.id,
-  ]);
+test.each(['single', 'lesson'])(
+  'a set of kind %s leaves the stored set unchanged',
+  async (kind) => {
+    const { practiceSet } = app.progress.getState();
+    await answerTemporarySet(app, first, kind);
+    expect((await restartStores(app)).progress.getState().practiceSet).toEqual(practiceSet);
+  },
+);
+
+test('a temporary set waits while another one runs', async () => {
+  const lookupId = app.practice.startSet([{ questionId: second.id }], 'single');
+  await app.practice.checkAnswer(lookupId, second, second.correct);
+  await answerTemporarySet(app, third, 'lesson');
+  expect(app.practice.advanceSet(lookupId).outcomes).toEqual(['correct']);
 });

@@ -1,57 +1,52 @@
+import { xor } from 'es-toolkit/array/xor';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { createAttempt } from '../domain/progress/attempt';
 import {
+  applyAttemptsToSet,
   createPracticeItems,
   drawPracticeQuestions,
   getCurrentItem,
+  getItemOutcome,
   isSetComplete,
+  isTemporarySet,
   removeUnavailableItems,
-  updatePracticeMarks,
   type PracticeFilter,
 } from '../domain/practice/practice';
-import { createSeededRandom } from '../utils/random';
-import type {
-  Answer,
-  Attempt,
-  PracticeItem,
-  PracticeOutcome,
-  PracticeSet,
-} from '../schemas/progress';
-import type { Question } from '../schemas/question';
+import { moveCursor, removeCursors } from '../domain/practice/sequence';
+import { createAttempt } from '../domain/progress/attempt';
+import type { Answer, PracticeItem, PracticeSet } from '../schemas/progress';
+import type { Field, Question } from '../schemas/question';
 import type { Services } from '../services/services';
 import type { DeviceStorage } from '../storage/deviceStorage';
-import type { Progress } from '../storage/progressRepository';
+import { createSeededRandom } from '../utils/random';
 import type { ContentStore } from './contentStore';
 import type { ProgressStore } from './progressStore';
 
 interface PracticeState {
-  /** True while a checked answer is being written. The verdict waits for it. */
-  isSavingAnswer: boolean;
+  /** The running sets that are not stored; see `isTemporarySet`. */
+  temporarySets: PracticeSet[];
+  /** The set whose checked answer is being written. Its verdict waits for the write. */
+  savingSetId: string | null;
 }
 
-/** Runs the practice set that the progress store holds. */
+/**
+ * Runs the temporary sets, and the stored set that the progress store holds. An action on a set
+ * that has ended does nothing.
+ */
 export interface PracticeStore extends StoreApi<PracticeState> {
-  startSet(items: PracticeItem[], kind?: PracticeSet['kind']): void;
-  startFilteredSet(matches: Question[], filter: PracticeFilter): void;
+  /** Returns the new set's ID. Unless the set is temporary, it replaces the stored one. */
+  startSet(items: PracticeItem[], kind?: PracticeSet['kind']): string;
+  startFilteredSet(matches: Question[], filter: PracticeFilter): string;
   /** Does nothing unless `question` is the current one and is unchecked. */
-  checkAnswer(question: Question, answer: Answer): Promise<void>;
+  checkAnswer(setId: string, question: Question, answer: Answer): Promise<void>;
   /** Moves past the current question, skipping it if unchecked. Returns the set if that ends it. */
-  advanceSet(): PracticeSet | null;
+  advanceSet(setId: string): PracticeSet | null;
   /** Ends the set early and returns it. */
-  closeSet(): PracticeSet | null;
-}
-
-/** Returns the current question's attempt. It comes from the log, so it survives a kill. */
-export function findCheckedAttempt({ practiceSet, summary }: Progress): Attempt | null {
-  const attempt = summary.lastPracticeAttempt;
-  if (!attempt || attempt.sessionId !== practiceSet?.id) return null;
-  return attempt.questionId === getCurrentItem(practiceSet)?.questionId ? attempt : null;
-}
-
-function getOutcome(attempt: Attempt | null): PracticeOutcome {
-  if (!attempt) return 'skipped';
-  return attempt.correct ? 'correct' : 'wrong';
+  closeSet(setId: string): PracticeSet | null;
+  /** Makes sequential order start again at the first question of each of `fields`. */
+  resetSequence(fields: readonly Field[]): void;
+  /** Removes the questions that the installed full pack has withdrawn from the stored set. */
+  removeWithdrawnQuestions(): void;
 }
 
 export function createPracticeStore(
@@ -60,44 +55,42 @@ export function createPracticeStore(
   progress: ProgressStore,
   content: ContentStore,
 ): PracticeStore {
-  const store = createStore<PracticeState>(() => ({ isSavingAnswer: false }));
+  const store = createStore<PracticeState>(() => ({ temporarySets: [], savingSetId: null }));
 
-  /** The stored set that a single question covers. */
-  let coveredSet: PracticeSet | null = null;
+  function findSet(setId: string): PracticeSet | null {
+    const sets = [progress.getState().practiceSet, ...store.getState().temporarySets];
+    return sets.find((set) => set?.id === setId) ?? null;
+  }
 
-  /** A single question stays in memory, so that looking one up keeps the stored set resumable. */
   function saveSet(set: PracticeSet, isEnded = isSetComplete(set)): void {
-    if (set.kind !== 'single') return progress.saveValue('practiceSet', isEnded ? null : set);
-    const { practiceSet } = progress.getState();
-    if (practiceSet?.kind !== 'single') coveredSet = practiceSet;
-    progress.setState({ practiceSet: isEnded ? coveredSet : set });
+    if (!isTemporarySet(set)) return progress.saveValue('practiceSet', isEnded ? null : set);
+    const otherSets = store.getState().temporarySets.filter(({ id }) => id !== set.id);
+    store.setState({ temporarySets: isEnded ? otherSets : [...otherSets, set] });
   }
 
-  function startSet(items: PracticeItem[], kind: PracticeSet['kind'] = 'standard'): void {
-    saveSet({ id: cryptography.createUuid(), kind, items, outcomes: [] });
+  function startSet(items: PracticeItem[], kind: PracticeSet['kind'] = 'standard'): string {
+    const id = cryptography.createUuid();
+    saveSet({ id, kind, items, outcomes: [] });
+    return id;
   }
 
-  function completeCurrentItem(set: PracticeSet, { questionId }: PracticeItem): PracticeSet {
-    const outcome = getOutcome(findCheckedAttempt(progress.getState()));
-    const { practiceMarks } = progress.getState();
-    progress.saveValue(
-      'practiceMarks',
-      updatePracticeMarks(practiceMarks, set.kind, questionId, outcome),
-    );
+  function saveSkipped(questionId: string, isSkipped: boolean): void {
+    const { skippedIds } = progress.getState();
+    if (skippedIds.includes(questionId) === isSkipped) return;
+    progress.saveValue('skippedIds', xor(skippedIds, [questionId]));
+  }
+
+  function completeItem(set: PracticeSet, item: PracticeItem): PracticeSet {
+    const outcome = getItemOutcome(item);
+    saveSkipped(item.questionId, outcome === 'skipped');
+    if (set.kind === 'sequential') {
+      const { sequentialCursorIds } = progress.getState();
+      const { questionsById } = content.getState().catalog;
+      const cursorIds = moveCursor(sequentialCursorIds, item.questionId, questionsById);
+      progress.saveValue('sequentialCursorIds', cursorIds);
+    }
     return { ...set, outcomes: [...set.outcomes, outcome] };
   }
-
-  function removeUninstalledQuestions(): void {
-    const { practiceSet } = progress.getState();
-    const { tier, questionsById } = content.getState().catalog;
-    // A question that the free pack lacks may return with the next download.
-    if (!practiceSet || tier === 'FREE') return;
-    const remainingSet = removeUnavailableItems(practiceSet, (id) => questionsById.has(id));
-    if (remainingSet.items.length < practiceSet.items.length) saveSet(remainingSet);
-  }
-
-  removeUninstalledQuestions();
-  content.subscribe(removeUninstalledQuestions);
 
   return {
     ...store,
@@ -105,43 +98,58 @@ export function createPracticeStore(
     startFilteredSet(matches, filter) {
       const questions = drawPracticeQuestions(matches, filter, {
         allQuestions: content.getState().catalog.questions,
-        sequentialCursor: progress.getState().practiceMarks.sequentialCursor,
+        sequentialCursorIds: progress.getState().sequentialCursorIds,
         random: createSeededRandom(cryptography.createUuid()),
       });
       const items = createPracticeItems(questions);
-      startSet(items, filter.order === 'sequential' ? 'sequential' : 'standard');
+      return startSet(items, filter.order === 'sequential' ? 'sequential' : 'standard');
     },
-    async checkAnswer(question, answer) {
-      const { practiceSet } = progress.getState();
-      const isCurrent = getCurrentItem(practiceSet)?.questionId === question.id;
-      if (!practiceSet || !isCurrent || findCheckedAttempt(progress.getState())) return;
-      store.setState({ isSavingAnswer: true });
-      progress.recordAttempt(
-        createAttempt(question, answer, {
-          id: cryptography.createUuid(),
-          sessionId: practiceSet.id,
-          source: 'PRACTICE',
-          date: clock.getDate(),
-        }),
-      );
+    async checkAnswer(setId, question, answer) {
+      const set = findSet(setId);
+      const item = getCurrentItem(set);
+      if (!set || item?.questionId !== question.id || item.answer) return;
+      const attempt = createAttempt(question, answer, {
+        id: cryptography.createUuid(),
+        sessionId: set.id,
+        source: 'PRACTICE',
+        date: clock.getDate(),
+      });
+      store.setState({ savingSetId: setId });
+      // The attempt commits the check: after a kill, the launch copies its answer to the set.
+      progress.appendEntry('attempts', attempt);
+      saveSet(applyAttemptsToSet(set, [attempt]));
       await storage.flushWrites();
-      store.setState({ isSavingAnswer: false });
+      store.setState({ savingSetId: null });
     },
-    advanceSet() {
-      const { practiceSet } = progress.getState();
-      const item = getCurrentItem(practiceSet);
-      if (!practiceSet || !item) return null;
-      const advancedSet = completeCurrentItem(practiceSet, item);
+    advanceSet(setId) {
+      const set = findSet(setId);
+      const item = getCurrentItem(set);
+      if (!set || !item) return null;
+      const advancedSet = completeItem(set, item);
       saveSet(advancedSet);
       return isSetComplete(advancedSet) ? advancedSet : null;
     },
-    closeSet() {
-      const { practiceSet } = progress.getState();
-      const attempt = findCheckedAttempt(progress.getState());
-      const closedSet =
-        practiceSet && attempt ? completeCurrentItem(practiceSet, attempt) : practiceSet;
-      if (closedSet) saveSet(closedSet, true);
+    closeSet(setId) {
+      const set = findSet(setId);
+      if (!set) return null;
+      const item = getCurrentItem(set);
+      const closedSet = item?.answer ? completeItem(set, item) : set;
+      saveSet(closedSet, true);
       return closedSet;
+    },
+    resetSequence(fields) {
+      const { sequentialCursorIds } = progress.getState();
+      const { questionsById } = content.getState().catalog;
+      const cursorIds = removeCursors(sequentialCursorIds, fields, questionsById);
+      progress.saveValue('sequentialCursorIds', cursorIds);
+    },
+    removeWithdrawnQuestions() {
+      const { practiceSet } = progress.getState();
+      const { tier, questionsById } = content.getState().catalog;
+      // A question that the free pack lacks may return with the next download.
+      if (!practiceSet || tier === 'FREE') return;
+      const remainingSet = removeUnavailableItems(practiceSet, (id) => questionsById.has(id));
+      if (remainingSet.items.length < practiceSet.items.length) saveSet(remainingSet);
     },
   };
 }

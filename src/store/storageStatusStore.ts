@@ -1,11 +1,12 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 export interface StorageStatus {
-  hasFailedWrite: boolean;
-  /** True from the discovery of an unreadable value until the user dismisses the report. */
-  hasUnreadableValue: boolean;
+  /** Why the write at the head of the queue fails; null while all writes succeed. */
+  writeError: Error | null;
+  /** True from the discovery of an invalid value until the user dismisses the report. */
+  hasInvalidValue: boolean;
 }
 
 export function createStorageStatusStore(): StoreApi<StorageStatus> {
-  return createStore<StorageStatus>(() => ({ hasFailedWrite: false, hasUnreadableValue: false }));
+  return createStore<StorageStatus>(() => ({ writeError: null, hasInvalidValue: false }));
 }

@@ -2,8 +2,8 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { parseBackup } from '../../src/domain/backup/backup';
 import { packFileSchema } from '../../src/schemas/pack';
+import { parseBackup } from '../../src/storage/backupFile';
 import { createFakeServices } from '../fakeServices';
 import { launchStores } from '../storeActions';
 
@@ -33,7 +33,7 @@ describe('device storage version 1', () => {
 
   test('has no unreadable value', async () => {
     await app.progress.exportProgress();
-    expect(app.storageStatus.getState().hasUnreadableValue).toBe(false);
+    expect(app.storageStatus.getState().hasInvalidValue).toBe(false);
   });
 
   test.each([
@@ -53,6 +53,6 @@ test('pack format 1 opens unchanged', () => {
 
 test('backup version 1 imports whole', async () => {
   const { progress } = await launchStores();
-  await progress.replaceProgress(parseBackup(String(readFixture('backup-1.json'))).backup);
+  await progress.importProgress(parseBackup(String(readFixture('backup-1.json'))).backup);
   expect(progress.getState()).toMatchObject(EXPECTED_PROGRESS);
 });

@@ -2,11 +2,11 @@ import { screen } from '@testing-library/react-native';
 
 import { createFakeServices } from '../../../test/fakeServices';
 import { pressControl, renderApp } from '../../../test/renderApp';
-import { APP_KEYS } from '../../storage/keys';
+import { VERSION_KEY } from '../../storage/keys';
 
 test('data of a newer version asks for an update', async () => {
   const services = createFakeServices();
-  services.keyValueStorage.values.set(APP_KEYS.version, '2');
+  services.keyValueStorage.values.set(VERSION_KEY, '3');
   await renderApp(services);
   expect(screen.getByText('Please update Vierfeld')).toBeOnTheScreen();
 });

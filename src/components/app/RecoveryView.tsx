@@ -4,20 +4,22 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
+import { SPACING } from '../../constants/theme';
 import { createStylesHook } from '../../hooks/useTheme';
+import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 import { layout } from '../ui/Layout';
+import type { StartupFailure } from './useAppStartup';
 
-export type RecoveryReason = 'renderError' | 'loadFailed' | 'newerStorage';
+interface RecoveryViewProps {
+  reason: StartupFailure | 'renderError';
+  onRetry(): void;
+  /** Continues without the data that cannot be read. */
+  onSkip?(): void;
+}
 
 /** Replaces the whole app when it cannot continue. It depends on no store. */
-export function RecoveryView({
-  reason,
-  onRetry,
-}: {
-  reason: RecoveryReason;
-  onRetry(): void;
-}): ReactNode {
+export function RecoveryView({ reason, onRetry, onSkip }: RecoveryViewProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   useEffect(() => {
@@ -32,6 +34,9 @@ export function RecoveryView({
           {...t(`recovery.${reason}`, { returnObjects: true })}
           action={{ label: t('common.retry'), onPress: onRetry }}
         />
+        {onSkip && (
+          <Button variant="secondary" label={t('storage.skipUnreadable')} onPress={onSkip} />
+        )}
       </ScrollView>
     </SafeAreaView>
   );
@@ -39,5 +44,5 @@ export function RecoveryView({
 
 const useStyles = createStylesHook((colors) => ({
   screen: { flex: 1, backgroundColor: colors.background },
-  content: { flexGrow: 1 },
+  content: { flexGrow: 1, paddingBottom: SPACING.xl },
 }));

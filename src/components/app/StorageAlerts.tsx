@@ -5,12 +5,12 @@ import { useStore } from 'zustand';
 import { useStores } from '../../hooks/useStores';
 import { Notice } from '../ui/Notice';
 
-/** Reports a failed write for as long as it lasts, and unreadable data until dismissed. */
+/** Reports a failed write for as long as it lasts, and invalid data until dismissed. */
 export function StorageAlerts(): ReactNode {
   const { t } = useTranslation();
   const { storageStatus, flushWrites } = useStores();
-  const { hasFailedWrite, hasUnreadableValue } = useStore(storageStatus);
-  if (hasFailedWrite) {
+  const { writeError, hasInvalidValue } = useStore(storageStatus);
+  if (writeError) {
     const action = { label: t('common.retry'), onPress: flushWrites };
     return (
       <Notice
@@ -22,10 +22,10 @@ export function StorageAlerts(): ReactNode {
       />
     );
   }
-  if (hasUnreadableValue) {
+  if (hasInvalidValue) {
     const action = {
       label: t('common.acknowledge'),
-      onPress: () => storageStatus.setState({ hasUnreadableValue: false }),
+      onPress: () => storageStatus.setState({ hasInvalidValue: false }),
     };
     return (
       <Notice

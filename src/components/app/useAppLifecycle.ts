@@ -10,7 +10,7 @@ const WRITE_RETRY_INTERVAL_MS = 5000;
 export function useAppLifecycle(): void {
   const { billing } = useServices();
   const { progress, purchase, simulation, storageStatus, flushWrites } = useStores();
-  const hasFailedWrite = useStore(storageStatus, (status) => status.hasFailedWrite);
+  const hasFailedWrite = useStore(storageStatus, (status) => status.writeError !== null);
 
   useEffect(() => {
     void purchase.synchronizePurchase();

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { toLocalDate } from '../../utils/localDate';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useProgress } from '../../hooks/useStores';
-import type { Backup } from '../../schemas/backup';
+import type { Backup } from '../../storage/backupFile';
 import { Badge } from '../ui/Badge';
 import { Dialog } from '../ui/Dialog';
 import { Row } from '../ui/Layout';
@@ -43,10 +43,7 @@ export function ImportPreviewDialog({ backup, ...handlers }: ImportPreviewDialog
         />
       </Row>
       {currentAttemptCount > 0 && (
-        <Notice
-          tone="warning"
-          message={t('backup.preview.warning', { count: currentAttemptCount })}
-        />
+        <Notice message={t('backup.preview.merge', { count: currentAttemptCount })} />
       )}
     </Dialog>
   );

@@ -1,23 +1,29 @@
 import { useState } from 'react';
 
 import {
+  BackupSizeError,
   MAX_BACKUP_BYTES,
   parseBackup,
   serializeBackup,
+  type Backup,
   type BackupProblem,
-} from '../../domain/backup/backup';
+} from '../../storage/backupFile';
+import { StorageReadError } from '../../storage/deviceStorage';
+import type { ReadOptions } from '../../store/progressStore';
 import { toLocalDate } from '../../utils/localDate';
-import type { Backup } from '../../schemas/backup';
 import { useServices, useStores } from '../../hooks/useStores';
 
-type BackupFailure = BackupProblem | 'exportFailed' | 'readFailed' | 'writeFailed';
+type BackupFailure =
+  BackupProblem | 'mergeTooLarge' | 'exportFailed' | 'readFailed' | 'writeFailed';
 type BackupStep = 'exporting' | 'reading' | 'importing';
 
 type BackupState =
   | { status: 'idle' | 'imported' }
   | { status: 'busy'; step: BackupStep }
   | { status: 'preview'; backup: Backup }
-  | { status: 'failed'; reason: BackupFailure };
+  /** A part of the device's own progress could not be read. */
+  | { status: 'unreadable'; cause: StorageReadError; skipFailedReads(): void }
+  | { status: 'failed'; reason: BackupFailure; cause?: unknown };
 
 interface BackupFlow {
   state: BackupState;
@@ -35,22 +41,30 @@ export function useBackup(): BackupFlow {
   async function runStep(
     step: BackupStep,
     failureReason: BackupFailure,
-    getNextState: () => Promise<BackupState>,
+    getNextState: (options: ReadOptions) => Promise<BackupState>,
+    options: ReadOptions = {},
   ): Promise<void> {
     setState({ status: 'busy', step });
     try {
-      setState(await getNextState());
-    } catch {
-      setState({ status: 'failed', reason: failureReason });
+      setState(await getNextState(options));
+    } catch (cause) {
+      if (cause instanceof StorageReadError) {
+        const skipFailedReads = (): Promise<void> =>
+          runStep(step, failureReason, getNextState, { skipsFailedReads: true });
+        setState({ status: 'unreadable', cause, skipFailedReads });
+      } else {
+        const reason = cause instanceof BackupSizeError ? 'mergeTooLarge' : failureReason;
+        setState({ status: 'failed', reason, cause });
+      }
     }
   }
 
   return {
     state,
     exportBackup: () =>
-      runStep('exporting', 'exportFailed', async () => {
+      runStep('exporting', 'exportFailed', async (options) => {
         const date = clock.getDate();
-        const content = serializeBackup(await progress.exportProgress(), date);
+        const content = serializeBackup(await progress.exportProgress(options), date);
         await backupFileStorage.shareFile(`vierfeld-${toLocalDate(date)}.json`, content);
         return { status: 'idle' };
       }),
@@ -62,11 +76,11 @@ export function useBackup(): BackupFlow {
         const result = parseBackup(await file.readText());
         return 'backup' in result
           ? { status: 'preview', backup: result.backup }
-          : { status: 'failed', reason: result.problem };
+          : { status: 'failed', reason: result.problem, cause: result.cause };
       }),
     importBackup: (backup) =>
-      runStep('importing', 'writeFailed', async () => {
-        await progress.replaceProgress(backup);
+      runStep('importing', 'writeFailed', async (options) => {
+        await progress.importProgress(backup, options);
         return { status: 'imported' };
       }),
     cancelImport: () => setState({ status: 'idle' }),

@@ -29,7 +29,7 @@ export function ContinuePracticeCard(): ReactNode {
           totalCount: set.items.length,
         })}
         leading={<IconTile icon="play" />}
-        onPress={() => navigation.navigate('Question')}
+        onPress={() => navigation.navigate('Question', { setId: set.id })}
       />
     </ListCard>
   );

@@ -16,9 +16,7 @@ export function PracticeBadges({
   reason: PracticeItem['reason'];
 }): ReactNode {
   const { t } = useTranslation();
-  const wasSkipped = useProgress(({ practiceMarks }) =>
-    practiceMarks.skippedIds.includes(question.id),
-  );
+  const wasSkipped = useProgress(({ skippedIds }) => skippedIds.includes(question.id));
   return (
     <QuestionBadges question={question}>
       {reason && (

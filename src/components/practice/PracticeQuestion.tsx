@@ -7,11 +7,9 @@ import { useStore } from 'zustand';
 import { getAnswerStatus, getVisibleOrder } from '../../domain/question/answerInput';
 import { shuffleQuestion } from '../../domain/question/presentation';
 import { isAnswerCorrect } from '../../domain/question/scoring';
-import { useRetainedValue } from '../../hooks/useRetainedValue';
-import { useProgress, useStores } from '../../hooks/useStores';
-import type { Answer } from '../../schemas/progress';
+import { useStores } from '../../hooks/useStores';
+import type { Answer, PracticeItem } from '../../schemas/progress';
 import type { Question } from '../../schemas/question';
-import { findCheckedAttempt } from '../../store/practiceStore';
 import { QuestionView } from '../question/QuestionView';
 import { Verdict } from '../question/Verdict';
 import { Button, ButtonRow } from '../ui/Button';
@@ -19,6 +17,7 @@ import { Screen } from '../ui/Screen';
 
 interface PracticeQuestionProps {
   question: Question;
+  item: PracticeItem;
   setId: string;
   header: ReactNode;
   badges: ReactNode;
@@ -28,20 +27,19 @@ interface PracticeQuestionProps {
 
 /** One question of a practice set, from input to verdict. Give it the question's ID as `key`. */
 export function PracticeQuestion(props: PracticeQuestionProps): ReactNode {
-  const { question, setId, header, onAdvance, ...viewProps } = props;
+  const { question, item, setId, header, onAdvance, ...viewProps } = props;
   const { t } = useTranslation();
   const { practice, settings } = useStores();
   const shuffledQuestion = useMemo(() => shuffleQuestion(question, setId), [question, setId]);
   const [input, setInput] = useState<Answer>([]);
   const answer = question.type === 'ORDER' ? getVisibleOrder(shuffledQuestion, input) : input;
 
-  const loggedAttempt = useProgress(findCheckedAttempt);
-  const isSavingAnswer = useStore(practice, (state) => state.isSavingAnswer);
-  const attempt = useRetainedValue(isSavingAnswer ? null : loggedAttempt);
+  const isSavingAnswer = useStore(practice, (state) => state.savingSetId === setId);
+  const checkedAnswer = isSavingAnswer ? undefined : item.answer;
 
   function checkAnswer(): void {
     Keyboard.dismiss();
-    void practice.checkAnswer(question, answer);
+    void practice.checkAnswer(setId, question, answer);
     if (!settings.getState().isHapticsEnabled) return;
     void notificationAsync(
       isAnswerCorrect(question, answer)
@@ -50,9 +48,9 @@ export function PracticeQuestion(props: PracticeQuestionProps): ReactNode {
     );
   }
 
-  const footer = attempt ? (
+  const footer = checkedAnswer ? (
     <>
-      <Verdict question={question} answer={attempt.answer} isCorrect={attempt.correct} />
+      <Verdict question={question} answer={checkedAnswer} isCorrect={item.correct === true} />
       <Button label={t('common.next')} onPress={onAdvance} />
     </>
   ) : (
@@ -65,15 +63,15 @@ export function PracticeQuestion(props: PracticeQuestionProps): ReactNode {
       />
     </ButtonRow>
   );
-  const verdictColor = attempt?.correct ? 'successBackground' : 'errorBackground';
+  const verdictColor = item.correct ? 'successBackground' : 'errorBackground';
 
   return (
-    <Screen header={header} footer={footer} footerColor={attempt ? verdictColor : undefined}>
+    <Screen header={header} footer={footer} footerColor={checkedAnswer ? verdictColor : undefined}>
       <QuestionView
         {...viewProps}
         question={shuffledQuestion}
-        answer={attempt?.answer ?? answer}
-        onAnswerChange={attempt ? undefined : setInput}
+        answer={checkedAnswer ?? answer}
+        onAnswerChange={checkedAnswer ? undefined : setInput}
       />
     </Screen>
   );

@@ -1,12 +1,8 @@
-import type {
-  PracticeItem,
-  PracticeMarks,
-  PracticeOutcome,
-  PracticeSet,
-} from '../../schemas/progress';
+import type { Attempt, PracticeItem, PracticeOutcome, PracticeSet } from '../../schemas/progress';
 import type { Field, Question } from '../../schemas/question';
 import { shuffleItems, type Random } from '../../utils/random';
 import type { QuestionResults } from '../progress/statistics';
+import { continueSequence } from './sequence';
 
 export const PRACTICE_MODES = ['all', 'unanswered', 'wrong', 'bookmarked'] as const;
 export const PRACTICE_ORDERS = ['random', 'sequential'] as const;
@@ -53,28 +49,15 @@ export function countSetQuestions(size: SetSize | null, matchCount: number): num
   return resolvedSize === 'all' ? matchCount : Math.min(resolvedSize, matchCount);
 }
 
-/** Orders `matches` as in `allQuestions`, starting after `cursor` and wrapping around. */
-function continueSequence(
-  matches: Question[],
-  allQuestions: Question[],
-  cursor: string | null,
-): Question[] {
-  const startIndex = allQuestions.findIndex(({ id }) => id === cursor) + 1;
-  const matchIds = new Set(matches.map(({ id }) => id));
-  return [...allQuestions.slice(startIndex), ...allQuestions.slice(0, startIndex)].filter(
-    ({ id }) => matchIds.has(id),
-  );
-}
-
 export function drawPracticeQuestions(
   matches: Question[],
   filter: Pick<PracticeFilter, 'order' | 'size'>,
-  context: { allQuestions: Question[]; sequentialCursor: string | null; random: Random },
+  context: { allQuestions: Question[]; sequentialCursorIds: string[]; random: Random },
 ): Question[] {
   const ordered =
     filter.order === 'random'
       ? shuffleItems(matches, context.random)
-      : continueSequence(matches, context.allQuestions, context.sequentialCursor);
+      : continueSequence(matches, context.allQuestions, context.sequentialCursorIds);
   return ordered.slice(0, countSetQuestions(filter.size, matches.length));
 }
 
@@ -107,15 +90,23 @@ export function getQuestionIdsByOutcome(set: PracticeSet, outcome: PracticeOutco
     .map((item) => item.questionId);
 }
 
-export function updatePracticeMarks(
-  marks: PracticeMarks,
-  setKind: PracticeSet['kind'],
-  questionId: string,
-  outcome: PracticeOutcome,
-): PracticeMarks {
-  const otherSkippedIds = marks.skippedIds.filter((id) => id !== questionId);
-  return {
-    skippedIds: outcome === 'skipped' ? [...otherSkippedIds, questionId] : otherSkippedIds,
-    sequentialCursor: setKind === 'sequential' ? questionId : marks.sequentialCursor,
-  };
+/** Copies the answers that `attempts` hold for `set` to its unanswered items. */
+export function applyAttemptsToSet(set: PracticeSet, attempts: Attempt[]): PracticeSet {
+  const setAttempts = attempts.filter(({ sessionId }) => sessionId === set.id);
+  const items = set.items.map((item) => {
+    const attempt = setAttempts.find(({ questionId }) => questionId === item.questionId);
+    if (!attempt || item.answer) return item;
+    return { ...item, answer: attempt.answer, correct: attempt.correct };
+  });
+  return { ...set, items };
+}
+
+export function getItemOutcome({ answer, correct }: PracticeItem): PracticeOutcome {
+  if (!answer) return 'skipped';
+  return correct ? 'correct' : 'wrong';
+}
+
+/** A looked-up question and a lesson's closing questions run in memory while the stored set waits. */
+export function isTemporarySet({ kind }: PracticeSet): boolean {
+  return kind === 'single' || kind === 'lesson';
 }

@@ -37,7 +37,6 @@ export interface ProgressSummary {
   /** Per field, the last `TREND_LENGTH` sessions that contained it, oldest first. */
   trends: Record<Field, TrendEntry[]>;
   studyDays: number[];
-  lastPracticeAttempt: Attempt | null;
 }
 
 export const EMPTY_SUMMARY: ProgressSummary = {
@@ -46,7 +45,6 @@ export const EMPTY_SUMMARY: ProgressSummary = {
   recentResults: [],
   trends: { HF1: [], HF2: [], HF3: [], HF4: [], CROSS: [] },
   studyDays: [],
-  lastPracticeAttempt: null,
 };
 
 function updateQuestionState(
@@ -84,7 +82,7 @@ export function applyAttempts(summary: ProgressSummary, attempts: Attempt[]): Pr
   if (attempts.length === 0) return summary;
   const questionStates = { ...summary.questionStates };
   const trends = { ...summary.trends };
-  let { attemptCount, studyDays, lastPracticeAttempt } = summary;
+  let { attemptCount, studyDays } = summary;
 
   for (const attempt of attempts) {
     const state = updateQuestionState(questionStates[attempt.questionId], attempt, attemptCount);
@@ -92,12 +90,11 @@ export function applyAttempts(summary: ProgressSummary, attempts: Attempt[]): Pr
     trends[attempt.field] = updateTrend(trends[attempt.field], attempt);
     // The day is nearly always the last one, so searching from the end keeps a replay linear.
     if (studyDays.lastIndexOf(state.lastDay) === -1) studyDays = [...studyDays, state.lastDay];
-    if (attempt.source === 'PRACTICE') lastPracticeAttempt = attempt;
     attemptCount += 1;
   }
 
   const recentResults = summary.recentResults
     .concat(attempts.map((attempt) => attempt.correct))
     .slice(-ACCURACY_WINDOW);
-  return { attemptCount, questionStates, recentResults, trends, studyDays, lastPracticeAttempt };
+  return { attemptCount, questionStates, recentResults, trends, studyDays };
 }

@@ -72,6 +72,7 @@ export const commonTexts = {
       title: 'Ein Teil deiner Daten ist beschädigt',
       message: 'Er wurde beiseitegelegt. Alles andere ist erhalten.',
     },
+    skipUnreadable: 'Ohne diesen Teil weiter',
   },
   recovery: {
     renderError: {
@@ -81,6 +82,11 @@ export const commonTexts = {
     loadFailed: {
       title: 'Start nicht möglich',
       message: 'Deine Daten ließen sich gerade nicht lesen. Sie wurden nicht verändert.',
+    },
+    stillUnreadable: {
+      title: 'Ein Teil deiner Daten bleibt unlesbar',
+      message:
+        'Schließe die App ganz und öffne sie neu. Hilft das nicht, kannst du ohne diesen Teil weiterlernen.',
     },
     newerStorage: {
       title: 'Bitte aktualisiere Vierfeld',

@@ -42,7 +42,7 @@ export const moreTexts = {
     },
     importTitle: 'Sicherung importieren',
     importExplanation:
-      'Der Import ersetzt den Lernstand auf diesem Gerät. Vorher siehst du, was die Datei enthält.',
+      'Der Import ergänzt den Lernstand auf diesem Gerät und löscht nichts. Vorher siehst du, was die Datei enthält.',
     steps: {
       exporting: 'Sicherung wird erstellt …',
       reading: 'Datei wird geprüft …',
@@ -57,17 +57,24 @@ export const moreTexts = {
       simulations_other: '{{count, number}} Simulationen',
       bookmarks_one: '{{count}} gemerkte Frage',
       bookmarks_other: '{{count, number}} gemerkte Fragen',
-      warning_one: 'Sie ersetzt deinen jetzigen Lernstand mit einer Antwort.',
-      warning_other: 'Sie ersetzt deinen jetzigen Lernstand mit {{count, number}} Antworten.',
-      confirm: 'Lernstand ersetzen',
+      merge_one: 'Deine bisherige Antwort bleibt erhalten. Nichts zählt doppelt.',
+      merge_other:
+        'Deine bisherigen {{count, number}} Antworten bleiben erhalten. Nichts zählt doppelt.',
+      confirm: 'Zusammenführen',
     },
     imported: {
       title: 'Sicherung importiert',
       message: 'Du kannst weitermachen, wo du aufgehört hast.',
     },
+    unreadable: {
+      title: 'Ein Teil deines Lernstands ließ sich nicht lesen',
+      message:
+        'Öffne die App neu und versuche es noch einmal. Machst du ohne diesen Teil weiter, fehlt er in der Sicherung, und ein Import verwirft ihn.',
+    },
     unchanged: 'Dein Lernstand ist unverändert.',
     failures: {
       tooLarge: 'Die Datei ist größer als 50 MB.',
+      mergeTooLarge: 'Zusammen mit deinem Lernstand wäre die Sicherung größer als 50 MB.',
       truncated: 'Die Datei ist unvollständig. Übertrage sie noch einmal.',
       unknownFormat: 'Die Datei ist keine Vierfeld-Sicherung.',
       newer: 'Die Sicherung stammt aus einer neueren Version. Aktualisiere die App.',

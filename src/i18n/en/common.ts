@@ -74,6 +74,7 @@ export const commonTexts: typeof germanTexts = {
       title: 'Some of your data is damaged',
       message: 'It has been set aside. Everything else is intact.',
     },
+    skipUnreadable: 'Continue without this part',
   },
   recovery: {
     renderError: {
@@ -83,6 +84,11 @@ export const commonTexts: typeof germanTexts = {
     loadFailed: {
       title: 'Could not start',
       message: 'Your data could not be read just now. It has not been changed.',
+    },
+    stillUnreadable: {
+      title: 'Part of your data is still unreadable',
+      message:
+        'Close the app completely and open it again. If that does not help, you can keep studying without this part.',
     },
     newerStorage: {
       title: 'Please update Vierfeld',

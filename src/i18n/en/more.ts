@@ -44,7 +44,7 @@ export const moreTexts: typeof germanTexts = {
     },
     importTitle: 'Import a backup',
     importExplanation:
-      'Importing replaces the progress on this device. You see what the file holds first.',
+      'Importing adds to the progress on this device and deletes nothing. You see what the file holds first.',
     steps: {
       exporting: 'Creating the backup …',
       reading: 'Checking the file …',
@@ -59,17 +59,23 @@ export const moreTexts: typeof germanTexts = {
       simulations_other: '{{count, number}} simulations',
       bookmarks_one: '{{count}} bookmark',
       bookmarks_other: '{{count, number}} bookmarks',
-      warning_one: 'It replaces your current progress of one answer.',
-      warning_other: 'It replaces your current progress of {{count, number}} answers.',
-      confirm: 'Replace progress',
+      merge_one: 'Your one answer so far is kept. Nothing counts twice.',
+      merge_other: 'Your {{count, number}} answers so far are kept. Nothing counts twice.',
+      confirm: 'Merge progress',
     },
     imported: {
       title: 'Backup imported',
       message: 'You can pick up where you left off.',
     },
+    unreadable: {
+      title: 'Part of your progress could not be read',
+      message:
+        'Reopen the app and try again. If you continue without this part, the backup lacks it, and an import discards it.',
+    },
     unchanged: 'Your progress is unchanged.',
     failures: {
       tooLarge: 'The file is larger than 50 MB.',
+      mergeTooLarge: 'Together with your progress, the backup would be larger than 50 MB.',
       truncated: 'The file is incomplete. Transfer it again.',
       unknownFormat: 'The file is not a Vierfeld backup.',
       newer: 'The backup comes from a newer version. Update the app.',

@@ -18,7 +18,7 @@ beforeEach(async () => {
 test.each([
   ['{"format":"vierfeld-backup","vers', 100, /is incomplete/],
   ['{"name":"other"}', 100, /not a Vierfeld backup/],
-  ['{"format":"vierfeld-backup","version":2}', 100, /newer version/],
+  ['{"format":"vierfeld-backup","version":3}', 100, /newer version/],
   ['', 50_000_001, /larger than 50 MB/],
 ])('the file %j of %i bytes is refused with its cause', async (text, byteSize, message) => {
   services.backupFileStorage.pickFile = async () => ({ byteSize, readText: async () => text });
@@ -39,6 +39,6 @@ test('an import that cannot be stored is reported', async () => {
   await pressControl('Export backup');
   await pressControl('Choose a file');
   services.keyValueStorage.isFull = true;
-  await pressControl('Replace progress');
+  await pressControl('Merge progress');
   expect(screen.getByText(/could not be saved/)).toBeOnTheScreen();
 });

@@ -22,7 +22,8 @@ export function BackupScreen(): ReactNode {
   const { state, exportBackup, pickBackup, importBackup, cancelImport } = useBackup();
   const step = state.status === 'busy' ? state.step : null;
   const isImportBusy = step === 'reading' || step === 'importing';
-  // An answer given during the import would be written to the progress that it replaces.
+  const hasOutcome = ['failed', 'unreadable', 'imported'].includes(state.status);
+  // This screen reports whether the import succeeded, so it stays open until then.
   useBackOverride(step === 'importing', () =>
     toasts.showToast({ message: t('backup.steps.importing') }),
   );
@@ -40,15 +41,21 @@ export function BackupScreen(): ReactNode {
   return (
     <Screen header={<ScreenHeader title={t('backup.title')} />} footer={footer}>
       {/* The key scrolls back to the top, where the outcome appears. */}
-      <ScrollArea
-        key={state.status === 'failed' || state.status === 'imported' ? 'outcome' : 'form'}
-      >
+      <ScrollArea key={hasOutcome ? 'outcome' : 'form'}>
         {state.status === 'failed' && (
           <Notice
             tone="error"
             isAnnounced
             title={t(`backup.failures.${state.reason}`)}
             message={t('backup.unchanged')}
+          />
+        )}
+        {state.status === 'unreadable' && (
+          <Notice
+            tone="error"
+            isAnnounced
+            {...t('backup.unreadable', { returnObjects: true })}
+            action={{ label: t('storage.skipUnreadable'), onPress: state.skipFailedReads }}
           />
         )}
         {state.status === 'imported' && (

@@ -4,35 +4,34 @@ import { useTranslation } from 'react-i18next';
 import { UnavailableContent } from '../../components/content/UnavailableContent';
 import { PracticeBadges } from '../../components/practice/PracticeBadges';
 import { PracticeQuestion } from '../../components/practice/PracticeQuestion';
+import { usePracticeSet } from '../../components/practice/usePracticeSet';
 import { QuestionHeader } from '../../components/question/QuestionHeader';
 import { IconButton } from '../../components/ui/IconButton';
-import { getCurrentItem } from '../../domain/practice/practice';
+import { getCurrentItem, isTemporarySet } from '../../domain/practice/practice';
 import { hasSameScenario } from '../../domain/question/presentation';
 import { useBackOverride } from '../../hooks/useAppNavigation';
 import { useRetainedValue } from '../../hooks/useRetainedValue';
-import { useCatalog, useProgress, useStores } from '../../hooks/useStores';
+import { useCatalog, useStores } from '../../hooks/useStores';
 import type { ScreenProps } from '../../navigation/types';
 import type { PracticeSet } from '../../schemas/progress';
 
-export function QuestionScreen({ navigation }: ScreenProps<'Question'>): ReactNode {
+export function QuestionScreen({ navigation, route }: ScreenProps<'Question'>): ReactNode {
   const { t } = useTranslation();
-  const { practice, progress } = useStores();
+  const { practice } = useStores();
   const { questionsById } = useCatalog();
-  const [setId] = useState(progress.getState().practiceSet?.id);
-  const activeSet = useProgress(({ practiceSet }) =>
-    practiceSet?.id === setId ? practiceSet : null,
-  );
+  const { setId } = route.params;
+  const activeSet = usePracticeSet(setId);
   const set = useRetainedValue(activeSet);
   const [endedSet, setEndedSet] = useState<PracticeSet | null>(null);
 
   function closeSet(): void {
-    if (activeSet) setEndedSet(practice.closeSet());
+    if (activeSet) setEndedSet(practice.closeSet(setId));
   }
 
   useBackOverride(activeSet !== null, closeSet);
   useEffect(() => {
     if (activeSet || !navigation.isFocused()) return;
-    const hasSummary = endedSet && endedSet.kind !== 'single' && endedSet.outcomes.length > 0;
+    const hasSummary = endedSet && !isTemporarySet(endedSet) && endedSet.outcomes.length > 0;
     // `popTo` also replaces the summary of the set whose mistakes this one repeated.
     if (hasSummary) navigation.popTo('SetSummary', { set: endedSet });
     else navigation.goBack();
@@ -48,6 +47,7 @@ export function QuestionScreen({ navigation }: ScreenProps<'Question'>): ReactNo
     <PracticeQuestion
       key={`${set.id}:${question.id}`}
       question={question}
+      item={item}
       setId={set.id}
       header={
         <QuestionHeader
@@ -62,7 +62,7 @@ export function QuestionScreen({ navigation }: ScreenProps<'Question'>): ReactNo
         question,
         previousItem && questionsById.get(previousItem.questionId),
       )}
-      onAdvance={() => activeSet && setEndedSet(practice.advanceSet())}
+      onAdvance={() => activeSet && setEndedSet(practice.advanceSet(setId))}
     />
   );
 }

@@ -1,0 +1,62 @@
+import { openChunkedLog, type ChunkedLog, type LogPosition } from './chunkedLog';
+import type { DeviceStorage, StorageServices } from './deviceStorage';
+import { listKeySuffixes, type ProgressKeys } from './keys';
+import {
+  getLogDeclaration,
+  type LogEntry,
+  type LogName,
+  type LogState,
+  type LogStates,
+} from './progressLogs';
+import { createSnapshot } from './snapshot';
+
+/** A declared log together with the fold over its entries. */
+export interface FoldedLog<Entry> extends ChunkedLog<Entry> {
+  /** Returns the fold, under the name of its field in the progress store. */
+  getState(): Partial<LogStates>;
+  saveSnapshot(): Promise<void>;
+}
+
+interface SnapshotContent<State> {
+  /** The part of the log that `state` includes. */
+  position: LogPosition;
+  state: State;
+}
+
+/** Folds the entries after the snapshot, or all entries if the snapshot does not match the log. */
+export async function openFoldedLog<Name extends LogName>(
+  services: StorageServices,
+  storage: DeviceStorage,
+  { name, keys, storedKeys }: { name: Name; keys: ProgressKeys; storedKeys: readonly string[] },
+): Promise<FoldedLog<LogEntry<Name>>> {
+  const { entrySchema, stateName, emptyState, applyEntries, snapshotRevision } =
+    getLogDeclaration(name);
+  const snapshot = createSnapshot<SnapshotContent<LogState<Name>>>(services, storage, {
+    key: `${keys.logSnapshotPrefix}${name}`,
+    revision: snapshotRevision,
+  });
+  const cached = await snapshot.readContent();
+
+  const keyPrefix = `${keys.prefix}${name}:`;
+  const storedIndexes = listKeySuffixes(storedKeys, keyPrefix).map(Number);
+  const chunkCount = Math.max(cached?.position.chunkIndex ?? -1, ...storedIndexes) + 1;
+  const log = await openChunkedLog(storage, { keyPrefix, chunkCount, entrySchema });
+
+  const newEntries = cached && (await log.readEntriesAfter(cached.position));
+  let state = newEntries
+    ? applyEntries(cached.state, newEntries)
+    : applyEntries(emptyState, await log.readAllEntries());
+
+  return {
+    ...log,
+    appendEntries(entries) {
+      log.appendEntries(entries);
+      state = applyEntries(state, entries);
+    },
+    getState: () => ({ [stateName]: state }),
+    async saveSnapshot() {
+      const position = log.getEndPosition();
+      if (position) await snapshot.saveContent({ position, state });
+    },
+  };
+}

@@ -1,0 +1,62 @@
+import type * as z from 'zod/mini';
+
+import { applyAttempts, EMPTY_SUMMARY } from '../domain/progress/progressSummary';
+import { attemptSchema } from '../schemas/progress';
+
+interface LogDeclaration<Entry, State, StateName = string> {
+  entrySchema: z.ZodMiniType<Entry>;
+  /** Returns the ISO timestamp by which a merge interleaves two logs. */
+  getTimestamp(entry: Entry): string;
+  /** The field of the progress store that holds the fold over the log. */
+  stateName: StateName;
+  emptyState: State;
+  applyEntries(state: State, entries: Entry[]): State;
+  /** Increment it when the state or the fold changes; stored snapshots are then rebuilt. */
+  snapshotRevision: number;
+}
+
+function declareLog<Entry extends { id: string }, State, StateName extends string>(
+  declaration: LogDeclaration<Entry, State, StateName>,
+): LogDeclaration<Entry, State, StateName> {
+  return declaration;
+}
+
+/**
+ * Each name is the log's key prefix and its field in a backup. Import merges the entries by ID, and
+ * reset deletes them.
+ */
+const PROGRESS_LOGS = {
+  attempts: declareLog({
+    entrySchema: attemptSchema,
+    getTimestamp: (attempt) => attempt.answeredAt,
+    stateName: 'summary',
+    emptyState: EMPTY_SUMMARY,
+    applyEntries: applyAttempts,
+    snapshotRevision: 1,
+  }),
+};
+
+type Declarations = typeof PROGRESS_LOGS;
+export type LogName = keyof Declarations;
+export type LogEntry<Name extends LogName> = {
+  [Key in LogName]: z.infer<Declarations[Key]['entrySchema']>;
+}[Name];
+export type LogState<Name extends LogName> = Declarations[Name]['emptyState'];
+export type LogEntries = { [Name in LogName]: LogEntry<Name>[] };
+export type LogStates = { [Name in LogName as Declarations[Name]['stateName']]: LogState<Name> };
+
+export const LOG_NAMES = Object.keys(PROGRESS_LOGS) as LogName[];
+
+export function getLogDeclaration<Name extends LogName>(
+  name: Name,
+): LogDeclaration<LogEntry<Name>, LogState<Name>> {
+  const declarations: { [Key in LogName]: LogDeclaration<LogEntry<Key>, LogState<Key>> } =
+    PROGRESS_LOGS;
+  return declarations[name];
+}
+
+export function createLogEntries(
+  getEntries: <Name extends LogName>(name: Name) => LogEntry<Name>[],
+): LogEntries {
+  return Object.fromEntries(LOG_NAMES.map((name) => [name, getEntries(name)])) as LogEntries;
+}

@@ -1,0 +1,72 @@
+import * as z from 'zod/mini';
+
+import { mergeSets, preferChangedFields, preferDevice } from '../domain/backup/mergeRules';
+import { DEFAULT_STUDY_GOAL } from '../domain/plan/studyPlan';
+import { practiceSetSchema, questionIdsSchema, studyGoalSchema } from '../schemas/progress';
+import type { StoredValue } from './storedValue';
+
+interface ValueDeclaration<T> extends Omit<StoredValue<T>, 'key' | 'isRequired'> {
+  onReset: 'clear' | 'keep';
+}
+
+function declareValue<T>(declaration: ValueDeclaration<T>): ValueDeclaration<T> {
+  return declaration;
+}
+
+/** Each name is the value's storage key, its field in the progress store and in a backup. */
+const PROGRESS_VALUES = {
+  /** Newest first. */
+  bookmarks: declareValue({
+    schema: questionIdsSchema,
+    defaultValue: [],
+    merge: mergeSets,
+    onReset: 'clear',
+  }),
+  practiceSet: declareValue({
+    schema: z.nullable(practiceSetSchema),
+    defaultValue: null,
+    merge: preferDevice,
+    onReset: 'clear',
+  }),
+  /** Per field, the last question practised in sequential order. Newest first. */
+  sequentialCursorIds: declareValue({
+    schema: questionIdsSchema,
+    defaultValue: [],
+    merge: mergeSets,
+    onReset: 'clear',
+  }),
+  /** The questions that were skipped when they were last shown. */
+  skippedIds: declareValue({
+    schema: questionIdsSchema,
+    defaultValue: [],
+    merge: mergeSets,
+    onReset: 'clear',
+  }),
+  studyGoal: declareValue({
+    schema: studyGoalSchema,
+    defaultValue: DEFAULT_STUDY_GOAL,
+    merge: preferChangedFields(DEFAULT_STUDY_GOAL),
+    onReset: 'keep',
+  }),
+};
+
+export type ValueName = keyof typeof PROGRESS_VALUES;
+export type ProgressValues = {
+  [Name in ValueName]: (typeof PROGRESS_VALUES)[Name]['defaultValue'];
+};
+
+export const VALUE_NAMES = Object.keys(PROGRESS_VALUES) as ValueName[];
+
+export function getValueDeclaration<Name extends ValueName>(
+  name: Name,
+): ValueDeclaration<ProgressValues[Name]> {
+  const declarations: { [Key in ValueName]: ValueDeclaration<ProgressValues[Key]> } =
+    PROGRESS_VALUES;
+  return declarations[name];
+}
+
+export function createValues(
+  getValue: <Name extends ValueName>(name: Name) => ProgressValues[Name],
+): ProgressValues {
+  return Object.fromEntries(VALUE_NAMES.map((name) => [name, getValue(name)])) as ProgressValues;
+}
