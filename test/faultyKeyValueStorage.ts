@@ -1,10 +1,13 @@
 import { createMemoryKeyValueStorage } from './memoryKeyValueStorage';
 
 interface Fault {
-  /** `failedWrite` rejects one write. `kill` rejects it and all later ones of this instance. */
-  kind: 'kill' | 'failedWrite';
-  /** How many writes succeed before the fault. */
-  writeIndex: number;
+  /**
+   * `failedWrite` rejects one write. `kill` rejects it and all later ones of this instance.
+   * `failedRead` rejects each read of one key, until the next fault is scheduled.
+   */
+  kind: 'kill' | 'failedWrite' | 'failedRead';
+  /** How many writes, or reads for `failedRead`, succeed before the fault. */
+  operationIndex: number;
 }
 
 /** The storage as one app process sees it. Counts each fault that occurs in `faultCounts`. */
@@ -13,35 +16,49 @@ export function createFaultyKeyValueStorage(
   faultCounts: Record<Fault['kind'], number>,
 ) {
   let scheduledFault: Fault | null = null;
-  let writeCount = 0;
+  let operationCount = 0;
+  let unreadableKey: string | null = null;
 
-  function throwDueFault() {
-    if (store.isKilled) throw new Error('The process was killed');
-    writeCount += 1;
-    if (scheduledFault?.writeIndex !== writeCount - 1) return;
+  function isFaultDue(operation: 'read' | 'write') {
+    if (!scheduledFault) return false;
+    if (operation !== (scheduledFault.kind === 'failedRead' ? 'read' : 'write')) return false;
+    operationCount += 1;
+    if (scheduledFault.operationIndex !== operationCount - 1) return false;
     faultCounts[scheduledFault.kind] += 1;
-    store.isKilled = scheduledFault.kind === 'kill';
-    throw new Error(`Injected fault: ${scheduledFault.kind}`);
+    return true;
   }
 
-  const store = {
+  function throwDueWriteFault() {
+    if (storage.isKilled) throw new Error('The process was killed');
+    if (!isFaultDue('write')) return;
+    storage.isKilled = scheduledFault?.kind === 'kill';
+    throw new Error(`Injected fault: ${scheduledFault?.kind}`);
+  }
+
+  const storage = {
     ...createMemoryKeyValueStorage(values),
     isKilled: false,
     scheduleFault(fault: Fault | null) {
       scheduledFault = fault;
-      writeCount = 0;
+      operationCount = 0;
+      unreadableKey = null;
+    },
+    async getItem(key: string) {
+      if (isFaultDue('read')) unreadableKey = key;
+      if (key === unreadableKey) throw new Error('Injected fault: failedRead');
+      return values.get(key) ?? null;
     },
     async setItem(key: string, value: string) {
-      throwDueFault();
+      throwDueWriteFault();
       values.set(key, value);
     },
     // Not atomic, as on iOS.
     async multiRemove(keys: readonly string[]) {
       for (const key of keys) {
-        throwDueFault();
+        throwDueWriteFault();
         values.delete(key);
       }
     },
   };
-  return store;
+  return storage;
 }

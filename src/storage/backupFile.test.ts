@@ -43,3 +43,18 @@ test('a file cut anywhere after its format name is reported as truncated', () =>
     }),
   );
 });
+
+test.each([
+  ['attempts', {}],
+  ['simulations', {}],
+  ['bookmarks', ''],
+])('a file with 300,000 damaged %s is refused with one error', (name, entry) => {
+  expect(parseBackup(serializeWith({ [name]: Array(300_000).fill(entry) }))).toEqual({
+    problem: 'damaged',
+    cause: new Error(`The backup field ${name} is invalid`),
+  });
+});
+
+test('a value that the file lacks has its default', () => {
+  expect(parseBackup(serializeWith({ skippedIds: undefined })).backup.skippedIds).toEqual([]);
+});

@@ -39,6 +39,14 @@ async function launchCorrupted(key, corruptedValue) {
   return { app, exported, values };
 }
 
+test('one invalid attempt does not cost the others in its chunk', async () => {
+  const key = 'vierfeld:progress:1:attempts:0';
+  const [attempt, ...otherAttempts] = JSON.parse(intactValues.get(key));
+  const damagedChunk = JSON.stringify([{ ...attempt, localDate: null }, ...otherAttempts]);
+  const { values } = await launchCorrupted(key, damagedChunk);
+  expect(JSON.parse(values.get(key))).toEqual(otherAttempts);
+});
+
 function countOtherAttempts(key) {
   return 125 - (key.includes(':attempts:') ? JSON.parse(intactValues.get(key)).length : 0);
 }

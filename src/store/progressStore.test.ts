@@ -64,6 +64,16 @@ describe('a failed write', () => {
     expect(app.storageStatus.getState().writeError.cause.message).toBe('database or disk is full');
   });
 
+  test('keeps a snapshot from being stored', async () => {
+    const { keyValueStorage } = app.services;
+    const setItem = jest.spyOn(keyValueStorage, 'setItem');
+    await app.progress.saveSnapshot();
+    expect(setItem).not.toHaveBeenCalledWith(
+      expect.stringContaining('snapshot'),
+      expect.anything(),
+    );
+  });
+
   test('loses nothing once a retry succeeds', async () => {
     app.services.keyValueStorage.isFull = false;
     expect((await restartStores(app)).progress.getState().summary.attemptCount).toBe(3);

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { failReads } from '../../../test/failingReads';
 import { createFakeServices } from '../../../test/fakeServices';
 import { pressControl, renderApp } from '../../../test/renderApp';
 import { VERSION_KEY } from '../../storage/keys';
@@ -17,6 +18,25 @@ test('a failed read at launch can be retried', async () => {
   await renderApp(services);
   await pressControl('Try again');
   expect(screen.getByText('Start your first question')).toBeOnTheScreen();
+});
+
+describe.each(['android', 'ios'])('a value that stays unreadable on %s', (platform) => {
+  beforeEach(async () => {
+    const services = createFakeServices();
+    services.keyValueStorage.values.set('vierfeld:progress:0:bookmarks', '["HF1-0"]');
+    failReads(services, /:bookmarks$/, platform);
+    await renderApp(services);
+  });
+
+  test('cannot be skipped before a retry', () => {
+    expect(screen.getByRole('button')).toHaveAccessibleName('Try again');
+  });
+
+  test('can be skipped after a retry', async () => {
+    await pressControl('Try again');
+    await pressControl('Continue without this part');
+    expect(screen.getByTestId('tab-bar')).toBeOnTheScreen();
+  });
 });
 
 test('a render error can be retried', async () => {

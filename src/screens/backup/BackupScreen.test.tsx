@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { failReads } from '../../../test/failingReads';
 import { createFreePack } from '../../../test/packFixture';
 import { openFromMore, pressControl, renderApp } from '../../../test/renderApp';
 import { practiseQuestions } from '../../../test/storeActions';
@@ -8,9 +9,10 @@ let services;
 let storedValues;
 
 beforeEach(async () => {
-  services = await renderApp(undefined, (stores) =>
-    practiseQuestions(stores, createFreePack().questions),
-  );
+  services = await renderApp(undefined, async (stores) => {
+    await practiseQuestions(stores, createFreePack().questions);
+    await practiseQuestions(stores, createFreePack().questions);
+  });
   storedValues = new Map(services.keyValueStorage.values);
   await openFromMore(/^Backup/);
 });
@@ -30,7 +32,7 @@ test.each([
 test('a cancelled preview changes nothing', async () => {
   await pressControl('Export backup');
   await pressControl('Choose a file');
-  expect(screen.getByText('30 answers')).toBeOnTheScreen();
+  expect(screen.getByText('60 answers')).toBeOnTheScreen();
   await pressControl('Cancel');
   expect(services.keyValueStorage.values).toEqual(storedValues);
 });
@@ -41,4 +43,20 @@ test('an import that cannot be stored is reported', async () => {
   services.keyValueStorage.isFull = true;
   await pressControl('Merge progress');
   expect(screen.getByText(/could not be saved/)).toBeOnTheScreen();
+});
+
+describe('an export with a failed read', () => {
+  beforeEach(async () => {
+    failReads(services, /:attempts:0$/);
+    await pressControl('Export backup');
+  });
+
+  test('shares no file', () => {
+    expect(services.backupFileStorage.content).toBeNull();
+  });
+
+  test('shares the readable part on request', async () => {
+    await pressControl('Continue without this part');
+    expect(JSON.parse(services.backupFileStorage.content).attempts).toHaveLength(10);
+  });
 });

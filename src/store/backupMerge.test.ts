@@ -1,0 +1,277 @@
+import * as fc from 'fast-check';
+
+import { createTestAttempt } from '../../test/answers';
+import { createFreePack } from '../../test/packFixture';
+import {
+  launchStores,
+  practiseQuestions,
+  restartStores,
+  startAnsweredSimulation,
+} from '../../test/storeActions';
+import {
+  BackupSizeError,
+  MAX_BACKUP_BYTES,
+  parseBackup,
+  serializeBackup,
+} from '../storage/backupFile';
+
+const { questions } = createFreePack();
+const [first, second] = questions;
+const ITEMS = [{ questionId: first.id }, { questionId: second.id }];
+
+const getProgress = (app) => app.progress.getState();
+
+async function exportBackup(app) {
+  const result = parseBackup(serializeBackup(await app.progress.exportProgress(), new Date(0)));
+  if (result.problem) throw new Error(`The export is ${result.problem}`, { cause: result.cause });
+  return result.backup;
+}
+
+async function transferProgress(source, target) {
+  await target.progress.importProgress(await exportBackup(source));
+}
+
+function submitSimulation(app, correctCount = 3) {
+  const { id } = startAnsweredSimulation(app, correctCount);
+  app.simulation.submitSimulation();
+  return id;
+}
+
+function saveExamDate(app, examDate) {
+  app.progress.saveValue('studyGoal', { ...getProgress(app).studyGoal, examDate });
+}
+
+describe('for any two devices with a common past', () => {
+  const studyDays = fc.array(
+    fc.record({
+      dayOffset: fc.integer({ min: -2, max: 5 }),
+      practised: fc.shuffledSubarray(questions, { maxLength: 20 }),
+      isCorrect: fc.boolean(),
+      marked: fc.constantFrom(...questions),
+      isSubmitted: fc.boolean(),
+    }),
+    { maxLength: 3 },
+  );
+
+  async function studyOnDevice(app, days) {
+    for (const day of days) {
+      app.services.clock.advanceDays(day.dayOffset);
+      await practiseQuestions(app, day.practised, day.isCorrect);
+      app.progress.addBookmark(day.marked.id);
+      const filter = { order: 'sequential', size: 10 };
+      app.practice.advanceSet(app.practice.startFilteredSet([day.marked, first], filter));
+      if (!getProgress(app).openSimulation) startAnsweredSimulation(app, 3);
+      app.simulation.resumeSimulation();
+      if (day.isSubmitted) app.simulation.submitSimulation();
+      else app.simulation.pauseSimulation();
+    }
+  }
+
+  function assertForDevices(checkDevices) {
+    const property = fc.asyncProperty(
+      studyDays,
+      studyDays,
+      studyDays,
+      async (commonDays, phoneDays, tabletDays) => {
+        const [phone, tablet] = [await launchStores(), await launchStores()];
+        await studyOnDevice(phone, commonDays);
+        await transferProgress(phone, tablet);
+        await studyOnDevice(phone, phoneDays);
+        await studyOnDevice(tablet, tabletDays);
+        await checkDevices(phone, tablet);
+      },
+    );
+    return fc.assert(property, { numRuns: 40 });
+  }
+
+  function listRecords({ attempts, bookmarks, skippedIds, sequentialCursorIds, simulations }) {
+    return [
+      ...attempts.map((attempt) => JSON.stringify(attempt)),
+      ...bookmarks.map((id) => `bookmark ${id}`),
+      ...skippedIds.map((id) => `skipped ${id}`),
+      ...sequentialCursorIds.map((id) => `cursor ${id}`),
+      ...simulations.filter(({ submittedAt }) => submittedAt).map(({ id }) => `result ${id}`),
+    ];
+  }
+
+  test('a merge holds each record of either side once', () =>
+    assertForDevices(async (phone, tablet) => {
+      const records = [await exportBackup(phone), await exportBackup(tablet)].flatMap(listRecords);
+      await transferProgress(tablet, phone);
+      const merged = await exportBackup(await restartStores(phone));
+      expect(listRecords(merged).sort()).toEqual([...new Set(records)].sort());
+    }));
+
+  test('a second import changes nothing', () =>
+    assertForDevices(async (phone, tablet) => {
+      await transferProgress(tablet, phone);
+      const merged = await exportBackup(phone);
+      await transferProgress(tablet, phone);
+      expect(await exportBackup(phone)).toEqual(merged);
+    }));
+});
+
+describe('an import', () => {
+  let phone;
+  let tablet;
+
+  beforeEach(async () => {
+    phone = await launchStores();
+    tablet = await launchStores();
+  });
+
+  test('of an older wrong answer does not undo a newer correct one', async () => {
+    await practiseQuestions(tablet, [first], false);
+    phone.services.clock.advanceDays(1);
+    await practiseQuestions(phone, [first], true);
+    await transferProgress(tablet, phone);
+    expect(getProgress(phone).summary.questionStates[first.id].lastCorrect).toBe(true);
+  });
+
+  test('orders the results of both devices by time', async () => {
+    const olderIds = [submitSimulation(tablet), submitSimulation(tablet)];
+    phone.services.clock.advanceDays(1);
+    const newestId = submitSimulation(phone);
+    await transferProgress(tablet, phone);
+    expect(getProgress(phone).history.map(({ id }) => id)).toEqual([
+      newestId,
+      ...olderIds.reverse(),
+    ]);
+  });
+
+  test.each([
+    ['2027-03-02', '2027-03-02'],
+    [null, '2027-06-01'],
+  ])('on a device with the exam date %s gives %s', async (examDate, expected) => {
+    saveExamDate(phone, examDate);
+    saveExamDate(tablet, '2027-06-01');
+    await transferProgress(tablet, phone);
+    expect(getProgress(phone).studyGoal.examDate).toBe(expected);
+  });
+
+  test('brings the open set to a device without one', async () => {
+    await tablet.practice.checkAnswer(tablet.practice.startSet(ITEMS), first, ['a']);
+    await transferProgress(tablet, phone);
+    expect(getProgress(phone).practiceSet).toEqual(getProgress(tablet).practiceSet);
+  });
+
+  test("keeps the device's open set", async () => {
+    const setId = phone.practice.startSet(ITEMS);
+    tablet.practice.startSet(ITEMS);
+    await transferProgress(tablet, phone);
+    expect(getProgress(phone).practiceSet.id).toBe(setId);
+  });
+
+  test('adds the answers that the other device gave in the same set', async () => {
+    const setId = phone.practice.startSet(ITEMS);
+    await transferProgress(phone, tablet);
+    await tablet.practice.checkAnswer(setId, first, ['b']);
+    await transferProgress(tablet, phone);
+    expect(getProgress(phone).practiceSet.items[0].answer).toEqual(['b']);
+  });
+
+  test('does not reopen a set that the device has finished', async () => {
+    const setId = phone.practice.startSet([{ questionId: first.id }]);
+    const backup = await exportBackup(phone);
+    await phone.practice.checkAnswer(setId, first, ['a']);
+    phone.practice.advanceSet(setId);
+    await phone.progress.importProgress(backup);
+    expect(getProgress(phone).practiceSet).toBeNull();
+  });
+
+  test("keeps the device's open simulation", async () => {
+    const { id } = startAnsweredSimulation(phone, 1);
+    tablet.services.clock.advanceDays(1);
+    startAnsweredSimulation(tablet, 1);
+    await transferProgress(tablet, phone);
+    expect(getProgress(phone).openSimulation.id).toBe(id);
+  });
+
+  test('does not reopen a simulation that the device has submitted', async () => {
+    startAnsweredSimulation(phone, 1);
+    const backup = await exportBackup(phone);
+    phone.simulation.submitSimulation();
+    await phone.progress.importProgress(backup);
+    expect(getProgress(phone).openSimulation).toBeNull();
+  });
+
+  test('with a repeated pending attempt exports it once', async () => {
+    submitSimulation(tablet, 0);
+    const [result] = (await exportBackup(tablet)).simulations;
+    const attempt = createTestAttempt();
+    await phone.progress.importProgress({
+      simulations: [{ ...result, pendingAttempts: [attempt, attempt] }],
+    });
+    expect((await exportBackup(phone)).attempts).toEqual([attempt]);
+  });
+
+  test('with the maximal sequence number allows further results', async () => {
+    submitSimulation(tablet);
+    const [result] = (await exportBackup(tablet)).simulations;
+    await phone.progress.importProgress({
+      simulations: [{ ...result, sequenceNumber: Number.MAX_SAFE_INTEGER }],
+    });
+    submitSimulation(phone);
+    expect((await exportBackup(phone)).simulations).toHaveLength(2);
+  });
+
+  test('is refused if the merged progress would not fit in a backup', async () => {
+    const attempts = [createTestAttempt({ answer: ['x'.repeat(MAX_BACKUP_BYTES)] })];
+    await expect(phone.progress.importProgress({ attempts })).rejects.toThrow(BackupSizeError);
+  });
+
+  test('and a reset that start together run in their order', async () => {
+    await Promise.all([
+      phone.progress.importProgress({ bookmarks: [first.id] }),
+      phone.progress.resetProgress(),
+      phone.progress.importProgress({ bookmarks: [second.id] }),
+    ]);
+    expect(getProgress(await restartStores(phone)).bookmarks).toEqual([second.id]);
+  });
+
+  test('is complete in an export that starts while it runs', async () => {
+    const [, backup] = await Promise.all([
+      phone.progress.importProgress({ bookmarks: [first.id] }),
+      exportBackup(phone),
+    ]);
+    expect(backup.bookmarks).toEqual([first.id]);
+  });
+});
+
+describe.each([':1:bookmarks', ':1:attempts:1', ':1:committed', ':1:snapshot'])(
+  'while an import writes %s',
+  (keySuffix) => {
+    /** Imports 60 attempts and a bookmark, and returns the progress of the next launch. */
+    async function importDuring(runAction) {
+      const app = await launchStores();
+      const { keyValueStorage } = app.services;
+      const { setItem } = keyValueStorage;
+      keyValueStorage.setItem = (key, value) => {
+        if (key.endsWith(keySuffix)) {
+          keyValueStorage.setItem = setItem;
+          runAction(app);
+        }
+        return setItem(key, value);
+      };
+      const attempts = Array.from({ length: 60 }, () => createTestAttempt());
+      await app.progress.importProgress({ attempts, bookmarks: [second.id] });
+      return getProgress(await restartStores(app));
+    }
+
+    test('an answer is kept', async () => {
+      const { summary } = await importDuring(({ practice }) =>
+        practice.checkAnswer(practice.startSet(ITEMS), first, ['a']),
+      );
+      expect(summary.attemptCount).toBe(61);
+    });
+
+    test('a new bookmark joins the imported ones', async () => {
+      const { bookmarks } = await importDuring(({ progress }) => progress.addBookmark(first.id));
+      expect(bookmarks).toEqual([first.id, second.id]);
+    });
+
+    test('a submitted simulation is kept', async () => {
+      expect((await importDuring(submitSimulation)).history).toHaveLength(1);
+    });
+  },
+);
