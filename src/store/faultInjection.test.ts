@@ -43,9 +43,10 @@ const ACTIONS = {
     return { ...model, open: [...model.open, token] };
   },
   async submitSimulation(app, model) {
+    if (!app.progress.getState().openSimulation) return model;
     app.simulation.resumeSimulation();
     app.simulation.submitSimulation();
-    const resultCount = model.resultCount + Math.sign(model.open.length);
+    const resultCount = model.resultCount + 1;
     return { ...model, logged: [...model.logged, ...model.open], open: [], resultCount };
   },
   async deleteHistoryEntry(app, model) {
