@@ -1,5 +1,5 @@
 import { spawnSync, type SpawnSyncReturns } from 'node:child_process';
-import { rmSync } from 'node:fs';
+import { readFileSync, rmSync } from 'node:fs';
 import path from 'node:path';
 
 import { createContent } from './testing/factories';
@@ -41,6 +41,24 @@ test('check skips the pack rules with --topic', () => {
   rmSync(path.join(directory, 'legal'), { recursive: true });
 
   expect(runScript('check', '--topic', 'probation').status).toBe(0);
+});
+
+test('check names the file and the line of a finding in a lesson', () => {
+  const file = 'course/probation.yaml';
+  const lines = readFileSync(path.join(directory, file), 'utf8').split('\n');
+  const index = lines.findIndex((line) => line.includes('**4**'));
+  writeSourceFile(directory, file, lines.with(index, lines[index].replace('4**', '4')).join('\n'));
+
+  expect(runScript('check', '--topic', 'probation').stdout).toContain(
+    `${file}:${index + 1} (probation-duration) [unbalanced-emphasis]`,
+  );
+});
+
+test('publish names the manifest that it writes', () => {
+  expect(runScript('publish')).toMatchObject({
+    status: 0,
+    stdout: expect.stringContaining('1.yaml'),
+  });
 });
 
 test('verifyCitations exits with 0 if every citation is in force', () => {

@@ -1,4 +1,10 @@
-import type { Question } from '../../src/schemas/question';
+import type { Pack } from '../../src/schemas/pack';
+import type { Packs } from '../content/pack/createPacks';
+import { listStrings } from '../content/text/listStrings';
+import { countWords } from '../content/text/words';
+
+/** A shorter text, such as a term or a label, can also be one of the app's own strings. */
+const MIN_DISTINCTIVE_WORD_COUNT = 6;
 
 export interface Bundle {
   bytecode: Buffer;
@@ -6,7 +12,11 @@ export interface Bundle {
   modulePaths: string[];
 }
 
-export type QuestionTexts = Pick<Question, 'id' | 'free' | 'stem' | 'explanation'>;
+interface PackItem {
+  /** For example `lessons[3]`. */
+  path: string;
+  texts: string[];
+}
 
 /** Hermes stores an ASCII string with one byte per character, and any other string as UTF-16. */
 function containsString(bytecode: Buffer, text: string): boolean {
@@ -20,30 +30,40 @@ function findForbiddenModules({ modulePaths }: Bundle): string[] {
     .map((modulePath) => `contains the module ${modulePath}`);
 }
 
-function findPaidQuestions({ bytecode }: Bundle, questions: QuestionTexts[]): string[] {
-  // A generic stem can also be part of a free question.
-  const freeStems = questions.filter(({ free }) => free).map(({ stem }) => stem);
-  const isLeaked = (text: string): boolean =>
-    !freeStems.some((stem) => stem.includes(text)) && containsString(bytecode, text);
-  return questions
-    .filter(({ free, stem, explanation }) => !free && [stem, explanation].some(isLeaked))
-    .map(({ id }) => `contains the text of paid question ${id}`);
+/** Covers every list of the pack, so that a new kind of content needs no change here. */
+function listPackItems(pack: Pack): PackItem[] {
+  return Object.entries(pack).flatMap(([key, value]) =>
+    (Array.isArray(value) ? value : []).map((item, index) => ({
+      path: `${key}[${index}]`,
+      texts: listStrings(item).filter((text) => countWords(text) >= MIN_DISTINCTIVE_WORD_COUNT),
+    })),
+  );
+}
+
+function findPaidContent({ bytecode }: Bundle, { free, full }: Packs): string[] {
+  const freeText = listStrings(free).join('\n');
+  return listPackItems(full).flatMap(({ path, texts }) => {
+    const leakedText = texts.find(
+      (text) => !freeText.includes(text) && containsString(bytecode, text),
+    );
+    return leakedText === undefined ? [] : `contains paid text of ${path}: "${leakedText}"`;
+  });
 }
 
 /** A positive control: after a format change, the other checks would pass by finding nothing. */
-function findMissingContent(bundle: Bundle, questions: QuestionTexts[]): string[] {
-  const problems = questions
-    .filter(({ free, explanation }) => free && !containsString(bundle.bytecode, explanation))
-    .map(({ id }) => `lacks the text of free question ${id}`);
-  if (!bundle.modulePaths.includes('index.ts')) problems.push('lacks the module index.ts');
+function findMissingContent({ bytecode, modulePaths }: Bundle, { free }: Packs): string[] {
+  const problems = listPackItems(free)
+    .filter(({ texts }) => !texts.every((text) => containsString(bytecode, text)))
+    .map(({ path }) => `lacks free text of ${path}`);
+  if (!modulePaths.includes('index.ts')) problems.push('lacks the module index.ts');
   return problems;
 }
 
-/** Returns one message per reason not to ship `bundle`. `questions` are those of the full pack. */
-export function findBundleProblems(bundle: Bundle, questions: QuestionTexts[]): string[] {
+/** Returns one message per reason not to ship `bundle`. */
+export function findBundleProblems(bundle: Bundle, packs: Packs): string[] {
   return [
     ...findForbiddenModules(bundle),
-    ...findPaidQuestions(bundle, questions),
-    ...findMissingContent(bundle, questions),
+    ...findPaidContent(bundle, packs),
+    ...findMissingContent(bundle, packs),
   ];
 }

@@ -1,5 +1,5 @@
 import { execFileSync } from 'node:child_process';
-import { readFileSync, readdirSync } from 'node:fs';
+import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { EXAMPLE_BUILD_VARIABLES } from '../../config/exampleBuildVariables';
@@ -22,12 +22,7 @@ function exportBundles(): void {
   });
 }
 
-function readLatestFullPack(): Pack {
-  const fileName = readdirSync(PACK_DIRECTORY)
-    .filter((name) => /^full-\d+\.json$/.test(name))
-    .sort(new Intl.Collator('en', { numeric: true }).compare)
-    .at(-1);
-  if (!fileName) throw new Error(`No full pack in ${PACK_DIRECTORY}. Run npm run content:build.`);
+function readPack(fileName: string): Pack {
   return packSchema.parse(JSON.parse(readFileSync(path.join(PACK_DIRECTORY, fileName), 'utf8')));
 }
 
@@ -40,12 +35,13 @@ function formatExportSize({ bytecode, assetByteCount }: PlatformExport): string 
   return `${total} (bytecode ${formatMegabytes(bytecode.length)}, assets ${formatMegabytes(assetByteCount)})`;
 }
 
-const { questions } = readLatestFullPack();
+const free = readPack('bundled.json');
+const full = readPack(`full-${free.version}.json`);
 exportBundles();
 for (const platform of PLATFORMS) {
   const platformExport = readPlatformExport(OUTPUT_DIRECTORY, platform);
   console.log(`Size of the ${platform} export: ${formatExportSize(platformExport)}`);
-  for (const problem of findBundleProblems(platformExport, questions)) {
+  for (const problem of findBundleProblems(platformExport, { free, full })) {
     console.error(`The ${platform} bundle ${problem}.`);
     process.exitCode = 1;
   }

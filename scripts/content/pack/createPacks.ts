@@ -2,12 +2,13 @@ import { getCourseLessons } from '../../../src/domain/content/catalog';
 import { createLawOutlines } from '../../../src/domain/content/packUpgrade';
 import type { LessonOutline } from '../../../src/schemas/course';
 import type { Pack } from '../../../src/schemas/pack';
+import { createVocabulary } from '../hyphenation/compounds';
+import { listHyphenatedWords } from '../hyphenation/listHyphenatedWords';
 import type { Content } from '../source/content';
 import { listCourseChapters, listLessons, PRACTICAL_EXAM_ID } from '../source/course';
 import { listStrings } from '../text/listStrings';
 import { createLessonOutline } from './createLesson';
 import { createTierContent, type TierContent } from './createTierContent';
-import { listHyphenatedWords } from './listHyphenatedWords';
 
 export type Packs = Record<'free' | 'full', Pack>;
 
@@ -43,6 +44,7 @@ function createOutline(content: Content, fullContent: TierContent): Outline {
 export function createPacks(content: Content): Packs {
   const { version, legalReferenceDate } = content.settings;
   const fullContent = createTierContent(content, 'FULL');
+  const vocabulary = createVocabulary(listStrings(fullContent).join(' '));
   const commonFields = {
     version,
     legalReferenceDate,
@@ -52,7 +54,8 @@ export function createPacks(content: Content): Packs {
 
   function createPack(tierContent: TierContent): Pack {
     const pack = { ...commonFields, ...tierContent };
-    return { ...pack, hyphenatedWords: listHyphenatedWords(listStrings(pack).join(' ')) };
+    const hyphenatedWords = listHyphenatedWords(listStrings(pack).join(' '), vocabulary);
+    return { ...pack, hyphenatedWords };
   }
 
   return { free: createPack(createTierContent(content, 'FREE')), full: createPack(fullContent) };

@@ -1,6 +1,11 @@
+import { createChapter, createLesson, createPages, createTerm } from '../testing/courseFactories';
 import { createText, createTexts } from '../testing/createText';
-import { createChoiceQuestion, createOptions } from '../testing/factories';
-import { listQuestionViolations, listTopicViolations } from '../testing/violatedRules';
+import { createChoiceQuestion, createOptions, createTopic } from '../testing/factories';
+import {
+  listQuestionViolations,
+  listTopicViolations,
+  listViolations,
+} from '../testing/violatedRules';
 
 test('rejects a question that differs from another in a name and one option', () => {
   const stem = createText(10);
@@ -77,4 +82,29 @@ test('accepts a scenario that serves two questions', () => {
   ];
 
   expect(listTopicViolations({ scenarios, questions })).toEqual([]);
+});
+
+describe('a sentence of an explanation', () => {
+  const sentence = `${createText(25)}.`;
+  const question = createChoiceQuestion({ explanation: sentence });
+  const topics = [createTopic({ questions: [question] })];
+
+  test('must not occur in a lesson', () => {
+    const pages = createPages({ kind: 'paragraph', text: `**${sentence}**` });
+    const lessons = [createLesson({ pages }), createLesson({ id: 'probation-notice' })];
+
+    expect(listViolations({ topics, chapters: [createChapter({ lessons })] })).toEqual([
+      'repeated-sentence',
+    ]);
+  });
+
+  test('may be a definition', () => {
+    const chapter = createChapter({ glossary: [createTerm({ definition: sentence })] });
+
+    expect(listViolations({ topics, chapters: [chapter] })).toEqual([]);
+  });
+
+  test('may be a takeaway', () => {
+    expect(listQuestionViolations({ ...question, takeaway: sentence })).toEqual([]);
+  });
 });

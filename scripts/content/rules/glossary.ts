@@ -31,7 +31,7 @@ function checkDefinition({ term, definition, locate }: Located<SourceTerm>): Fin
     definition,
     MAX_DEFINITION_WORD_COUNT,
   );
-  if (createTermPattern([term]).test(definition)) {
+  if (createTermPattern(term).test(definition)) {
     findings.push(createError('circular-definition', location, `Definition contains "${term}"`));
   }
   return findings;

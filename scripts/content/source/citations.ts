@@ -3,6 +3,7 @@ import {
   parseLegalReference,
 } from '../../../src/domain/content/legalReference';
 import type { SourceLocation } from '../finding';
+import { stripEmphasis } from '../text/emphasis';
 import { type Content, listQuestions } from './content';
 import { listKeyFigures, listLessons, listSections } from './course';
 import { listTexts } from './listTexts';
@@ -37,7 +38,7 @@ export function listCitationLists(content: Content): CitationList[] {
 /** Lists the complete citations within running text. */
 export function listInlineCitationLists(content: Content): CitationList[] {
   return listTexts(content).map(({ text, location }) => ({
-    citations: text.match(INLINE_CITATION) ?? [],
+    citations: stripEmphasis(text).match(INLINE_CITATION) ?? [],
     location,
   }));
 }

@@ -1,3 +1,5 @@
+import { omit } from 'es-toolkit/object/omit';
+
 import type { SourceLocation } from '../finding';
 import { listBlockTexts } from './blockTexts';
 import {
@@ -104,8 +106,12 @@ export function listTexts(content: Content): SourceText[] {
     ...content.laws.flatMap(listLegalSummaryTexts),
     ...listLessons(content).flatMap(listLessonTexts),
     ...listTerms(content).flatMap((term) => listNestedTexts('glossary entry', term)),
-    ...listKeyFigures(content).flatMap((keyFigure) => listNestedTexts('key figure', keyFigure)),
-    ...content.examinerQuestions.flatMap((item) => listNestedTexts('examiner question', item)),
+    ...listKeyFigures(content).flatMap((keyFigure) =>
+      listNestedTexts('key figure', omit(keyFigure, ['legalRef'])),
+    ),
+    ...content.examinerQuestions.flatMap((item) =>
+      listNestedTexts('examiner question', omit(item, ['legalRefs'])),
+    ),
     ...content.exampleConcepts.flatMap((example) => listNestedTexts('example', example)),
   ];
 }

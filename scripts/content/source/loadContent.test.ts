@@ -123,3 +123,26 @@ test('rejects a selected topic without its topic file and course file', () => {
     { rule: 'missing-file' },
   ]);
 });
+
+test('reports the line of an unquoted text that " #" cuts short', () => {
+  const findings = loadFindings(TOPIC_FILE, TOPIC_YAML.replace("'Text'", 'Sie posten #azubi'));
+
+  expect(findings).toMatchObject([{ rule: 'truncated-text', location: { line: 13 } }]);
+});
+
+test.each(['type: CLOZE', 'points: 2', 'id: probation-01', "'Text'"])(
+  'accepts a comment after %s',
+  (text) => {
+    expect(loadFindings(TOPIC_FILE, TOPIC_YAML.replace(text, `${text} # comment`))).toEqual([]);
+  },
+);
+
+test('rejects a chapter that is not in the blueprint', () => {
+  const findings = loadFindings('course/gardening.yaml', '{ chapter: gardening, lessons: [] }');
+
+  expect(findings).toMatchObject([{ rule: 'unknown-chapter' }]);
+});
+
+test('a selected chapter that is no topic needs no topic file', () => {
+  expect(loadContent(directory, ['practical-exam']).findings).toEqual([]);
+});

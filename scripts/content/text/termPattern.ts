@@ -1,5 +1,7 @@
 import { escapeRegExp } from 'es-toolkit/string/escapeRegExp';
 
+/** Latin letters only, because a pattern with `\p{L}` takes milliseconds to compile. */
+const WORD_CHARACTER = '[A-Za-zÀ-ž\\d-]';
 const ADJECTIVE_ENDINGS = 'e[mnrs]?';
 const UMLAUTS: Record<string, string> = { a: 'ä', o: 'ö', u: 'ü' };
 
@@ -47,11 +49,12 @@ function createTermSource(name: string): string {
 }
 
 /**
- * Matches the glossary terms `names` with their usual German endings, but not within a compound:
+ * Matches the glossary term `name` with its usual German endings, but not within a compound:
  * "Zuständige Stelle" matches "zuständigen Stellen", and "JAV" does not match "JAV-Wahl".
- * Capture group `n + 1` holds a match of `names[n]`; of two matching names, the earlier wins.
  */
-export function createTermPattern(names: string[]): RegExp {
-  const alternatives = names.map((name) => `(${createTermSource(name)})`).join('|');
-  return new RegExp(`(?<![\\p{L}\\d-])(?:${alternatives})(?![\\p{L}\\d-])`, 'gu');
+export function createTermPattern(name: string): RegExp {
+  return new RegExp(
+    `(?<!${WORD_CHARACTER})(?:${createTermSource(name)})(?!${WORD_CHARACTER})`,
+    'u',
+  );
 }

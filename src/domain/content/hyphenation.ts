@@ -1,10 +1,31 @@
-/** A word of this length can exceed a line on a small phone or at a large font size. */
-export const LONG_WORD_PATTERN = /[A-Za-zÄÖÜäöüß]{16,}/g;
+import { memoize } from 'es-toolkit/function/memoize';
+
+/** A word of this length can exceed a table cell, or a line at a large font size. */
+export const LONG_WORD_PATTERN = /[A-Za-zÄÖÜäöüß]{12,}/g;
+export const SOFT_HYPHEN = '\u00ad';
 
 export type Hyphenator = (text: string) => string;
 
-/** Returns a function that gives each long word the soft hyphens that it has in `hyphenatedWords`. */
+/** Uses a binary search, because indexing the thousands of words would delay the launch. */
+function findHyphenation(hyphenatedWords: string[], word: string): string {
+  let start = 0;
+  let end = hyphenatedWords.length;
+  while (start < end) {
+    const index = Math.floor((start + end) / 2);
+    const candidate = hyphenatedWords[index] ?? '';
+    const candidateWord = candidate.replaceAll(SOFT_HYPHEN, '');
+    if (candidateWord === word) return candidate;
+    if (candidateWord < word) start = index + 1;
+    else end = index;
+  }
+  return word;
+}
+
+/**
+ * Returns a function that gives each long word the soft hyphens that it has in `hyphenatedWords`.
+ * That list must be sorted by code unit, ignoring the soft hyphens.
+ */
 export function createHyphenator(hyphenatedWords: string[]): Hyphenator {
-  const hyphenations = new Map(hyphenatedWords.map((word) => [word.replace(/\u00ad/g, ''), word]));
-  return (text) => text.replace(LONG_WORD_PATTERN, (word) => hyphenations.get(word) ?? word);
+  const hyphenateWord = memoize((word: string) => findHyphenation(hyphenatedWords, word));
+  return (text) => text.replace(LONG_WORD_PATTERN, (word) => hyphenateWord(word));
 }
