@@ -1,0 +1,21 @@
+import { MAX_SESSION_CARDS, sortCardsByUrgency, type CourseCard } from '../../domain/cards/cards';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useServices, useStores } from '../../hooks/useStores';
+import { toLocalDate } from '../../utils/localDate';
+import { createSeededRandom, shuffleItems } from '../../utils/random';
+
+/** Returns a function that opens a session of the most urgent of `cards`. Ties are shuffled. */
+export function useCardLauncher(): (cards: CourseCard[]) => void {
+  const navigation = useAppNavigation();
+  const { clock, cryptography } = useServices();
+  const { progress } = useStores();
+  return (cards) => {
+    const sortedCards = sortCardsByUrgency(
+      shuffleItems(cards, createSeededRandom(cryptography.createUuid())),
+      progress.getState().cardSummary.cardStates,
+      toLocalDate(clock.getDate()),
+    );
+    const cardIds = sortedCards.slice(0, MAX_SESSION_CARDS).map(({ id }) => id);
+    navigation.push('CardSession', { cardIds });
+  };
+}
