@@ -24,7 +24,21 @@ export type StackParams = {
   Bookmarks: undefined;
   StudyPlan: undefined;
   Field: { field: Field };
+  /** `topicId` can be the ID of any chapter. */
   Topic: { topicId: string };
+  Lesson: {
+    lessonId: string;
+    /** Defaults to the stored page. */
+    pageIndex?: number;
+    /** A lookup stores no page, and returns to its caller without the closing questions. */
+    isLookup?: boolean;
+    isAdvancedOpen?: boolean;
+  };
+  Glossary: undefined;
+  KeyFigures: { keyFigureId: string } | undefined;
+  Cards: undefined;
+  CardSession: { cardIds: string[] };
+  Statistics: undefined;
   Search: undefined;
   LegalReference: undefined;
   Law: { law: string };

@@ -1,6 +1,8 @@
 import type * as z from 'zod/mini';
 
+import { applyCardEntries, EMPTY_CARD_SUMMARY } from '../domain/cards/cardLog';
 import { applyAttempts, EMPTY_SUMMARY } from '../domain/progress/progressSummary';
+import { cardLogEntrySchema } from '../schemas/courseProgress';
 import { attemptSchema } from '../schemas/progress';
 
 interface LogDeclaration<Entry, State, StateName = string> {
@@ -32,6 +34,14 @@ const PROGRESS_LOGS = {
     stateName: 'summary',
     emptyState: EMPTY_SUMMARY,
     applyEntries: applyAttempts,
+    snapshotRevision: 1,
+  }),
+  cardReviews: declareLog({
+    entrySchema: cardLogEntrySchema,
+    getTimestamp: (entry) => entry.reviewedAt,
+    stateName: 'cardSummary',
+    emptyState: EMPTY_CARD_SUMMARY,
+    applyEntries: applyCardEntries,
     snapshotRevision: 1,
   }),
 };

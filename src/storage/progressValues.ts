@@ -1,7 +1,14 @@
 import * as z from 'zod/mini';
 
-import { mergeSets, preferChangedFields, preferDevice } from '../domain/backup/mergeRules';
+import {
+  mergeById,
+  mergeSets,
+  preferChangedFields,
+  preferDevice,
+} from '../domain/backup/mergeRules';
+import { mergeFinishedLessons } from '../domain/course/lessonProgress';
 import { DEFAULT_STUDY_GOAL } from '../domain/plan/studyPlan';
+import { finishedLessonsSchema, readingPositionSchema } from '../schemas/courseProgress';
 import { practiceSetSchema, questionIdsSchema, studyGoalSchema } from '../schemas/progress';
 import type { StoredValue } from './storedValue';
 
@@ -22,10 +29,23 @@ const PROGRESS_VALUES = {
     merge: mergeSets,
     onReset: 'clear',
   }),
+  finishedLessons: declareValue({
+    schema: finishedLessonsSchema,
+    defaultValue: {},
+    merge: mergeFinishedLessons,
+    onReset: 'clear',
+  }),
   practiceSet: declareValue({
     schema: z.nullable(practiceSetSchema),
     defaultValue: null,
     merge: preferDevice,
+    onReset: 'clear',
+  }),
+  /** Most recently read first. */
+  readingPositions: declareValue({
+    schema: z.array(readingPositionSchema),
+    defaultValue: [],
+    merge: mergeById,
     onReset: 'clear',
   }),
   /** Per field, the last question practised in sequential order. Newest first. */

@@ -19,5 +19,6 @@ export function getCardQueue(cardIds: string[], reviews: RatedCard[]): string[] 
 
 /** Counts the cards whose first rating in the session was `rating`. */
 export function countFirstRatings(reviews: RatedCard[], rating: CardRating): number {
-  return uniqBy(reviews, ({ cardId }) => cardId).filter((review) => review.rating === rating).length;
+  return uniqBy(reviews, ({ cardId }) => cardId).filter((review) => review.rating === rating)
+    .length;
 }

@@ -13,8 +13,7 @@ export const MAX_SESSION_CARDS = 20;
 
 /** A view of a glossary term or a key figure. */
 export type CourseCard = { id: string; lessonId: string } & (
-  | { kind: 'term'; term: GlossaryTerm }
-  | { kind: 'figure'; keyFigure: KeyFigure }
+  { kind: 'term'; term: GlossaryTerm } | { kind: 'figure'; keyFigure: KeyFigure }
 );
 
 /** Returns the ID under which the card log holds the reviews of a piece of content. */
