@@ -1,6 +1,7 @@
 import { serializeBackup } from '../../src/storage/backupFile';
 import { DEVICE_VALUES } from '../../src/storage/deviceValues';
 import { VERSION_KEY } from '../../src/storage/keys';
+import { createTestAttempt } from '../../test/answers';
 import { fullPack } from '../../test/realPacks';
 import { createSampleProgress } from '../../test/sampleProgress';
 import { pickBackupFile } from '../support/flows';
@@ -63,6 +64,8 @@ export const visitMore: Tour = async (app, captureState) => {
   await captureState('backup-preview');
   await app.tapButton(t('backup.preview.confirm'));
   await captureState('backup-imported');
+  await pickBackupFile(app, backup);
+  await captureState('backup-merge-preview');
 };
 
 export const visitStorageFaults: Tour = async (app, captureState) => {
@@ -78,4 +81,29 @@ export const visitStorageFaults: Tour = async (app, captureState) => {
   await page.evaluate((key) => localStorage.setItem(key, '99'), VERSION_KEY);
   await page.reload();
   await captureState('newer-version');
+};
+
+const FAIL_ATTEMPT_READS = `(() => {
+  const { getItem } = Storage.prototype;
+  Storage.prototype.getItem = function (key) {
+    if (key.includes(':attempts:')) throw new Error('I/O error');
+    return getItem.call(this, key);
+  };
+})()`;
+
+export const visitFailedReads: Tour = async (app, captureState) => {
+  const { t, page } = app;
+  const attempts = Array.from({ length: 60 }, () => createTestAttempt());
+  await app.launchApp(({ progress }) => progress.importProgress({ attempts }));
+  await page.evaluate(FAIL_ATTEMPT_READS);
+  await app.openFromMore(t('backup.title'));
+  await app.tapButton(t('backup.export'));
+  await captureState('export');
+  await page.addInitScript(FAIL_ATTEMPT_READS);
+  await page.reload();
+  await captureState('launch');
+  await app.tapButton(t('common.retry'));
+  await captureState('launch-retried');
+  await app.tapButton(t('storage.skipUnreadable'));
+  await app.openTab('more');
 };

@@ -1,18 +1,25 @@
 import { useEffect, useState } from 'react';
 
-import type { FinishedSimulation } from '../../schemas/progress';
 import { useStores } from '../../hooks/useStores';
+import type { FinishedSimulation } from '../../schemas/progress';
 
-type LoadResult = FinishedSimulation | 'loading' | 'unreadable';
+type LoadState =
+  | { status: 'loading' }
+  | { status: 'missing' }
+  | { status: 'failed'; cause: unknown; retryRead(): void }
+  | { status: 'loaded'; session: FinishedSimulation };
 
-export function useFinishedSimulation(simulationId: string): LoadResult {
+export function useFinishedSimulation(simulationId: string): LoadState {
   const { progress } = useStores();
-  const [result, setResult] = useState<LoadResult>('loading');
+  const [state, setState] = useState<LoadState>({ status: 'loading' });
   useEffect(() => {
-    progress.readFinishedSimulation(simulationId).then(
-      (session) => setResult(session ?? 'unreadable'),
-      () => setResult('unreadable'),
-    );
+    function readSession(): void {
+      progress.readFinishedSimulation(simulationId).then(
+        (session) => setState(session ? { status: 'loaded', session } : { status: 'missing' }),
+        (cause) => setState({ status: 'failed', cause, retryRead: readSession }),
+      );
+    }
+    readSession();
   }, [progress, simulationId]);
-  return result;
+  return state;
 }

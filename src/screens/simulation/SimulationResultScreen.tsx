@@ -20,23 +20,28 @@ export function SimulationResultScreen({
   const { t } = useTranslation();
   const { formatDay } = useFormatter();
   const catalog = useCatalog();
-  const session = useFinishedSimulation(route.params.simulationId);
+  const state = useFinishedSimulation(route.params.simulationId);
 
-  if (session === 'loading' || session === 'unreadable') {
+  if (state.status !== 'loaded') {
     return (
       <Screen header={<ScreenHeader kind="close" title={t('result.title')} />}>
-        {session === 'unreadable' && (
+        {state.status !== 'loading' && (
           <EmptyState
             icon="document-outline"
             color="warning"
             {...t('result.unreadable', { returnObjects: true })}
-            action={{ label: t('common.back'), onPress: navigation.goBack }}
+            action={
+              state.status === 'failed'
+                ? { label: t('common.retry'), onPress: state.retryRead }
+                : { label: t('common.back'), onPress: navigation.goBack }
+            }
           />
         )}
       </Screen>
     );
   }
 
+  const { session } = state;
   const subtitle = t('result.subtitle', {
     kind: t(`simulation.shortKinds.${session.kind}`),
     day: formatDay(session.localDate),
