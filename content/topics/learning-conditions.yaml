@@ -255,7 +255,7 @@ questions:
         rationale: 'Die Wiederholung nutzt denselben Sinn wie zuvor.'
     takeaway: 'Wer Stoff über mehrere Sinne aufnimmt, behält ihn besser.'
     explanation: |-
-      Lernkanäle sind die Sinne, über die Stoff ankommt: Hören, Sehen und Anfassen. Lehrbücher leiten daraus Lerntypen ab. Feste Typen sind aber nicht belegt, die Mischung hilft allen.
+      Lernkanäle sind die Sinne, über die Stoff ankommt: Hören, Sehen und Anfassen. Lehrbücher leiten daraus Lerntypen ab. Dass jeder Mensch auf einen Typ festgelegt ist, hat die Forschung nicht bestätigt.
 
       Ihr Vortrag erreicht das Ohr. Die Fotos ergänzen das Sehen, Rinde und Blätter den Tastsinn.
     legalRefs: ['§ 3 Abs. 3 Nr. 1 AEVO']
