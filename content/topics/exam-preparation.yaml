@@ -240,7 +240,7 @@ questions:
       - text: 'In der Ausbildungsordnung'
         correct: true
       - text: 'Im Rahmenlehrplan'
-        rationale: 'Der Rahmenlehrplan beschreibt den Unterricht der Berufsschule.'
+        rationale: 'Dort stehen die Lernfelder für den Unterricht, aber keine Prüfungsbereiche.'
       - text: 'Im Berufsbildungsgesetz'
         rationale: 'Das Gesetz gilt für alle Berufe und nennt keine einzelnen Prüfungsbereiche.'
       - text: 'Im betrieblichen Ausbildungsplan'
