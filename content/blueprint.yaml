@@ -39,7 +39,12 @@ freeLessons:
 
 # The first questions of a new user, in this order. Each is free and NORMAL.
 starterQuestionCount: 5
-starterQuestions: []
+starterQuestions:
+  - probation-25
+  - vocational-system-32
+  - exam-procedure-17
+  - youth-protection-31
+  - trainer-led-methods-31
 
 # The course has one chapter per topic, and these.
 chaptersBeforeTopics:
