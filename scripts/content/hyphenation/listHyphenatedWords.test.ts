@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { createHyphenator, SOFT_HYPHEN } from '../../../src/domain/content/hyphenation';
 import { fullPack } from '../../../test/realPacks';

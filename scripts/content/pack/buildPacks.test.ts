@@ -70,6 +70,8 @@ test.each(['free-1.json', 'full-1.json'])('%s matches the pack schema of the app
 test.each([
   ['unchanged text', (text: string) => text],
   ['CRLF line endings', (text: string) => text.replaceAll('\n', '\r\n')],
+  ['CR line endings', (text: string) => text.replaceAll('\n', '\r')],
+  ['no-break spaces', (text: string) => text.replaceAll(' ', '\u00a0')],
   ['a byte order mark', (text: string) => `\ufeff${text}`],
   ['decomposed umlauts', (text: string) => text.normalize('NFD')],
 ])('sources with %s build the same bytes', (_description, transformText) => {

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import type { RichText } from '../../../src/schemas/richText';
 import { createTerm } from '../testing/courseFactories';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { createPacks } from '../pack/createPacks';
 import type { SourceQuestion } from '../source/schemas';

@@ -78,7 +78,7 @@ function parseYaml<Data extends object>(
   file: string,
   schema: z.ZodMiniType<Data>,
 ): ParseResult<Located<Data>> {
-  const source = text.normalize('NFC').replaceAll('\r\n', '\n');
+  const source = text.normalize('NFC').replace(/\r\n?/g, '\n').replaceAll('\u00a0', ' ');
   const lineCounter = new LineCounter();
   // The failsafe schema keeps scalars as written: an unquoted `1.000` does not become 1.
   const document = parseDocument(source, { schema: 'failsafe', prettyErrors: false, lineCounter });
