@@ -2,18 +2,19 @@ import { preventAutoHideAsync } from 'expo-splash-screen';
 import { useMemo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
 import { AppearanceProvider } from './src/components/app/AppearanceProvider';
 import { RecoveryView } from './src/components/app/RecoveryView';
 import { RenderErrorBoundary } from './src/components/app/RenderErrorBoundary';
-import { ToastHost } from './src/components/app/ToastHost';
 import { DoubleTapShield } from './src/components/ui/DoubleTapShield';
 import { HyphenatorContext } from './src/components/ui/Text';
 import { createHyphenator } from './src/domain/content/hyphenation';
 import { useAppLifecycle } from './src/components/app/useAppLifecycle';
 import { useAppStartup } from './src/components/app/useAppStartup';
+import { useToastTimeout } from './src/components/app/useToastTimeout';
 import { useReminderSchedule } from './src/components/plan/useReminderSchedule';
 import { DependencyContext, type AppDependencies } from './src/hooks/useStores';
 import { AppNavigation } from './src/navigation/AppNavigation';
@@ -25,6 +26,7 @@ void preventAutoHideAsync();
 function BackgroundEffects(): null {
   useAppLifecycle();
   useReminderSchedule();
+  useToastTimeout();
   return null;
 }
 
@@ -39,9 +41,10 @@ function LoadedApp({ services, stores }: AppDependencies): ReactNode {
       <AppearanceProvider theme={theme} language={language}>
         <RenderErrorBoundary onError={stores.simulation.pauseSimulation}>
           <HyphenatorContext value={hyphenateText}>
-            <AppNavigation />
+            <KeyboardProvider>
+              <AppNavigation />
+            </KeyboardProvider>
           </HyphenatorContext>
-          <ToastHost />
           <BackgroundEffects />
         </RenderErrorBoundary>
       </AppearanceProvider>

@@ -1,6 +1,6 @@
-import { useEffect, type ReactNode } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
 import { BUTTON_HEIGHT, RADIUS, SPACING } from '../../constants/theme';
@@ -9,36 +9,25 @@ import { useStores } from '../../hooks/useStores';
 import { createStylesHook } from '../../hooks/useTheme';
 import { layout } from '../ui/Layout';
 import { SlideIn } from '../ui/SlideIn';
-import { Text } from '../ui/Text';
+import { COMPACT_FONT_SCALE, Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
-const TOAST_DURATION_MS = 3500;
-const ACTION_TOAST_DURATION_MS = 7000;
-/** Clears the tab bar and a screen's main button. */
-const BOTTOM_OFFSET = 88;
-
-export function ToastHost(): ReactNode {
+/** Takes its own room in the focused `Screen`, so that a toast covers no control. */
+export function ToastHost({ bottomMargin }: { bottomMargin: number }): ReactNode {
   const styles = useStyles();
-  const insets = useSafeAreaInsets();
   const { toasts } = useStores();
-  const { toast } = useStore(toasts);
+  const isFocused = useIsFocused();
+  const toast = useStore(toasts, (state) => (isFocused ? state.toast : null));
   useAnnouncement(toast?.message ?? null);
-
-  useEffect(() => {
-    if (!toast) return;
-    const timeoutId = setTimeout(
-      toasts.hideToast,
-      toast.action ? ACTION_TOAST_DURATION_MS : TOAST_DURATION_MS,
-    );
-    return () => clearTimeout(timeoutId);
-  }, [toast, toasts]);
 
   if (!toast) return null;
   const { message, action } = toast;
   return (
-    <View style={[layout.contentColumn, styles.host, { bottom: insets.bottom + BOTTOM_OFFSET }]}>
+    <View style={[layout.contentColumn, styles.host, { paddingBottom: bottomMargin }]}>
       <SlideIn style={styles.toast}>
-        <Text style={styles.message}>{message}</Text>
+        <Text maxFontSizeMultiplier={COMPACT_FONT_SCALE} style={styles.message}>
+          {message}
+        </Text>
         {action && (
           <Touchable
             label={action.label}
@@ -48,7 +37,11 @@ export function ToastHost(): ReactNode {
             }}
             style={[layout.centered, styles.action]}
           >
-            <Text variant="bodyStrong" color="primaryText">
+            <Text
+              maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+              variant="bodyStrong"
+              color="primaryText"
+            >
               {action.label}
             </Text>
           </Touchable>
@@ -59,7 +52,7 @@ export function ToastHost(): ReactNode {
 }
 
 const useStyles = createStylesHook((colors) => ({
-  host: { position: 'absolute', pointerEvents: 'box-none' },
+  host: { paddingTop: SPACING.sm },
   toast: {
     flexDirection: 'row',
     flexWrap: 'wrap',

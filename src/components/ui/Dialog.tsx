@@ -31,7 +31,7 @@ export function DialogPanel(props: DialogProps): ReactNode {
   return (
     <View style={[styles.frame, { paddingBottom: insets.bottom + SPACING.xl }]}>
       <SlideIn style={styles.panel}>
-        <ScrollView contentContainerStyle={styles.content}>
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
           <Column gap="sm">
             <Text role="heading" variant="heading">
               {props.title}

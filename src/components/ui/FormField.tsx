@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { BUTTON_HEIGHT } from '../../constants/theme';
@@ -7,22 +8,46 @@ import { Column } from './Layout';
 import { Text } from './Text';
 import { TextBox, type TextBoxProps } from './TextBox';
 
-/** An input with its label above and its error below. */
-export function FormField({ error, ...props }: TextBoxProps & { error: string | null }): ReactNode {
+/** The character count appears from this fraction of `maxLength`. */
+const LENGTH_WARNING_RATIO = 0.8;
+
+interface FormFieldProps extends TextBoxProps {
+  hint?: string;
+  error?: string | null;
+}
+
+/** An input with its label and hint above, and its error and length limit below. */
+export function FormField({ hint, error = null, ...props }: FormFieldProps): ReactNode {
+  const { t } = useTranslation();
+  const { value = '', maxLength = Infinity } = props;
   useAnnouncement(error);
   return (
     <Column gap="xs">
       <Text aria-hidden variant="smallStrong" color="textSubdued">
         {props.label}
       </Text>
-      <TextBox {...props} tone={error ? 'error' : 'neutral'} style={styles.input} />
+      {hint !== undefined && (
+        <Text variant="small" color="textHint">
+          {hint}
+        </Text>
+      )}
+      <TextBox
+        {...props}
+        tone={error ? 'error' : 'neutral'}
+        style={!props.multiline && styles.singleLine}
+      />
       {error !== null && (
         <Text variant="small" color="error">
           {error}
+        </Text>
+      )}
+      {value.length >= maxLength * LENGTH_WARNING_RATIO && (
+        <Text variant="small" color={value.length < maxLength ? 'textHint' : 'warning'} isTabular>
+          {t('input.characterCount', { length: value.length, maxLength })}
         </Text>
       )}
     </Column>
   );
 }
 
-const styles = StyleSheet.create({ input: { minHeight: BUTTON_HEIGHT } });
+const styles = StyleSheet.create({ singleLine: { minHeight: BUTTON_HEIGHT } });

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import { MAX_CONTENT_WIDTH, SPACING } from '../../constants/theme';
@@ -12,6 +12,7 @@ interface ColumnProps extends ViewProps {
   gap?: keyof typeof SPACING;
   /** Takes the space that its siblings leave. */
   isFlexible?: boolean;
+  ref?: Ref<View>;
 }
 
 interface RowProps extends ColumnProps {

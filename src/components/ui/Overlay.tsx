@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
-import { Modal, Pressable, StyleSheet, View } from 'react-native';
+import { Modal, Pressable, StyleSheet } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SPACING } from '../../constants/theme';
@@ -43,14 +44,15 @@ export function Overlay({ label, onClose, children }: OverlayProps): ReactNode {
       navigationBarTranslucent
       onRequestClose={onClose}
     >
-      <View
+      <KeyboardAvoidingView
+        behavior="padding"
         onAccessibilityEscape={onClose}
         style={[styles.container, { paddingTop: insets.top + SPACING.xl }]}
       >
         <Backdrop onClose={onClose} />
         {children}
         <DoubleTapShield />
-      </View>
+      </KeyboardAvoidingView>
     </Modal>
   );
 }

@@ -1,12 +1,22 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { useContext, type ReactNode } from 'react';
-import { KeyboardAvoidingView, View } from 'react-native';
+import { createContext, useContext, useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { SPACING, type ColorName } from '../../constants/theme';
+import { BUTTON_HEIGHT, SPACING, type ColorName } from '../../constants/theme';
 import { createStylesHook, useColors } from '../../hooks/useTheme';
 import { StorageAlerts } from '../app/StorageAlerts';
+import { ToastHost } from '../app/ToastHost';
 import { layout } from './Layout';
+
+/** Room for the raised centre tab. */
+const RAISED_TAB_MARGIN = SPACING.xxl;
+/** With one row of buttons, so that measuring the usual footer causes no second render. */
+const DEFAULT_FOOTER_HEIGHT = BUTTON_HEIGHT + 2 * SPACING.md + 1;
+
+/** How much the footer covers above an open keyboard. */
+export const FooterHeightContext = createContext(0);
 
 interface ScreenProps {
   header?: ReactNode;
@@ -17,7 +27,7 @@ interface ScreenProps {
   footerColor?: ColorName;
 }
 
-/** Owns the safe areas and the keyboard for every screen. */
+/** Owns the safe areas, the keyboard and the toast for every screen. */
 export function Screen({
   header,
   children,
@@ -27,13 +37,14 @@ export function Screen({
   const styles = useStyles();
   const colors = useColors();
   const insets = useSafeAreaInsets();
-  const isAboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
+  const tabBarHeight = useContext(BottomTabBarHeightContext);
+  const isAboveTabBar = tabBarHeight !== undefined;
   const bottomInset = isAboveTabBar ? 0 : insets.bottom;
+  // The keyboard may cover what lies below the footer's buttons.
+  const coverableHeight = isAboveTabBar ? tabBarHeight + SPACING.xl : insets.bottom;
+  const [footerHeight, setFooterHeight] = useState(DEFAULT_FOOTER_HEIGHT);
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
-      // The keyboard may cover the bottom inset, which holds no content.
-      keyboardVerticalOffset={-bottomInset}
+    <View
       style={[
         styles.screen,
         { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right },
@@ -43,15 +54,23 @@ export function Screen({
         <StorageAlerts />
         {header}
       </View>
-      <View style={layout.flexible}>{children}</View>
-      <View style={{ paddingBottom: bottomInset, backgroundColor: colors[footerColor] }}>
-        {footer && (
-          <View style={[styles.footer, isAboveTabBar && styles.footerAboveTabBar]}>
-            <View style={[layout.contentColumn, styles.footerContent]}>{footer}</View>
-          </View>
-        )}
+      <View style={layout.flexible}>
+        <FooterHeightContext value={footer ? footerHeight : 0}>{children}</FooterHeightContext>
       </View>
-    </KeyboardAvoidingView>
+      <KeyboardStickyView offset={{ opened: coverableHeight }}>
+        <ToastHost bottomMargin={isAboveTabBar && !footer ? RAISED_TAB_MARGIN : SPACING.sm} />
+        <View style={{ paddingBottom: bottomInset, backgroundColor: colors[footerColor] }}>
+          {footer && (
+            <View
+              onLayout={({ nativeEvent }) => setFooterHeight(Math.round(nativeEvent.layout.height))}
+              style={[styles.footer, isAboveTabBar && styles.footerAboveTabBar]}
+            >
+              <View style={[layout.contentColumn, styles.footerContent]}>{footer}</View>
+            </View>
+          )}
+        </View>
+      </KeyboardStickyView>
+    </View>
   );
 }
 
@@ -59,7 +78,6 @@ const useStyles = createStylesHook((colors) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   header: { gap: SPACING.sm, paddingVertical: SPACING.sm },
   footer: { paddingVertical: SPACING.md, borderTopWidth: 1, borderTopColor: colors.border },
-  // Leaves room for the raised centre tab.
-  footerAboveTabBar: { paddingBottom: SPACING.xxl },
+  footerAboveTabBar: { paddingBottom: RAISED_TAB_MARGIN },
   footerContent: { gap: SPACING.sm },
 }));

@@ -1,63 +1,36 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useCallback, useEffect, useRef, type ReactNode, type RefObject } from 'react';
-import { Keyboard, ScrollView, StyleSheet, TextInput, type ScrollViewProps } from 'react-native';
+import { useContext, type ReactNode, type Ref } from 'react';
+import { StyleSheet, type ScrollViewProps } from 'react-native';
+import {
+  KeyboardAwareScrollView,
+  type KeyboardAwareScrollViewRef,
+} from 'react-native-keyboard-controller';
 
 import { SPACING } from '../../constants/theme';
 import { layout } from './Layout';
+import { FooterHeightContext } from './Screen';
 
-interface ScrollAreaProps extends Pick<ScrollViewProps, 'children' | 'onLayout'> {
-  scrollRef?: RefObject<ScrollView | null>;
+export type ScrollAreaRef = KeyboardAwareScrollViewRef;
+
+interface ScrollAreaProps extends Pick<ScrollViewProps, 'children' | 'onLayout' | 'onScroll'> {
+  scrollRef?: Ref<ScrollAreaRef>;
 }
 
-/** The scrolling content column of a screen. It keeps the focused input above the keyboard. */
-export function ScrollArea({
-  children,
-  onLayout,
-  scrollRef: outerRef,
-}: ScrollAreaProps): ReactNode {
-  const ownRef = useRef<ScrollView>(null);
-  const scrollRef = outerRef ?? ownRef;
-  const scrollOffset = useRef(0);
+/** Room below the caret for the input's border and its error. */
+const CARET_MARGIN = 48;
 
-  const revealFocusedInput = useCallback(() => {
-    if (!Keyboard.isVisible()) return;
-    const scrollView = scrollRef.current;
-    scrollView?.getNativeScrollRef()?.measureInWindow((_x, areaTop, _width, areaHeight) => {
-      TextInput.State.currentlyFocusedInput()?.measureInWindow(
-        (_inputX, top, _inputWidth, height) => {
-          const hiddenHeight = top + height + SPACING.lg - (areaTop + areaHeight);
-          if (hiddenHeight > 0) scrollView.scrollTo({ y: scrollOffset.current + hiddenHeight });
-        },
-      );
-    });
-  }, [scrollRef]);
-
-  // The area shrinks before this event on iOS and after it on Android, so both trigger the check.
-  const isFocused = useIsFocused();
-  useEffect(() => {
-    if (!isFocused) return;
-    const subscription = Keyboard.addListener('keyboardDidShow', revealFocusedInput);
-    return () => subscription.remove();
-  }, [isFocused, revealFocusedInput]);
-
+/** The scrolling content column of a screen. It keeps the caret above the keyboard and the footer. */
+export function ScrollArea({ scrollRef, ...props }: ScrollAreaProps): ReactNode {
   return (
-    <ScrollView
+    <KeyboardAwareScrollView
+      {...props}
       ref={scrollRef}
       tabIndex={0}
+      bottomOffset={useContext(FooterHeightContext) + CARET_MARGIN}
       style={layout.flexible}
       contentContainerStyle={[layout.contentColumn, styles.content]}
       keyboardShouldPersistTaps="handled"
-      scrollEventThrottle={16}
-      onScroll={(event) => {
-        scrollOffset.current = event.nativeEvent.contentOffset.y;
-      }}
-      onLayout={(event) => {
-        onLayout?.(event);
-        if (isFocused) revealFocusedInput();
-      }}
-    >
-      {children}
-    </ScrollView>
+      disableScrollOnKeyboardHide
+    />
   );
 }
 

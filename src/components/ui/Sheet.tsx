@@ -33,7 +33,11 @@ export function SheetPanel({ title, onClose, accessory, children, footer }: Shee
         {accessory}
         <IconButton icon="close" label={t('common.close')} onPress={onClose} />
       </Row>
-      <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        tabIndex={0}
+        contentContainerStyle={styles.content}
+      >
         {children}
       </ScrollView>
       {footer && <View style={styles.footer}>{footer}</View>}

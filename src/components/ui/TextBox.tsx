@@ -1,4 +1,5 @@
 import { useContext, useState, type ReactNode, type Ref } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
 import { FONTS, MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../constants/theme';
@@ -8,35 +9,47 @@ import { useSurfaceStyle } from './Card';
 export interface TextBoxProps extends TextInputProps {
   /** What the screen reader says. */
   label: string;
-  tone?: 'neutral' | 'primary' | 'error';
+  tone?: 'neutral' | 'primary' | 'warning' | 'error';
+  /** Turns on autocorrection and sentence case. Defaults to `multiline`. */
+  isProse?: boolean;
   ref?: Ref<TextInput>;
 }
 
-/** A themed single-line input with autocorrection and suggestions off. */
+/** A themed input. With `multiline` it grows with its text, and the screen does the scrolling. */
 export function TextBox({
   label,
   tone = 'neutral',
+  multiline = false,
+  isProse = multiline,
   style,
+  onFocus,
   onBlur,
   ...props
 }: TextBoxProps): ReactNode {
+  const { t } = useTranslation();
   const colors = useColors();
   const [isFocused, setIsFocused] = useState(false);
   return (
     <TextInput
       aria-label={label}
-      autoCorrect={false}
+      multiline={multiline}
+      scrollEnabled={!multiline}
+      autoCorrect={isProse}
       autoComplete="off"
-      autoCapitalize="none"
-      spellCheck={false}
-      // Also gives iOS's number pad a Done button.
-      enterKeyHint="done"
+      autoCapitalize={isProse ? 'sentences' : 'none'}
+      spellCheck={isProse}
+      enterKeyHint={multiline ? 'enter' : 'done'}
+      // The button above iOS's number pad, which React Native otherwise labels in English.
+      inputAccessoryViewButtonLabel={t('input.done')}
       maxFontSizeMultiplier={2}
       keyboardAppearance={useContext(ColorSchemeContext)}
       placeholderTextColor={colors.textHint}
       cursorColor={colors.primaryText}
       {...props}
-      onFocus={() => setIsFocused(true)}
+      onFocus={(event) => {
+        setIsFocused(true);
+        onFocus?.(event);
+      }}
       onBlur={(event) => {
         setIsFocused(false);
         onBlur?.(event);
@@ -44,6 +57,7 @@ export function TextBox({
       style={[
         useSurfaceStyle(tone),
         styles.input,
+        multiline && styles.multiline,
         { color: colors.text, outlineColor: colors.primaryText },
         tone === 'neutral' && {
           borderColor: isFocused ? colors.primaryText : colors.controlBorder,
@@ -63,6 +77,12 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.option,
     fontFamily: FONTS.semiBold,
     fontSize: 16,
+  },
+  multiline: {
+    minHeight: 96,
+    paddingVertical: SPACING.md,
+    fontFamily: FONTS.regular,
+    textAlignVertical: 'top',
   },
   focused: { outlineWidth: 1, outlineStyle: 'solid' },
 });

@@ -57,6 +57,10 @@ export const commonTexts = {
     '5': 'mangelhaft',
     '6': 'ungenügend',
   },
+  input: {
+    done: 'Fertig',
+    characterCount: '{{length}} von {{maxLength}} Zeichen',
+  },
   stepper: {
     range: '{{min}} bis {{max}}',
     outOfRange: 'Nur {{min}} bis {{max}} möglich',

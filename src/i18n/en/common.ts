@@ -59,6 +59,10 @@ export const commonTexts: typeof germanTexts = {
     '5': 'poor',
     '6': 'insufficient',
   },
+  input: {
+    done: 'Done',
+    characterCount: '{{length}} of {{maxLength}} characters',
+  },
   stepper: {
     range: '{{min}} to {{max}}',
     outOfRange: 'Only {{min}} to {{max}} allowed',

@@ -1,0 +1,35 @@
+import { render, screen } from '@testing-library/react-native';
+import { I18nextProvider } from 'react-i18next';
+
+import { createI18n } from '../../i18n/createI18n';
+import { FormField } from './FormField';
+
+function renderInput(props) {
+  render(
+    <I18nextProvider i18n={createI18n('de')}>
+      <FormField label="Lernziel" {...props} />
+    </I18nextProvider>,
+  );
+  return screen.getByLabelText('Lernziel');
+}
+
+test("the button above iOS's number pad is in the app's language", () => {
+  expect(renderInput({ inputMode: 'numeric' })).toHaveProp(
+    'inputAccessoryViewButtonLabel',
+    'Fertig',
+  );
+});
+
+test.each([true, false])('multiline: %s decides on autocorrection', (multiline) => {
+  expect(renderInput({ multiline })).toHaveProp('autoCorrect', multiline);
+});
+
+test('a text near its limit shows its length', () => {
+  renderInput({ value: '12345678', maxLength: 10 });
+  expect(screen.getByText('8 von 10 Zeichen')).toBeVisible();
+});
+
+test('a short text shows no length', () => {
+  renderInput({ value: '1234567', maxLength: 10 });
+  expect(screen.queryByText(/Zeichen/)).toBeNull();
+});
