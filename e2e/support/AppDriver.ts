@@ -9,6 +9,13 @@ import { launchStores } from '../../test/storeActions';
 /** The drag list ignores a touch that moves more than 15 px at once. */
 const DRAG_STEP_PX = 10;
 
+type TouchType = 'touchStart' | 'touchMove' | 'touchEnd' | 'touchCancel';
+
+function isTouchable(element: Element) {
+  const { x, y, width, height } = element.getBoundingClientRect();
+  return element.contains(document.elementFromPoint(x + width / 2, y + height / 2));
+}
+
 /** Operates the app with touch input, by the labels that a user sees. */
 export class AppDriver {
   readonly t;
@@ -107,29 +114,36 @@ export class AppDriver {
     await input.pressSequentially(text);
   }
 
-  async dragElement(element: Locator, offset: { x: number; y: number }) {
+  /** Puts a finger on `element`, and returns the functions that continue the touch. */
+  async touchElement(element: Locator) {
+    // Unlike a trial tap, this waits for the double-tap shield without scrolling.
+    await expect.poll(() => element.evaluate(isTouchable), { intervals: [20] }).toBe(true);
     const box = (await element.boundingBox())!;
+    const point = { x: box.x + box.width / 2, y: box.y + box.height / 2 };
     const session = await this.page.context().newCDPSession(this.page);
-    const getTouchPoints = (fraction: number) => [
-      {
-        x: box.x + box.width / 2 + offset.x * fraction,
-        y: box.y + box.height / 2 + offset.y * fraction,
+    const sendTouch = async (type: TouchType, touchPoints = [point]) => {
+      await session.send('Input.dispatchTouchEvent', { type, touchPoints });
+      await this.page.evaluate(() => new Promise(requestAnimationFrame));
+    };
+    await sendTouch('touchStart');
+    return {
+      async moveBy(offset: { x: number; y: number }) {
+        const stepCount = Math.ceil(Math.hypot(offset.x, offset.y) / DRAG_STEP_PX);
+        for (let step = 0; step < stepCount; step += 1) {
+          point.x += offset.x / stepCount;
+          point.y += offset.y / stepCount;
+          await sendTouch('touchMove');
+        }
       },
-    ];
-    await session.send('Input.dispatchTouchEvent', {
-      type: 'touchStart',
-      touchPoints: getTouchPoints(0),
-    });
-    await this.page.waitForTimeout(250);
-    const stepCount = Math.ceil(Math.hypot(offset.x, offset.y) / DRAG_STEP_PX);
-    for (let step = 1; step <= stepCount; step += 1) {
-      await session.send('Input.dispatchTouchEvent', {
-        type: 'touchMove',
-        touchPoints: getTouchPoints(step / stepCount),
-      });
-    }
-    await this.page.waitForTimeout(250);
-    await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+      endTouch: () => sendTouch('touchEnd', []),
+      cancelTouch: () => sendTouch('touchCancel', []),
+    };
+  }
+
+  async dragElement(element: Locator, offset: { x: number; y: number }) {
+    const touch = await this.touchElement(element);
+    await touch.moveBy(offset);
+    await touch.endTouch();
   }
 
   async setAppState(visibilityState: 'visible' | 'hidden') {

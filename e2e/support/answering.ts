@@ -18,19 +18,14 @@ export async function getCurrentQuestion({ page }: AppDriver) {
 }
 
 /** Covers the gap between rows and the list's activation distance. */
-const EXTRA_DRAG_PX = 24;
+const EXTRA_DRAG_PX = 48;
 
-/** A drag that starts while the list still measures the previous drop is lost, so it is repeated. */
 async function dragOnePositionUp(app: AppDriver, text: string, index: number) {
   const handle = app.page.getByTestId(`drag-handle-${index}`);
-  const movedItem = app.getButton(`${index}. ${text}`);
-  await expect(async () => {
-    if (await movedItem.isVisible()) return;
-    await handle.evaluate((element) => element.scrollIntoView({ block: 'center' }));
-    const previousBox = await app.page.getByTestId(`drag-handle-${index - 1}`).boundingBox();
-    await app.dragElement(handle, { x: 0, y: -previousBox!.height - EXTRA_DRAG_PX });
-    await expect(movedItem).toBeVisible({ timeout: 5000 });
-  }).toPass({ timeout: 20_000 });
+  await handle.evaluate((element) => element.scrollIntoView({ block: 'end' }));
+  const previousBox = await app.page.getByTestId(`drag-handle-${index - 1}`).boundingBox();
+  await app.dragElement(handle, { x: 0, y: -previousBox!.height / 2 - EXTRA_DRAG_PX });
+  await expect(app.getButton(`${index}. ${text}`)).toBeVisible();
 }
 
 async function dragIntoOrder(app: AppDriver, question: Question, keys: string[]) {

@@ -4,12 +4,14 @@ import { visitMore, visitReference, visitStorageFaults } from './moreTours';
 import { visitEmptyStates, visitLongestContent, visitQuestionTypes } from './practiceTours';
 import { visitPlanStates, visitProgress } from './progressTours';
 import { visitPurchase, visitRestore } from './purchaseTours';
+import { visitQuestionAids } from './questionTours';
 import { visitSimulation } from './simulationTours';
 import { TOUR_DATE, type Tour } from './tour';
 
 export const TOURS: Record<string, Tour> = {
   empty: visitEmptyStates,
   questions: visitQuestionTypes,
+  aids: visitQuestionAids,
   longest: visitLongestContent,
   simulation: visitSimulation,
   progress: visitProgress,

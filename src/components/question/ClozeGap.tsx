@@ -4,7 +4,8 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../constants/theme';
 import { setAnswerPart } from '../../domain/question/answerInput';
-import { getGapContext, isNumberGap } from '../../domain/question/cloze';
+import { getGapContext } from '../../domain/question/cloze';
+import { getExpectedNumber, hasInvalidNumber } from '../../domain/question/numberGap';
 import { isGapCorrect } from '../../domain/question/scoring';
 import { useSurfaceStyle } from '../ui/Card';
 import { Icon } from '../ui/Icon';
@@ -54,10 +55,11 @@ function DropdownGap({ label, value, choices, context, onChange }: DropdownGapPr
             {choices.map((choice) => (
               <SelectableOption
                 key={choice}
+                value={choice}
                 text={choice}
                 shape="radio"
                 isChosen={choice === value}
-                onPress={() => {
+                onSelect={() => {
                   onChange(choice);
                   setIsOpen(false);
                 }}
@@ -134,12 +136,13 @@ export function ClozeGap({
     );
   }
 
-  const isNumber = isNumberGap(question, gapIndex);
+  const isNumber = getExpectedNumber(question, gapIndex) !== null;
+  const filledTone = hasInvalidNumber(question, answer, gapIndex) ? 'warning' : 'primary';
   return (
     <TextBox
       label={label}
       value={value}
-      tone={value ? 'primary' : 'neutral'}
+      tone={value ? filledTone : 'neutral'}
       placeholder={t(isNumber ? 'question.numberPlaceholder' : 'question.termPlaceholder')}
       inputMode={isNumber ? 'numeric' : 'text'}
       maxLength={MAX_GAP_LENGTH}

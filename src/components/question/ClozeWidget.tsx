@@ -1,16 +1,19 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
 import { parseClozeLines } from '../../domain/question/cloze';
+import { hasInvalidNumber } from '../../domain/question/numberGap';
 import { isGapCorrect } from '../../domain/question/scoring';
 import { Card } from '../ui/Card';
 import { Text } from '../ui/Text';
 import { ClozeGap, RevealedGap } from './ClozeGap';
-import type { WidgetProps } from './widgetProps';
+import { InputHint } from './InputHint';
+import type { SolutionWidgetProps } from './widgetProps';
 
 /** One view per word, so that lines wrap around the gaps. The screen reader gets one sentence. */
-function Words({ text }: { text: string }): ReactNode {
+const Words = memo(function Words({ text }: { text: string }): ReactNode {
   return text.split(' ').map((word, index) => (
     <Text
       key={index}
@@ -20,7 +23,7 @@ function Words({ text }: { text: string }): ReactNode {
       {word}
     </Text>
   ));
-}
+});
 
 function Affix({ text }: { text: string }): ReactNode {
   return (
@@ -32,7 +35,7 @@ function Affix({ text }: { text: string }): ReactNode {
   );
 }
 
-interface GapWithAffixesProps extends WidgetProps {
+interface GapWithAffixesProps extends SolutionWidgetProps {
   segment: { gapIndex: number; prefix: string; suffix: string };
 }
 
@@ -40,13 +43,16 @@ interface GapWithAffixesProps extends WidgetProps {
  * A wrong answer and its solution are separate items of the line. In a nested wrapping row,
  * Yoga's floating-point error would stack them although they fit.
  */
-function GapWithAffixes({ segment, ...props }: GapWithAffixesProps): ReactNode {
+function GapWithAffixes({ segment, firstMistake, ...props }: GapWithAffixesProps): ReactNode {
   const { gapIndex, prefix, suffix } = segment;
   const { question, answer, onAnswerChange } = props;
   const isSolutionShown = !onAnswerChange && !isGapCorrect(question, answer, gapIndex);
   return (
     <>
-      <View style={styles.gapWithAffixes}>
+      <View
+        ref={gapIndex === firstMistake?.index ? firstMistake.ref : undefined}
+        style={styles.gapWithAffixes}
+      >
         <Affix text={prefix} />
         <ClozeGap {...props} gapIndex={gapIndex} />
         {!isSolutionShown && <Affix text={suffix} />}
@@ -61,10 +67,12 @@ function GapWithAffixes({ segment, ...props }: GapWithAffixesProps): ReactNode {
   );
 }
 
-export function ClozeWidget(props: WidgetProps): ReactNode {
+export function ClozeWidget(props: SolutionWidgetProps): ReactNode {
+  const { t } = useTranslation();
+  const { question, answer, onAnswerChange } = props;
   return (
     <Card>
-      {parseClozeLines(props.question).map((segments, lineIndex) => (
+      {parseClozeLines(question).map((segments, lineIndex) => (
         <View key={lineIndex} style={styles.line}>
           {segments.map((segment, index) =>
             segment.kind === 'text' ? (
@@ -73,6 +81,18 @@ export function ClozeWidget(props: WidgetProps): ReactNode {
               <GapWithAffixes key={index} {...props} segment={segment} />
             ),
           )}
+          {onAnswerChange &&
+            segments.map(
+              (segment, index) =>
+                segment.kind === 'gap' &&
+                hasInvalidNumber(question, answer, segment.gapIndex) && (
+                  <View key={index} style={styles.hint}>
+                    <InputHint
+                      text={t('question.invalidNumber', { text: answer[segment.gapIndex]?.trim() })}
+                    />
+                  </View>
+                ),
+            )}
         </View>
       ))}
     </Card>
@@ -88,5 +108,6 @@ const styles = StyleSheet.create({
     gap: 2,
     paddingVertical: SPACING.xs / 2,
   },
+  hint: { width: '100%', paddingTop: SPACING.xs },
   affix: { flexShrink: 0 },
 });

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { MIN_TOUCH_SIZE, SPACING } from '../../constants/theme';
 import { findLegalSummary, findTopic } from '../../domain/content/catalog';
 import { formatSectionCitation } from '../../domain/content/legalReference';
+import { getExplanationParagraphs } from '../../domain/question/presentation';
 import { useCatalog } from '../../hooks/useStores';
 import type { LegalSummary } from '../../schemas/pack';
 import type { Question } from '../../schemas/question';
@@ -12,6 +13,7 @@ import { LegalSummaryText } from '../content/LegalSummaryText';
 import { Badge } from '../ui/Badge';
 import { Card } from '../ui/Card';
 import type { IconName } from '../ui/Icon';
+import { Column } from '../ui/Layout';
 import { PointList } from '../ui/PointList';
 import { SectionLabel } from '../ui/Section';
 import { Sheet } from '../ui/Sheet';
@@ -43,7 +45,18 @@ export function ExplanationCard({ question }: { question: Question }): ReactNode
   return (
     <Card style={styles.card}>
       <SectionLabel>{t('question.explanation')}</SectionLabel>
-      <Text accessibilityLanguage="de">{question.explanation}</Text>
+      <Column gap="md">
+        {question.takeaway !== null && (
+          <Text variant="stem" accessibilityLanguage="de">
+            {question.takeaway}
+          </Text>
+        )}
+        {getExplanationParagraphs(question).map((paragraph, index) => (
+          <Text key={index} accessibilityLanguage="de">
+            {paragraph}
+          </Text>
+        ))}
+      </Column>
       <View style={styles.chips}>
         {question.legalRefs.map((citation) => (
           <LinkChip

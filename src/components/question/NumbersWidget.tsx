@@ -4,21 +4,19 @@ import { Keyboard, StyleSheet, type TextInput } from 'react-native';
 
 import { FONTS } from '../../constants/theme';
 import { setAnswerPart } from '../../domain/question/answerInput';
-import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { findRepeatedDigit } from '../../domain/question/feedback';
 import { Column, layout, Row } from '../ui/Layout';
-import { COMPACT_FONT_SCALE, Text } from '../ui/Text';
+import { COMPACT_FONT_SCALE } from '../ui/Text';
 import { TextBox } from '../ui/TextBox';
 import { ChoiceWidget } from './ChoiceWidget';
-import type { WidgetProps } from './widgetProps';
+import { InputHint } from './InputHint';
+import type { SolutionWidgetProps, WidgetProps } from './widgetProps';
 
 function DigitBoxes({ question, answer, onAnswerChange }: Required<WidgetProps>): ReactNode {
   const { t } = useTranslation();
   const inputs = useRef<(TextInput | null)[]>([]);
   const [isRejected, setIsRejected] = useState(false);
-  const rejection = isRejected
-    ? t('question.invalidDigit', { max: question.options.length })
-    : null;
-  useAnnouncement(rejection);
+  const repeatedDigit = findRepeatedDigit(answer);
 
   function enterDigit(index: number, text: string): void {
     // Typing into a filled box replaces its digit, on whichever side the cursor is.
@@ -34,7 +32,7 @@ function DigitBoxes({ question, answer, onAnswerChange }: Required<WidgetProps>)
   }
 
   return (
-    <Column gap="sm">
+    <Column gap="sm" style={layout.centered}>
       <Row isWrapping style={layout.centered}>
         {Array.from({ length: Math.max(question.correct.length, answer.length) }, (_, index) => (
           <TextBox
@@ -53,16 +51,17 @@ function DigitBoxes({ question, answer, onAnswerChange }: Required<WidgetProps>)
           />
         ))}
       </Row>
-      {rejection !== null && (
-        <Text variant="small" color="error" isCentered>
-          {rejection}
-        </Text>
+      {isRejected && (
+        <InputHint text={t('question.invalidDigit', { max: question.options.length })} />
+      )}
+      {repeatedDigit !== undefined && (
+        <InputHint text={t('question.repeatedDigit', { digit: repeatedDigit })} />
       )}
     </Column>
   );
 }
 
-export function NumbersWidget(props: WidgetProps): ReactNode {
+export function NumbersWidget(props: SolutionWidgetProps): ReactNode {
   return (
     <Column gap="md">
       <ChoiceWidget {...props} />

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { RADIUS, SPACING, type Tone } from '../../constants/theme';
@@ -14,6 +14,8 @@ interface OptionCardProps {
   children: ReactNode;
   /** Makes the card a control. */
   control?: TouchableProps;
+  /** Attached only to a card without `control`. */
+  ref?: Ref<View>;
 }
 
 export function OptionCard({
@@ -23,6 +25,7 @@ export function OptionCard({
   trailing,
   children,
   control,
+  ref,
 }: OptionCardProps): ReactNode {
   const style = [useSurfaceStyle(tone), styles.card, isDashed && styles.dashed];
   const content = (
@@ -39,7 +42,7 @@ export function OptionCard({
       {content}
     </Touchable>
   ) : (
-    <View accessible style={style}>
+    <View ref={ref} accessible style={style}>
       {content}
     </View>
   );

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet, View, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { RADIUS, SPACING } from '../../constants/theme';
 import { Button, ButtonRow } from '../ui/Button';
@@ -21,7 +21,9 @@ interface OrderItemProps {
   /** A selected item shows the buttons that move it without dragging. */
   isSelected: boolean;
   onPress(): void;
-  onDragStart(): void;
+  onHandlePress(pageY: number): void;
+  /** The touch has ended, was cancelled, or has become the list's pan gesture. */
+  onHandleRelease(): void;
   onMove(toIndex: number): void;
 }
 
@@ -41,15 +43,18 @@ export function OrderItem(props: OrderItemProps): ReactNode {
           <IconTile text={String(index + 1)} size={36} />
           <Text style={layout.flexible}>{text}</Text>
         </Touchable>
-        <Pressable
+        <View
           aria-hidden
-          tabIndex={-1}
           testID={`drag-handle-${index}`}
-          onPressIn={props.onDragStart}
+          onStartShouldSetResponder={() => true}
+          onResponderGrant={({ nativeEvent }) => props.onHandlePress(nativeEvent.pageY)}
+          onResponderTerminationRequest={() => false}
+          onResponderRelease={props.onHandleRelease}
+          onResponderTerminate={props.onHandleRelease}
           style={[layout.centered, handleStyle]}
         >
           <Icon name="reorder-two" color="textHint" size={24} />
-        </Pressable>
+        </View>
       </View>
       {isSelected && (
         <View style={styles.actions}>

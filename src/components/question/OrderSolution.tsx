@@ -7,10 +7,10 @@ import { Column } from '../ui/Layout';
 import { SectionLabel } from '../ui/Section';
 import { Text } from '../ui/Text';
 import { OptionCard } from './OptionCard';
-import type { WidgetProps } from './widgetProps';
+import type { SolutionWidgetProps } from './widgetProps';
 
 /** Lists the items in the correct sequence, each with the position that the user gave it. */
-export function OrderSolution({ question, answer }: WidgetProps): ReactNode {
+export function OrderSolution({ question, answer, firstMistake }: SolutionWidgetProps): ReactNode {
   const { t } = useTranslation();
   const items = sortBy(question.options, [({ key }) => question.correct.indexOf(key)]);
   const isAnswered = answer.length > 0;
@@ -23,6 +23,7 @@ export function OrderSolution({ question, answer }: WidgetProps): ReactNode {
         return (
           <OptionCard
             key={key}
+            ref={index === firstMistake?.index ? firstMistake.ref : undefined}
             tone={isAnswered ? verdict : 'neutral'}
             leading={<IconTile text={String(index + 1)} color="text" size={36} />}
           >

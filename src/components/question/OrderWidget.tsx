@@ -6,8 +6,10 @@ import DraggableFlatList from 'react-native-draggable-flatlist';
 import { MAX_CONTENT_WIDTH, SPACING } from '../../constants/theme';
 import { getVisibleOrder } from '../../domain/question/answerInput';
 import { moveItem } from '../../utils/moveItem';
+import { layout } from '../ui/Layout';
 import { DRAG_HANDLE_WIDTH, OrderItem } from './OrderItem';
-import type { WidgetProps } from './widgetProps';
+import { useHandleDrag } from './useHandleDrag';
+import type { TaskProps } from './widgetProps';
 
 /** Settles a drop in about 100 ms. */
 const DROP_SPRING = {
@@ -21,13 +23,27 @@ const DROP_SPRING = {
 const SCROLL_GESTURE_PROPS = { enabled: false };
 const DRAG_AREA = { right: 0, width: DRAG_HANDLE_WIDTH + SPACING.lg };
 
-/** The drag list must be the screen's scroller, so it also renders the question's `header`. */
-export function OrderWidget(props: Required<WidgetProps> & { header: ReactNode }): ReactNode {
-  const { question, answer, onAnswerChange, header } = props;
+interface OrderRow {
+  key: string;
+  revision: number;
+}
+
+/** The drag list must be the screen's scroller, so it also renders `header` and `footer`. */
+export function OrderWidget(props: Required<TaskProps>): ReactNode {
+  const { question, answer, onAnswerChange, header, footer, onScrollOffsetChange } = props;
   const { t } = useTranslation();
   const [selectedKey, setSelectedKey] = useState<string | null>(null);
-  const [dropCount, setDropCount] = useState(0);
+  const [revision, setRevision] = useState(0);
   const keys = getVisibleOrder(question, answer);
+
+  // The list clears its drag state only when the keys in `data` change, and a row holds its last
+  // translation until it is laid out again. So every drag ends with new keys, even without a move.
+  function resetRows(): void {
+    setRevision((previousRevision) => previousRevision + 1);
+  }
+
+  const { listRef, viewportRef, setListState, pressHandle, releaseHandle, stopTracking } =
+    useHandleDrag<OrderRow>(resetRows);
 
   function moveWithoutDrag(fromIndex: number, toIndex: number): void {
     onAnswerChange(moveItem(keys, fromIndex, toIndex));
@@ -35,38 +51,44 @@ export function OrderWidget(props: Required<WidgetProps> & { header: ReactNode }
   }
 
   return (
-    <DraggableFlatList
-      {...SCROLL_GESTURE_PROPS}
-      data={keys}
-      // Remounting the rows after a drop avoids a flicker. A move by button keeps them, and the focus.
-      keyExtractor={(key) => `${dropCount}:${key}`}
-      renderItem={({ item: key, drag, isActive }) => (
-        <OrderItem
-          text={question.options.find((option) => option.key === key)?.text ?? key}
-          index={keys.indexOf(key)}
-          itemCount={keys.length}
-          isDragged={isActive}
-          isSelected={key === selectedKey}
-          onPress={() => setSelectedKey(key === selectedKey ? null : key)}
-          onDragStart={drag}
-          onMove={(toIndex) => moveWithoutDrag(keys.indexOf(key), toIndex)}
-        />
-      )}
-      onDragEnd={({ data, from, to }) => {
-        if (from === to) return;
-        setDropCount(dropCount + 1);
-        onAnswerChange(data);
-      }}
-      ListHeaderComponent={<View style={styles.header}>{header}</View>}
-      // Above the scroll threshold, so that a swipe beside the handles still scrolls.
-      activationDistance={20}
-      dragHitSlop={DRAG_AREA}
-      autoscrollThreshold={-1}
-      dragItemOverflow
-      animationConfig={DROP_SPRING}
-      containerStyle={styles.container}
-      contentContainerStyle={styles.content}
-    />
+    <View ref={viewportRef} collapsable={false} style={styles.container}>
+      <DraggableFlatList
+        {...SCROLL_GESTURE_PROPS}
+        ref={listRef}
+        data={keys.map((key) => ({ key, revision }))}
+        keyExtractor={(row) => `${row.revision}:${row.key}`}
+        renderItem={({ item: { key }, drag, isActive }) => (
+          <OrderItem
+            text={question.options.find((option) => option.key === key)?.text ?? key}
+            index={keys.indexOf(key)}
+            itemCount={keys.length}
+            isDragged={isActive}
+            isSelected={key === selectedKey}
+            onPress={() => setSelectedKey(key === selectedKey ? null : key)}
+            onHandlePress={(pageY) => pressHandle(pageY, drag)}
+            onHandleRelease={releaseHandle}
+            onMove={(toIndex) => moveWithoutDrag(keys.indexOf(key), toIndex)}
+          />
+        )}
+        onDragEnd={({ data, from, to }) => {
+          stopTracking();
+          resetRows();
+          if (from !== to) onAnswerChange(data.map(({ key }) => key));
+        }}
+        onAnimValInit={setListState}
+        onScrollOffsetChange={onScrollOffsetChange}
+        ListHeaderComponent={<View style={styles.header}>{header}</View>}
+        ListFooterComponent={<View>{footer}</View>}
+        // Above the scroll threshold, so that a swipe beside the handles still scrolls.
+        activationDistance={20}
+        dragHitSlop={DRAG_AREA}
+        autoscrollThreshold={-1}
+        dragItemOverflow
+        animationConfig={DROP_SPRING}
+        containerStyle={layout.flexible}
+        contentContainerStyle={styles.content}
+      />
+    </View>
   );
 }
 

@@ -5,7 +5,11 @@ import { I18nextProvider } from 'react-i18next';
 import { createWrongAnswer } from '../../../test/answers';
 import { createFakeServices } from '../../../test/fakeServices';
 import { fullPack } from '../../../test/realPacks';
-import { getPrompt, shuffleQuestion } from '../../domain/question/presentation';
+import {
+  getExplanationParagraphs,
+  getPrompt,
+  shuffleQuestion,
+} from '../../domain/question/presentation';
 import { DependencyContext } from '../../hooks/useStores';
 import { createI18n } from '../../i18n/createI18n';
 import { openAppStores } from '../../store/appStores';
@@ -57,7 +61,8 @@ describe.each(fullPack.topics.map(({ id }) => id))('every question on %s', (topi
     for (const question of questions) {
       const text = renderText(question, { answer: createWrongAnswer(question) });
       const expectedParts = [
-        question.explanation,
+        question.takeaway ?? '',
+        ...getExplanationParagraphs(question),
         ...question.legalRefs,
         ...(question.type === 'CLOZE' ? question.correct : []),
       ];

@@ -1,23 +1,24 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { useOperatorMail } from '../../hooks/useOperatorMail';
 import type { Question } from '../../schemas/question';
 import { Button } from '../ui/Button';
 
-export function ReportQuestionButton({ question }: { question: Question }): ReactNode {
+export const ReportQuestionButton = memo(function ReportQuestionButton({
+  question,
+}: {
+  question: Question;
+}): ReactNode {
   const { t } = useTranslation();
   const composeMail = useOperatorMail();
   const details = { questionId: question.id, packVersion: question.packVersion };
   return (
-    <View>
-      <Button
-        variant="plain"
-        icon="mail-outline"
-        label={t('report.action')}
-        onPress={() => composeMail(t('report.subject', details), t('report.body', details))}
-      />
-    </View>
+    <Button
+      variant="plain"
+      icon="mail-outline"
+      label={t('report.action')}
+      onPress={() => composeMail(t('report.subject', details), t('report.body', details))}
+    />
   );
-}
+});

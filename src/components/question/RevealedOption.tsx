@@ -1,5 +1,6 @@
-import { useState, type ReactNode } from 'react';
+import { useState, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { View } from 'react-native';
 
 import type { Option } from '../../schemas/question';
 import { Icon } from '../ui/Icon';
@@ -13,6 +14,7 @@ interface RevealedOptionProps {
   digit?: string;
   isChosen: boolean;
   isCorrect: boolean;
+  ref?: Ref<View>;
 }
 
 /** A wrong option that was not chosen; a tap shows why it is wrong. */
@@ -35,7 +37,7 @@ function RejectedOption({ option, shape, digit }: RevealedOptionProps): ReactNod
   );
 }
 
-export function RevealedOption(props: RevealedOptionProps): ReactNode {
+export function RevealedOption({ ref, ...props }: RevealedOptionProps): ReactNode {
   const { t } = useTranslation();
   const { option, shape, digit, isChosen, isCorrect } = props;
   if (!isChosen && !isCorrect) return <RejectedOption {...props} />;
@@ -44,6 +46,7 @@ export function RevealedOption(props: RevealedOptionProps): ReactNode {
   const chosenLabel = t(isCorrect ? 'question.chosenCorrectly' : 'question.chosenWrongly');
   return (
     <OptionCard
+      ref={ref}
       tone={verdict}
       isDashed={!isChosen}
       leading={<SelectionMark shape={shape} isChecked={isChosen} verdict={verdict} digit={digit} />}

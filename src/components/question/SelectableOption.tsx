@@ -1,23 +1,25 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 
 import { SelectionMark } from '../ui/SelectionMark';
 import { Text } from '../ui/Text';
 import { OptionCard } from './OptionCard';
 
 interface SelectableOptionProps {
+  value: string;
   text: string;
   shape: 'checkbox' | 'radio';
   digit?: string;
   isChosen: boolean;
-  onPress(): void;
+  onSelect(value: string): void;
 }
 
-export function SelectableOption({
+export const SelectableOption = memo(function SelectableOption({
+  value,
   text,
   shape,
   digit,
   isChosen,
-  onPress,
+  onSelect,
 }: SelectableOptionProps): ReactNode {
   return (
     <OptionCard
@@ -28,10 +30,10 @@ export function SelectableOption({
         label: digit ? `${digit}. ${text}` : text,
         accessibilityLanguage: 'de',
         'aria-checked': isChosen,
-        onPress,
+        onPress: () => onSelect(value),
       }}
     >
       <Text>{text}</Text>
     </OptionCard>
   );
-}
+});

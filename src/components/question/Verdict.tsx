@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { countSurplusChoices } from '../../domain/question/feedback';
 import { countCorrectParts, countGivenParts } from '../../domain/question/scoring';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import type { Answer } from '../../schemas/progress';
@@ -30,8 +31,8 @@ export function Verdict({ question, answer, isCorrect }: VerdictProps): ReactNod
   function getDetail(): string {
     if (isCorrect) return t('common.points', { count: question.points });
     if (totalCount === 1 || givenCount === 0) return t('common.points', { count: 0 });
-    if (givenCount > totalCount)
-      return t('question.tooManyChosen', { count: givenCount - totalCount });
+    const surplusCount = countSurplusChoices(question, answer);
+    if (surplusCount > 0) return t('question.tooManyChosen', { count: surplusCount });
     return t('question.partlyCorrect', {
       correctCount: countCorrectParts(question, answer),
       totalCount,

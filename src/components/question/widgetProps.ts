@@ -1,3 +1,6 @@
+import type { ReactNode, Ref } from 'react';
+import type { View } from 'react-native';
+
 import type { Answer } from '../../schemas/progress';
 import type { Question } from '../../schemas/question';
 
@@ -7,4 +10,16 @@ export interface WidgetProps {
   answer: Answer;
   /** Omitted once the answer is checked or under review; the widget then shows the solution. */
   onAnswerChange?(answer: Answer): void;
+}
+
+export interface SolutionWidgetProps extends WidgetProps {
+  /** The solution attaches `ref` to its part at `index`; see `findFirstMistakeIndex`. */
+  firstMistake?: { index: number; ref: Ref<View> };
+}
+
+/** A widget with the content that scrolls above and below it. */
+export interface TaskProps extends WidgetProps {
+  header: ReactNode;
+  footer: ReactNode;
+  onScrollOffsetChange(offset: number): void;
 }

@@ -25,10 +25,6 @@ export function parseClozeLines(question: Question): ClozeSegment[][] {
   );
 }
 
-export function isNumberGap(question: Question, gapIndex: number): boolean {
-  return /^\d+$/.test(question.correct[gapIndex] ?? '');
-}
-
 /** Returns the line of the gap `gapId`, with a blank for it and an ellipsis for other gaps. */
 export function getGapContext({ stem }: Question, gapId: string): string {
   const marker = `{{${gapId}}}`;

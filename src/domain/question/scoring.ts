@@ -1,5 +1,6 @@
 import type { Answer, Grade } from '../../schemas/progress';
 import type { Question } from '../../schemas/question';
+import { getEnteredNumber, getExpectedNumber } from './numberGap';
 import { normalizeText } from './text';
 
 export const PASS_SCORE = 50;
@@ -19,6 +20,9 @@ function getChosenKeys(answer: Answer): string[] {
 }
 
 export function isGapCorrect(question: Question, answer: Answer, gapIndex: number): boolean {
+  const expectedNumber = getExpectedNumber(question, gapIndex);
+  if (expectedNumber !== null)
+    return getEnteredNumber(question, answer, gapIndex) === expectedNumber;
   return normalizeText(answer[gapIndex] ?? '') === normalizeText(question.correct[gapIndex] ?? '');
 }
 

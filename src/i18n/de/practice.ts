@@ -29,6 +29,7 @@ export const practiceTexts = {
     hard: 'Schwer',
     previouslySkipped: 'Zuletzt übersprungen',
     scenario: 'Ausgangssituation',
+    scenarioShort: 'Situation',
     sameScenario: 'Gleiche Ausgangssituation',
     explanation: 'Erklärung',
     instruction: {
@@ -49,6 +50,8 @@ export const practiceTexts = {
     missed: 'Wäre richtig gewesen',
     digit: 'Ziffer {{number}}',
     invalidDigit: 'Es gibt nur die Aussagen 1 bis {{max}}.',
+    repeatedDigit: 'Die {{digit}} steht mehrfach da und zählt nur einmal.',
+    invalidNumber: '„{{text}}“ ist keine Zahl. Trage nur den Wert ein.',
     gap: 'Lücke {{number}}',
     choose: 'Auswählen',
     numberPlaceholder: 'Zahl',

@@ -31,6 +31,7 @@ export const practiceTexts: typeof germanTexts = {
     hard: 'Hard',
     previouslySkipped: 'Skipped last time',
     scenario: 'Scenario',
+    scenarioShort: 'Scenario',
     sameScenario: 'Same scenario',
     explanation: 'Explanation',
     instruction: {
@@ -50,6 +51,8 @@ export const practiceTexts: typeof germanTexts = {
     missed: 'Would have been correct',
     digit: 'Digit {{number}}',
     invalidDigit: 'There are only statements 1 to {{max}}.',
+    repeatedDigit: '{{digit}} is repeated and counts only once.',
+    invalidNumber: '“{{text}}” is not a number. Enter only the value.',
     gap: 'Gap {{number}}',
     choose: 'Choose',
     numberPlaceholder: 'Number',

@@ -48,9 +48,11 @@ test('a double tap on Check records one attempt', async () => {
 test('a tap just after Check does not skip the explanation', async () => {
   await renderPracticeSet(createQuestions({}, {}));
   await pressControl('Option A', 'radio');
-  fireEvent.press(screen.getByRole('button', { name: 'Check' }));
+  const tapEvent = { nativeEvent: { pageX: 300, pageY: 800 } };
+  fireEvent.press(screen.getByRole('button', { name: 'Check' }), tapEvent);
   await advanceTimers(150);
-  await pressControl('Next');
+  fireEvent.press(screen.getByRole('button', { name: 'Next' }), tapEvent);
+  await advanceTimers();
   expect(screen.getByText('Erklärung zu q0')).toBeOnTheScreen();
 });
 

@@ -1,0 +1,93 @@
+import { NavigationContainer } from '@react-navigation/native';
+import { fireEvent, render, screen } from '@testing-library/react-native';
+import { useState } from 'react';
+import { I18nextProvider } from 'react-i18next';
+import { Dimensions } from 'react-native';
+
+import { createFakeServices } from '../../../test/fakeServices';
+import { createQuestion } from '../../../test/packFixture';
+import { DependencyContext } from '../../hooks/useStores';
+import { createI18n } from '../../i18n/createI18n';
+import { openAppStores } from '../../store/appStores';
+import { HyphenatorContext } from '../ui/Text';
+import { QuestionView } from './QuestionView';
+
+const SCENARIO = 'Sie bilden in einem Autohaus aus.';
+const CASE_LABEL = 'Case 11 · Task 2 of 4';
+/** Every render of a `Text` calls it. */
+const hyphenateText = jest.fn((text) => text);
+
+function StatefulQuestionView(props) {
+  const [answer, setAnswer] = useState([]);
+  return <QuestionView answer={answer} onAnswerChange={setAnswer} {...props} />;
+}
+
+async function renderQuestion(overrides, { width = 390, ...props } = {}) {
+  Dimensions.set({ window: { width, height: 844, scale: 1, fontScale: 1 } });
+  const services = createFakeServices();
+  const question = createQuestion({ scenario: SCENARIO, ...overrides });
+  render(
+    <DependencyContext value={{ services, stores: await openAppStores(services) }}>
+      <I18nextProvider i18n={createI18n('en')}>
+        <HyphenatorContext value={hyphenateText}>
+          <NavigationContainer>
+            <StatefulQuestionView question={question} {...props} />
+          </NavigationContainer>
+        </HyphenatorContext>
+      </I18nextProvider>
+    </DependencyContext>,
+  );
+}
+
+test('a new scenario starts expanded', async () => {
+  await renderQuestion();
+  expect(screen.getByText(SCENARIO)).toBeOnTheScreen();
+});
+
+test('a repeated scenario starts collapsed', async () => {
+  await renderQuestion({}, { isScenarioRepeated: true });
+  expect(screen.queryByText(SCENARIO)).toBeNull();
+});
+
+test('a tablet shows a repeated scenario too', async () => {
+  await renderQuestion({}, { isScenarioRepeated: true, width: 820 });
+  expect(screen.getByText(SCENARIO)).toBeOnTheScreen();
+});
+
+test.each([390, 820])('the case label shows at width %d', async (width) => {
+  await renderQuestion({}, { caseLabel: CASE_LABEL, width });
+  expect(screen.getByText(CASE_LABEL)).toBeOnTheScreen();
+});
+
+test.each(['Option B', SCENARIO, 'Scenario', 'Report this question'])(
+  'choosing option A does not re-render "%s"',
+  async (text) => {
+    await renderQuestion({ type: 'MC_MULTI' });
+    hyphenateText.mockClear();
+    fireEvent.press(screen.getByRole('checkbox', { name: 'Option A' }));
+    expect(hyphenateText).toHaveBeenCalledWith('Option A');
+    expect(hyphenateText).not.toHaveBeenCalledWith(text);
+  },
+);
+
+test('a number gap with other text gets a hint', async () => {
+  await renderQuestion({ type: 'CLOZE' });
+  fireEvent.changeText(screen.getByLabelText('Gap 1'), 'viele');
+  expect(screen.getByText(/“viele” is not a number/)).toBeOnTheScreen();
+});
+
+test('a repeated digit gets a hint', async () => {
+  await renderQuestion({ type: 'NUMBERS' });
+  fireEvent.changeText(screen.getByLabelText('Digit 1'), '2');
+  fireEvent.changeText(screen.getByLabelText('Digit 2'), '2');
+  expect(screen.getByText('2 is repeated and counts only once.')).toBeOnTheScreen();
+});
+
+test('the explanation shows the takeaway, then each paragraph', async () => {
+  await renderQuestion(
+    { takeaway: 'Satz 1', explanation: 'Satz 2\n\nSatz 3' },
+    { onAnswerChange: undefined },
+  );
+  const texts = screen.getAllByText(/^Satz/).flatMap(({ children }) => children);
+  expect(texts).toEqual(['Satz 1', 'Satz 2', 'Satz 3']);
+});
