@@ -73,8 +73,12 @@ test.each(['getPrice', 'buy'] as const)('%s rejects while offline', async (metho
   await expect(createBilling()[methodName]()).rejects.toMatchObject({ reason: 'network' });
 });
 
-test.each(['purchased', 'pending', 'cancelled'] as const)('buy reports %s', async (outcome) => {
-  expect(await buyWithOutcome(outcome)).toMatchObject({ status: outcome });
+test.each([
+  ['purchased', 'purchased'],
+  ['pending', 'paymentPending'],
+  ['cancelled', 'cancelled'],
+] as const)('buy reports a %s checkout as %s', async (outcome, status) => {
+  expect(await buyWithOutcome(outcome)).toMatchObject({ status });
 });
 
 test('closing the browser without a choice cancels the purchase', async () => {
@@ -83,7 +87,7 @@ test('closing the browser without a choice cancels the purchase', async () => {
 
 test.each([
   ['purchased', 'alreadyOwned'],
-  ['pending', 'pending'],
+  ['pending', 'paymentPending'],
 ] as const)('buy after a %s checkout reports %s', async (outcome, status) => {
   await buyWithOutcome(outcome);
 

@@ -26,7 +26,7 @@ type Checkout = z.infer<typeof checkoutSchema>;
 /** A backend without the sandbox routes stands for a device without in-app billing. */
 function throwBillingError(error: unknown): never {
   const reason = isAxiosError(error) && error.status === 404 ? 'unavailable' : 'network';
-  throw new BillingError(reason, `The sandbox request failed: ${String(error)}`);
+  throw new BillingError(reason, 'The sandbox request failed', { cause: error });
 }
 
 /** Null in the browser preview, where the popup closes itself instead of redirecting. */
@@ -45,7 +45,7 @@ async function openCheckoutPage(pageUrl: string): Promise<void> {
     // An ephemeral session skips the sign-in consent dialog of iOS.
     await openAuthSessionAsync(url, returnUrl, { preferEphemeralSession: true });
   } catch (error) {
-    throw new BillingError('unavailable', `The checkout page did not open: ${String(error)}`);
+    throw new BillingError('unavailable', 'The checkout page did not open', { cause: error });
   }
 }
 
@@ -117,7 +117,7 @@ export function createFakeBilling(
       if (ownedPurchase?.state === 'purchased') return { status: 'alreadyOwned' };
       const purchase = ownedPurchase ?? (await runCheckout());
       if (!purchase) return { status: 'cancelled' };
-      if (purchase.state === 'pending') return { status: 'pending' };
+      if (purchase.state === 'pending') return { status: 'paymentPending' };
       return { status: 'purchased', purchase };
     },
     restore: (orderId, restoreCode) => backendClient.restorePurchase(orderId, restoreCode),

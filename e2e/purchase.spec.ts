@@ -98,7 +98,7 @@ test('a download that a kill interrupts resumes at the next launch', async ({ ap
   expect(requestedRanges[3]).toBe('bytes=131072-196607');
 });
 
-test('a pending payment unlocks once the store captures it', async ({ app }) => {
+test('a pending payment unlocks once the marketplace captures it', async ({ app }) => {
   await openUnlock(app);
   await completeCheckout(app, 'Zahlung ausstehend');
   await expect(app.getText('Payment pending')).toBeVisible();

@@ -42,7 +42,7 @@ export async function submitSimulation(app: AppDriver) {
 }
 
 export async function openUnlock(app: AppDriver) {
-  await app.tapRow(app.t('home.purchase.free.subtitle', { fullCount: 1000 }));
+  await app.tapRow(app.t('ownership.locked.subtitle', { fullCount: 1000 }));
 }
 
 export async function completeCheckout(

@@ -3,7 +3,7 @@ import type { AppDriver } from '../support/AppDriver';
 import { visitMore, visitReference, visitStorageFaults } from './moreTours';
 import { visitEmptyStates, visitLongestContent, visitQuestionTypes } from './practiceTours';
 import { visitPlanStates, visitProgress } from './progressTours';
-import { visitPurchase, visitRestore } from './purchaseTours';
+import { visitPackUpdate, visitPurchase, visitRestore } from './purchaseTours';
 import { visitQuestionAids } from './questionTours';
 import { visitSimulation } from './simulationTours';
 import { TOUR_DATE, type Tour } from './tour';
@@ -18,6 +18,7 @@ export const TOURS: Record<string, Tour> = {
   plan: visitPlanStates,
   purchase: visitPurchase,
   restore: visitRestore,
+  update: visitPackUpdate,
   reference: visitReference,
   more: visitMore,
   storage: visitStorageFaults,

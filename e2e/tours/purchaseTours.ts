@@ -1,8 +1,16 @@
+import { createHash } from 'node:crypto';
+
 import type { Route } from '@playwright/test';
 
+import { fullPack } from '../../test/realPacks';
 import type { AppDriver } from '../support/AppDriver';
-import { completeCheckout, openUnlock, waitForInstallation } from '../support/flows';
-import type { Tour } from './tour';
+import {
+  completeCheckout,
+  openUnlock,
+  startShortSimulation,
+  waitForInstallation,
+} from '../support/flows';
+import { scrollToEnd, type Tour } from './tour';
 
 /** Leaves request `requestIndex` to `url` unanswered, and resolves to its route. */
 function interceptRequest({ page }: AppDriver, url: string, requestIndex = 0) {
@@ -24,8 +32,15 @@ export const visitPurchase: Tour = async (app, captureState) => {
   await captureState('loading-price');
   await (await catalogRequest).abort();
   await captureState('offline');
+  await app.page.route('**/pack/free/meta', (route) => route.fulfill({ status: 503 }), {
+    times: 1,
+  });
+  await app.tapButton(t('common.retry'));
+  await captureState('server-down');
   await app.tapButton(t('common.retry'));
   await captureState('offer');
+  await scrollToEnd(app);
+  await captureState('offer-end');
   await completeCheckout(app, 'Abbrechen');
   await app.getText(t('unlock.status.cancelled.title')).waitFor();
   await captureState('cancelled');
@@ -34,6 +49,10 @@ export const visitPurchase: Tour = async (app, captureState) => {
   await captureState('verifying');
   await (await verifyRequest).abort();
   await captureState('verification-pending');
+  const secondRequest = interceptRequest(app, '**/purchase/verify');
+  await app.page.clock.fastForward('01:00');
+  await (await secondRequest).fulfill({ status: 403, json: {} });
+  await captureState('verification-refused');
   await app.tapButton(t('unlock.checkAgain'));
   await rangeRequest;
   await captureState('downloading');
@@ -52,16 +71,58 @@ export const visitRestore: Tour = async (app, captureState) => {
   await captureState('billing-unavailable');
   await app.tapButton(t('restore.title'));
   await captureState('form');
-  await app.tapButton(t('restore.withStore'));
+  await app.tapButton(t('restore.withMarketplace'));
+  await captureState('nothing-to-restore');
   await app.tapButton(t('restore.withCode'));
   await captureState('form-incomplete');
   await app.typeText(t('restore.orderId'), 'GPA.0000-0000');
   await app.typeText(t('restore.code'), 'AAAA-BBBB-CCCC-DDDD');
   await app.tapButton(t('restore.withCode'));
   await captureState('failed');
+  await page.route('**/purchase/restore', (route) => route.fulfill({ status: 404 }));
+  await app.tapButton(t('restore.withCode'));
+  await captureState('server-failed');
   await app.restartApp();
   await openUnlock(app);
   await completeCheckout(app, 'Zahlung ausstehend');
   await app.getText(t('unlock.status.paymentPending.title')).waitFor();
   await captureState('payment-pending');
+};
+
+/** Makes the backend deliver the version before the bundled one. */
+async function serveOutdatedPack({ page }: AppDriver) {
+  const version = fullPack.version - 1;
+  const body = Buffer.from(JSON.stringify({ ...fullPack, version }));
+  const full = {
+    version,
+    questionCount: fullPack.questions.length,
+    byteSize: body.length,
+    checksum: createHash('sha256').update(body).digest('hex'),
+  };
+  await page.route('**/pack/free/meta', (route) => route.fulfill({ json: { free: full, full } }));
+  await page.route('**/pack/full?*', (route) => route.fulfill({ body }));
+}
+
+export const visitPackUpdate: Tour = async (app, captureState) => {
+  const { t, page } = app;
+  await app.launchApp();
+  await serveOutdatedPack(app);
+  await openUnlock(app);
+  await completeCheckout(app, 'Bezahlen');
+  await app.getText(t('download.updateNeeded.title')).waitFor();
+  await captureState('offered');
+  await app.tapButton(t('download.startUpdate'));
+  await captureState('not-published');
+  await app.closeScreen();
+  await startShortSimulation(app);
+  await app.tapButton(t('runner.pause'));
+  await app.openFromMore(t('ownership.updateNeeded.title'));
+  await captureState('blocked');
+  await page.route('**/purchase/*', (route) => {
+    const { orderId } = route.request().postDataJSON();
+    return route.fulfill({ json: { fullUnlocked: false, orderId, restoreCode: null } });
+  });
+  await app.restartApp();
+  await app.getText(t('unlock.revoked.title')).scrollIntoViewIfNeeded();
+  await captureState('refunded');
 };

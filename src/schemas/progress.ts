@@ -32,6 +32,8 @@ const simulationShape = {
   durationSec: z.int().check(z.positive()),
   remainingSec: countSchema,
   startedAt: z.iso.datetime(),
+  /** The last change, pause or resume. Absent in a session that release 1 stored. */
+  updatedAt: z.optional(z.iso.datetime()),
 };
 
 const openSimulationSchema = z.object({

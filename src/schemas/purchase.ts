@@ -19,7 +19,7 @@ export const installedPackSchema = z.extend(packMetadataSchema, {
 
 export const updateCheckSchema = z.object({
   checkedAt: z.iso.datetime(),
-  /** The backend's newest pack. Null after a failed check, or once that pack needs no retry. */
+  /** The backend's newest pack. Null if it proved unusable, until the next check. */
   latestPack: z.nullable(packMetadataSchema),
 });
 

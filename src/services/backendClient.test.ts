@@ -25,7 +25,11 @@ function createClient(timeoutMs?: number) {
 
 function setResponse(status: number, body: string | object) {
   sendResponse = (response) =>
-    response.writeHead(status).end(typeof body === 'string' ? body : JSON.stringify(body));
+    typeof body === 'string'
+      ? response.writeHead(status, { 'content-type': 'text/html' }).end(body)
+      : response
+          .writeHead(status, { 'content-type': 'application/json' })
+          .end(JSON.stringify(body));
 }
 
 beforeAll(() => once(server.listen(0, '127.0.0.1'), 'listening'));
@@ -80,14 +84,22 @@ test.each([
   [400, 'server'],
   [403, 'refused'],
   [404, 'notFound'],
-  [409, 'server'],
-  [429, 'server'],
+  [409, 'paymentPending'],
+  [429, 'rateLimited'],
   [500, 'server'],
   [503, 'server'],
 ])('status %i rejects with reason %s', async (status, reason) => {
   setResponse(status, {});
 
   await expect(createClient().verifyPurchase(null, 'token-1')).rejects.toMatchObject({ reason });
+});
+
+test("a proxy's 403 page is no refusal", async () => {
+  setResponse(403, '<html>Forbidden</html>');
+
+  await expect(createClient().restorePurchase('ORDER-1', 'CODE-1')).rejects.toMatchObject({
+    reason: 'server',
+  });
 });
 
 test.each([
@@ -111,7 +123,10 @@ test('a closed connection rejects with reason network', async () => {
 test('a timeout rejects with reason network', async () => {
   sendResponse = () => undefined;
 
-  await expect(createClient(200).getPackCatalog()).rejects.toMatchObject({ reason: 'network' });
+  await expect(createClient(200).getPackCatalog()).rejects.toMatchObject({
+    reason: 'network',
+    cause: expect.stringContaining('timeout'),
+  });
 });
 
 test('an error does not contain the token', async () => {

@@ -1,6 +1,12 @@
-import { create as createAxiosInstance, isAxiosError, type AxiosRequestConfig } from 'axios';
+import {
+  create as createAxiosInstance,
+  isAxiosError,
+  type AxiosRequestConfig,
+  type AxiosResponse,
+} from 'axios';
 import type * as z from 'zod/mini';
 
+import type { RequestFailure } from '../domain/purchase/purchaseState';
 import {
   packCatalogSchema,
   purchaseReplySchema,
@@ -11,19 +17,26 @@ import {
 
 export class BackendError extends Error {
   /**
-   * `network`: no complete response before the timeout. `refused`: 403. `notFound`: 404.
-   * `server`: any other error status, or a malformed reply.
+   * `network`: no complete response before the timeout. `refused`: the backend's own 403.
+   * `notFound`: 404. `paymentPending`: its own 409. `rateLimited`: 429. `server`: any other error
+   * status, or a malformed reply.
    */
-  readonly reason: 'network' | 'refused' | 'notFound' | 'server';
+  readonly reason: RequestFailure | 'notFound' | 'paymentPending';
 
-  constructor(reason: BackendError['reason'], message: string) {
-    super(message);
+  constructor(reason: BackendError['reason'], message: string, options?: ErrorOptions) {
+    super(message, options);
     this.reason = reason;
   }
 }
 
 export function isBackendError(error: unknown, reason: BackendError['reason']): boolean {
   return error instanceof BackendError && error.reason === reason;
+}
+
+/** Returns the reason that the user is told. */
+export function getRequestFailure(error: unknown): RequestFailure {
+  if (!(error instanceof BackendError)) return 'server';
+  return error.reason === 'notFound' || error.reason === 'paymentPending' ? 'server' : error.reason;
 }
 
 interface ByteRange {
@@ -52,17 +65,25 @@ export interface BackendClient {
   ): Promise<PackRangeReply>;
 }
 
-/** The axios error is not kept as `cause`, because its `config` holds the credential. */
+function getStatusReason({ status, headers }: AxiosResponse): BackendError['reason'] {
+  // A proxy or a captive portal uses the same statuses, but sends no JSON.
+  const isFromBackend = String(headers['content-type']).startsWith('application/json');
+  if (status === 403 && isFromBackend) return 'refused';
+  if (status === 409 && isFromBackend) return 'paymentPending';
+  if (status === 404) return 'notFound';
+  return status === 429 ? 'rateLimited' : 'server';
+}
+
 function createRequestError(path: string, error: unknown): BackendError {
-  const status = isAxiosError(error) ? error.response?.status : undefined;
+  // Only the text is kept, because the `config` of an axios error holds the credential.
+  const options = { cause: String(error) };
+  const response = isAxiosError(error) ? error.response : undefined;
   // An error with a success status means that the connection failed during the response body.
-  if (status === undefined || status < 300) {
-    return new BackendError('network', `${path} returned no complete response`);
+  if (!response || response.status < 300) {
+    return new BackendError('network', `${path} returned no complete response`, options);
   }
-  const message = `${path} returned status ${status}`;
-  if (status === 403) return new BackendError('refused', message);
-  if (status === 404) return new BackendError('notFound', message);
-  return new BackendError('server', message);
+  const message = `${path} returned status ${response.status}`;
+  return new BackendError(getStatusReason(response), message, options);
 }
 
 export function createBackendClient(baseUrl: string, timeoutMs = 15_000): BackendClient {
@@ -77,8 +98,8 @@ export function createBackendClient(baseUrl: string, timeoutMs = 15_000): Backen
       throw createRequestError(path, error);
     });
     const result = replySchema.safeParse(response.data);
-    if (!result.success) throw new BackendError('server', `${path} returned a malformed reply`);
-    return result.data;
+    if (result.success) return result.data;
+    throw new BackendError('server', `${path} returned a malformed reply`, { cause: result.error });
   }
 
   async function getPackRange(

@@ -10,14 +10,14 @@ export interface MarketplacePurchase {
 
 export type BuyResult =
   | { status: 'purchased'; purchase: MarketplacePurchase }
-  | { status: 'pending' | 'cancelled' | 'alreadyOwned' };
+  | { status: 'approvalPending' | 'paymentPending' | 'cancelled' | 'alreadyOwned' };
 
 export class BillingError extends Error {
   /** `network` is worth a retry; `unavailable` is a device, account or storefront restriction. */
   readonly reason: 'network' | 'unavailable';
 
-  constructor(reason: BillingError['reason'], message: string) {
-    super(message);
+  constructor(reason: BillingError['reason'], message: string, options?: ErrorOptions) {
+    super(message, options);
     this.reason = reason;
   }
 }

@@ -3,8 +3,8 @@ import { BillingError } from './billing';
 import { createMarketplaceBilling } from './marketplaceBilling';
 
 const PRODUCT_ID = 'full_version';
-const storePurchase = { orderId: 'ORDER-1', token: 'token-1', state: 'purchased' } as const;
-const nativePurchase: NativePurchase = { ...storePurchase, productIds: [PRODUCT_ID] };
+const marketplacePurchase = { orderId: 'ORDER-1', token: 'token-1', state: 'purchased' } as const;
+const nativePurchase: NativePurchase = { ...marketplacePurchase, productIds: [PRODUCT_ID] };
 const pendingPurchase: NativePurchase = { ...nativePurchase, orderId: null, state: 'pending' };
 const invalidPurchases: [string, NativePurchase[]][] = [
   ['an empty list', []],
@@ -51,12 +51,12 @@ describe('buy', () => {
   test('returns a captured purchase', async () => {
     expect(await buyWithPurchases([nativePurchase])).toEqual({
       status: 'purchased',
-      purchase: storePurchase,
+      purchase: marketplacePurchase,
     });
   });
 
-  test('maps a pending Play purchase to pending', async () => {
-    expect(await buyWithPurchases([pendingPurchase])).toEqual({ status: 'pending' });
+  test('maps a pending Play purchase to paymentPending', async () => {
+    expect(await buyWithPurchases([pendingPurchase])).toEqual({ status: 'paymentPending' });
   });
 
   test.each(invalidPurchases)('rejects a success with %s', async (_description, purchases) => {
@@ -64,7 +64,7 @@ describe('buy', () => {
   });
 
   test.each([
-    ['pending', 'pending'],
+    ['pending', 'approvalPending'],
     ['userCancelled', 'cancelled'],
   ] as const)('maps outcome %s to %s', async (outcome, status) => {
     const billing = createBilling({ purchaseProduct: async () => ({ outcome }) });
@@ -96,7 +96,7 @@ describe('getOwnedPurchase', () => {
   });
 
   test('prefers a captured purchase to a pending one', async () => {
-    expect(await getOwnedPurchase([pendingPurchase, nativePurchase])).toEqual(storePurchase);
+    expect(await getOwnedPurchase([pendingPurchase, nativePurchase])).toEqual(marketplacePurchase);
   });
 
   test('treats an empty order ID as missing', async () => {

@@ -29,7 +29,7 @@ function getErrorCode(error: unknown): string {
 function throwBillingError(error: unknown): never {
   const code = getErrorCode(error);
   const reason = UNAVAILABLE_ERROR_CODES.has(code) ? 'unavailable' : 'network';
-  throw new BillingError(reason, `${code}: ${String(error)}`);
+  throw new BillingError(reason, `The marketplace call failed with ${code}`, { cause: error });
 }
 
 /** Prefers a captured purchase to a pending one, and ignores every other state. */
@@ -44,12 +44,14 @@ function findPurchase(purchases: NativePurchase[], productId: string): Marketpla
 
 function mapPurchaseResult(result: NativePurchaseResult, productId: string): BuyResult {
   if (result.outcome === 'userCancelled') return { status: 'cancelled' };
-  if (result.outcome === 'pending') return { status: 'pending' };
+  if (result.outcome === 'pending') return { status: 'approvalPending' };
   const purchase = result.outcome === 'success' ? findPurchase(result.purchases, productId) : null;
   if (!purchase) {
     throw new BillingError('network', `The marketplace returned no valid purchase of ${productId}`);
   }
-  return purchase.state === 'pending' ? { status: 'pending' } : { status: 'purchased', purchase };
+  return purchase.state === 'pending'
+    ? { status: 'paymentPending' }
+    : { status: 'purchased', purchase };
 }
 
 function mapPurchaseError(error: unknown): BuyResult {

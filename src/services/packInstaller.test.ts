@@ -182,7 +182,8 @@ describe('downloadPack with a faulty response', () => {
     ['a refused credential', 403, () => '{}', 'refused'],
     ['a withdrawn version', 404, () => '{}', 'notFound'],
   ])('rejects %s and keeps the partial file', async (_description, status, createBody, reason) => {
-    sendFault = (response) => response.writeHead(status).end(createBody());
+    sendFault = (response) =>
+      response.writeHead(status, { 'content-type': 'application/json' }).end(createBody());
 
     await expect(runDownload()).rejects.toMatchObject({ reason });
     expect(await getStoredByteSize()).toBe(FAULT_OFFSET);

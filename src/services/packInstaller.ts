@@ -12,10 +12,10 @@ type PackServices = Pick<Services, 'backendClient' | 'packFileStorage' | 'crypto
 
 export class PackError extends Error {
   /** `corrupt`: the file does not match its metadata or the schema. `storage`: file I/O failed. */
-  readonly reason: 'tooLarge' | 'corrupt' | 'storage';
+  readonly reason: 'tooLarge' | 'corrupt' | 'storage' | 'noNewerPack';
 
-  constructor(reason: PackError['reason'], message: string) {
-    super(message);
+  constructor(reason: PackError['reason'], message: string, options?: ErrorOptions) {
+    super(message, options);
     this.reason = reason;
   }
 }
@@ -25,7 +25,7 @@ export function getPackFileName({ version, checksum }: PackMetadata): string {
 }
 
 function throwStorageError(error: unknown): never {
-  throw new PackError('storage', `Pack file I/O failed: ${String(error)}`);
+  throw new PackError('storage', 'Pack file I/O failed', { cause: error });
 }
 
 async function matchesChecksum(

@@ -1,5 +1,6 @@
 import { preferChangedFields } from '../domain/backup/mergeRules';
 import { entitlementSchema, installedPackSchema, updateCheckSchema } from '../schemas/purchase';
+import { textSchema } from '../schemas/question';
 import { DEFAULT_SETTINGS, settingsSchema, type Settings } from '../schemas/settings';
 import { declareNullableValue, type StoredValue } from './storedValue';
 
@@ -14,6 +15,7 @@ const settings: StoredValue<Settings> = {
 export const DEVICE_VALUES = {
   settings,
   entitlement: declareNullableValue('vierfeld:entitlement', entitlementSchema),
+  revokedOrderId: declareNullableValue('vierfeld:revokedOrderId', textSchema),
   installedPack: declareNullableValue('vierfeld:installedPack', installedPackSchema),
   updateCheck: declareNullableValue('vierfeld:updateCheck', updateCheckSchema),
 };

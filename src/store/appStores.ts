@@ -8,6 +8,8 @@ import { migrateDeviceStorage } from '../storage/migrations/deviceMigration';
 import { openContentStore, type ContentStore } from './contentStore';
 import { openEntitlementStore, type EntitlementStore } from './entitlementStore';
 import { createFilterStore } from './filterStore';
+import { createOfferStore, type OfferStore } from './offerStore';
+import { openPackUpdateStore, type PackUpdateStore } from './packUpdateStore';
 import { createPracticeStore, type PracticeStore } from './practiceStore';
 import { openProgressStore, type ProgressStore, type ReadOptions } from './progressStore';
 import { createPurchaseStore, type PurchaseStore } from './purchaseStore';
@@ -20,6 +22,8 @@ export interface AppStores {
   content: ContentStore;
   entitlements: EntitlementStore;
   filter: StoreApi<PracticeFilter>;
+  offer: OfferStore;
+  packUpdates: PackUpdateStore;
   practice: PracticeStore;
   progress: ProgressStore;
   purchase: PurchaseStore;
@@ -60,22 +64,27 @@ export async function openAppStores(
     openProgressStore(storageServices, storage),
     openContentStore(services, storage),
   ]);
-  const entitlements = await openEntitlementStore(services, storage, progress, content);
+  const entitlements = await openEntitlementStore(services, storage, content);
+  const packUpdates = await openPackUpdateStore(services, storage, entitlements, content, progress);
   await storage.assertNoFailedRead();
 
   const practice = createPracticeStore(services, storage, progress, content);
   practice.removeWithdrawnQuestions();
   content.subscribe(practice.removeWithdrawnQuestions);
+  const simulation = createSimulationStore(services, progress, content);
+  content.subscribe(simulation.pauseIfQuestionsAreMissing);
 
   return {
     content,
     entitlements,
     filter: createFilterStore(),
+    offer: createOfferStore(services),
+    packUpdates,
     practice,
     progress,
-    purchase: createPurchaseStore(services, entitlements),
+    purchase: createPurchaseStore(services, entitlements, packUpdates),
     settings,
-    simulation: createSimulationStore(services, progress, content),
+    simulation,
     storageStatus,
     toasts: createToastStore(),
     flushWrites: storage.flushWrites,

@@ -1,9 +1,10 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { createCatalog, type Catalog } from '../domain/content/catalog';
+import type { DownloadFailure, DownloadState } from '../domain/purchase/packStatus';
 import type { PackMetadata } from '../schemas/api';
 import type { InstalledPack } from '../schemas/purchase';
-import { isBackendError } from '../services/backendClient';
+import { getRequestFailure, isBackendError } from '../services/backendClient';
 import {
   deleteOtherPacks,
   downloadPack,
@@ -14,13 +15,7 @@ import type { Services } from '../services/services';
 import type { DeviceStorage } from '../storage/deviceStorage';
 import { DEVICE_VALUES } from '../storage/deviceValues';
 
-type DownloadFailure = PackError['reason'] | 'network' | 'refused' | 'server';
 type InstallResult = DownloadFailure | 'installed' | 'deferred';
-
-export type DownloadState =
-  | { status: 'idle' }
-  | { status: 'running'; fraction: number }
-  | { status: 'failed'; reason: DownloadFailure };
 
 interface ContentState {
   /** The full pack if it is installed and intact, otherwise the free one. */
@@ -45,12 +40,6 @@ export interface ContentStore extends StoreApi<ContentState> {
   uninstallFullPack(): Promise<void>;
 }
 
-function getDownloadFailure(error: unknown): DownloadFailure {
-  if (error instanceof PackError) return error.reason;
-  if (isBackendError(error, 'refused')) return 'refused';
-  return isBackendError(error, 'network') ? 'network' : 'server';
-}
-
 export async function openContentStore(
   services: Services,
   storage: DeviceStorage,
@@ -72,6 +61,10 @@ export async function openContentStore(
     metadata: PackMetadata,
     options: InstallOptions,
   ): Promise<InstallResult> {
+    const { tier, version } = store.getState().catalog;
+    if (tier === 'FULL' && metadata.version <= version) {
+      throw new PackError('noNewerPack', `version ${metadata.version} is not above ${version}`);
+    }
     const pack = await downloadPack(services, metadata, options.credential, (receivedBytes) => {
       const fraction = receivedBytes / metadata.byteSize;
       store.setState({ download: { status: 'running', fraction } });
@@ -106,9 +99,9 @@ export async function openContentStore(
         const result = await installLatestVersion(options);
         store.setState({ download: { status: 'idle' } });
         return result;
-      } catch (error) {
-        const reason = getDownloadFailure(error);
-        store.setState({ download: { status: 'failed', reason } });
+      } catch (cause) {
+        const reason = cause instanceof PackError ? cause.reason : getRequestFailure(cause);
+        store.setState({ download: { status: 'failed', reason, cause } });
         return reason;
       }
     },

@@ -1,127 +1,100 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { MS_PER_DAY } from '../utils/localDate';
 import type { PurchaseReply } from '../schemas/api';
-import type { Entitlement, UpdateCheck } from '../schemas/purchase';
+import type { Entitlement } from '../schemas/purchase';
 import { isBackendError } from '../services/backendClient';
 import type { Services } from '../services/services';
 import type { DeviceStorage } from '../storage/deviceStorage';
 import { DEVICE_VALUES } from '../storage/deviceValues';
 import type { ContentStore } from './contentStore';
-import type { ProgressStore } from './progressStore';
 
-const UPDATE_CHECK_INTERVAL_MS = 7 * MS_PER_DAY;
+interface EntitlementState {
+  /** Null on the free tier. */
+  entitlement: Entitlement | null;
+  /** The order whose refund locked the app, until the user has dismissed the notice. */
+  revokedOrderId: string | null;
+}
 
-/** Holds the entitlement (null on the free tier) and keeps it and its pack up to date. */
-export interface EntitlementStore extends StoreApi<{ entitlement: Entitlement | null }> {
+export interface EntitlementStore extends StoreApi<EntitlementState> {
   /** Resolves to whether the entitlement is stored. */
   grantEntitlement(reply: Extract<PurchaseReply, { fullUnlocked: true }>): Promise<boolean>;
-  /** Installs the latest pack. Without `purchaseToken`, the restore code is the credential. */
-  downloadFullPack(purchaseToken?: string): Promise<void>;
-  /** Resumes a first download, runs the weekly check and installs a waiting update. */
-  maintainEntitlement(): Promise<void>;
+  /**
+   * Locks the app only if the backend says that its own order is no longer valid. Rejects with a
+   * `BackendError` if the backend gives no answer.
+   */
+  recheckOrder(): Promise<void>;
+  dismissRevocation(): void;
+}
+
+function ignoreRefusal(error: unknown): null {
+  if (isBackendError(error, 'refused')) return null;
+  throw error;
 }
 
 export async function openEntitlementStore(
   { backendClient, billing, clock }: Pick<Services, 'backendClient' | 'billing' | 'clock'>,
   storage: DeviceStorage,
-  progress: ProgressStore,
   content: ContentStore,
 ): Promise<EntitlementStore> {
-  const storedEntitlement = await storage.readValue(DEVICE_VALUES.entitlement);
-  let updateCheck = await storage.readValue(DEVICE_VALUES.updateCheck);
-  const store = createStore(() => ({ entitlement: storedEntitlement }));
+  const storedState = {
+    entitlement: await storage.readValue(DEVICE_VALUES.entitlement),
+    revokedOrderId: await storage.readValue(DEVICE_VALUES.revokedOrderId),
+  };
+  const store = createStore<EntitlementState>(() => storedState);
 
-  const grantEntitlement: EntitlementStore['grantEntitlement'] = (reply) => {
-    const entitlement = { ...reply, verifiedAt: clock.getDate().toISOString() };
+  function saveEntitlement(entitlement: Entitlement | null): void {
     storage.writeValue(DEVICE_VALUES.entitlement, entitlement);
     store.setState({ entitlement });
+  }
+
+  function saveRevokedOrderId(revokedOrderId: string | null): void {
+    storage.writeValue(DEVICE_VALUES.revokedOrderId, revokedOrderId);
+    store.setState({ revokedOrderId });
+  }
+
+  const grantEntitlement: EntitlementStore['grantEntitlement'] = (reply) => {
+    saveRevokedOrderId(null);
+    saveEntitlement({ ...reply, verifiedAt: clock.getDate().toISOString() });
     return storage.flushWrites();
   };
 
-  async function revokeEntitlement(): Promise<void> {
+  async function revokeEntitlement(orderId: string): Promise<void> {
     await content.uninstallFullPack();
-    storage.writeValue(DEVICE_VALUES.entitlement, null);
-    store.setState({ entitlement: null });
+    saveRevokedOrderId(orderId);
+    saveEntitlement(null);
   }
 
-  async function fetchOrderStatus({ orderId, restoreCode }: Entitlement): Promise<PurchaseReply> {
-    try {
-      return await backendClient.restorePurchase(orderId, restoreCode);
-    } catch (error) {
-      // A backend that has lost the order or its code recreates both from the store's token.
-      const purchase = isBackendError(error, 'refused') ? await billing.getOwnedPurchase() : null;
-      if (!purchase) throw error;
-      return backendClient.verifyPurchase(purchase.orderId, purchase.token);
-    }
+  /** Resolves to null if the marketplace has no token that the backend accepts. */
+  async function verifyOwnedPurchase(): Promise<PurchaseReply | null> {
+    const purchase = await billing.getOwnedPurchase().catch(() => null);
+    if (purchase?.state !== 'purchased') return null;
+    return backendClient.verifyPurchase(purchase.orderId, purchase.token).catch(ignoreRefusal);
   }
 
-  /** Being offline or a backend error never locks the app. */
-  async function recheckOrder(entitlement: Entitlement): Promise<void> {
-    const reply = await fetchOrderStatus(entitlement).catch(() => null);
-    if (reply?.fullUnlocked) await grantEntitlement(reply);
-    else if (reply?.orderId === entitlement.orderId) await revokeEntitlement();
-  }
-
-  async function downloadFullPack(purchaseToken?: string): Promise<void> {
-    const { entitlement } = store.getState();
-    if (!entitlement) return;
-    const result = await content.installFullPack({
-      credential: purchaseToken ?? entitlement.restoreCode,
-    });
-    if (result !== 'refused') return;
-    await recheckOrder(entitlement);
-    const credential = store.getState().entitlement?.restoreCode;
-    if (credential) await content.installFullPack({ credential });
-  }
-
-  function saveUpdateCheck(check: UpdateCheck): void {
-    updateCheck = check;
-    storage.writeValue(DEVICE_VALUES.updateCheck, check);
-  }
-
-  function isCheckDue({ verifiedAt }: Entitlement): boolean {
-    const nowMs = clock.getDate().getTime();
-    // The absolute value keeps a clock that was set back from postponing the check.
-    return [verifiedAt, updateCheck?.checkedAt ?? verifiedAt].every(
-      (timestamp) => Math.abs(nowMs - Date.parse(timestamp)) >= UPDATE_CHECK_INTERVAL_MS,
-    );
-  }
-
-  /** Any reply of the backend counts as this week's check; being offline does not. */
-  async function runWeeklyCheck(entitlement: Entitlement): Promise<void> {
-    const checkedAt = clock.getDate().toISOString();
-    try {
-      saveUpdateCheck({ checkedAt, latestPack: (await backendClient.getPackCatalog()).full });
-      await recheckOrder(entitlement);
-    } catch (error) {
-      if (!isBackendError(error, 'network')) saveUpdateCheck({ checkedAt, latestPack: null });
-    }
-  }
-
-  async function installDuePack(): Promise<void> {
-    const credential = store.getState().entitlement?.restoreCode;
-    const { installedPack } = content.getState();
-    if (!installedPack) return downloadFullPack();
-    if (!credential || !updateCheck?.latestPack) return;
-
-    const { checkedAt, latestPack: metadata } = updateCheck;
-    const canInstall = (): boolean => progress.getState().openSimulation === null;
-    if (metadata.version <= installedPack.version || !canInstall()) return;
-    const result = await content.installFullPack({ credential, metadata, canInstall });
-    // An interrupted update continues soon; an unusable one waits for the next weekly check.
-    if (result !== 'deferred' && result !== 'network')
-      saveUpdateCheck({ checkedAt, latestPack: null });
+  /** Resolves to null if the backend knows neither the restore code nor the token. */
+  async function fetchOrderStatus({
+    orderId,
+    restoreCode,
+  }: Entitlement): Promise<PurchaseReply | null> {
+    const codeReply = await backendClient
+      .restorePurchase(orderId, restoreCode)
+      .catch(ignoreRefusal);
+    if (codeReply?.fullUnlocked) return codeReply;
+    // The token renews a lapsed sandbox code, and recreates an order that the backend has lost.
+    const tokenReply = await verifyOwnedPurchase();
+    return tokenReply?.fullUnlocked ? tokenReply : (codeReply ?? tokenReply);
   }
 
   return {
     ...store,
     grantEntitlement,
-    downloadFullPack,
-    async maintainEntitlement() {
+    async recheckOrder() {
       const { entitlement } = store.getState();
-      if (entitlement && isCheckDue(entitlement)) await runWeeklyCheck(entitlement);
-      await installDuePack();
+      if (!entitlement) return;
+      const reply = await fetchOrderStatus(entitlement);
+      if (reply?.fullUnlocked) await grantEntitlement(reply);
+      else if (reply?.orderId === entitlement.orderId) await revokeEntitlement(reply.orderId);
     },
+    dismissRevocation: () => saveRevokedOrderId(null),
   };
 }

@@ -24,7 +24,7 @@ describe('buying', () => {
     expect(getQuestionCount(app)).toBe(1000);
   });
 
-  test("stores the backend's order ID when the store gives none", async () => {
+  test("stores the backend's order ID when the marketplace gives none", async () => {
     await app.purchase.buyFullVersion();
     expect(app.entitlements.getState().entitlement).toMatchObject({
       orderId: STUB_ORDER_ID,
@@ -38,13 +38,13 @@ describe('buying', () => {
     expect(getQuestionCount(app)).toBe(1000);
   });
 
-  test('opens the store once for a double tap', async () => {
+  test('opens the marketplace once for a double tap', async () => {
     const buy = jest.spyOn(services.billing, 'buy');
     await Promise.all([app.purchase.buyFullVersion(), app.purchase.buyFullVersion()]);
     expect(buy).toHaveBeenCalledTimes(1);
   });
 
-  test('does not open the store again once unlocked', async () => {
+  test('does not open the marketplace again once unlocked', async () => {
     const buy = jest.spyOn(services.billing, 'buy');
     await app.purchase.buyFullVersion();
     await app.purchase.buyFullVersion();
@@ -55,7 +55,7 @@ describe('buying', () => {
     const storedValues = new Map(services.keyValueStorage.values);
     jest.spyOn(services.billing, 'buy').mockResolvedValue({ status: 'cancelled' });
     await app.purchase.buyFullVersion();
-    expect([getStatus(), services.keyValueStorage.values]).toEqual(['cancelled', storedValues]);
+    expect(services.keyValueStorage.values).toEqual(storedValues);
   });
 
   test('restores a product that is already owned', async () => {
@@ -97,47 +97,70 @@ describe('an app that is killed', () => {
 
     const relaunched = await launchStores(services);
     await relaunched.purchase.synchronizePurchase();
-    expect([getQuestionCount(relaunched), services.billing.isFinished]).toEqual([1000, true]);
+    expect(getQuestionCount(relaunched)).toBe(1000);
+    expect(services.billing.isFinished).toBe(true);
   });
 });
 
-describe.each(['network', 'server', 'refused'])('after a verification failed as %s', (reason) => {
-  beforeEach(async () => {
-    jest
-      .spyOn(services.backendClient, 'verifyPurchase')
-      .mockRejectedValueOnce(new BackendError(reason, 'failure'));
-    await app.purchase.buyFullVersion();
-  });
+describe.each(['network', 'server', 'rateLimited', 'refused'])(
+  'after a verification failed as %s',
+  (reason) => {
+    beforeEach(async () => {
+      jest
+        .spyOn(services.backendClient, 'verifyPurchase')
+        .mockRejectedValueOnce(new BackendError(reason, 'failure'));
+      await app.purchase.buyFullVersion();
+    });
 
-  test('the purchase is pending and unlocks nothing', () => {
-    expect([getStatus(), app.entitlements.getState().entitlement]).toEqual([
-      'verificationPending',
-      null,
-    ]);
-  });
+    test('the purchase is pending with that reason and its cause', () => {
+      expect(app.purchase.getState()).toMatchObject({
+        status: 'verificationPending',
+        reason,
+        cause: expect.any(BackendError),
+      });
+    });
 
-  test('the next launch retries it', async () => {
-    expect(getQuestionCount(await relaunchAndSynchronize(app))).toBe(1000);
-  });
+    test('nothing is unlocked', () => {
+      expect(app.entitlements.getState().entitlement).toBeNull();
+    });
 
-  test('it stops being pending when the store no longer reports it', async () => {
-    services.billing.ownedPurchase = null;
-    await app.purchase.synchronizePurchase();
-    expect(getStatus()).toBe('idle');
-  });
-});
+    test('it cannot be dismissed', () => {
+      app.purchase.dismissOutcome();
+      expect(getStatus()).toBe('verificationPending');
+    });
+
+    test('it stays pending while the marketplace does not answer', async () => {
+      services.billing.getOwnedPurchase = () =>
+        Promise.reject(new BillingError('network', 'timeout'));
+      await app.purchase.synchronizePurchase();
+      expect(getStatus()).toBe('verificationPending');
+    });
+
+    test('the next launch retries it', async () => {
+      expect(getQuestionCount(await relaunchAndSynchronize(app))).toBe(1000);
+    });
+
+    test('it stops being pending when the marketplace no longer reports it', async () => {
+      services.billing.ownedPurchase = null;
+      await app.purchase.synchronizePurchase();
+      expect(getStatus()).toBe('idle');
+    });
+  },
+);
 
 test('a pending payment is not sent for verification', async () => {
   const verifyPurchase = jest.spyOn(services.backendClient, 'verifyPurchase');
   services.billing.ownedPurchase = { ...OWNED_PURCHASE, state: 'pending' };
   await app.purchase.synchronizePurchase();
-  expect([getStatus(), verifyPurchase.mock.calls]).toEqual(['paymentPending', []]);
+  expect(getStatus()).toBe('paymentPending');
+  expect(verifyPurchase).not.toHaveBeenCalled();
 });
 
 test('a refunded purchase unlocks nothing', async () => {
   await backend.stub.refundOrder();
   await app.purchase.buyFullVersion();
-  expect([getStatus(), getQuestionCount(app)]).toEqual(['refunded', 30]);
+  expect(getStatus()).toBe('refunded');
+  expect(getQuestionCount(app)).toBe(30);
 });
 
 test('a free-tier launch calls no backend', async () => {
@@ -150,31 +173,32 @@ test('a free-tier launch calls no backend', async () => {
 });
 
 describe('the offer', () => {
-  test("has the store's price", async () => {
-    await app.purchase.loadOffer();
-    expect(app.purchase.getState().offer).toEqual({ status: 'ready', price: '9,99 €' });
+  test("has the marketplace's price", async () => {
+    await app.offer.loadOffer();
+    expect(app.offer.getState()).toEqual({ status: 'ready', price: '9,99 €' });
   });
 
   test.each([
-    ['offline', 'backendClient', 'getPackCatalog', new BackendError('network', 'timeout')],
-    ['offline', 'billing', 'getPrice', new BillingError('network', 'timeout')],
-    ['unavailable', 'billing', 'getPrice', new BillingError('unavailable', 'restricted')],
-  ])('is %s when %s.%s fails', async (status, serviceName, methodName, error) => {
+    ['network', 'backendClient', 'getPackCatalog', new BackendError('network', 'timeout')],
+    ['server', 'backendClient', 'getPackCatalog', new BackendError('server', 'status 503')],
+    ['marketplace', 'billing', 'getPrice', new BillingError('network', 'timeout')],
+    ['billingUnavailable', 'billing', 'getPrice', new BillingError('unavailable', 'restricted')],
+  ])('fails as %s when %s.%s fails', async (reason, serviceName, methodName, error) => {
     jest.spyOn(services[serviceName], methodName).mockRejectedValue(error);
-    await app.purchase.loadOffer();
-    expect(app.purchase.getState().offer).toEqual({ status });
+    await app.offer.loadOffer();
+    expect(app.offer.getState()).toEqual({ status: 'failed', reason, cause: error });
   });
 });
 
 describe('restoring', () => {
-  test('from the store account installs the full pack', async () => {
+  test('from the marketplace account installs the full pack', async () => {
     services.billing.ownedPurchase = OWNED_PURCHASE;
-    await app.purchase.restoreFromStore();
+    await app.purchase.restoreFromMarketplace();
     expect(getQuestionCount(app)).toBe(1000);
   });
 
   test('from an account without the product says so', async () => {
-    await app.purchase.restoreFromStore();
+    await app.purchase.restoreFromMarketplace();
     expect(getStatus()).toBe('nothingToRestore');
   });
 
@@ -183,7 +207,7 @@ describe('restoring', () => {
       app.content.subscribe(({ download }) => download.status === 'idle' && resolve()),
     );
     await app.purchase.restoreWithCode(
-      ` ${STUB_ORDER_ID.toLowerCase()} `,
+      ` ${STUB_ORDER_ID.toLowerCase().replace(/-/g, ' ')} `,
       ` ${STUB_RESTORE_CODE.toLowerCase().replace(/-/g, ' – ')}\n`,
     );
     await installed;
@@ -192,34 +216,38 @@ describe('restoring', () => {
 
   test.each([
     ['refused', 'refused'],
-    ['notFound', 'refused'],
-    ['network', 'retry'],
-    ['server', 'retry'],
+    ['notFound', 'server'],
+    ['network', 'network'],
+    ['rateLimited', 'rateLimited'],
   ])('with a backend error %s gives %s', async (reason, expected) => {
     jest
       .spyOn(services.backendClient, 'restorePurchase')
       .mockRejectedValue(new BackendError(reason, 'failure'));
-    expect(await app.purchase.restoreWithCode(STUB_ORDER_ID, STUB_RESTORE_CODE)).toBe(expected);
+    expect(await app.purchase.restoreWithCode(STUB_ORDER_ID, STUB_RESTORE_CODE)).toMatchObject({
+      reason: expected,
+    });
   });
 
   test('a refunded order fails', async () => {
     await backend.stub.refundOrder();
-    expect(await app.purchase.restoreWithCode(STUB_ORDER_ID, STUB_RESTORE_CODE)).toBe('refunded');
+    expect(await app.purchase.restoreWithCode(STUB_ORDER_ID, STUB_RESTORE_CODE)).toEqual({
+      status: 'refunded',
+    });
   });
 });
 
-test('a payment that the store captures despite an error is delivered', async () => {
+test('a payment that the marketplace captures despite an error is delivered', async () => {
   services.billing.ownedPurchase = OWNED_PURCHASE;
   jest.spyOn(services.billing, 'buy').mockRejectedValue(new BillingError('network', 'timeout'));
   await app.purchase.buyFullVersion();
   expect(getQuestionCount(app)).toBe(1000);
 });
 
-test('a pending payment that the store does not list stays pending', async () => {
-  jest.spyOn(services.billing, 'buy').mockResolvedValue({ status: 'pending' });
+test('a purchase that awaits approval stays pending, although the marketplace lists none', async () => {
+  jest.spyOn(services.billing, 'buy').mockResolvedValue({ status: 'approvalPending' });
   await app.purchase.buyFullVersion();
   await app.purchase.synchronizePurchase();
-  expect(getStatus()).toBe('paymentPending');
+  expect(getStatus()).toBe('approvalPending');
 });
 
 test('a refunded purchase is not verified again on a return to the app', async () => {

@@ -1,160 +1,127 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { normalizeRestoreCode } from '../domain/purchase/restoreCode';
-import { isBackendError } from '../services/backendClient';
+import {
+  hasListedPurchase,
+  isPurchaseBusy,
+  isPurchaseSettled,
+  type PurchaseState,
+  type RestoreResult,
+} from '../domain/purchase/purchaseState';
+import type { PurchaseReply } from '../schemas/api';
+import { getRequestFailure, isBackendError } from '../services/backendClient';
 import { BillingError, type MarketplacePurchase } from '../services/billing';
 import type { Services } from '../services/services';
 import type { EntitlementStore } from './entitlementStore';
-
-type Offer = { status: 'loading' | 'offline' | 'unavailable' } | { status: 'ready'; price: string };
-
-export type PurchaseStatus =
-  | 'idle'
-  | 'waitingForStore'
-  | 'cancelled'
-  | 'storeFailed'
-  | 'paymentPending'
-  | 'verifying'
-  | 'verificationPending'
-  | 'nothingToRestore'
-  | 'refunded';
-
-export type RestoreResult = 'restored' | 'refused' | 'refunded' | 'retry';
-
-interface PurchaseState {
-  offer: Offer;
-  status: PurchaseStatus;
-}
+import type { PackUpdateStore } from './packUpdateStore';
 
 export interface PurchaseStore extends StoreApi<PurchaseState> {
-  /** Also contacts the backend, so that nobody pays while the pack cannot be delivered. */
-  loadOffer(): Promise<void>;
   buyFullVersion(): Promise<void>;
-  restoreFromStore(): Promise<void>;
+  restoreFromMarketplace(): Promise<void>;
+  /** A failure is returned to the form, and leaves a pending purchase as it is. */
   restoreWithCode(orderId: string, restoreCode: string): Promise<RestoreResult>;
   /** Continues whatever is unfinished. Calls no backend unless a purchase exists. */
   synchronizePurchase(): Promise<void>;
-}
-
-export function isPurchaseBusy(status: PurchaseStatus): boolean {
-  return status === 'waitingForStore' || status === 'verifying';
-}
-
-export function isPurchasePending(status: PurchaseStatus): boolean {
-  return status === 'paymentPending' || status === 'verificationPending';
-}
-
-function isRefusal(error: unknown): boolean {
-  return isBackendError(error, 'refused') || isBackendError(error, 'notFound');
-}
-
-function isBillingUnavailable(error: unknown): boolean {
-  return error instanceof BillingError && error.reason === 'unavailable';
+  /** Clears the outcome of the last attempt. A running or pending purchase stays. */
+  dismissOutcome(): void;
 }
 
 export function createPurchaseStore(
   { billing, backendClient }: Pick<Services, 'billing' | 'backendClient'>,
   entitlements: EntitlementStore,
+  packUpdates: PackUpdateStore,
 ): PurchaseStore {
-  const store = createStore<PurchaseState>(() => ({
-    offer: { status: 'loading' },
-    status: 'idle',
-  }));
-  const setStatus = (status: PurchaseStatus): void => store.setState({ status });
+  const store = createStore<PurchaseState>(() => ({ status: 'idle' }));
+  const setState = (state: PurchaseState): void => store.setState(state, true);
   const isUnlocked = (): boolean => entitlements.getState().entitlement !== null;
-  const canStartFlow = (): boolean => !isUnlocked() && !isPurchaseBusy(store.getState().status);
-
-  /** False during Apple's Ask to Buy: `buy` reports it as pending, but the store lists nothing. */
-  let isListedByStore = false;
+  const canStartFlow = (): boolean => !isUnlocked() && !isPurchaseBusy(store.getState());
 
   /** A failure is harmless, because every launch of an unlocked app repeats the call. */
   const finishPurchase = (): Promise<void> => billing.finishPurchase().catch(() => undefined);
 
   async function deliverPurchase({ orderId, token, state }: MarketplacePurchase): Promise<void> {
-    isListedByStore = true;
-    if (state === 'pending') return setStatus('paymentPending');
-    setStatus('verifying');
-    const reply = await backendClient.verifyPurchase(orderId, token).catch(() => null);
-    if (!reply) return setStatus('verificationPending');
-    if (!reply.fullUnlocked) return setStatus('refunded');
+    if (state === 'pending') return setState({ status: 'paymentPending' });
+    const previous = store.getState();
+    setState({ status: 'verifying' });
+    let reply: PurchaseReply;
+    try {
+      reply = await backendClient.verifyPurchase(orderId, token);
+    } catch (cause) {
+      if (isBackendError(cause, 'paymentPending')) return setState({ status: 'paymentPending' });
+      const failureCount =
+        previous.status === 'verificationPending' ? previous.failureCount + 1 : 1;
+      const reason = getRequestFailure(cause);
+      return setState({ status: 'verificationPending', orderId, failureCount, reason, cause });
+    }
+    if (!reply.fullUnlocked) return setState({ status: 'refunded' });
     if (await entitlements.grantEntitlement(reply)) await finishPurchase();
-    await entitlements.downloadFullPack(token);
-    setStatus('idle');
+    setState({ status: 'idle' });
+    await packUpdates.downloadFullPack(token);
   }
 
   async function deliverOwnedPurchase(): Promise<void> {
     const purchase = await billing.getOwnedPurchase();
     if (purchase) await deliverPurchase(purchase);
-    else setStatus('nothingToRestore');
+    else setState({ status: 'nothingToRestore' });
   }
 
   async function continueOwnedPurchase(): Promise<void> {
-    // Undefined: the store did not answer, so a pending status stands until the next call.
-    const purchase = await billing.getOwnedPurchase().catch(() => undefined);
-    if (!canStartFlow() || store.getState().status === 'refunded') return;
-    if (purchase) return deliverPurchase(purchase);
-    if (purchase === null && isListedByStore) {
-      isListedByStore = false;
-      setStatus('idle');
+    try {
+      const purchase = await billing.getOwnedPurchase();
+      if (!canStartFlow() || store.getState().status === 'refunded') return;
+      if (purchase) await deliverPurchase(purchase);
+      else if (hasListedPurchase(store.getState())) setState({ status: 'idle' });
+    } catch (error) {
+      // If the marketplace does not answer, the state stands until the next call.
+      if (!(error instanceof BillingError)) throw error;
     }
   }
 
-  async function runStoreFlow(runSteps: () => Promise<void>): Promise<void> {
+  async function runMarketplaceFlow(runSteps: () => Promise<void>): Promise<void> {
     if (!canStartFlow()) return;
-    setStatus('waitingForStore');
+    setState({ status: 'waitingForMarketplace' });
     try {
       await runSteps();
-    } catch (error) {
-      if (isBillingUnavailable(error))
-        store.setState({ offer: { status: 'unavailable' }, status: 'idle' });
-      else setStatus('storeFailed');
-      // The store may have captured the payment despite the error.
+    } catch (cause) {
+      const isUnavailable = cause instanceof BillingError && cause.reason === 'unavailable';
+      setState({ status: isUnavailable ? 'billingUnavailable' : 'marketplaceFailed', cause });
+      // The marketplace may have captured the payment despite the error.
       await continueOwnedPurchase();
     }
   }
 
   return {
     ...store,
-    async loadOffer() {
-      const { status } = store.getState();
-      const isOngoing = isPurchaseBusy(status) || (isPurchasePending(status) && isListedByStore);
-      store.setState({ offer: { status: 'loading' }, status: isOngoing ? status : 'idle' });
-      try {
-        await backendClient.getPackCatalog();
-        store.setState({ offer: { status: 'ready', price: await billing.getPrice() } });
-      } catch (error) {
-        store.setState({
-          offer: { status: isBillingUnavailable(error) ? 'unavailable' : 'offline' },
-        });
-      }
-    },
     buyFullVersion: () =>
-      runStoreFlow(async () => {
+      runMarketplaceFlow(async () => {
         const result = await billing.buy();
         if (result.status === 'purchased') await deliverPurchase(result.purchase);
         else if (result.status === 'alreadyOwned') await deliverOwnedPurchase();
-        else setStatus(result.status === 'pending' ? 'paymentPending' : 'cancelled');
+        else setState({ status: result.status });
       }),
-    restoreFromStore: () =>
-      runStoreFlow(async () => {
+    restoreFromMarketplace: () =>
+      runMarketplaceFlow(async () => {
         await billing.syncPurchases();
         await deliverOwnedPurchase();
       }),
     async restoreWithCode(orderId, restoreCode) {
       try {
-        const reply = await billing.restore(orderId, normalizeRestoreCode(restoreCode));
-        if (!reply.fullUnlocked) return 'refunded';
+        const reply = await billing.restore(orderId, restoreCode);
+        if (!reply.fullUnlocked) return { status: 'refunded' };
         await entitlements.grantEntitlement(reply);
-        void entitlements.downloadFullPack();
-        return 'restored';
-      } catch (error) {
-        return isRefusal(error) ? 'refused' : 'retry';
+      } catch (cause) {
+        return { status: 'failed', reason: getRequestFailure(cause), cause };
       }
+      setState({ status: 'idle' });
+      void packUpdates.downloadFullPack();
+      return { status: 'restored' };
     },
     async synchronizePurchase() {
       if (!isUnlocked()) return continueOwnedPurchase();
       await finishPurchase();
-      await entitlements.maintainEntitlement();
+      await packUpdates.synchronizePack();
+    },
+    dismissOutcome() {
+      if (isPurchaseSettled(store.getState())) setState({ status: 'idle' });
     },
   };
 }

@@ -21,6 +21,8 @@ export interface SimulationStore extends StoreApi<{ remainingSec: number }> {
   /** Does nothing while the session's questions need a download. */
   resumeSimulation(): void;
   pauseSimulation(): void;
+  /** A refund can uninstall the questions of a running session, which must then stay unscored. */
+  pauseIfQuestionsAreMissing(): void;
   /** Reads the clock: updates the countdown, stores it when due, and submits at 0. */
   updateTimer(): void;
   setAnswer(questionId: string, answer: Answer): void;
@@ -48,7 +50,7 @@ export function createSimulationStore(
   function saveSession(session: OpenSimulation): void {
     storedRemainingSec = session.remainingSec;
     store.setState({ remainingSec: session.remainingSec });
-    progress.saveOpenSimulation(session);
+    progress.saveOpenSimulation({ ...session, updatedAt: clock.getDate().toISOString() });
   }
 
   function submitSimulation(): void {
@@ -75,14 +77,6 @@ export function createSimulationStore(
     saveSession({ ...session, status: 'IN_PROGRESS' });
   }
 
-  // A refund can uninstall the questions of a running session, which must then stay unscored.
-  content.subscribe(({ catalog }) => {
-    const session = getRunningSession();
-    if (session && !hasAllQuestions(catalog, session.questionIds)) {
-      saveSession({ ...session, status: 'PAUSED' });
-    }
-  });
-
   return {
     ...store,
     submitSimulation,
@@ -99,6 +93,12 @@ export function createSimulationStore(
       if (adaptedSession) startTimer(adaptedSession);
     },
     pauseSimulation: () => changeRunningSession(() => ({ status: 'PAUSED' })),
+    pauseIfQuestionsAreMissing() {
+      const session = getRunningSession();
+      if (session && !hasAllQuestions(content.getState().catalog, session.questionIds)) {
+        saveSession({ ...session, status: 'PAUSED' });
+      }
+    },
     updateTimer() {
       const remainingSec = getRunningSession()?.remainingSec;
       if (remainingSec === undefined) return;

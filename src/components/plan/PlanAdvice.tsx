@@ -2,10 +2,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { lacksOnlySimulation } from '../../domain/progress/readiness';
+import { isSimulationAvailable } from '../../domain/purchase/contentAccess';
 import { useAppNavigation, useOpenTab } from '../../hooks/useAppNavigation';
 import type { TodayPlan } from './useDailyPlan';
 import { useReadiness } from '../progress/useReadiness';
-import { useCatalog } from '../../hooks/useStores';
+import { useContentAccess } from '../../hooks/useContentAccess';
 import { Notice } from '../ui/Notice';
 
 interface PlanAdviceProps {
@@ -19,7 +20,7 @@ export function PlanAdvice({ plan, onAdjust }: PlanAdviceProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const openTab = useOpenTab();
-  const { tier } = useCatalog();
+  const access = useContentAccess();
   const readiness = useReadiness();
   const adjustAction = onAdjust && { label: t('plan.adjust'), onPress: onAdjust };
 
@@ -55,7 +56,7 @@ export function PlanAdvice({ plan, onAdjust }: PlanAdviceProps): ReactNode {
       />
     );
   }
-  if (tier === 'FREE' && plan.unseenCount === 0) {
+  if (access === 'locked' && plan.unseenCount === 0) {
     const action = { label: t('unlock.action'), onPress: () => navigation.navigate('Unlock') };
     return (
       <Notice
@@ -66,7 +67,7 @@ export function PlanAdvice({ plan, onAdjust }: PlanAdviceProps): ReactNode {
       />
     );
   }
-  if (tier === 'FULL' && lacksOnlySimulation(readiness)) {
+  if (isSimulationAvailable('STANDARD', access) && lacksOnlySimulation(readiness)) {
     const action = { label: t('plan.openSimulation'), onPress: () => openTab('SimulationSetup') };
     return (
       <Notice

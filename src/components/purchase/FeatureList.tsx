@@ -1,29 +1,33 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { countFullQuestions } from '../../domain/content/catalog';
 import { useCatalog } from '../../hooks/useStores';
 import { ListCard } from '../ui/Card';
 import { IconTile } from '../ui/IconTile';
 import { ListRow } from '../ui/ListRow';
 
+/** A feature is listed if the full pack holds any of its `content`. */
 const FEATURES = [
-  { name: 'questions', icon: 'albums-outline', color: 'HF1' },
-  { name: 'standard', icon: 'stopwatch-outline', color: 'HF2' },
-  { name: 'custom', icon: 'options-outline', color: 'HF3' },
-  { name: 'offline', icon: 'cloud-offline-outline', color: 'HF4' },
+  { name: 'questions', content: 'questions', icon: 'checkbox-outline', color: 'HF1' },
+  { name: 'course', content: 'lessons', icon: 'book-outline', color: 'HF2' },
+  { name: 'simulations', content: 'questions', icon: 'stopwatch-outline', color: 'HF3' },
+  { name: 'cards', content: 'glossaryTerms', icon: 'albums-outline', color: 'HF4' },
+  { name: 'practicalExam', content: 'examinerQuestions', icon: 'easel-outline', color: 'CROSS' },
+  { name: 'law', content: 'legalSummaries', icon: 'library-outline', color: 'HF1' },
+  { name: 'offline', content: 'questions', icon: 'cloud-offline-outline', color: 'HF2' },
 ] as const;
 
 export function FeatureList(): ReactNode {
   const { t } = useTranslation();
-  const fullCount = countFullQuestions(useCatalog().topics);
+  const { fullCounts } = useCatalog();
+  const features = FEATURES.filter(({ content }) => fullCounts[content] > 0);
   return (
     <ListCard>
-      {FEATURES.map(({ name, icon, color }) => (
+      {features.map(({ name, icon, color }) => (
         <ListRow
           key={name}
-          title={t(`unlock.features.${name}.title`, { fullCount })}
-          subtitle={t(`unlock.features.${name}.subtitle`)}
+          title={t(`unlock.features.${name}.title`, fullCounts)}
+          subtitle={t(`unlock.features.${name}.subtitle`, fullCounts)}
           leading={<IconTile icon={icon} color={color} />}
         />
       ))}

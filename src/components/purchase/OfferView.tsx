@@ -17,7 +17,9 @@ import { UnlockHeadline } from './UnlockHeadline';
 export function OfferView(): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { offer, status } = useStore(useStores().purchase);
+  const stores = useStores();
+  const offer = useStore(stores.offer);
+  const status = useStore(stores.purchase, (state) => state.status);
   const footer = (
     <>
       <PurchaseActions />
@@ -33,19 +35,12 @@ export function OfferView(): ReactNode {
       {/* The key scrolls back to the top, where the notice of a new status appears. */}
       <ScrollArea key={status}>
         <PurchaseStatusNotice />
-        {offer.status === 'offline' && (
+        {offer.status === 'failed' && status === 'idle' && (
           <Notice
             tone="warning"
-            icon="cloud-offline-outline"
+            icon={offer.reason === 'network' ? 'cloud-offline-outline' : undefined}
             isAnnounced
-            {...t('unlock.offline', { returnObjects: true })}
-          />
-        )}
-        {offer.status === 'unavailable' && (
-          <Notice
-            tone="warning"
-            isAnnounced
-            {...t('unlock.unavailable', { returnObjects: true })}
+            {...t(`unlock.offerFailures.${offer.reason}`, { returnObjects: true })}
           />
         )}
         <UnlockHeadline {...t('unlock.offer', { returnObjects: true })} />

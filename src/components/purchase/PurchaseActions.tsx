@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
+import { getOfferAction } from '../../domain/purchase/purchaseState';
 import { useServices, useStores } from '../../hooks/useStores';
-import { isPurchasePending } from '../../store/purchaseStore';
 import { Button } from '../ui/Button';
 import { Row } from '../ui/Layout';
 import { COMPACT_FONT_SCALE, Text } from '../ui/Text';
@@ -14,47 +14,47 @@ import { COMPACT_FONT_SCALE, Text } from '../ui/Text';
 export function PurchaseActions(): ReactNode {
   const { t } = useTranslation();
   const { marketplaceUrls } = useServices().configuration;
-  const { purchase } = useStores();
-  const { offer, status } = useStore(purchase);
+  const { offer, purchase } = useStores();
+  const action = getOfferAction(useStore(offer), useStore(purchase));
   const marketplaceUrl = Platform.OS === 'ios' ? marketplaceUrls.ios : marketplaceUrls.android;
 
-  if (status === 'verifying')
-    return <Button label={t('unlock.verifying')} isBusy onPress={purchase.buyFullVersion} />;
-  if (isPurchasePending(status))
-    return (
-      <Button
-        icon="refresh"
-        label={t('unlock.checkAgain')}
-        onPress={purchase.synchronizePurchase}
-      />
-    );
-  switch (offer.status) {
-    case 'loading':
+  switch (action.kind) {
+    case 'verifying':
+      return <Button label={t('unlock.verifying')} isBusy onPress={purchase.buyFullVersion} />;
+    case 'checkAgain':
       return (
-        <Button label={t('unlock.loadingPrice')} isBusy isDisabled onPress={purchase.loadOffer} />
+        <Button
+          icon="refresh"
+          label={t('unlock.checkAgain')}
+          onPress={purchase.synchronizePurchase}
+        />
       );
-    case 'offline':
-      return <Button icon="refresh" label={t('common.retry')} onPress={purchase.loadOffer} />;
-    case 'unavailable':
+    case 'loadingPrice':
+      return (
+        <Button label={t('unlock.loadingPrice')} isBusy isDisabled onPress={offer.loadOffer} />
+      );
+    case 'reloadOffer':
+      return <Button icon="refresh" label={t('common.retry')} onPress={offer.loadOffer} />;
+    case 'openMarketplace':
       return (
         <Button
           icon="open-outline"
-          label={t('unlock.openStorePage')}
+          label={t('unlock.openMarketplace')}
           onPress={() => openBrowserAsync(marketplaceUrl)}
         />
       );
-    case 'ready':
+    case 'buy':
       return (
         <>
           <Row isWrapping style={styles.price}>
-            <Text variant="title">{offer.price}</Text>
+            <Text variant="title">{action.price}</Text>
             <Text variant="small" color="textSubdued" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
               {t('unlock.oneTime')}
             </Text>
           </Row>
           <Button
             label={t('unlock.buy')}
-            isBusy={status === 'waitingForStore'}
+            isBusy={action.isBusy}
             onPress={purchase.buyFullVersion}
           />
         </>

@@ -4,50 +4,45 @@ import { useStore } from 'zustand';
 
 import type { ColorName } from '../../constants/theme';
 import { countFullQuestions } from '../../domain/content/catalog';
+import { getOwnershipStatus, type OwnershipStatus } from '../../domain/purchase/purchaseState';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useContentAccess } from '../../hooks/useContentAccess';
 import { useCatalog, useStores } from '../../hooks/useStores';
-import { isPurchasePending } from '../../store/purchaseStore';
 import { ListCard } from '../ui/Card';
 import type { IconName } from '../ui/Icon';
 import { IconTile } from '../ui/IconTile';
 import { ListRow } from '../ui/ListRow';
+import { RevocationNotice } from './RevocationNotice';
 
-const TILES = {
-  free: { icon: 'lock-open-outline', color: 'primaryText' },
+const TILES: Record<OwnershipStatus, { icon: IconName; color: ColorName }> = {
+  locked: { icon: 'lock-open-outline', color: 'primaryText' },
   pending: { icon: 'time-outline', color: 'warning' },
   downloading: { icon: 'cloud-download-outline', color: 'primaryText' },
   downloadNeeded: { icon: 'cloud-download-outline', color: 'warning' },
-  full: { icon: 'shield-checkmark-outline', color: 'success' },
-} satisfies Record<string, { icon: IconName; color: ColorName }>;
-
-function useOwnershipStatus(): keyof typeof TILES {
-  const { content, entitlements, purchase } = useStores();
-  const { tier } = useCatalog();
-  const isUnlocked = useStore(entitlements, ({ entitlement }) => entitlement !== null);
-  const isDownloading = useStore(content, ({ download }) => download.status === 'running');
-  const isPending = useStore(
-    purchase,
-    ({ status }) => isPurchasePending(status) || status === 'verifying',
-  );
-  if (tier === 'FULL') return 'full';
-  if (isUnlocked) return isDownloading ? 'downloading' : 'downloadNeeded';
-  return isPending ? 'pending' : 'free';
-}
+  updateNeeded: { icon: 'cloud-download-outline', color: 'primaryText' },
+  complete: { icon: 'shield-checkmark-outline', color: 'success' },
+};
 
 export function PurchaseStatusCard(): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const { content, purchase } = useStores();
   const { questions, topics } = useCatalog();
-  const status = useOwnershipStatus();
+  const access = useContentAccess();
+  const isDownloading = useStore(content, ({ download }) => download.status === 'running');
+  const status = useStore(purchase, (state) => getOwnershipStatus(access, state, isDownloading));
   const counts = { availableCount: questions.length, fullCount: countFullQuestions(topics) };
   return (
-    <ListCard>
-      <ListRow
-        title={t(`home.purchase.${status}.title`, counts)}
-        subtitle={t(`home.purchase.${status}.subtitle`, counts)}
-        leading={<IconTile {...TILES[status]} />}
-        onPress={() => navigation.navigate('Unlock')}
-      />
-    </ListCard>
+    <>
+      <RevocationNotice />
+      <ListCard>
+        <ListRow
+          title={t(`ownership.${status}.title`, counts)}
+          subtitle={t(`ownership.${status}.subtitle`, counts)}
+          leading={<IconTile {...TILES[status]} />}
+          onPress={() => navigation.navigate('Unlock')}
+        />
+      </ListCard>
+    </>
   );
 }

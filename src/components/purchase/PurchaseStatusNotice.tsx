@@ -1,29 +1,59 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
 import { useStores } from '../../hooks/useStores';
 import { Notice } from '../ui/Notice';
+import { useContactAction } from './useContactAction';
 
 const STATUS_TONES = {
-  cancelled: 'neutral',
-  storeFailed: 'error',
+  approvalPending: 'warning',
   paymentPending: 'warning',
-  verificationPending: 'warning',
+  cancelled: 'neutral',
   nothingToRestore: 'warning',
   refunded: 'error',
+  marketplaceFailed: 'error',
 } as const;
 
-/** The outcome of the last purchase or store restore, if it did not unlock the app. */
+/** The state of a purchase or a marketplace restore that has not unlocked the app. */
 export function PurchaseStatusNotice(): ReactNode {
   const { t } = useTranslation();
-  const status = useStore(useStores().purchase, (state) => state.status);
-  if (status === 'idle' || status === 'waitingForStore' || status === 'verifying') return null;
-  return (
-    <Notice
-      tone={STATUS_TONES[status]}
-      isAnnounced
-      {...t(`unlock.status.${status}`, { returnObjects: true })}
-    />
-  );
+  const state = useStore(useStores().purchase);
+  const createContactAction = useContactAction();
+  // Unlock stays mounted below Restore, and must not announce the same notice.
+  const isFocused = useIsFocused();
+
+  switch (state.status) {
+    case 'idle':
+    case 'waitingForMarketplace':
+    case 'verifying':
+      return null;
+    case 'verificationPending':
+      return (
+        <Notice
+          tone={state.reason === 'refused' ? 'error' : 'warning'}
+          isAnnounced={isFocused}
+          title={t('unlock.verificationPending.title')}
+          message={t(`unlock.verificationPending.reasons.${state.reason}`)}
+          action={state.reason === 'refused' ? createContactAction(state.orderId) : undefined}
+        />
+      );
+    case 'billingUnavailable':
+      return (
+        <Notice
+          tone="warning"
+          isAnnounced={isFocused}
+          {...t('unlock.offerFailures.billingUnavailable', { returnObjects: true })}
+        />
+      );
+    default:
+      return (
+        <Notice
+          tone={STATUS_TONES[state.status]}
+          isAnnounced={isFocused}
+          {...t(`unlock.status.${state.status}`, { returnObjects: true })}
+        />
+      );
+  }
 }

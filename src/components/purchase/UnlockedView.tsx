@@ -2,55 +2,71 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
+import { getPackStatus, type PackStatus } from '../../domain/purchase/packStatus';
+import { isUpdateBlocked } from '../../domain/purchase/packUpdates';
 import { useOpenTab } from '../../hooks/useAppNavigation';
-import { useStores } from '../../hooks/useStores';
+import { useContentAccess } from '../../hooks/useContentAccess';
+import { useProgress, useServices, useStores } from '../../hooks/useStores';
 import type { Entitlement } from '../../schemas/purchase';
 import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
 import { Screen } from '../ui/Screen';
 import { BackButton } from '../ui/ScreenHeader';
 import { ScrollArea } from '../ui/ScrollArea';
-import { DownloadStatus } from './DownloadStatus';
+import { PackStatusNotice } from './PackStatusNotice';
 import { RestoreDetails } from './RestoreDetails';
 import { UnlockHeadline } from './UnlockHeadline';
 
-export function UnlockedView({ entitlement }: { entitlement: Entitlement }): ReactNode {
+const DOWNLOAD_LABELS = {
+  downloadNeeded: 'download.start',
+  updateNeeded: 'download.startUpdate',
+  running: 'download.start',
+  failed: 'common.retry',
+} as const;
+
+function PackButton({ status }: Pick<PackStatus, 'status'>): ReactNode {
   const { t } = useTranslation();
   const openTab = useOpenTab();
-  const { content, entitlements, purchase } = useStores();
-  const { catalog, download } = useStore(content);
-  const isOffline = useStore(purchase, ({ offer }) => offer.status === 'offline');
-  const isInstalled = catalog.tier === 'FULL';
-
-  const footer = isInstalled ? (
-    <Button label={t('unlock.startLearning')} onPress={() => openTab('Home')} />
-  ) : (
+  const { packUpdates } = useStores();
+  if (status === 'complete') {
+    return <Button label={t('unlock.startLearning')} onPress={() => openTab('Home')} />;
+  }
+  if (status === 'updateBlocked') {
+    return (
+      <Button label={t('download.openSimulation')} onPress={() => openTab('SimulationSetup')} />
+    );
+  }
+  return (
     <Button
       icon="cloud-download-outline"
-      label={t(download.status === 'failed' ? 'common.retry' : 'download.start')}
-      isBusy={download.status === 'running'}
-      onPress={entitlements.downloadFullPack}
+      label={t(DOWNLOAD_LABELS[status])}
+      isBusy={status === 'running'}
+      onPress={packUpdates.downloadFullPack}
     />
+  );
+}
+
+export function UnlockedView({ entitlement }: { entitlement: Entitlement }): ReactNode {
+  const { t } = useTranslation();
+  const { clock } = useServices();
+  const { content, offer } = useStores();
+  const download = useStore(content, (state) => state.download);
+  const isBlocked = useProgress((state) => isUpdateBlocked(state.openSimulation, clock.getDate()));
+  const packStatus = getPackStatus(useContentAccess(), download, isBlocked);
+  const isOffline = useStore(
+    offer,
+    (state) => state.status === 'failed' && state.reason === 'network',
   );
 
   return (
-    <Screen header={<BackButton kind="close" />} footer={footer}>
+    <Screen header={<BackButton kind="close" />} footer={<PackButton status={packStatus.status} />}>
       <ScrollArea>
         <UnlockHeadline {...t('unlock.unlocked', { returnObjects: true })} />
-        {isInstalled ? (
-          <Notice
-            tone="success"
-            isAnnounced
-            title={t('download.installed', { fullCount: catalog.questions.length })}
-            message={t('download.installedNote')}
-          />
-        ) : (
-          <DownloadStatus download={download} />
-        )}
-        {isInstalled && isOffline && (
+        <PackStatusNotice packStatus={packStatus} orderId={entitlement.orderId} />
+        {packStatus.status === 'complete' && isOffline && (
           <Notice
             icon="cloud-offline-outline"
-            title={t('unlock.offline.title')}
+            title={t('unlock.offerFailures.network.title')}
             message={t('unlock.offlineWhenUnlocked')}
           />
         )}

@@ -2,9 +2,11 @@ import { useState, type RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, type TextInput } from 'react-native';
 
+import type { RestoreResult } from '../../domain/purchase/purchaseState';
 import { normalizeOrderId, normalizeRestoreCode } from '../../domain/purchase/restoreCode';
-import type { RestoreResult } from '../../store/purchaseStore';
 import { useStores } from '../../hooks/useStores';
+
+type FormState = { status: 'editing' | 'incomplete' | 'submitting' } | RestoreResult;
 
 interface FieldState {
   value: string;
@@ -16,8 +18,7 @@ interface RestoreForm {
   orderIdField: FieldState;
   codeField: FieldState;
   hasInput: boolean;
-  isSubmitting: boolean;
-  failure: Exclude<RestoreResult, 'restored'> | null;
+  state: FormState;
   submitForm(): Promise<void>;
 }
 
@@ -29,35 +30,41 @@ export function useRestoreForm(
   const { purchase } = useStores();
   const [orderId, setOrderId] = useState('');
   const [code, setCode] = useState('');
-  const [status, setStatus] = useState<RestoreResult | 'editing' | 'incomplete' | 'submitting'>(
-    'editing',
-  );
+  const [state, setState] = useState<FormState>({ status: 'editing' });
   const isOrderIdMissing = normalizeOrderId(orderId) === '';
   const isCodeMissing = normalizeRestoreCode(code) === '';
-  const showsErrors = status === 'incomplete';
+  const showsErrors = state.status === 'incomplete';
+
+  /** A notice about the previous input or the marketplace account no longer applies. */
+  function editField(setValue: (text: string) => void, text: string): void {
+    setValue(text);
+    purchase.dismissOutcome();
+    if (state.status === 'failed' || state.status === 'refunded') setState({ status: 'editing' });
+  }
 
   return {
     orderIdField: {
       value: orderId,
       error: showsErrors && isOrderIdMissing ? t('restore.orderIdMissing') : null,
-      onChangeText: setOrderId,
+      onChangeText: (text) => editField(setOrderId, text),
     },
     codeField: {
       value: code,
       error: showsErrors && isCodeMissing ? t('restore.codeMissing') : null,
-      onChangeText: setCode,
+      onChangeText: (text) => editField(setCode, text),
     },
     hasInput: orderId !== '' || code !== '',
-    isSubmitting: status === 'submitting',
-    failure: status === 'refused' || status === 'refunded' || status === 'retry' ? status : null,
+    state,
     async submitForm() {
+      if (state.status === 'submitting') return;
+      purchase.dismissOutcome();
       if (isOrderIdMissing || isCodeMissing) {
         (isOrderIdMissing ? orderIdInput : codeInput).current?.focus();
-        return setStatus('incomplete');
+        return setState({ status: 'incomplete' });
       }
       Keyboard.dismiss();
-      setStatus('submitting');
-      setStatus(await purchase.restoreWithCode(orderId, code));
+      setState({ status: 'submitting' });
+      setState(await purchase.restoreWithCode(orderId, code));
     },
   };
 }

@@ -22,28 +22,6 @@ export const homeTexts = {
     bookmarks_zero: 'Merkliste',
     bookmarks_one: '{{count}} gemerkt',
     bookmarks_other: '{{count}} gemerkt',
-    purchase: {
-      free: {
-        title: 'Gratisversion · {{availableCount}} Fragen',
-        subtitle: 'Alle {{fullCount, number}} Fragen freischalten',
-      },
-      pending: {
-        title: 'Kauf wird bestätigt',
-        subtitle: 'Die App prüft ihn automatisch erneut',
-      },
-      downloading: {
-        title: 'Vollversion freigeschaltet',
-        subtitle: 'Fragen werden geladen …',
-      },
-      downloadNeeded: {
-        title: 'Vollversion freigeschaltet',
-        subtitle: 'Lade jetzt alle {{fullCount, number}} Fragen',
-      },
-      full: {
-        title: 'Vollversion · {{availableCount, number}} Fragen',
-        subtitle: 'Kaufdaten ansehen',
-      },
-    },
   },
   readiness: {
     question: 'Prüfungsreif?',

@@ -103,9 +103,9 @@ export const moreTexts = {
         title: 'Auf deinem Gerät',
         subtitle: 'Kein Konto, keine Werbung, keine Analyse',
         points: [
-          'Lernstand: Antworten, Simulationen, Merkliste und Einstellungen speichert die App nur auf deinem Gerät. Wir erhalten sie nicht.',
+          'Lernstand: Antworten, Simulationen, Merkliste, eigene Texte und Einstellungen speichert die App nur auf deinem Gerät. Wir erhalten sie nicht.',
           'Erinnerungen: Sie entstehen auf dem Gerät, ohne Push-Dienst.',
-          'Gratisversion: Sie verbindet sich erst mit unserem Server, wenn du die Kaufseite öffnest oder ein Kauf offen ist.',
+          'Gratisversion: Beim Öffnen fragt die App den Store deines Geräts nach einem Kauf. Mit unserem Server verbindet sie sich erst, wenn es einen gibt oder du die Kaufseite öffnest.',
         ],
       },
       purchase: {
@@ -113,9 +113,11 @@ export const moreTexts = {
         subtitle: 'Zur Vertragserfüllung, Art. 6 Abs. 1 lit. b DSGVO',
         points: [
           'Zahlung: Sie läuft über Apple oder Google nach deren Bedingungen. Namen und Zahlungsdaten sehen wir nicht.',
-          'Prüfung: Unser Server erhält Bestellnummer und Kaufbeleg und prüft sie, bei Google Play durch eine Anfrage an Google.',
-          'Speicherung: Wir speichern Hashwerte dieser Angaben und den Kaufstatus, solange der Kauf wiederherstellbar sein soll. Deine IP-Adresse dient nur der Übertragung und kurzzeitig dem Missbrauchsschutz.',
-          'Danach: Die Vollversion fragt höchstens einmal pro Woche nach neuen Fragen und dem Kaufstatus.',
+          'Prüfung: Unser Server erhält Bestellnummer und Kaufbeleg und prüft sie, bei Google Play durch eine Anfrage an Google. Für Wiederherstellung, Downloads und den Kaufstatus erhält er deinen Code.',
+          'Speicherung: Bestellnummer, Store, Kaufstatus und die zugehörigen Zeitpunkte speichern wir im Klartext, Kaufbeleg und Code nur als Hashwert. Der Eintrag bleibt ohne feste Frist bestehen, auch nach einer Erstattung.',
+          'IP-Adresse: Sie dient der Übertragung und wird nicht protokolliert. Gegen Missbrauch hält der Server nur einen Hashwert davon im Arbeitsspeicher.',
+          'Danach: Die Vollversion fragt einmal pro Woche nach neuen Inhalten und dem Kaufstatus. Steht diese Abfrage, ein Download oder ein Update aus, versucht sie es bei jedem Öffnen der App.',
+          'Kaufseite: Bei jedem Aufruf prüft sie, ob unser Server erreichbar ist, auch nach dem Kauf. Dabei sendet sie keine Kaufdaten.',
         ],
       },
       sharing: {
@@ -123,7 +125,7 @@ export const moreTexts = {
         subtitle: 'Nur auf deinen Wunsch',
         points: [
           'Sicherung: Du bestimmst, wohin die Datei geht. Auf iPhone und iPad kann auch deine Gerätesicherung App-Daten enthalten.',
-          'Frage melden: Deine E-Mail nutzen wir nur, um die Meldung zu bearbeiten.',
+          'E-Mail: Wenn du eine Frage meldest oder uns zu einem Kauf schreibst, nutzen wir deine Nachricht nur für dieses Anliegen.',
         ],
       },
       rights: {

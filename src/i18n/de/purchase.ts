@@ -10,17 +10,27 @@ export const purchaseTexts = {
     },
     features: {
       questions: {
-        title: '{{fullCount, number}} Fragen',
+        title: '{{questions, number}} Fragen',
         subtitle: 'Mit Erklärung und Rechtsgrundlage',
       },
-      standard: {
-        title: 'Standard-Simulation',
-        subtitle: '80 Aufgaben in 180 Minuten',
+      course: {
+        title: 'Kurs mit {{lessons}} Lektionen',
+        subtitle: 'Alle vier Handlungsfelder, von Anfang an',
       },
-      custom: {
-        title: 'Eigene Simulationen',
-        subtitle: 'Felder, Anzahl und Zeit frei wählbar',
+      simulations: {
+        title: 'Alle Simulationen',
+        subtitle: '80 Aufgaben in 180 Minuten oder nach deiner Wahl',
       },
+      cards: {
+        title: 'Lernkarten und Glossar',
+        subtitle: '{{glossaryTerms}} Begriffe, {{keyFigures}} Zahlen und Fristen',
+      },
+      practicalExam: {
+        title: 'Praktische Prüfung',
+        subtitle:
+          '{{practicalExamLessons}} Lektionen, {{exampleConcepts}} Beispielkonzepte und {{examinerQuestions}} Fragen fürs Fachgespräch',
+      },
+      law: { title: '{{legalSummaries}} Paragrafen', subtitle: 'Verständlich zusammengefasst' },
       offline: {
         title: 'Offline lernen',
         subtitle: 'Einmal laden, überall üben',
@@ -31,17 +41,45 @@ export const purchaseTexts = {
     loadingPrice: 'Preis wird geladen …',
     verifying: 'Kauf wird geprüft …',
     checkAgain: 'Jetzt erneut prüfen',
-    openStorePage: 'Store-Seite öffnen',
+    openMarketplace: 'Store-Seite öffnen',
     startLearning: 'Jetzt lernen',
-    offline: {
-      title: 'Für den Kauf brauchst du eine Verbindung',
-      message: 'Üben kannst du auch offline.',
+    offerFailures: {
+      network: {
+        title: 'Für den Kauf brauchst du eine Verbindung',
+        message: 'Üben kannst du auch offline.',
+      },
+      server: {
+        title: 'Kauf gerade nicht möglich',
+        message: 'Unser Server antwortet nicht richtig. Versuche es in einigen Minuten erneut.',
+      },
+      marketplace: {
+        title: 'Der Store antwortet nicht',
+        message: 'Der Preis ließ sich nicht laden. Versuche es gleich noch einmal.',
+      },
+      billingUnavailable: {
+        title: 'In-App-Käufe sind nicht verfügbar',
+        message: 'Prüfe, ob du im Store angemeldet bist und Käufe auf diesem Gerät erlaubt sind.',
+      },
     },
     offlineWhenUnlocked: 'Das betrifft auch Updates. Deine Vollversion funktioniert offline.',
-    unavailable: {
-      title: 'In-App-Käufe sind nicht verfügbar',
-      message: 'Prüfe, ob du im Store angemeldet bist und Käufe auf diesem Gerät erlaubt sind.',
+    verificationPending: {
+      title: 'Bestätigung ausstehend',
+      reasons: {
+        network: 'Für die Prüfung fehlt die Verbindung. Die App versucht es von selbst erneut.',
+        server:
+          'Unser Server kann deinen Kauf gerade nicht prüfen. Die App versucht es von selbst erneut.',
+        rateLimited:
+          'Aus deinem Netz kamen zu viele Anfragen. Die App versucht es von selbst erneut. In einem anderen Netz geht es schneller.',
+        refused:
+          'Unser Server erkennt den Kaufbeleg nicht an. Kaufe nicht noch einmal, sondern schreib uns.',
+      },
     },
+    revoked: {
+      title: 'Vollversion beendet',
+      message:
+        'Der Kauf {{orderId}} wurde erstattet oder widerrufen. Dein Lernstand bleibt erhalten. Ein Irrtum? Schreib an {{email}}.',
+    },
+    contact: { action: 'E-Mail an {{email}}', subject: 'Vierfeld: Problem mit meinem Kauf' },
     unlocked: {
       title: 'Vollversion freigeschaltet',
       message: 'Danke für deinen Kauf und viel Erfolg!',
@@ -51,18 +89,18 @@ export const purchaseTexts = {
         title: 'Kauf abgebrochen',
         message: 'Es wurde nichts berechnet.',
       },
-      storeFailed: {
+      marketplaceFailed: {
         title: 'Der Store hat den Vorgang nicht abgeschlossen',
         message: 'Prüfe deine Verbindung und versuche es noch einmal. Du zahlst nie doppelt.',
       },
+      approvalPending: {
+        title: 'Freigabe ausstehend',
+        message: 'Sobald der Kauf im Store freigegeben ist, schaltet sich die Vollversion frei.',
+      },
       paymentPending: {
         title: 'Zahlung ausstehend',
-        message: 'Sobald der Store die Zahlung bestätigt, schaltet sich die Vollversion frei.',
-      },
-      verificationPending: {
-        title: 'Bestätigung ausstehend',
         message:
-          'Dein Kauf ließ sich noch nicht prüfen. Er geht nicht verloren: Die App versucht es bei jedem Start erneut.',
+          'Öffne die App innerhalb von drei Tagen nach der Zahlung mit Internetverbindung. Dann schaltet sich die Vollversion frei. Sonst erstattet Google Play den Betrag.',
       },
       nothingToRestore: {
         title: 'Kein Kauf gefunden',
@@ -82,20 +120,52 @@ export const purchaseTexts = {
       action: 'Kostenloses Update laden',
     },
   },
+  ownership: {
+    locked: {
+      title: 'Gratisversion · {{availableCount}} Fragen',
+      subtitle: 'Alle {{fullCount, number}} Fragen freischalten',
+    },
+    pending: { title: 'Kauf wird bestätigt', subtitle: 'Die App prüft ihn automatisch erneut' },
+    downloading: { title: 'Vollversion freigeschaltet', subtitle: 'Inhalte werden geladen …' },
+    downloadNeeded: {
+      title: 'Vollversion freigeschaltet',
+      subtitle: 'Lade jetzt alle {{fullCount, number}} Fragen',
+    },
+    updateNeeded: {
+      title: 'Vollversion · Update verfügbar',
+      subtitle: 'Neue Inhalte kostenlos laden',
+    },
+    complete: {
+      title: 'Vollversion · {{availableCount, number}} Fragen',
+      subtitle: 'Kaufdaten ansehen',
+    },
+  },
   download: {
-    start: 'Fragen laden',
-    running: 'Fragen werden geladen',
+    start: 'Inhalte laden',
+    startUpdate: 'Update laden',
+    openSimulation: 'Zur Simulation',
+    running: 'Inhalte werden geladen',
     installed: '{{fullCount, number}} Fragen sind bereit',
     installedNote: 'Ab jetzt brauchst du zum Lernen keine Verbindung mehr.',
-    missing: {
-      title: 'Fragen müssen geladen werden',
-      message: 'Die Fragendatei fehlt oder ist beschädigt. Dein Lernstand bleibt erhalten.',
+    downloadNeeded: {
+      title: 'Inhalte müssen geladen werden',
+      message: 'Sie fehlen auf diesem Gerät oder sind beschädigt. Dein Lernstand bleibt erhalten.',
+    },
+    updateNeeded: {
+      title: 'Kostenloses Update verfügbar',
+      message: 'Es bringt neue Inhalte in deine Vollversion. Dein Lernstand bleibt erhalten.',
+    },
+    updateBlocked: {
+      title: 'Das Update wartet auf deine Simulation',
+      message: 'Gib sie ab oder verwirf sie. So ändert sich keine Aufgabe mittendrin.',
     },
     failed: 'Download fehlgeschlagen, versuche es erneut',
     reasons: {
       network: 'Die Verbindung wurde unterbrochen. Es geht an derselben Stelle weiter.',
-      refused: 'Der Server erkennt deinen Kauf nicht. Schreib uns an die Adresse im Impressum.',
-      server: 'Der Server liefert die Fragen gerade nicht aus.',
+      refused: 'Der Server erkennt deinen Kauf nicht. Bitte schreib uns.',
+      rateLimited: 'Aus deinem Netz kamen zu viele Anfragen. Warte einige Minuten.',
+      noNewerPack: 'Das Update steht noch nicht bereit. Die App lädt es später von selbst.',
+      server: 'Der Server liefert die Inhalte gerade nicht aus.',
       corrupt: 'Die Datei kam beschädigt an und wurde verworfen.',
       storage: 'Die Datei ließ sich nicht speichern. Gib etwas Speicher frei.',
       tooLarge: 'Die Datei ist größer als 20 MB. Bitte aktualisiere die App.',
@@ -103,8 +173,8 @@ export const purchaseTexts = {
   },
   restore: {
     title: 'Kauf wiederherstellen',
-    storeExplanation: 'Am schnellsten geht es mit dem Store-Konto, mit dem du gekauft hast.',
-    withStore: 'Mit Store-Konto wiederherstellen',
+    marketplaceExplanation: 'Am schnellsten geht es mit dem Store-Konto, mit dem du gekauft hast.',
+    withMarketplace: 'Mit Store-Konto wiederherstellen',
     formTitle: 'Oder mit Code',
     formExplanation: 'Beide Angaben stehen auf deinem bisherigen Gerät unter Mehr › Vollversion.',
     orderId: 'Bestellnummer',
@@ -121,13 +191,17 @@ export const purchaseTexts = {
         title: 'Wiederherstellung fehlgeschlagen',
         message: 'Bestellnummer oder Code stimmen nicht.',
       },
-      refunded: {
-        title: 'Kauf nicht mehr gültig',
-        message: 'Dieser Kauf wurde erstattet oder widerrufen.',
-      },
-      retry: {
+      network: {
         title: 'Server nicht erreichbar',
-        message: 'Prüfe deine Verbindung oder versuche es in einigen Minuten erneut.',
+        message: 'Prüfe deine Verbindung und versuche es erneut.',
+      },
+      rateLimited: {
+        title: 'Zu viele Anfragen',
+        message: 'Warte einige Minuten oder wechsle das Netz.',
+      },
+      server: {
+        title: 'Der Server antwortet nicht richtig',
+        message: 'Dein Code wurde nicht geprüft. Versuche es später oder in einem anderen Netz.',
       },
     },
   },

@@ -24,28 +24,6 @@ export const homeTexts: typeof germanTexts = {
     bookmarks_zero: 'Bookmarks',
     bookmarks_one: '{{count}} saved',
     bookmarks_other: '{{count}} saved',
-    purchase: {
-      free: {
-        title: 'Free version · {{availableCount}} questions',
-        subtitle: 'Unlock all {{fullCount, number}} questions',
-      },
-      pending: {
-        title: 'Purchase pending',
-        subtitle: 'The app checks it again automatically',
-      },
-      downloading: {
-        title: 'Full version unlocked',
-        subtitle: 'Downloading questions …',
-      },
-      downloadNeeded: {
-        title: 'Full version unlocked',
-        subtitle: 'Download all {{fullCount, number}} questions now',
-      },
-      full: {
-        title: 'Full version · {{availableCount, number}} questions',
-        subtitle: 'View purchase details',
-      },
-    },
   },
   readiness: {
     question: 'Are you exam-ready?',

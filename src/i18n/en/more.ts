@@ -104,9 +104,9 @@ export const moreTexts: typeof germanTexts = {
         title: 'On your device',
         subtitle: 'No account, no ads, no analytics',
         points: [
-          'Progress: the app stores answers, simulations, bookmarks and settings only on your device. We do not receive them.',
+          'Progress: the app stores answers, simulations, bookmarks, your own texts and settings only on your device. We do not receive them.',
           'Reminders: they are created on the device, without a push service.',
-          'Free version: it contacts our server only once you open the purchase page or a purchase is pending.',
+          'Free version: when opened, the app asks the store on your device for a purchase. It contacts our server only if there is one, or once you open the purchase page.',
         ],
       },
       purchase: {
@@ -114,9 +114,11 @@ export const moreTexts: typeof germanTexts = {
         subtitle: 'To perform the contract, Art. 6(1)(b) GDPR',
         points: [
           'Payment: Apple or Google handles it under their terms. We see neither your name nor your payment details.',
-          'Verification: our server receives the order ID and the receipt and verifies them, for Google Play by asking Google.',
-          'Retention: we keep hashes of these details and the purchase status for as long as the purchase can be restored. Your IP address serves only the transfer and, briefly, abuse protection.',
-          'Afterwards: the full version asks for new questions and the purchase status at most once a week.',
+          'Verification: our server receives the order ID and the receipt and verifies them, for Google Play by asking Google. For restores, downloads and the purchase status, it receives your restore code.',
+          'Retention: we keep the order ID, the store, the purchase status and their dates in plain text, and the receipt and the restore code only as hashes. The record has no fixed time limit, and stays after a refund.',
+          'IP address: it serves the transfer and is not logged. To prevent abuse, the server holds only a hash of it in memory.',
+          'Afterwards: the full version asks for new content and the purchase status once a week. While that check, a download or an update is outstanding, it tries each time you open the app.',
+          'Purchase page: each time you open it, also after buying, it checks that our server is reachable. That sends no purchase details.',
         ],
       },
       sharing: {
@@ -124,7 +126,7 @@ export const moreTexts: typeof germanTexts = {
         subtitle: 'Only at your request',
         points: [
           'Backup: you decide where the file goes. On iPhone and iPad, your device backup may also hold app data.',
-          'Reporting a question: we use your email only to handle the report.',
+          'Email: if you report a question or write to us about a purchase, we use your message only for that matter.',
         ],
       },
       rights: {

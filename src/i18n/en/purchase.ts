@@ -12,17 +12,27 @@ export const purchaseTexts: typeof germanTexts = {
     },
     features: {
       questions: {
-        title: '{{fullCount, number}} questions',
+        title: '{{questions, number}} questions',
         subtitle: 'With explanations and legal references',
       },
-      standard: {
-        title: 'Standard simulation',
-        subtitle: '80 tasks in 180 minutes',
+      course: {
+        title: 'A course of {{lessons}} lessons',
+        subtitle: 'All four fields of action, from the start',
       },
-      custom: {
-        title: 'Free simulation',
-        subtitle: 'Your choice of fields, tasks and time',
+      simulations: {
+        title: 'All simulations',
+        subtitle: '80 tasks in 180 minutes, or as you choose',
       },
+      cards: {
+        title: 'Cards and glossary',
+        subtitle: '{{glossaryTerms}} terms and {{keyFigures}} key figures',
+      },
+      practicalExam: {
+        title: 'Practical exam',
+        subtitle:
+          '{{practicalExamLessons}} lessons, {{exampleConcepts}} example concepts and {{examinerQuestions}} examiner questions',
+      },
+      law: { title: '{{legalSummaries}} sections of law', subtitle: 'Summarised in plain words' },
       offline: {
         title: 'Study offline',
         subtitle: 'Download once, practise anywhere',
@@ -33,18 +43,44 @@ export const purchaseTexts: typeof germanTexts = {
     loadingPrice: 'Loading the price …',
     verifying: 'Verifying your purchase …',
     checkAgain: 'Check again now',
-    openStorePage: 'Open the store page',
+    openMarketplace: 'Open the store page',
     startLearning: 'Start studying',
-    offline: {
-      title: 'Connection needed for purchase',
-      message: 'Practice keeps working offline.',
+    offerFailures: {
+      network: {
+        title: 'Connection needed for purchase',
+        message: 'Practice keeps working offline.',
+      },
+      server: {
+        title: 'Purchases are paused',
+        message: 'Our server is not answering properly. Try again in a few minutes.',
+      },
+      marketplace: {
+        title: 'The store is not answering',
+        message: 'The price could not be loaded. Try again in a moment.',
+      },
+      billingUnavailable: {
+        title: 'In-app purchases are unavailable',
+        message:
+          'Check that you are signed in to the store and that purchases are allowed on this device.',
+      },
     },
     offlineWhenUnlocked: 'Updates need one too. Your full version works offline.',
-    unavailable: {
-      title: 'In-app purchases are unavailable',
-      message:
-        'Check that you are signed in to the store and that purchases are allowed on this device.',
+    verificationPending: {
+      title: 'Verification pending',
+      reasons: {
+        network: 'Verifying your purchase needs a connection. The app tries again by itself.',
+        server: 'Our server cannot verify your purchase right now. The app tries again by itself.',
+        rateLimited:
+          'Too many requests came from your network. The app tries again by itself. Another network is quicker.',
+        refused: 'Our server does not accept the receipt. Do not buy again; write to us instead.',
+      },
     },
+    revoked: {
+      title: 'Your full version has ended',
+      message:
+        'Purchase {{orderId}} was refunded or revoked. Your progress is kept. If this is a mistake, write to {{email}}.',
+    },
+    contact: { action: 'Email {{email}}', subject: 'Vierfeld: problem with my purchase' },
     unlocked: {
       title: 'Full version unlocked',
       message: 'Thank you for your purchase, and good luck!',
@@ -54,18 +90,18 @@ export const purchaseTexts: typeof germanTexts = {
         title: 'Purchase cancelled',
         message: 'You have not been charged.',
       },
-      storeFailed: {
+      marketplaceFailed: {
         title: 'The store did not complete the request',
         message: 'Check your connection and try again. You never pay twice.',
       },
+      approvalPending: {
+        title: 'Approval pending',
+        message: 'The full version unlocks as soon as the purchase is approved in the store.',
+      },
       paymentPending: {
         title: 'Payment pending',
-        message: 'The full version unlocks as soon as the store confirms the payment.',
-      },
-      verificationPending: {
-        title: 'Verification pending',
         message:
-          'Your purchase could not be verified yet. It is not lost: the app tries again at every launch.',
+          'Open the app while online within three days of paying, and the full version unlocks. Otherwise Google Play refunds the payment.',
       },
       nothingToRestore: {
         title: 'No purchase found',
@@ -85,20 +121,52 @@ export const purchaseTexts: typeof germanTexts = {
     },
     updateNeeded: { title: 'New content for your full version', action: 'Get the free update' },
   },
+  ownership: {
+    locked: {
+      title: 'Free version · {{availableCount}} questions',
+      subtitle: 'Unlock all {{fullCount, number}} questions',
+    },
+    pending: { title: 'Purchase pending', subtitle: 'The app checks it again automatically' },
+    downloading: { title: 'Full version unlocked', subtitle: 'Downloading the content …' },
+    downloadNeeded: {
+      title: 'Full version unlocked',
+      subtitle: 'Download all {{fullCount, number}} questions now',
+    },
+    updateNeeded: {
+      title: 'Full version · update available',
+      subtitle: 'Get the new content for free',
+    },
+    complete: {
+      title: 'Full version · {{availableCount, number}} questions',
+      subtitle: 'View purchase details',
+    },
+  },
   download: {
-    start: 'Download questions',
-    running: 'Downloading questions',
+    start: 'Download the content',
+    startUpdate: 'Download the update',
+    openSimulation: 'Go to the simulation',
+    running: 'Downloading the content',
     installed: '{{fullCount, number}} questions are ready',
     installedNote: 'You no longer need a connection to study.',
-    missing: {
-      title: 'The questions need downloading',
-      message: 'The question file is missing or damaged. Your progress is kept.',
+    downloadNeeded: {
+      title: 'The content needs downloading',
+      message: 'It is missing on this device, or damaged. Your progress is kept.',
+    },
+    updateNeeded: {
+      title: 'Free update available',
+      message: 'It adds new content to your full version. Your progress is kept.',
+    },
+    updateBlocked: {
+      title: 'The update waits for your simulation',
+      message: 'Submit or discard it first, so that no task changes halfway.',
     },
     failed: 'Download failed, try again',
     reasons: {
       network: 'The connection was interrupted. The download resumes where it stopped.',
-      refused: 'The server does not recognise your purchase. Write to the address in the imprint.',
-      server: 'The server is not delivering the questions right now.',
+      refused: 'The server does not recognise your purchase. Please write to us.',
+      rateLimited: 'Too many requests came from your network. Wait a few minutes.',
+      noNewerPack: 'The update is not ready yet. The app fetches it later by itself.',
+      server: 'The server is not delivering the content right now.',
       corrupt: 'The file arrived damaged and was discarded.',
       storage: 'The file could not be saved. Free up some storage.',
       tooLarge: 'The file is larger than 20 MB. Please update the app.',
@@ -106,8 +174,8 @@ export const purchaseTexts: typeof germanTexts = {
   },
   restore: {
     title: 'Restore purchase',
-    storeExplanation: 'The quickest way is the store account that you bought with.',
-    withStore: 'Restore with store account',
+    marketplaceExplanation: 'The quickest way is the store account that you bought with.',
+    withMarketplace: 'Restore with store account',
     formTitle: 'Or with a code',
     formExplanation: 'You find both on your previous device under More › Full version.',
     orderId: 'Order ID',
@@ -123,13 +191,17 @@ export const purchaseTexts: typeof germanTexts = {
         title: 'Restore failed',
         message: 'The order ID or the code is not right.',
       },
-      refunded: {
-        title: 'Purchase no longer valid',
-        message: 'This purchase was refunded or revoked.',
-      },
-      retry: {
+      network: {
         title: 'Server not reachable',
-        message: 'Check your connection, or try again in a few minutes.',
+        message: 'Check your connection and try again.',
+      },
+      rateLimited: {
+        title: 'Too many requests',
+        message: 'Wait a few minutes, or switch to another network.',
+      },
+      server: {
+        title: 'The server is not answering properly',
+        message: 'Your code was not checked. Try again later, or on another network.',
       },
     },
   },

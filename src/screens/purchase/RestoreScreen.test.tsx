@@ -12,7 +12,7 @@ beforeEach(async () => {
   await pressControl('Restore purchase');
 });
 
-test('offers the store account before the form', () => {
+test('offers the marketplace account before the form', () => {
   expect(screen.getAllByRole('button', { name: /^Restore with/ })[0]).toHaveAccessibleName(
     'Restore with store account',
   );
@@ -24,15 +24,46 @@ test('names a missing field', async () => {
   expect(screen.getByText('Enter your restore code.')).toBeOnTheScreen();
 });
 
-test.each([
-  ['refused', 'Restore failed'],
-  ['server', 'Try again'],
-])('answers a %s error with "%s"', async (reason, expectedText) => {
+async function submitFailingCode(reason) {
   jest
     .spyOn(services.backendClient, 'restorePurchase')
     .mockRejectedValue(new BackendError(reason, 'failure'));
   fireEvent.changeText(screen.getByLabelText('Order ID'), 'ORDER');
   fireEvent.changeText(screen.getByLabelText('Restore code'), 'CODE');
   await pressControl('Restore with code');
+}
+
+test.each([
+  ['refused', 'Restore failed'],
+  ['network', 'Server not reachable'],
+  ['rateLimited', 'Too many requests'],
+  ['notFound', 'The server is not answering properly'],
+  ['server', 'Try again'],
+])('answers a %s error with "%s"', async (reason, expectedText) => {
+  await submitFailingCode(reason);
   expect(screen.getByText(expectedText)).toBeOnTheScreen();
+});
+
+test('correcting the input removes the failure notice', async () => {
+  await submitFailingCode('refused');
+  fireEvent.changeText(screen.getByLabelText('Restore code'), 'CODE2');
+  expect(screen.queryByText('Restore failed')).toBeNull();
+});
+
+describe('the notice of an account without the purchase', () => {
+  beforeEach(() => pressControl('Restore with store account'));
+
+  test('appears', () => {
+    expect(screen.getByText('No purchase found')).toBeOnTheScreen();
+  });
+
+  test('ends when the user turns to the form', () => {
+    fireEvent.changeText(screen.getByLabelText('Order ID'), 'ORDER');
+    expect(screen.queryByText('No purchase found')).toBeNull();
+  });
+
+  test('does not carry over to Unlock', async () => {
+    await pressControl('Back');
+    expect(screen.queryByText('No purchase found')).toBeNull();
+  });
 });

@@ -13,10 +13,11 @@ import { ScrollArea } from '../../components/ui/ScrollArea';
 import { Section } from '../../components/ui/Section';
 import { Text } from '../../components/ui/Text';
 import { PurchaseStatusNotice } from '../../components/purchase/PurchaseStatusNotice';
+import { useDismissOutcomeOnBlur } from '../../components/purchase/useDismissOutcomeOnBlur';
 import { useRestoreForm } from '../../components/purchase/useRestoreForm';
+import { isPurchaseBusy } from '../../domain/purchase/purchaseState';
 import { useStores } from '../../hooks/useStores';
 import type { ScreenProps } from '../../navigation/types';
-import { isPurchaseBusy } from '../../store/purchaseStore';
 
 const MAX_INPUT_LENGTH = 100;
 
@@ -24,10 +25,13 @@ export function RestoreScreen({ navigation }: ScreenProps<'Restore'>): ReactNode
   const { t } = useTranslation();
   const { entitlements, purchase } = useStores();
   const isUnlocked = useStore(entitlements, ({ entitlement }) => entitlement !== null);
-  const isStoreBusy = useStore(purchase, ({ status }) => isPurchaseBusy(status));
+  const isMarketplaceBusy = useStore(purchase, isPurchaseBusy);
   const orderIdInput = useRef<TextInput>(null);
   const codeInput = useRef<TextInput>(null);
   const form = useRestoreForm(orderIdInput, codeInput);
+  const { state } = form;
+  const offersRetry = state.status === 'failed' && state.reason !== 'refused';
+  useDismissOutcomeOnBlur();
 
   useEffect(() => {
     if (isUnlocked) navigation.popTo('Unlock');
@@ -35,18 +39,26 @@ export function RestoreScreen({ navigation }: ScreenProps<'Restore'>): ReactNode
 
   const footer = (
     <>
-      {form.failure && (
+      {state.status === 'refunded' && (
         <Notice
           tone="error"
           isAnnounced
           isPinned
-          {...t(`restore.failures.${form.failure}`, { returnObjects: true })}
+          {...t('unlock.status.refunded', { returnObjects: true })}
+        />
+      )}
+      {state.status === 'failed' && (
+        <Notice
+          tone="error"
+          isAnnounced
+          isPinned
+          {...t(`restore.failures.${state.reason}`, { returnObjects: true })}
         />
       )}
       <Button
-        label={t(form.failure === 'retry' ? 'common.retry' : 'restore.withCode')}
+        label={t(offersRetry ? 'common.retry' : 'restore.withCode')}
         variant={form.hasInput ? 'primary' : 'secondary'}
-        isBusy={form.isSubmitting}
+        isBusy={state.status === 'submitting'}
         onPress={form.submitForm}
       />
     </>
@@ -56,12 +68,12 @@ export function RestoreScreen({ navigation }: ScreenProps<'Restore'>): ReactNode
     <Screen header={<ScreenHeader title={t('restore.title')} />} footer={footer}>
       <ScrollArea>
         <Card>
-          <Text color="textSubdued">{t('restore.storeExplanation')}</Text>
+          <Text color="textSubdued">{t('restore.marketplaceExplanation')}</Text>
           <Button
-            label={t('restore.withStore')}
+            label={t('restore.withMarketplace')}
             variant={form.hasInput ? 'secondary' : 'primary'}
-            isBusy={isStoreBusy}
-            onPress={purchase.restoreFromStore}
+            isBusy={isMarketplaceBusy}
+            onPress={purchase.restoreFromMarketplace}
           />
         </Card>
         <PurchaseStatusNotice />

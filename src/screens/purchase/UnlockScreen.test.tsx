@@ -4,35 +4,46 @@ import { openBrowserAsync } from 'expo-web-browser';
 import { Platform } from 'react-native';
 
 import { createFakeServices } from '../../../test/fakeServices';
-import { pressControl, renderApp } from '../../../test/renderApp';
-import { createUnlockedServices } from '../../../test/storeActions';
+import { createMemoryBackendClient } from '../../../test/memoryBackendClient';
+import { createFreePack, createFullPack } from '../../../test/packFixture';
+import { advanceTimers, openTab, pressControl, renderApp } from '../../../test/renderApp';
+import { createUnlockedServices, startAnsweredSimulation } from '../../../test/storeActions';
+import { BackendError } from '../../services/backendClient';
 import { BillingError } from '../../services/billing';
 
 let services;
 
-async function openUnlock() {
-  await renderApp(services);
+function failRequests(methodName, reason) {
+  return jest
+    .spyOn(services.backendClient, methodName)
+    .mockRejectedValue(new BackendError(reason, 'failure'));
+}
+
+async function openUnlock(prepareDevice) {
+  await renderApp(services, prepareDevice);
   await pressControl(/^(Free|Full) version/);
 }
 
 beforeEach(() => {
-  services = createFakeServices();
-  jest.spyOn(services.backendClient, 'getPackCatalog').mockResolvedValue({});
+  services = createFakeServices({ backendClient: createMemoryBackendClient(createFullPack(2)) });
 });
 
-test("the offer shows the store's price", async () => {
+test("the offer shows the marketplace's price", async () => {
   await openUnlock();
   expect(screen.getByText('9,99 €')).toBeOnTheScreen();
 });
 
-test('offline, the offer cannot be bought', async () => {
-  services.backendClient.getPackCatalog.mockRestore();
+test.each([
+  ['network', 'Connection needed for purchase'],
+  ['server', 'Purchases are paused'],
+])('after a %s error, "%s" replaces the offer', async (reason, expectedText) => {
+  failRequests('getPackCatalog', reason);
   await openUnlock();
-  expect(screen.getByText('Connection needed for purchase')).toBeOnTheScreen();
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Buy' })).toBeNull();
 });
 
-test("without in-app billing, the platform's store page is offered", async () => {
+test("without in-app billing, the platform's marketplace page is offered", async () => {
   jest
     .spyOn(services.billing, 'getPrice')
     .mockRejectedValue(new BillingError('unavailable', 'restricted'));
@@ -42,6 +53,7 @@ test("without in-app billing, the platform's store page is offered", async () =>
 });
 
 test('Home shows a purchase whose verification failed as pending', async () => {
+  failRequests('verifyPurchase', 'network');
   await openUnlock();
   await pressControl('Buy');
   await pressControl('Close');
@@ -56,4 +68,75 @@ test.each([
   await openUnlock();
   await pressControl(name);
   expect(setStringAsync).toHaveBeenCalledWith(expected);
+});
+
+test('a failed verification is repeated while the app stays open', async () => {
+  const outage = failRequests('verifyPurchase', 'server');
+  await openUnlock();
+  await pressControl('Buy');
+  outage.mockRestore();
+  await advanceTimers(15_000);
+  expect(screen.getByText('1,000 questions are ready')).toBeOnTheScreen();
+});
+
+test('a refused verification gives the contact address', async () => {
+  failRequests('verifyPurchase', 'refused');
+  await openUnlock();
+  await pressControl('Buy');
+  expect(screen.getByRole('button', { name: 'Email mail@operator.example' })).toBeOnTheScreen();
+});
+
+test('after a failed download, Practice offers the download and not the purchase', async () => {
+  failRequests('getPackRange', 'network');
+  await renderApp(services, ({ purchase }) => purchase.buyFullVersion());
+  await openTab('Practice');
+  expect(
+    screen.getByRole('button', { name: /more questions, Download the content/ }),
+  ).toBeOnTheScreen();
+});
+
+describe('after a refund', () => {
+  beforeEach(async () => {
+    await createUnlockedServices(createFullPack(2), services);
+    const refundedReply = { fullUnlocked: false, orderId: 'ORDER-1', restoreCode: null };
+    services.backendClient.restorePurchase = async () => refundedReply;
+    services.clock.advanceDays(7);
+    await renderApp(services);
+  });
+
+  test('Home says why the app has locked', () => {
+    expect(screen.getByText(/ORDER-1 was refunded or revoked/)).toBeOnTheScreen();
+  });
+
+  test('the notice can be dismissed', async () => {
+    await pressControl('Got it');
+    expect(screen.queryByText(/was refunded or revoked/)).toBeNull();
+  });
+});
+
+describe('with an outdated pack whose automatic update failed', () => {
+  let outage;
+
+  beforeEach(async () => {
+    services.freePack = createFreePack(2);
+    await createUnlockedServices(createFullPack(1), services);
+    outage = failRequests('getPackCatalog', 'network');
+  });
+
+  test('Home offers the update', async () => {
+    await renderApp(services);
+    expect(screen.getByText('Full version · update available')).toBeOnTheScreen();
+  });
+
+  test('Unlock installs the update', async () => {
+    await openUnlock();
+    outage.mockRestore();
+    await pressControl('Download the update');
+    expect(screen.getByText('1,000 questions are ready')).toBeOnTheScreen();
+  });
+
+  test('Unlock says that the update waits for a paused simulation', async () => {
+    await openUnlock((stores) => startAnsweredSimulation(stores, 1));
+    expect(screen.getByText('The update waits for your simulation')).toBeOnTheScreen();
+  });
 });

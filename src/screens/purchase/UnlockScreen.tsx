@@ -3,13 +3,15 @@ import { useStore } from 'zustand';
 
 import { OfferView } from '../../components/purchase/OfferView';
 import { UnlockedView } from '../../components/purchase/UnlockedView';
+import { useDismissOutcomeOnBlur } from '../../components/purchase/useDismissOutcomeOnBlur';
 import { useStores } from '../../hooks/useStores';
 
 export function UnlockScreen(): ReactNode {
-  const { entitlements, purchase } = useStores();
+  const { entitlements, offer } = useStores();
   const { entitlement } = useStore(entitlements);
   useEffect(() => {
-    void purchase.loadOffer();
-  }, [purchase]);
+    void offer.loadOffer();
+  }, [offer]);
+  useDismissOutcomeOnBlur();
   return entitlement ? <UnlockedView entitlement={entitlement} /> : <OfferView />;
 }
