@@ -19,12 +19,13 @@ const MIN_LEAD_TIME_MS = 2000;
 
 let previousReplacement: Promise<void> = Promise.resolve();
 
+/** Expo Go rejects this call. Without the channel, expo-notifications uses its fallback channel. */
 async function setChannel({ channelName }: ReminderText): Promise<void> {
   if (Platform.OS !== 'android') return;
   await setNotificationChannelAsync(CHANNEL_ID, {
     name: channelName,
     importance: AndroidImportance.DEFAULT,
-  });
+  }).catch(() => undefined);
 }
 
 async function replaceNotifications(dates: Date[], text: ReminderText): Promise<void> {
