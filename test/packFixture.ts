@@ -136,6 +136,7 @@ export function createPack(questions: Question[], overrides: Partial<Pack> = {})
     legalReferenceDate: '2027-01-02',
     questions,
     starterQuestionIds: [],
+    withdrawnQuestionIds: [],
     topics: createTopics(),
     hyphenatedWords: [],
     legalSummaries: isFull ? LEGAL_SUMMARIES : LEGAL_SUMMARIES.slice(0, 1),

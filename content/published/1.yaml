@@ -4,6 +4,37 @@ version: 1
 checksums:
   free: c58ebc4df7ea7fced791c5463004d929423cbce5129d842cdab4ea5f71a50fb8
   full: 6be6b8cef11cea8702916a75d9a8915232125cca22fe60d3a75f3c4ae2adb344
+freeQuestionIds:
+  - training-demand-01
+  - legal-framework-01
+  - youth-protection-01
+  - youth-protection-05
+  - vocational-system-01
+  - suitability-01
+  - training-plan-01
+  - works-council-01
+  - youth-representation-01
+  - school-cooperation-01
+  - applicant-selection-01
+  - training-contract-07
+  - pay-and-leave-01
+  - motivation-and-feedback-01
+  - leadership-01
+  - probation-01
+  - learning-objectives-01
+  - learning-objectives-04
+  - trainer-led-methods-01
+  - learner-led-methods-01
+  - learning-difficulties-01
+  - communication-and-conflict-01
+  - warning-and-termination-01
+  - assessment-19
+  - end-of-training-01
+  - exam-registration-01
+  - training-reference-01
+  - further-training-01
+  - cross-field-cases-04
+  - cross-field-cases-48
 questions:
   training-benefits-01: {type: CLOZE, key: [Personalkosten der Auszubildenden, Sonstige Kosten, Anlage- und Sachkosten, Sonstige Kosten], options: [5eaef7, 512afb, 091d42, 6e3a0b]}
   training-benefits-02: {type: MC_SINGLE, key: [a], options: [d38f7c, f0087b, e3b9b0, b20ce1, f91b98]}

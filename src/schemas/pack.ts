@@ -69,6 +69,8 @@ export const packSchema = z.object({
   questions: z.array(questionSchema).check(z.minLength(1)),
   /** The first questions of a new user. */
   starterQuestionIds: z.array(textSchema),
+  /** The questions that an earlier version of this tier held, and this one lacks. */
+  withdrawnQuestionIds: z.array(textSchema),
 
   // Both tiers describe the full version, so that locked content can be listed and counted.
   /** In course order. */

@@ -1,3 +1,6 @@
+import { difference } from 'es-toolkit/array/difference';
+import { uniq } from 'es-toolkit/array/uniq';
+
 import { getCourseLessons } from '../../../src/domain/content/catalog';
 import { createLawOutlines } from '../../../src/domain/content/packUpgrade';
 import type { LessonOutline } from '../../../src/schemas/course';
@@ -41,6 +44,21 @@ function createOutline(content: Content, fullContent: TierContent): Outline {
   };
 }
 
+function listWithdrawnIds(
+  { manifests, settings }: Content,
+  { tier, questions }: TierContent,
+): string[] {
+  const publishedIds = manifests
+    .filter(({ version }) => version < settings.version)
+    .flatMap((manifest) =>
+      tier === 'FREE' ? manifest.freeQuestionIds : Object.keys(manifest.questions),
+    );
+  return difference(
+    uniq(publishedIds),
+    questions.map(({ id }) => id),
+  );
+}
+
 export function createPacks(content: Content): Packs {
   const { version, legalReferenceDate } = content.settings;
   const fullContent = createTierContent(content, 'FULL');
@@ -55,7 +73,11 @@ export function createPacks(content: Content): Packs {
   function createPack(tierContent: TierContent): Pack {
     const pack = { ...commonFields, ...tierContent };
     const hyphenatedWords = listHyphenatedWords(listStrings(pack).join(' '), vocabulary);
-    return { ...pack, hyphenatedWords };
+    return {
+      ...pack,
+      hyphenatedWords,
+      withdrawnQuestionIds: listWithdrawnIds(content, tierContent),
+    };
   }
 
   return { free: createPack(createTierContent(content, 'FREE')), full: createPack(fullContent) };

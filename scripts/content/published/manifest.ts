@@ -33,6 +33,7 @@ export function createManifest(packs: Packs): Manifest {
   return {
     version,
     checksums: calculateChecksums(packs),
+    freeQuestionIds: packs.free.questions.map(({ id }) => id),
     questions: Object.fromEntries(
       questions.map((question) => [question.id, createSignature(question)]),
     ),

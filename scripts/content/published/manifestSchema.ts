@@ -17,6 +17,7 @@ export const manifestSchema = z.strictObject({
   version: integerSchema,
   /** SHA-256 of the pack files. */
   checksums: z.strictObject({ free: textSchema, full: textSchema }),
+  freeQuestionIds: z.array(kebabCaseSchema),
   questions: z.record(kebabCaseSchema, questionSignatureSchema),
 });
 

@@ -41,6 +41,7 @@ export function upgradePack(file: PackFile): Pack {
     ...file,
     questions: upgradeQuestions(file.questions),
     starterQuestionIds: [],
+    withdrawnQuestionIds: [],
     chapters: [],
     practicalExamLessons: [],
     laws: createLawOutlines(file.legalSummaries),
