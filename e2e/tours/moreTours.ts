@@ -81,6 +81,7 @@ export const visitStorageFaults: Tour = async (app, captureState) => {
   await page.evaluate((key) => localStorage.setItem(key, '99'), VERSION_KEY);
   await page.reload();
   await captureState('newer-version');
+  await visitFailedReads(app, captureState);
 };
 
 const FAIL_ATTEMPT_READS = `(() => {
@@ -91,19 +92,19 @@ const FAIL_ATTEMPT_READS = `(() => {
   };
 })()`;
 
-export const visitFailedReads: Tour = async (app, captureState) => {
+const visitFailedReads: Tour = async (app, captureState) => {
   const { t, page } = app;
   const attempts = Array.from({ length: 60 }, () => createTestAttempt());
   await app.launchApp(({ progress }) => progress.importProgress({ attempts }));
   await page.evaluate(FAIL_ATTEMPT_READS);
   await app.openFromMore(t('backup.title'));
   await app.tapButton(t('backup.export'));
-  await captureState('export');
+  await captureState('failed-read-export');
   await page.addInitScript(FAIL_ATTEMPT_READS);
   await page.reload();
-  await captureState('launch');
+  await captureState('failed-read-launch');
   await app.tapButton(t('common.retry'));
-  await captureState('launch-retried');
+  await captureState('failed-read-retried');
   await app.tapButton(t('storage.skipUnreadable'));
   await app.openTab('more');
 };

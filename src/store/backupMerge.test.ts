@@ -187,6 +187,20 @@ describe('an import', () => {
     expect(getProgress(phone).openSimulation.id).toBe(id);
   });
 
+  test('yields to a simulation that is started while it runs', async () => {
+    tablet.services.clock.advanceDays(1);
+    startAnsweredSimulation(tablet, 1);
+    const backup = await exportBackup(tablet);
+    let startedId;
+    const { getAllKeys } = phone.services.keyValueStorage;
+    jest.spyOn(phone.services.keyValueStorage, 'getAllKeys').mockImplementationOnce(() => {
+      startedId = startAnsweredSimulation(phone, 1).id;
+      return getAllKeys();
+    });
+    await phone.progress.importProgress(backup);
+    expect(getProgress(await restartStores(phone)).openSimulation.id).toBe(startedId);
+  });
+
   test('does not reopen a simulation that the device has submitted', async () => {
     startAnsweredSimulation(phone, 1);
     const backup = await exportBackup(phone);

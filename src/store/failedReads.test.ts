@@ -91,6 +91,11 @@ describe.each(['android', 'ios'])('a failed read on %s', (platform) => {
   });
 });
 
+test('a read that fails once is repeated', async () => {
+  jest.spyOn(services.keyValueStorage, 'getItem').mockRejectedValueOnce(new Error('I/O error'));
+  expect((await app.progress.exportProgress()).attempts).toHaveLength(120);
+});
+
 test('a read error keeps its cause', async () => {
   failReads(services, /:bookmarks$/);
   await expect(launchStores(services)).rejects.toHaveProperty('cause.message', 'I/O error');
@@ -157,6 +162,33 @@ describe('after the user continues without the unreadable values', () => {
     await practiseQuestions(await launchStores(services, SKIP), [questions[1]]);
     restoreReads();
     expect(getAttemptCount(await launchStores(services))).toBe(122);
+  });
+
+  test('a fallback value outlasts its own failed read', async () => {
+    const restoreReads = failReads(services, /:bookmarks$/);
+    const degradedApp = await launchStores(services, SKIP);
+    degradedApp.progress.addBookmark(questions[20].id);
+    await degradedApp.flushWrites();
+    restoreReads();
+    const healthyApp = await launchAfterFailure(/:fallback$/, () => undefined);
+    expect(healthyApp.progress.getState().bookmarks).toHaveLength(13);
+  });
+
+  test('a simulation that was started meanwhile stays the open one', async () => {
+    startAnsweredSimulation(app, 1);
+    await app.flushWrites();
+    services.clock.advanceDays(1);
+    const healthyApp = await launchAfterFailure(EVERY_KEY, (stores) =>
+      startAnsweredSimulation(stores, 2),
+    );
+    expect(Object.keys(healthyApp.progress.getState().openSimulation.answers)).toHaveLength(2);
+  });
+
+  test('an interrupted submit does not count the attempts of an unreadable chunk twice', async () => {
+    const { attempts, simulations } = await app.progress.exportProgress();
+    const session = { ...simulations[0], id: 'interrupted', pendingAttempts: attempts.slice(-3) };
+    values.set('vierfeld:progress:1:simulation:interrupted', JSON.stringify(session));
+    expect(getAttemptCount(await launchAfterFailure(/:attempts:2$/, () => undefined))).toBe(120);
   });
 
   test('a changed setting joins the stored ones', async () => {

@@ -133,6 +133,16 @@ test('a failed import changes nothing', async () => {
   expect(keyValueStorage.values).toEqual(storedValues);
 });
 
+test('the previous progress outlasts an import whose commit cannot be stored', async () => {
+  const app = await launchWithHistory(10);
+  const { keyValueStorage } = app.services;
+  const { setItem } = keyValueStorage;
+  keyValueStorage.setItem = (key, value) =>
+    key.endsWith(':committed') ? Promise.reject(new Error('full')) : setItem(key, value);
+  await app.progress.importProgress(createProgressData(200));
+  expect((await restartStores(app)).progress.getState().summary.attemptCount).toBe(10);
+});
+
 test('progress on locked questions survives an import and an export on the free tier', async () => {
   const app = await launchStores();
   const data = {
