@@ -831,7 +831,7 @@ questions:
     subject: motivation
     question: 'Was nützt Ihnen die Bedürfnispyramide von Maslow im Ausbildungsalltag?'
     answerPoints:
-      - 'Du nennst die Stufen: körperliche Bedürfnisse, Sicherheit, Zugehörigkeit, Anerkennung und Selbstverwirklichung.'
+      - 'Du nennst die Stufen: körperliche Bedürfnisse, Sicherheit, soziale Bedürfnisse, Wertschätzung und Selbstverwirklichung.'
       - 'Nach dem Modell kümmerst du dich zuerst um die unterste offene Stufe.'
       - 'Du gibst ein Beispiel: Wer sich ausgeschlossen fühlt, braucht erst Anschluss im Team.'
     followUp:
