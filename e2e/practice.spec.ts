@@ -62,7 +62,7 @@ test('Acceptance 4: repeat mistakes', async ({ app }) => {
   const mistakes = [];
   while (mistakes.length < 3) mistakes.push(getStemPreview(await completeQuestion(app, false)));
   await app.closeScreen();
-  await app.tapButton('Home');
+  await app.openTab('home');
   await app.tapButton('3 mistakes');
   for (const stem of mistakes) await expect(app.getText(stem)).toBeVisible();
 
@@ -109,6 +109,28 @@ test('a kill keeps the set and its checked answer', async ({ app }) => {
 
   await expect(app.getText('Question 2 of 30')).toBeVisible();
   await expect(app.getText(question.explanation)).toBeVisible();
+});
+
+test('a closed set waits while another start is declined', async ({ app }) => {
+  await app.launchApp();
+  await startSequentialPractice(app);
+  await completeQuestion(app);
+  await app.closeScreen();
+  await app.tapButton('Start · 30 questions');
+  await expect(app.getText('A set is still open')).toBeVisible();
+  await app.tapButton(/^Resume practice/);
+
+  await expect(app.getButton('Skip')).toBeVisible();
+  await expect(app.getText('Question 2 of 30')).toBeVisible();
+});
+
+test('"I don’t know" shows the solution and counts as a mistake', async ({ app }) => {
+  await app.launchApp();
+  await app.tapButton('Start your first question');
+  await app.tapButton('I don’t know');
+  await expect(app.getText('Explanation')).toBeVisible();
+  await app.closeScreen();
+  await expect(app.getButton('1 mistake')).toBeVisible();
 });
 
 test('a new question starts scrolled to the top', async ({ app }) => {

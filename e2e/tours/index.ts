@@ -1,7 +1,13 @@
 import { DURATION_MS } from '../../src/constants/theme';
 import type { AppDriver } from '../support/AppDriver';
 import { visitMore, visitReference, visitStorageFaults } from './moreTours';
-import { visitEmptyStates, visitLongestContent, visitQuestionTypes } from './practiceTours';
+import {
+  visitEmptyStates,
+  visitLongestContent,
+  visitMissingQuestions,
+  visitOpenSet,
+  visitQuestionTypes,
+} from './practiceTours';
 import { visitPlanStates, visitProgress } from './progressTours';
 import { visitPackUpdate, visitPurchase, visitRestore } from './purchaseTours';
 import { visitQuestionAids } from './questionTours';
@@ -10,6 +16,8 @@ import { TOUR_DATE, type Tour } from './tour';
 
 export const TOURS: Record<string, Tour> = {
   empty: visitEmptyStates,
+  'open-set': visitOpenSet,
+  'missing-questions': visitMissingQuestions,
   questions: visitQuestionTypes,
   aids: visitQuestionAids,
   longest: visitLongestContent,

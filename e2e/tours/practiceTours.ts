@@ -1,9 +1,11 @@
 import { sortBy } from 'es-toolkit/array/sortBy';
 
+import { getStemPreview } from '../../src/domain/question/presentation';
 import { QUESTION_TYPES, type Question } from '../../src/schemas/question';
 import { freePack, fullPack } from '../../test/realPacks';
-import { answerCurrentQuestion } from '../support/answering';
-import { buyFullVersion, openQuestion } from '../support/flows';
+import { practiseQuestions } from '../../test/storeActions';
+import { answerCurrentQuestion, completeQuestion } from '../support/answering';
+import { buyFullVersion, openQuestion, startSequentialPractice } from '../support/flows';
 import { scrollToEnd, type Tour } from './tour';
 
 export const visitEmptyStates: Tour = async (app, captureState) => {
@@ -83,5 +85,51 @@ export const visitLongestContent: Tour = async (app, captureState) => {
     await app.tapButton(app.t('question.check'));
     await captureState(`${name}-checked`);
     await app.restartApp();
+  }
+};
+
+export const visitOpenSet: Tour = async (app, captureState) => {
+  const { t } = app;
+  await app.launchApp();
+  await app.tapButton(t('home.startFirstQuestion'));
+  await captureState('first-question');
+  await app.tapButton(t('question.dontKnow'));
+  await captureState('not-known');
+  await app.closeScreen();
+  await startSequentialPractice(app);
+  const mistake = await completeQuestion(app, false);
+  await app.tapButton(t('question.skip'));
+  await app.closeScreen();
+  await scrollToEnd(app);
+  await captureState('sequence-positions');
+  await app.tapButton(t('practice.start', { count: 30 }));
+  await captureState('replace-dialog');
+  await app.tapButton(t('common.cancel'));
+  await app.openTab('home');
+  await captureState('home');
+  await app.tapButton(t('openSet.end'));
+  await captureState('ended-early');
+  await app.tapRow(getStemPreview(mistake));
+  await captureState('answer-review');
+};
+
+export const visitMissingQuestions: Tour = async (app, captureState) => {
+  const { t } = app;
+  const paidQuestions = fullPack.questions.filter(({ free }) => !free).slice(0, 60);
+  const paidIds = paidQuestions.slice(0, 3).map(({ id }) => id);
+  await app.launchApp(async (stores) => {
+    await practiseQuestions(stores, paidQuestions);
+    await practiseQuestions(stores, paidQuestions.slice(0, 12), false);
+    stores.progress.saveValue('bookmarks', [...paidIds, freePack.questions[0]!.id]);
+    stores.practice.startSet(paidIds.map((questionId) => ({ questionId })));
+  });
+  await captureState('home');
+  await app.tapRow(t('home.continuePractice'));
+  await captureState('question');
+  await app.closeScreen();
+  for (const name of ['mistakes', 'bookmarks'] as const) {
+    await app.openFromMore(t(`${name}.title`));
+    await captureState(name);
+    await app.goBack();
   }
 };

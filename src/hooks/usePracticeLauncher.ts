@@ -1,28 +1,39 @@
-import { sortBy } from 'es-toolkit/array/sortBy';
-
-import type { PracticeFilter } from '../domain/practice/practice';
-import { createPracticeItems } from '../domain/practice/practice';
+import { createPracticeItems, needsReplaceConfirmation } from '../domain/practice/practice';
+import { createNewQuestionsFilter } from '../domain/practice/practiceFilter';
+import { prependStarterItems, sortUnsolvedFirst } from '../domain/practice/setOrder';
+import type { PracticeFilter } from '../schemas/practiceFilter';
 import type { PracticeItem } from '../schemas/progress';
 import type { Question } from '../schemas/question';
-import { useAppNavigation } from './useAppNavigation';
+import type { SetStart } from '../store/practiceStore';
+import { useAppNavigation, useOpenTab } from './useAppNavigation';
 import { useStores } from './useStores';
 
-/** Each function starts a practice set and opens its first question. */
+/**
+ * Each `start…` function starts a practice set and opens its first question. If that would replace
+ * a set with an answer, `ReplaceSetDialog` asks first.
+ */
 export interface PracticeLauncher {
+  /** Starts a set from the daily plan. */
   startItems(items: PracticeItem[]): void;
   startFiltered(matches: Question[], filter: PracticeFilter): void;
   startQuestions(questions: Question[]): void;
-  /** Puts the questions that are not yet answered correctly first. */
+  /** See `sortUnsolvedFirst`. */
   startUnsolvedFirst(questions: Question[]): void;
+  /** Looks up one question while the stored set waits. */
   openQuestion(questionId: string): void;
+  /** Opens the setup with a filter that has matches; see `createNewQuestionsFilter`. */
+  openSetup(): void;
 }
 
 export function usePracticeLauncher(): PracticeLauncher {
   const navigation = useAppNavigation();
-  const { practice, progress } = useStores();
+  const openTab = useOpenTab();
+  const { content, practice, progress } = useStores();
 
-  function launchSet(startSet: () => string): void {
-    navigation.push('Question', { setId: startSet() });
+  function launchSet(startSet: SetStart): void {
+    const { practiceSet } = progress.getState();
+    if (practiceSet && needsReplaceConfirmation(practiceSet)) practice.setPendingStart(startSet);
+    else navigation.push('Question', { setId: startSet() });
   }
 
   function startQuestions(questions: Question[]): void {
@@ -31,12 +42,22 @@ export function usePracticeLauncher(): PracticeLauncher {
 
   return {
     startQuestions,
-    startItems: (items) => launchSet(() => practice.startSet(items)),
-    startFiltered: (matches, filter) => launchSet(() => practice.startFilteredSet(matches, filter)),
-    startUnsolvedFirst(questions) {
-      const { questionStates } = progress.getState().summary;
-      startQuestions(sortBy(questions, [({ id }) => (questionStates[id]?.lastCorrect ? 1 : 0)]));
+    startItems(items) {
+      const { catalog } = content.getState();
+      const { attemptCount } = progress.getState().summary;
+      launchSet(() => practice.startSet(prependStarterItems(items, catalog, attemptCount)));
     },
-    openQuestion: (questionId) => launchSet(() => practice.startSet([{ questionId }], 'single')),
+    startFiltered: (matches, filter) => launchSet(() => practice.startFilteredSet(matches, filter)),
+    startUnsolvedFirst: (questions) =>
+      startQuestions(sortUnsolvedFirst(questions, progress.getState().summary.questionStates)),
+    openQuestion: (questionId) =>
+      navigation.push('Question', { setId: practice.startSet([{ questionId }], 'single') }),
+    openSetup() {
+      const { practiceFilter, summary } = progress.getState();
+      const { questions } = content.getState().catalog;
+      const filter = createNewQuestionsFilter(practiceFilter, questions, summary.questionStates);
+      progress.saveValue('practiceFilter', filter);
+      openTab('PracticeSetup');
+    },
   };
 }

@@ -1,7 +1,7 @@
 import { useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 
-import { toLocalDate, type LocalDate } from '../utils/localDate';
+import { toLocalDate, toStudyDate, type LocalDate } from '../utils/localDate';
 import { useServices } from './useStores';
 
 const POLL_INTERVAL_MS = 60_000;
@@ -19,4 +19,10 @@ function subscribeToDateChanges(onChange: () => void): () => void {
 export function useToday(): LocalDate {
   const { clock } = useServices();
   return useSyncExternalStore(subscribeToDateChanges, () => toLocalDate(clock.getDate()));
+}
+
+/** Returns the study day (see `toStudyDate`), and re-renders when it changes. */
+export function useStudyDate(): LocalDate {
+  const { clock } = useServices();
+  return useSyncExternalStore(subscribeToDateChanges, () => toStudyDate(clock.getDate()));
 }

@@ -2,7 +2,9 @@ import type { LocalDate } from '../utils/localDate';
 
 /** A null ratio or score is shown as a dash. */
 export interface Formatter {
+  /** Rounds down to a whole percent, so that a ratio below a goal or grade never displays as it. */
   formatPercent(ratio: number | null): string;
+  /** Rounds half up to one decimal. */
   formatScore(score: number | null): string;
   formatDay(date: LocalDate): string;
   formatFullDate(date: LocalDate): string;
@@ -10,6 +12,18 @@ export interface Formatter {
 }
 
 const NO_VALUE = '–';
+
+/** Keeps floating-point error from pushing a whole percentage below its integer. */
+const ROUNDING_TOLERANCE = 1e-9;
+
+// `Intl` gets rounded values only, because its rounding mode differs between platforms on Hermes.
+function roundRatio(ratio: number): number {
+  return Math.floor(ratio * 100 + ROUNDING_TOLERANCE) / 100;
+}
+
+function roundScore(score: number): number {
+  return Math.round(score * 10) / 10;
+}
 
 function createFormatter(locale: string): Formatter {
   const percent = new Intl.NumberFormat(locale, { style: 'percent' });
@@ -19,8 +33,8 @@ function createFormatter(locale: string): Formatter {
   const day = new Intl.DateTimeFormat(locale, dayOptions);
   const fullDate = new Intl.DateTimeFormat(locale, { ...dayOptions, year: 'numeric' });
   return {
-    formatPercent: (value) => (value === null ? NO_VALUE : percent.format(value)),
-    formatScore: (value) => (value === null ? NO_VALUE : score.format(value)),
+    formatPercent: (value) => (value === null ? NO_VALUE : percent.format(roundRatio(value))),
+    formatScore: (value) => (value === null ? NO_VALUE : score.format(roundScore(value))),
     formatDay: (date) => day.format(new Date(date)),
     formatFullDate: (date) => fullDate.format(new Date(date)),
     formatTime: (date) => date.toLocaleTimeString(locale, { hour: '2-digit', minute: '2-digit' }),

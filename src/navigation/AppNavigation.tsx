@@ -3,8 +3,10 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import type { ReactNode } from 'react';
 
+import { ReplaceSetDialog } from '../components/practice/ReplaceSetDialog';
 import { useColors } from '../hooks/useTheme';
 import { BackupScreen } from '../screens/backup/BackupScreen';
+import { AnswerReviewScreen } from '../screens/practice/AnswerReviewScreen';
 import { BookmarksScreen } from '../screens/practice/BookmarksScreen';
 import { FieldScreen } from '../screens/content/FieldScreen';
 import { ImprintScreen } from '../screens/info/ImprintScreen';
@@ -52,6 +54,7 @@ export function AppNavigation(): ReactNode {
           <Stack.Screen name="SimulationResult" component={SimulationResultScreen} />
         </Stack.Group>
         <Stack.Screen name="TaskReview" component={TaskReviewScreen} />
+        <Stack.Screen name="AnswerReview" component={AnswerReviewScreen} />
         <Stack.Screen name="Mistakes" component={MistakesScreen} />
         <Stack.Screen name="Bookmarks" component={BookmarksScreen} />
         <Stack.Screen name="StudyPlan" component={StudyPlanScreen} />
@@ -69,6 +72,7 @@ export function AppNavigation(): ReactNode {
         <Stack.Screen name="Imprint" component={ImprintScreen} />
         <Stack.Screen name="Licenses" component={LicensesScreen} />
       </Stack.Navigator>
+      <ReplaceSetDialog />
     </NavigationContainer>
   );
 }

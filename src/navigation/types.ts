@@ -17,6 +17,7 @@ export type StackParams = {
   Tabs: NavigatorScreenParams<TabParams>;
   Question: { setId: string };
   SetSummary: { set: PracticeSet };
+  AnswerReview: { set: PracticeSet; questionId: string };
   SimulationRunner: undefined;
   SimulationResult: { simulationId: string };
   TaskReview: { session: FinishedSimulation; filter: TaskFilter; questionId: string };

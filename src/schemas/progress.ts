@@ -15,11 +15,13 @@ export const attemptSchema = z.object({
   /** The ID of the practice set or simulation. */
   sessionId: textSchema,
   answeredAt: z.iso.datetime(),
-  /** The calendar day on the device when the question was answered. */
+  /** The study day on which the question was answered; see `toStudyDate`. */
   localDate: z.iso.date(),
   answer: answerSchema,
   correct: z.boolean(),
   source: z.enum(['PRACTICE', 'SIMULATION']),
+  /** The question was opened by itself from a list, which is no session. */
+  isLookup: z.optional(z.boolean()),
 });
 
 const simulationShape = {

@@ -34,7 +34,7 @@ const PROGRESS_LOGS = {
     stateName: 'summary',
     emptyState: EMPTY_SUMMARY,
     applyEntries: applyAttempts,
-    snapshotRevision: 1,
+    snapshotRevision: 2,
   }),
   cardReviews: declareLog({
     entrySchema: cardLogEntrySchema,

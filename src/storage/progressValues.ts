@@ -8,7 +8,9 @@ import {
 } from '../domain/backup/mergeRules';
 import { mergeFinishedLessons } from '../domain/course/lessonProgress';
 import { DEFAULT_STUDY_GOAL } from '../domain/plan/studyPlan';
+import { DEFAULT_PRACTICE_FILTER } from '../domain/practice/practiceFilter';
 import { finishedLessonsSchema, readingPositionSchema } from '../schemas/courseProgress';
+import { practiceFilterSchema } from '../schemas/practiceFilter';
 import { practiceSetSchema, questionIdsSchema, studyGoalSchema } from '../schemas/progress';
 import type { StoredValue } from './storedValue';
 
@@ -33,6 +35,13 @@ const PROGRESS_VALUES = {
     schema: finishedLessonsSchema,
     defaultValue: {},
     merge: mergeFinishedLessons,
+    onReset: 'clear',
+  }),
+  /** The last choices in the practice setup. */
+  practiceFilter: declareValue({
+    schema: practiceFilterSchema,
+    defaultValue: DEFAULT_PRACTICE_FILTER,
+    merge: preferChangedFields(DEFAULT_PRACTICE_FILTER),
     onReset: 'clear',
   }),
   practiceSet: declareValue({
@@ -67,6 +76,13 @@ const PROGRESS_VALUES = {
     defaultValue: DEFAULT_STUDY_GOAL,
     merge: preferChangedFields(DEFAULT_STUDY_GOAL),
     onReset: 'keep',
+  }),
+  /** The day numbers of study that no log records, such as reading or an open simulation. */
+  unloggedStudyDays: declareValue({
+    schema: z.array(z.int()),
+    defaultValue: [],
+    merge: mergeSets,
+    onReset: 'clear',
   }),
 };
 

@@ -1,13 +1,11 @@
 import type { StoreApi } from 'zustand/vanilla';
 
-import type { PracticeFilter } from '../domain/practice/practice';
 import type { Services } from '../services/services';
 import { createDeviceStorage } from '../storage/deviceStorage';
 import { trackStoredKeys } from '../storage/keyTracking';
 import { migrateDeviceStorage } from '../storage/migrations/deviceMigration';
 import { openContentStore, type ContentStore } from './contentStore';
 import { openEntitlementStore, type EntitlementStore } from './entitlementStore';
-import { createFilterStore } from './filterStore';
 import { createOfferStore, type OfferStore } from './offerStore';
 import { openPackUpdateStore, type PackUpdateStore } from './packUpdateStore';
 import { createPracticeStore, type PracticeStore } from './practiceStore';
@@ -21,7 +19,6 @@ import { createToastStore, type ToastStore } from './toastStore';
 export interface AppStores {
   content: ContentStore;
   entitlements: EntitlementStore;
-  filter: StoreApi<PracticeFilter>;
   offer: OfferStore;
   packUpdates: PackUpdateStore;
   practice: PracticeStore;
@@ -77,7 +74,6 @@ export async function openAppStores(
   return {
     content,
     entitlements,
-    filter: createFilterStore(),
     offer: createOfferStore(services),
     packUpdates,
     practice,

@@ -1,4 +1,5 @@
 import { createWrongAnswer } from '../../test/answers';
+import { createFakeServices } from '../../test/fakeServices';
 import { createPack, createFreePack } from '../../test/packFixture';
 import {
   createUnlockedServices,
@@ -128,9 +129,23 @@ describe('sequential order', () => {
   });
 });
 
-test('a question that a new full pack removes leaves the open set', async () => {
-  await createUnlockedServices(createPack(questions.slice(1), { tier: 'FULL' }), app.services);
+test('a question that a new full pack withdraws leaves the open set', async () => {
+  const pack = createPack(questions.slice(1), { tier: 'FULL', withdrawnQuestionIds: [first.id] });
+  await createUnlockedServices(pack, app.services);
   expect(getStoredItem(await restartStores(app)).questionId).toBe(second.id);
+});
+
+test('a question that is no longer free leaves the open set', async () => {
+  await app.flushWrites();
+  const freePack = createPack(questions.slice(1), { withdrawnQuestionIds: [first.id] });
+  const { keyValueStorage } = app.services;
+  const updated = await launchStores({ ...createFakeServices({ freePack }), keyValueStorage });
+  expect(getStoredItem(updated).questionId).toBe(second.id);
+});
+
+test('a looked-up question is no session of a trend', async () => {
+  await answerTemporarySet(app, first, 'single');
+  expect((await restartStores(app)).progress.getState().summary.trends.HF1).toEqual([]);
 });
 
 test('a set outlasts a missing pack file', async () => {

@@ -4,16 +4,17 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import {
   applyAttemptsToSet,
   createPracticeItems,
-  drawPracticeQuestions,
   getCurrentItem,
   getItemOutcome,
+  hasWithdrawnItems,
   isSetComplete,
   isTemporarySet,
-  removeUnavailableItems,
-  type PracticeFilter,
+  removeMissingItems,
 } from '../domain/practice/practice';
 import { moveCursor, removeCursors } from '../domain/practice/sequence';
+import { drawPracticeQuestions } from '../domain/practice/setOrder';
 import { createAttempt } from '../domain/progress/attempt';
+import type { PracticeFilter } from '../schemas/practiceFilter';
 import type { Answer, PracticeItem, PracticeSet } from '../schemas/progress';
 import type { Field, Question } from '../schemas/question';
 import type { Services } from '../services/services';
@@ -22,11 +23,16 @@ import { createSeededRandom } from '../utils/random';
 import type { ContentStore } from './contentStore';
 import type { ProgressStore } from './progressStore';
 
+/** Starts a set and returns its ID. */
+export type SetStart = () => string;
+
 interface PracticeState {
   /** The running sets that are not stored; see `isTemporarySet`. */
   temporarySets: PracticeSet[];
   /** The set whose checked answer is being written. Its verdict waits for the write. */
   savingSetId: string | null;
+  /** The start that waits until the user agrees to replace the stored set. */
+  pendingStart: SetStart | null;
 }
 
 /**
@@ -37,15 +43,18 @@ export interface PracticeStore extends StoreApi<PracticeState> {
   /** Returns the new set's ID. Unless the set is temporary, it replaces the stored one. */
   startSet(items: PracticeItem[], kind?: PracticeSet['kind']): string;
   startFilteredSet(matches: Question[], filter: PracticeFilter): string;
+  setPendingStart(pendingStart: SetStart | null): void;
   /** Does nothing unless `question` is the current one and is unchecked. */
   checkAnswer(setId: string, question: Question, answer: Answer): Promise<void>;
   /** Moves past the current question, skipping it if unchecked. Returns the set if that ends it. */
   advanceSet(setId: string): PracticeSet | null;
   /** Ends the set early and returns it. */
   closeSet(setId: string): PracticeSet | null;
+  /** Removes the remaining questions that are not installed. Returns the set if that ends it. */
+  removeMissingQuestions(setId: string): PracticeSet | null;
   /** Makes sequential order start again at the first question of each of `fields`. */
   resetSequence(fields: readonly Field[]): void;
-  /** Removes the questions that the installed full pack has withdrawn from the stored set. */
+  /** Removes the questions that the installed pack has withdrawn from the stored set. */
   removeWithdrawnQuestions(): void;
 }
 
@@ -55,7 +64,11 @@ export function createPracticeStore(
   progress: ProgressStore,
   content: ContentStore,
 ): PracticeStore {
-  const store = createStore<PracticeState>(() => ({ temporarySets: [], savingSetId: null }));
+  const store = createStore<PracticeState>(() => ({
+    temporarySets: [],
+    savingSetId: null,
+    pendingStart: null,
+  }));
 
   function findSet(setId: string): PracticeSet | null {
     const sets = [progress.getState().practiceSet, ...store.getState().temporarySets];
@@ -92,12 +105,23 @@ export function createPracticeStore(
     return { ...set, outcomes: [...set.outcomes, outcome] };
   }
 
+  function removeMissingQuestions(setId: string): PracticeSet | null {
+    const set = findSet(setId);
+    if (!set) return null;
+    const remainingSet = removeMissingItems(set, content.getState().catalog);
+    if (remainingSet.items.length < set.items.length) saveSet(remainingSet);
+    return isSetComplete(remainingSet) ? remainingSet : null;
+  }
+
   return {
     ...store,
     startSet,
+    removeMissingQuestions,
+    setPendingStart: (pendingStart) => store.setState({ pendingStart }),
     startFilteredSet(matches, filter) {
       const questions = drawPracticeQuestions(matches, filter, {
-        allQuestions: content.getState().catalog.questions,
+        catalog: content.getState().catalog,
+        attemptCount: progress.getState().summary.attemptCount,
         sequentialCursorIds: progress.getState().sequentialCursorIds,
         random: createSeededRandom(cryptography.createUuid()),
       });
@@ -112,6 +136,7 @@ export function createPracticeStore(
         id: cryptography.createUuid(),
         sessionId: set.id,
         source: 'PRACTICE',
+        isLookup: set.kind === 'single',
         date: clock.getDate(),
       });
       store.setState({ savingSetId: setId });
@@ -145,11 +170,9 @@ export function createPracticeStore(
     },
     removeWithdrawnQuestions() {
       const { practiceSet } = progress.getState();
-      const { tier, questionsById } = content.getState().catalog;
-      // A question that the free pack lacks may return with the next download.
-      if (!practiceSet || tier === 'FREE') return;
-      const remainingSet = removeUnavailableItems(practiceSet, (id) => questionsById.has(id));
-      if (remainingSet.items.length < practiceSet.items.length) saveSet(remainingSet);
+      if (practiceSet && hasWithdrawnItems(practiceSet, content.getState().catalog)) {
+        removeMissingQuestions(practiceSet.id);
+      }
     },
   };
 }

@@ -19,6 +19,7 @@ import {
   type ProgressRepository,
 } from '../storage/progressRepository';
 import { VALUE_NAMES, type ProgressValues, type ValueName } from '../storage/progressValues';
+import { toDayNumber, toStudyDate } from '../utils/localDate';
 
 export interface ReadOptions {
   /** The user has chosen to continue without the stored values that cannot be read. */
@@ -35,6 +36,8 @@ export interface ProgressStore extends StoreApi<Progress> {
   /** Inserts at `index` of the list, which is newest first. */
   addBookmark(questionId: string, index?: number): void;
   removeBookmark(questionId: string): void;
+  /** Counts `date` for the streak. Attempts and card reviews count without this call. */
+  recordStudyDay(date: Date): void;
   /** Replaces the open simulation, if any. */
   saveOpenSimulation(session: OpenSimulation): void;
   /** Stores the open simulation's remaining time without notifying subscribers. */
@@ -162,6 +165,11 @@ export async function openProgressStore(
       saveValue('bookmarks', [...others.slice(0, index), questionId, ...others.slice(index)]);
     },
     removeBookmark: (questionId) => saveValue('bookmarks', getOtherBookmarks(questionId)),
+    recordStudyDay(date) {
+      const day = toDayNumber(toStudyDate(date));
+      const days = getState().unloggedStudyDays;
+      if (!days.includes(day)) saveValue('unloggedStudyDays', [...days, day]);
+    },
     saveOpenSimulation: (session) =>
       applyChange(({ simulations }, { openSimulation }) => {
         if (openSimulation && openSimulation.id !== session.id) {

@@ -110,8 +110,10 @@ export function createSimulationStore(
         progress.checkpointSimulation(remainingSec);
       }
     },
-    setAnswer: (questionId, answer) =>
-      changeRunningSession(({ answers }) => ({ answers: { ...answers, [questionId]: answer } })),
+    setAnswer(questionId, answer) {
+      if (getRunningSession()) progress.recordStudyDay(clock.getDate());
+      changeRunningSession(({ answers }) => ({ answers: { ...answers, [questionId]: answer } }));
+    },
     toggleFlag: (questionId) =>
       changeRunningSession(({ flagged }) => ({ flagged: xor(flagged, [questionId]) })),
     goToTask: (taskIndex) => changeRunningSession(() => ({ taskIndex })),

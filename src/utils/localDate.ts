@@ -3,9 +3,17 @@ export type LocalDate = string;
 
 export const MS_PER_DAY = 86_400_000;
 
+const STUDY_DAY_START_HOUR = 4;
+
 export function toLocalDate(date: Date): LocalDate {
   const utcMidnight = Date.UTC(date.getFullYear(), date.getMonth(), date.getDate());
   return new Date(utcMidnight).toISOString().slice(0, 10);
+}
+
+/** Returns the study day of `date`, which runs from 04:00 to 04:00 local time. */
+export function toStudyDate(date: Date): LocalDate {
+  const dayOffset = date.getHours() < STUDY_DAY_START_HOUR ? -1 : 0;
+  return toLocalDate(new Date(date.getFullYear(), date.getMonth(), date.getDate() + dayOffset, 12));
 }
 
 /** Returns noon of `localDate` in the device's time zone. */

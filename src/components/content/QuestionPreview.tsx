@@ -10,9 +10,12 @@ import { PreviewCard } from './PreviewCard';
 export function QuestionPreview({
   question,
   action,
+  onPress,
 }: {
   question: Question;
   action?: ReactNode;
+  /** Replaces the default, which opens the question unanswered. */
+  onPress?(): void;
 }): ReactNode {
   const { openQuestion } = usePracticeLauncher();
   return (
@@ -21,7 +24,7 @@ export function QuestionPreview({
       captionColor={question.field}
       text={getStemPreview(question)}
       action={action}
-      onPress={() => openQuestion(question.id)}
+      onPress={onPress ?? (() => openQuestion(question.id))}
     />
   );
 }

@@ -5,7 +5,6 @@ import { StyleSheet, View } from 'react-native';
 import {
   ACCURACY_GOAL,
   COVERAGE_GOAL,
-  floorRatio,
   SIMULATION_GOAL,
   type Readiness,
 } from '../../domain/progress/readiness';
@@ -46,13 +45,13 @@ export function ReadinessGoals({ readiness }: { readiness: Readiness }): ReactNo
     <Row isWrapping isTopAligned>
       <Goal
         label={t('readiness.coverage')}
-        value={formatPercent(floorRatio(readiness.coverage))}
+        value={formatPercent(readiness.coverage)}
         goal={formatPercent(COVERAGE_GOAL)}
         isMet={readiness.missingQuestionCount === 0}
       />
       <Goal
         label={t('readiness.accuracy')}
-        value={formatPercent(floorRatio(readiness.accuracy))}
+        value={formatPercent(readiness.accuracy)}
         goal={formatPercent(ACCURACY_GOAL)}
         isMet={readiness.isAccuracyMet}
       />

@@ -7,7 +7,7 @@ import {
   type PlanInput,
 } from '../../domain/plan/studyPlan';
 import { useCatalog, useProgress } from '../../hooks/useStores';
-import { useToday } from '../../hooks/useToday';
+import { useStudyDate, useToday } from '../../hooks/useToday';
 
 export interface TodayPlan extends DailyPlan {
   input: PlanInput;
@@ -18,10 +18,11 @@ export function useDailyPlan(): TodayPlan {
   const { questions } = useCatalog();
   const questionStates = useProgress((progress) => progress.summary.questionStates);
   const studyGoal = useProgress((progress) => progress.studyGoal);
-  const today = useToday();
+  const today = useStudyDate();
+  const calendarDate = useToday();
   return useMemo(() => {
     const input = { questions, questionStates, studyGoal, today };
-    const daysUntilExam = countDaysUntilExam(studyGoal, today);
+    const daysUntilExam = countDaysUntilExam(studyGoal, calendarDate);
     return { ...calculateDailyPlan(input), input, daysUntilExam };
-  }, [questions, questionStates, studyGoal, today]);
+  }, [calendarDate, questions, questionStates, studyGoal, today]);
 }

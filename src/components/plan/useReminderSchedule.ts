@@ -5,7 +5,7 @@ import { useStore } from 'zustand';
 import { calculateReminderDates } from '../../domain/plan/reminders';
 import { calculateDailyPlan } from '../../domain/plan/studyPlan';
 import { useCatalog, useServices, useStores } from '../../hooks/useStores';
-import { useToday } from '../../hooks/useToday';
+import { useStudyDate, useToday } from '../../hooks/useToday';
 
 /** Keeps the scheduled notifications in line with the settings, the exam date and today's plan. */
 export function useReminderSchedule(): void {
@@ -15,11 +15,14 @@ export function useReminderSchedule(): void {
   const { isReminderEnabled, reminderTime } = useStore(settings);
   const { questions } = useCatalog();
   const today = useToday();
+  // Before 04:00, the finished plan is still yesterday's.
+  const hasStudyDayBegun = useStudyDate() === today;
   const examDate = useStore(progress, ({ studyGoal }) => studyGoal.examDate);
   const isTodayDone = useStore(
     progress,
     ({ summary: { questionStates }, studyGoal }) =>
       isReminderEnabled &&
+      hasStudyDayBegun &&
       calculateDailyPlan({ questions, questionStates, studyGoal, today }).remainingCount === 0,
   );
 

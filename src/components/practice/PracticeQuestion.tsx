@@ -37,12 +37,12 @@ export function PracticeQuestion(props: PracticeQuestionProps): ReactNode {
   const isSavingAnswer = useStore(practice, (state) => state.savingSetId === setId);
   const checkedAnswer = isSavingAnswer ? undefined : item.answer;
 
-  function checkAnswer(): void {
+  function checkAnswer(givenAnswer: Answer): void {
     Keyboard.dismiss();
-    void practice.checkAnswer(setId, question, answer);
+    void practice.checkAnswer(setId, question, givenAnswer);
     if (!settings.getState().isHapticsEnabled) return;
     void notificationAsync(
-      isAnswerCorrect(question, answer)
+      isAnswerCorrect(question, givenAnswer)
         ? NotificationFeedbackType.Success
         : NotificationFeedbackType.Error,
     );
@@ -50,7 +50,12 @@ export function PracticeQuestion(props: PracticeQuestionProps): ReactNode {
 
   const footer = checkedAnswer ? (
     <>
-      <Verdict question={question} answer={checkedAnswer} isCorrect={item.correct === true} />
+      <Verdict
+        question={question}
+        answer={checkedAnswer}
+        isCorrect={item.correct === true}
+        emptyTitle={t('question.notKnown')}
+      />
       <Button label={t('common.next')} onPress={onAdvance} />
     </>
   ) : (
@@ -59,9 +64,17 @@ export function PracticeQuestion(props: PracticeQuestionProps): ReactNode {
       <Button
         label={t('question.check')}
         isDisabled={getAnswerStatus(question, answer) === 'empty'}
-        onPress={checkAnswer}
+        onPress={() => checkAnswer(answer)}
       />
     </ButtonRow>
+  );
+  const dontKnowButton = (
+    <Button
+      label={t('question.dontKnow')}
+      variant="secondary"
+      icon="help-circle-outline"
+      onPress={() => checkAnswer([])}
+    />
   );
   const verdictColor = item.correct ? 'successBackground' : 'errorBackground';
 
@@ -72,6 +85,7 @@ export function PracticeQuestion(props: PracticeQuestionProps): ReactNode {
         question={shuffledQuestion}
         answer={checkedAnswer ?? answer}
         onAnswerChange={checkedAnswer ? undefined : setInput}
+        action={!checkedAnswer && dontKnowButton}
       />
     </Screen>
   );

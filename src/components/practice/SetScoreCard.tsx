@@ -1,46 +1,28 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ACCURACY_GOAL } from '../../domain/progress/readiness';
+import type { SetSummary } from '../../domain/practice/setSummary';
 import { useFormatter } from '../../hooks/useFormatter';
 import { MetricCard } from '../ui/MetricCard';
 import { ProgressRing } from '../ui/ProgressRing';
 import { RingCard } from '../ui/RingCard';
 import { Text } from '../ui/Text';
 
-interface SetScoreCardProps {
-  correctCount: number;
-  wrongCount: number;
-  skippedCount: number;
-}
-
-function getRating(ratio: number | null): 'none' | 'low' | 'good' | 'perfect' {
-  if (ratio === null) return 'none';
-  if (ratio === 1) return 'perfect';
-  return ratio >= ACCURACY_GOAL ? 'good' : 'low';
-}
-
-export function SetScoreCard({
-  correctCount,
-  wrongCount,
-  skippedCount,
-}: SetScoreCardProps): ReactNode {
+export function SetScoreCard({ summary }: { summary: SetSummary }): ReactNode {
   const { t } = useTranslation();
   const { formatPercent } = useFormatter();
-  const totalCount = correctCount + wrongCount;
-  const ratio = totalCount === 0 ? null : correctCount / totalCount;
-  const rating = getRating(ratio);
+  const { correctCount, wrongCount, skippedCount, totalCount, correctRatio, rating } = summary;
   return (
     <>
       <RingCard
         ring={
           <ProgressRing
             size={104}
-            fraction={ratio ?? 0}
-            color={rating === 'low' ? 'primaryText' : 'success'}
+            fraction={correctRatio ?? 0}
+            color={rating === 'good' || rating === 'perfect' ? 'success' : 'primaryText'}
           >
             <Text variant="heading" allowFontScaling={false}>
-              {formatPercent(ratio)}
+              {formatPercent(correctRatio)}
             </Text>
           </ProgressRing>
         }

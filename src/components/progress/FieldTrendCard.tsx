@@ -3,18 +3,18 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { MIN_TOUCH_SIZE, SPACING } from '../../constants/theme';
-import { findTopic, getFieldQuestions, getTopicQuestions } from '../../domain/content/catalog';
+import { findTopic, getFieldQuestions } from '../../domain/content/catalog';
 import { TREND_LENGTH } from '../../domain/progress/progressSummary';
 import { ACCURACY_GOAL } from '../../domain/progress/readiness';
 import { findWeakTopics, calculateAnswerStatistics } from '../../domain/progress/statistics';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useFormatter } from '../../hooks/useFormatter';
-import { usePracticeLauncher } from '../../hooks/usePracticeLauncher';
 import { useCatalog, useProgress } from '../../hooks/useStores';
 import type { Topic } from '../../schemas/pack';
 import type { Field } from '../../schemas/question';
 import { FieldTile } from '../content/FieldTile';
 import { Card } from '../ui/Card';
+import { Icon } from '../ui/Icon';
 import { layout } from '../ui/Layout';
 import { ListRow } from '../ui/ListRow';
 import { Text } from '../ui/Text';
@@ -23,21 +23,18 @@ import { BarChart } from './BarChart';
 
 function WeakestTopicLink({ topic: { id, title } }: { topic: Topic }): ReactNode {
   const { t } = useTranslation();
-  const catalog = useCatalog();
-  const { startUnsolvedFirst } = usePracticeLauncher();
+  const navigation = useAppNavigation();
   const description = t('statistics.weakestTopic', { title });
   return (
     <Touchable
-      label={`${description}, ${t('topics.practise')}`}
-      onPress={() => startUnsolvedFirst(getTopicQuestions(catalog, id))}
+      label={description}
+      onPress={() => navigation.navigate('Topic', { topicId: id })}
       style={styles.link}
     >
-      <Text variant="small" color="textSubdued" style={layout.flexible}>
+      <Text variant="smallStrong" color="primaryText" style={layout.flexible}>
         {description}
       </Text>
-      <Text variant="smallStrong" color="primaryText">
-        {t('topics.practise')}
-      </Text>
+      <Icon name="chevron-forward" color="textHint" size={18} />
     </Touchable>
   );
 }

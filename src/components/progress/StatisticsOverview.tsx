@@ -2,32 +2,34 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { TREND_LENGTH } from '../../domain/progress/progressSummary';
-import { calculateStreak, calculateAnswerStatistics } from '../../domain/progress/statistics';
+import { calculateAnswerStatistics } from '../../domain/progress/statistics';
 import { useOpenTab } from '../../hooks/useAppNavigation';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useCatalog, useProgress } from '../../hooks/useStores';
-import { useToday } from '../../hooks/useToday';
 import { FIELDS } from '../../schemas/question';
 import { MetricCard } from '../ui/MetricCard';
 import { Notice } from '../ui/Notice';
 import { Section } from '../ui/Section';
 import { FieldTrendCard } from './FieldTrendCard';
+import { FullVersionProgressNotice } from './FullVersionProgressNotice';
 import { ScoreChart } from './ScoreChart';
+import { useStreak } from './useStreak';
 
 /** Everything on Statistics above the list of simulations. */
 export function StatisticsOverview(): ReactNode {
   const { t } = useTranslation();
   const openTab = useOpenTab();
   const { formatPercent } = useFormatter();
-  const { questionStates, studyDays } = useProgress((progress) => progress.summary);
+  const { questionStates } = useProgress((progress) => progress.summary);
   const history = useProgress((progress) => progress.history);
   const { answeredCount, correctRatio } = calculateAnswerStatistics(
     useCatalog().questions,
     questionStates,
   );
-  const streak = calculateStreak(studyDays, useToday());
+  const streak = useStreak();
   return (
     <>
+      <FullVersionProgressNotice />
       <MetricCard
         metrics={[
           { label: t('statistics.questions'), value: t('common.number', { value: answeredCount }) },

@@ -5,8 +5,8 @@ import { assessReadiness } from '../../domain/progress/statistics';
 import { useCatalog, useProgress } from '../../hooks/useStores';
 
 export function useReadiness(): Readiness {
-  const { questions } = useCatalog();
+  const catalog = useCatalog();
   const summary = useProgress((progress) => progress.summary);
   const history = useProgress((progress) => progress.history);
-  return useMemo(() => assessReadiness(questions, summary, history), [questions, summary, history]);
+  return useMemo(() => assessReadiness(catalog, summary, history), [catalog, summary, history]);
 }

@@ -13,11 +13,13 @@ interface QuestionViewProps extends WidgetProps {
   caseLabel?: string;
   /** The user has just seen the scenario, so it starts collapsed. */
   isScenarioRepeated: boolean;
+  /** Follows the answer widget and scrolls with it. */
+  action?: ReactNode;
 }
 
 /** Shared by practice, the runner and review. Give it the question's ID as `key`. */
 export function QuestionView(props: QuestionViewProps): ReactNode {
-  const { badges, caseLabel, isScenarioRepeated, ...widgetProps } = props;
+  const { action, badges, caseLabel, isScenarioRepeated, ...widgetProps } = props;
   const { question, onAnswerChange } = widgetProps;
   const [wasEditableOnMount] = useState(onAnswerChange !== undefined);
 
@@ -29,7 +31,12 @@ export function QuestionView(props: QuestionViewProps): ReactNode {
         <QuestionPrompt {...widgetProps} />
       </>
     );
-    const footer = <ReportQuestionButton question={question} />;
+    const footer = (
+      <>
+        {action}
+        <ReportQuestionButton question={question} />
+      </>
+    );
     const taskProps = { ...widgetProps, header, footer, onScrollOffsetChange };
     return question.type === 'ORDER' && onAnswerChange ? (
       <OrderWidget {...taskProps} onAnswerChange={onAnswerChange} />

@@ -15,9 +15,11 @@ interface VerdictProps {
   question: Question;
   answer: Answer;
   isCorrect: boolean;
+  /** The title for an empty `answer`; by default it says unanswered. */
+  emptyTitle?: string;
 }
 
-export function Verdict({ question, answer, isCorrect }: VerdictProps): ReactNode {
+export function Verdict({ question, answer, isCorrect, emptyTitle }: VerdictProps): ReactNode {
   const { t } = useTranslation();
   const givenCount = countGivenParts(question, answer);
   const totalCount = question.correct.length;
@@ -25,7 +27,8 @@ export function Verdict({ question, answer, isCorrect }: VerdictProps): ReactNod
 
   function getTitle(): string {
     if (isCorrect) return t('question.correct');
-    return t(givenCount === 0 ? 'question.unanswered' : 'question.incorrect');
+    if (givenCount > 0) return t('question.incorrect');
+    return emptyTitle ?? t('question.unanswered');
   }
 
   function getDetail(): string {

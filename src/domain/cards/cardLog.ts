@@ -1,5 +1,5 @@
 import type { CardLogEntry, CardRating, CardReview, CardUndo } from '../../schemas/courseProgress';
-import { toDayNumber, toLocalDate } from '../../utils/localDate';
+import { toDayNumber, toStudyDate } from '../../utils/localDate';
 import { scheduleCard, type CardSchedule } from './cardSchedule';
 
 export interface CardState extends CardSchedule {
@@ -33,7 +33,7 @@ export function createCardReview(
   { id, date }: { id: string; date: Date },
 ): CardReview {
   const reviewedAt = date.toISOString();
-  return { kind: 'review', id, cardId, rating, reviewedAt, localDate: toLocalDate(date) };
+  return { kind: 'review', id, cardId, rating, reviewedAt, localDate: toStudyDate(date) };
 }
 
 /** The undo has its review's timestamp, so that a merge inserts no entry between the two. */

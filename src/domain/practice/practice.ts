@@ -1,64 +1,23 @@
 import type { Attempt, PracticeItem, PracticeOutcome, PracticeSet } from '../../schemas/progress';
-import type { Field, Question } from '../../schemas/question';
-import { shuffleItems, type Random } from '../../utils/random';
-import type { QuestionResults } from '../progress/statistics';
-import { continueSequence } from './sequence';
+import type { Question } from '../../schemas/question';
+import type { Catalog } from '../content/catalog';
+import { countMissingQuestionIds } from '../content/missingQuestions';
+import type { QuestionStates } from '../progress/progressSummary';
 
-export const PRACTICE_MODES = ['all', 'unanswered', 'wrong', 'bookmarked'] as const;
-export const PRACTICE_ORDERS = ['random', 'sequential'] as const;
-export const SET_SIZES = [10, 20, 50, 'all'] as const;
-
-export type PracticeMode = (typeof PRACTICE_MODES)[number];
-export type SetSize = (typeof SET_SIZES)[number];
-
-export interface PracticeFilter {
-  fields: Field[];
-  mode: PracticeMode;
-  order: (typeof PRACTICE_ORDERS)[number];
-  /** Null until the user chooses a size. */
-  size: SetSize | null;
-}
-
-/** Returns the questions of `fields` that each practice mode matches. */
-export function matchQuestionsByMode(
+export function findWrongQuestions(
   questions: Question[],
-  fields: readonly Field[],
-  results: QuestionResults,
-  bookmarks: string[],
-): Record<PracticeMode, Question[]> {
-  const all = questions.filter((question) => fields.includes(question.field));
-  const bookmarkedIds = new Set(bookmarks);
-  return {
-    all,
-    unanswered: all.filter(({ id }) => !results[id]),
-    wrong: findWrongQuestions(all, results),
-    bookmarked: all.filter(({ id }) => bookmarkedIds.has(id)),
-  };
-}
-
-export function findWrongQuestions(questions: Question[], results: QuestionResults): Question[] {
-  return questions.filter(({ id }) => results[id]?.lastCorrect === false);
-}
-
-export function resolveSetSize(size: SetSize | null, matchCount: number): SetSize {
-  return size ?? (matchCount <= 50 ? 'all' : 20);
-}
-
-export function countSetQuestions(size: SetSize | null, matchCount: number): number {
-  const resolvedSize = resolveSetSize(size, matchCount);
-  return resolvedSize === 'all' ? matchCount : Math.min(resolvedSize, matchCount);
-}
-
-export function drawPracticeQuestions(
-  matches: Question[],
-  filter: Pick<PracticeFilter, 'order' | 'size'>,
-  context: { allQuestions: Question[]; sequentialCursorIds: string[]; random: Random },
+  questionStates: QuestionStates,
 ): Question[] {
-  const ordered =
-    filter.order === 'random'
-      ? shuffleItems(matches, context.random)
-      : continueSequence(matches, context.allQuestions, context.sequentialCursorIds);
-  return ordered.slice(0, countSetQuestions(filter.size, matches.length));
+  return questions.filter(({ id }) => questionStates[id]?.lastCorrect === false);
+}
+
+/** Counts the mistakes whose questions need another pack. */
+export function countNotInstalledMistakes(
+  catalog: Catalog,
+  questionStates: QuestionStates,
+): number {
+  const wrongIds = Object.keys(questionStates).filter((id) => !questionStates[id]?.lastCorrect);
+  return countMissingQuestionIds(catalog, wrongIds).notInstalledCount;
 }
 
 export function createPracticeItems(questions: Question[]): PracticeItem[] {
@@ -73,21 +32,17 @@ export function isSetComplete(set: PracticeSet): boolean {
   return set.outcomes.length >= set.items.length;
 }
 
-/** Removes the remaining items whose question is no longer installed. */
-export function removeUnavailableItems(
-  set: PracticeSet,
-  isAvailable: (questionId: string) => boolean,
-): PracticeSet {
-  const items = set.items.filter(
-    (item, index) => index < set.outcomes.length || isAvailable(item.questionId),
-  );
-  return { ...set, items };
+export function hasWithdrawnItems(set: PracticeSet, catalog: Catalog): boolean {
+  const questionIds = set.items.map((item) => item.questionId);
+  return countMissingQuestionIds(catalog, questionIds).withdrawnCount > 0;
 }
 
-export function getQuestionIdsByOutcome(set: PracticeSet, outcome: PracticeOutcome): string[] {
-  return set.items
-    .filter((_, index) => set.outcomes[index] === outcome)
-    .map((item) => item.questionId);
+/** Removes the remaining items whose question `catalog` lacks. */
+export function removeMissingItems(set: PracticeSet, catalog: Catalog): PracticeSet {
+  const items = set.items.filter(
+    (item, index) => index < set.outcomes.length || catalog.questionsById.has(item.questionId),
+  );
+  return { ...set, items };
 }
 
 /** Copies the answers that `attempts` hold for `set` to its unanswered items. */
@@ -109,4 +64,15 @@ export function getItemOutcome({ answer, correct }: PracticeItem): PracticeOutco
 /** A looked-up question and a lesson's closing questions run in memory while the stored set waits. */
 export function isTemporarySet({ kind }: PracticeSet): boolean {
   return kind === 'single' || kind === 'lesson';
+}
+
+/** Leaving its screen keeps a set, unless it is temporary or its last question is checked. */
+export function isKeptOnLeave(set: PracticeSet): boolean {
+  return !isTemporarySet(set) && !set.items[set.items.length - 1]?.answer;
+}
+
+/** The daily plan selects its remaining questions again, so replacing its set loses nothing. */
+export function needsReplaceConfirmation({ items }: PracticeSet): boolean {
+  const isFromDailyPlan = items.some((item) => item.reason);
+  return !isFromDailyPlan && items.some((item) => item.answer);
 }

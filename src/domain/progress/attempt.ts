@@ -1,12 +1,12 @@
 import type { Answer, Attempt } from '../../schemas/progress';
 import type { Question } from '../../schemas/question';
-import { toLocalDate } from '../../utils/localDate';
+import { toStudyDate } from '../../utils/localDate';
 import { isAnswerCorrect } from '../question/scoring';
 
 export function createAttempt(
   question: Question,
   answer: Answer,
-  context: Pick<Attempt, 'id' | 'sessionId' | 'source'> & { date: Date },
+  context: Pick<Attempt, 'id' | 'sessionId' | 'source' | 'isLookup'> & { date: Date },
 ): Attempt {
   return {
     id: context.id,
@@ -14,9 +14,10 @@ export function createAttempt(
     field: question.field,
     sessionId: context.sessionId,
     answeredAt: context.date.toISOString(),
-    localDate: toLocalDate(context.date),
+    localDate: toStudyDate(context.date),
     answer,
     correct: isAnswerCorrect(question, answer),
     source: context.source,
+    ...(context.isLookup && { isLookup: true }),
   };
 }

@@ -54,6 +54,15 @@ test('a session that another one interrupts stays one trend entry', () => {
   ]);
 });
 
+test('look-ups push no session out of a trend', () => {
+  const lookups = Array.from({ length: 10 }, (_, index) => ({
+    sessionId: `lookup-${index}`,
+    isLookup: true,
+  }));
+  const { trends } = summarizeAttempts([{ sessionId: 'set' }, ...lookups]);
+  expect(trends.HF1.map((entry) => entry.sessionId)).toEqual(['set']);
+});
+
 test('study days come from the local date, not from the timestamp', () => {
   const { studyDays } = summarizeAttempts([
     { localDate: '2027-01-09', answeredAt: '2027-01-08T23:30:00.000Z' },

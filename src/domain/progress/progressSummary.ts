@@ -8,9 +8,13 @@ export const TREND_LENGTH = 10;
 
 /** The `…Day` values are day numbers (see `toDayNumber`). */
 export interface QuestionState {
+  firstCorrect: boolean;
   lastCorrect: boolean;
   timesSeen: number;
   timesCorrect: number;
+  /** A review is the first attempt of a later day, when the solution has not just been seen. */
+  reviewCount: number;
+  correctReviewCount: number;
   /** Position in the log, which orders attempts even if the device's clock was changed. */
   lastAttemptIndex: number;
   firstDay: number;
@@ -55,10 +59,14 @@ function updateQuestionState(
   const day = toDayNumber(attempt.localDate);
   const elapsedDays = Math.max(0, day - (state?.lastDay ?? day));
   const review = scheduleReview(state?.memory ?? null, elapsedDays, attempt.correct);
+  const isReview = elapsedDays > 0;
   return {
+    firstCorrect: state?.firstCorrect ?? attempt.correct,
     lastCorrect: attempt.correct,
     timesSeen: (state?.timesSeen ?? 0) + 1,
     timesCorrect: (state?.timesCorrect ?? 0) + Number(attempt.correct),
+    reviewCount: (state?.reviewCount ?? 0) + Number(isReview),
+    correctReviewCount: (state?.correctReviewCount ?? 0) + Number(isReview && attempt.correct),
     lastAttemptIndex: attemptIndex,
     firstDay: state?.firstDay ?? day,
     lastDay: day,
@@ -87,7 +95,7 @@ export function applyAttempts(summary: ProgressSummary, attempts: Attempt[]): Pr
   for (const attempt of attempts) {
     const state = updateQuestionState(questionStates[attempt.questionId], attempt, attemptCount);
     questionStates[attempt.questionId] = state;
-    trends[attempt.field] = updateTrend(trends[attempt.field], attempt);
+    if (!attempt.isLookup) trends[attempt.field] = updateTrend(trends[attempt.field], attempt);
     // The day is nearly always the last one, so searching from the end keeps a replay linear.
     if (studyDays.lastIndexOf(state.lastDay) === -1) studyDays = [...studyDays, state.lastDay];
     attemptCount += 1;

@@ -15,6 +15,8 @@ export interface ReadinessInput {
   recentResults: boolean[];
   /** The score of the latest standard simulation. */
   lastSimulationScore: number | null;
+  /** The progress is from the full version, but only the free pack is installed. */
+  isFullPackMissing: boolean;
 }
 
 export interface Readiness {
@@ -27,15 +29,11 @@ export interface Readiness {
   missingQuestionCount: number;
   isAccuracyMet: boolean;
   isSimulationMet: boolean;
+  isFullPackMissing: boolean;
 }
 
 export function countMissingQuestions(answeredCount: number, availableCount: number): number {
   return Math.max(0, Math.ceil(availableCount * COVERAGE_GOAL) - answeredCount);
-}
-
-/** Rounds down to a whole percent, so that a ratio just below a goal never displays as the goal. */
-export function floorRatio(ratio: number): number {
-  return Math.floor(ratio * 100 + ROUNDING_TOLERANCE) / 100;
 }
 
 function calculatePercentage(coverage: number, accuracy: number, score: number): number {
@@ -62,15 +60,19 @@ export function calculateReadiness(input: ReadinessInput): Readiness {
   const isAccuracyMet = accuracy >= ACCURACY_GOAL;
   const isSimulationMet = (lastSimulationScore ?? 0) >= SIMULATION_GOAL;
   const areGoalsMet = missingQuestionCount === 0 && isAccuracyMet && isSimulationMet;
+  const { isFullPackMissing } = input;
+  const percentage = calculatePercentage(coverage, accuracy, lastSimulationScore ?? 0);
   return {
-    level: getLevel(attemptCount, accuracy, areGoalsMet),
-    percentage: calculatePercentage(coverage, accuracy, lastSimulationScore ?? 0),
+    level: getLevel(attemptCount, accuracy, areGoalsMet && !isFullPackMissing),
+    // 100 % means ready.
+    percentage: isFullPackMissing ? Math.min(99, percentage) : percentage,
     coverage,
     accuracy,
     lastSimulationScore,
     missingQuestionCount,
     isAccuracyMet,
     isSimulationMet,
+    isFullPackMissing,
   };
 }
 

@@ -9,10 +9,21 @@ export const practiceTexts = {
       wrong: 'Falsch {{matchCount, number}}',
       bookmarked: 'Gemerkt {{matchCount, number}}',
     },
+    level: 'Niveau',
+    levels: {
+      both: 'Beide',
+      NORMAL: 'Wie Prüfung',
+      HARD: 'Schwer',
+    },
     order: 'Reihenfolge',
     orders: {
       random: 'Zufällig',
       sequential: 'Der Reihe nach',
+    },
+    sequence: {
+      position: 'Weiter ab Frage {{number}} von {{totalCount}}',
+      finished: 'Ganz durchlaufen, beginnt von vorn',
+      reset: '{{title}} von vorn beginnen',
     },
     size: 'Umfang',
     noMatch: 'Keine Fragen passen zu dieser Auswahl',
@@ -22,10 +33,27 @@ export const practiceTexts = {
     practiseCount_one: '{{count}} Frage üben',
     practiseCount_other: '{{count, number}} Fragen üben',
   },
+  openSet: {
+    end: 'Runde beenden',
+    replaceDialog: {
+      title: 'Eine Runde ist noch offen',
+      message: 'Eine neue Runde beendet sie. Deine bisherigen Antworten zählen weiter.',
+      confirmLabel: 'Neue Runde starten',
+    },
+    notInstalled: 'Diese Frage ist nicht installiert',
+    waiting: {
+      title: 'Deine Runde wartet',
+      message:
+        'Sie bleibt gespeichert, bis die fehlenden Fragen da sind. Du kannst auch ohne sie weitermachen.',
+    },
+    continueWithout: 'Ohne fehlende Fragen weiter',
+  },
   question: {
     progress: 'Frage {{number}} von {{totalCount}}',
     check: 'Prüfen',
     skip: 'Überspringen',
+    dontKnow: 'Weiß ich nicht',
+    notKnown: 'Nicht gewusst',
     hard: 'Schwer',
     previouslySkipped: 'Zuletzt übersprungen',
     scenario: 'Ausgangssituation',
@@ -77,17 +105,42 @@ export const practiceTexts = {
     title: 'Runde beendet',
     skipped: 'Übersprungen',
     wrongQuestions: 'Falsch beantwortet',
+    answerSkipped: 'Übersprungene nachholen',
+    mistakeProgress: 'Fehler {{number}} von {{totalCount}}',
     ratings: {
-      none: 'Übersprungene Fragen zählen nicht als Fehler.',
+      endedEarly: 'Vorzeitig beendet. Deine bisherigen Antworten zählen.',
+      skipped: 'Übersprungene Fragen sind noch offen und zählen nicht als Fehler.',
       low: 'Wiederhole deine Fehler, solange die Erklärungen frisch sind.',
       good: 'Gute Runde. Mit dieser Quote bist du auf Kurs.',
       perfect: 'Stark, kein einziger Fehler.',
+    },
+  },
+  fullPackNotice: {
+    progressTitle: 'Dein Lernstand stammt aus der Vollversion',
+    locked: {
+      message:
+        'Hier sind nur die Gratisfragen installiert. Stelle deinen Kauf wieder her, dann ist alles wieder da.',
+      action: 'Kauf wiederherstellen',
+    },
+    downloadNeeded: {
+      message: 'Hier sind nur die Gratisfragen installiert. Nach dem Download ist alles wieder da.',
+      action: 'Vollversion laden',
+    },
+    updateNeeded: {
+      message: 'Hier ist ein älterer Fragenkatalog installiert. Das Update ist kostenlos.',
+      action: 'Katalog aktualisieren',
     },
   },
   mistakes: {
     title: 'Fehler wiederholen',
     description: 'Zuletzt falsch beantwortete Fragen',
     practiseNew: 'Neue Fragen üben',
+    notInstalled_one: 'Zu einem Fehler fehlt die Frage',
+    notInstalled_other: 'Zu {{count}} Fehlern fehlen die Fragen',
+    noneAvailable: {
+      title: 'Hier ist nichts zu wiederholen',
+      message: 'Unter den installierten Fragen hast du keinen offenen Fehler.',
+    },
     empty: {
       title: 'Keine Fehler zu wiederholen',
       message: 'Falsch beantwortete Fragen bleiben hier, bis du sie einmal richtig löst.',
@@ -100,6 +153,20 @@ export const practiceTexts = {
     add: 'Frage merken',
     remove: 'Aus Merkliste entfernen',
     removed: 'Aus Merkliste entfernt',
+    notInstalled_one: 'Eine gemerkte Frage ist nicht installiert',
+    notInstalled_other: '{{count}} gemerkte Fragen sind nicht installiert',
+    withdrawn: {
+      FREE_one: 'Eine gemerkte Frage gehört nicht mehr zu den Gratisfragen.',
+      FREE_other: '{{count}} gemerkte Fragen gehören nicht mehr zu den Gratisfragen.',
+      FULL_one: 'Eine gemerkte Frage wurde aus dem Katalog zurückgezogen.',
+      FULL_other: '{{count}} gemerkte Fragen wurden aus dem Katalog zurückgezogen.',
+    },
+    removeWithdrawn_one: 'Eintrag entfernen',
+    removeWithdrawn_other: 'Einträge entfernen',
+    noneAvailable: {
+      title: 'Keine gemerkte Frage verfügbar',
+      message: 'Tippe bei einer Frage auf das Lesezeichen, um sie hier wiederzufinden.',
+    },
     empty: {
       title: 'Noch nichts gemerkt',
       message: 'Tippe bei einer Frage auf das Lesezeichen, um sie hier wiederzufinden.',

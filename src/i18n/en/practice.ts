@@ -11,10 +11,21 @@ export const practiceTexts: typeof germanTexts = {
       wrong: 'Wrong {{matchCount, number}}',
       bookmarked: 'Bookmarked {{matchCount, number}}',
     },
+    level: 'Level',
+    levels: {
+      both: 'Both',
+      NORMAL: 'Exam level',
+      HARD: 'Hard',
+    },
     order: 'Order',
     orders: {
       random: 'Random',
       sequential: 'Sequential',
+    },
+    sequence: {
+      position: 'Continues from question {{number}} of {{totalCount}}',
+      finished: 'Completed, starts over',
+      reset: 'Restart {{title}}',
     },
     size: 'Set size',
     noMatch: 'No questions match',
@@ -24,10 +35,27 @@ export const practiceTexts: typeof germanTexts = {
     practiseCount_one: 'Practise {{count}} question',
     practiseCount_other: 'Practise {{count, number}} questions',
   },
+  openSet: {
+    end: 'End set',
+    replaceDialog: {
+      title: 'A set is still open',
+      message: 'A new set ends it. The answers you have given still count.',
+      confirmLabel: 'Start a new set',
+    },
+    notInstalled: 'This question is not installed',
+    waiting: {
+      title: 'Your set is waiting',
+      message:
+        'It stays saved until the missing questions are here. You can also go on without them.',
+    },
+    continueWithout: 'Go on without missing questions',
+  },
   question: {
     progress: 'Question {{number}} of {{totalCount}}',
     check: 'Check',
     skip: 'Skip',
+    dontKnow: 'I don’t know',
+    notKnown: 'Not known',
     hard: 'Hard',
     previouslySkipped: 'Skipped last time',
     scenario: 'Scenario',
@@ -78,17 +106,42 @@ export const practiceTexts: typeof germanTexts = {
     title: 'Set finished',
     skipped: 'Skipped',
     wrongQuestions: 'Answered wrongly',
+    answerSkipped: 'Answer the skipped ones',
+    mistakeProgress: 'Mistake {{number}} of {{totalCount}}',
     ratings: {
-      none: 'Skipped questions do not count as mistakes.',
+      endedEarly: 'Ended early. The answers you gave count.',
+      skipped: 'Skipped questions are still open and do not count as mistakes.',
       low: 'Repeat your mistakes while the explanations are fresh.',
       good: 'A good set. At this rate you are on track.',
       perfect: 'Well done, not a single mistake.',
+    },
+  },
+  fullPackNotice: {
+    progressTitle: 'Your progress is from the full version',
+    locked: {
+      message:
+        'Only the free questions are installed here. Restore your purchase to get everything back.',
+      action: 'Restore purchase',
+    },
+    downloadNeeded: {
+      message: 'Only the free questions are installed here. The download brings everything back.',
+      action: 'Get the full version',
+    },
+    updateNeeded: {
+      message: 'An older question pack is installed here. The update is free of charge.',
+      action: 'Update the questions',
     },
   },
   mistakes: {
     title: 'Review mistakes',
     description: 'Questions you last got wrong',
     practiseNew: 'Practise new questions',
+    notInstalled_one: 'The question of one mistake is not installed',
+    notInstalled_other: 'The questions of {{count}} mistakes are not installed',
+    noneAvailable: {
+      title: 'Nothing to repeat here',
+      message: 'You have no open mistake among the installed questions.',
+    },
     empty: {
       title: 'No mistakes to repeat',
       message: 'Questions you get wrong stay here until you answer them correctly once.',
@@ -101,6 +154,20 @@ export const practiceTexts: typeof germanTexts = {
     add: 'Bookmark',
     remove: 'Remove bookmark',
     removed: 'Bookmark removed',
+    notInstalled_one: 'One bookmarked question is not installed',
+    notInstalled_other: '{{count}} bookmarked questions are not installed',
+    withdrawn: {
+      FREE_one: 'One bookmarked question is no longer among the free questions.',
+      FREE_other: '{{count}} bookmarked questions are no longer among the free questions.',
+      FULL_one: 'One bookmarked question was withdrawn from the pack.',
+      FULL_other: '{{count}} bookmarked questions were withdrawn from the pack.',
+    },
+    removeWithdrawn_one: 'Remove the entry',
+    removeWithdrawn_other: 'Remove the entries',
+    noneAvailable: {
+      title: 'No bookmarked question available',
+      message: 'Tap the bookmark on a question to find it here again.',
+    },
     empty: {
       title: 'No bookmarks yet',
       message: 'Tap the bookmark on a question to find it here again.',

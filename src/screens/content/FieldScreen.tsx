@@ -11,7 +11,7 @@ import { ScreenHeader } from '../../components/ui/ScreenHeader';
 import { ScrollArea } from '../../components/ui/ScrollArea';
 import { Section } from '../../components/ui/Section';
 import { getFieldQuestions, getFieldTopics } from '../../domain/content/catalog';
-import { countSetQuestions, type PracticeFilter } from '../../domain/practice/practice';
+import { countSetQuestions, DEFAULT_PRACTICE_FILTER } from '../../domain/practice/practiceFilter';
 import { usePracticeLauncher } from '../../hooks/usePracticeLauncher';
 import { useCatalog } from '../../hooks/useStores';
 import type { ScreenProps } from '../../navigation/types';
@@ -23,14 +23,13 @@ export function FieldScreen({ route }: ScreenProps<'Field'>): ReactNode {
   const { field } = route.params;
   const topics = getFieldTopics(catalog, field);
   const questions = getFieldQuestions(catalog, field);
-  const filter: PracticeFilter = { fields: [field], mode: 'all', order: 'random', size: null };
   return (
     <Screen
       header={<ScreenHeader title={t(`fields.${field}.title`)} />}
       footer={
         <Button
           label={t('topics.practiseMixed', { count: countSetQuestions(null, questions.length) })}
-          onPress={() => startFiltered(questions, filter)}
+          onPress={() => startFiltered(questions, DEFAULT_PRACTICE_FILTER)}
         />
       }
     >

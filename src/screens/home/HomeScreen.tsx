@@ -11,6 +11,7 @@ import { PlanAdvice } from '../../components/plan/PlanAdvice';
 import { PlanButton } from '../../components/plan/PlanButton';
 import { PlanProgressRow } from '../../components/plan/PlanProgressRow';
 import { ContinuePracticeCard } from '../../components/practice/ContinuePracticeCard';
+import { FullVersionProgressNotice } from '../../components/progress/FullVersionProgressNotice';
 import { ContinueSimulationCard } from '../../components/simulation/ContinueSimulationCard';
 import { ListCard } from '../../components/ui/Card';
 import { IconTile } from '../../components/ui/IconTile';
@@ -42,12 +43,13 @@ export function HomeScreen(): ReactNode {
     <Screen header={<HomeHeader isFirstUse={isFirstUse} daysUntilExam={plan.daysUntilExam} />}>
       {/* The key scrolls back to the top, where a new simulation's Continue card appears. */}
       <ScrollArea key={openSimulationId}>
+        <FullVersionProgressNotice />
         <ReadinessCard readiness={readiness} attemptCount={attemptCount}>
           <PlanButton plan={plan} isFirstUse={isFirstUse} />
         </ReadinessCard>
         <ContinueSimulationCard />
         <ContinuePracticeCard />
-        <PlanAdvice plan={plan} onAdjust={openStudyPlan} />
+        {!readiness.isFullPackMissing && <PlanAdvice plan={plan} onAdjust={openStudyPlan} />}
         <ListCard>
           {(!isFirstUse || plan.daysUntilExam !== null) && (
             <PlanProgressRow plan={plan} onPress={openStudyPlan} />

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { BookmarkRow } from '../../components/practice/BookmarkRow';
+import { MissingBookmarksNotice } from '../../components/practice/MissingBookmarksNotice';
 import { Button } from '../../components/ui/Button';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { ItemList } from '../../components/ui/ItemList';
@@ -9,14 +10,12 @@ import { Screen } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
 import { ScrollArea } from '../../components/ui/ScrollArea';
 import { findQuestions } from '../../domain/content/catalog';
-import { useOpenTab } from '../../hooks/useAppNavigation';
 import { usePracticeLauncher } from '../../hooks/usePracticeLauncher';
 import { useCatalog, useProgress, useStores } from '../../hooks/useStores';
 
 export function BookmarksScreen(): ReactNode {
   const { t } = useTranslation();
-  const openTab = useOpenTab();
-  const { startQuestions } = usePracticeLauncher();
+  const { startQuestions, openSetup } = usePracticeLauncher();
   const { progress, toasts } = useStores();
   const bookmarks = useProgress((state) => state.bookmarks);
   const questions = findQuestions(useCatalog(), bookmarks);
@@ -31,14 +30,16 @@ export function BookmarksScreen(): ReactNode {
   }
 
   if (questions.length === 0) {
-    const action = { label: t('practice.open'), onPress: () => openTab('PracticeSetup') };
+    const action = { label: t('practice.open'), onPress: openSetup };
+    const textKey = bookmarks.length === 0 ? 'bookmarks.empty' : 'bookmarks.noneAvailable';
     return (
       <Screen header={<ScreenHeader title={t('bookmarks.title')} />}>
         <ScrollArea>
+          <MissingBookmarksNotice bookmarks={bookmarks} />
           <EmptyState
             icon="bookmark-outline"
             color="warning"
-            {...t('bookmarks.empty', { returnObjects: true })}
+            {...t(textKey, { returnObjects: true })}
             action={action}
           />
         </ScrollArea>
@@ -59,6 +60,7 @@ export function BookmarksScreen(): ReactNode {
       <ItemList
         items={questions}
         getKey={(question) => question.id}
+        header={<MissingBookmarksNotice bookmarks={bookmarks} />}
         renderItem={(question) => (
           <BookmarkRow question={question} onRemove={() => removeWithUndo(question.id)} />
         )}

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { FieldTile } from '../../components/content/FieldTile';
 import { QuestionPreview } from '../../components/content/QuestionPreview';
+import { FullPackNotice } from '../../components/progress/FullPackNotice';
 import { Button } from '../../components/ui/Button';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { ItemList } from '../../components/ui/ItemList';
@@ -11,31 +12,37 @@ import { Screen } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
 import { ScrollArea } from '../../components/ui/ScrollArea';
 import { countByField } from '../../domain/content/fieldCounts';
-import { findWrongQuestions } from '../../domain/practice/practice';
-import { useOpenTab } from '../../hooks/useAppNavigation';
+import { countNotInstalledMistakes, findWrongQuestions } from '../../domain/practice/practice';
+import { hasUnansweredQuestions } from '../../domain/practice/practiceFilter';
 import { usePracticeLauncher } from '../../hooks/usePracticeLauncher';
 import { useCatalog, useProgress } from '../../hooks/useStores';
 import type { Question } from '../../schemas/question';
 
 export function MistakesScreen(): ReactNode {
   const { t } = useTranslation();
-  const openTab = useOpenTab();
-  const { startQuestions } = usePracticeLauncher();
+  const { startQuestions, openSetup } = usePracticeLauncher();
+  const catalog = useCatalog();
   const questionStates = useProgress(({ summary }) => summary.questionStates);
-  const mistakes = findWrongQuestions(useCatalog().questions, questionStates);
+  const mistakes = findWrongQuestions(catalog.questions, questionStates);
   const fieldCounts = countByField(mistakes);
   const header = <ScreenHeader title={t('mistakes.title')} />;
+  const notInstalledCount = countNotInstalledMistakes(catalog, questionStates);
+  const notice = notInstalledCount > 0 && (
+    <FullPackNotice title={t('mistakes.notInstalled', { count: notInstalledCount })} />
+  );
 
   if (mistakes.length === 0) {
-    const action = { label: t('mistakes.practiseNew'), onPress: () => openTab('PracticeSetup') };
+    const hasNewQuestions = hasUnansweredQuestions(catalog.questions, questionStates);
+    const label = t(hasNewQuestions ? 'mistakes.practiseNew' : 'practice.open');
     return (
       <Screen header={header}>
         <ScrollArea>
+          {notice}
           <EmptyState
             icon="checkmark-done"
             color="success"
-            {...t('mistakes.empty', { returnObjects: true })}
-            action={action}
+            {...t(notice ? 'mistakes.noneAvailable' : 'mistakes.empty', { returnObjects: true })}
+            action={{ label, onPress: openSetup }}
           />
         </ScrollArea>
       </Screen>
@@ -68,7 +75,12 @@ export function MistakesScreen(): ReactNode {
         />
       }
     >
-      <ItemList items={mistakes} getKey={(question) => question.id} renderItem={renderMistake} />
+      <ItemList
+        items={mistakes}
+        header={notice}
+        getKey={(question) => question.id}
+        renderItem={renderMistake}
+      />
     </Screen>
   );
 }

@@ -26,3 +26,30 @@ test('a double tap on Start creates one set', async () => {
   await doubleTapButton(/^Start/);
   expect(setItem).toHaveBeenCalledTimes(1);
 });
+
+test('the filter survives a restart', async () => {
+  await pressControl('Hard', 'radio');
+  screen.unmount();
+  await renderApp(services);
+  await openTab('Practice');
+  expect(screen.getByRole('radio', { name: 'Hard' })).toBeChecked();
+});
+
+describe('the position of sequential order', () => {
+  beforeEach(async () => {
+    await pressControl('Sequential', 'radio');
+    await pressControl(/^Start/);
+    await pressControl('Skip');
+    await pressControl('Close');
+  });
+
+  test('is shown', () => {
+    expect(screen.getByText('Continues from question 2 of 6')).toBeOnTheScreen();
+  });
+
+  test('can be reset', async () => {
+    await pressControl(/^Restart/);
+    await pressControl(/^Start/);
+    expect(screen.getByRole('heading', { name: 'Fragetext HF1-0' })).toBeOnTheScreen();
+  });
+});

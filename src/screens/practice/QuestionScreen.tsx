@@ -2,14 +2,15 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { UnavailableContent } from '../../components/content/UnavailableContent';
+import { MissingQuestion } from '../../components/practice/MissingQuestion';
 import { PracticeBadges } from '../../components/practice/PracticeBadges';
 import { PracticeQuestion } from '../../components/practice/PracticeQuestion';
 import { usePracticeSet } from '../../components/practice/usePracticeSet';
 import { QuestionHeader } from '../../components/question/QuestionHeader';
 import { IconButton } from '../../components/ui/IconButton';
-import { getCurrentItem, isTemporarySet } from '../../domain/practice/practice';
+import { getCurrentItem, isKeptOnLeave, isTemporarySet } from '../../domain/practice/practice';
 import { hasSameScenario } from '../../domain/question/presentation';
-import { useBackOverride } from '../../hooks/useAppNavigation';
+import { useBackOverride, useCloseScreen } from '../../hooks/useAppNavigation';
 import { useRetainedValue } from '../../hooks/useRetainedValue';
 import { useCatalog, useStores } from '../../hooks/useStores';
 import type { ScreenProps } from '../../navigation/types';
@@ -17,6 +18,7 @@ import type { PracticeSet } from '../../schemas/progress';
 
 export function QuestionScreen({ navigation, route }: ScreenProps<'Question'>): ReactNode {
   const { t } = useTranslation();
+  const closeScreen = useCloseScreen();
   const { practice } = useStores();
   const { questionsById } = useCatalog();
   const { setId } = route.params;
@@ -24,11 +26,9 @@ export function QuestionScreen({ navigation, route }: ScreenProps<'Question'>): 
   const set = useRetainedValue(activeSet);
   const [endedSet, setEndedSet] = useState<PracticeSet | null>(null);
 
-  function closeSet(): void {
-    if (activeSet) setEndedSet(practice.closeSet(setId));
-  }
-
-  useBackOverride(activeSet !== null, closeSet);
+  useBackOverride(activeSet !== null && !isKeptOnLeave(activeSet), () =>
+    setEndedSet(practice.closeSet(setId)),
+  );
   useEffect(() => {
     if (activeSet || !navigation.isFocused()) return;
     const hasSummary = endedSet && !isTemporarySet(endedSet) && endedSet.outcomes.length > 0;
@@ -38,9 +38,18 @@ export function QuestionScreen({ navigation, route }: ScreenProps<'Question'>): 
   }, [activeSet, endedSet, navigation]);
 
   const item = getCurrentItem(set);
-  const question = item && questionsById.get(item.questionId);
-  if (!set || !question) return <UnavailableContent />;
+  if (!set || !item) return <UnavailableContent />;
   const index = set.outcomes.length;
+  const title = t('question.progress', { number: index + 1, totalCount: set.items.length });
+  const question = questionsById.get(item.questionId);
+  if (!question) {
+    return (
+      <MissingQuestion
+        title={title}
+        onContinue={() => setEndedSet(practice.removeMissingQuestions(setId))}
+      />
+    );
+  }
   const previousItem = set.items[index - 1];
 
   return (
@@ -52,9 +61,9 @@ export function QuestionScreen({ navigation, route }: ScreenProps<'Question'>): 
       header={
         <QuestionHeader
           questionId={question.id}
-          title={t('question.progress', { number: index + 1, totalCount: set.items.length })}
+          title={title}
           fraction={(index + 1) / set.items.length}
-          closeButton={<IconButton icon="close" label={t('common.close')} onPress={closeSet} />}
+          closeButton={<IconButton icon="close" label={t('common.close')} onPress={closeScreen} />}
         />
       }
       badges={<PracticeBadges question={question} reason={item.reason} />}

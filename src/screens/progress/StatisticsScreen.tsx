@@ -10,12 +10,12 @@ import { ItemList } from '../../components/ui/ItemList';
 import { Screen } from '../../components/ui/Screen';
 import { TabHeader } from '../../components/ui/ScreenHeader';
 import { ScrollArea } from '../../components/ui/ScrollArea';
-import { useOpenTab } from '../../hooks/useAppNavigation';
+import { usePracticeLauncher } from '../../hooks/usePracticeLauncher';
 import { useProgress, useStores } from '../../hooks/useStores';
 
 export function StatisticsScreen(): ReactNode {
   const { t } = useTranslation();
-  const openTab = useOpenTab();
+  const { openSetup } = usePracticeLauncher();
   const { progress } = useStores();
   const history = useProgress((state) => state.history);
   const hasAttempts = useProgress(({ summary }) => summary.attemptCount > 0);
@@ -24,7 +24,7 @@ export function StatisticsScreen(): ReactNode {
   const header = <TabHeader title={t('statistics.title')} />;
 
   if (!hasAttempts && history.length === 0) {
-    const action = { label: t('practice.open'), onPress: () => openTab('PracticeSetup') };
+    const action = { label: t('practice.open'), onPress: openSetup };
     return (
       <Screen header={header}>
         <ScrollArea>

@@ -1,0 +1,80 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { resolveSetSize } from '../../domain/practice/practiceFilter';
+import {
+  PRACTICE_LEVELS,
+  PRACTICE_MODES,
+  PRACTICE_ORDERS,
+  SET_SIZES,
+  type PracticeFilter,
+  type PracticeMode,
+} from '../../schemas/practiceFilter';
+import type { Question } from '../../schemas/question';
+import { FieldPicker } from '../content/FieldPicker';
+import { ChipGroup } from '../ui/ChipGroup';
+import { Row } from '../ui/Layout';
+import { Section, SectionLabel } from '../ui/Section';
+import { SequencePositions } from './SequencePositions';
+
+interface FilterOptionsProps {
+  filter: PracticeFilter;
+  matchesByMode: Record<PracticeMode, Question[]>;
+  onChange(changes: Partial<PracticeFilter>): void;
+}
+
+export function FilterOptions({ filter, matchesByMode, onChange }: FilterOptionsProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <>
+      <SectionLabel>{t('fields.title')}</SectionLabel>
+      <FieldPicker selectedFields={filter.fields} onChange={(fields) => onChange({ fields })} />
+      <Section title={t('practice.mode')}>
+        <ChipGroup
+          label={t('practice.mode')}
+          values={PRACTICE_MODES}
+          selectedValue={filter.mode}
+          getLabel={(mode) =>
+            t(`practice.modes.${mode}`, { matchCount: matchesByMode[mode].length })
+          }
+          onSelect={(mode) => onChange({ mode })}
+        />
+      </Section>
+      <Row isSpread isWrapping>
+        <SectionLabel>{t('practice.level')}</SectionLabel>
+        <ChipGroup
+          label={t('practice.level')}
+          isInRow
+          values={PRACTICE_LEVELS}
+          selectedValue={filter.level}
+          getLabel={(level) => t(`practice.levels.${level}`)}
+          onSelect={(level) => onChange({ level })}
+        />
+      </Row>
+      <Row isSpread isWrapping>
+        <SectionLabel>{t('practice.order')}</SectionLabel>
+        <ChipGroup
+          label={t('practice.order')}
+          isInRow
+          values={PRACTICE_ORDERS}
+          selectedValue={filter.order}
+          getLabel={(order) => t(`practice.orders.${order}`)}
+          getIcon={(order) => (order === 'random' ? 'shuffle' : 'list')}
+          onSelect={(order) => onChange({ order })}
+        />
+      </Row>
+      {filter.order === 'sequential' && <SequencePositions fields={filter.fields} />}
+      <Row isSpread isWrapping>
+        <SectionLabel>{t('practice.size')}</SectionLabel>
+        <ChipGroup
+          label={t('practice.size')}
+          isInRow
+          values={SET_SIZES}
+          selectedValue={resolveSetSize(filter.size, matchesByMode[filter.mode].length)}
+          getLabel={(size) => (size === 'all' ? t('common.all') : String(size))}
+          onSelect={(size) => onChange({ size })}
+        />
+      </Row>
+    </>
+  );
+}
