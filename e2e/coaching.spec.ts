@@ -56,7 +56,7 @@ test('a field opens its topics, and a topic its summary', async ({ app }) => {
 test('Statistics names the weakest topic, which opens its screen', async ({ app }) => {
   await app.launchApp((stores) => practiseQuestions(stores, probationQuestions.slice(0, 3), false));
   await buyFullVersion(app);
-  await app.openTab('statistics');
+  await app.openFromMore('Statistics');
   await app.tapRow('Weakest: Einführung und Probezeit');
   await expect(app.page.getByRole('heading', { name: 'Einführung und Probezeit' })).toBeVisible();
 });

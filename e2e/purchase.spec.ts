@@ -54,14 +54,14 @@ test('Acceptance 12: reset progress', async ({ app }) => {
   await answerCurrentQuestion(app);
   await submitSimulation(app);
   await app.tapButton('Home');
-  await app.openTab('statistics');
+  await app.openFromMore('Statistics');
   await app.tapButton('Reset all progress');
   await app.tapButton('Reset');
   await expect(app.getText('No statistics yet')).toBeVisible();
 
   await app.restartApp();
   await expect(app.getText('Full version · 1,000 questions')).toBeVisible();
-  await app.openTab('statistics');
+  await app.openFromMore('Statistics');
   await expect(app.getText('No statistics yet')).toBeVisible();
 });
 

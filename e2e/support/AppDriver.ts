@@ -90,7 +90,7 @@ export class AppDriver {
     await this.page.getByRole(role, { name: title }).first().tap();
   }
 
-  async openTab(textGroup: 'home' | 'practice' | 'simulation' | 'statistics' | 'more') {
+  async openTab(textGroup: 'home' | 'course' | 'simulation' | 'practice' | 'more') {
     await this.page.getByRole('tab', { name: this.t(`${textGroup}.title`) }).tap();
   }
 

@@ -23,8 +23,9 @@ export const visitEmptyStates: Tour = async (app, captureState) => {
   await captureState('practice-no-match');
   await app.openTab('simulation');
   await captureState('simulation-locked');
-  await app.openTab('statistics');
+  await app.openFromMore(t('statistics.title'));
   await captureState('statistics');
+  await app.goBack();
   for (const name of ['mistakes', 'bookmarks'] as const) {
     await app.openFromMore(t(`${name}.title`));
     await captureState(name);

@@ -27,13 +27,14 @@ export const visitProgress: Tour = async (app, captureState) => {
   await app.tapRow(`${t('simulation.shortKinds.STANDARD')} ·`);
   await captureState('result');
   await app.closeScreen();
-  await app.openTab('statistics');
+  await app.openFromMore(t('statistics.title'));
   await captureState('statistics');
   await scrollToEnd(app);
   await captureState('statistics-history');
   await app.tapButton(t('statistics.reset.action'));
   await captureState('reset-dialog');
   await app.tapButton(t('common.cancel'));
+  await app.goBack();
   for (const name of ['plan', 'mistakes'] as const) {
     await app.openFromMore(t(`${name}.title`));
     await captureState(name);

@@ -8,6 +8,12 @@ import { useColors } from '../hooks/useTheme';
 import { BackupScreen } from '../screens/backup/BackupScreen';
 import { AnswerReviewScreen } from '../screens/practice/AnswerReviewScreen';
 import { BookmarksScreen } from '../screens/practice/BookmarksScreen';
+import { CardSessionScreen } from '../screens/cards/CardSessionScreen';
+import { CardsScreen } from '../screens/cards/CardsScreen';
+import { GlossaryScreen } from '../screens/course/GlossaryScreen';
+import { KeyFiguresScreen } from '../screens/course/KeyFiguresScreen';
+import { LessonScreen } from '../screens/course/LessonScreen';
+import { StatisticsScreen } from '../screens/progress/StatisticsScreen';
 import { FieldScreen } from '../screens/content/FieldScreen';
 import { ImprintScreen } from '../screens/info/ImprintScreen';
 import { InfoScreen } from '../screens/info/InfoScreen';
@@ -49,6 +55,8 @@ export function AppNavigation(): ReactNode {
         >
           <Stack.Screen name="Question" component={QuestionScreen} />
           <Stack.Screen name="SimulationRunner" component={SimulationRunnerScreen} />
+          <Stack.Screen name="Lesson" component={LessonScreen} />
+          <Stack.Screen name="CardSession" component={CardSessionScreen} />
           <Stack.Screen name="Unlock" component={UnlockScreen} />
           <Stack.Screen name="SetSummary" component={SetSummaryScreen} />
           <Stack.Screen name="SimulationResult" component={SimulationResultScreen} />
@@ -60,6 +68,10 @@ export function AppNavigation(): ReactNode {
         <Stack.Screen name="StudyPlan" component={StudyPlanScreen} />
         <Stack.Screen name="Field" component={FieldScreen} />
         <Stack.Screen name="Topic" component={TopicScreen} />
+        <Stack.Screen name="Glossary" component={GlossaryScreen} />
+        <Stack.Screen name="KeyFigures" component={KeyFiguresScreen} />
+        <Stack.Screen name="Cards" component={CardsScreen} />
+        <Stack.Screen name="Statistics" component={StatisticsScreen} />
         <Stack.Screen name="Search" component={SearchScreen} />
         <Stack.Screen name="LegalReference" component={LegalReferenceScreen} />
         <Stack.Screen name="Law" component={LawScreen} />

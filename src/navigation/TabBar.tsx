@@ -13,9 +13,9 @@ import type { TabParams } from './types';
 
 const TABS = [
   { name: 'Home', icon: 'home', labelKey: 'home.title' },
-  { name: 'PracticeSetup', icon: 'albums', labelKey: 'practice.title' },
+  { name: 'Course', icon: 'book', labelKey: 'course.title' },
   { name: 'SimulationSetup', icon: 'stopwatch', labelKey: 'simulation.title' },
-  { name: 'Statistics', icon: 'bar-chart', labelKey: 'statistics.title' },
+  { name: 'PracticeSetup', icon: 'albums', labelKey: 'practice.title' },
   { name: 'More', icon: 'menu', labelKey: 'more.title' },
 ] as const;
 

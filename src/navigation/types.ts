@@ -7,9 +7,9 @@ import type { Field } from '../schemas/question';
 
 export type TabParams = {
   Home: undefined;
-  PracticeSetup: undefined;
+  Course: undefined;
   SimulationSetup: undefined;
-  Statistics: undefined;
+  PracticeSetup: undefined;
   More: undefined;
 };
 
@@ -25,7 +25,6 @@ export type StackParams = {
   Bookmarks: undefined;
   StudyPlan: undefined;
   Field: { field: Field };
-  /** `topicId` can be the ID of any chapter. */
   Topic: { topicId: string };
   Lesson: {
     lessonId: string;

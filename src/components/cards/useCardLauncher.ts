@@ -4,8 +4,10 @@ import { useServices, useStores } from '../../hooks/useStores';
 import { toLocalDate } from '../../utils/localDate';
 import { createSeededRandom, shuffleItems } from '../../utils/random';
 
+type CardLauncher = (cards: CourseCard[]) => void;
+
 /** Returns a function that opens a session of the most urgent of `cards`. Ties are shuffled. */
-export function useCardLauncher(): (cards: CourseCard[]) => void {
+export function useCardLauncher(maxCardCount = MAX_SESSION_CARDS): CardLauncher {
   const navigation = useAppNavigation();
   const { clock, cryptography } = useServices();
   const { progress } = useStores();
@@ -15,7 +17,12 @@ export function useCardLauncher(): (cards: CourseCard[]) => void {
       progress.getState().cardSummary.cardStates,
       toLocalDate(clock.getDate()),
     );
-    const cardIds = sortedCards.slice(0, MAX_SESSION_CARDS).map(({ id }) => id);
+    const cardIds = sortedCards.slice(0, maxCardCount).map(({ id }) => id);
     navigation.push('CardSession', { cardIds });
   };
+}
+
+/** Returns a function that opens a session of all `cards`. */
+export function useCardDrill(): CardLauncher {
+  return useCardLauncher(Infinity);
 }

@@ -17,26 +17,30 @@ interface TopicRowProps {
   subtitle?: string;
 }
 
-/** Opens the topic; its button starts practising it. A fully locked topic leads to Unlock. */
+/** Opens the topic; its button starts practising it. */
 export function TopicRow({ topic, subtitle }: TopicRowProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { startUnsolvedFirst } = usePracticeLauncher();
   const { id, field, title, fullQuestionCount } = topic;
   const questions = getTopicQuestions(useCatalog(), id);
+  const openTopic = (): void => navigation.navigate('Topic', { topicId: id });
 
   if (questions.length === 0) {
-    const lockLabel = t('common.locked', { count: fullQuestionCount });
-    return (
-      <ListRow title={title} lockLabel={lockLabel} onPress={() => navigation.navigate('Unlock')} />
-    );
+    const lockLabel = t('lockedContent.questions', { count: fullQuestionCount });
+    return <ListRow title={title} lockLabel={lockLabel} onPress={openTopic} />;
   }
-  const openTopic = (): void => navigation.navigate('Topic', { topicId: id });
   return (
     <Row gap="lg">
       <Column isFlexible>
         {subtitle === undefined ? (
-          <StatisticsRow title={title} field={field} questions={questions} onPress={openTopic} />
+          <StatisticsRow
+            title={title}
+            field={field}
+            topic={topic}
+            questions={questions}
+            onPress={openTopic}
+          />
         ) : (
           <ListRow title={title} subtitle={subtitle} trailing={null} onPress={openTopic} />
         )}

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { failReads } from '../../../test/failingReads';
-import { openTab, pressControl, renderApp } from '../../../test/renderApp';
+import { openFromMore, pressControl, renderApp } from '../../../test/renderApp';
 import { startAnsweredSimulation } from '../../../test/storeActions';
 
 test('a result whose read failed opens after a retry', async () => {
@@ -10,7 +10,7 @@ test('a result whose read failed opens after a retry', async () => {
     stores.simulation.submitSimulation();
   });
   const restoreReads = failReads(services, /:simulation:/);
-  await openTab('Statistics');
+  await openFromMore(/^Statistics/);
   await pressControl(/^Short/);
   restoreReads();
   await pressControl('Try again');

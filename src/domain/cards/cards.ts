@@ -1,3 +1,5 @@
+import { groupBy } from 'es-toolkit/array/groupBy';
+
 import type { GlossaryTerm, KeyFigure, KeyFigureGroup } from '../../schemas/course';
 import type { FinishedLessons } from '../../schemas/courseProgress';
 import { toDayNumber, type LocalDate } from '../../utils/localDate';
@@ -46,10 +48,19 @@ export function getGroupCards(catalog: Catalog, group: KeyFigureGroup): CourseCa
   return catalog.keyFigures.filter((keyFigure) => keyFigure.group === group).map(createFigureCard);
 }
 
-export function getChapterCards(catalog: Catalog, chapterId: string): CourseCard[] {
-  return getCourseCards(catalog).filter(
-    ({ lessonId }) => findLessonOutline(catalog, lessonId)?.chapterId === chapterId,
+export function getLessonCards(catalog: Catalog, lessonId: string): CourseCard[] {
+  return getCourseCards(catalog).filter((card) => card.lessonId === lessonId);
+}
+
+export function groupCardsByChapter(catalog: Catalog): Record<string, CourseCard[]> {
+  return groupBy(
+    getCourseCards(catalog),
+    ({ lessonId }) => findLessonOutline(catalog, lessonId)?.chapterId ?? '',
   );
+}
+
+export function countLockedCards({ fullCounts, glossary, keyFigures }: Catalog): number {
+  return fullCounts.glossaryTerms - glossary.length + (fullCounts.keyFigures - keyFigures.length);
 }
 
 /** Returns the cards that are in the review: those of finished lessons, and those rated in a drill. */

@@ -4,6 +4,8 @@ import type { LocalDate } from '../../utils/localDate';
 import { mergeRecords } from '../backup/mergeRules';
 import { findLesson, getCourseLessons, type Catalog } from '../content/catalog';
 
+export type PathStatus = 'finished' | 'current' | 'open' | 'locked';
+
 /** Keeps the earlier date of a lesson that both sides have finished. */
 export const mergeFinishedLessons = mergeRecords<LocalDate>((device, incoming) =>
   incoming < device ? incoming : device,
@@ -14,6 +16,22 @@ export function countFinishedLessons(
   finishedLessons: FinishedLessons,
 ): number {
   return lessons.filter(({ id }) => finishedLessons[id]).length;
+}
+
+export function countLockedLessons(catalog: Catalog, lessons: LessonOutline[]): number {
+  return lessons.filter(({ id }) => !findLesson(catalog, id)).length;
+}
+
+/** Returns the status of the lesson, chapter or field that consists of `lessons`. */
+export function getPathStatus(
+  catalog: Catalog,
+  lessons: LessonOutline[],
+  finishedLessons: FinishedLessons,
+  nextLessonId: string | undefined,
+): PathStatus {
+  if (countLockedLessons(catalog, lessons) === lessons.length) return 'locked';
+  if (countFinishedLessons(lessons, finishedLessons) === lessons.length) return 'finished';
+  return lessons.some(({ id }) => id === nextLessonId) ? 'current' : 'open';
 }
 
 /** Returns the installed lessons for the written exam that are not finished, in course order. */

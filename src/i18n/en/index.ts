@@ -1,4 +1,5 @@
 import { commonTexts } from './common';
+import { courseTexts } from './course';
 import { homeTexts } from './home';
 import { infoTexts } from './info';
 import { moreTexts } from './more';
@@ -8,6 +9,7 @@ import { simulationTexts } from './simulation';
 
 export const englishTexts = {
   ...commonTexts,
+  ...courseTexts,
   ...homeTexts,
   ...infoTexts,
   ...moreTexts,

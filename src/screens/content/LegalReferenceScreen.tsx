@@ -1,8 +1,8 @@
-import { groupBy } from 'es-toolkit/array/groupBy';
+import { countBy } from 'es-toolkit/array/countBy';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { LockedContentNotice } from '../../components/content/LockedContentNotice';
+import { MissingContentNotice } from '../../components/purchase/MissingContentNotice';
 import { ListCard } from '../../components/ui/Card';
 import { IconTile } from '../../components/ui/IconTile';
 import { ListRow } from '../../components/ui/ListRow';
@@ -16,23 +16,31 @@ import type { ScreenProps } from '../../navigation/types';
 export function LegalReferenceScreen({ navigation }: ScreenProps<'LegalReference'>): ReactNode {
   const { t } = useTranslation();
   const { formatFullDate } = useFormatter();
-  const { legalSummaries, legalReferenceDate } = useCatalog();
+  const { laws, legalSummaries, legalReferenceDate, fullCounts } = useCatalog();
+  const installedCounts = countBy(legalSummaries, ({ law }) => law);
+  const lockedCount = fullCounts.legalSummaries - legalSummaries.length;
   const subtitle = t('legal.date', { date: formatFullDate(legalReferenceDate) });
   return (
     <Screen header={<ScreenHeader title={t('legal.title')} subtitle={subtitle} />}>
       <ScrollArea>
         <ListCard>
-          {Object.entries(groupBy(legalSummaries, ({ law }) => law)).map(([law, sections]) => (
-            <ListRow
-              key={law}
-              title={`${law} · ${t('legal.sections', { count: sections.length })}`}
-              subtitle={sections[0]?.lawTitle}
-              leading={<IconTile text="§" />}
-              onPress={() => navigation.navigate('Law', { law })}
-            />
-          ))}
+          {laws.map(({ law, title, sections }) => {
+            const count = sections.length - (installedCounts[law] ?? 0);
+            return (
+              <ListRow
+                key={law}
+                title={`${law} · ${t('legal.sections', { count: sections.length })}`}
+                subtitle={title}
+                lockLabel={count > 0 ? t('common.locked', { count }) : undefined}
+                leading={<IconTile text="§" />}
+                onPress={() => navigation.navigate('Law', { law })}
+              />
+            );
+          })}
         </ListCard>
-        <LockedContentNotice />
+        {lockedCount > 0 && (
+          <MissingContentNotice title={t('lockedContent.moreSections', { count: lockedCount })} />
+        )}
       </ScrollArea>
     </Screen>
   );

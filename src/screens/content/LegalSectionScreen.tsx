@@ -2,15 +2,16 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { LegalSummaryText } from '../../components/content/LegalSummaryText';
+import { LockedScreen } from '../../components/content/LockedContent';
 import { QuestionPreview } from '../../components/content/QuestionPreview';
-import { UnavailableContent } from '../../components/content/UnavailableContent';
 import { Button } from '../../components/ui/Button';
 import { Card } from '../../components/ui/Card';
 import { ItemList } from '../../components/ui/ItemList';
 import { Screen } from '../../components/ui/Screen';
-import { ScreenHeader } from '../../components/ui/ScreenHeader';
+import { BackButton, ScreenHeader } from '../../components/ui/ScreenHeader';
 import { Section } from '../../components/ui/Section';
 import { findCitingQuestions, findLegalSummary } from '../../domain/content/catalog';
+import { formatSectionCitation } from '../../domain/content/legalReference';
 import { usePracticeLauncher } from '../../hooks/usePracticeLauncher';
 import { useCatalog } from '../../hooks/useStores';
 import type { ScreenProps } from '../../navigation/types';
@@ -21,7 +22,7 @@ export function LegalSectionScreen({ route }: ScreenProps<'LegalSection'>): Reac
   const catalog = useCatalog();
   const { citation } = route.params;
   const legalSummary = findLegalSummary(catalog, citation);
-  if (!legalSummary) return <UnavailableContent />;
+  if (!legalSummary) return <LockedScreen header={<BackButton />} title={citation} />;
   const questions = findCitingQuestions(catalog, legalSummary);
 
   const listHeader = (
@@ -29,17 +30,19 @@ export function LegalSectionScreen({ route }: ScreenProps<'LegalSection'>): Reac
       <Card>
         <LegalSummaryText legalSummary={legalSummary} />
       </Card>
-      <Section title={t('legal.citingQuestions')} />
+      {questions.length > 0 && <Section title={t('legal.citingQuestions')} />}
     </>
   );
   return (
     <Screen
-      header={<ScreenHeader title={citation} />}
+      header={<ScreenHeader title={formatSectionCitation(legalSummary)} />}
       footer={
-        <Button
-          label={t('practice.practiseCount', { count: questions.length })}
-          onPress={() => startUnsolvedFirst(questions)}
-        />
+        questions.length > 0 && (
+          <Button
+            label={t('practice.practiseCount', { count: questions.length })}
+            onPress={() => startUnsolvedFirst(questions)}
+          />
+        )
       }
     >
       <ItemList

@@ -1,47 +1,98 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useCardDrill } from '../../components/cards/useCardLauncher';
 import { LockedContentNotice } from '../../components/content/LockedContentNotice';
-import { StatisticsCard } from '../../components/content/StatisticsCard';
+import { StatisticsRow } from '../../components/content/StatisticsRow';
+import { FieldTile } from '../../components/content/FieldTile';
 import { UnavailableContent } from '../../components/content/UnavailableContent';
-import { Button } from '../../components/ui/Button';
-import { Card } from '../../components/ui/Card';
+import { LessonList } from '../../components/course/LessonList';
+import { Button, ButtonRow } from '../../components/ui/Button';
+import { Card, ListCard } from '../../components/ui/Card';
+import { IconTile } from '../../components/ui/IconTile';
+import { ListRow } from '../../components/ui/ListRow';
 import { PointList } from '../../components/ui/PointList';
 import { Screen } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
 import { ScrollArea } from '../../components/ui/ScrollArea';
 import { Section } from '../../components/ui/Section';
-import { findTopic, getTopicQuestions } from '../../domain/content/catalog';
+import { groupCardsByChapter } from '../../domain/cards/cards';
+import { findChapter, findTopic, getTopicQuestions } from '../../domain/content/catalog';
+import { findUnfinishedLessons } from '../../domain/course/lessonProgress';
 import { usePracticeLauncher } from '../../hooks/usePracticeLauncher';
-import { useCatalog } from '../../hooks/useStores';
+import { useCatalog, useProgress } from '../../hooks/useStores';
 import type { ScreenProps } from '../../navigation/types';
 
-export function TopicScreen({ route }: ScreenProps<'Topic'>): ReactNode {
+export function TopicScreen({ navigation, route }: ScreenProps<'Topic'>): ReactNode {
   const { t } = useTranslation();
   const { startUnsolvedFirst } = usePracticeLauncher();
+  const startDrill = useCardDrill();
   const catalog = useCatalog();
+  const finishedLessons = useProgress((progress) => progress.finishedLessons);
   const topic = findTopic(catalog, route.params.topicId);
-  const questions = getTopicQuestions(catalog, route.params.topicId);
-  if (!topic || questions.length === 0) return <UnavailableContent />;
-  const { field } = topic;
-  return (
-    <Screen
-      header={<ScreenHeader title={topic.title} subtitle={t(`fields.${field}.title`)} />}
-      footer={
+  if (!topic) return <UnavailableContent />;
+
+  const { id, field, title, summary } = topic;
+  const questions = getTopicQuestions(catalog, id);
+  const lessons = findChapter(catalog, id)?.lessons ?? [];
+  const cards = groupCardsByChapter(catalog)[id];
+  const nextLesson = findUnfinishedLessons(catalog, finishedLessons).find(
+    ({ chapterId }) => chapterId === id,
+  );
+
+  const footer = (nextLesson !== undefined || questions.length > 0) && (
+    <ButtonRow>
+      {questions.length > 0 && (
         <Button
+          variant={nextLesson ? 'secondary' : 'primary'}
           label={t('practice.practiseCount', { count: questions.length })}
           onPress={() => startUnsolvedFirst(questions)}
         />
-      }
+      )}
+      {nextLesson && (
+        <Button
+          label={t('course.read')}
+          onPress={() => navigation.push('Lesson', { lessonId: nextLesson.id })}
+        />
+      )}
+    </ButtonRow>
+  );
+  return (
+    <Screen
+      header={<ScreenHeader title={title} subtitle={t(`fields.${field}.title`)} />}
+      footer={footer}
     >
       <ScrollArea>
-        <StatisticsCard field={field} questions={questions} />
-        <Section title={t('topics.summary')}>
-          <Card>
-            <PointList points={topic.summary} color={field} />
-          </Card>
-        </Section>
+        {lessons.length > 0 && (
+          <Section title={t('course.lessonsTitle')}>
+            <LessonList lessons={lessons} nextLessonId={nextLesson?.id} />
+          </Section>
+        )}
+        <ListCard>
+          <StatisticsRow
+            title={t('topics.progress')}
+            field={field}
+            topic={topic}
+            questions={questions}
+            leading={<FieldTile field={field} />}
+          />
+          {cards && (
+            <ListRow
+              title={t('cards.drill', { count: cards.length })}
+              subtitle={t('cards.topicDescription')}
+              leading={<IconTile icon="copy-outline" color={field} />}
+              onPress={() => startDrill(cards)}
+            />
+          )}
+        </ListCard>
         <LockedContentNotice topics={[topic]} />
+        {summary.length > 0 && (
+          <Section title={t('topics.summary')}>
+            <Card>
+              <PointList points={summary} color={field} />
+            </Card>
+          </Section>
+        )}
       </ScrollArea>
     </Screen>
   );

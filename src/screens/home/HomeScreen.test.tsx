@@ -27,9 +27,11 @@ test.each([
 test('a field shows a dash until it has an answer', async () => {
   await renderApp(undefined, (stores) => practiseQuestions(stores, questions.slice(0, 2)));
   expect(
-    screen.getByLabelText('Planning training, 2 of 6 answered, 100% correct'),
+    screen.getByLabelText('Planning training, 2 of 6 answered, 100% correct, 194 questions locked'),
   ).toBeOnTheScreen();
-  expect(screen.getByLabelText('Preparing training, 0 of 7 answered, –')).toBeOnTheScreen();
+  expect(
+    screen.getByLabelText('Preparing training, 0 of 7 answered, –, 243 questions locked'),
+  ).toBeOnTheScreen();
 });
 
 test.each([

@@ -21,7 +21,7 @@ import { ScrollArea } from '../../components/ui/ScrollArea';
 import { Section } from '../../components/ui/Section';
 import { PurchaseStatusCard } from '../../components/purchase/PurchaseStatusCard';
 import { getFieldQuestions } from '../../domain/content/catalog';
-import { useAppNavigation, useOpenTab } from '../../hooks/useAppNavigation';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useDailyPlan } from '../../components/plan/useDailyPlan';
 import { useReadiness } from '../../components/progress/useReadiness';
 import { useCatalog, useProgress } from '../../hooks/useStores';
@@ -30,7 +30,6 @@ import { FIELDS } from '../../schemas/question';
 export function HomeScreen(): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const openTab = useOpenTab();
   const catalog = useCatalog();
   const plan = useDailyPlan();
   const readiness = useReadiness();
@@ -77,7 +76,7 @@ export function HomeScreen(): ReactNode {
             title={t('statistics.title')}
             subtitle={t('statistics.description')}
             leading={<IconTile icon="bar-chart-outline" />}
-            onPress={() => openTab('Statistics')}
+            onPress={() => navigation.navigate('Statistics')}
           />
           <ListRow
             title={t('info.title')}

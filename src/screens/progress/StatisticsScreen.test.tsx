@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { createFreePack } from '../../../test/packFixture';
-import { openTab, pressControl, renderApp } from '../../../test/renderApp';
+import { openFromMore, pressControl, renderApp } from '../../../test/renderApp';
 import { practiseQuestions, startAnsweredSimulation } from '../../../test/storeActions';
 
 let services;
@@ -12,7 +12,7 @@ beforeEach(async () => {
     startAnsweredSimulation(stores, 10);
     stores.simulation.submitSimulation();
   });
-  await openTab('Statistics');
+  await openFromMore(/^Statistics/);
 });
 
 test('a field has one bar per session that contained it', () => {

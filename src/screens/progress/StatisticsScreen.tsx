@@ -8,7 +8,7 @@ import { Dialog } from '../../components/ui/Dialog';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { ItemList } from '../../components/ui/ItemList';
 import { Screen } from '../../components/ui/Screen';
-import { TabHeader } from '../../components/ui/ScreenHeader';
+import { ScreenHeader } from '../../components/ui/ScreenHeader';
 import { ScrollArea } from '../../components/ui/ScrollArea';
 import { usePracticeLauncher } from '../../hooks/usePracticeLauncher';
 import { useProgress, useStores } from '../../hooks/useStores';
@@ -21,7 +21,7 @@ export function StatisticsScreen(): ReactNode {
   const hasAttempts = useProgress(({ summary }) => summary.attemptCount > 0);
   const hasBookmarks = useProgress(({ bookmarks }) => bookmarks.length > 0);
   const [entryIdToDelete, setEntryIdToDelete] = useState<string | null>(null);
-  const header = <TabHeader title={t('statistics.title')} />;
+  const header = <ScreenHeader title={t('statistics.title')} />;
 
   if (!hasAttempts && history.length === 0) {
     const action = { label: t('practice.open'), onPress: openSetup };

@@ -4,7 +4,7 @@ import { openFromMore, renderApp } from '../../../test/renderApp';
 
 test.each([
   [/^Study plan/, '20 new questions'],
-  [/^Legal reference/, 'BBiG · 1 section'],
+  [/^Legal reference/, 'BBiG · 2 sections'],
   [/^Privacy/, 'Operator name'],
   [/^Imprint/, 'Operator address'],
   [/^Licences/, '@babel/runtime'],

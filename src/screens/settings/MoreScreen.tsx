@@ -19,6 +19,7 @@ const MENU_SECTIONS = [
     name: 'learning',
     entries: [
       { route: 'StudyPlan', textGroup: 'plan', icon: 'calendar-outline', color: 'primaryText' },
+      { route: 'Statistics', textGroup: 'statistics', icon: 'bar-chart-outline', color: 'success' },
       { route: 'Mistakes', textGroup: 'mistakes', icon: 'refresh', color: 'error' },
       { route: 'Bookmarks', textGroup: 'bookmarks', icon: 'bookmark-outline', color: 'warning' },
       { route: 'LegalReference', textGroup: 'legal', icon: 'book-outline', color: 'HF2' },

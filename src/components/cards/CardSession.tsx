@@ -1,0 +1,71 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useCloseScreen } from '../../hooks/useAppNavigation';
+import { Button } from '../ui/Button';
+import { IconButton } from '../ui/IconButton';
+import { ProgressHeader } from '../ui/ProgressHeader';
+import { Screen } from '../ui/Screen';
+import { ScrollArea } from '../ui/ScrollArea';
+import { CardSessionSummary } from './CardSessionSummary';
+import { RatingButtons } from './RatingButtons';
+import { useCardSession } from './useCardSession';
+
+interface CardSessionProps {
+  /** Must not change while the session runs. */
+  cardIds: string[];
+  renderCard(cardId: string, isRevealed: boolean, revealCard: () => void): ReactNode;
+  getTitle?(number: number, totalCount: number): string;
+  revealLabel?: string;
+}
+
+/** A whole screen that reveals and rates cards of any kind. */
+export function CardSession({
+  cardIds,
+  renderCard,
+  getTitle,
+  revealLabel,
+}: CardSessionProps): ReactNode {
+  const { t } = useTranslation();
+  const closeScreen = useCloseScreen();
+  const session = useCardSession(cardIds);
+  const { cardId, completedCount, isRevealed, reviews, revealCard } = session;
+  const totalCount = cardIds.length;
+  const number = Math.min(completedCount + 1, totalCount);
+
+  const header = (
+    <ProgressHeader
+      title={getTitle?.(number, totalCount) ?? t('cards.position', { number, totalCount })}
+      fraction={completedCount / Math.max(1, totalCount)}
+      accessory={
+        session.canUndo && (
+          <IconButton
+            icon="arrow-undo-outline"
+            label={t('cards.undo')}
+            onPress={session.undoRating}
+          />
+        )
+      }
+    />
+  );
+  if (cardId === undefined) {
+    return (
+      <Screen header={header} footer={<Button label={t('course.done')} onPress={closeScreen} />}>
+        <ScrollArea>
+          <CardSessionSummary cardCount={totalCount} reviews={reviews} />
+        </ScrollArea>
+      </Screen>
+    );
+  }
+
+  const footer = isRevealed ? (
+    <RatingButtons cardId={cardId} onRate={session.rateCard} />
+  ) : (
+    <Button label={revealLabel ?? t('cards.reveal')} onPress={revealCard} />
+  );
+  return (
+    <Screen header={header} footer={footer}>
+      <ScrollArea key={reviews.length}>{renderCard(cardId, isRevealed, revealCard)}</ScrollArea>
+    </Screen>
+  );
+}

@@ -1,0 +1,108 @@
+import { useMemo, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { SPACING } from '../../constants/theme';
+import { getTopicQuestions } from '../../domain/content/catalog';
+import type { CoursePart } from '../../domain/course/courseParts';
+import {
+  countFinishedLessons,
+  countLockedLessons,
+  getPathStatus,
+} from '../../domain/course/lessonProgress';
+import { findWeakTopics } from '../../domain/progress/statistics';
+import { useCatalog, useProgress } from '../../hooks/useStores';
+import { useColors } from '../../hooks/useTheme';
+import type { LessonOutline } from '../../schemas/course';
+import { FieldTile } from '../content/FieldTile';
+import { Card } from '../ui/Card';
+import { Icon } from '../ui/Icon';
+import { IconTile } from '../ui/IconTile';
+import { ListRow } from '../ui/ListRow';
+import { ProgressBar } from '../ui/ProgressBar';
+import { getChapterColor } from './ChapterBadge';
+import { ChapterRow } from './ChapterRow';
+import { LessonPath } from './LessonList';
+
+interface CoursePartCardProps {
+  part: CoursePart;
+  nextLesson: LessonOutline | undefined;
+}
+
+/** Expands to a field's topics or a chapter's lessons. The part with `nextLesson` starts expanded. */
+export function CoursePartCard({ part, nextLesson }: CoursePartCardProps): ReactNode {
+  const { id, field, chapters, lessons } = part;
+  const { t } = useTranslation();
+  const colors = useColors();
+  const catalog = useCatalog();
+  const finishedLessons = useProgress((progress) => progress.finishedLessons);
+  const questionStates = useProgress(({ summary }) => summary.questionStates);
+  const weakChapters = useMemo(
+    () =>
+      chapters.filter(
+        (chapter) =>
+          findWeakTopics(getTopicQuestions(catalog, chapter.id), questionStates).length > 0,
+      ),
+    [catalog, chapters, questionStates],
+  );
+  const [isExpandedByUser, setIsExpandedByUser] = useState<boolean | null>(null);
+
+  const status = getPathStatus(catalog, lessons, finishedLessons, nextLesson?.id);
+  const isExpanded = isExpandedByUser ?? status === 'current';
+  const color = getChapterColor(part);
+  const finishedCount = countFinishedLessons(lessons, finishedLessons);
+  const lockedCount = countLockedLessons(catalog, lessons);
+  const details = [
+    t('course.finishedOf', { finishedCount, count: lessons.length }),
+    weakChapters.length > 0 && t('course.weakTopics', { count: weakChapters.length }),
+  ];
+
+  return (
+    <Card style={[styles.card, status === 'current' && { borderColor: colors[color] }]}>
+      <ListRow
+        title={field ? t(`fields.${field}.title`) : (chapters[0]?.title ?? '')}
+        subtitle={details.filter(Boolean).join(' · ')}
+        lockLabel={lockedCount > 0 ? t('common.locked', { count: lockedCount }) : undefined}
+        aria-expanded={isExpanded}
+        leading={
+          field ? (
+            <FieldTile field={field} />
+          ) : (
+            <IconTile icon={id === 'primer' ? 'compass-outline' : 'ribbon-outline'} />
+          )
+        }
+        trailing={
+          status === 'finished' && !isExpanded ? (
+            <Icon name="checkmark-circle" color="success" size={22} />
+          ) : (
+            <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} color="textHint" size={18} />
+          )
+        }
+        onPress={() => setIsExpandedByUser(!isExpanded)}
+      >
+        {finishedCount > 0 && status !== 'finished' && (
+          <View style={styles.bar}>
+            <ProgressBar fraction={finishedCount / lessons.length} color={color} />
+          </View>
+        )}
+      </ListRow>
+      {isExpanded && !field && <LessonPath lessons={lessons} nextLessonId={nextLesson?.id} />}
+      {isExpanded &&
+        field &&
+        chapters.map((chapter, index) => (
+          <ChapterRow
+            key={chapter.id}
+            chapter={chapter}
+            nextLesson={nextLesson}
+            isWeak={weakChapters.includes(chapter)}
+            isLast={index === chapters.length - 1}
+          />
+        ))}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 0, paddingVertical: 0 },
+  bar: { paddingTop: SPACING.xs },
+});

@@ -1,0 +1,28 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { Button } from '../ui/Button';
+
+/** Closes a sheet and looks up the lesson of its content. */
+export function LessonButton({
+  lessonId,
+  onLeave,
+}: {
+  lessonId: string;
+  onLeave(): void;
+}): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  return (
+    <Button
+      variant="secondary"
+      icon="book-outline"
+      label={t('lesson.open')}
+      onPress={() => {
+        onLeave();
+        navigation.push('Lesson', { lessonId, isLookup: true });
+      }}
+    />
+  );
+}

@@ -1,0 +1,36 @@
+import type { ReactNode } from 'react';
+
+import type { Block } from '../../../schemas/course';
+import { LinkedText } from '../LinkedText';
+import type { BlockProps } from './blockProps';
+import { CalloutBlock } from './CalloutBlock';
+import { CycleBlock } from './CycleBlock';
+import { ListBlock } from './ListBlock';
+import { MatrixBlock } from './MatrixBlock';
+import { PyramidBlock } from './PyramidBlock';
+import { StepsBlock } from './StepsBlock';
+import { TableBlock } from './TableBlock';
+import { TimelineBlock } from './TimelineBlock';
+
+export function BlockView({ block, color }: BlockProps<Block['kind']>): ReactNode {
+  switch (block.kind) {
+    case 'paragraph':
+      return <LinkedText richText={block.text} />;
+    case 'list':
+      return <ListBlock block={block} color={color} />;
+    case 'callout':
+      return <CalloutBlock block={block} color={color} />;
+    case 'table':
+      return <TableBlock block={block} color={color} />;
+    case 'steps':
+      return <StepsBlock block={block} color={color} />;
+    case 'cycle':
+      return <CycleBlock block={block} color={color} />;
+    case 'pyramid':
+      return <PyramidBlock block={block} color={color} />;
+    case 'matrix':
+      return <MatrixBlock block={block} color={color} />;
+    case 'timeline':
+      return <TimelineBlock block={block} color={color} />;
+  }
+}

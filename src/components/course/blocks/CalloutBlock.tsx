@@ -1,0 +1,38 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { TINT_ALPHA, TONES } from '../../../constants/theme';
+import { useColors } from '../../../hooks/useTheme';
+import { Card } from '../../ui/Card';
+import { Icon } from '../../ui/Icon';
+import { Column, Row } from '../../ui/Layout';
+import { Text } from '../../ui/Text';
+import { LinkedText } from '../LinkedText';
+import type { BlockProps } from './blockProps';
+
+const APPEARANCES = {
+  remember: { tone: 'primary', icon: 'bulb-outline' },
+  trap: { tone: 'warning', icon: 'warning-outline' },
+  example: { tone: 'neutral', icon: 'chatbubble-ellipses-outline' },
+} as const;
+
+export function CalloutBlock({ block, color }: BlockProps<'callout'>): ReactNode {
+  const { t } = useTranslation();
+  const { tone, icon } = APPEARANCES[block.tone];
+  const { foreground } = TONES[tone];
+  const labelColor = tone === 'neutral' ? color : foreground;
+  const borderColor = `${useColors()[foreground]}${TINT_ALPHA}`;
+  return (
+    <Card tone={tone} style={{ borderColor }}>
+      <Column gap="xs">
+        <Row>
+          <Icon name={icon} color={labelColor} size={16} />
+          <Text variant="label" color={labelColor}>
+            {t(`lesson.callouts.${block.tone}`)}
+          </Text>
+        </Row>
+        <LinkedText richText={block.text} />
+      </Column>
+    </Card>
+  );
+}

@@ -1,0 +1,65 @@
+import { useMemo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { LockedScreen } from '../../components/content/LockedContent';
+import { CoursePartCard } from '../../components/course/CoursePartCard';
+import { CourseTiles } from '../../components/course/CourseTiles';
+import { LockedLessonsNotice } from '../../components/course/LockedLessonsNotice';
+import { NextLessonCard } from '../../components/course/NextLessonCard';
+import { IconButton } from '../../components/ui/IconButton';
+import { Column, Row } from '../../components/ui/Layout';
+import { Notice } from '../../components/ui/Notice';
+import { Screen } from '../../components/ui/Screen';
+import { TabHeader } from '../../components/ui/ScreenHeader';
+import { ScrollArea } from '../../components/ui/ScrollArea';
+import { Section } from '../../components/ui/Section';
+import { getCourseLessons } from '../../domain/content/catalog';
+import { getCourseParts } from '../../domain/course/courseParts';
+import { countFinishedLessons, findNextLesson } from '../../domain/course/lessonProgress';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useCatalog, useProgress } from '../../hooks/useStores';
+
+export function CourseScreen(): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const catalog = useCatalog();
+  const finishedLessons = useProgress((progress) => progress.finishedLessons);
+  const readingPositions = useProgress((progress) => progress.readingPositions);
+  const parts = useMemo(() => getCourseParts(catalog.chapters), [catalog]);
+  const lessons = getCourseLessons(catalog);
+
+  const header = (
+    <Row>
+      <Column isFlexible>
+        <TabHeader title={t('course.title')} />
+      </Column>
+      <IconButton
+        icon="search"
+        label={t('search.title')}
+        onPress={() => navigation.navigate('Search')}
+      />
+    </Row>
+  );
+  // Pack 1 has no course.
+  if (lessons.length === 0) return <LockedScreen header={header} title={t('course.missing')} />;
+
+  const finishedCount = countFinishedLessons(lessons, finishedLessons);
+  const nextLesson = findNextLesson(catalog, finishedLessons, readingPositions);
+  return (
+    <Screen header={header}>
+      <ScrollArea>
+        <CourseTiles />
+        {nextLesson ? <NextLessonCard lesson={nextLesson} /> : <LockedLessonsNotice />}
+        {finishedCount === lessons.length && (
+          <Notice tone="success" {...t('course.complete', { returnObjects: true })} />
+        )}
+        <Section title={t('course.progress', { finishedCount, totalCount: lessons.length })}>
+          {parts.map((part) => (
+            <CoursePartCard key={part.id} part={part} nextLesson={nextLesson} />
+          ))}
+        </Section>
+        {nextLesson && <LockedLessonsNotice />}
+      </ScrollArea>
+    </Screen>
+  );
+}

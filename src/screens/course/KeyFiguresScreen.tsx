@@ -1,0 +1,84 @@
+import { groupBy } from 'es-toolkit/array/groupBy';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useCardDrill } from '../../components/cards/useCardLauncher';
+import { KeyFigureSheet } from '../../components/course/KeyFigureSheet';
+import { KeyFigureTable } from '../../components/course/KeyFigureTable';
+import { MissingContentNotice } from '../../components/purchase/MissingContentNotice';
+import { Button } from '../../components/ui/Button';
+import { ChipGroup } from '../../components/ui/ChipGroup';
+import { Screen } from '../../components/ui/Screen';
+import { ScreenHeader } from '../../components/ui/ScreenHeader';
+import { ScrollArea } from '../../components/ui/ScrollArea';
+import { createFigureCard } from '../../domain/cards/cards';
+import { findKeyFigure, findLessonOutline } from '../../domain/content/catalog';
+import { useFormatter } from '../../hooks/useFormatter';
+import { useCatalog } from '../../hooks/useStores';
+import type { ScreenProps } from '../../navigation/types';
+import { KEY_FIGURE_GROUPS, type KeyFigureGroup } from '../../schemas/course';
+
+const GROUP_ICONS = {
+  'working-time': 'time-outline',
+  leave: 'sunny-outline',
+  deadlines: 'hourglass-outline',
+  pay: 'cash-outline',
+  'co-determination': 'people-outline',
+  exam: 'school-outline',
+} as const;
+
+export function KeyFiguresScreen({ route }: ScreenProps<'KeyFigures'>): ReactNode {
+  const { t } = useTranslation();
+  const { formatFullDate } = useFormatter();
+  const startDrill = useCardDrill();
+  const catalog = useCatalog();
+  const hasFigures = (group: KeyFigureGroup): boolean =>
+    catalog.keyFigures.some((keyFigure) => keyFigure.group === group);
+  const [openFigure, setOpenFigure] = useState(
+    route.params && findKeyFigure(catalog, route.params.keyFigureId),
+  );
+  const [selectedGroup, setSelectedGroup] = useState(
+    openFigure?.group ?? KEY_FIGURE_GROUPS.find(hasFigures) ?? KEY_FIGURE_GROUPS[0],
+  );
+
+  const keyFigures = catalog.keyFigures.filter(({ group }) => group === selectedGroup);
+  const figuresByChapter = groupBy(
+    keyFigures,
+    ({ lessonId }) => findLessonOutline(catalog, lessonId)?.chapterId ?? '',
+  );
+  const lockedCount = catalog.fullCounts.keyFigures - catalog.keyFigures.length;
+  const subtitle = t('legal.date', { date: formatFullDate(catalog.legalReferenceDate) });
+  const footer = keyFigures.length > 0 && (
+    <Button
+      icon="copy-outline"
+      label={t('cards.drill', { count: keyFigures.length })}
+      onPress={() => startDrill(keyFigures.map(createFigureCard))}
+    />
+  );
+  return (
+    <Screen
+      header={<ScreenHeader title={t('keyFigures.title')} subtitle={subtitle} />}
+      footer={footer}
+    >
+      <ScrollArea>
+        <ChipGroup
+          label={t('keyFigures.group')}
+          values={KEY_FIGURE_GROUPS}
+          selectedValue={selectedGroup}
+          getLabel={(group) => t(`keyFigures.groups.${group}`)}
+          getIcon={(group) => (hasFigures(group) ? GROUP_ICONS[group] : 'lock-closed')}
+          onSelect={setSelectedGroup}
+        />
+        {Object.entries(figuresByChapter).map(([chapterId, chapterFigures]) => (
+          <KeyFigureTable key={chapterId} keyFigures={chapterFigures} onSelect={setOpenFigure} />
+        ))}
+        {lockedCount > 0 && (
+          <MissingContentNotice title={t('keyFigures.more', { count: lockedCount })} />
+        )}
+      </ScrollArea>
+      {openFigure && (
+        <KeyFigureSheet keyFigure={openFigure} onClose={() => setOpenFigure(undefined)} />
+      )}
+    </Screen>
+  );
+}
