@@ -84,6 +84,7 @@ export const practiceSetSchema = z.object({
 
 export const studyGoalSchema = z.object({
   examDate: z.nullable(z.iso.date()),
+  practicalExamDate: z._default(z.nullable(z.iso.date()), null),
   dailyLimit: z.int().check(z.positive()),
 });
 

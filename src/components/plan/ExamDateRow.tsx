@@ -1,15 +1,19 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { parseLocalDate, toLocalDate } from '../../utils/localDate';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useProgress, useServices, useStores } from '../../hooks/useStores';
 import { useToday } from '../../hooks/useToday';
+import { parseLocalDate, toLocalDate, type LocalDate } from '../../utils/localDate';
+import { IconButton } from '../ui/IconButton';
 import { IconTile } from '../ui/IconTile';
+import { Column, Row } from '../ui/Layout';
 import { ListRow } from '../ui/ListRow';
 
-/** Shows the exam date, or offers to set one, with the platform's date picker. */
-export function ExamDateRow(): ReactNode {
+const DATE_FIELDS = { written: 'examDate', practical: 'practicalExamDate' } as const;
+
+/** Sets, shows and removes the date of one part of the exam, with the platform's date picker. */
+export function ExamDateRow({ part = 'written' }: { part?: 'written' | 'practical' }): ReactNode {
   const { t } = useTranslation();
   const { formatFullDate } = useFormatter();
   const { DateTimePicker } = useServices();
@@ -17,28 +21,40 @@ export function ExamDateRow(): ReactNode {
   const studyGoal = useProgress((state) => state.studyGoal);
   const today = useToday();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const { examDate } = studyGoal;
+  const date = studyGoal[DATE_FIELDS[part]];
+
+  function saveDate(newDate: LocalDate | null): void {
+    setIsPickerOpen(false);
+    progress.saveValue('studyGoal', { ...studyGoal, [DATE_FIELDS[part]]: newDate });
+  }
+
   return (
-    <>
-      <ListRow
-        title={t(examDate ? 'plan.examDate' : 'plan.setExamDate')}
-        subtitle={examDate ? formatFullDate(examDate) : t('plan.examDateBenefit')}
-        leading={<IconTile icon="calendar-outline" />}
-        onPress={() => setIsPickerOpen(true)}
-      />
+    <Row>
+      <Column isFlexible>
+        <ListRow
+          title={t(`examDates.${part}.${date ? 'title' : 'set'}`)}
+          subtitle={date ? formatFullDate(date) : t(`examDates.${part}.benefit`)}
+          leading={<IconTile icon="calendar-outline" />}
+          onPress={() => setIsPickerOpen(true)}
+        />
+      </Column>
+      {date && (
+        <IconButton
+          icon="trash-outline"
+          label={t(`examDates.${part}.remove`)}
+          onPress={() => saveDate(null)}
+        />
+      )}
       {isPickerOpen && (
         <DateTimePicker
           mode="date"
-          title={t('plan.examDate')}
-          initialValue={parseLocalDate(examDate && examDate > today ? examDate : today)}
+          title={t(`examDates.${part}.title`)}
+          initialValue={parseLocalDate(date && date > today ? date : today)}
           minimumDate={parseLocalDate(today)}
           onCancel={() => setIsPickerOpen(false)}
-          onConfirm={(date) => {
-            setIsPickerOpen(false);
-            progress.saveValue('studyGoal', { ...studyGoal, examDate: toLocalDate(date) });
-          }}
+          onConfirm={(pickedDate) => saveDate(toLocalDate(pickedDate))}
         />
       )}
-    </>
+    </Row>
   );
 }

@@ -4,8 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { DAILY_LIMIT_RANGE } from '../../domain/plan/studyPlan';
 import { useProgress, useStores } from '../../hooks/useStores';
 import { ListCard } from '../ui/Card';
-import { IconButton } from '../ui/IconButton';
-import { Column, Row } from '../ui/Layout';
 import { NumberStepper } from '../ui/NumberStepper';
 import { ExamDateRow } from './ExamDateRow';
 
@@ -15,18 +13,7 @@ export function StudyGoalCard(): ReactNode {
   const studyGoal = useProgress((state) => state.studyGoal);
   return (
     <ListCard>
-      <Row>
-        <Column isFlexible>
-          <ExamDateRow />
-        </Column>
-        {studyGoal.examDate !== null && (
-          <IconButton
-            icon="trash-outline"
-            label={t('plan.removeExamDate')}
-            onPress={() => progress.saveValue('studyGoal', { ...studyGoal, examDate: null })}
-          />
-        )}
-      </Row>
+      <ExamDateRow part="written" />
       <NumberStepper
         label={t('plan.dailyLimit')}
         value={studyGoal.dailyLimit}

@@ -4,7 +4,11 @@ import { toDayNumber, type LocalDate } from '../../utils/localDate';
 import type { QuestionState, QuestionStates } from '../progress/progressSummary';
 import { countMissingQuestions } from '../progress/readiness';
 
-export const DEFAULT_STUDY_GOAL: StudyGoal = { examDate: null, dailyLimit: 60 };
+export const DEFAULT_STUDY_GOAL: StudyGoal = {
+  examDate: null,
+  practicalExamDate: null,
+  dailyLimit: 60,
+};
 export const DAILY_LIMIT_RANGE = { min: 10, max: 200 };
 const BASE_DAILY_COUNT = 20;
 const MINUTES_PER_QUESTION = 1.5;

@@ -106,6 +106,20 @@ export const homeTexts = {
       message: 'Zur Prüfungsreife fehlt dir nur noch ein Ergebnis ab 67 Punkten.',
     },
   },
+  examDates: {
+    written: {
+      title: 'Schriftliche Prüfung',
+      set: 'Prüfungstermin eintragen',
+      benefit: 'Dein Plan richtet sich nach der schriftlichen Prüfung',
+      remove: 'Termin der schriftlichen Prüfung entfernen',
+    },
+    practical: {
+      title: 'Praktische Prüfung',
+      set: 'Termin für den Praxisteil eintragen',
+      benefit: 'Nach der schriftlichen Prüfung führt dein Plan dorthin',
+      remove: 'Termin der praktischen Prüfung entfernen',
+    },
+  },
   reminder: {
     title: 'Tägliche Erinnerung',
     description: 'Nur wenn dein Tagesziel noch offen ist',

@@ -108,6 +108,20 @@ export const homeTexts: typeof germanTexts = {
       message: 'A result of 67 points or more is all that you still need to be ready.',
     },
   },
+  examDates: {
+    written: {
+      title: 'Written exam',
+      set: 'Set your exam date',
+      benefit: 'Your plan is built around the written exam',
+      remove: 'Remove the date of the written exam',
+    },
+    practical: {
+      title: 'Practical exam',
+      set: 'Set the date of the practical part',
+      benefit: 'After the written exam, your plan leads there',
+      remove: 'Remove the date of the practical exam',
+    },
+  },
   reminder: {
     title: 'Daily reminder',
     description: 'Only while today’s goal is open',
