@@ -18,7 +18,7 @@ jest.mock('expo-notifications', () => ({
   getPermissionsAsync: jest.fn(),
   requestPermissionsAsync: jest.fn(),
   scheduleNotificationAsync: jest.fn(),
-  setNotificationChannelAsync: jest.fn(),
+  setNotificationChannelAsync: jest.fn(async () => null),
 }));
 
 const text = { channelName: 'Erinnerung', title: 'Zeit zum Lernen', body: '20 Fragen warten.' };
