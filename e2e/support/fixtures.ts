@@ -14,7 +14,7 @@ export const test = base.extend<AppOptions & { app: AppDriver }>({
   async app({ page, locale, theme, fontScale }, runTest) {
     const pageErrors: Error[] = [];
     page.on('pageerror', (error) => pageErrors.push(error));
-    if (fontScale > 1) await page.addInitScript(emulateFontScale, fontScale);
+    if (fontScale > 1) await emulateFontScale(page, fontScale);
     await runTest(new AppDriver(page, locale === 'de-DE' ? 'de' : 'en', theme));
     expect(pageErrors).toEqual([]);
   },

@@ -1,5 +1,6 @@
 import { DURATION_MS } from '../../src/constants/theme';
 import type { AppDriver } from '../support/AppDriver';
+import { visitBlocks, visitCards, visitCourse, visitFreeCourse } from './courseTours';
 import { visitMore, visitReference, visitStorageFaults } from './moreTours';
 import {
   visitEmptyStates,
@@ -21,6 +22,10 @@ export const TOURS: Record<string, Tour> = {
   questions: visitQuestionTypes,
   aids: visitQuestionAids,
   longest: visitLongestContent,
+  'course-free': visitFreeCourse,
+  'course-full': visitCourse,
+  'course-blocks': visitBlocks,
+  'course-cards': visitCards,
   simulation: visitSimulation,
   progress: visitProgress,
   plan: visitPlanStates,

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { countCompletedCards, findActiveCards } from '../../domain/cards/cards';
 import { useCatalog, useProgress } from '../../hooks/useStores';
-import { useToday } from '../../hooks/useToday';
+import { useStudyDate } from '../../hooks/useToday';
 import { toDayNumber } from '../../utils/localDate';
 import { Icon } from '../ui/Icon';
 import { ProgressRing } from '../ui/ProgressRing';
@@ -14,7 +14,7 @@ import { Text } from '../ui/Text';
 export function DueCardsSummary({ dueCount }: { dueCount: number }): ReactNode {
   const { t } = useTranslation();
   const catalog = useCatalog();
-  const today = useToday();
+  const today = useStudyDate();
   const finishedLessons = useProgress((progress) => progress.finishedLessons);
   const cardStates = useProgress(({ cardSummary }) => cardSummary.cardStates);
   const activeCards = findActiveCards(catalog, finishedLessons, cardStates);

@@ -6,7 +6,7 @@ import { BUTTON_HEIGHT, RADIUS, SPACING, TONES } from '../../constants/theme';
 import { getIntervalDays } from '../../domain/cards/cardSchedule';
 import { useProgress } from '../../hooks/useStores';
 import { useColors } from '../../hooks/useTheme';
-import { useToday } from '../../hooks/useToday';
+import { useStudyDate } from '../../hooks/useToday';
 import { CARD_RATINGS, type CardRating } from '../../schemas/courseProgress';
 import { toDayNumber } from '../../utils/localDate';
 import { layout } from '../ui/Layout';
@@ -24,7 +24,7 @@ interface RatingButtonsProps {
 export function RatingButtons({ cardId, onRate }: RatingButtonsProps): ReactNode {
   const { t } = useTranslation();
   const colors = useColors();
-  const day = toDayNumber(useToday());
+  const day = toDayNumber(useStudyDate());
   const cardState = useProgress(({ cardSummary }) => cardSummary.cardStates[cardId]);
   return (
     <View style={styles.row}>

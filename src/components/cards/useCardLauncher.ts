@@ -1,7 +1,7 @@
 import { MAX_SESSION_CARDS, sortCardsByUrgency, type CourseCard } from '../../domain/cards/cards';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useServices, useStores } from '../../hooks/useStores';
-import { toLocalDate } from '../../utils/localDate';
+import { toStudyDate } from '../../utils/localDate';
 import { createSeededRandom, shuffleItems } from '../../utils/random';
 
 type CardLauncher = (cards: CourseCard[]) => void;
@@ -15,7 +15,7 @@ export function useCardLauncher(maxCardCount = MAX_SESSION_CARDS): CardLauncher 
     const sortedCards = sortCardsByUrgency(
       shuffleItems(cards, createSeededRandom(cryptography.createUuid())),
       progress.getState().cardSummary.cardStates,
-      toLocalDate(clock.getDate()),
+      toStudyDate(clock.getDate()),
     );
     const cardIds = sortedCards.slice(0, maxCardCount).map(({ id }) => id);
     navigation.push('CardSession', { cardIds });

@@ -2,11 +2,11 @@ import { useMemo } from 'react';
 
 import { findDueCards, type CourseCard } from '../../domain/cards/cards';
 import { useCatalog, useProgress } from '../../hooks/useStores';
-import { useToday } from '../../hooks/useToday';
+import { useStudyDate } from '../../hooks/useToday';
 
 export function useDueCards(): CourseCard[] {
   const catalog = useCatalog();
-  const today = useToday();
+  const today = useStudyDate();
   const finishedLessons = useProgress((progress) => progress.finishedLessons);
   const cardStates = useProgress(({ cardSummary }) => cardSummary.cardStates);
   return useMemo(

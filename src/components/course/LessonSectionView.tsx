@@ -15,7 +15,7 @@ export function LessonSectionView({
 }): ReactNode {
   return (
     <Column gap="sm">
-      <Column gap="lg">
+      <Column testID="lesson-blocks" gap="lg">
         {section.blocks.map((block, index) => (
           <BlockView key={index} block={block} color={color} />
         ))}

@@ -1,6 +1,6 @@
 import { updateReadingPositions } from '../../domain/course/lessonProgress';
 import { useServices, useStores } from '../../hooks/useStores';
-import { toLocalDate } from '../../utils/localDate';
+import { toStudyDate } from '../../utils/localDate';
 
 interface LessonProgress {
   savePageIndex(pageIndex: number): void;
@@ -16,13 +16,14 @@ export function useLessonProgress(lessonId: string): LessonProgress {
     const { readingPositions } = progress.getState();
     const position = { id: lessonId, pageIndex };
     progress.saveValue('readingPositions', updateReadingPositions(readingPositions, position));
+    progress.recordStudyDay(clock.getDate());
   }
 
   return {
     savePageIndex,
     finishLesson() {
       const { finishedLessons } = progress.getState();
-      const finishDate = finishedLessons[lessonId] ?? toLocalDate(clock.getDate());
+      const finishDate = finishedLessons[lessonId] ?? toStudyDate(clock.getDate());
       progress.saveValue('finishedLessons', { ...finishedLessons, [lessonId]: finishDate });
       savePageIndex(0);
     },

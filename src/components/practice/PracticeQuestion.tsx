@@ -10,6 +10,7 @@ import { isAnswerCorrect } from '../../domain/question/scoring';
 import { useStores } from '../../hooks/useStores';
 import type { Answer, PracticeItem } from '../../schemas/progress';
 import type { Question } from '../../schemas/question';
+import { LessonOffer } from '../course/LessonOffer';
 import { QuestionView } from '../question/QuestionView';
 import { Verdict } from '../question/Verdict';
 import { Button, ButtonRow } from '../ui/Button';
@@ -85,6 +86,7 @@ export function PracticeQuestion(props: PracticeQuestionProps): ReactNode {
         question={shuffledQuestion}
         answer={checkedAnswer ?? answer}
         onAnswerChange={checkedAnswer ? undefined : setInput}
+        notice={<LessonOffer question={question} />}
         action={!checkedAnswer && dontKnowButton}
       />
     </Screen>

@@ -8,6 +8,8 @@ import { ScrollingTask } from './ScrollingTask';
 import type { WidgetProps } from './widgetProps';
 
 interface QuestionViewProps extends WidgetProps {
+  /** Shown above the scenario. */
+  notice?: ReactNode;
   badges: ReactNode;
   /** Names the case and the task's position in it, such as "Fall 11 · Aufgabe 2 von 4". */
   caseLabel?: string;
@@ -19,13 +21,14 @@ interface QuestionViewProps extends WidgetProps {
 
 /** Shared by practice, the runner and review. Give it the question's ID as `key`. */
 export function QuestionView(props: QuestionViewProps): ReactNode {
-  const { action, badges, caseLabel, isScenarioRepeated, ...widgetProps } = props;
+  const { action, badges, caseLabel, isScenarioRepeated, notice, ...widgetProps } = props;
   const { question, onAnswerChange } = widgetProps;
   const [wasEditableOnMount] = useState(onAnswerChange !== undefined);
 
   function renderTask({ scenarioCard, onScrollOffsetChange }: TaskScrollProps): ReactNode {
     const header = (
       <>
+        {notice}
         {scenarioCard}
         {badges}
         <QuestionPrompt {...widgetProps} />
