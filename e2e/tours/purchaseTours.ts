@@ -38,6 +38,7 @@ export const visitPurchase: Tour = async (app, captureState) => {
   await app.tapButton(t('common.retry'));
   await captureState('server-down');
   await app.tapButton(t('common.retry'));
+  await app.getButton(t('unlock.buy')).waitFor();
   await captureState('offer');
   await scrollToEnd(app);
   await captureState('offer-end');

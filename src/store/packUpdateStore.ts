@@ -39,8 +39,9 @@ export async function openPackUpdateStore(
 
   /** The first full pack installs at once, even during a simulation. */
   function canInstall(): boolean {
-    const isUpdate = content.getState().catalog.tier === 'FULL';
-    return !isUpdate || !isUpdateBlocked(progress.getState().openSimulation, clock.getDate());
+    const { catalog } = content.getState();
+    const { openSimulation } = progress.getState();
+    return catalog.tier === 'FREE' || !isUpdateBlocked(openSimulation, catalog, clock.getDate());
   }
 
   function saveCheck(lastCheck: UpdateCheck): void {

@@ -50,8 +50,10 @@ export function UnlockedView({ entitlement }: { entitlement: Entitlement }): Rea
   const { t } = useTranslation();
   const { clock } = useServices();
   const { content, offer } = useStores();
-  const download = useStore(content, (state) => state.download);
-  const isBlocked = useProgress((state) => isUpdateBlocked(state.openSimulation, clock.getDate()));
+  const { catalog, download } = useStore(content);
+  const isBlocked = useProgress((state) =>
+    isUpdateBlocked(state.openSimulation, catalog, clock.getDate()),
+  );
   const packStatus = getPackStatus(useContentAccess(), download, isBlocked);
   const isOffline = useStore(
     offer,

@@ -1,5 +1,7 @@
 import fc from 'fast-check';
 
+import { createFreePack } from '../../../test/packFixture';
+import { createCatalog } from '../content/catalog';
 import { isUpdateBlocked, isUpdateCheckDue } from './packUpdates';
 
 const WEEK_MS = 7 * 24 * 60 * 60 * 1000;
@@ -47,20 +49,30 @@ describe('isUpdateCheckDue', () => {
 });
 
 describe('isUpdateBlocked', () => {
+  const catalog = createCatalog(createFreePack());
+
+  function isBlocked(overrides) {
+    const simulation = {
+      status: 'PAUSED',
+      questionIds: [catalog.questions[0].id],
+      startedAt: getTimestamp(2 * WEEK_MS),
+    };
+    return isUpdateBlocked({ ...simulation, ...overrides }, catalog, NOW);
+  }
+
   test.each([
     ['PAUSED', WEEK_MS - 1, true],
     ['PAUSED', WEEK_MS, false],
     ['IN_PROGRESS', WEEK_MS, true],
   ])('a %s simulation last used %i ms ago is %s', (status, ageMs, expected) => {
-    const simulation = {
-      status,
-      startedAt: getTimestamp(2 * WEEK_MS),
-      updatedAt: getTimestamp(ageMs),
-    };
-    expect(isUpdateBlocked(simulation, NOW)).toBe(expected);
+    expect(isBlocked({ status, updatedAt: getTimestamp(ageMs) })).toBe(expected);
   });
 
   test('a simulation without updatedAt counts from its start', () => {
-    expect(isUpdateBlocked({ status: 'PAUSED', startedAt: getTimestamp(0) }, NOW)).toBe(true);
+    expect(isBlocked({ startedAt: getTimestamp(0) })).toBe(true);
+  });
+
+  test('a simulation whose questions are not installed blocks nothing', () => {
+    expect(isBlocked({ updatedAt: getTimestamp(0), questionIds: ['of-a-newer-pack'] })).toBe(false);
   });
 });

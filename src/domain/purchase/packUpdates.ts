@@ -1,6 +1,7 @@
 import type { OpenSimulation } from '../../schemas/progress';
 import type { UpdateCheck } from '../../schemas/purchase';
 import { MS_PER_DAY } from '../../utils/localDate';
+import { hasAllQuestions, type Catalog } from '../content/catalog';
 
 const MS_PER_WEEK = 7 * MS_PER_DAY;
 
@@ -25,9 +26,16 @@ export function isUpdateCheckDue(schedule: UpdateSchedule, now: Date): boolean {
   return !isWithinWeek(verifiedAt, now) && !(lastCheck && isWithinWeek(lastCheck.checkedAt, now));
 }
 
-/** An update could change the tasks of `simulation`. One unused for a week no longer counts. */
-export function isUpdateBlocked(simulation: OpenSimulation | null, now: Date): boolean {
-  if (!simulation) return false;
+/**
+ * An update could change the tasks of `simulation`, so it waits. It does not wait for one that has
+ * been unused for a week, or that lacks questions which the update may bring.
+ */
+export function isUpdateBlocked(
+  simulation: OpenSimulation | null,
+  catalog: Catalog,
+  now: Date,
+): boolean {
+  if (!simulation || !hasAllQuestions(catalog, simulation.questionIds)) return false;
   const lastUsedAt = simulation.updatedAt ?? simulation.startedAt;
   return simulation.status === 'IN_PROGRESS' || isWithinWeek(lastUsedAt, now);
 }

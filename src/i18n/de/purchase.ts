@@ -100,7 +100,7 @@ export const purchaseTexts = {
       paymentPending: {
         title: 'Zahlung ausstehend',
         message:
-          'Öffne die App innerhalb von drei Tagen nach der Zahlung mit Internetverbindung. Dann schaltet sich die Vollversion frei. Sonst erstattet Google Play den Betrag.',
+          'Öffne die App spätestens drei Tage nach der Zahlung, während du online bist. Dann schaltet sich die Vollversion frei. Sonst erstattet Google Play den Betrag.',
       },
       nothingToRestore: {
         title: 'Kein Kauf gefunden',

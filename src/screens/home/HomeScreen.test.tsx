@@ -81,5 +81,5 @@ test('Continue offers the download when the questions are not installed', async 
     services.packFileStorage.files.clear();
   });
   await pressControl(/^Continue/);
-  expect(screen.getByRole('button', { name: 'Download questions' })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Download the content' })).toBeOnTheScreen();
 });

@@ -24,6 +24,7 @@ import { getFieldQuestions } from '../../domain/content/catalog';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useDailyPlan } from '../../components/plan/useDailyPlan';
 import { useReadiness } from '../../components/progress/useReadiness';
+import { useContentAccess } from '../../hooks/useContentAccess';
 import { useCatalog, useProgress } from '../../hooks/useStores';
 import { FIELDS } from '../../schemas/question';
 
@@ -31,6 +32,7 @@ export function HomeScreen(): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const catalog = useCatalog();
+  const access = useContentAccess();
   const plan = useDailyPlan();
   const readiness = useReadiness();
   const attemptCount = useProgress(({ summary }) => summary.attemptCount);
@@ -56,7 +58,7 @@ export function HomeScreen(): ReactNode {
           {plan.daysUntilExam === null && <ExamDateRow />}
         </ListCard>
         <Shortcuts />
-        {catalog.tier === 'FREE' && <PurchaseStatusCard />}
+        {access !== 'complete' && <PurchaseStatusCard />}
         <Section title={t('fields.title')}>
           <ListCard>
             {FIELDS.map((field) => (
@@ -85,7 +87,7 @@ export function HomeScreen(): ReactNode {
             onPress={() => navigation.navigate('Info')}
           />
         </ListCard>
-        {catalog.tier === 'FULL' && <PurchaseStatusCard />}
+        {access === 'complete' && <PurchaseStatusCard />}
       </ScrollArea>
     </Screen>
   );
