@@ -22,6 +22,8 @@ export const attemptSchema = z.object({
   source: z.enum(['PRACTICE', 'SIMULATION']),
   /** The question was opened by itself from a list, which is no session. */
   isLookup: z.optional(z.boolean()),
+  /** The question closed a lesson that had just been read. */
+  isAfterLesson: z.optional(z.boolean()),
 });
 
 const simulationShape = {
@@ -67,7 +69,7 @@ export const simulationSchema = z
 export const practiceSetSchema = z.object({
   id: textSchema,
   /** `sequential` moves the sequential cursors. For `single` and `lesson`, see `isTemporarySet`. */
-  kind: z.enum(['standard', 'sequential', 'single', 'lesson']),
+  kind: z.enum(['standard', 'sequential', 'placement', 'single', 'lesson']),
   items: z.array(
     z.object({
       questionId: textSchema,
@@ -99,5 +101,6 @@ export type Grade = FinishedSimulation['grade'];
 export type FieldScore = FinishedSimulation['fieldScores'][number];
 export type PracticeSet = z.infer<typeof practiceSetSchema>;
 export type PracticeItem = PracticeSet['items'][number];
+export type StudyReason = NonNullable<PracticeItem['reason']>;
 export type PracticeOutcome = PracticeSet['outcomes'][number];
 export type StudyGoal = z.infer<typeof studyGoalSchema>;

@@ -137,6 +137,7 @@ export function createPracticeStore(
         sessionId: set.id,
         source: 'PRACTICE',
         isLookup: set.kind === 'single',
+        isAfterLesson: set.kind === 'lesson',
         date: clock.getDate(),
       });
       store.setState({ savingSetId: setId });

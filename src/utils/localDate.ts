@@ -26,3 +26,7 @@ export function parseLocalDate(localDate: LocalDate): Date {
 export function toDayNumber(localDate: LocalDate): number {
   return Date.parse(localDate) / MS_PER_DAY;
 }
+
+export function fromDayNumber(day: number): LocalDate {
+  return new Date(day * MS_PER_DAY).toISOString().slice(0, 10);
+}

@@ -6,7 +6,9 @@ import { isAnswerCorrect } from '../question/scoring';
 export function createAttempt(
   question: Question,
   answer: Answer,
-  context: Pick<Attempt, 'id' | 'sessionId' | 'source' | 'isLookup'> & { date: Date },
+  context: Pick<Attempt, 'id' | 'sessionId' | 'source' | 'isLookup' | 'isAfterLesson'> & {
+    date: Date;
+  },
 ): Attempt {
   return {
     id: context.id,
@@ -19,5 +21,6 @@ export function createAttempt(
     correct: isAnswerCorrect(question, answer),
     source: context.source,
     ...(context.isLookup && { isLookup: true }),
+    ...(context.isAfterLesson && { isAfterLesson: true }),
   };
 }

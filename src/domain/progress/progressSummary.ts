@@ -1,6 +1,7 @@
-import type { Attempt } from '../../schemas/progress';
+import type { Attempt, StudyReason } from '../../schemas/progress';
 import type { Field } from '../../schemas/question';
 import { toDayNumber } from '../../utils/localDate';
+import { createObservation, MAX_OBSERVATIONS, type Observation } from '../forecast/observations';
 import { scheduleReview, type Memory } from './reviewSchedule';
 
 const ACCURACY_WINDOW = 200;
@@ -32,6 +33,11 @@ interface TrendEntry {
   correctCount: number;
 }
 
+/** The distinct questions practised on one day, by what they were before. */
+export interface DayCounts extends Record<StudyReason, number> {
+  day: number;
+}
+
 /** Everything that screens read from the attempt log. Its size does not grow per attempt. */
 export interface ProgressSummary {
   attemptCount: number;
@@ -41,6 +47,10 @@ export interface ProgressSummary {
   /** Per field, the last `TREND_LENGTH` sessions that contained it, oldest first. */
   trends: Record<Field, TrendEntry[]>;
   studyDays: number[];
+  /** The last `MAX_OBSERVATIONS`, oldest first. */
+  observations: Observation[];
+  /** Of the day of the last counted attempt; read it with `getDayCounts`. */
+  latestDayCounts: DayCounts;
 }
 
 export const EMPTY_SUMMARY: ProgressSummary = {
@@ -49,6 +59,8 @@ export const EMPTY_SUMMARY: ProgressSummary = {
   recentResults: [],
   trends: { HF1: [], HF2: [], HF3: [], HF4: [], CROSS: [] },
   studyDays: [],
+  observations: [],
+  latestDayCounts: { day: 0, new: 0, mistake: 0, review: 0 },
 };
 
 function updateQuestionState(
@@ -85,16 +97,44 @@ function updateTrend(trend: TrendEntry[], { sessionId, correct }: Attempt): Tren
   return [...trend.filter((entry) => entry !== previous), updated].slice(-TREND_LENGTH);
 }
 
+export function getDayCounts(latestDayCounts: DayCounts, day: number): DayCounts {
+  return latestDayCounts.day === day ? latestDayCounts : { day, new: 0, mistake: 0, review: 0 };
+}
+
+export function getStudyReason(state: QuestionState | undefined): StudyReason {
+  if (!state) return 'new';
+  return state.lastCorrect ? 'review' : 'mistake';
+}
+
+/** Leaves out simulations and closing questions, which the plan accounts for by themselves. */
+function updateDayCounts(
+  latestDayCounts: DayCounts,
+  attempt: Attempt,
+  day: number,
+  previousState: QuestionState | undefined,
+): DayCounts {
+  if (attempt.source === 'SIMULATION' || attempt.isAfterLesson) return latestDayCounts;
+  if (previousState?.lastDay === day) return latestDayCounts;
+  const counts = getDayCounts(latestDayCounts, day);
+  const reason = getStudyReason(previousState);
+  return { ...counts, [reason]: counts[reason] + 1 };
+}
+
 /** Folds `attempts` into a copy of `summary`. */
 export function applyAttempts(summary: ProgressSummary, attempts: Attempt[]): ProgressSummary {
   if (attempts.length === 0) return summary;
   const questionStates = { ...summary.questionStates };
   const trends = { ...summary.trends };
-  let { attemptCount, studyDays } = summary;
+  const observations = summary.observations.slice();
+  let { attemptCount, studyDays, latestDayCounts } = summary;
 
   for (const attempt of attempts) {
-    const state = updateQuestionState(questionStates[attempt.questionId], attempt, attemptCount);
+    const previousState = questionStates[attempt.questionId];
+    const state = updateQuestionState(previousState, attempt, attemptCount);
     questionStates[attempt.questionId] = state;
+    const observation = createObservation(attempt, state.lastDay, previousState);
+    if (observation) observations.push(observation);
+    latestDayCounts = updateDayCounts(latestDayCounts, attempt, state.lastDay, previousState);
     if (!attempt.isLookup) trends[attempt.field] = updateTrend(trends[attempt.field], attempt);
     // The day is nearly always the last one, so searching from the end keeps a replay linear.
     if (studyDays.lastIndexOf(state.lastDay) === -1) studyDays = [...studyDays, state.lastDay];
@@ -104,5 +144,13 @@ export function applyAttempts(summary: ProgressSummary, attempts: Attempt[]): Pr
   const recentResults = summary.recentResults
     .concat(attempts.map((attempt) => attempt.correct))
     .slice(-ACCURACY_WINDOW);
-  return { attemptCount, questionStates, recentResults, trends, studyDays };
+  return {
+    attemptCount,
+    questionStates,
+    recentResults,
+    trends,
+    studyDays,
+    observations: observations.slice(-MAX_OBSERVATIONS),
+    latestDayCounts,
+  };
 }
