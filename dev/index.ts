@@ -13,6 +13,7 @@ import { browserBackupFileStorage } from './backupFileStorage.fake';
 import { createFakeBilling } from './billing.fake';
 import { BrowserDateTimePicker } from './DateTimePicker.fake';
 import { createBrowserPackFileStorage } from './packFileStorage.fake';
+import { browserPdfExporter } from './pdfExporter.fake';
 import { browserReminderScheduler } from './reminderScheduler.fake';
 
 const isBrowser = Platform.OS === 'web';
@@ -27,6 +28,7 @@ function createBrowserStandIns(): Partial<Services> {
   return {
     packFileStorage: createBrowserPackFileStorage(),
     backupFileStorage: browserBackupFileStorage,
+    pdfExporter: browserPdfExporter,
     reminderScheduler: browserReminderScheduler,
     DateTimePicker: BrowserDateTimePicker,
   };
@@ -34,6 +36,11 @@ function createBrowserStandIns(): Partial<Services> {
 
 // A browser's XMLHttpRequest logs an error for each Accept-Encoding header.
 if (isBrowser) axios.defaults.adapter = 'fetch';
+
+// A phone's multiline input grows with its text.
+if (isBrowser) {
+  document.head.insertAdjacentHTML('beforeend', '<style>textarea{field-sizing:content}</style>');
+}
 
 const backendUrl = getBackendUrl();
 const backendClient = createBackendClient(backendUrl);

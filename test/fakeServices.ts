@@ -87,6 +87,16 @@ function createMemoryBackupFileStorage() {
   return store;
 }
 
+function createMemoryPdfExporter() {
+  const sharedFiles: { fileName: string; html: string }[] = [];
+  return {
+    sharedFiles,
+    async sharePdf(fileName: string, html: string) {
+      sharedFiles.push({ fileName, html });
+    },
+  };
+}
+
 interface FakeServiceOptions {
   freePack?: Pack;
   backendClient?: BackendClient;
@@ -123,6 +133,7 @@ export function createFakeServices(options: FakeServiceOptions = {}) {
     backendClient,
     packFileStorage: createMemoryPackFileStorage(),
     backupFileStorage: createMemoryBackupFileStorage(),
+    pdfExporter: createMemoryPdfExporter(),
     reminderScheduler: createMemoryReminderScheduler(),
     DateTimePicker: (() => null) as Services['DateTimePicker'],
   } satisfies Services;

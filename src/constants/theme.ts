@@ -82,6 +82,7 @@ export const FONTS = {
 
 /** Each weight is its own family, because Android does not apply `fontWeight` to loaded fonts. */
 export const TYPOGRAPHY = {
+  timer: { fontFamily: FONTS.extraBold, fontSize: 52, lineHeight: 60, letterSpacing: -1 },
   title: { fontFamily: FONTS.extraBold, fontSize: 28, lineHeight: 34, letterSpacing: -0.5 },
   heading: { fontFamily: FONTS.extraBold, fontSize: 22, lineHeight: 28, letterSpacing: -0.3 },
   metric: { fontFamily: FONTS.extraBold, fontSize: 18, lineHeight: 24 },

@@ -1,6 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { ConceptStep } from '../domain/practicalExam/conceptSteps';
 import type { TaskFilter } from '../domain/simulation/simulationResult';
 import type { FinishedSimulation, PracticeSet } from '../schemas/progress';
 import type { Field } from '../schemas/question';
@@ -38,6 +39,18 @@ export type StackParams = {
   KeyFigures: { keyFigureId: string } | undefined;
   Cards: undefined;
   CardSession: { cardIds: string[] };
+  PracticalExam: undefined;
+  PracticalExamLessons: undefined;
+  Concept: { conceptId: string };
+  /** An unknown `conceptId` starts a new Konzept. */
+  ConceptEditor: { conceptId: string; step?: ConceptStep };
+  ExampleConcepts: undefined;
+  ExampleConcept: { exampleId: string };
+  Rehearsals: undefined;
+  RehearsalTimer: { conceptId: string };
+  RehearsalResult: { rehearsalId: string };
+  ExaminerQuestions: undefined;
+  Conversation: { cardIds: string[] };
   Statistics: undefined;
   Search: undefined;
   LegalReference: undefined;

@@ -1,23 +1,15 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { Directory, File, Paths } from 'expo-file-system';
+import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 
+import { recreateExportDirectory } from './exportDirectory';
 import type { BackupFileStorage } from './services';
-
-/** Deletes the previous export, so that the directory never holds more than one file. */
-function recreateExportDirectory(): Directory {
-  const directory = new Directory(Paths.cache, 'backup-export');
-  if (directory.exists) directory.delete();
-  directory.create({ intermediates: true });
-  return directory;
-}
 
 export const deviceBackupFileStorage: BackupFileStorage = {
   async shareFile(fileName, content) {
-    const file = new File(recreateExportDirectory(), fileName);
+    const file = new File(recreateExportDirectory('backup-export'), fileName);
     file.write(content);
-    // The file must outlive this call: on Android, the receiving app can read it later.
     await shareAsync(file.uri, { mimeType: 'application/json', UTI: 'public.json' });
   },
 

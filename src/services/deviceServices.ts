@@ -5,6 +5,7 @@ import type { Pack } from '../schemas/pack';
 import { deviceBackupFileStorage } from './deviceBackupFileStorage';
 import { deviceCryptography } from './deviceCryptography';
 import { devicePackFileStorage } from './devicePackFileStorage';
+import { devicePdfExporter } from './devicePdfExporter';
 import { deviceReminderScheduler } from './deviceReminderScheduler';
 import type { Services } from './services';
 import { systemClock } from './systemClock';
@@ -18,5 +19,6 @@ export const deviceServices = {
   cryptography: deviceCryptography,
   packFileStorage: devicePackFileStorage,
   backupFileStorage: deviceBackupFileStorage,
+  pdfExporter: devicePdfExporter,
   reminderScheduler: deviceReminderScheduler,
 } satisfies Partial<Services>;

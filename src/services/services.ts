@@ -50,6 +50,11 @@ export interface BackupFileStorage {
   pickFile(): Promise<PickedFile | null>;
 }
 
+export interface PdfExporter {
+  /** Prints `html` on A4 pages with margins, and offers the PDF through the share sheet. */
+  sharePdf(fileName: string, html: string): Promise<void>;
+}
+
 export interface ReminderText {
   /** The name of the notification channel in Android's settings. */
   channelName: string;
@@ -85,6 +90,7 @@ export interface Services {
   backendClient: BackendClient;
   packFileStorage: PackFileStorage;
   backupFileStorage: BackupFileStorage;
+  pdfExporter: PdfExporter;
   reminderScheduler: ReminderScheduler;
   /** Open for as long as it is mounted. */
   DateTimePicker: ComponentType<DateTimePickerProps>;

@@ -9,10 +9,13 @@ import {
 import { mergeFinishedLessons } from '../domain/course/lessonProgress';
 import { DEFAULT_STUDY_GOAL } from '../domain/plan/studyPlan';
 import { DEFAULT_PRACTICE_FILTER } from '../domain/practice/practiceFilter';
+import { mergeConcepts } from '../domain/practicalExam/concepts';
+import { mergeRehearsals } from '../domain/practicalExam/rehearsal';
 import { finishedLessonsSchema, readingPositionSchema } from '../schemas/courseProgress';
+import { rehearsalSchema, userConceptSchema } from '../schemas/practicalExamProgress';
 import { practiceFilterSchema } from '../schemas/practiceFilter';
 import { practiceSetSchema, questionIdsSchema, studyGoalSchema } from '../schemas/progress';
-import type { StoredValue } from './storedValue';
+import { salvageItems, type StoredValue } from './storedValue';
 
 interface ValueDeclaration<T> extends Omit<StoredValue<T>, 'key' | 'isRequired'> {
   onReset: 'clear' | 'keep';
@@ -30,6 +33,14 @@ const PROGRESS_VALUES = {
     defaultValue: [],
     merge: mergeSets,
     onReset: 'clear',
+  }),
+  /** The first one is the current Konzept. */
+  concepts: declareValue({
+    schema: z.array(userConceptSchema),
+    defaultValue: [],
+    merge: mergeConcepts,
+    salvage: salvageItems(userConceptSchema),
+    onReset: 'keep',
   }),
   finishedLessons: declareValue({
     schema: finishedLessonsSchema,
@@ -55,6 +66,14 @@ const PROGRESS_VALUES = {
     schema: z.array(readingPositionSchema),
     defaultValue: [],
     merge: mergeById,
+    onReset: 'clear',
+  }),
+  /** Oldest first. */
+  rehearsals: declareValue({
+    schema: z.array(rehearsalSchema),
+    defaultValue: [],
+    merge: mergeRehearsals,
+    salvage: salvageItems(rehearsalSchema),
     onReset: 'clear',
   }),
   /** Per field, the last question practised in sequential order. Newest first. */

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { BUTTON_HEIGHT } from '../../constants/theme';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { Column } from './Layout';
+import { Column, Row } from './Layout';
 import { Text } from './Text';
 import { TextBox, type TextBoxProps } from './TextBox';
 
@@ -12,20 +12,30 @@ import { TextBox, type TextBoxProps } from './TextBox';
 const LENGTH_WARNING_RATIO = 0.8;
 
 interface FormFieldProps extends TextBoxProps {
+  /** Shown opposite the label. */
+  labelAccessory?: ReactNode;
   hint?: string;
   error?: string | null;
 }
 
 /** An input with its label and hint above, and its error and length limit below. */
-export function FormField({ hint, error = null, ...props }: FormFieldProps): ReactNode {
+export function FormField({
+  labelAccessory,
+  hint,
+  error = null,
+  ...props
+}: FormFieldProps): ReactNode {
   const { t } = useTranslation();
   const { value = '', maxLength = Infinity } = props;
   useAnnouncement(error);
   return (
     <Column gap="xs">
-      <Text aria-hidden variant="smallStrong" color="textSubdued">
-        {props.label}
-      </Text>
+      <Row isSpread>
+        <Text aria-hidden variant="smallStrong" color="textSubdued">
+          {props.label}
+        </Text>
+        {labelAccessory}
+      </Row>
       {hint !== undefined && (
         <Text variant="small" color="textHint">
           {hint}
@@ -34,7 +44,7 @@ export function FormField({ hint, error = null, ...props }: FormFieldProps): Rea
       <TextBox
         {...props}
         tone={error ? 'error' : 'neutral'}
-        style={!props.multiline && styles.singleLine}
+        style={[!props.multiline && styles.singleLine, props.style]}
       />
       {error !== null && (
         <Text variant="small" color="error">

@@ -10,7 +10,7 @@ import { COMPACT_FONT_SCALE, Text } from './Text';
 
 interface TitleProps {
   title: string;
-  subtitle?: string;
+  subtitle?: ReactNode;
 }
 
 function TitleBlock({

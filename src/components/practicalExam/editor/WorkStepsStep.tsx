@@ -1,0 +1,36 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { EMPTY_WORK_STEP } from '../../../domain/practicalExam/concepts';
+import { CONCEPT_LIMITS } from '../../../schemas/practicalExam';
+import { ConceptField } from './ConceptField';
+import { ListEditor } from './ListEditor';
+import type { ConceptEditing } from './useConceptEditing';
+
+const WORK_STEP_FIELDS = ['what', 'how', 'why'] as const;
+
+export function WorkStepsStep({ concept, updateConcept }: ConceptEditing): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <ListEditor
+      items={concept.workSteps}
+      emptyItem={EMPTY_WORK_STEP}
+      maxCount={CONCEPT_LIMITS.workStepCount}
+      addLabel={t('concept.items.addWorkStep')}
+      getTitle={(number) => t('concept.items.workStep', { number })}
+      onChange={(workSteps) => updateConcept({ workSteps })}
+      renderFields={(workStep, updateWorkStep) =>
+        WORK_STEP_FIELDS.map((name) => (
+          <ConceptField
+            key={name}
+            name={name}
+            value={workStep[name]}
+            lengthLimit={CONCEPT_LIMITS.workStepTextLength}
+            isShort
+            onChange={(text) => updateWorkStep({ [name]: text })}
+          />
+        ))
+      }
+    />
+  );
+}

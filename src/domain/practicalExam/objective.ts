@@ -1,0 +1,56 @@
+import type { Concept, LearningDomain } from '../../schemas/practicalExam';
+
+const UNOBSERVABLE_VERBS = [
+  'kennen ?lernen',
+  'kenn(?:en|t)',
+  'wissen',
+  // Without a following clause, "weiß" is the colour.
+  'wei(?:ß|ss)(?=,? (?:wie|was|wo|wann|warum|welche|dass)\\b)',
+  'versteh(?:en|t)',
+  '(?:er)?lern(?:en|t)',
+  'begreif(?:en|t)',
+  'beherrsch(?:en|t)',
+  'verinnerlich(?:en|t)',
+  'nachvollziehen',
+];
+
+// `\b` would treat umlauts as word boundaries.
+const UNOBSERVABLE_VERB_PATTERN = new RegExp(
+  `(?<![a-zäöüß])(?:${UNOBSERVABLE_VERBS.join('|')})(?![a-zäöüß])`,
+  'i',
+);
+
+const OBSERVABLE_VERBS: Record<LearningDomain | 'any', string[]> = {
+  any: ['nennen', 'erklären', 'prüfen', 'anfertigen'],
+  cognitive: ['nennen', 'erklären', 'zuordnen', 'prüfen'],
+  psychomotor: ['messen', 'einstellen', 'anfertigen', 'prüfen'],
+  affective: ['einhalten', 'melden', 'begründen', 'ansprechen'],
+};
+
+const SENTENCE_START = 'Die oder der Auszubildende kann';
+const TYPED_SENTENCE_START = /^(?:die oder der|die|der) (?:auszubildende|azubi) (?:kann|soll) /i;
+
+/** Returns the verb as `behavior` spells it. */
+export function findUnobservableVerb(behavior: string): string | undefined {
+  return UNOBSERVABLE_VERB_PATTERN.exec(behavior)?.[0];
+}
+
+export function replaceUnobservableVerb(behavior: string, verb: string): string {
+  return behavior.replace(UNOBSERVABLE_VERB_PATTERN, verb);
+}
+
+export function getObservableVerbs(learningDomain: LearningDomain | null): string[] {
+  return OBSERVABLE_VERBS[learningDomain ?? 'any'];
+}
+
+function normalizePart(part: string): string {
+  const singleLine = part.replace(/\s+/g, ' ').trim();
+  return singleLine.replace(TYPED_SENTENCE_START, '');
+}
+
+/** Joins the parts of the Feinlernziel. The sentence ends in an ellipsis while `behavior` is empty. */
+export function formatObjective({ condition, standard, behavior }: Concept['objective']): string {
+  const action = normalizePart(behavior).replace(/[ .!]+$/, '');
+  const parts = [normalizePart(condition), normalizePart(standard), action ? `${action}.` : '…'];
+  return [SENTENCE_START, ...parts].filter(Boolean).join(' ');
+}

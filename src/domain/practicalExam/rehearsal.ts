@@ -1,0 +1,65 @@
+import { sumBy } from 'es-toolkit/math/sumBy';
+
+import type { ExamFormat, Phase } from '../../schemas/practicalExam';
+import type { PhaseTime, Rehearsal, RehearsalCriterion } from '../../schemas/practicalExamProgress';
+import { mergeChronologically } from '../backup/mergeRules';
+import { TIME_LIMIT_MINUTES } from './phases';
+
+export const TIME_LIMIT_SEC = TIME_LIMIT_MINUTES * 60;
+
+/** Typical items of a chamber's Bewertungsbogen, in the order of a run. */
+export const CRITERIA_BY_FORMAT: Record<ExamFormat, RehearsalCriterion[]> = {
+  performance: [
+    'motivation',
+    'objective',
+    'priorKnowledge',
+    'safety',
+    'activeLearner',
+    'media',
+    'assessment',
+    'closing',
+  ],
+  presentation: [
+    'opening',
+    'learnerAnalysis',
+    'objective',
+    'methodReason',
+    'plannedAssessment',
+    'media',
+    'audience',
+    'summary',
+  ],
+};
+
+/**
+ * `endOffsetsSec` holds the run's elapsed time at the end of each phase so far. A phase without an
+ * offset has an `actualSec` of 0.
+ */
+export function calculatePhaseTimes(phases: Phase[], endOffsetsSec: number[]): PhaseTime[] {
+  return phases.map(({ title, minutes }, index) => {
+    const startSec = endOffsetsSec[index - 1] ?? 0;
+    const endSec = endOffsetsSec[index] ?? startSec;
+    return { title, plannedSec: minutes * 60, actualSec: endSec - startSec };
+  });
+}
+
+export function sumActualSec(phases: PhaseTime[]): number {
+  return sumBy(phases, ({ actualSec }) => actualSec);
+}
+
+export function sumPlannedSec(phases: PhaseTime[]): number {
+  return sumBy(phases, ({ plannedSec }) => plannedSec);
+}
+
+/** Returns the seconds beyond the exam's time limit, or 0. */
+export function calculateOvertimeSec(phases: PhaseTime[]): number {
+  return Math.max(0, sumActualSec(phases) - TIME_LIMIT_SEC);
+}
+
+export function isPhaseOverrun({ plannedSec, actualSec }: PhaseTime): boolean {
+  return actualSec > plannedSec;
+}
+
+export function mergeRehearsals(device: Rehearsal[], incoming: Rehearsal[]): Rehearsal[] {
+  return mergeChronologically(device, incoming, ({ finishedAt }) => finishedAt);
+}
