@@ -34,6 +34,17 @@ import { StudyPlanScreen } from '../screens/plan/StudyPlanScreen';
 import { TaskReviewScreen } from '../screens/simulation/TaskReviewScreen';
 import { TopicScreen } from '../screens/content/TopicScreen';
 import { UnlockScreen } from '../screens/purchase/UnlockScreen';
+import { ConceptEditorScreen } from '../screens/practicalExam/ConceptEditorScreen';
+import { ConceptScreen } from '../screens/practicalExam/ConceptScreen';
+import { ConversationScreen } from '../screens/practicalExam/ConversationScreen';
+import { ExaminerQuestionsScreen } from '../screens/practicalExam/ExaminerQuestionsScreen';
+import { ExampleConceptScreen } from '../screens/practicalExam/ExampleConceptScreen';
+import { ExampleConceptsScreen } from '../screens/practicalExam/ExampleConceptsScreen';
+import { PracticalExamLessonsScreen } from '../screens/practicalExam/PracticalExamLessonsScreen';
+import { PracticalExamScreen } from '../screens/practicalExam/PracticalExamScreen';
+import { RehearsalResultScreen } from '../screens/practicalExam/RehearsalResultScreen';
+import { RehearsalTimerScreen } from '../screens/practicalExam/RehearsalTimerScreen';
+import { RehearsalsScreen } from '../screens/practicalExam/RehearsalsScreen';
 import { MainTabs } from './MainTabs';
 import type { StackParams } from './types';
 
@@ -60,6 +71,9 @@ export function AppNavigation(): ReactNode {
           <Stack.Screen name="Unlock" component={UnlockScreen} />
           <Stack.Screen name="SetSummary" component={SetSummaryScreen} />
           <Stack.Screen name="SimulationResult" component={SimulationResultScreen} />
+          <Stack.Screen name="ConceptEditor" component={ConceptEditorScreen} />
+          <Stack.Screen name="RehearsalTimer" component={RehearsalTimerScreen} />
+          <Stack.Screen name="Conversation" component={ConversationScreen} />
         </Stack.Group>
         <Stack.Screen name="TaskReview" component={TaskReviewScreen} />
         <Stack.Screen name="AnswerReview" component={AnswerReviewScreen} />
@@ -72,6 +86,14 @@ export function AppNavigation(): ReactNode {
         <Stack.Screen name="KeyFigures" component={KeyFiguresScreen} />
         <Stack.Screen name="Cards" component={CardsScreen} />
         <Stack.Screen name="Statistics" component={StatisticsScreen} />
+        <Stack.Screen name="PracticalExam" component={PracticalExamScreen} />
+        <Stack.Screen name="PracticalExamLessons" component={PracticalExamLessonsScreen} />
+        <Stack.Screen name="Concept" component={ConceptScreen} />
+        <Stack.Screen name="ExampleConcepts" component={ExampleConceptsScreen} />
+        <Stack.Screen name="ExampleConcept" component={ExampleConceptScreen} />
+        <Stack.Screen name="Rehearsals" component={RehearsalsScreen} />
+        <Stack.Screen name="RehearsalResult" component={RehearsalResultScreen} />
+        <Stack.Screen name="ExaminerQuestions" component={ExaminerQuestionsScreen} />
         <Stack.Screen name="Search" component={SearchScreen} />
         <Stack.Screen name="LegalReference" component={LegalReferenceScreen} />
         <Stack.Screen name="Law" component={LawScreen} />

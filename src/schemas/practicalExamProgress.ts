@@ -38,7 +38,11 @@ export const userConceptSchema = z.extend(conceptDraftSchema, {
   updatedAt: z.iso.datetime(),
 });
 
-const secondsSchema = z.int().check(z.nonnegative());
+const phaseTimeSchema = z.object({
+  title: z.string(),
+  plannedSec: z.int().check(z.positive()),
+  actualSec: z.int().check(z.nonnegative()),
+});
 
 /** A finished run. It copies what it shows, because its Konzept can change or be deleted. */
 export const rehearsalSchema = z.object({
@@ -46,9 +50,7 @@ export const rehearsalSchema = z.object({
   finishedAt: z.iso.datetime(),
   conceptTitle: z.string(),
   format: z.enum(EXAM_FORMATS),
-  phases: z
-    .array(z.object({ title: z.string(), plannedSec: secondsSchema, actualSec: secondsSchema }))
-    .check(z.maxLength(CONCEPT_LIMITS.phaseCount)),
+  phases: z.array(phaseTimeSchema).check(z.maxLength(CONCEPT_LIMITS.phaseCount)),
   metCriteria: z.array(z.enum(REHEARSAL_CRITERIA)),
 });
 

@@ -19,6 +19,7 @@ const TILES = [
   { route: 'Cards', icon: 'copy-outline', labelKey: 'cards.title' },
   { route: 'KeyFigures', icon: 'calculator-outline', labelKey: 'keyFigures.shortTitle' },
   { route: 'Glossary', icon: 'text-outline', labelKey: 'glossary.title' },
+  { route: 'PracticalExam', icon: 'easel-outline', labelKey: 'practicalExam.shortTitle' },
 ] as const;
 
 export function CourseTiles(): ReactNode {

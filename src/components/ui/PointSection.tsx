@@ -13,6 +13,8 @@ interface PointSectionProps {
   subtitle: string;
   points: readonly string[];
   children?: ReactNode;
+  /** Shown below the points. */
+  footer?: ReactNode;
 }
 
 /** One titled card of a text page, such as Info or the privacy notice. */
@@ -22,6 +24,7 @@ export function PointSection({
   subtitle,
   points,
   children,
+  footer,
 }: PointSectionProps): ReactNode {
   return (
     <Card>
@@ -38,6 +41,7 @@ export function PointSection({
       </Row>
       {children}
       <PointList points={points} />
+      {footer}
     </Card>
   );
 }

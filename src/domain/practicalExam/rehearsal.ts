@@ -1,7 +1,12 @@
 import { sumBy } from 'es-toolkit/math/sumBy';
 
 import type { ExamFormat, Phase } from '../../schemas/practicalExam';
-import type { PhaseTime, Rehearsal, RehearsalCriterion } from '../../schemas/practicalExamProgress';
+import type {
+  ConceptDraft,
+  PhaseTime,
+  Rehearsal,
+  RehearsalCriterion,
+} from '../../schemas/practicalExamProgress';
 import { mergeChronologically } from '../backup/mergeRules';
 import { TIME_LIMIT_MINUTES } from './phases';
 
@@ -41,6 +46,21 @@ export function calculatePhaseTimes(phases: Phase[], endOffsetsSec: number[]): P
     const endSec = endOffsetsSec[index] ?? startSec;
     return { title, plannedSec: minutes * 60, actualSec: endSec - startSec };
   });
+}
+
+export function createRehearsal(
+  { title, format }: ConceptDraft,
+  phases: PhaseTime[],
+  { id, date }: { id: string; date: Date },
+): Rehearsal {
+  return {
+    id,
+    finishedAt: date.toISOString(),
+    conceptTitle: title,
+    format,
+    phases,
+    metCriteria: [],
+  };
 }
 
 export function sumActualSec(phases: PhaseTime[]): number {

@@ -79,8 +79,9 @@ export const practicalExamTexts = {
       title: 'Erst planen, dann proben',
       message:
         'Der Probelauf folgt den Phasen deines Konzepts. Wähle dort eine Methode, dann schlägt Vierfeld sie vor.',
-      action: 'Zum Konzept',
     },
+    openConcept: 'Zum Konzept',
+    emptyHistory: 'Nach dem ersten Lauf stehen hier deine Zeiten und deine Selbsteinschätzung.',
     start: 'Probelauf starten',
     history: 'Deine Probeläufe',
     pause: 'Pause',
@@ -106,7 +107,6 @@ export const practicalExamTexts = {
     },
     result: {
       title: 'Dein Probelauf',
-      inTime: 'In der Zeit',
       summary: 'Geplant waren {{planned}}, üblich sind höchstens {{limit}}.',
       phases: 'Gebraucht und geplant',
       selfAssessment: 'Was ist dir gelungen?',

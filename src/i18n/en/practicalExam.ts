@@ -78,8 +78,9 @@ export const practicalExamTexts: typeof germanTexts = {
       title: 'Plan first, then rehearse',
       message:
         'A rehearsal follows the phases of your Konzept. Choose a method there, and Vierfeld proposes them.',
-      action: 'Go to the Konzept',
     },
+    openConcept: 'Go to the Konzept',
+    emptyHistory: 'After your first run, your times and your self-assessment appear here.',
     start: 'Start a rehearsal',
     history: 'Your rehearsals',
     pause: 'Pause',
@@ -105,7 +106,6 @@ export const practicalExamTexts: typeof germanTexts = {
     },
     result: {
       title: 'Your rehearsal',
-      inTime: 'In time',
       summary: 'You planned {{planned}}; the usual limit is {{limit}}.',
       phases: 'Actual and planned',
       selfAssessment: 'What went well?',

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { GradeTable } from '../../components/info/GradeTable';
 import { WeightingBar } from '../../components/simulation/WeightingBar';
+import { Button } from '../../components/ui/Button';
 import { Notice } from '../../components/ui/Notice';
 import { PointSection } from '../../components/ui/PointSection';
 import { Screen } from '../../components/ui/Screen';
@@ -10,11 +11,13 @@ import { ScreenHeader } from '../../components/ui/ScreenHeader';
 import { ScrollArea } from '../../components/ui/ScrollArea';
 import { Section } from '../../components/ui/Section';
 import { PRESET_SIMULATIONS } from '../../domain/simulation/simulationDraw';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useCatalog } from '../../hooks/useStores';
 
 export function InfoScreen(): ReactNode {
   const { t } = useTranslation();
+  const navigation = useAppNavigation();
   const { formatFullDate } = useFormatter();
   const date = formatFullDate(useCatalog().legalReferenceDate);
   const cards = t('info.cards', { returnObjects: true });
@@ -24,7 +27,17 @@ export function InfoScreen(): ReactNode {
         <Section title={t('info.fixedByAevo')}>
           <PointSection icon="layers-outline" {...cards.structure} />
           <PointSection icon="grid-outline" {...cards.fields} />
-          <PointSection icon="easel-outline" {...cards.practicalPart} />
+          <PointSection
+            icon="easel-outline"
+            {...cards.practicalPart}
+            footer={
+              <Button
+                label={t('practicalExam.open')}
+                variant="secondary"
+                onPress={() => navigation.navigate('PracticalExam')}
+              />
+            }
+          />
           <PointSection icon="refresh" {...cards.retakes} />
         </Section>
         <Section title={t('info.chamberPractice')}>

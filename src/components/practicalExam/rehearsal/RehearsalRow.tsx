@@ -1,0 +1,43 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import {
+  calculateOvertimeSec,
+  CRITERIA_BY_FORMAT,
+  sumActualSec,
+} from '../../../domain/practicalExam/rehearsal';
+import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import { useFormatter } from '../../../hooks/useFormatter';
+import type { Rehearsal } from '../../../schemas/practicalExamProgress';
+import { toLocalDate } from '../../../utils/localDate';
+import { ListCard } from '../../ui/Card';
+import { IconTile } from '../../ui/IconTile';
+import { ListRow } from '../../ui/ListRow';
+import { formatDuration, formatVerdict } from './rehearsalTexts';
+
+export function RehearsalRow({ rehearsal }: { rehearsal: Rehearsal }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { formatDay } = useFormatter();
+  const { id, finishedAt, format, phases, metCriteria } = rehearsal;
+  const criteriaCount = t('rehearsal.result.criteriaCount', {
+    metCount: metCriteria.length,
+    totalCount: CRITERIA_BY_FORMAT[format].length,
+  });
+  return (
+    <ListCard>
+      <ListRow
+        title={`${formatDuration(sumActualSec(phases))} · ${formatVerdict(phases, t)}`}
+        subtitle={`${formatDay(toLocalDate(new Date(finishedAt)))} · ${criteriaCount}`}
+        leading={
+          calculateOvertimeSec(phases) > 0 ? (
+            <IconTile icon="alarm-outline" color="warning" />
+          ) : (
+            <IconTile icon="checkmark" color="success" />
+          )
+        }
+        onPress={() => navigation.navigate('RehearsalResult', { rehearsalId: id })}
+      />
+    </ListCard>
+  );
+}

@@ -1,0 +1,28 @@
+import { keyBy } from 'es-toolkit/array/keyBy';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { CardSession } from '../../components/cards/CardSession';
+import { UnavailableContent } from '../../components/content/UnavailableContent';
+import { ExaminerQuestionView } from '../../components/practicalExam/conversation/ExaminerQuestionView';
+import { getExaminerCardId } from '../../domain/practicalExam/conversation';
+import { useCatalog } from '../../hooks/useStores';
+import type { ScreenProps } from '../../navigation/types';
+
+export function ConversationScreen({ route }: ScreenProps<'Conversation'>): ReactNode {
+  const { t } = useTranslation();
+  const questionsByCardId = keyBy(useCatalog().examinerQuestions, getExaminerCardId);
+  const { cardIds } = route.params;
+  if (!cardIds.every((cardId) => questionsByCardId[cardId])) return <UnavailableContent />;
+  return (
+    <CardSession
+      cardIds={cardIds}
+      getTitle={(number, totalCount) => t('conversation.position', { number, totalCount })}
+      revealLabel={t('conversation.reveal')}
+      renderCard={(cardId, isRevealed) => {
+        const question = questionsByCardId[cardId];
+        return question && <ExaminerQuestionView question={question} isRevealed={isRevealed} />;
+      }}
+    />
+  );
+}

@@ -1,0 +1,41 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { LessonList } from '../../components/course/LessonList';
+import { MissingContentNotice } from '../../components/purchase/MissingContentNotice';
+import { Notice } from '../../components/ui/Notice';
+import { Screen } from '../../components/ui/Screen';
+import { ScreenHeader } from '../../components/ui/ScreenHeader';
+import { ScrollArea } from '../../components/ui/ScrollArea';
+import { findLesson } from '../../domain/content/catalog';
+import { useCatalog, useProgress } from '../../hooks/useStores';
+
+export function PracticalExamLessonsScreen(): ReactNode {
+  const { t } = useTranslation();
+  const catalog = useCatalog();
+  const finishedLessons = useProgress((progress) => progress.finishedLessons);
+  const lessons = catalog.practicalExamLessons;
+  const installedLessons = lessons.filter(({ id }) => findLesson(catalog, id));
+  const nextLesson = installedLessons.find(({ id }) => !finishedLessons[id]);
+  const missingCount = lessons.length - installedLessons.length;
+  return (
+    <Screen
+      header={
+        <ScreenHeader
+          title={t('practicalExam.lessons.title')}
+          subtitle={t('practicalExam.lessons.description')}
+        />
+      }
+    >
+      <ScrollArea>
+        <LessonList lessons={lessons} nextLessonId={nextLesson?.id} />
+        <MissingContentNotice
+          title={
+            missingCount > 0 ? t('practicalExam.lessons.more', { count: missingCount }) : undefined
+          }
+        />
+        <Notice message={t('practicalExam.lessons.sources')} />
+      </ScrollArea>
+    </Screen>
+  );
+}
