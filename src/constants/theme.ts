@@ -89,6 +89,8 @@ export const TYPOGRAPHY = {
   stem: { fontFamily: FONTS.semiBold, fontSize: 17, lineHeight: 24 },
   button: { fontFamily: FONTS.semiBold, fontSize: 16, lineHeight: 22 },
   cloze: { fontFamily: FONTS.regular, fontSize: 16, lineHeight: 32 },
+  prose: { fontFamily: FONTS.regular, fontSize: 16, lineHeight: 24 },
+  proseStrong: { fontFamily: FONTS.semiBold, fontSize: 16, lineHeight: 24 },
   body: { fontFamily: FONTS.regular, fontSize: 15, lineHeight: 22 },
   bodyStrong: { fontFamily: FONTS.semiBold, fontSize: 15, lineHeight: 22 },
   small: { fontFamily: FONTS.regular, fontSize: 13, lineHeight: 18 },

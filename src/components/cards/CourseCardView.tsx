@@ -24,7 +24,7 @@ function CardAnswer({ card }: { card: CourseCard }): ReactNode {
   return (
     <Column gap="sm">
       {card.kind === 'term' ? (
-        <Text variant="stem" isCentered accessibilityLanguage="de">
+        <Text variant="prose" isCentered accessibilityLanguage="de">
           {card.term.definition}
         </Text>
       ) : (
@@ -80,12 +80,12 @@ export function CourseCardView({ card, isRevealed, onReveal }: CourseCardViewPro
         </Column>
         <Divider />
         {isRevealed ? (
-          <SlideIn distance={8}>
+          <SlideIn distance={8} style={styles.answer}>
             <CardAnswer card={card} />
           </SlideIn>
         ) : (
           <>
-            <Text color="textHint" isCentered>
+            <Text color="textHint" isCentered style={styles.answer}>
               {t(`cards.hints.${card.kind}`)}
             </Text>
             {/* Hidden from screen readers, because the footer has the same action. */}
@@ -113,6 +113,8 @@ const useStyles = createStylesHook((colors) => ({
     paddingVertical: SPACING.xl,
     borderRadius: RADIUS.hero,
   },
+  // The hint and a typical answer are equally high, so that revealing does not move the prompt.
+  answer: { minHeight: 150 },
   nextCardEdge: {
     height: SPACING.sm,
     marginHorizontal: SPACING.lg,

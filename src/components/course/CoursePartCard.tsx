@@ -20,6 +20,7 @@ import { Icon } from '../ui/Icon';
 import { IconTile } from '../ui/IconTile';
 import { ListRow } from '../ui/ListRow';
 import { ProgressBar } from '../ui/ProgressBar';
+import { Text } from '../ui/Text';
 import { getChapterColor } from './ChapterBadge';
 import { ChapterRow } from './ChapterRow';
 import { LessonPath } from './LessonList';
@@ -52,17 +53,21 @@ export function CoursePartCard({ part, nextLesson }: CoursePartCardProps): React
   const color = getChapterColor(part);
   const finishedCount = countFinishedLessons(lessons, finishedLessons);
   const lockedCount = countLockedLessons(catalog, lessons);
-  const details = [
-    t('course.finishedOf', { finishedCount, count: lessons.length }),
-    weakChapters.length > 0 && t('course.weakTopics', { count: weakChapters.length }),
-  ];
+  const title = field ? t(`fields.${field}.title`) : (chapters[0]?.title ?? '');
+  const subtitle = t('course.finishedOf', { finishedCount, count: lessons.length });
+  const lockLabel = lockedCount > 0 ? t('common.locked', { count: lockedCount }) : undefined;
+  const warning =
+    !isExpanded &&
+    weakChapters.length > 0 &&
+    t('course.weakTopics', { count: weakChapters.length });
 
   return (
     <Card style={[styles.card, status === 'current' && { borderColor: colors[color] }]}>
       <ListRow
-        title={field ? t(`fields.${field}.title`) : (chapters[0]?.title ?? '')}
-        subtitle={details.filter(Boolean).join(' · ')}
-        lockLabel={lockedCount > 0 ? t('common.locked', { count: lockedCount }) : undefined}
+        title={title}
+        subtitle={subtitle}
+        lockLabel={lockLabel}
+        label={[title, subtitle, lockLabel, warning].filter(Boolean).join(', ')}
         aria-expanded={isExpanded}
         leading={
           field ? (
@@ -80,6 +85,11 @@ export function CoursePartCard({ part, nextLesson }: CoursePartCardProps): React
         }
         onPress={() => setIsExpandedByUser(!isExpanded)}
       >
+        {warning && (
+          <Text variant="small" color="warning">
+            {warning}
+          </Text>
+        )}
         {finishedCount > 0 && status !== 'finished' && (
           <View style={styles.bar}>
             <ProgressBar fraction={finishedCount / lessons.length} color={color} />

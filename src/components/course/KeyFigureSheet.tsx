@@ -34,7 +34,7 @@ export function KeyFigureSheet({
       <Text color="textSubdued" accessibilityLanguage="de">
         {question}
       </Text>
-      <Text variant="title" color={color} accessibilityLanguage="de">
+      <Text variant="heading" color={color} accessibilityLanguage="de">
         {answer}
       </Text>
       {note !== null && <Text accessibilityLanguage="de">{note}</Text>}

@@ -12,6 +12,10 @@ import { getChapterColor, useChapterTitle, useLessonChapter } from './ChapterBad
 /** Below this window width at normal text size, an answer stands under its label. */
 const TWO_COLUMN_WIDTH = 290;
 
+function joinNumbersWithUnits(text: string): string {
+  return text.replace(/(\d) (?=[A-Z%€])/g, '$1\u00a0');
+}
+
 interface KeyFigureTableProps {
   /** Figures of one chapter. */
   keyFigures: KeyFigure[];
@@ -51,7 +55,7 @@ export function KeyFigureTable({ keyFigures, onSelect }: KeyFigureTableProps): R
             </Text>
           </View>
           <Text variant="bodyStrong" color={color} style={hasColumns && styles.answer}>
-            {keyFigure.answer}
+            {joinNumbersWithUnits(keyFigure.answer)}
           </Text>
         </Touchable>
       ))}

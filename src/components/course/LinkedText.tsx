@@ -7,6 +7,7 @@ import { Text } from '../ui/Text';
 import { TermSheet } from './TermSheet';
 
 const EMPHASIS_VARIANTS = {
+  prose: 'proseStrong',
   body: 'bodyStrong',
   bodyStrong: 'bodyStrong',
   small: 'smallStrong',

@@ -2,11 +2,14 @@ import { deburr } from 'es-toolkit/string/deburr';
 
 import type { GlossaryTerm } from '../../schemas/course';
 
-/** Makes case, punctuation, spaces and the spelling of umlauts irrelevant. */
 function normalizeName(name: string): string {
-  return deburr(name.toLowerCase())
-    .replace(/([aou])e/g, '$1')
-    .replace(/[^a-z0-9]/g, '');
+  return deburr(name.toLowerCase()).replace(/[^a-z0-9]/g, '');
+}
+
+/** Returns the normalised names, with each umlaut once as a plain vowel and once followed by e. */
+function joinSpellings({ term, aliases }: GlossaryTerm): string {
+  const spellings = [term, ...aliases].flatMap((name) => [name, name.replace(/[äöü]/gi, '$&e')]);
+  return [...new Set(spellings)].map(normalizeName).join(' ');
 }
 
 /** Returns a function that finds the terms whose name or alias contains a query. */
@@ -15,7 +18,7 @@ export function createGlossaryFilter(terms: GlossaryTerm[]): (query: string) => 
   return (query) => {
     const normalizedQuery = normalizeName(query);
     if (normalizedQuery === '') return terms;
-    names ??= terms.map(({ term, aliases }) => [term, ...aliases].map(normalizeName).join(' '));
+    names ??= terms.map(joinSpellings);
     return terms.filter((_, index) => names?.[index]?.includes(normalizedQuery));
   };
 }

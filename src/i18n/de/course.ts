@@ -66,7 +66,7 @@ export const courseTexts = {
       startQuestions_other: '{{count}} Fragen dazu',
       result: '{{correctCount}} von {{answeredCount}} richtig',
       repeatQuestions: 'Fragen noch einmal üben',
-      cards: 'Jetzt in deiner Wiederholung',
+      cards: 'Jetzt in deinem Stapel',
     },
   },
   glossary: {
@@ -86,6 +86,7 @@ export const courseTexts = {
     title: 'Zahlen und Fristen',
     shortTitle: 'Zahlen',
     group: 'Gruppe',
+    lockedGroup: 'Die Zahlen dieser Gruppe gehören zur Vollversion.',
     groups: {
       'working-time': 'Arbeitszeit',
       leave: 'Urlaub',
@@ -103,8 +104,8 @@ export const courseTexts = {
     count_other: '{{count}} Karten',
     due_one: '{{count}} Karte fällig',
     due_other: '{{count}} Karten fällig',
-    active_one: '{{count}} Karte ist in deiner Wiederholung.',
-    active_other: '{{count}} Karten sind in deiner Wiederholung.',
+    active_one: 'Dein Stapel hat {{count}} Karte.',
+    active_other: 'Dein Stapel hat {{count}} Karten.',
     noneDue: 'Alles wiederholt',
     nextDue_one: 'Morgen geht es weiter.',
     nextDue_other: 'In {{count}} Tagen geht es weiter.',
@@ -117,6 +118,7 @@ export const courseTexts = {
     review_other: '{{count}} Karten wiederholen',
     drill_one: '{{count}} Karte üben',
     drill_other: '{{count}} Karten üben',
+    generalChapters: 'Rund um die Prüfung',
     topicDescription: 'Begriffe und Zahlen des Themas',
     more_one: '{{count}} weitere Karte',
     more_other: '{{count}} weitere Karten',
@@ -143,6 +145,7 @@ export const courseTexts = {
     },
   },
   lockedContent: {
+    topic: '{{lessonCount}} Lektionen und {{questionCount}} Fragen',
     questions_one: '{{count}} Frage gesperrt',
     questions_other: '{{count}} Fragen gesperrt',
     moreSections_one: '{{count}} weitere Vorschrift',

@@ -68,7 +68,7 @@ export const courseTexts: typeof germanTexts = {
       startQuestions_other: 'Answer {{count}} questions',
       result: '{{correctCount}} of {{answeredCount}} correct',
       repeatQuestions: 'Practise the questions again',
-      cards: 'Now in your review',
+      cards: 'Now in your deck',
     },
   },
   glossary: {
@@ -88,6 +88,7 @@ export const courseTexts: typeof germanTexts = {
     title: 'Figures and deadlines',
     shortTitle: 'Figures',
     group: 'Group',
+    lockedGroup: 'The figures of this group are part of the full version.',
     groups: {
       'working-time': 'Working time',
       leave: 'Leave',
@@ -105,8 +106,8 @@ export const courseTexts: typeof germanTexts = {
     count_other: '{{count}} cards',
     due_one: '{{count}} card due',
     due_other: '{{count}} cards due',
-    active_one: '{{count}} card is in your review.',
-    active_other: '{{count}} cards are in your review.',
+    active_one: 'Your deck has {{count}} card.',
+    active_other: 'Your deck has {{count}} cards.',
     noneDue: 'All reviewed',
     nextDue_one: 'The next cards are due tomorrow.',
     nextDue_other: 'The next cards are due in {{count}} days.',
@@ -118,6 +119,7 @@ export const courseTexts: typeof germanTexts = {
     review_other: 'Review {{count}} cards',
     drill_one: 'Drill {{count}} card',
     drill_other: 'Drill {{count}} cards',
+    generalChapters: 'Around the exam',
     topicDescription: 'The topic’s terms and figures',
     more_one: '{{count}} more card',
     more_other: '{{count}} more cards',
@@ -144,6 +146,7 @@ export const courseTexts: typeof germanTexts = {
     },
   },
   lockedContent: {
+    topic: '{{lessonCount}} lessons and {{questionCount}} questions',
     questions_one: '{{count}} question locked',
     questions_other: '{{count}} questions locked',
     moreSections_one: '{{count}} more section',

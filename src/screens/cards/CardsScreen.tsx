@@ -19,9 +19,9 @@ import {
   groupCardsByChapter,
   MAX_SESSION_CARDS,
 } from '../../domain/cards/cards';
-import { getCourseParts } from '../../domain/course/courseParts';
 import { useCatalog } from '../../hooks/useStores';
 import { KEY_FIGURE_GROUPS } from '../../schemas/course';
+import { FIELDS } from '../../schemas/question';
 
 export function CardsScreen(): ReactNode {
   const { t } = useTranslation();
@@ -39,12 +39,18 @@ export function CardsScreen(): ReactNode {
       cards: getGroupCards(catalog, group),
     })),
   };
-  const partSections = getCourseParts(catalog.chapters).map((part) => ({
-    title: part.field ? t(`fields.${part.field}.title`) : (part.chapters[0]?.title ?? ''),
-    color: getChapterColor(part),
-    drills: part.chapters.map(({ id, title }) => ({ title, cards: cardsByChapter[id] ?? [] })),
+  const chapters = [
+    ...catalog.chapters,
+    { id: 'practical-exam', title: t('course.practicalExam'), field: null },
+  ];
+  const chapterSections = [null, ...FIELDS].map((field) => ({
+    title: t(field ? `fields.${field}.title` : 'cards.generalChapters'),
+    color: getChapterColor({ field }),
+    drills: chapters
+      .filter((chapter) => chapter.field === field)
+      .map(({ id, title }) => ({ title, cards: cardsByChapter[id] ?? [] })),
   }));
-  const sections = [figureSection, ...partSections]
+  const sections = [figureSection, ...chapterSections]
     .map((section) => ({
       ...section,
       drills: section.drills.filter(({ cards }) => cards.length > 0 || lockedCount > 0),

@@ -7,6 +7,7 @@ import { StatisticsRow } from '../../components/content/StatisticsRow';
 import { FieldTile } from '../../components/content/FieldTile';
 import { UnavailableContent } from '../../components/content/UnavailableContent';
 import { LessonList } from '../../components/course/LessonList';
+import { MissingContentNotice } from '../../components/purchase/MissingContentNotice';
 import { Button, ButtonRow } from '../../components/ui/Button';
 import { Card, ListCard } from '../../components/ui/Card';
 import { IconTile } from '../../components/ui/IconTile';
@@ -68,24 +69,35 @@ export function TopicScreen({ navigation, route }: ScreenProps<'Topic'>): ReactN
             <LessonList lessons={lessons} nextLessonId={nextLesson?.id} />
           </Section>
         )}
-        <ListCard>
-          <StatisticsRow
-            title={t('topics.progress')}
-            field={field}
-            topic={topic}
-            questions={questions}
-            leading={<FieldTile field={field} />}
-          />
-          {cards && (
-            <ListRow
-              title={t('cards.drill', { count: cards.length })}
-              subtitle={t('cards.topicDescription')}
-              leading={<IconTile icon="copy-outline" color={field} />}
-              onPress={() => startDrill(cards)}
+        {questions.length > 0 && (
+          <ListCard>
+            <StatisticsRow
+              title={t('topics.progress')}
+              field={field}
+              topic={topic}
+              questions={questions}
+              leading={<FieldTile field={field} />}
             />
-          )}
-        </ListCard>
-        <LockedContentNotice topics={[topic]} />
+            {cards && (
+              <ListRow
+                title={t('cards.drill', { count: cards.length })}
+                subtitle={t('cards.topicDescription')}
+                leading={<IconTile icon="copy-outline" color={field} />}
+                onPress={() => startDrill(cards)}
+              />
+            )}
+          </ListCard>
+        )}
+        {questions.length > 0 ? (
+          <LockedContentNotice topics={[topic]} />
+        ) : (
+          <MissingContentNotice
+            title={t('lockedContent.topic', {
+              lessonCount: lessons.length,
+              questionCount: topic.fullQuestionCount,
+            })}
+          />
+        )}
         {summary.length > 0 && (
           <Section title={t('topics.summary')}>
             <Card>

@@ -8,6 +8,7 @@ import { KeyFigureTable } from '../../components/course/KeyFigureTable';
 import { MissingContentNotice } from '../../components/purchase/MissingContentNotice';
 import { Button } from '../../components/ui/Button';
 import { ChipGroup } from '../../components/ui/ChipGroup';
+import { Notice } from '../../components/ui/Notice';
 import { Screen } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
 import { ScrollArea } from '../../components/ui/ScrollArea';
@@ -17,15 +18,6 @@ import { useFormatter } from '../../hooks/useFormatter';
 import { useCatalog } from '../../hooks/useStores';
 import type { ScreenProps } from '../../navigation/types';
 import { KEY_FIGURE_GROUPS, type KeyFigureGroup } from '../../schemas/course';
-
-const GROUP_ICONS = {
-  'working-time': 'time-outline',
-  leave: 'sunny-outline',
-  deadlines: 'hourglass-outline',
-  pay: 'cash-outline',
-  'co-determination': 'people-outline',
-  exam: 'school-outline',
-} as const;
 
 export function KeyFiguresScreen({ route }: ScreenProps<'KeyFigures'>): ReactNode {
   const { t } = useTranslation();
@@ -66,12 +58,14 @@ export function KeyFiguresScreen({ route }: ScreenProps<'KeyFigures'>): ReactNod
           values={KEY_FIGURE_GROUPS}
           selectedValue={selectedGroup}
           getLabel={(group) => t(`keyFigures.groups.${group}`)}
-          getIcon={(group) => (hasFigures(group) ? GROUP_ICONS[group] : 'lock-closed')}
           onSelect={setSelectedGroup}
         />
         {Object.entries(figuresByChapter).map(([chapterId, chapterFigures]) => (
           <KeyFigureTable key={chapterId} keyFigures={chapterFigures} onSelect={setOpenFigure} />
         ))}
+        {keyFigures.length === 0 && (
+          <Notice icon="lock-closed" message={t('keyFigures.lockedGroup')} />
+        )}
         {lockedCount > 0 && (
           <MissingContentNotice title={t('keyFigures.more', { count: lockedCount })} />
         )}

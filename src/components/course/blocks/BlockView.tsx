@@ -15,7 +15,7 @@ import { TimelineBlock } from './TimelineBlock';
 export function BlockView({ block, color }: BlockProps<Block['kind']>): ReactNode {
   switch (block.kind) {
     case 'paragraph':
-      return <LinkedText richText={block.text} />;
+      return <LinkedText variant="prose" richText={block.text} />;
     case 'list':
       return <ListBlock block={block} color={color} />;
     case 'callout':

@@ -31,7 +31,7 @@ export function CalloutBlock({ block, color }: BlockProps<'callout'>): ReactNode
             {t(`lesson.callouts.${block.tone}`)}
           </Text>
         </Row>
-        <LinkedText richText={block.text} />
+        <LinkedText variant="prose" richText={block.text} />
       </Column>
     </Card>
   );

@@ -10,10 +10,10 @@ export function ListBlock({ block, color }: BlockProps<'list'>): ReactNode {
     <Column role="list" gap="sm">
       {block.items.map((item, index) => (
         <Row key={index} role="listitem" gap="md" isTopAligned>
-          <Text aria-hidden variant="bodyStrong" color={color}>
+          <Text aria-hidden variant="proseStrong" color={color}>
             •
           </Text>
-          <LinkedText richText={item} style={layout.flexible} />
+          <LinkedText variant="prose" richText={item} style={layout.flexible} />
         </Row>
       ))}
     </Column>

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { RADIUS, SPACING, TINT_ALPHA, type ColorName } from '../../../constants/theme';
 import { useColors } from '../../../hooks/useTheme';
-import { Column, layout } from '../../ui/Layout';
+import { Column, Divider, Row } from '../../ui/Layout';
 import { Text } from '../../ui/Text';
 import { LinkedText } from '../LinkedText';
 import type { BlockProps } from './blockProps';
@@ -76,7 +76,10 @@ export function MatrixBlock({ block, color }: BlockProps<'matrix'>): ReactNode {
         {columns && (
           <View style={styles.row}>
             {columns.map((column) => (
-              <View key={column} style={layout.flexible}>
+              <View
+                key={column}
+                style={[styles.columnLabel, { backgroundColor: colors.surfaceRaised }]}
+              >
                 <AxisLabel>{column}</AxisLabel>
               </View>
             ))}
@@ -85,9 +88,15 @@ export function MatrixBlock({ block, color }: BlockProps<'matrix'>): ReactNode {
         {chunk(cells, 2).map((rowCells, rowIndex) => (
           <Fragment key={rowIndex}>
             {rows && (
-              <View style={[styles.rowLabel, { backgroundColor: colors.surfaceRaised }]}>
+              <Row style={styles.rowLabel}>
+                <Column isFlexible>
+                  <Divider />
+                </Column>
                 <AxisLabel>{rows[rowIndex]}</AxisLabel>
-              </View>
+                <Column isFlexible>
+                  <Divider />
+                </Column>
+              </Row>
             )}
             <View style={styles.row}>
               {rowCells.map(({ label, labelWithAxes, text, corner }) => (
@@ -116,7 +125,8 @@ export function MatrixBlock({ block, color }: BlockProps<'matrix'>): ReactNode {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: SPACING.xs },
-  rowLabel: { padding: SPACING.xs, borderRadius: RADIUS.mark },
+  columnLabel: { flex: 1, padding: SPACING.sm, borderRadius: RADIUS.mark },
+  rowLabel: { paddingVertical: SPACING.xs },
   cell: {
     flex: 1,
     minHeight: 112,

@@ -16,8 +16,11 @@ import { useBlockWidth } from './useBlockWidth';
 const LAYER_HEIGHT = MIN_TOUCH_SIZE;
 const LAYER_GAP = 3;
 const BAND_RADIUS = 8;
-/** The share of the figure's width that the pyramid's base takes at most. */
-const MAX_BASE_FRACTION = 0.56;
+/** The room for the lowest layer's label, beside the base. */
+const MIN_BAND_WIDTH = 136;
+const MAX_BASE_FRACTION = 0.52;
+/** Base to height, as in an equilateral triangle. */
+const MAX_ASPECT_RATIO = 1.15;
 /** Above this scale, two lines of a label are higher than a layer. */
 const MAX_FONT_SCALE = 1.15;
 
@@ -25,7 +28,8 @@ function PyramidFigure(props: FigureProps & { width: number }): ReactNode {
   const { items, color, selectedIndex, onSelect, width } = props;
   const colors = useColors();
   const height = items.length * LAYER_HEIGHT - LAYER_GAP;
-  const centerX = Math.min(width * MAX_BASE_FRACTION, height * 1.15) / 2;
+  const centerX =
+    Math.min(width - MIN_BAND_WIDTH, width * MAX_BASE_FRACTION, height * MAX_ASPECT_RATIO) / 2;
   const getHalfWidth = (y: number): number => (centerX * y) / height;
   const bottom = LAYER_HEIGHT - LAYER_GAP;
 
@@ -120,6 +124,11 @@ export function PyramidBlock({ block: { title, items }, color }: BlockProps<'pyr
 }
 
 const styles = StyleSheet.create({
-  layer: { height: LAYER_HEIGHT, justifyContent: 'center', paddingBottom: LAYER_GAP },
+  layer: {
+    height: LAYER_HEIGHT,
+    justifyContent: 'center',
+    paddingRight: SPACING.xs,
+    paddingBottom: LAYER_GAP,
+  },
   marker: { height: 10, borderRadius: 3 },
 });

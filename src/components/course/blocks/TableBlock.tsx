@@ -81,7 +81,7 @@ export function TableBlock({ block, color }: BlockProps<'table'>): ReactNode {
               aria-label={columns[index] ? `${columns[index]}: ${cell.text}` : cell.text}
               richText={cell}
               variant="small"
-              color={index === 0 ? 'text' : 'textSubdued'}
+              color={columns[index] === '' ? 'textSubdued' : 'text'}
               style={getCellStyle(index)}
             />
           ))}

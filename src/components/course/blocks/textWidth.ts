@@ -1,7 +1,8 @@
-const DEFAULT_WIDTH = 0.6;
+const DEFAULT_WIDTH = 0.62;
 const CHARACTER_CLASSES = [
   { pattern: /[ijlI.,:; ]/g, width: 0.28 },
   { pattern: /[frt()-]/g, width: 0.41 },
+  { pattern: /[aceksvz]/g, width: 0.59 },
   { pattern: /[A-HJ-LN-VX-ZÄÖÜ]/g, width: 0.7 },
   { pattern: /[mwMW%]/g, width: 0.93 },
 ];

@@ -1,0 +1,30 @@
+import { screen } from '@testing-library/react-native';
+
+import { createFullPack } from '../../../test/packFixture';
+import { openFromMore, openTab, pressControl, renderApp } from '../../../test/renderApp';
+import { createUnlockedServices, practiseQuestions } from '../../../test/storeActions';
+
+test('a weak topic is marked on the path', async () => {
+  await renderApp(await createUnlockedServices(), (stores) =>
+    practiseQuestions(stores, createFullPack().questions.slice(0, 6), false),
+  );
+  await openTab('Learn');
+  await pressControl('Planning training, 0 of 16 lessons, 1 weak topic');
+  expect(screen.getByLabelText('Thema HF1 0, 2 lessons, 0% correct, still weak')).toBeOnTheScreen();
+});
+
+test('a locked topic lists its lessons as locked', async () => {
+  await renderApp();
+  await openTab('Learn');
+  await pressControl('Planning training, 0 of 16 lessons, 16 locked');
+  await pressControl(/^Thema HF1 1,/);
+  expect(screen.getByLabelText('Lektion HF1-topic-1-lesson-0, 3 min, locked')).toBeOnTheScreen();
+});
+
+test('a locked legal section says that it is part of the full version', async () => {
+  await renderApp();
+  await openFromMore(/^Legal reference/);
+  await pressControl(/^BBiG/);
+  await pressControl(/^§ 21 BBiG · locked/);
+  expect(screen.getByText('This is part of the full version.')).toBeOnTheScreen();
+});
