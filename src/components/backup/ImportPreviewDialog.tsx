@@ -21,6 +21,8 @@ export function ImportPreviewDialog({ backup, ...handlers }: ImportPreviewDialog
   const { formatFullDate } = useFormatter();
   const currentAttemptCount = useProgress(({ summary }) => summary.attemptCount);
   const date = formatFullDate(toLocalDate(new Date(backup.exportedAt)));
+  const lessonCount = Object.keys(backup.finishedLessons).length;
+  const cardCount = new Set(backup.cardReviews.map(({ cardId }) => cardId)).size;
   return (
     <Dialog
       {...handlers}
@@ -41,6 +43,10 @@ export function ImportPreviewDialog({ backup, ...handlers }: ImportPreviewDialog
           tone="primary"
           label={t('backup.preview.bookmarks', { count: backup.bookmarks.length })}
         />
+        {lessonCount > 0 && (
+          <Badge tone="primary" label={t('course.lessons', { count: lessonCount })} />
+        )}
+        {cardCount > 0 && <Badge tone="primary" label={t('cards.count', { count: cardCount })} />}
       </Row>
       {currentAttemptCount > 0 && (
         <Notice message={t('backup.preview.merge', { count: currentAttemptCount })} />

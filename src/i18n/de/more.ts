@@ -36,7 +36,7 @@ export const moreTexts = {
       title: 'Lernstand sichern',
       subtitle: 'Er liegt sonst nur auf diesem Gerät',
       points: [
-        'Enthalten: Antworten, Simulationen, Merkliste und Lernplan.',
+        'Enthalten: Antworten, Lektionen, Karten, Simulationen, Merkliste und Lernplan.',
         'Nicht enthalten: dein Kauf und die Fragen selbst.',
       ],
     },

@@ -38,7 +38,7 @@ export const moreTexts: typeof germanTexts = {
       title: 'Save your progress',
       subtitle: 'It otherwise exists only on this device',
       points: [
-        'Included: answers, simulations, bookmarks and your study plan.',
+        'Included: answers, lessons, cards, simulations, bookmarks and your study plan.',
         'Not included: your purchase and the questions themselves.',
       ],
     },
