@@ -1,5 +1,5 @@
-import { createSimulation } from '../src/domain/simulation/simulationDraw';
 import { fullPack } from '../test/realPacks';
+import { createPausedSimulation } from '../test/simulations';
 import { answerCurrentQuestion, enterAnswer } from './support/answering';
 import type { AppDriver } from './support/AppDriver';
 import { expect, test } from './support/fixtures';
@@ -15,14 +15,7 @@ import {
 /** Launches with a paused simulation of exactly `tasks`, the first `correctCount` answered. */
 function launchWithSimulation(app: AppDriver, tasks: typeof fullPack.questions, correctCount = 0) {
   return app.launchApp(({ progress }) =>
-    progress.saveOpenSimulation({
-      ...createSimulation({ kind: 'SHORT' }, tasks, 'simulation', new Date()),
-      questionIds: tasks.map(({ id }) => id),
-      answers: Object.fromEntries(
-        tasks.slice(0, correctCount).map(({ id, correct }) => [id, correct]),
-      ),
-      taskIndex: correctCount,
-    }),
+    progress.saveOpenSimulation(createPausedSimulation(tasks, correctCount)),
   );
 }
 
@@ -100,4 +93,15 @@ test('Acceptance 8: changing answers before submit', async ({ app }) => {
   await app.tapButton('Submit now');
   await app.tapRow('Task 2 · Correct');
   await expect(app.getText('Correctly chosen')).toBeVisible();
+});
+
+test('the grid opens scrolled to the current task', async ({ app, page }) => {
+  await launchWithSimulation(app, fullPack.questions.slice(0, 120), 110);
+  await buyFullVersion(app);
+  await app.tapRow('Continue');
+  await app.tapButton('Overview');
+
+  await expect(page.getByRole('button', { name: 'Task 111, unanswered' })).toBeInViewport({
+    ratio: 1,
+  });
 });

@@ -12,7 +12,7 @@ import {
 import { visitPlanStates, visitProgress } from './progressTours';
 import { visitPackUpdate, visitPurchase, visitRestore } from './purchaseTours';
 import { visitQuestionAids } from './questionTours';
-import { visitSimulation } from './simulationTours';
+import { visitSimulation, visitSimulationHistory, visitWithdrawnTasks } from './simulationTours';
 import { TOUR_DATE, type Tour } from './tour';
 
 export const TOURS: Record<string, Tour> = {
@@ -27,6 +27,8 @@ export const TOURS: Record<string, Tour> = {
   'course-blocks': visitBlocks,
   'course-cards': visitCards,
   simulation: visitSimulation,
+  'simulation-history': visitSimulationHistory,
+  'simulation-withdrawn': visitWithdrawnTasks,
   progress: visitProgress,
   plan: visitPlanStates,
   purchase: visitPurchase,

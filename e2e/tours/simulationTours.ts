@@ -1,6 +1,9 @@
+import { freePack, fullPack } from '../../test/realPacks';
+import { createPausedSimulation, submitPausedSimulation } from '../../test/simulations';
+import { startAnsweredSimulation } from '../../test/storeActions';
 import { answerCurrentQuestion } from '../support/answering';
 import { buyFullVersion } from '../support/flows';
-import { scrollScreen, type Tour } from './tour';
+import { scrollScreen, scrollToEnd, type Tour } from './tour';
 
 export const visitSimulation: Tour = async (app, captureState) => {
   const { t, page } = app;
@@ -13,6 +16,7 @@ export const visitSimulation: Tour = async (app, captureState) => {
     await app.tapRow(t(`fields.${field}.title`), 'checkbox');
   await captureState('free-simulation-capped');
   await app.tapRow(t('simulation.kinds.STANDARD'), 'radio');
+  await captureState('setup');
   await app.tapButton(t('common.start'));
   for (let index = 0; index < 3; index += 1) {
     await answerCurrentQuestion(app, index !== 0);
@@ -25,11 +29,14 @@ export const visitSimulation: Tour = async (app, captureState) => {
   await captureState('paused');
   await app.closeScreen();
   await captureState('home-with-paused-simulation');
-  await app.openTab('simulation');
-  await app.tapButton(t('common.start'));
+  await app.tapButton(t('paused.discard'));
   await captureState('discard-dialog');
   await app.tapButton(t('common.cancel'));
-  await app.tapRow(t('home.continueSimulation'));
+  await app.openTab('simulation');
+  await app.tapButton(t('common.start'));
+  await captureState('replace-dialog');
+  await app.tapButton(t('common.cancel'));
+  await app.tapRow(t('paused.resume'));
   await page.clock.fastForward('02:50:00');
   await app.tapButton(t('runner.overview'));
   await captureState('grid');
@@ -38,8 +45,72 @@ export const visitSimulation: Tour = async (app, captureState) => {
   await page.clock.fastForward('10:00');
   await captureState('result-expired');
   await app.tapRow(t('result.filters.wrong'), 'radio');
-  await scrollScreen(app, 700);
-  await captureState('result-tasks');
   await app.tapRow(`${t('runner.task', { number: 1 })} ·`);
   await captureState('task-review');
+  await app.tapButton(t('common.back'));
+  await scrollScreen(app, 650);
+  await captureState('result-tasks');
+};
+
+/** A buyer's results and paused simulation, before and after the full pack is installed. */
+export const visitSimulationHistory: Tour = async (app, captureState) => {
+  const { t, page } = app;
+  const tasks = fullPack.questions.filter(({ scenarioId }) => scenarioId).slice(0, 80);
+  const pausedSession = createPausedSimulation(tasks, 70, { kind: 'STANDARD' });
+  const [excessTask, incompleteTask] = tasks
+    .slice(56, 70)
+    .filter(({ type }) => type === 'MC_MULTI');
+  pausedSession.answers[excessTask!.id] = excessTask!.options.map(({ key }) => key);
+  pausedSession.answers[incompleteTask!.id] = incompleteTask!.correct.slice(0, 1);
+  await app.launchApp((stores) => {
+    submitPausedSimulation(stores, createPausedSimulation(tasks.slice(0, 10), 6, { id: 'short' }));
+    startAnsweredSimulation(stores, 62, { kind: 'STANDARD' });
+    stores.simulation.submitSimulation();
+    stores.progress.saveOpenSimulation(pausedSession);
+  });
+  await app.openTab('simulation');
+  await captureState('paused-not-installed');
+  await app.tapRow(`${t('simulation.shortKinds.STANDARD')} · `);
+  await captureState('result-not-installed');
+  await app.tapButton(t('common.home'));
+  await buyFullVersion(app);
+  await app.tapRow(t('paused.resume'));
+  await captureState('case');
+  await app.tapButton(t('runner.overview'));
+  await captureState('grid-scrolled');
+  await app.tapButton(t('runner.submit'));
+  await captureState('submit-dialog');
+  await app.tapButton(t('runner.keepWorking'));
+  await app.tapButton(t('runner.pause'));
+  await app.openTab('more');
+  await app.tapRow(t('statistics.title'));
+  await scrollToEnd(app);
+  await captureState('score-chart');
+  await page
+    .getByRole('button', { name: t('history.delete') })
+    .first()
+    .tap();
+  await captureState('delete-dialog');
+};
+
+/** A free user's result and paused simulation, with tasks that have left the free tier. */
+export const visitWithdrawnTasks: Tour = async (app, captureState) => {
+  const { t } = app;
+  const formerTasks = fullPack.questions
+    .filter(({ id }) => freePack.withdrawnQuestionIds.includes(id))
+    .slice(0, 6);
+  const tasks = [...freePack.questions.slice(0, 4), ...formerTasks];
+  await app.launchApp((stores) => {
+    submitPausedSimulation(stores, createPausedSimulation(tasks, 7, { id: 'result' }));
+    stores.progress.saveOpenSimulation(createPausedSimulation(tasks, 2));
+  });
+  await app.openTab('simulation');
+  await captureState('paused');
+  await app.tapRow(`${t('simulation.shortKinds.SHORT')} · `);
+  await scrollScreen(app, 450);
+  await captureState('result');
+  await app.launchApp(({ progress }) =>
+    progress.saveOpenSimulation(createPausedSimulation(formerTasks)),
+  );
+  await captureState('paused-without-tasks');
 };

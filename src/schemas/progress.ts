@@ -58,6 +58,8 @@ const finishedSimulationSchema = z.object({
   correctIds: questionIdsSchema,
   /** The tasks that had no attempt before this simulation. */
   unseenIds: questionIdsSchema,
+  /** The NORMAL tasks. Absent in a result that release 1 stored. */
+  examLevelIds: z.optional(questionIdsSchema),
   /** Attempts that may be missing from the log; emptied once the log holds them. */
   pendingAttempts: z.array(attemptSchema),
 });

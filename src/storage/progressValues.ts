@@ -2,6 +2,7 @@ import * as z from 'zod/mini';
 
 import {
   mergeById,
+  mergeRecords,
   mergeSets,
   preferChangedFields,
   preferDevice,
@@ -74,6 +75,20 @@ const PROGRESS_VALUES = {
     defaultValue: [],
     merge: mergeRehearsals,
     salvage: salvageItems(rehearsalSchema),
+    onReset: 'clear',
+  }),
+  /** The question IDs of the last simulations that were started, newest first. */
+  recentDraws: declareValue({
+    schema: z.array(questionIdsSchema),
+    defaultValue: [],
+    merge: (device, incoming) => (device.length > 0 ? device : incoming),
+    onReset: 'clear',
+  }),
+  /** Per simulation ID, the tasks of its result that the user has opened. */
+  reviewedTaskIndexes: declareValue({
+    schema: z.record(z.string(), z.array(z.int())),
+    defaultValue: {},
+    merge: mergeRecords<number[]>(mergeSets),
     onReset: 'clear',
   }),
   /** Per field, the last question practised in sequential order. Newest first. */

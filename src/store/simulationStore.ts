@@ -1,10 +1,15 @@
 import { xor } from 'es-toolkit/array/xor';
+import { omit } from 'es-toolkit/object/omit';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { findQuestions, hasAllQuestions } from '../domain/content/catalog';
-import { createSimulation, type SimulationRequest } from '../domain/simulation/simulationDraw';
+import {
+  addRecentDraw,
+  createSimulation,
+  type SimulationRequest,
+} from '../domain/simulation/simulationDraw';
 import { scoreSimulation } from '../domain/simulation/simulationResult';
-import { adaptToCatalog } from '../domain/simulation/simulationTasks';
+import { getContinuation } from '../domain/simulation/simulationTasks';
 import { calculateRemainingSec } from '../domain/simulation/simulationTimer';
 import type { Answer, OpenSimulation } from '../schemas/progress';
 import type { Services } from '../services/services';
@@ -29,6 +34,9 @@ export interface SimulationStore extends StoreApi<{ remainingSec: number }> {
   toggleFlag(questionId: string): void;
   goToTask(taskIndex: number): void;
   submitSimulation(): void;
+  markTaskReviewed(simulationId: string, taskIndex: number): void;
+  /** Keeps the result's attempts. */
+  deleteResult(simulationId: string): void;
 }
 
 export function createSimulationStore(
@@ -81,16 +89,20 @@ export function createSimulationStore(
     ...store,
     submitSimulation,
     startSimulation(request) {
-      const { openSimulation } = progress.getState();
+      const { openSimulation, summary, recentDraws } = progress.getState();
       if (openSimulation) progress.deleteSimulation(openSimulation.id);
       const { questions } = content.getState().catalog;
-      startTimer(createSimulation(request, questions, cryptography.createUuid(), clock.getDate()));
+      const id = cryptography.createUuid();
+      const drawHistory = { questionStates: summary.questionStates, recentDraws };
+      const session = createSimulation(request, questions, id, clock.getDate(), drawHistory);
+      startTimer(session);
+      progress.saveValue('recentDraws', addRecentDraw(recentDraws, session.questionIds));
     },
     resumeSimulation() {
       const session = progress.getState().openSimulation;
       if (session?.status !== 'PAUSED') return;
-      const adaptedSession = adaptToCatalog(session, content.getState().catalog);
-      if (adaptedSession) startTimer(adaptedSession);
+      const continuation = getContinuation(session, content.getState().catalog);
+      if (continuation.status === 'resumable') startTimer(continuation.session);
     },
     pauseSimulation: () => changeRunningSession(() => ({ status: 'PAUSED' })),
     pauseIfQuestionsAreMissing() {
@@ -117,5 +129,19 @@ export function createSimulationStore(
     toggleFlag: (questionId) =>
       changeRunningSession(({ flagged }) => ({ flagged: xor(flagged, [questionId]) })),
     goToTask: (taskIndex) => changeRunningSession(() => ({ taskIndex })),
+    markTaskReviewed(simulationId, taskIndex) {
+      const { reviewedTaskIndexes } = progress.getState();
+      const indexes = reviewedTaskIndexes[simulationId] ?? [];
+      if (indexes.includes(taskIndex)) return;
+      progress.saveValue('reviewedTaskIndexes', {
+        ...reviewedTaskIndexes,
+        [simulationId]: [...indexes, taskIndex],
+      });
+    },
+    deleteResult(simulationId) {
+      const { reviewedTaskIndexes } = progress.getState();
+      progress.deleteSimulation(simulationId);
+      progress.saveValue('reviewedTaskIndexes', omit(reviewedTaskIndexes, [simulationId]));
+    },
   };
 }

@@ -10,13 +10,20 @@ import { Text } from '../ui/Text';
 const AXIS_WIDTH = 36;
 const GUIDE_HEIGHT = 16;
 
+interface Bar {
+  fraction: number;
+  color: ColorName;
+  isOutlined?: boolean;
+  caption?: string;
+}
+
 /** Each `fraction` is a height from 0 to 1. */
 interface BarChartProps {
   /** What the screen reader says in place of the chart. */
   label: string;
   height: number;
   slotCount: number;
-  bars: { fraction: number; color: ColorName; caption?: string }[];
+  bars: Bar[];
   guides: { fraction: number; label: string }[];
 }
 
@@ -34,8 +41,10 @@ export function BarChart({ label, height, slotCount, bars, guides }: BarChartPro
                   styles.bar,
                   {
                     height: height * (bar?.fraction ?? 0),
-                    backgroundColor: colors[bar?.color ?? 'border'],
+                    borderColor: colors[bar?.color ?? 'border'],
+                    backgroundColor: bar?.isOutlined ? undefined : colors[bar?.color ?? 'border'],
                   },
+                  bar?.isOutlined && styles.outlinedBar,
                   index < bars.length - 1 && styles.earlierBar,
                 ]}
               />
@@ -79,6 +88,7 @@ const styles = StyleSheet.create({
   slot: { flex: 1, gap: SPACING.xs },
   barArea: { justifyContent: 'flex-end' },
   bar: { minHeight: 3, borderRadius: 4 },
+  outlinedBar: { borderWidth: 2 },
   earlierBar: { opacity: 0.55 },
   caption: { maxWidth: 40, marginHorizontal: -3, alignSelf: 'center' },
   guide: { position: 'absolute', left: 0, right: 0, height: GUIDE_HEIGHT },

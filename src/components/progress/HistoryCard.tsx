@@ -24,7 +24,7 @@ export function HistoryCard({
         <IconButton
           icon="trash-outline"
           color="textSubdued"
-          label={t('statistics.deleteEntry')}
+          label={t('history.delete')}
           onPress={onDelete}
         />
       </Row>

@@ -1,32 +1,38 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { SIMULATION_GOAL } from '../../domain/progress/readiness';
 import { PASS_SCORE } from '../../domain/question/scoring';
 import type { HistoryEntry } from '../../domain/simulation/simulationResult';
 import { useFormatter } from '../../hooks/useFormatter';
+import { createStylesHook } from '../../hooks/useTheme';
 import { Card } from '../ui/Card';
+import { Row } from '../ui/Layout';
 import { Text } from '../ui/Text';
 import { BarChart } from './BarChart';
 
 const CHARTED_COUNT = 10;
+const SERIES = ['standard', 'other'] as const;
 
 export function ScoreChart({ history }: { history: HistoryEntry[] }): ReactNode {
   const { t } = useTranslation();
+  const styles = useStyles();
   const { formatScore } = useFormatter();
-  const scores = history
-    .slice(0, CHARTED_COUNT)
-    .map((entry) => entry.score)
-    .reverse();
+  const entries = history.slice(0, CHARTED_COUNT).reverse();
+  const values = entries.map(
+    ({ kind, score }) => `${t(`simulation.shortKinds.${kind}`)} ${formatScore(score)}`,
+  );
   return (
     <Card>
       <BarChart
-        label={t('statistics.scores', { values: scores.map(formatScore).join('; ') })}
+        label={t('history.scores', { values: values.join('; ') })}
         height={120}
         slotCount={CHARTED_COUNT}
-        bars={scores.map((score) => ({
+        bars={entries.map(({ kind, score }) => ({
           fraction: score / 100,
-          color: 'primaryText',
+          color: kind === 'STANDARD' ? 'primaryText' : 'textSubdued',
+          isOutlined: kind !== 'STANDARD',
           caption: String(Math.floor(score)),
         }))}
         guides={[PASS_SCORE, SIMULATION_GOAL].map((score) => ({
@@ -34,9 +40,23 @@ export function ScoreChart({ history }: { history: HistoryEntry[] }): ReactNode 
           label: String(score),
         }))}
       />
+      <Row gap="md" isWrapping>
+        {SERIES.map((series) => (
+          <Row key={series} gap="xs">
+            <View style={[styles.swatch, styles[series]]} />
+            <Text variant="small">{t(`history.series.${series}`)}</Text>
+          </Row>
+        ))}
+      </Row>
       <Text variant="small" color="textSubdued">
-        {t('statistics.scoreLegend', { passScore: PASS_SCORE, goalScore: SIMULATION_GOAL })}
+        {t('history.scoreLegend', { passScore: PASS_SCORE, goalScore: SIMULATION_GOAL })}
       </Text>
     </Card>
   );
 }
+
+const useStyles = createStylesHook((colors) => ({
+  swatch: { width: 12, height: 12, borderRadius: 3 },
+  standard: { backgroundColor: colors.primaryText },
+  other: { borderWidth: 2, borderColor: colors.textSubdued },
+}));

@@ -1,23 +1,29 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
-import { usePausedSimulation } from './usePausedSimulation';
 import { ListCard } from '../ui/Card';
 import { IconTile } from '../ui/IconTile';
+import { Column, Row } from '../ui/Layout';
 import { ListRow } from '../ui/ListRow';
+import { DiscardSimulationButton } from './DiscardSimulationButton';
+import { usePausedSimulation } from './usePausedSimulation';
 
 export function ContinueSimulationCard(): ReactNode {
-  const { t } = useTranslation();
   const pausedSimulation = usePausedSimulation();
   if (!pausedSimulation) return null;
   return (
     <ListCard tone="warning">
-      <ListRow
-        title={t('home.continueSimulation')}
-        subtitle={pausedSimulation.statusText}
-        leading={<IconTile icon="pause" color="warning" />}
-        onPress={pausedSimulation.continueSimulation}
-      />
+      <Row>
+        <Column isFlexible>
+          <ListRow
+            title={pausedSimulation.actionLabel}
+            subtitle={pausedSimulation.statusText}
+            leading={<IconTile icon="pause" color="warning" />}
+            trailing={null}
+            onPress={pausedSimulation.continueSimulation}
+          />
+        </Column>
+        <DiscardSimulationButton onDiscard={pausedSimulation.discardSimulation} />
+      </Row>
     </ListCard>
   );
 }

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
-import { sumFieldScores } from '../../domain/simulation/simulationResult';
+import { calculateDisplayedRatio, sumFieldScores } from '../../domain/simulation/simulationResult';
 import { useFormatter } from '../../hooks/useFormatter';
 import type { FieldScore } from '../../schemas/progress';
 import type { Field } from '../../schemas/question';
@@ -33,7 +33,7 @@ function ScoreRow({
         <Row style={styles.metrics}>
           <Text variant="small" color="textSubdued" isTabular>{`${points} / ${max}`}</Text>
           <Text variant="bodyStrong" style={styles.ratio}>
-            {formatPercent(points / max)}
+            {formatPercent(calculateDisplayedRatio(points, max))}
           </Text>
         </Row>
       </Row>

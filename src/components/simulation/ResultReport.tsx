@@ -2,17 +2,15 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { findQuestions } from '../../domain/content/catalog';
+import { findSessionWeakTopics } from '../../domain/progress/statistics';
 import {
-  calculateUnseenRatio,
   filterTaskIds,
   getTaskOutcome,
   TASK_FILTERS,
   type TaskFilter,
 } from '../../domain/simulation/simulationResult';
-import { findSessionWeakTopics } from '../../domain/progress/statistics';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useFormatter } from '../../hooks/useFormatter';
-import { useCatalog } from '../../hooks/useStores';
+import { useCatalog, useProgress } from '../../hooks/useStores';
 import type { FinishedSimulation } from '../../schemas/progress';
 import type { Question } from '../../schemas/question';
 import { WeakTopicList } from '../content/WeakTopicList';
@@ -20,52 +18,76 @@ import { ChipGroup } from '../ui/ChipGroup';
 import { ItemList } from '../ui/ItemList';
 import { Notice } from '../ui/Notice';
 import { Section } from '../ui/Section';
-import { FieldScoreTable } from './FieldScoreTable';
-import { ScoreCard } from './ScoreCard';
+import { Text } from '../ui/Text';
+import { ResultSummary } from './ResultSummary';
 import { TaskPreview } from './TaskPreview';
 
-export function ResultReport({ session }: { session: FinishedSimulation }): ReactNode {
+function ReviewProgress({
+  session,
+  tasks,
+}: {
+  session: FinishedSimulation;
+  tasks: Question[];
+}): ReactNode {
+  const { t } = useTranslation();
+  const reviewedIndexes = useProgress((progress) => progress.reviewedTaskIndexes[session.id]);
+  const reviewedTasks = tasks.filter(({ id }) =>
+    reviewedIndexes?.includes(session.questionIds.indexOf(id)),
+  );
+  return (
+    <Text variant="small" color="textSubdued">
+      {t('result.reviewProgress', {
+        reviewedCount: reviewedTasks.length,
+        totalCount: tasks.length,
+      })}
+    </Text>
+  );
+}
+
+interface ResultReportProps {
+  session: FinishedSimulation;
+  withdrawnCount: number;
+}
+
+/** A result's figures, followed by the list of its tasks. */
+export function ResultReport({ session, withdrawnCount }: ResultReportProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { formatPercent } = useFormatter();
   const catalog = useCatalog();
   const [filter, setFilter] = useState<TaskFilter>('all');
 
   const getTasks = (taskFilter: TaskFilter): Question[] =>
     findQuestions(catalog, filterTaskIds(session, taskFilter));
+  const allTasks = getTasks('all');
   const listedTasks = getTasks(filter);
-  const answeredTasks = getTasks('all').filter(
-    (task) => getTaskOutcome(session, task) !== 'unanswered',
-  );
-  const unseenRatio = calculateUnseenRatio(session);
-  const unseenText = t('result.unseenRatio', {
-    count: session.unseenIds.length,
-    ratio: formatPercent(unseenRatio),
-  });
+  const answeredTasks = allTasks.filter((task) => getTaskOutcome(session, task) !== 'unanswered');
 
   const header = (
     <>
-      {session.status === 'EXPIRED' && (
+      <ResultSummary session={session} />
+      <WeakTopicList weakTopics={findSessionWeakTopics(answeredTasks, session.correctIds)} />
+      {withdrawnCount > 0 && (
         <Notice
-          tone="warning"
-          icon="alarm-outline"
-          isAnnounced
-          {...t('result.expired', { returnObjects: true })}
+          title={t('result.withdrawn', { count: withdrawnCount })}
+          message={t('result.withdrawnNote')}
         />
       )}
-      <ScoreCard session={session} />
-      <FieldScoreTable fieldScores={session.fieldScores} />
-      <Notice title={unseenText} message={t('result.difficultyNote')} />
-      <WeakTopicList weakTopics={findSessionWeakTopics(answeredTasks, session.correctIds)} />
-      <Section title={t('result.review')}>
-        <ChipGroup
-          label={t('result.review')}
-          values={TASK_FILTERS}
-          selectedValue={filter}
-          getLabel={(value) => `${t(`result.filters.${value}`)} ${getTasks(value).length}`}
-          onSelect={setFilter}
-        />
-      </Section>
+      {allTasks.length > 0 && (
+        <Section title={t('result.review')}>
+          <ChipGroup
+            label={t('result.review')}
+            values={TASK_FILTERS}
+            selectedValue={filter}
+            getLabel={(value) => `${t(`result.filters.${value}`)} ${getTasks(value).length}`}
+            onSelect={setFilter}
+          />
+          {listedTasks.length > 0 ? (
+            <ReviewProgress session={session} tasks={listedTasks} />
+          ) : (
+            <Notice message={t('result.noTasks')} />
+          )}
+        </Section>
+      )}
     </>
   );
 
@@ -74,7 +96,6 @@ export function ResultReport({ session }: { session: FinishedSimulation }): Reac
       items={listedTasks}
       getKey={(task) => task.id}
       header={header}
-      footer={listedTasks.length === 0 && <Notice message={t('result.noTasks')} />}
       renderItem={(task) => (
         <TaskPreview
           session={session}

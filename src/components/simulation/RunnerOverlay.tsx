@@ -1,5 +1,6 @@
-import { useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { ScrollView } from 'react-native';
 
 import {
   countTasks,
@@ -31,6 +32,7 @@ function TaskCountBadges({ counts }: { counts: TaskCounts }): ReactNode {
       {counts.incomplete > 0 && (
         <Badge tone="primary" icon="contrast" label={getLabel('incomplete')} />
       )}
+      {counts.excess > 0 && <Badge tone="error" icon="alert-circle" label={getLabel('excess')} />}
       <Badge label={getLabel('empty')} />
       <Badge tone="warning" icon="flag" label={getLabel('flagged')} />
     </Row>
@@ -54,6 +56,7 @@ export function RunnerOverlay({
   const { t } = useTranslation();
   const { simulation } = useStores();
   const [panel, setPanel] = useState(initialPanel);
+  const scrollRef = useRef<ScrollView>(null);
   const overviews = getTaskOverviews(session, tasks);
   const nextOpenIndex = findNextOpenTask(overviews, session.taskIndex);
   const badges = <TaskCountBadges counts={countTasks(overviews)} />;
@@ -84,10 +87,16 @@ export function RunnerOverlay({
           title={title}
           accessory={<CountdownClock durationSec={session.durationSec} isCompact />}
           footer={gridFooter}
+          scrollRef={scrollRef}
           onClose={onClose}
         >
           {badges}
-          <TaskGrid overviews={overviews} currentIndex={session.taskIndex} onSelect={openTask} />
+          <TaskGrid
+            overviews={overviews}
+            currentIndex={session.taskIndex}
+            onSelect={openTask}
+            onScrollRequest={(y) => scrollRef.current?.scrollTo({ y, animated: false })}
+          />
         </SheetPanel>
       ) : (
         <DialogPanel

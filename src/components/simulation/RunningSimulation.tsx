@@ -4,15 +4,16 @@ import { Keyboard } from 'react-native';
 
 import { findQuestions } from '../../domain/content/catalog';
 import { hasSameScenario, shuffleQuestion } from '../../domain/question/presentation';
-import { useSimulationTimer } from './useSimulationTimer';
 import { useCatalog, useStores } from '../../hooks/useStores';
 import type { OpenSimulation } from '../../schemas/progress';
 import { QuestionBadges } from '../question/QuestionBadges';
 import { QuestionView } from '../question/QuestionView';
 import { Button, ButtonRow } from '../ui/Button';
 import { Screen } from '../ui/Screen';
+import { formatCaseLabel } from './formatCaseLabel';
 import { RunnerHeader } from './RunnerHeader';
 import { RunnerOverlay, type RunnerPanel } from './RunnerOverlay';
+import { useSimulationTimer } from './useSimulationTimer';
 
 export function RunningSimulation({
   session,
@@ -30,7 +31,8 @@ export function RunningSimulation({
   useSimulationTimer();
 
   const task = tasks[taskIndex];
-  if (!task) return null;
+  const shuffledTask = useMemo(() => task && shuffleQuestion(task, session.id), [task, session.id]);
+  if (!task || !shuffledTask) return null;
 
   function openPanel(nextPanel: RunnerPanel): void {
     Keyboard.dismiss();
@@ -68,10 +70,11 @@ export function RunningSimulation({
     >
       <QuestionView
         key={task.id}
-        question={shuffleQuestion(task, session.id)}
+        question={shuffledTask}
         answer={session.answers[task.id] ?? []}
         onAnswerChange={(answer) => simulation.setAnswer(task.id, answer)}
         badges={<QuestionBadges question={task} isExamMode />}
+        caseLabel={formatCaseLabel(t, tasks, task)}
         isScenarioRepeated={hasSameScenario(task, tasks[taskIndex - 1])}
       />
       {panel && (

@@ -1,47 +1,66 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View, type LayoutChangeEvent } from 'react-native';
 
 import { MAX_CONTENT_WIDTH, MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../constants/theme';
 import type { TaskOverview } from '../../domain/simulation/simulationTasks';
 import { createStylesHook } from '../../hooks/useTheme';
 import { Icon } from '../ui/Icon';
-import { layout, Row } from '../ui/Layout';
+import { layout } from '../ui/Layout';
 import { COMPACT_FONT_SCALE, Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
-const TEXT_COLORS = { empty: 'textSubdued', incomplete: 'text', complete: 'onPrimary' } as const;
+const TEXT_COLORS = {
+  empty: 'textSubdued',
+  incomplete: 'text',
+  complete: 'onPrimary',
+  excess: 'text',
+} as const;
+const VISIBLE_PRECEDING_ROW_COUNT = 2;
 
-/** Returns the size at which the most touch-sized cells fill a row. */
-function calculateCellSize(windowWidth: number): number {
+/** Fills a row with as many touch-sized cells as fit. */
+function calculateGridLayout(windowWidth: number): { columnCount: number; cellSize: number } {
   const rowWidth = Math.min(windowWidth, MAX_CONTENT_WIDTH) - 2 * SPACING.lg + SPACING.sm;
   const columnCount = Math.floor(rowWidth / (MIN_TOUCH_SIZE + SPACING.sm));
-  return Math.floor(rowWidth / columnCount) - SPACING.sm;
+  return { columnCount, cellSize: Math.floor(rowWidth / columnCount) - SPACING.sm };
 }
 
 interface TaskGridProps {
   overviews: TaskOverview[];
   currentIndex: number;
   onSelect(taskIndex: number): void;
+  /** Receives the offset in the parent's content at which the current task is visible. */
+  onScrollRequest(offsetY: number): void;
 }
 
-export function TaskGrid({ overviews, currentIndex, onSelect }: TaskGridProps): ReactNode {
+export function TaskGrid(props: TaskGridProps): ReactNode {
+  const { overviews, currentIndex, onSelect, onScrollRequest } = props;
   const { t } = useTranslation();
   const styles = useStyles();
-  const size = calculateCellSize(useWindowDimensions().width);
+  const { columnCount, cellSize } = calculateGridLayout(useWindowDimensions().width);
+  // Translated once, not for each of up to 120 cells.
+  const taskLabel = t('runner.taskLabel');
+  const statusLabels = t('runner.status', { returnObjects: true });
+  const sizeStyle = { width: cellSize, height: cellSize };
+
+  function revealCurrentTask({ nativeEvent }: LayoutChangeEvent): void {
+    const topRowIndex = Math.floor(currentIndex / columnCount) - VISIBLE_PRECEDING_ROW_COUNT;
+    if (topRowIndex <= 0) return;
+    onScrollRequest(nativeEvent.layout.y + topRowIndex * (cellSize + SPACING.sm) - SPACING.sm);
+  }
+
   return (
-    <Row isWrapping>
+    <View style={styles.grid} onLayout={revealCurrentTask}>
       {overviews.map(({ status, isFlagged }, index) => {
-        const label = `${t('runner.task', { number: index + 1 })}, ${t(`runner.status.${status}`)}`;
+        const label = `${taskLabel} ${index + 1}, ${statusLabels[status]}`;
         return (
           <Touchable
             key={index}
-            label={isFlagged ? `${label}, ${t('runner.status.flagged')}` : label}
+            label={isFlagged ? `${label}, ${statusLabels.flagged}` : label}
             onPress={() => onSelect(index)}
             style={[
-              layout.centered,
               styles.cell,
-              { width: size, height: size },
+              sizeStyle,
               styles[status],
               index === currentIndex && styles.current,
             ]}
@@ -54,19 +73,25 @@ export function TaskGrid({ overviews, currentIndex, onSelect }: TaskGridProps): 
               {index + 1}
             </Text>
             {isFlagged && (
-              <View style={[layout.centered, styles.flag]}>
+              <View style={[styles.marker, styles.flagMarker]}>
                 <Icon name="flag" color="surface" size={10} />
+              </View>
+            )}
+            {status === 'excess' && (
+              <View style={[styles.marker, styles.excessMarker]}>
+                <Icon name="alert-circle" color="error" size={18} />
               </View>
             )}
           </Touchable>
         );
       })}
-    </Row>
+    </View>
   );
 }
 
 const useStyles = createStylesHook((colors) => ({
-  cell: { borderRadius: RADIUS.option, borderWidth: 1 },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  cell: { ...layout.centered, borderRadius: RADIUS.option, borderWidth: 1 },
   empty: { borderColor: colors.border },
   incomplete: {
     borderColor: colors.primaryText,
@@ -74,14 +99,20 @@ const useStyles = createStylesHook((colors) => ({
     backgroundColor: colors.primaryBackground,
   },
   complete: { borderColor: colors.primary, backgroundColor: colors.primary },
+  excess: {
+    borderColor: colors.error,
+    borderStyle: 'dashed',
+    backgroundColor: colors.errorBackground,
+  },
   current: { borderWidth: 2, borderColor: colors.text },
-  flag: {
+  marker: {
+    ...layout.centered,
     position: 'absolute',
-    top: -5,
     right: -5,
     width: 18,
     height: 18,
     borderRadius: RADIUS.full,
-    backgroundColor: colors.warning,
   },
+  flagMarker: { top: -5, backgroundColor: colors.warning },
+  excessMarker: { bottom: -5, backgroundColor: colors.surface },
 }));

@@ -1,8 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { findTopic } from '../../domain/content/catalog';
 import { getStemPreview } from '../../domain/question/presentation';
 import { getTaskOutcome } from '../../domain/simulation/simulationResult';
+import { useCatalog, useProgress } from '../../hooks/useStores';
 import type { FinishedSimulation } from '../../schemas/progress';
 import type { Question } from '../../schemas/question';
 import { PreviewCard } from '../content/PreviewCard';
@@ -22,9 +24,14 @@ interface TaskPreviewProps {
 
 export function TaskPreview({ session, task, onPress }: TaskPreviewProps): ReactNode {
   const { t } = useTranslation();
+  const topic = findTopic(useCatalog(), task.topic);
+  const taskIndex = session.questionIds.indexOf(task.id);
+  const isReviewed = useProgress(({ reviewedTaskIndexes }) =>
+    reviewedTaskIndexes[session.id]?.includes(taskIndex),
+  );
   const outcome = getTaskOutcome(session, task);
   const captionParts = [
-    t('runner.task', { number: session.questionIds.indexOf(task.id) + 1 }),
+    t('runner.task', { number: taskIndex + 1 }),
     t(`question.${outcome}`),
     session.flagged.includes(task.id) && t('result.filters.flagged'),
   ];
@@ -33,6 +40,8 @@ export function TaskPreview({ session, task, onPress }: TaskPreviewProps): React
       caption={captionParts.filter(Boolean).join(' · ')}
       captionColor={TILES[outcome].color}
       text={getStemPreview(task)}
+      detail={topic?.title}
+      badge={isReviewed ? { icon: 'eye-outline', label: t('result.reviewed') } : undefined}
       leading={<IconTile {...TILES[outcome]} />}
       onPress={onPress}
     />

@@ -1,39 +1,68 @@
 import { useTranslation } from 'react-i18next';
 
-import { adaptToCatalog, countAnsweredTasks } from '../../domain/simulation/simulationTasks';
+import { countAnsweredTasks, getContinuation } from '../../domain/simulation/simulationTasks';
 import { formatCountdown } from '../../domain/simulation/simulationTimer';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useContentAccess } from '../../hooks/useContentAccess';
 import { useCatalog, useProgress, useStores } from '../../hooks/useStores';
 
 interface PausedSimulation {
   statusText: string;
-  /** Resumes in the runner, or offers the download if questions are not installed. */
+  actionLabel: string;
+  /** Opens the runner, or offers the restore or download if the questions are not installed. */
   continueSimulation(): void;
+  discardSimulation(): void;
 }
 
 export function usePausedSimulation(): PausedSimulation | null {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { simulation } = useStores();
+  const { progress, simulation } = useStores();
   const catalog = useCatalog();
-  const session = useProgress((progress) => progress.openSimulation);
-  if (session?.status !== 'PAUSED') return null;
+  const access = useContentAccess();
+  // Null while the simulation runs, so that an answer re-renders no card behind the runner.
+  const pausedSession = useProgress(({ openSimulation }) =>
+    openSimulation?.status === 'PAUSED' ? openSimulation : null,
+  );
+  if (!pausedSession) return null;
 
-  if (!adaptToCatalog(session, catalog)) {
-    return {
-      statusText: t('home.simulationNeedsDownload'),
-      continueSimulation: () => navigation.navigate('Unlock'),
-    };
+  const continuation = getContinuation(pausedSession, catalog);
+  const discardSimulation = (): void => progress.deleteSimulation(pausedSession.id);
+  switch (continuation.status) {
+    case 'notInstalled':
+      return {
+        statusText: t(access === 'locked' ? 'paused.needsRestore' : 'paused.needsDownload'),
+        actionLabel: t('paused.resume'),
+        continueSimulation: () => navigation.navigate(access === 'locked' ? 'Restore' : 'Unlock'),
+        discardSimulation,
+      };
+    case 'allWithdrawn':
+      return {
+        statusText: t('paused.allWithdrawn'),
+        actionLabel: t('paused.replace'),
+        continueSimulation() {
+          simulation.startSimulation({ kind: 'SHORT' });
+          navigation.navigate('SimulationRunner');
+        },
+        discardSimulation,
+      };
+    case 'resumable': {
+      const { session, withdrawnCount } = continuation;
+      const status = t('paused.status', {
+        answeredCount: countAnsweredTasks(session),
+        totalCount: session.questionIds.length,
+        time: formatCountdown(session.remainingSec),
+      });
+      const withdrawnText = t('paused.withdrawn', { count: withdrawnCount });
+      return {
+        statusText: withdrawnCount > 0 ? `${status} · ${withdrawnText}` : status,
+        actionLabel: t('paused.resume'),
+        continueSimulation() {
+          simulation.resumeSimulation();
+          navigation.navigate('SimulationRunner');
+        },
+        discardSimulation,
+      };
+    }
   }
-  return {
-    statusText: t('home.simulationStatus', {
-      answeredCount: countAnsweredTasks(session),
-      totalCount: session.questionIds.length,
-      time: formatCountdown(session.remainingSec),
-    }),
-    continueSimulation() {
-      simulation.resumeSimulation();
-      navigation.navigate('SimulationRunner');
-    },
-  };
 }

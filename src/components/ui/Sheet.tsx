@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -18,9 +18,11 @@ interface SheetProps {
   accessory?: ReactNode;
   children: ReactNode;
   footer?: ReactNode;
+  scrollRef?: Ref<ScrollView>;
 }
 
-export function SheetPanel({ title, onClose, accessory, children, footer }: SheetProps): ReactNode {
+export function SheetPanel(props: SheetProps): ReactNode {
+  const { title, onClose, accessory, children, footer, scrollRef } = props;
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -34,6 +36,7 @@ export function SheetPanel({ title, onClose, accessory, children, footer }: Shee
         <IconButton icon="close" label={t('common.close')} onPress={onClose} />
       </Row>
       <ScrollView
+        ref={scrollRef}
         keyboardShouldPersistTaps="handled"
         tabIndex={0}
         contentContainerStyle={styles.content}

@@ -4,11 +4,13 @@ import type { Answer } from '../../schemas/progress';
 import type { Question } from '../../schemas/question';
 import { countGivenParts } from './scoring';
 
-export type AnswerStatus = 'empty' | 'incomplete' | 'complete';
+/** `excess`: more options or digits are chosen than the task asks for. */
+export type AnswerStatus = 'empty' | 'incomplete' | 'complete' | 'excess';
 
 export function getAnswerStatus(question: Question, answer: Answer = []): AnswerStatus {
   const givenCount = countGivenParts(question, answer);
   if (givenCount === 0) return 'empty';
+  if (givenCount > question.correct.length) return 'excess';
   return givenCount < question.correct.length ? 'incomplete' : 'complete';
 }
 

@@ -2,6 +2,7 @@ import { groupBy } from 'es-toolkit/array/groupBy';
 
 import type { OpenSimulation } from '../../schemas/progress';
 import { FIELDS, type Field, type Question } from '../../schemas/question';
+import { createSeededRandom, type Random } from '../../utils/random';
 import {
   apportionByExamWeight,
   countByField,
@@ -10,7 +11,8 @@ import {
   sumFieldCounts,
   type FieldCounts,
 } from '../content/fieldCounts';
-import { createSeededRandom, shuffleItems, type Random } from '../../utils/random';
+import type { QuestionStates } from '../progress/progressSummary';
+import { drawFieldTasks } from './fieldDraw';
 
 export const PRESET_SIMULATIONS = {
   STANDARD: { minutes: 180, taskCounts: EXAM_TASK_COUNTS },
@@ -18,6 +20,7 @@ export const PRESET_SIMULATIONS = {
 };
 export const FREE_TASK_COUNT_RANGE = { min: 5, max: 120 };
 export const FREE_MINUTES_RANGE = { min: 5, max: 240 };
+const RECENT_DRAW_COUNT = 4;
 
 export interface FreeSimulationOptions {
   fields: Field[];
@@ -27,6 +30,13 @@ export interface FreeSimulationOptions {
 
 export type SimulationRequest =
   { kind: 'STANDARD' | 'SHORT' } | ({ kind: 'FREE' } & FreeSimulationOptions);
+
+/** The questions that a draw avoids. */
+interface DrawHistory {
+  questionStates: QuestionStates;
+  /** The question IDs of the last simulations, newest first. */
+  recentDraws: string[][];
+}
 
 /** Gives each chosen field one task, and distributes the rest like the exam. */
 function getFreeTaskCounts(questions: Question[], options: FreeSimulationOptions): FieldCounts {
@@ -42,13 +52,26 @@ function getFreeTaskCounts(questions: Question[], options: FreeSimulationOptions
   return counts;
 }
 
-/** Draws without repeats, in field order, with the tasks of one scenario adjacent. */
-function drawTasks(questions: Question[], taskCounts: FieldCounts, random: Random): Question[] {
-  const questionsByField = groupBy(questions, (question) => question.field);
-  return FIELDS.flatMap((field) => {
-    const drawn = shuffleItems(questionsByField[field] ?? [], random).slice(0, taskCounts[field]);
-    return Object.values(groupBy(drawn, (question) => question.scenario ?? question.id)).flat();
+/** Draws in field order. */
+function drawTasks(
+  questions: Question[],
+  taskCounts: FieldCounts,
+  { questionStates, recentDraws }: DrawHistory,
+  random: Random,
+): Question[] {
+  const recencyById = new Map<string, number>();
+  [...recentDraws].reverse().forEach((questionIds, index) => {
+    for (const id of questionIds) recencyById.set(id, index + 1);
   });
+  const context = { questionStates, recencyById, random };
+  const questionsByField = groupBy(questions, (question) => question.field);
+  return FIELDS.filter((field) => taskCounts[field] > 0).flatMap((field) =>
+    drawFieldTasks(questionsByField[field] ?? [], taskCounts[field], context),
+  );
+}
+
+export function addRecentDraw(recentDraws: string[][], questionIds: string[]): string[][] {
+  return [questionIds, ...recentDraws].slice(0, RECENT_DRAW_COUNT);
 }
 
 /** Creates a paused session; `id` seeds the draw. */
@@ -57,15 +80,17 @@ export function createSimulation(
   questions: Question[],
   id: string,
   startDate: Date,
+  history: DrawHistory = { questionStates: {}, recentDraws: [] },
 ): OpenSimulation {
   const { minutes, taskCounts } =
     request.kind === 'FREE'
       ? { minutes: request.minutes, taskCounts: getFreeTaskCounts(questions, request) }
       : PRESET_SIMULATIONS[request.kind];
+  const tasks = drawTasks(questions, taskCounts, history, createSeededRandom(id));
   return {
     id,
     kind: request.kind,
-    questionIds: drawTasks(questions, taskCounts, createSeededRandom(id)).map((task) => task.id),
+    questionIds: tasks.map((task) => task.id),
     answers: {},
     flagged: [],
     taskIndex: 0,

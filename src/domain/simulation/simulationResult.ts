@@ -82,6 +82,7 @@ export function scoreSimulation(
     fieldScores,
     correctIds,
     unseenIds: session.questionIds.filter((id) => !summary.questionStates[id]),
+    examLevelIds: tasks.filter((task) => task.difficulty === 'NORMAL').map((task) => task.id),
     pendingAttempts: attempts,
   };
 }
@@ -94,10 +95,13 @@ export function filterTaskIds(session: FinishedSimulation, filter: TaskFilter): 
   );
 }
 
-/** Returns the correct ratio among tasks never seen before; null if there were none. */
-export function calculateUnseenRatio({ unseenIds, correctIds }: FinishedSimulation): number | null {
-  if (unseenIds.length === 0) return null;
-  return unseenIds.filter((id) => correctIds.includes(id)).length / unseenIds.length;
+/** Rounds the score down to a whole percent, which keeps it on its side of every grade line. */
+export function calculateDisplayedRatio(earnedCount: number, maxCount: number): number {
+  return Math.floor(calculateScore(earnedCount, maxCount)) / 100;
+}
+
+export function countCorrectTasks({ correctIds }: FinishedSimulation, taskIds: string[]): number {
+  return taskIds.filter((id) => correctIds.includes(id)).length;
 }
 
 export function toHistoryEntry(session: FinishedSimulation): HistoryEntry {

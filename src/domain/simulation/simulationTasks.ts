@@ -1,7 +1,11 @@
+import { uniq } from 'es-toolkit/array/uniq';
+import { pick } from 'es-toolkit/object/pick';
+
 import type { OpenSimulation, SimulationSession } from '../../schemas/progress';
 import type { Question } from '../../schemas/question';
-import { getAnswerStatus, type AnswerStatus } from '../question/answerInput';
 import type { Catalog } from '../content/catalog';
+import { countMissingQuestionIds } from '../content/missingQuestions';
+import { getAnswerStatus, type AnswerStatus } from '../question/answerInput';
 
 export interface TaskOverview {
   status: AnswerStatus;
@@ -18,7 +22,7 @@ export function getTaskOverviews(session: SimulationSession, tasks: Question[]):
 }
 
 export function countTasks(overviews: TaskOverview[]): TaskCounts {
-  const counts = { empty: 0, incomplete: 0, complete: 0, flagged: 0 };
+  const counts = { empty: 0, incomplete: 0, complete: 0, excess: 0, flagged: 0 };
   for (const { status, isFlagged } of overviews) {
     counts[status] += 1;
     if (isFlagged) counts.flagged += 1;
@@ -39,17 +43,46 @@ export function countAnsweredTasks(session: SimulationSession): number {
   return Object.values(session.answers).filter((answer) => answer.join('').trim() !== '').length;
 }
 
-/**
- * Returns `session` as it can continue with `catalog`, without the tasks that a newer full pack has
- * removed. Returns null if it needs the download of the full pack, or if no task is left.
- */
-export function adaptToCatalog(session: OpenSimulation, catalog: Catalog): OpenSimulation | null {
-  const questionIds = session.questionIds.filter((id) => catalog.questionsById.has(id));
-  if (questionIds.length === session.questionIds.length) return session;
-  if (catalog.tier === 'FREE' || questionIds.length === 0) return null;
+/** All numbers start at 1. */
+export interface CasePosition {
+  caseNumber: number;
+  taskNumber: number;
+  taskCount: number;
+}
+
+/** Returns null for a task without a scenario. */
+export function getCasePosition(tasks: Question[], task: Question): CasePosition | null {
+  if (task.scenarioId === null) return null;
+  const scenarioIds = uniq(tasks.flatMap(({ scenarioId }) => scenarioId ?? []));
+  const caseTasks = tasks.filter(({ scenarioId }) => scenarioId === task.scenarioId);
   return {
-    ...session,
-    questionIds,
-    taskIndex: Math.min(session.taskIndex, questionIds.length - 1),
+    caseNumber: scenarioIds.indexOf(task.scenarioId) + 1,
+    taskNumber: caseTasks.indexOf(task) + 1,
+    taskCount: caseTasks.length,
+  };
+}
+
+type Continuation =
+  | { status: 'resumable'; session: OpenSimulation; withdrawnCount: number }
+  | { status: 'notInstalled' | 'allWithdrawn' };
+
+/** Says whether `session` can continue with `catalog`. It does so without its withdrawn tasks. */
+export function getContinuation(session: OpenSimulation, catalog: Catalog): Continuation {
+  const missingCounts = countMissingQuestionIds(catalog, session.questionIds);
+  if (missingCounts.notInstalledCount > 0) return { status: 'notInstalled' };
+  const isInstalled = (id: string): boolean => catalog.questionsById.has(id);
+  const questionIds = session.questionIds.filter(isInstalled);
+  if (questionIds.length === 0) return { status: 'allWithdrawn' };
+  const precedingCount = session.questionIds.slice(0, session.taskIndex).filter(isInstalled).length;
+  return {
+    status: 'resumable',
+    withdrawnCount: missingCounts.withdrawnCount,
+    session: {
+      ...session,
+      questionIds,
+      answers: pick(session.answers, questionIds),
+      flagged: session.flagged.filter(isInstalled),
+      taskIndex: Math.min(precedingCount, questionIds.length - 1),
+    },
   };
 }

@@ -20,6 +20,11 @@ export const simulationTexts = {
     noField: 'Wähle mindestens ein Handlungsfeld.',
     capped:
       'Deine Auswahl enthält nur {{availableCount}} Fragen. Die Simulation wird darauf begrenzt.',
+    statuteBook: {
+      title: 'Leg deine Gesetzestexte bereit',
+      message:
+        'Unkommentierte Gesetzestexte sind in der Prüfung meist erlaubt. Maßgeblich ist die Einladung deiner Kammer.',
+    },
     discard: {
       title: 'Pausierte Simulation verwerfen?',
       message:
@@ -27,12 +32,30 @@ export const simulationTexts = {
       confirmLabel: 'Verwerfen und neu starten',
     },
   },
+  paused: {
+    title: 'Simulation pausiert',
+    resume: 'Simulation fortsetzen',
+    status: '{{answeredCount}} von {{totalCount}} beantwortet · noch {{time}}',
+    withdrawn_one: '1 zurückgezogene Aufgabe entfällt',
+    withdrawn_other: '{{count}} zurückgezogene Aufgaben entfallen',
+    needsRestore: 'Stelle die Vollversion wieder her, um weiterzumachen.',
+    needsDownload: 'Lade die Fragen der Vollversion, um weiterzumachen.',
+    allWithdrawn: 'Die Aufgaben deiner pausierten Simulation wurden zurückgezogen.',
+    replace: 'Kurze Simulation starten',
+    discard: 'Simulation verwerfen',
+    discardDialog: {
+      title: 'Pausierte Simulation verwerfen?',
+      message: 'Deine bisherigen Antworten werden gelöscht und nicht gewertet.',
+      confirmLabel: 'Verwerfen',
+    },
+  },
   runner: {
     progress: 'Aufgabe {{number}} von {{totalCount}}',
     task: 'Aufgabe {{number}}',
+    taskLabel: 'Aufgabe',
+    case: 'Fall {{caseNumber}}',
+    casePosition: 'Fall {{caseNumber}} · Aufgabe {{taskNumber}} von {{taskCount}}',
     pause: 'Pausieren',
-    paused: 'Simulation pausiert',
-    resume: 'Fortsetzen',
     flag: 'Markieren',
     unflag: 'Markierung entfernen',
     timeLow: 'Die Zeit wird knapp.',
@@ -41,12 +64,13 @@ export const simulationTexts = {
     submit: 'Abgeben',
     submitTitle: 'Simulation abgeben?',
     submitMessage:
-      'Danach kannst du nichts mehr ändern. Offene und unvollständige Aufgaben bringen keine Punkte.',
+      'Danach kannst du nichts mehr ändern. Offene Aufgaben und solche mit zu wenigen oder zu vielen Antworten bringen keine Punkte.',
     confirmSubmit: 'Jetzt abgeben',
     keepWorking: 'Weiter bearbeiten',
     status: {
       complete: 'beantwortet',
       incomplete: 'unvollständig',
+      excess: 'mit zu vielen Antworten',
       empty: 'offen',
       flagged: 'markiert',
     },
@@ -63,9 +87,15 @@ export const simulationTexts = {
     fieldColumn: 'Handlungsfeld',
     pointsColumn: 'Punkte',
     total: 'Gesamt',
-    unseenRatio_zero: 'Alle Aufgaben kanntest du schon',
-    unseenRatio_one: '{{ratio}} richtig bei einer neuen Aufgabe',
-    unseenRatio_other: '{{ratio}} richtig bei {{count}} neuen Aufgaben',
+    correctCount: '{{correctCount}} von {{totalCount}} richtig',
+    examLevel: { title: 'Aufgaben auf Prüfungsniveau', empty: 'Alle Aufgaben waren schwerer' },
+    unseen: { title: 'Neue Aufgaben', empty: 'Alle Aufgaben kanntest du schon' },
+    notInstalled: 'Die Aufgaben dieser Simulation fehlen auf diesem Gerät',
+    withdrawn_one: '1 Aufgabe wurde zurückgezogen',
+    withdrawn_other: '{{count}} Aufgaben wurden zurückgezogen',
+    withdrawnNote: 'Der Fragenkatalog wurde überarbeitet. Deine Punkte und deine Note bleiben.',
+    reviewed: 'Durchgesehen',
+    reviewProgress: '{{reviewedCount}} von {{totalCount}} durchgesehen',
     difficultyNote: 'Viele Fragen sind bewusst schwerer als in der echten Prüfung.',
     review: 'Aufgaben durchsehen',
     filters: {
@@ -85,6 +115,19 @@ export const simulationTexts = {
       message: 'Diese Simulation ließ sich nicht öffnen. Deine Antworten zählen weiterhin.',
     },
   },
+  history: {
+    scores: 'Punkte der letzten Simulationen: {{values}}',
+    series: { standard: 'Standard', other: 'Kurz oder eigene' },
+    scoreLegend:
+      'Ab {{passScore}} Punkten bestanden. Dein Ziel sind {{goalScore}} in einer Standard-Simulation.',
+    delete: 'Simulation löschen',
+    deleteTitle: 'Simulation löschen?',
+    deleteMessage:
+      '„{{kind}}“ vom {{day}} mit {{score}} Punkten verschwindet aus dem Verlauf. Die einzelnen Antworten bleiben in deiner Statistik.',
+    readinessChange: 'Deine Prüfungsreife ändert sich von {{before}} auf {{after}}',
+    readinessReason: 'Für sie zählt deine letzte Standard-Simulation.',
+    confirmDelete: 'Löschen',
+  },
   statistics: {
     title: 'Statistik',
     description: 'Verlauf und Simulationen',
@@ -96,15 +139,7 @@ export const simulationTexts = {
     trend: 'Anteil richtiger Antworten je Lernrunde: {{values}}',
     weakestTopic: 'Am schwächsten: {{title}}',
     simulations: 'Simulationen',
-    scores: 'Punkte der letzten Simulationen: {{values}}',
-    scoreLegend: 'Ab {{passScore}} Punkten bestanden, dein Ziel sind {{goalScore}}.',
     noSimulations: 'Du hast noch keine Simulation abgegeben.',
-    deleteEntry: 'Simulation löschen',
-    deleteDialog: {
-      title: 'Simulation löschen?',
-      message: 'Das Ergebnis verschwindet aus dem Verlauf. Deine Antworten zählen weiterhin.',
-      confirmLabel: 'Löschen',
-    },
     empty: {
       title: 'Noch keine Statistik',
       message: 'Nach deiner ersten Antwort siehst du hier deinen Stand in jedem Handlungsfeld.',

@@ -19,8 +19,8 @@ test('a field has one bar per session that contained it', () => {
   expect(screen.getByLabelText('Share correct per session: 0%, 100%')).toBeOnTheScreen();
 });
 
-test('the chart holds the simulation scores', () => {
-  expect(screen.getByLabelText('Scores of the latest simulations: 100.0')).toBeOnTheScreen();
+test('the chart holds the kind and score of each simulation', () => {
+  expect(screen.getByLabelText('Scores of the latest simulations: Short 100.0')).toBeOnTheScreen();
 });
 
 test('a history entry can be deleted', async () => {

@@ -4,23 +4,23 @@ import { useTranslation } from 'react-i18next';
 import { HistoryCard } from '../../components/progress/HistoryCard';
 import { ResetProgressButton } from '../../components/progress/ResetProgressButton';
 import { StatisticsOverview } from '../../components/progress/StatisticsOverview';
-import { Dialog } from '../../components/ui/Dialog';
+import { DeleteResultDialog } from '../../components/simulation/DeleteResultDialog';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { ItemList } from '../../components/ui/ItemList';
 import { Screen } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
 import { ScrollArea } from '../../components/ui/ScrollArea';
+import type { HistoryEntry } from '../../domain/simulation/simulationResult';
 import { usePracticeLauncher } from '../../hooks/usePracticeLauncher';
-import { useProgress, useStores } from '../../hooks/useStores';
+import { useProgress } from '../../hooks/useStores';
 
 export function StatisticsScreen(): ReactNode {
   const { t } = useTranslation();
   const { openSetup } = usePracticeLauncher();
-  const { progress } = useStores();
   const history = useProgress((state) => state.history);
   const hasAttempts = useProgress(({ summary }) => summary.attemptCount > 0);
   const hasBookmarks = useProgress(({ bookmarks }) => bookmarks.length > 0);
-  const [entryIdToDelete, setEntryIdToDelete] = useState<string | null>(null);
+  const [entryToDelete, setEntryToDelete] = useState<HistoryEntry | null>(null);
   const header = <ScreenHeader title={t('statistics.title')} />;
 
   if (!hasAttempts && history.length === 0) {
@@ -47,19 +47,11 @@ export function StatisticsScreen(): ReactNode {
         header={<StatisticsOverview />}
         footer={<ResetProgressButton />}
         renderItem={(entry) => (
-          <HistoryCard entry={entry} onDelete={() => setEntryIdToDelete(entry.id)} />
+          <HistoryCard entry={entry} onDelete={() => setEntryToDelete(entry)} />
         )}
       />
-      {entryIdToDelete !== null && (
-        <Dialog
-          {...t('statistics.deleteDialog', { returnObjects: true })}
-          isDestructive
-          onCancel={() => setEntryIdToDelete(null)}
-          onConfirm={() => {
-            progress.deleteSimulation(entryIdToDelete);
-            setEntryIdToDelete(null);
-          }}
-        />
+      {entryToDelete && (
+        <DeleteResultDialog entry={entryToDelete} onClose={() => setEntryToDelete(null)} />
       )}
     </Screen>
   );

@@ -2,13 +2,17 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { RepeatFooter } from '../../components/practice/RepeatFooter';
+import { FullPackNotice } from '../../components/progress/FullPackNotice';
 import { ResultReport } from '../../components/simulation/ResultReport';
+import { ResultSummary } from '../../components/simulation/ResultSummary';
+import { useFinishedSimulation } from '../../components/simulation/useFinishedSimulation';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { Screen } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
+import { ScrollArea } from '../../components/ui/ScrollArea';
 import { findQuestions } from '../../domain/content/catalog';
+import { countMissingQuestionIds } from '../../domain/content/missingQuestions';
 import { filterTaskIds } from '../../domain/simulation/simulationResult';
-import { useFinishedSimulation } from '../../components/simulation/useFinishedSimulation';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useCatalog } from '../../hooks/useStores';
 import type { ScreenProps } from '../../navigation/types';
@@ -47,14 +51,27 @@ export function SimulationResultScreen({
     day: formatDay(session.localDate),
     minutes: Math.max(1, Math.round((session.durationSec - session.remainingSec) / 60)),
   });
+  const header = <ScreenHeader kind="close" title={t('result.title')} subtitle={subtitle} />;
+  const missingCounts = countMissingQuestionIds(catalog, session.questionIds);
+  if (missingCounts.notInstalledCount > 0) {
+    return (
+      <Screen header={header} footer={<RepeatFooter wrongQuestions={[]} />}>
+        <ScrollArea>
+          <FullPackNotice title={t('result.notInstalled')} />
+          <ResultSummary session={session} />
+        </ScrollArea>
+      </Screen>
+    );
+  }
+
   return (
     <Screen
-      header={<ScreenHeader kind="close" title={t('result.title')} subtitle={subtitle} />}
+      header={header}
       footer={
         <RepeatFooter wrongQuestions={findQuestions(catalog, filterTaskIds(session, 'wrong'))} />
       }
     >
-      <ResultReport session={session} />
+      <ResultReport session={session} withdrawnCount={missingCounts.withdrawnCount} />
     </Screen>
   );
 }

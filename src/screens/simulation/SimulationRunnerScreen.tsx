@@ -1,13 +1,15 @@
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { DiscardSimulationButton } from '../../components/simulation/DiscardSimulationButton';
 import { RunningSimulation } from '../../components/simulation/RunningSimulation';
+import { usePausedSimulation } from '../../components/simulation/usePausedSimulation';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { IconButton } from '../../components/ui/IconButton';
+import { Row } from '../../components/ui/Layout';
 import { Screen } from '../../components/ui/Screen';
 import { ScrollArea } from '../../components/ui/ScrollArea';
 import { useBackOverride, useOpenTab } from '../../hooks/useAppNavigation';
-import { usePausedSimulation } from '../../components/simulation/usePausedSimulation';
 import { useRetainedValue } from '../../hooks/useRetainedValue';
 import { useProgress, useStores } from '../../hooks/useStores';
 import type { ScreenProps } from '../../navigation/types';
@@ -18,6 +20,7 @@ export function SimulationRunnerScreen({ navigation }: ScreenProps<'SimulationRu
   const { simulation } = useStores();
   const session = useProgress((progress) => progress.openSimulation);
   const simulationId = useRetainedValue(session?.id ?? null);
+  const isFinished = useProgress(({ history }) => history[0]?.id === simulationId);
   const pausedSimulation = usePausedSimulation();
 
   function pauseAndLeave(): void {
@@ -25,22 +28,38 @@ export function SimulationRunnerScreen({ navigation }: ScreenProps<'SimulationRu
     openTab('Home');
   }
 
+  function discardAndLeave(): void {
+    pausedSimulation?.discardSimulation();
+    openTab('Home');
+  }
+
   useBackOverride(session !== null, pauseAndLeave);
   useEffect(() => {
-    if (!session && simulationId) navigation.replace('SimulationResult', { simulationId });
-  }, [navigation, session, simulationId]);
+    if (isFinished && simulationId) navigation.replace('SimulationResult', { simulationId });
+  }, [navigation, isFinished, simulationId]);
 
-  if (!pausedSimulation)
+  if (!pausedSimulation) {
     return session && <RunningSimulation session={session} onPause={pauseAndLeave} />;
+  }
+
+  const header = (
+    <Row isSpread>
+      <IconButton icon="close" label={t('common.close')} onPress={pauseAndLeave} />
+      <DiscardSimulationButton onDiscard={discardAndLeave} />
+    </Row>
+  );
   return (
-    <Screen header={<IconButton icon="close" label={t('common.close')} onPress={pauseAndLeave} />}>
+    <Screen header={header}>
       <ScrollArea>
         <EmptyState
           icon="pause"
           color="warning"
-          title={t('runner.paused')}
+          title={t('paused.title')}
           message={pausedSimulation.statusText}
-          action={{ label: t('runner.resume'), onPress: pausedSimulation.continueSimulation }}
+          action={{
+            label: pausedSimulation.actionLabel,
+            onPress: pausedSimulation.continueSimulation,
+          }}
         />
       </ScrollArea>
     </Screen>

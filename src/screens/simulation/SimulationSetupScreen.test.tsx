@@ -10,6 +10,12 @@ test.each([/^Standard/, /^Free simulation/])('the locked %s leads to Unlock', as
   expect(screen.getByText('Everything for your exam')).toBeOnTheScreen();
 });
 
+test('setup says to have the statute book at hand', async () => {
+  await renderApp();
+  await openTab('Simulation');
+  expect(screen.getByText('Have your statute book at hand')).toBeOnTheScreen();
+});
+
 test('a double tap on Start does not offer to discard the new session', async () => {
   await renderApp();
   await openTab('Simulation');

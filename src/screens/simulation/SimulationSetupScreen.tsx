@@ -8,6 +8,7 @@ import { HistoryRow } from '../../components/simulation/HistoryRow';
 import { SimulationKindCard } from '../../components/simulation/SimulationKindCard';
 import { StartSimulationButton } from '../../components/simulation/StartSimulationButton';
 import { ListCard } from '../../components/ui/Card';
+import { Notice } from '../../components/ui/Notice';
 import { Screen } from '../../components/ui/Screen';
 import { TabHeader } from '../../components/ui/ScreenHeader';
 import { ScrollArea } from '../../components/ui/ScrollArea';
@@ -59,6 +60,7 @@ export function SimulationSetupScreen(): ReactNode {
           />
         ))}
         {kind === 'FREE' && <FreeSimulationForm options={freeOptions} onChange={setFreeOptions} />}
+        <Notice icon="book-outline" {...t('simulation.statuteBook', { returnObjects: true })} />
         {history.length > 0 && (
           <Section title={t('simulation.recent')}>
             <ListCard>

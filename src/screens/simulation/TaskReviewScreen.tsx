@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useEffect, useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { UnavailableContent } from '../../components/content/UnavailableContent';
@@ -6,6 +6,7 @@ import { QuestionBadges } from '../../components/question/QuestionBadges';
 import { QuestionHeader } from '../../components/question/QuestionHeader';
 import { QuestionView } from '../../components/question/QuestionView';
 import { Verdict } from '../../components/question/Verdict';
+import { formatCaseLabel } from '../../components/simulation/formatCaseLabel';
 import { Button, ButtonRow } from '../../components/ui/Button';
 import { Screen } from '../../components/ui/Screen';
 import { BackButton } from '../../components/ui/ScreenHeader';
@@ -13,26 +14,31 @@ import { findQuestions } from '../../domain/content/catalog';
 import { hasSameScenario, shuffleQuestion } from '../../domain/question/presentation';
 import { filterTaskIds } from '../../domain/simulation/simulationResult';
 import { useCloseScreen } from '../../hooks/useAppNavigation';
-import { useCatalog } from '../../hooks/useStores';
+import { useCatalog, useStores } from '../../hooks/useStores';
 import type { ScreenProps } from '../../navigation/types';
 
 export function TaskReviewScreen({ route, navigation }: ScreenProps<'TaskReview'>): ReactNode {
   const { t } = useTranslation();
   const closeScreen = useCloseScreen();
+  const { simulation } = useStores();
+  const catalog = useCatalog();
   const { session, filter, questionId } = route.params;
-  const tasks = findQuestions(useCatalog(), filterTaskIds(session, filter));
+  const tasks = findQuestions(catalog, filterTaskIds(session, filter));
   const index = tasks.findIndex(({ id }) => id === questionId);
   const task = tasks[index];
   const previousTask = tasks[index - 1];
   const nextTask = tasks[index + 1];
-  if (!task) return <UnavailableContent />;
+  const taskIndex = session.questionIds.indexOf(questionId);
+  const shuffledTask = useMemo(() => task && shuffleQuestion(task, session.id), [task, session.id]);
+  useEffect(
+    () => simulation.markTaskReviewed(session.id, taskIndex),
+    [simulation, session.id, taskIndex],
+  );
+  if (!task || !shuffledTask) return <UnavailableContent />;
 
   const answer = session.answers[questionId] ?? [];
   const isCorrect = session.correctIds.includes(questionId);
-  const position = {
-    number: session.questionIds.indexOf(questionId) + 1,
-    totalCount: session.questionIds.length,
-  };
+  const position = { number: taskIndex + 1, totalCount: session.questionIds.length };
 
   const header = (
     <QuestionHeader
@@ -74,9 +80,10 @@ export function TaskReviewScreen({ route, navigation }: ScreenProps<'TaskReview'
     >
       <QuestionView
         key={questionId}
-        question={shuffleQuestion(task, session.id)}
+        question={shuffledTask}
         answer={answer}
         badges={<QuestionBadges question={task} />}
+        caseLabel={formatCaseLabel(t, findQuestions(catalog, session.questionIds), task)}
         isScenarioRepeated={hasSameScenario(task, previousTask)}
       />
     </Screen>

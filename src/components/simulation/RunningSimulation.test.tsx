@@ -1,0 +1,21 @@
+import { screen } from '@testing-library/react-native';
+
+import { createFullPack } from '../../../test/packFixture';
+import { pressControl, renderApp } from '../../../test/renderApp';
+import { createPausedSimulation } from '../../../test/simulations';
+import { createUnlockedServices } from '../../../test/storeActions';
+
+const session = createPausedSimulation(createFullPack().questions.slice(0, 10), 6);
+const saveSession = ({ progress }) => progress.saveOpenSimulation(session);
+
+test('the runner names the case and the position in it', async () => {
+  await renderApp(await createUnlockedServices(), saveSession);
+  await pressControl(/^Continue, /);
+  expect(screen.getByText('Case 2 · Task 2 of 4')).toBeOnTheScreen();
+});
+
+test('without the full version, Continue offers the restore in place of the runner', async () => {
+  await renderApp(undefined, saveSession);
+  await pressControl(/^Continue, /);
+  expect(screen.getByRole('button', { name: 'Restore with store account' })).toBeOnTheScreen();
+});

@@ -1,0 +1,46 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import {
+  calculateDisplayedRatio,
+  countCorrectTasks,
+} from '../../domain/simulation/simulationResult';
+import { useFormatter } from '../../hooks/useFormatter';
+import type { FinishedSimulation } from '../../schemas/progress';
+import { ListCard } from '../ui/Card';
+import { ListRow } from '../ui/ListRow';
+import { Text } from '../ui/Text';
+
+/** The share correct among the exam-level tasks, and among the tasks never seen before. */
+export function TaskGroupRatios({ session }: { session: FinishedSimulation }): ReactNode {
+  const { t } = useTranslation();
+  const { formatPercent } = useFormatter();
+
+  function renderRow(group: 'examLevel' | 'unseen', taskIds: string[]): ReactNode {
+    const totalCount = taskIds.length;
+    const correctCount = countCorrectTasks(session, taskIds);
+    const isEmpty = totalCount === 0;
+    return (
+      <ListRow
+        title={t(`result.${group}.title`)}
+        subtitle={
+          isEmpty
+            ? t(`result.${group}.empty`)
+            : t('result.correctCount', { correctCount, totalCount })
+        }
+        trailing={
+          <Text variant="metric">
+            {formatPercent(isEmpty ? null : calculateDisplayedRatio(correctCount, totalCount))}
+          </Text>
+        }
+      />
+    );
+  }
+
+  return (
+    <ListCard>
+      {session.examLevelIds && renderRow('examLevel', session.examLevelIds)}
+      {renderRow('unseen', session.unseenIds)}
+    </ListCard>
+  );
+}

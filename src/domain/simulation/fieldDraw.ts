@@ -1,0 +1,126 @@
+import { countBy } from 'es-toolkit/array/countBy';
+import { groupBy } from 'es-toolkit/array/groupBy';
+import { sortBy } from 'es-toolkit/array/sortBy';
+
+import type { Question } from '../../schemas/question';
+import { shuffleItems, type Random } from '../../utils/random';
+import type { QuestionStates } from '../progress/progressSummary';
+
+/** A case has one topic, so one task in five stays single: Standard then has 30 topics or more. */
+const TASKS_PER_SINGLE_TASK = 5;
+/** Limits Standard to 20 whole cases, however short they are. */
+const TASKS_PER_CASE = 4;
+
+export interface DrawContext {
+  questionStates: QuestionStates;
+  /** Positive for the questions of recent simulations; the later the simulation, the higher. */
+  recencyById: Map<string, number>;
+  random: Random;
+}
+
+/** A single task, or tasks of one case. */
+interface Candidate {
+  tasks: Question[];
+  topic: string;
+  /** The share of `tasks` with an attempt, plus a random tie-breaker. */
+  cost: number;
+}
+
+type Pool = Record<'cases' | 'singleTasks' | 'partialCases', Candidate[]>;
+
+function getCaseId({ id, scenarioId }: Question): string {
+  return scenarioId ?? id;
+}
+
+function createCandidate(tasks: Question[], { questionStates, random }: DrawContext): Candidate {
+  const seenCount = tasks.filter(({ id }) => questionStates[id]).length;
+  return { tasks, topic: tasks[0]?.topic ?? '', cost: seenCount / tasks.length + random() / 100 };
+}
+
+/** A case is partial if `questions` hold fewer of its tasks than `caseSizes` names. */
+function createPool(
+  questions: Question[],
+  caseSizes: Record<string, number>,
+  context: DrawContext,
+): Pool {
+  const pool: Pool = { cases: [], singleTasks: [], partialCases: [] };
+  for (const [caseId, tasks] of Object.entries(groupBy(questions, getCaseId))) {
+    const candidate = createCandidate(tasks, context);
+    if (tasks.length !== caseSizes[caseId]) pool.partialCases.push(candidate);
+    else if (tasks.length === 1) pool.singleTasks.push(candidate);
+    else pool.cases.push(candidate);
+  }
+  return pool;
+}
+
+/**
+ * Removes and returns the cheapest candidate of at most `maxSize` tasks, among those whose topic was
+ * drawn least often.
+ */
+function takeCandidate(
+  candidates: Candidate[],
+  maxSize: number,
+  drawCountsByTopic: Record<string, number>,
+): Candidate | undefined {
+  let best: Candidate | undefined;
+  let bestCost = Infinity;
+  for (const candidate of candidates) {
+    const cost = 2 * (drawCountsByTopic[candidate.topic] ?? 0) + candidate.cost;
+    if (cost < bestCost && candidate.tasks.length <= maxSize) {
+      best = candidate;
+      bestCost = cost;
+    }
+  }
+  if (best) candidates.splice(candidates.indexOf(best), 1);
+  return best;
+}
+
+/**
+ * Draws `taskCount` of one field's `questions`: whole cases, then single tasks, and parts of cases
+ * only if those run out. The tasks of a case are adjacent and keep their order.
+ */
+export function drawFieldTasks(
+  questions: Question[],
+  taskCount: number,
+  context: DrawContext,
+): Question[] {
+  const drawnTasks = new Set<Question>();
+  const drawCountsByTopic: Record<string, number> = {};
+
+  function addCandidate({ tasks, topic }: Candidate): void {
+    const unseenFirst = sortBy(tasks, [({ id }) => Number(id in context.questionStates)]);
+    for (const task of unseenFirst.slice(0, taskCount - drawnTasks.size)) drawnTasks.add(task);
+    drawCountsByTopic[topic] = (drawCountsByTopic[topic] ?? 0) + 1;
+  }
+
+  function addWholeCases({ cases, singleTasks }: Pool): void {
+    const singleCount = Math.min(Math.floor(taskCount / TASKS_PER_SINGLE_TASK), singleTasks.length);
+    for (let caseCount = 0; caseCount < taskCount / TASKS_PER_CASE; caseCount += 1) {
+      const maxSize = taskCount - singleCount - drawnTasks.size;
+      const candidate = takeCandidate(cases, maxSize, drawCountsByTopic);
+      if (!candidate) return;
+      addCandidate(candidate);
+    }
+  }
+
+  function fillFromCandidates(candidates: Candidate[]): void {
+    while (drawnTasks.size < taskCount) {
+      const candidate = takeCandidate(candidates, Infinity, drawCountsByTopic);
+      if (!candidate) return;
+      addCandidate(candidate);
+    }
+  }
+
+  const caseSizes = countBy(questions, getCaseId);
+  // Integer keys enumerate in ascending order, so the least recent questions come first.
+  const questionsByRecency = groupBy(questions, ({ id }) => context.recencyById.get(id) ?? 0);
+  for (const poolQuestions of Object.values(questionsByRecency)) {
+    if (drawnTasks.size === taskCount) break;
+    const pool = createPool(poolQuestions, caseSizes, context);
+    addWholeCases(pool);
+    fillFromCandidates(pool.singleTasks);
+    fillFromCandidates([...pool.partialCases, ...pool.cases]);
+  }
+  const orderedTasks = questions.filter((question) => drawnTasks.has(question));
+  return shuffleItems(Object.values(groupBy(orderedTasks, getCaseId)), context.random).flat();
+}

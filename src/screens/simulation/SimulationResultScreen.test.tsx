@@ -1,0 +1,112 @@
+import { screen } from '@testing-library/react-native';
+
+import { createFakeServices } from '../../../test/fakeServices';
+import { createPack, createQuestion } from '../../../test/packFixture';
+import { openTab, pressControl, renderApp } from '../../../test/renderApp';
+import { createPausedSimulation, submitPausedSimulation } from '../../../test/simulations';
+import { launchStores } from '../../../test/storeActions';
+
+const scenario = { scenarioId: 'case', scenario: 'Situation' };
+const tasks = [
+  createQuestion({ id: 'single', type: 'MC_SINGLE', points: 4, ...scenario }),
+  createQuestion({ id: 'numbers', type: 'NUMBERS', points: 1, ...scenario }),
+  createQuestion({ id: 'order', field: 'HF2', type: 'ORDER', points: 1, difficulty: 'HARD' }),
+];
+
+async function openResult(services) {
+  await renderApp(services);
+  await openTab('Simulation');
+  await pressControl(/^Short · /);
+}
+
+/** Submits `tasks` with the first one correct, and opens the result with `installedPack`. */
+async function renderResult(installedPack = createPack(tasks)) {
+  const app = await launchStores(createFakeServices({ freePack: createPack(tasks) }));
+  submitPausedSimulation(app, createPausedSimulation(tasks, 1, { flagged: ['numbers'] }));
+  await app.flushWrites();
+  app.services.freePack = installedPack;
+  await openResult(app.services);
+  return app.services;
+}
+
+describe('a result', () => {
+  let services;
+
+  beforeEach(async () => {
+    services = await renderResult();
+  });
+
+  test('shows the score, the grade, the total row and the difficulty note', () => {
+    for (const text of ['66.7', 'Grade 4', 'passed', '4 / 6', /harder than the real exam/]) {
+      expect(screen.getByText(text)).toBeOnTheScreen();
+    }
+  });
+
+  test('does not round the total of 66.7 up to the line of grade 3', () => {
+    expect(screen.getByText('66%')).toBeOnTheScreen();
+  });
+
+  test('shows the share correct among exam-level tasks', () => {
+    expect(screen.getByText('1 of 2 correct')).toBeOnTheScreen();
+    expect(screen.getByText('50%')).toBeOnTheScreen();
+  });
+
+  test('shows the share correct among unseen tasks', () => {
+    expect(screen.getByText('1 of 3 correct')).toBeOnTheScreen();
+    expect(screen.getByText('33%')).toBeOnTheScreen();
+  });
+
+  test("lists each task's topic", () => {
+    expect(screen.getByRole('button', { name: /^Task 3 .*Thema HF2 0$/ })).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['Wrong 2', ['Fragetext numbers', 'Fragetext order']],
+    ['Flagged 1', ['Fragetext numbers']],
+  ])('filters by "%s"', async (filter, expected) => {
+    await pressControl(filter, 'radio');
+    expect(screen.getAllByText(/^Fragetext/).flatMap(({ props }) => props.children)).toEqual(
+      expected,
+    );
+  });
+
+  test('reviews a task with its solution', async () => {
+    await pressControl(/^Task 2 · Unanswered/);
+    expect(screen.getAllByText('Would have been correct')).toHaveLength(3);
+  });
+
+  test('marks the reviewed tasks, also after a restart', async () => {
+    await pressControl(/^Task 2 · Unanswered/);
+    await pressControl('Next');
+    screen.unmount();
+    await openResult(services);
+    expect(screen.getAllByRole('button', { name: /^Task [23] .*Reviewed$/ })).toHaveLength(2);
+    expect(screen.getByText('2 of 3 reviewed')).toBeOnTheScreen();
+  });
+
+  test('repeats the unanswered tasks', async () => {
+    await pressControl('Repeat wrong ones');
+    expect(screen.getByText('Question 1 of 2')).toBeOnTheScreen();
+  });
+});
+
+test('a result says how many of its tasks were withdrawn', async () => {
+  await renderResult(createPack(tasks.slice(2), { withdrawnQuestionIds: ['single', 'numbers'] }));
+  expect(screen.getByText('2 tasks were withdrawn')).toBeOnTheScreen();
+});
+
+describe('a result whose tasks need the full pack', () => {
+  beforeEach(() => renderResult(createPack(tasks.slice(2))));
+
+  test('offers the restore', () => {
+    expect(screen.getByRole('button', { name: 'Restore purchase' })).toBeOnTheScreen();
+  });
+
+  test('shows no counts of the installed tasks alone', () => {
+    expect(screen.queryByRole('radio', { name: /^All/ })).toBeNull();
+  });
+
+  test('keeps the share correct among exam-level tasks', () => {
+    expect(screen.getByText('1 of 2 correct')).toBeOnTheScreen();
+  });
+});
