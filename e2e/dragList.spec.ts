@@ -49,3 +49,21 @@ test('a row dropped at its own index keeps its position', async ({ app }) => {
   await app.dragElement(getHandle(app, 0), { x: 0, y: 40 });
   await expect.poll(() => row.boundingBox()).toEqual(initialBox);
 });
+
+test('a fast drag past the first row ends in the first position', async ({ app }) => {
+  await getHandle(app, 2).evaluate((handle) => handle.scrollIntoView({ block: 'end' }));
+  const text = await getRowText(app, 2);
+  const touch = await app.touchElement(getHandle(app, 2));
+  await touch.moveBy({ x: 0, y: -270 }, 90);
+  await touch.endTouch();
+  await expect(app.getButton(`1. ${text}`)).toBeVisible();
+});
+
+test('a row can be dragged after a move by button', async ({ app }) => {
+  await getRows(app).first().tap();
+  await app.tapButton('Move down');
+  await getHandle(app, 2).evaluate((handle) => handle.scrollIntoView({ block: 'end' }));
+  const text = await getRowText(app, 2);
+  await app.dragElement(getHandle(app, 2), { x: 0, y: -250 });
+  await expect(app.getButton(`1. ${text}`)).toBeVisible();
+});

@@ -6,7 +6,7 @@ import { createFakeServices } from '../../test/fakeServices';
 import { fullPack } from '../../test/realPacks';
 import { launchStores } from '../../test/storeActions';
 
-/** The drag list ignores a touch that moves more than 15 px at once. */
+/** How far a finger moves per frame. */
 const DRAG_STEP_PX = 10;
 
 type TouchType = 'touchStart' | 'touchMove' | 'touchEnd' | 'touchCancel';
@@ -127,8 +127,8 @@ export class AppDriver {
     };
     await sendTouch('touchStart');
     return {
-      async moveBy(offset: { x: number; y: number }) {
-        const stepCount = Math.ceil(Math.hypot(offset.x, offset.y) / DRAG_STEP_PX);
+      async moveBy(offset: { x: number; y: number }, stepPx = DRAG_STEP_PX) {
+        const stepCount = Math.ceil(Math.hypot(offset.x, offset.y) / stepPx);
         for (let step = 0; step < stepCount; step += 1) {
           point.x += offset.x / stepCount;
           point.y += offset.y / stepCount;

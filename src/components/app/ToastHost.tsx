@@ -55,14 +55,12 @@ const useStyles = createStylesHook((colors) => ({
   host: { paddingTop: SPACING.sm },
   toast: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'space-between',
     borderRadius: RADIUS.button,
     borderWidth: 1,
     borderColor: colors.controlBorder,
     backgroundColor: colors.surfaceRaised,
   },
-  message: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
+  message: { flex: 1, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
   action: { minHeight: BUTTON_HEIGHT, paddingHorizontal: SPACING.lg },
 }));

@@ -12,6 +12,7 @@ import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
 export const DRAG_HANDLE_WIDTH = 56;
+const ROW_GAP = SPACING.sm;
 
 interface OrderItemProps {
   text: string;
@@ -25,6 +26,7 @@ interface OrderItemProps {
   /** The touch has ended, was cancelled, or has become the list's pan gesture. */
   onHandleRelease(): void;
   onMove(toIndex: number): void;
+  onHeightChange(height: number): void;
 }
 
 export function OrderItem(props: OrderItemProps): ReactNode {
@@ -32,7 +34,10 @@ export function OrderItem(props: OrderItemProps): ReactNode {
   const { t } = useTranslation();
   const surface = useSurfaceStyle(isDragged || isSelected ? 'primary' : 'neutral');
   return (
-    <View style={[surface, styles.card]}>
+    <View
+      onLayout={({ nativeEvent }) => props.onHeightChange(nativeEvent.layout.height + ROW_GAP)}
+      style={[surface, styles.card]}
+    >
       <View style={styles.row}>
         <Touchable
           label={`${index + 1}. ${text}`}
@@ -87,7 +92,7 @@ const handleStyle: ViewStyle & { touchAction: 'none' } = {
 };
 
 const styles = StyleSheet.create({
-  card: { marginBottom: SPACING.sm, borderRadius: RADIUS.option },
+  card: { marginBottom: ROW_GAP, borderRadius: RADIUS.option },
   row: { flexDirection: 'row' },
   body: {
     flex: 1,

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import DraggableFlatList from 'react-native-draggable-flatlist';
@@ -34,6 +34,7 @@ export function OrderWidget(props: Required<TaskProps>): ReactNode {
   const { t } = useTranslation();
   const [selectedKey, setSelectedKey] = useState<string | null>(null);
   const [revision, setRevision] = useState(0);
+  const heightsByKey = useRef(new Map<string, number>());
   const keys = getVisibleOrder(question, answer);
 
   // The list clears its drag state only when the keys in `data` change, and a row holds its last
@@ -44,6 +45,10 @@ export function OrderWidget(props: Required<TaskProps>): ReactNode {
 
   const { listRef, viewportRef, setListState, pressHandle, releaseHandle, stopTracking } =
     useHandleDrag<OrderRow>(resetRows);
+
+  function getRowHeights(): number[] {
+    return keys.map((key) => heightsByKey.current.get(key) ?? 0);
+  }
 
   function moveWithoutDrag(fromIndex: number, toIndex: number): void {
     onAnswerChange(moveItem(keys, fromIndex, toIndex));
@@ -65,7 +70,10 @@ export function OrderWidget(props: Required<TaskProps>): ReactNode {
             isDragged={isActive}
             isSelected={key === selectedKey}
             onPress={() => setSelectedKey(key === selectedKey ? null : key)}
-            onHandlePress={(pageY) => pressHandle(pageY, drag)}
+            onHandlePress={(pageY) =>
+              pressHandle({ pageY, rowHeights: getRowHeights(), startDrag: drag })
+            }
+            onHeightChange={(height) => heightsByKey.current.set(key, height)}
             onHandleRelease={releaseHandle}
             onMove={(toIndex) => moveWithoutDrag(keys.indexOf(key), toIndex)}
           />

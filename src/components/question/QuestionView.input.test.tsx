@@ -1,8 +1,9 @@
 import { NavigationContainer } from '@react-navigation/native';
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { useState } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { Dimensions } from 'react-native';
+import DraggableFlatList from 'react-native-draggable-flatlist';
 
 import { createFakeServices } from '../../../test/fakeServices';
 import { createQuestion } from '../../../test/packFixture';
@@ -90,4 +91,14 @@ test('the explanation shows the takeaway, then each paragraph', async () => {
   );
   const texts = screen.getAllByText(/^Satz/).flatMap(({ children }) => children);
   expect(texts).toEqual(['Satz 1', 'Satz 2', 'Satz 3']);
+});
+
+test('a drop at the same index remounts the rows, which clears their translation', async () => {
+  await renderQuestion({ type: 'ORDER' });
+  const handle = screen.getByTestId('drag-handle-0', { includeHiddenElements: true });
+  const { data, onDragEnd } = screen.UNSAFE_getByType(DraggableFlatList).props;
+  act(() => onDragEnd({ data, from: 0, to: 0 }));
+  expect(screen.getByTestId('drag-handle-0', { includeHiddenElements: true }) === handle).toBe(
+    false,
+  );
 });

@@ -1,4 +1,5 @@
 import { clamp } from 'es-toolkit/math/clamp';
+import { sum } from 'es-toolkit/math/sum';
 import { useEffect, useRef, type RefObject } from 'react';
 import type { View } from 'react-native';
 import type { DraggableFlatListProps } from 'react-native-draggable-flatlist';
@@ -10,12 +11,19 @@ type ListState = Parameters<NonNullable<DraggableFlatListProps<unknown>['onAnimV
 const SCROLL_ZONE_HEIGHT = 64;
 const MAX_SCROLL_PER_FRAME = 10;
 
+interface HandleTouch {
+  pageY: number;
+  /** Of all rows, in display order. */
+  rowHeights: number[];
+  startDrag(): void;
+}
+
 interface HandleDrag<Item> {
   listRef: RefObject<FlatList<Item> | null>;
   /** For a view with the list's bounds. */
   viewportRef: RefObject<View | null>;
   setListState(listState: ListState): void;
-  pressHandle(pageY: number, startDrag: () => void): void;
+  pressHandle(touch: HandleTouch): void;
   releaseHandle(): void;
   stopTracking(): void;
 }
@@ -30,10 +38,20 @@ function getScrollStep(list: ListState, startY: number): number {
   return Math.sign(translation) * speedRatio * MAX_SCROLL_PER_FRAME;
 }
 
+/** Targets the first or last index while the dragged row is beyond all other rows. */
+function clampDropIndex(list: ListState, rowHeights: number[]): void {
+  const index = list.activeIndexAnim.get();
+  const translation = list.hoverAnim.value;
+  if (-translation > sum(rowHeights.slice(0, index))) list.spacerIndexAnim.set(0);
+  if (translation > sum(rowHeights.slice(index + 1)))
+    list.spacerIndexAnim.set(rowHeights.length - 1);
+}
+
 /**
  * Tracks a touch on a drag handle frame by frame, because react-native-draggable-flatlist 4.0.3
  * - resets and measures its rows asynchronously after a drop, which discards a drag begun before;
  * - never ends a drag whose touch is cancelled before its pan activates (`onCancel` reports that);
+ * - updates the drop index only while two rows overlap, which a fast drag past an end skips;
  * - scrolls by the row's position, so that merely holding a row near an edge moves it.
  */
 export function useHandleDrag<Item>(onCancel: () => void): HandleDrag<Item> {
@@ -54,16 +72,20 @@ export function useHandleDrag<Item>(onCancel: () => void): HandleDrag<Item> {
     listRef.current?.scrollToOffset({ offset, animated: false });
   }
 
-  function trackTouch(list: ListState, startDrag: () => void): void {
+  function trackTouch(list: ListState, touch: HandleTouch): void {
     const isDropping = list.disabled.get();
     if (isDropping) return;
     // An activated pan takes the touch from the handle.
     const isPanning = list.panGestureState.get() === State.ACTIVE;
     if (!isPanning && !isHandlePressed.current) return onCancel();
     const hasDraggedRow = list.activeCellSize.get() > 0;
-    if (!hasDraggedRow) startDrag();
-    else if (isPanning) scrollNearEdge(list);
-    frameId.current = requestAnimationFrame(() => trackTouch(list, startDrag));
+    if (!hasDraggedRow) {
+      touch.startDrag();
+    } else if (isPanning) {
+      clampDropIndex(list, touch.rowHeights);
+      scrollNearEdge(list);
+    }
+    frameId.current = requestAnimationFrame(() => trackTouch(list, touch));
   }
 
   function stopTracking(): void {
@@ -77,17 +99,17 @@ export function useHandleDrag<Item>(onCancel: () => void): HandleDrag<Item> {
     setListState(listState) {
       listStateRef.current = listState;
     },
-    pressHandle(pageY, startDrag) {
+    pressHandle(touch) {
       const list = listStateRef.current;
       if (!list) return;
       stopTracking();
       isHandlePressed.current = true;
       viewportRef.current?.measure((_x, _y, _width, _height, _pageX, listTop) => {
-        startY.current = pageY - listTop;
+        startY.current = touch.pageY - listTop;
       });
       // The list keeps the translation of a pan that dragged no row.
       list.touchTranslate.set(0);
-      trackTouch(list, startDrag);
+      trackTouch(list, touch);
     },
     releaseHandle() {
       isHandlePressed.current = false;
