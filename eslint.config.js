@@ -78,6 +78,20 @@ module.exports = defineConfig([
     },
   },
   {
+    files: ['src/**/*.tsx'],
+    ignores: [...TEST_FILES, 'src/components/ui/**'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        {
+          name: 'react-native',
+          importNames: ['Pressable', 'TouchableOpacity'],
+          message: 'Use Touchable, which ignores the second tap of a double tap.',
+        },
+      ],
+    },
+  },
+  {
     files: ['src/{domain,schemas}/**/*.ts'],
     ignores: TEST_FILES,
     rules: {
