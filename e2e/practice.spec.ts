@@ -124,6 +124,17 @@ test('a closed set waits while another start is declined', async ({ app }) => {
   await expect(app.getText('Question 2 of 30')).toBeVisible();
 });
 
+test('a new user’s first question is the first starter, and fits the screen', async ({ app }) => {
+  await app.launchApp();
+  await app.tapButton('Start your first question');
+  const question = await getCurrentQuestion(app);
+
+  expect(question.id).toBe(freePack.starterQuestionIds[0]);
+  for (const { text } of question.options) {
+    await expect(app.getText(text)).toBeInViewport({ ratio: 1 });
+  }
+});
+
 test('"I don’t know" shows the solution and counts as a mistake', async ({ app }) => {
   await app.launchApp();
   await app.tapButton('Start your first question');
