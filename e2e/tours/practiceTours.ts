@@ -106,7 +106,7 @@ export const visitOpenSet: Tour = async (app, captureState) => {
   await app.tapButton(t('practice.start', { count: 30 }));
   await captureState('replace-dialog');
   await app.tapButton(t('common.cancel'));
-  await app.openTab('home');
+  await app.restartApp();
   await captureState('home');
   await app.tapButton(t('openSet.end'));
   await captureState('ended-early');

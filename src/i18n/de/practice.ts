@@ -118,8 +118,7 @@ export const practiceTexts = {
   fullPackNotice: {
     progressTitle: 'Dein Lernstand stammt aus der Vollversion',
     locked: {
-      message:
-        'Hier sind nur die Gratisfragen installiert. Stelle deinen Kauf wieder her, dann ist alles wieder da.',
+      message: 'Hier sind nur die Gratisfragen installiert. Mit deinem Kauf kommt alles zurück.',
       action: 'Kauf wiederherstellen',
     },
     downloadNeeded: {
@@ -135,8 +134,8 @@ export const practiceTexts = {
     title: 'Fehler wiederholen',
     description: 'Zuletzt falsch beantwortete Fragen',
     practiseNew: 'Neue Fragen üben',
-    notInstalled_one: 'Zu einem Fehler fehlt die Frage',
-    notInstalled_other: 'Zu {{count}} Fehlern fehlen die Fragen',
+    notInstalled_one: 'Eine falsch beantwortete Frage ist nicht installiert',
+    notInstalled_other: '{{count}} falsch beantwortete Fragen sind nicht installiert',
     noneAvailable: {
       title: 'Hier ist nichts zu wiederholen',
       message: 'Unter den installierten Fragen hast du keinen offenen Fehler.',
@@ -177,7 +176,6 @@ export const practiceTexts = {
     summary: 'Kurz erklärt',
     progress: 'Dein Stand',
     weakest: 'Schwächste Themen',
-    practise: 'Üben',
     practiseTopic: '{{title}} üben',
     practiseMixed_one: 'Gemischt üben · {{count}} Frage',
     practiseMixed_other: 'Gemischt üben · {{count}} Fragen',

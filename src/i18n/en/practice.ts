@@ -178,7 +178,6 @@ export const practiceTexts: typeof germanTexts = {
     summary: 'In brief',
     progress: 'Your progress',
     weakest: 'Weakest topics',
-    practise: 'Practise',
     practiseTopic: 'Practise {{title}}',
     practiseMixed_one: 'Mixed practice · {{count}} question',
     practiseMixed_other: 'Mixed practice · {{count}} questions',

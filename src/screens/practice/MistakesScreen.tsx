@@ -39,8 +39,8 @@ export function MistakesScreen(): ReactNode {
         <ScrollArea>
           {notice}
           <EmptyState
-            icon="checkmark-done"
-            color="success"
+            icon={notice ? 'refresh' : 'checkmark-done'}
+            color={notice ? 'primaryText' : 'success'}
             {...t(notice ? 'mistakes.noneAvailable' : 'mistakes.empty', { returnObjects: true })}
             action={{ label, onPress: openSetup }}
           />

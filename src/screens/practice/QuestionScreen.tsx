@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -18,6 +19,7 @@ import type { PracticeSet } from '../../schemas/progress';
 
 export function QuestionScreen({ navigation, route }: ScreenProps<'Question'>): ReactNode {
   const { t } = useTranslation();
+  const isFocused = useIsFocused();
   const closeScreen = useCloseScreen();
   const { practice } = useStores();
   const { questionsById } = useCatalog();
@@ -30,12 +32,12 @@ export function QuestionScreen({ navigation, route }: ScreenProps<'Question'>): 
     setEndedSet(practice.closeSet(setId)),
   );
   useEffect(() => {
-    if (activeSet || !navigation.isFocused()) return;
+    if (activeSet || !isFocused) return;
     const hasSummary = endedSet && !isTemporarySet(endedSet) && endedSet.outcomes.length > 0;
     // `popTo` also replaces the summary of the set whose mistakes this one repeated.
     if (hasSummary) navigation.popTo('SetSummary', { set: endedSet });
     else navigation.goBack();
-  }, [activeSet, endedSet, navigation]);
+  }, [activeSet, endedSet, isFocused, navigation]);
 
   const item = getCurrentItem(set);
   if (!set || !item) return <UnavailableContent />;

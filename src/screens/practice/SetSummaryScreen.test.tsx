@@ -37,3 +37,9 @@ test('Next leads to the explanation of the next wrong question', async () => {
   await pressControl('Next');
   expect(screen.getByText('Erklärung zu q2')).toBeOnTheScreen();
 });
+
+test('closing the repeat of the wrong questions returns to the summary', async () => {
+  await pressControl('Repeat wrong ones');
+  await pressControl('Close');
+  expect(screen.getByText('1 of 4 correct')).toBeOnTheScreen();
+});

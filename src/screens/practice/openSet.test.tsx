@@ -1,7 +1,13 @@
 import { screen } from '@testing-library/react-native';
 
 import { createFreePack } from '../../../test/packFixture';
-import { openTab, pressControl, readStoredProgress, renderApp } from '../../../test/renderApp';
+import {
+  openFromMore,
+  openTab,
+  pressControl,
+  readStoredProgress,
+  renderApp,
+} from '../../../test/renderApp';
 
 const [firstQuestion] = createFreePack().questions;
 
@@ -28,6 +34,17 @@ test('ending the set on Home shows its summary', async () => {
   await renderOpenSet();
   await pressControl('End set');
   expect(screen.getByText(/^Ended early/)).toBeOnTheScreen();
+});
+
+test('a looked-up question leaves the set open', async () => {
+  const services = await renderOpenSet();
+  await pressControl(/^Resume practice/);
+  await pressControl('Bookmark');
+  await pressControl('Close');
+  await openFromMore(/^Bookmarks/);
+  await pressControl(/Fragetext HF1-1/);
+  await pressControl('Close');
+  expect((await readStoredProgress(services)).practiceSet.items).toHaveLength(3);
 });
 
 describe('starting another set', () => {
