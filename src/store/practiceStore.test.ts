@@ -67,16 +67,16 @@ test('an answer removes the skipped mark', async () => {
   expect(app.progress.getState().skippedIds).toEqual([]);
 });
 
-test('closing a set counts the checked and skipped questions only', async () => {
+test('ending a set counts the checked and skipped questions only', async () => {
   app.practice.advanceSet(setId);
   await app.practice.checkAnswer(setId, second, second.correct);
-  expect(app.practice.closeSet(setId).outcomes).toEqual(['skipped', 'correct']);
+  expect(app.practice.endSet(setId).outcomes).toEqual(['skipped', 'correct']);
 });
 
 test('an ended set holds the answer of each item', async () => {
   await app.practice.checkAnswer(setId, first, ['b']);
   app.practice.advanceSet(setId);
-  const { items } = app.practice.closeSet(setId);
+  const { items } = app.practice.endSet(setId);
   expect(items.map((item) => item.answer)).toEqual([['b'], undefined, undefined]);
 });
 
@@ -90,7 +90,7 @@ test('a question stays checked after a kill and an answer outside the set', asyn
   await app.practice.checkAnswer(setId, first, createWrongAnswer(first));
   const restarted = await restartStores(app);
   await answerTemporarySet(restarted, third, 'single');
-  expect(restarted.practice.closeSet(setId).outcomes).toEqual(['wrong']);
+  expect(restarted.practice.endSet(setId).outcomes).toEqual(['wrong']);
 });
 
 test('a question stays checked after a kill between the writes of the attempt and the set', async () => {
@@ -107,7 +107,7 @@ test('a question stays checked after a kill between the writes of the attempt an
 describe('sequential order', () => {
   beforeEach(async () => {
     await app.practice.checkAnswer(setId, first, first.correct);
-    app.practice.closeSet(setId);
+    app.practice.endSet(setId);
   });
 
   test('continues after the last question practised', async () => {

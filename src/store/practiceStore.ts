@@ -49,7 +49,7 @@ export interface PracticeStore extends StoreApi<PracticeState> {
   /** Moves past the current question, skipping it if unchecked. Returns the set if that ends it. */
   advanceSet(setId: string): PracticeSet | null;
   /** Ends the set early and returns it. */
-  closeSet(setId: string): PracticeSet | null;
+  endSet(setId: string): PracticeSet | null;
   /** Removes the remaining questions that are not installed. Returns the set if that ends it. */
   removeMissingQuestions(setId: string): PracticeSet | null;
   /** Makes sequential order start again at the first question of each of `fields`. */
@@ -155,7 +155,7 @@ export function createPracticeStore(
       saveSet(advancedSet);
       return isSetComplete(advancedSet) ? advancedSet : null;
     },
-    closeSet(setId) {
+    endSet(setId) {
       const set = findSet(setId);
       if (!set) return null;
       const item = getCurrentItem(set);

@@ -19,8 +19,8 @@ export function ContinuePracticeCard(): ReactNode {
   // Without focus, the set is the one that is just opening.
   if (!set || !isFocused) return null;
 
-  function endSet(setId: string): void {
-    const endedSet = practice.closeSet(setId);
+  function endAndShowSummary(setId: string): void {
+    const endedSet = practice.endSet(setId);
     if (endedSet && endedSet.outcomes.length > 0)
       navigation.navigate('SetSummary', { set: endedSet });
   }
@@ -38,7 +38,7 @@ export function ContinuePracticeCard(): ReactNode {
           icon="stop"
           color="textSubdued"
           label={t('openSet.end')}
-          onPress={() => endSet(set.id)}
+          onPress={() => endAndShowSummary(set.id)}
         />
       </Row>
     </ListCard>

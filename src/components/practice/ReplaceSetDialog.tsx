@@ -26,7 +26,7 @@ export function ReplaceSetDialog(): ReactNode {
     <Dialog
       {...t('openSet.replaceDialog', { returnObjects: true })}
       onConfirm={() => {
-        practice.closeSet(set.id);
+        practice.endSet(set.id);
         openSet(pendingStart());
       }}
       onCancel={() => practice.setPendingStart(null)}

@@ -29,7 +29,7 @@ export function QuestionScreen({ navigation, route }: ScreenProps<'Question'>): 
   const [endedSet, setEndedSet] = useState<PracticeSet | null>(null);
 
   useBackOverride(activeSet !== null && !isKeptOnLeave(activeSet), () =>
-    setEndedSet(practice.closeSet(setId)),
+    setEndedSet(practice.endSet(setId)),
   );
   useEffect(() => {
     if (activeSet || !isFocused) return;
