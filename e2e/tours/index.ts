@@ -12,6 +12,7 @@ import {
 import { visitPlanStates, visitProgress } from './progressTours';
 import { visitPackUpdate, visitPurchase, visitRestore } from './purchaseTours';
 import { visitQuestionAids } from './questionTours';
+import { visitSearch } from './searchTours';
 import { visitSimulation, visitSimulationHistory, visitWithdrawnTasks } from './simulationTours';
 import { TOUR_DATE, type Tour } from './tour';
 
@@ -34,6 +35,7 @@ export const TOURS: Record<string, Tour> = {
   purchase: visitPurchase,
   restore: visitRestore,
   update: visitPackUpdate,
+  search: visitSearch,
   reference: visitReference,
   more: visitMore,
   storage: visitStorageFaults,

@@ -1,47 +1,75 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 
-import { formatSectionCitation } from '../../domain/content/legalReference';
-import type { SearchResult } from '../../domain/search/search';
-import { LockedContentNotice } from '../content/LockedContentNotice';
-import { EmptyState } from '../ui/EmptyState';
+import type { SearchDocument } from '../../domain/search/documents';
+import type { SearchOutcome } from '../../domain/search/search';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { usePracticeLauncher } from '../../hooks/usePracticeLauncher';
+import { TermSheet } from '../course/TermSheet';
+import { MissingContentNotice } from '../purchase/MissingContentNotice';
 import { ItemList } from '../ui/ItemList';
-import { ScrollArea } from '../ui/ScrollArea';
+import { Notice } from '../ui/Notice';
 import { SectionLabel } from '../ui/Section';
-import { SearchResultPreview } from './SearchResultPreview';
+import { SearchResultCard } from './SearchResultCard';
 
-function getResultKey(result: SearchResult): string {
-  if (result.kind === 'law') return formatSectionCitation(result.legalSummary);
-  return result.kind === 'topic' ? result.topic.id : result.question.id;
-}
-
-interface SearchResultsProps {
-  results: SearchResult[];
-  /** False without a query and while indexing, when an empty list does not mean "no match". */
-  isFinal: boolean;
-}
-
-export function SearchResults({ results, isFinal }: SearchResultsProps): ReactNode {
+export function SearchResults({
+  query,
+  outcome,
+}: {
+  query: string;
+  outcome: SearchOutcome;
+}): ReactNode {
   const { t } = useTranslation();
-  if (results.length === 0) {
-    return (
-      <ScrollArea>
-        <EmptyState
-          icon="search-outline"
-          {...t(isFinal ? 'search.noResults' : 'search.prompt', { returnObjects: true })}
-        />
-        {isFinal && <LockedContentNotice />}
-      </ScrollArea>
-    );
+  const navigation = useAppNavigation();
+  const { openQuestion } = usePracticeLauncher();
+  const [openTermId, setOpenTermId] = useState<string | null>(null);
+  const { results, correctedQuery, isMatch } = outcome;
+
+  function openResult({ kind, id, page }: SearchDocument): void {
+    Keyboard.dismiss();
+    switch (kind) {
+      case 'term':
+        return setOpenTermId(id);
+      case 'keyFigure':
+        return navigation.push('KeyFigures', { keyFigureId: id });
+      case 'lesson':
+        return navigation.push('Lesson', { lessonId: id, isLookup: true, ...page });
+      case 'topic':
+        return navigation.push('Topic', { topicId: id });
+      case 'section':
+        return navigation.push('LegalSection', { citation: id });
+      case 'question':
+        return openQuestion(id);
+    }
   }
+
+  const header = (
+    <>
+      {correctedQuery !== null && (
+        <Notice
+          title={t('search.corrected.title', { query: correctedQuery })}
+          message={t('search.corrected.message', { query: query.trim() })}
+          isAnnounced
+        />
+      )}
+      <SectionLabel>{t('search.results', { count: results.length })}</SectionLabel>
+    </>
+  );
   return (
-    <ItemList
-      items={results}
-      getKey={getResultKey}
-      getItemType={(result) => result.kind}
-      header={<SectionLabel>{t('search.results', { count: results.length })}</SectionLabel>}
-      footer={<LockedContentNotice />}
-      renderItem={(result) => <SearchResultPreview result={result} />}
-    />
+    <>
+      <ItemList
+        key={query}
+        items={results}
+        getKey={({ kind, id }) => `${kind}:${id}`}
+        getItemType={({ kind }) => kind}
+        header={header}
+        footer={<MissingContentNotice />}
+        renderItem={(result) => (
+          <SearchResultCard result={result} isMatch={isMatch} onPress={() => openResult(result)} />
+        )}
+      />
+      {openTermId !== null && <TermSheet termId={openTermId} onClose={() => setOpenTermId(null)} />}
+    </>
   );
 }

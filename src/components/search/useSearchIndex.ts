@@ -1,30 +1,46 @@
-import { useEffect, useMemo, useState } from 'react';
+import { delay } from 'es-toolkit/promise/delay';
+import { useEffect, useState } from 'react';
 
-import {
-  createSearchEntry,
-  listSearchableItems,
-  type SearchEntry,
-} from '../../domain/search/search';
-import type { Pack } from '../../schemas/pack';
+import type { Catalog } from '../../domain/content/catalog';
+import { buildIndexInSteps, type SearchIndex } from '../../domain/search/searchIndex';
+import { useCatalog } from '../../hooks/useStores';
 
-/** Small enough that indexing one batch does not delay a keystroke. */
-const BATCH_SIZE = 100;
+/** Indexing pauses after this time, which leaves half of a frame for a keystroke. */
+const TIME_SLICE_MS = 8;
 
-/** Builds the search index of `pack` in batches. `fraction` reaches 1 when it is complete. */
-export function useSearchIndex(pack: Pack): { entries: SearchEntry[]; fraction: number } {
-  const items = useMemo(() => listSearchableItems(pack), [pack]);
-  const [index, setIndex] = useState({ items, entries: [] as SearchEntry[] });
-  if (index.items !== items) setIndex({ items, entries: [] });
+const indexPromises = new WeakMap<Catalog, Promise<SearchIndex>>();
+
+async function buildIndexInTimeSlices(catalog: Catalog): Promise<SearchIndex> {
+  const steps = buildIndexInSteps(catalog);
+  let step = steps.next();
+  while (!step.done) {
+    await delay(0);
+    const deadline = performance.now() + TIME_SLICE_MS;
+    while (!step.done && performance.now() < deadline) step = steps.next();
+  }
+  return step.value;
+}
+
+function loadIndex(catalog: Catalog): Promise<SearchIndex> {
+  const indexPromise = indexPromises.get(catalog) ?? buildIndexInTimeSlices(catalog);
+  indexPromises.set(catalog, indexPromise);
+  return indexPromise;
+}
+
+/** Returns null until the index is ready. A catalog is indexed once, when it is first searched. */
+export function useSearchIndex(): SearchIndex | null {
+  const catalog = useCatalog();
+  const [loaded, setLoaded] = useState<{ catalog: Catalog; index: SearchIndex } | null>(null);
 
   useEffect(() => {
-    const indexedCount = index.entries.length;
-    if (indexedCount === index.items.length) return;
-    const timeoutId = setTimeout(() => {
-      const batch = index.items.slice(indexedCount, indexedCount + BATCH_SIZE);
-      setIndex({ ...index, entries: [...index.entries, ...batch.map(createSearchEntry)] });
+    let isCurrent = true;
+    void loadIndex(catalog).then((index) => {
+      if (isCurrent) setLoaded({ catalog, index });
     });
-    return () => clearTimeout(timeoutId);
-  }, [index]);
+    return () => {
+      isCurrent = false;
+    };
+  }, [catalog]);
 
-  return { entries: index.entries, fraction: index.entries.length / items.length };
+  return loaded?.catalog === catalog ? loaded.index : null;
 }

@@ -1,83 +1,104 @@
-import type { LegalSummary, Pack, Topic } from '../../schemas/pack';
-import type { Question } from '../../schemas/question';
-import { getStemPreview } from '../question/presentation';
-import { normalizeText } from '../question/text';
+import { sumBy } from 'es-toolkit/math/sumBy';
+
+import type { SearchDocument } from './documents';
+import { rankDocuments } from './ranking';
+import { getNameKeys, type SearchIndex } from './searchIndex';
+import { correctTypo } from './typos';
+import { createEmptyMatch, matchWord, raiseScore, type WordMatch } from './wordMatch';
+import { cleanQuery, isFillerWord, splitWords } from './words';
 
 export const MAX_QUERY_LENGTH = 100;
+const MIN_QUERY_LENGTH = 2;
 
-export type SearchResult =
-  | { kind: 'topic'; topic: Topic }
-  | { kind: 'law'; legalSummary: LegalSummary }
-  | { kind: 'question'; question: Question };
-
-export interface SearchEntry {
-  result: SearchResult;
-  normalizedTitle: string;
-  normalizedBody: string;
+export interface SearchOutcome {
+  results: SearchDocument[];
+  /** What was searched instead, if a word matched nothing and was corrected or left out. */
+  correctedQuery: string | null;
+  /** Whether `spelling`, a word of a result, is a match. */
+  isMatch(spelling: string): boolean;
 }
 
-/** Joins `§` to its number, so that `§22` and `§ 22` are the same word. */
-function normalizeSearchText(text: string): string {
-  return normalizeText(text).replace(/§ /g, '§');
+export function isSearchable(query: string): boolean {
+  return query.trim().length >= MIN_QUERY_LENGTH;
 }
 
-function getSearchTexts(result: SearchResult): { title: string; body: (string | null)[] } {
-  switch (result.kind) {
-    case 'topic':
-      return { title: result.topic.title, body: result.topic.summary };
-    case 'law': {
-      const { section, law, lawTitle, title, summary } = result.legalSummary;
-      return { title: `${section} ${law} ${title}`, body: [lawTitle, summary] };
-    }
-    case 'question': {
-      const { type, scenario, options, correct, explanation, legalRefs } = result.question;
-      const answerTexts = type === 'CLOZE' ? correct : options.map((option) => option.text);
-      return {
-        title: getStemPreview(result.question),
-        body: [scenario, ...answerTexts, explanation, ...legalRefs],
-      };
+function matchCitations(index: SearchIndex, citations: string[]): WordMatch {
+  const match = createEmptyMatch(index);
+  for (const citation of citations) {
+    for (const documentIndex of index.documentsByCitation.get(citation) ?? []) {
+      raiseScore(match, documentIndex, 1);
     }
   }
+  return match;
 }
 
-export function listSearchableItems(pack: Pack): SearchResult[] {
-  const topics = pack.topics.filter((topic) => topic.summary.length > 0);
-  return [
-    ...topics.map((topic) => ({ kind: 'topic' as const, topic })),
-    ...pack.legalSummaries.map((legalSummary) => ({ kind: 'law' as const, legalSummary })),
-    ...pack.questions.map((question) => ({ kind: 'question' as const, question })),
-  ];
+/** Returns the match of `word` or else of its correction, or nothing. */
+function matchOrCorrectWord(
+  index: SearchIndex,
+  word: string,
+): { word: string; match: WordMatch }[] {
+  const match = matchWord(index, word);
+  if (match.documentIndexes.length > 0) return [{ word, match }];
+  const correction = correctTypo(index, word);
+  if (correction === undefined) return [];
+  return [{ word: correction.spelling, match: matchWord(index, correction.stem) }];
 }
 
-export function createSearchEntry(result: SearchResult): SearchEntry {
-  const { title, body } = getSearchTexts(result);
+/** Sorts by `wordMatches`, so that `Urlaub § 19` starts with the § 19 that is about Urlaub. */
+function findCitedSections(
+  index: SearchIndex,
+  citationMatch: WordMatch,
+  wordMatches: WordMatch[],
+): number[] {
+  const getScore = (documentIndex: number): number =>
+    sumBy(wordMatches, ({ scores }) => scores[documentIndex] ?? 0);
+  return citationMatch.documentIndexes
+    .filter((documentIndex) => index.documents[documentIndex]?.kind === 'section')
+    .sort((left, right) => getScore(right) - getScore(left) || left - right);
+}
+
+/** Lists each document once, and of each lesson only the first of its pages in `documentIndexes`. */
+function listResults({ documents }: SearchIndex, documentIndexes: number[]): SearchDocument[] {
+  const results = new Map<number | string, SearchDocument>();
+  documentIndexes.forEach((documentIndex) => {
+    const document = documents[documentIndex];
+    const key = document?.kind === 'lesson' ? document.id : documentIndex;
+    if (document && !results.has(key)) results.set(key, document);
+  });
+  return [...results.values()];
+}
+
+/** Searches for the first `MAX_QUERY_LENGTH` characters of `query`. */
+export function searchDocuments(index: SearchIndex, query: string): SearchOutcome {
+  const { citations, remainingText } = index.parseCitations(
+    cleanQuery(query.slice(0, MAX_QUERY_LENGTH)),
+  );
+  const typedWords = splitWords(remainingText);
+  const keywords = typedWords.filter((word) => !isFillerWord(word));
+  // A filler word on its own can be the start of a keyword, as "aus" is.
+  const words =
+    keywords.length > 0 || citations.length > 0 ? [...new Set(keywords)] : typedWords.slice(-1);
+
+  const wordMatches = words.flatMap((word) => matchOrCorrectWord(index, word));
+  const matchedText = wordMatches.map(({ word }) => word).join(' ');
+  const isCorrected = matchedText !== words.join(' ');
+  const matches = wordMatches.map(({ match }) => match);
+
+  const citationMatch = matchCitations(index, citations);
+  const citedSections = findCitedSections(index, citationMatch, matches);
+  const isCitationUnknown = citations.length > 0 && citationMatch.documentIndexes.length === 0;
+  const searchedText = [...(isCitationUnknown ? [] : citations), matchedText].join(' ').trim();
+
+  const namedDocuments = getNameKeys(isCorrected ? splitWords(matchedText) : typedWords).flatMap(
+    (key) => index.documentsByName.get(key) ?? [],
+  );
+  const rankedIndexes = rankDocuments(index, [citationMatch, ...matches]);
+  const results = listResults(index, [...citedSections, ...namedDocuments, ...rankedIndexes]);
+  const matchedEntries = new Set(matches.flatMap(({ entries }) => entries));
   return {
-    result,
-    normalizedTitle: normalizeSearchText(title),
-    normalizedBody: normalizeSearchText(body.join(' ')),
+    results,
+    correctedQuery: (isCorrected || isCitationUnknown) && results.length > 0 ? searchedText : null,
+    isMatch: (spelling) =>
+      index.entriesBySpelling.get(spelling)?.some((entry) => matchedEntries.has(entry)) ?? false,
   };
-}
-
-/** Splits `query` into normalised words without surrounding punctuation; `§22bbig` is two. */
-export function parseQuery(query: string): string[] {
-  return normalizeSearchText(query)
-    .replace(/(§\d+)([a-z]{2,})/g, '$1 $2')
-    .split(' ')
-    .map((word) => word.replace(/^["'„“‚‘»«(]+|["'“”‘’»«),.;:!?]+$/g, ''))
-    .filter((word) => word !== '');
-}
-
-/** Returns the entries that contain every word of `query`, those that match by title first. */
-export function searchEntries(entries: SearchEntry[], query: string): SearchResult[] {
-  const words = parseQuery(query);
-  if (words.length === 0) return [];
-  const titleMatches: SearchResult[] = [];
-  const otherMatches: SearchResult[] = [];
-  for (const { result, normalizedTitle, normalizedBody } of entries) {
-    const remainingWords = words.filter((word) => !normalizedTitle.includes(word));
-    if (remainingWords.length === 0) titleMatches.push(result);
-    else if (remainingWords.every((word) => normalizedBody.includes(word)))
-      otherMatches.push(result);
-  }
-  return [...titleMatches, ...otherMatches];
 }

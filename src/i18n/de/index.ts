@@ -7,6 +7,7 @@ import { moreTexts } from './more';
 import { practicalExamTexts } from './practicalExam';
 import { practiceTexts } from './practice';
 import { purchaseTexts } from './purchase';
+import { searchTexts } from './search';
 import { simulationTexts } from './simulation';
 
 export const germanTexts = {
@@ -19,5 +20,6 @@ export const germanTexts = {
   ...practicalExamTexts,
   ...practiceTexts,
   ...purchaseTexts,
+  ...searchTexts,
   ...simulationTexts,
 };

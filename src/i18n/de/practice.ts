@@ -189,18 +189,4 @@ export const practiceTexts = {
     citingQuestions: 'Fragen dazu',
     summaryNote: 'Zusammenfassung, nicht der Gesetzestext. Rechtsstand {{date}}.',
   },
-  search: {
-    title: 'Suche',
-    placeholder: 'Begriff oder Paragraf',
-    results_one: '{{count}} Treffer',
-    results_other: '{{count, number}} Treffer',
-    prompt: {
-      title: 'Wonach suchst du?',
-      message: 'Durchsuche Fragen, Themen und Gesetze, etwa nach „Probezeit“ oder „§ 22 BBiG“.',
-    },
-    noResults: {
-      title: 'Keine Treffer',
-      message: 'Versuche es mit weniger Wörtern oder einem Wortteil.',
-    },
-  },
 };

@@ -191,18 +191,4 @@ export const practiceTexts: typeof germanTexts = {
     citingQuestions: 'Related questions',
     summaryNote: 'A summary, not the statute’s text. Law as of {{date}}.',
   },
-  search: {
-    title: 'Search',
-    placeholder: 'Term or section',
-    results_one: '{{count}} result',
-    results_other: '{{count, number}} results',
-    prompt: {
-      title: 'What are you looking for?',
-      message: 'Search questions, topics and laws in German, such as “Probezeit” or “§ 22 BBiG”.',
-    },
-    noResults: {
-      title: 'No results',
-      message: 'Try fewer words, or part of a word.',
-    },
-  },
 };

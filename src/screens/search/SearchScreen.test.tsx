@@ -9,17 +9,40 @@ async function searchFor(query) {
   await advanceTimers();
 }
 
+async function openFirstResult(name) {
+  fireEvent.press(screen.getAllByRole('button', { name })[0]);
+  await advanceTimers();
+}
+
 test.each([
-  ['fragetext hf2-3', /Fragetext HF2-3/, 'Question 1 of 1'],
-  ['probezeit', /^§ 20 BBiG/, 'Related questions'],
-  ['kern hf4 0', /^In brief/, 'Merksatz: Kern von Thema HF4 0'],
-])('a result of "%s" opens', async (query, result, expectedText) => {
+  ['question', 'fragetext', /^Question, /, 'Question 1 of 1'],
+  ['section', 'probezeit', /^§ 20 BBiG/, 'Related questions'],
+  ['topic', 'Thema HF4 0', /^In brief/, 'Merksatz: Kern von Thema HF4 0'],
+  ['advanced section', 'ausnahme', /^Advanced/, 'Abschluss'],
+  ['locked lesson', 'Lektion HF4-topic-1-lesson-1', /Locked/, 'This is part of the full version.'],
+])('a result opens its %s', async (_, query, name, expectedText) => {
   await searchFor(query);
-  await pressControl(result);
+  await openFirstResult(name);
   expect(screen.getByText(expectedText)).toBeOnTheScreen();
 });
 
-test('a locked question is not found', async () => {
-  await searchFor('HF3-300');
-  expect(screen.getByText('No results')).toBeOnTheScreen();
+test('a corrected typo is stated', async () => {
+  await searchFor('probezeti');
+  expect(screen.getByText('Results for “Probezeit”')).toBeOnTheScreen();
+});
+
+test('without results, the free version mentions the missing content', async () => {
+  await searchFor('xyz');
+  expect(screen.getByText(/content that you do not have yet/)).toBeOnTheScreen();
+});
+
+test('a query at the length limit shows the limit', async () => {
+  await searchFor('x'.repeat(100));
+  expect(screen.getByText('The search takes at most 100 characters.')).toBeOnTheScreen();
+});
+
+test('clearing the query brings back the suggestions', async () => {
+  await searchFor('xyz');
+  await pressControl('Clear the text');
+  expect(screen.getByText('What are you looking for?')).toBeOnTheScreen();
 });

@@ -1,63 +1,82 @@
 import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ActivityIndicator } from 'react-native';
 
+import { NoSearchResults } from '../../components/search/NoSearchResults';
+import { SearchBox } from '../../components/search/SearchBox';
 import { SearchResults } from '../../components/search/SearchResults';
+import { SearchSuggestions } from '../../components/search/SearchSuggestions';
+import { useSearchIndex } from '../../components/search/useSearchIndex';
 import { Button } from '../../components/ui/Button';
-import { Column, Row } from '../../components/ui/Layout';
-import { ProgressBar } from '../../components/ui/ProgressBar';
+import { Row } from '../../components/ui/Layout';
+import { Notice } from '../../components/ui/Notice';
 import { Screen } from '../../components/ui/Screen';
 import { BackButton } from '../../components/ui/ScreenHeader';
-import { TextBox } from '../../components/ui/TextBox';
-import { MAX_QUERY_LENGTH, parseQuery, searchEntries } from '../../domain/search/search';
+import { ScrollArea } from '../../components/ui/ScrollArea';
+import { Text } from '../../components/ui/Text';
+import { findQuestions } from '../../domain/content/catalog';
+import { isSearchable, MAX_QUERY_LENGTH, searchDocuments } from '../../domain/search/search';
 import { usePracticeLauncher } from '../../hooks/usePracticeLauncher';
-import { useSearchIndex } from '../../components/search/useSearchIndex';
 import { useCatalog } from '../../hooks/useStores';
+import { useColors } from '../../hooks/useTheme';
 
 export function SearchScreen(): ReactNode {
   const { t } = useTranslation();
+  const colors = useColors();
+  const catalog = useCatalog();
   const { startQuestions } = usePracticeLauncher();
-  const { entries, fraction } = useSearchIndex(useCatalog());
+  const index = useSearchIndex();
   const [typedQuery, setTypedQuery] = useState('');
   const query = useDeferredValue(typedQuery);
-  const results = useMemo(() => searchEntries(entries, query), [entries, query]);
-  const questions = results.flatMap((result) =>
-    result.kind === 'question' ? result.question : [],
+  const outcome = useMemo(
+    () => (index && isSearchable(query) ? searchDocuments(index, query) : null),
+    [index, query],
   );
+  const questionIds = (outcome?.results ?? [])
+    .filter(({ kind }) => kind === 'question')
+    .map(({ id }) => id);
+
+  function renderContent(): ReactNode {
+    if (!isSearchable(query)) return <SearchSuggestions onSelect={setTypedQuery} />;
+    if (!outcome) {
+      return (
+        <ScrollArea>
+          <ActivityIndicator aria-hidden color={colors.primaryText} />
+          <Text color="textSubdued" isCentered>
+            {t('search.indexing')}
+          </Text>
+        </ScrollArea>
+      );
+    }
+    if (outcome.results.length === 0) return <NoSearchResults />;
+    return <SearchResults query={query} outcome={outcome} />;
+  }
 
   const header = (
     <>
       <Row gap="md">
         <BackButton />
-        <Column isFlexible>
-          <TextBox
-            label={t('search.title')}
-            placeholder={t('search.placeholder')}
-            value={typedQuery}
-            onChangeText={setTypedQuery}
-            maxLength={MAX_QUERY_LENGTH}
-            autoFocus
-            enterKeyHint="search"
-            clearButtonMode="while-editing"
-          />
-        </Column>
+        <SearchBox query={typedQuery} onChange={setTypedQuery} />
       </Row>
-      {fraction < 1 && <ProgressBar fraction={fraction} />}
+      {typedQuery.length >= MAX_QUERY_LENGTH && (
+        <Notice
+          message={t('search.lengthLimit', { limit: MAX_QUERY_LENGTH })}
+          isAnnounced
+          isPinned
+        />
+      )}
     </>
   );
-  const footer = questions.length > 0 && (
+  const footer = questionIds.length > 0 && (
     <Button
-      label={t('practice.practiseCount', { count: questions.length })}
-      onPress={() => startQuestions(questions)}
+      label={t('practice.practiseCount', { count: questionIds.length })}
+      onPress={() => startQuestions(findQuestions(catalog, questionIds))}
     />
   );
 
   return (
     <Screen header={header} footer={footer}>
-      <SearchResults
-        key={query}
-        results={results}
-        isFinal={fraction === 1 && parseQuery(query).length > 0}
-      />
+      {renderContent()}
     </Screen>
   );
 }

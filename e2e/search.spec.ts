@@ -1,0 +1,49 @@
+import type { AppDriver } from './support/AppDriver';
+import { expect, test } from './support/fixtures';
+import { buyFullVersion } from './support/flows';
+
+async function searchFor(app: AppDriver, query: string) {
+  await app.tapButton('Search');
+  await app.typeText('Search', query);
+}
+
+test.beforeEach(({ app }) => app.launchApp());
+
+test('a suggestion leads to its key figure', async ({ app }) => {
+  await app.tapButton('Search');
+  await app.tapButton('Wie lange dauert die Probezeit?');
+  await app.tapButton('Key figure, Probezeit, 1 bis 4 Monate');
+  await expect(app.getText('Wie lange dauert die Probezeit in der Ausbildung?')).toBeVisible();
+});
+
+test('an alias is highlighted, and opens its definition', async ({ app }) => {
+  await buyFullVersion(app);
+  await searchFor(app, 'Berichtsheft');
+  const result = app.getButton(/^Glossary, Ausbildungsnachweis,/);
+  await expect(result.getByTestId('search-match').last()).toHaveText('Berichtsheft');
+  await result.tap();
+  await expect(app.page.getByRole('heading', { name: 'Ausbildungsnachweis' })).toBeVisible();
+});
+
+test('a lesson opens at the matching page, and returns to the results', async ({ app }) => {
+  await searchFor(app, 'Fundstelle lesen');
+  await app.tapButton(/page\s[2-9], So liest du eine Fundstelle/);
+  await expect(
+    app.page.getByRole('heading', { name: 'So liest du eine Fundstelle' }),
+  ).toBeVisible();
+  await app.closeScreen();
+  await expect(app.page.getByRole('textbox')).toHaveValue('Fundstelle lesen');
+});
+
+test('a locked section is listed, and opens as locked', async ({ app }) => {
+  await searchFor(app, 'hwo 52');
+  await app.tapButton(/^§ 52 HwO, .*Locked/);
+  await expect(app.getText('This is part of the full version.')).toBeVisible();
+});
+
+test('the questions found despite a typo can be practised', async ({ app }) => {
+  await searchFor(app, 'probezeti');
+  await expect(app.getText('Results for “Probezeit”')).toBeVisible();
+  await app.tapButton(/^Practise \d+ questions$/);
+  await expect(app.getText(/^Question 1 of/)).toBeVisible();
+});

@@ -1,0 +1,37 @@
+import { buyFullVersion } from '../support/flows';
+import type { Tour } from './tour';
+
+const FREE_QUERIES = {
+  locked: 'Abmahnung',
+  typo: 'probezeti',
+  'no-results': 'xyz',
+  'length-limit': 'Wie lange dauert die Probezeit? '.repeat(4),
+};
+
+const FULL_QUERIES = {
+  alias: 'Berichtsheft',
+  sentence: 'Wie lange dauert die Probezeit?',
+  citation: '§22 Abs.2 BBiG',
+  questions: 'Fahrtkosten Eltern',
+};
+
+export const visitSearch: Tour = async (app, captureState) => {
+  const title = app.t('search.title');
+
+  async function captureQueries(queries: Record<string, string>) {
+    for (const [name, query] of Object.entries(queries)) {
+      await app.typeText(title, query);
+      await app.getText(app.t('search.indexing')).waitFor({ state: 'hidden' });
+      await captureState(name);
+    }
+  }
+
+  await app.launchApp();
+  await app.tapButton(title);
+  await captureState('suggestions');
+  await captureQueries(FREE_QUERIES);
+  await app.goBack();
+  await buyFullVersion(app);
+  await app.tapButton(title);
+  await captureQueries(FULL_QUERIES);
+};

@@ -1,0 +1,64 @@
+import { useRef, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View, type TextInput } from 'react-native';
+
+import { MIN_TOUCH_SIZE } from '../../constants/theme';
+import { MAX_QUERY_LENGTH } from '../../domain/search/search';
+import { Icon } from '../ui/Icon';
+import { Column, layout } from '../ui/Layout';
+import { COMPACT_FONT_SCALE } from '../ui/Text';
+import { TextBox } from '../ui/TextBox';
+import { Touchable } from '../ui/Touchable';
+
+export function SearchBox({
+  query,
+  onChange,
+}: {
+  query: string;
+  onChange(query: string): void;
+}): ReactNode {
+  const { t } = useTranslation();
+  const inputRef = useRef<TextInput>(null);
+
+  function clearQuery(): void {
+    onChange('');
+    inputRef.current?.focus();
+  }
+
+  return (
+    <Column isFlexible>
+      <TextBox
+        ref={inputRef}
+        label={t('search.title')}
+        placeholder={t('search.placeholder')}
+        value={query}
+        onChangeText={onChange}
+        maxLength={MAX_QUERY_LENGTH}
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+        autoFocus
+        enterKeyHint="search"
+        style={[styles.input, query !== '' && styles.clearableInput]}
+      />
+      <View style={[layout.centered, styles.accessory, styles.searchIcon]}>
+        <Icon name="search-outline" color="textHint" />
+      </View>
+      {query !== '' && (
+        <Touchable
+          label={t('search.clear')}
+          onPress={clearQuery}
+          style={[layout.centered, styles.accessory, styles.clearButton]}
+        >
+          <Icon name="close-circle" color="textHint" />
+        </Touchable>
+      )}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  input: { paddingLeft: MIN_TOUCH_SIZE },
+  clearableInput: { paddingRight: MIN_TOUCH_SIZE },
+  accessory: { position: 'absolute', top: 0, bottom: 0, width: MIN_TOUCH_SIZE },
+  searchIcon: { left: 0, pointerEvents: 'none' },
+  clearButton: { right: 0 },
+});

@@ -1,0 +1,29 @@
+import { fullPack } from '../../../test/realPacks';
+import { buildSearchIndex } from '../../../test/searchIndex';
+import { createExcerpt, highlightMatches } from './highlight';
+import { searchDocuments } from './search';
+
+const index = buildSearchIndex(fullPack);
+const getMarkedWords = ({ text, marks }) => marks.map(({ start, end }) => text.slice(start, end));
+const isDeadline = (word) => word === 'Frist';
+
+test.each([
+  ['kundigung', 'Die Kündigung hat keine Kündigungsfrist.', ['Kündigung', 'Kündigungsfrist']],
+  ['Berichtsheft', 'Der Ausbildungsnachweis fehlt.', ['Ausbildungsnachweis']],
+  ['Haloeffekt', 'Das ist der Halo-Effekt.', ['Halo-Effekt']],
+  ['Was ist die Probezeit', 'Was ist die Probezeit?', ['Probezeit']],
+])('"%s" marks its matches in "%s"', (query, text, expected) => {
+  const { isMatch } = searchDocuments(index, query);
+  expect(getMarkedWords(highlightMatches(text, isMatch))).toEqual(expected);
+});
+
+test('an excerpt is the paragraph with the most matches', () => {
+  const excerpt = createExcerpt(['Nichts', 'Eine Frist', 'Frist um Frist'], isDeadline);
+  expect(excerpt.text).toBe('Frist um Frist');
+});
+
+test('an excerpt starts at a word shortly before a late match', () => {
+  const excerpt = createExcerpt([`${'Einleitung '.repeat(9)}Frist`], isDeadline);
+  expect(excerpt.text).toBe('… Einleitung Einleitung Einleitung Frist');
+  expect(getMarkedWords(excerpt)).toEqual(['Frist']);
+});

@@ -1,0 +1,33 @@
+import { maxBy } from 'es-toolkit/array/maxBy';
+
+import type { Mark, RichText } from '../../schemas/richText';
+import type { SearchOutcome } from './search';
+import { HYPHENATED_WORDS_PATTERN } from './words';
+
+type MatchPredicate = SearchOutcome['isMatch'];
+
+/** The most characters before an excerpt's first match, which must show in its first two lines. */
+const MAX_LEAD_LENGTH = 40;
+
+/** Marks whole words, so that their hyphenation stays intact. */
+export function highlightMatches(text: string, isMatch: MatchPredicate): RichText {
+  const marks: Mark[] = [];
+  for (const { 0: spelling, index: start } of text.matchAll(HYPHENATED_WORDS_PATTERN)) {
+    if (isMatch(spelling)) marks.push({ start, end: start + spelling.length });
+  }
+  return { text, marks };
+}
+
+/** Returns the first of `paragraphs` with the most matches, from shortly before its first match. */
+export function createExcerpt(paragraphs: string[], isMatch: MatchPredicate): RichText | undefined {
+  const paragraph = maxBy(
+    paragraphs.map((text) => highlightMatches(text.replaceAll('\n\n', ' '), isMatch)),
+    ({ marks }) => marks.length,
+  );
+  const matchStart = paragraph?.marks[0]?.start ?? 0;
+  if (!paragraph || matchStart <= MAX_LEAD_LENGTH) return paragraph;
+  const lead = paragraph.text
+    .slice(matchStart - MAX_LEAD_LENGTH, matchStart)
+    .replace(/^\S*\s?/, '');
+  return highlightMatches(`… ${lead}${paragraph.text.slice(matchStart)}`, isMatch);
+}
