@@ -36,7 +36,6 @@ test('Acceptance 10: offline use', async ({ app, context }) => {
   await app.tapButton('Start your first question');
   await completeQuestion(app);
   await app.closeScreen();
-  await app.tapButton('Home');
   await app.openTab('simulation');
   await app.tapButton('Start');
   await answerCurrentQuestion(app);

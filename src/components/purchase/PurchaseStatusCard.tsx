@@ -12,7 +12,6 @@ import { ListCard } from '../ui/Card';
 import type { IconName } from '../ui/Icon';
 import { IconTile } from '../ui/IconTile';
 import { ListRow } from '../ui/ListRow';
-import { RevocationNotice } from './RevocationNotice';
 
 const TILES: Record<OwnershipStatus, { icon: IconName; color: ColorName }> = {
   locked: { icon: 'lock-open-outline', color: 'primaryText' },
@@ -33,16 +32,13 @@ export function PurchaseStatusCard(): ReactNode {
   const status = useStore(purchase, (state) => getOwnershipStatus(access, state, isDownloading));
   const counts = { availableCount: questions.length, fullCount: countFullQuestions(topics) };
   return (
-    <>
-      <RevocationNotice />
-      <ListCard>
-        <ListRow
-          title={t(`ownership.${status}.title`, counts)}
-          subtitle={t(`ownership.${status}.subtitle`, counts)}
-          leading={<IconTile {...TILES[status]} />}
-          onPress={() => navigation.navigate('Unlock')}
-        />
-      </ListCard>
-    </>
+    <ListCard>
+      <ListRow
+        title={t(`ownership.${status}.title`, counts)}
+        subtitle={t(`ownership.${status}.subtitle`, counts)}
+        leading={<IconTile {...TILES[status]} />}
+        onPress={() => navigation.navigate('Unlock')}
+      />
+    </ListCard>
   );
 }

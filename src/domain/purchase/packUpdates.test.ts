@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { createFreePack } from '../../../test/packFixture';
 import { createCatalog } from '../content/catalog';

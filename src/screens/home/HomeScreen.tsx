@@ -20,6 +20,7 @@ import { Screen } from '../../components/ui/Screen';
 import { ScrollArea } from '../../components/ui/ScrollArea';
 import { Section } from '../../components/ui/Section';
 import { PurchaseStatusCard } from '../../components/purchase/PurchaseStatusCard';
+import { RevocationNotice } from '../../components/purchase/RevocationNotice';
 import { getFieldQuestions } from '../../domain/content/catalog';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useDailyPlan } from '../../components/plan/useDailyPlan';
@@ -44,6 +45,7 @@ export function HomeScreen(): ReactNode {
     <Screen header={<HomeHeader isFirstUse={isFirstUse} daysUntilExam={plan.daysUntilExam} />}>
       {/* The key scrolls back to the top, where a new simulation's Continue card appears. */}
       <ScrollArea key={openSimulationId}>
+        <RevocationNotice />
         <FullVersionProgressNotice />
         <ReadinessCard readiness={readiness} attemptCount={attemptCount}>
           <PlanButton plan={plan} isFirstUse={isFirstUse} />
