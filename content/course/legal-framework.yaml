@@ -110,7 +110,7 @@ lessons:
               - ['Pause bei mehr als 9 Stunden', '**45 Minuten**']
               - ['Ruhezeit zwischen zwei Arbeitstagen', '**11 Stunden**']
           - kind: paragraph
-            text: 'Volljährige dürfen auch nach 20 Uhr arbeiten. Die Höchstgrenzen gelten aber selbst dann, wenn jemand freiwillig länger bleiben will.'
+            text: 'Ausgleich heißt: Andere Tage sind dafür kürzer oder frei. Volljährige dürfen auch nach 20 Uhr arbeiten. Die Höchstgrenzen gelten aber selbst dann, wenn jemand freiwillig länger bleiben will.'
       - title: 'Ein langer Tag'
         legalRefs: ['§ 3 ArbZG', '§ 4 ArbZG', '§ 5 Abs. 1 ArbZG', '§ 17 Abs. 7 BBiG']
         blocks:
@@ -124,7 +124,7 @@ lessons:
       legalRefs: ['§ 3 ArbZG', '§ 4 ArbZG', '§ 5 Abs. 2 ArbZG', '§ 3 Abs. 2 BBiG']
       blocks:
         - kind: paragraph
-          text: '**Ausgleich** heißt: Binnen sechs Kalendermonaten oder 24 Wochen bleibt es im Schnitt bei acht Stunden je Werktag. Die Grenze von zehn Stunden gilt auch im Gastgewerbe. Dort darf die Ruhezeit aber mit Ausgleich eine Stunde kürzer sein.'
+          text: 'Für den **Ausgleich** gilt: Binnen sechs Kalendermonaten oder 24 Wochen bleibt es im Schnitt bei acht Stunden je Werktag. Die Grenze von zehn Stunden gilt auch im Gastgewerbe. Dort darf die Ruhezeit aber mit Ausgleich eine Stunde kürzer sein.'
         - kind: paragraph
           text: 'Achte bei Pausen auf „mehr als“: Bei **genau sechs** Stunden ist keine Pause vorgeschrieben. Bei **genau neun** Stunden reichen 30 Minuten.'
         - kind: paragraph

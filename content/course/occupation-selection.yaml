@@ -16,9 +16,9 @@ lessons:
         legalRefs: ['§ 4 Abs. 3 BBiG', '§ 4 Abs. 4 BBiG', '§ 34 Abs. 1 BBiG']
         blocks:
           - kind: paragraph
-            text: '**Erstens:** In einem anerkannten Beruf bildest du **nur nach der Ausbildungsordnung** aus. Du darfst Inhalte ergänzen und an euren eigenen Produkten üben. Du darfst aber nichts streichen, keine Fachrichtung erfinden und keine Prüfungsanforderung ändern.'
+            text: '**Erstens:** In einem anerkannten Beruf bildest du **nur nach der Ausbildungsordnung** aus. Du darfst Inhalte ergänzen und an euren eigenen Produkten üben. Du darfst aber nichts streichen, keinen eigenen Zweig des Berufs (Fachrichtung) erfinden und keine Prüfungsanforderung ändern.'
           - kind: paragraph
-            text: '**Zweitens:** Wer **unter 18** ist, darf grundsätzlich nur in einem anerkannten Beruf ausgebildet werden. Das heißt **Ausschließlichkeitsgrundsatz**. Die Zustimmung der Eltern oder der Besuch der Berufsschule ändern daran nichts.'
+            text: '**Zweitens:** Wer **unter 18** ist, darf grundsätzlich nur in einem anerkannten Beruf ausgebildet werden. Die Zustimmung der Eltern oder der Besuch der Berufsschule ändern daran nichts. Beide Regeln zusammen heißen **Ausschließlichkeitsgrundsatz**.'
           - kind: callout
             tone: example
             text: 'Die 16-Jährige darf dein Chef so nicht ausbilden. Bei Volljährigen wäre es ohne Erlaubnis der Kammer möglich, gleich welche Vorbildung sie haben. Eine Eintragung und einen anerkannten Abschluss gäbe es aber nicht.'
@@ -76,17 +76,17 @@ lessons:
               - label: 'Kammer fragen'
                 text: 'Die Ausbildungsberatung sieht sich deinen Vorschlag an.'
           - kind: paragraph
-            text: 'Schlechte Ratgeber sind eine niedrige Vergütung, wenige Schultage oder ein kurzfristiger Mangel an Aushilfen.'
+            text: 'Niedrige Kosten, die Beliebtheit eines Berufs oder ein kurzfristiger Engpass sollten nicht den Ausschlag geben.'
       - title: 'Passt der Beruf zu euch?'
         legalRefs: ['§ 5 Abs. 1 BBiG', '§ 27 Abs. 1 BBiG', '§ 28 Abs. 2 BBiG', '§ 47 Abs. 2 BBiG']
         blocks:
           - kind: paragraph
             text: 'Schlag die Ausbildungsordnung auf. Das **Ausbildungsberufsbild** nennt die Inhalte nur als Überschriften. Erst der **Ausbildungsrahmenplan** zeigt, wie tief und wie lange du sie vermitteln musst. Die Prüfungsordnung der Kammer hilft hier nicht: Sie regelt das Prüfungsverfahren.'
           - kind: paragraph
-            text: 'Gesetzlich nötig sind **für jeden Beruf** passende Aufgaben, genug Fachkräfte und ein geeigneter Ausbilder. Die Branche ist egal: Auch eine Molkerei darf Fachinformatiker ausbilden.'
+            text: 'Gesetzlich nötig sind **für jeden Beruf** passende Aufgaben, genug Fachkräfte und ein geeigneter Ausbilder. Der Inhaber muss den Beruf nicht selbst gelernt haben. Auch die Branche ist egal: Eine Molkerei darf Fachinformatiker ausbilden.'
           - kind: callout
             tone: trap
-            text: 'Das Gesetz verlangt keinen eigenen Bedarf, kein Mindestalter der Abteilung und keinen Schulabschluss der Bewerber. Weder Berufsschule noch Agentur für Arbeit müssen zustimmen.'
+            text: 'Das Gesetz verlangt keinen eigenen Bedarf und keinen Schulabschluss der Bewerber. Auch eine ganz neue Abteilung darf ausbilden. Weder Berufsschule noch Agentur für Arbeit müssen zustimmen.'
       - title: 'Wie Berufe aufgebaut sind'
         legalRefs: ['§ 11 Abs. 1 BBiG', '§ 34 Abs. 2 Nr. 4 BBiG']
         blocks:

@@ -10,7 +10,8 @@ lessons:
           - kind: paragraph
             text: 'Genau das lernst du in diesem Kurs. Du brauchst kein Vorwissen. Wir beginnen mit der einfachsten Frage: Wo lernt Lena ihren Beruf?'
       - title: 'Ein Beruf, zwei Lernorte'
-        legalRefs: ['§ 2 Abs. 1 BBiG', '§ 3 Abs. 1 BBiG', '§ 76 Abs. 1 BBiG']
+        legalRefs:
+          ['§ 2 Abs. 1 BBiG', '§ 3 Abs. 1 BBiG', '§ 8 Abs. 1 JArbSchG', '§ 9 Abs. 2 JArbSchG']
         blocks:
           - kind: paragraph
             text: 'Lena lernt im **Betrieb** und in der **Berufsschule**. Wegen dieser zwei Lernorte spricht man vom **dualen System**. „Dual“ heißt: aus zwei Teilen.'
@@ -22,6 +23,9 @@ lessons:
               - ['Regeln', 'vom **Bund**', 'vom **Bundesland**']
           - kind: paragraph
             text: 'Für den Betrieb gelten also in ganz Deutschland dieselben Regeln. Schule ist dagegen Sache der 16 Bundesländer, kurz: der Länder.'
+          - kind: callout
+            tone: example
+            text: 'Lena hat montags Schule und ist von Dienstag bis Freitag bei dir. Sie ist 17. Jugendliche arbeiten in der Regel höchstens **8 Stunden** am Tag und **40 Stunden** in der Woche. Der Schultag zählt dabei mit.'
       - title: 'Die Kammer wacht und prüft'
         legalRefs: ['§ 71 BBiG', '§ 76 Abs. 1 BBiG', '§ 39 Abs. 1 BBiG']
         blocks:
@@ -78,7 +82,7 @@ lessons:
                   'Sie lernen den Beruf. Das ist Lena. Kurz sagt man Azubi, im Handwerk auch Lehrling.',
                 ]
           - kind: paragraph
-            text: 'Ausbilder wirst du nicht automatisch. Dein Unternehmen muss dich ausdrücklich beauftragen. Das Gesetz sagt dazu: Es **bestellt** dich. Dafür musst du persönlich und fachlich geeignet sein.'
+            text: 'Ausbilder wirst du nicht automatisch. Dein Unternehmen muss dich ausdrücklich beauftragen. Das Gesetz sagt dazu: Es **bestellt** dich.'
           - kind: callout
             tone: example
             text: 'Eine Floristin führt ihren Laden allein und bildet selbst aus. Sie hat zwei Rollen zugleich: Sie ist Ausbildende und Ausbilderin.'
@@ -92,9 +96,20 @@ lessons:
               - '**Fachkräfte** sind deine ausgelernten Kollegen. Sie dürfen Lena unter deiner Verantwortung anleiten. Dann heißen sie oft Ausbildungsbeauftragte.'
               - '**Gesetzliche Vertreter** sind meist die Eltern. Ist Lena noch nicht 18, müssen sie dem Vertrag zustimmen.'
               - '**Lehrkräfte** unterrichten Lena in der Berufsschule.'
-              - '**Ausbildungsberater** kommen von der Kammer. Sie helfen dir und Lena bei Fragen und Problemen.'
+              - '**Ausbildungsberater** kommen von der Kammer. Sie überwachen die Ausbildung und helfen dir und Lena bei Problemen.'
               - 'Der **Prüfungsausschuss** der Kammer nimmt die Abschlussprüfung ab.'
               - 'Der **Betriebsrat** ist die gewählte Vertretung der Beschäftigten. Wo es ihn gibt, redet er bei der Ausbildung mit.'
+      - title: 'Wer darf ausbilden?'
+        legalRefs: ['§ 28 Abs. 1 BBiG', '§ 28 Abs. 3 BBiG', '§ 29 BBiG', '§ 30 Abs. 1 BBiG']
+        blocks:
+          - kind: paragraph
+            text: 'Als Ausbilder musst du auf zwei Arten geeignet sein:'
+          - kind: list
+            items:
+              - '**Persönliche Eignung:** Man kann dir junge Menschen anvertrauen. Dagegen sprechen etwa bestimmte Vorstrafen.'
+              - '**Fachliche Eignung:** Du hast das Wissen und Können deines Berufs. Und du kannst es vermitteln. Das heißt berufs- und arbeitspädagogisches Können.'
+          - kind: paragraph
+            text: 'Von **Ausbildungsbeauftragten** verlangt das Gesetz weniger. Sie müssen persönlich geeignet sein und beherrschen, was sie Lena zeigen. Eine Ausbilderprüfung, eine Zulassung der Kammer oder bestimmte Berufsjahre brauchen sie nicht.'
       - title: 'Probier es aus'
         legalRefs: ['§ 17 Abs. 1 BBiG', '§ 10 Abs. 1 BBiG']
         blocks:
@@ -115,12 +130,12 @@ lessons:
           - kind: paragraph
             text: 'Dafür musst du kein Jurist sein. Die meisten Antworten stehen in vier Regelwerken. Wenn du weißt, welches wofür da ist, findest du dich schnell zurecht.'
       - title: 'Vier Regelwerke für den Anfang'
-        legalRefs: ['§ 3 Abs. 1 BBiG', '§ 5 Abs. 1 BBiG', '§ 2 Abs. 2 JArbSchG', '§ 1 AEVO']
+        legalRefs: ['§ 5 Abs. 1 BBiG', '§ 2 Abs. 2 JArbSchG', '§ 8 Abs. 1 JArbSchG', '§ 1 AEVO']
         blocks:
           - kind: list
             items:
               - 'Das **Berufsbildungsgesetz (BBiG)** ist die Grundlage der Ausbildung im Betrieb. Es regelt Vertrag, Pflichten, Probezeit und Prüfungen, für Azubis jeden Alters.'
-              - 'Das **Jugendarbeitsschutzgesetz (JArbSchG)** schützt alle unter 18, etwa bei Arbeitszeit, Pausen und Urlaub. Jugendliche sind **15 bis 17 Jahre** alt.'
+              - 'Das **Jugendarbeitsschutzgesetz (JArbSchG)** schützt alle unter 18. Jugendliche sind **15 bis 17 Jahre** alt. Es erlaubt ihnen in der Regel 8 Stunden Arbeit am Tag und 40 in der Woche.'
               - 'Die **Ausbildungsordnung** gilt für einen bestimmten Beruf. Sie legt fest, was der Betrieb mindestens vermitteln muss.'
               - 'Die **Ausbilder-Eignungsverordnung (AEVO)** betrifft dich. Sie bestimmt, was Ausbilder können müssen, und regelt deine Prüfung, den „Ausbilderschein“.'
           - kind: paragraph
@@ -128,6 +143,25 @@ lessons:
           - kind: callout
             tone: example
             text: 'Lenas Probezeit? Die Grenzen stehen im BBiG. Arbeit am Abend? JArbSchG, denn sie ist 17. Die Inhalte des ersten Jahres? Ausbildungsordnung.'
+      - title: 'Welche Regel geht vor?'
+        legalRefs: ['§ 4 Abs. 1 BBiG', '§ 4 Abs. 3 TVG', '§ 77 BetrVG']
+        blocks:
+          - kind: paragraph
+            text: 'Neben den Gesetzen gibt es Verträge. Alle Regeln haben eine Rangfolge: Die höhere geht vor. Lenas Vertrag darf ihr aber mehr bieten, etwa mehr Urlaub.'
+          - kind: pyramid
+            items:
+              - label: 'Grundgesetz'
+                text: 'die Verfassung Deutschlands'
+              - label: 'Gesetze'
+                text: 'etwa BBiG und JArbSchG'
+              - label: 'Verordnungen'
+                text: 'etwa Ausbildungsordnung und AEVO'
+              - label: 'Tarifvertrag'
+                text: 'zwischen Gewerkschaft und Arbeitgeberseite'
+              - label: 'Betriebsvereinbarung'
+                text: 'zwischen Betriebsrat und Arbeitgeber'
+              - label: 'Ausbildungsvertrag'
+                text: 'zwischen Lena und deinem Unternehmen'
       - title: 'So liest du eine Fundstelle'
         legalRefs: ['§ 14 Abs. 1 Nr. 3 BBiG']
         blocks:
@@ -135,6 +169,16 @@ lessons:
             text: 'Das Zeichen § heißt Paragraf. „§ 14 Abs. 1 Nr. 3 BBiG“ ist eine Art Adresse: Berufsbildungsgesetz, Paragraf 14, Absatz 1, Nummer 3. Dort steht, dass der Betrieb Lena das nötige Werkzeug kostenlos stellt.'
           - kind: paragraph
             text: 'Lerne vor allem die Regel. Die Nummer hilft dir nur beim Nachschlagen.'
+      - title: 'Wozu der Ausbilderschein?'
+        legalRefs: ['§ 30 Abs. 1 BBiG', '§ 30 Abs. 2 BBiG', '§ 4 Abs. 1 AEVO']
+        blocks:
+          - kind: paragraph
+            text: 'Bei dir greifen BBiG und AEVO ineinander. Das BBiG verlangt die **fachliche Eignung**, und die hat genau zwei Teile. Die AEVO regelt, wie du den zweiten nachweist.'
+          - kind: table
+            columns: ['Teil', 'Üblicher Nachweis']
+            rows:
+              - ['Berufliches Wissen und Können', 'Passender Abschluss und Berufspraxis']
+              - ['Berufs- und arbeitspädagogisches Können', '**Ausbilderprüfung** nach der AEVO']
       - title: 'Die vier Handlungsfelder'
         legalRefs: ['§ 2 AEVO', '§ 3 AEVO', '§ 4 Abs. 2 AEVO']
         blocks:
@@ -169,6 +213,7 @@ glossary:
     aliases: ['Kammer', 'IHK', 'HWK', 'Industrie- und Handelskammer', 'Handwerkskammer']
     definition: 'Die Einrichtung, die Betriebe und Auszubildende berät, die betriebliche Ausbildung überwacht, Verträge einträgt und Prüfungen organisiert. Meist ist das die IHK oder die Handwerkskammer.'
     lesson: primer-dual-system
+    linked: false
   - id: ausbildende
     term: 'Ausbildende'
     aliases: ['Ausbildender', 'Ausbildungsbetrieb']
@@ -191,6 +236,7 @@ glossary:
     aliases: ['Berufsbildungsgesetz']
     definition: 'Das grundlegende Bundesgesetz für die betriebliche Ausbildung. Es regelt unter anderem Vertrag, Pflichten, Vergütung, Eignung und Prüfungen. Für den Unterricht der Berufsschule gilt es nicht.'
     lesson: primer-laws
+    linked: false
   - id: jarbschg
     term: 'JArbSchG'
     aliases: ['Jugendarbeitsschutzgesetz']

@@ -21,7 +21,7 @@ lessons:
             text: 'Fehlen einzelne Inhalte, kann ein Partnerbetrieb oder ein Lehrgang sie vermitteln. Die Berufsschule schließt solche Lücken nicht.'
           - kind: callout
             tone: trap
-            text: 'Keine Rolle spielen Größe, Alter, Rechtsform, Umsatz und Gewinn. Ihr braucht auch keinen Schulungsraum, keinen Betriebsrat, keine nahe Berufsschule und keine freie Stelle für später.'
+            text: 'Größe, Alter, Rechtsform, Umsatz und Gewinn des Betriebs spielen in der Regel keine Rolle. Ihr braucht auch keinen Schulungsraum, keinen Betriebsrat, keine Jugendvertretung, keine nahe Berufsschule und keine freie Stelle für später.'
       - title: 'Genug Fachkräfte'
         legalRefs: ['§ 27 Abs. 1 Nr. 2 BBiG']
         blocks:
@@ -118,16 +118,17 @@ lessons:
     advanced:
       legalRefs: ['§ 29 BBiG', '§ 25 Abs. 1 JArbSchG', '§ 15 Abs. 1 BBiG', '§ 17 Abs. 1 BBiG']
       blocks:
-        - kind: table
-          columns: ['Vorfall', 'Einer der beiden Fälle?']
-          rows:
-            - ['Azubis mehrfach nicht zur Berufsschule gelassen', '**Ja**, wiederholter Verstoß']
-            - ['Fortgesetzt zu wenig Vergütung gezahlt', '**Ja**, auch wenn die Azubis zustimmen']
-            - [
-                'Geldstrafe oder kurze Bewährungsstrafe wegen Verkehrs- oder Steuerdelikten',
-                'Nein, daraus folgt kein Beschäftigungsverbot',
-              ]
-            - ['Azubis fallen durch die Prüfung', 'Nein, das ist kein Rechtsverstoß']
+        - kind: paragraph
+          text: 'Ein **Verstoß** ist die Verletzung einer Pflicht aus dem BBiG. Dazu zählen die Freistellung für die Berufsschule und die angemessene Vergütung. Ein Urteil ist nicht nötig, und die Zustimmung der Azubis entschuldigt nichts. Schlechte Prüfungsergebnisse sind dagegen kein Verstoß.'
+        - kind: paragraph
+          text: 'Das **Verbot, Jugendliche zu beschäftigen**, folgt vor allem aus diesen Verurteilungen:'
+        - kind: list
+          items:
+            - 'Verbrechen mit mindestens zwei Jahren Freiheitsstrafe'
+            - 'Sexual- und Drogenstraftaten, unabhängig von der Höhe der Strafe'
+            - 'Vorsätzliche Straftaten als Arbeitgeber oder Ausbilder zum Nachteil Minderjähriger, bei mehr als drei Monaten Freiheitsstrafe'
+        - kind: paragraph
+          text: 'Geldstrafen oder kurze Bewährungsstrafen wegen Verkehrs- oder Steuerdelikten gehören nicht dazu.'
 
   - id: suitability-professional
     title: 'Fachliche Eignung'
@@ -177,12 +178,14 @@ lessons:
             tone: remember
             text: 'Fachliche Eignung heißt: **Abschluss + Praxis + pädagogischer Nachweis**. Der Ausbilderschein allein genügt nicht.'
     advanced:
-      legalRefs: ['§ 30 Abs. 6 BBiG', '§ 104 BBiG', '§ 30 Abs. 2 BBiG']
+      legalRefs: ['§ 30 Abs. 6 BBiG', '§ 104 BBiG', '§ 30 Abs. 2 BBiG', '§ 6 Abs. 4 AEVO']
       blocks:
         - kind: paragraph
           text: 'Erfahrenen Praktikern ohne Abschluss kann die fachliche Eignung **widerruflich zuerkannt** werden. Das entscheidet die Landesbehörde nach Anhörung der Kammer. Die Länder dürfen diese Aufgabe auch den Kammern übertragen.'
         - kind: paragraph
           text: 'Wie ein Abschluss zählt außerdem ein als gleichwertig anerkannter ausländischer Abschluss. Dasselbe gilt, wenn die Kammer in einem Feststellungsverfahren bescheinigt hat, dass das Können vollständig mit dem Beruf vergleichbar ist.'
+        - kind: paragraph
+          text: 'Vom pädagogischen Nachweis kann die Kammer auf Antrag **befreien**. Dafür musst du deine Eignung auf andere Weise glaubhaft machen, und die ordnungsgemäße Ausbildung muss gesichert sein.'
 glossary:
   - id: ausbildungsstaette
     term: 'Ausbildungsstätte'

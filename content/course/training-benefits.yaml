@@ -121,7 +121,7 @@ lessons:
           - kind: list
             items:
               - 'Nötiges Werkzeug und Material stellt er **kostenlos**.'
-              - 'Die Abschlussprüfung ist für Auszubildende **gebührenfrei**.'
+              - 'Die Abschlussprüfung ist für Auszubildende **gebührenfrei**, egal wie sie ausgeht.'
               - 'Für die Zeit in der Berufsschule zahlt er die **volle Vergütung** weiter. Das Land erstattet sie nicht.'
       - title: 'Und wenn sie danach gehen?'
         legalRefs: ['§ 12 Abs. 1 BBiG', '§ 12 Abs. 2 Nr. 1 BBiG']

@@ -30,7 +30,7 @@ lessons:
         legalRefs: ['§ 28 Abs. 3 BBiG', '§ 29 BBiG', '§ 30 BBiG']
         blocks:
           - kind: paragraph
-            text: 'Persönlich geeignet ist, gegen wen nichts Schweres vorliegt, etwa ein Verbot, Jugendliche zu beschäftigen. Hier gilt für alle derselbe Maßstab. Fachlich verlangt das Gesetz von Aylin weniger als von dir.'
+            text: 'Bei der persönlichen Eignung gilt für alle derselbe Maßstab. Wer etwa keine Jugendlichen beschäftigen darf, darf auch nicht anleiten. Fachlich verlangt das Gesetz von Aylin weniger als von dir.'
           - kind: table
             columns: ['', 'Ausbilder', 'Beauftragte']
             rows:

@@ -44,7 +44,7 @@ lessons:
             text: 'Zuschüsse der Agentur für Arbeit sind die Ausnahme.'
           - kind: callout
             tone: example
-            text: 'Dein Azubi hat dienstags Schule. Den Tag bezahlt dein Betrieb, ohne etwas erstattet zu bekommen. Die Fahrkarte zur Schule muss er nach dem BBiG nicht übernehmen.'
+            text: 'Dein Azubi hat dienstags Schule. Den Tag bezahlt dein Betrieb, ohne etwas erstattet zu bekommen. Die Fahrkarte zur Schule muss der Betrieb nach dem BBiG nicht übernehmen.'
       - title: 'Stärken und Schwächen'
         blocks:
           - kind: table
@@ -63,7 +63,7 @@ lessons:
                   'Die Zahl der Plätze folgt der Wirtschaftslage.',
                 ]
           - kind: paragraph
-            text: 'Arbeitgeber und Gewerkschaften erarbeiten die Inhalte mit. Bestimmte Geräte schreiben die Ausbildungsordnungen nicht vor. So bleiben sie lange aktuell.'
+            text: 'Arbeitgeber und Gewerkschaften erarbeiten die Inhalte mit. Die Ausbildungsordnungen schreiben keine bestimmten Geräte vor. So bleiben sie lange aktuell.'
           - kind: callout
             tone: remember
             text: '**Betrieb:** Bundesrecht, Ausbildungsordnung, Kammer. **Berufsschule:** Landesrecht, Rahmenlehrplan, Schulaufsicht.'
@@ -135,14 +135,23 @@ lessons:
         legalRefs: ['§ 77 Abs. 1 BBiG', '§ 79 BBiG', '§ 90 BBiG', '§ 4 Abs. 1 BBiG']
         blocks:
           - kind: paragraph
-            text: 'Jede Kammer hat einen **Berufsbildungsausschuss**. Er wird zu allen wichtigen Ausbildungsfragen angehört und beschließt ihre Rechtsvorschriften dazu, etwa die Prüfungsordnung. Tarife und Lehrpläne gehören nicht zu seinen Aufgaben. Arbeitgeber, Arbeitnehmer und Lehrkräfte berufsbildender Schulen stellen **je sechs** Mitglieder. Die Lehrkräfte haben in der Regel nur eine beratende Stimme.'
+            text: 'Jede Kammer hat einen **Berufsbildungsausschuss**. Arbeitgeber, Arbeitnehmer und Lehrkräfte berufsbildender Schulen stellen **je sechs** Mitglieder. Die Lehrkräfte haben in der Regel nur eine beratende Stimme.'
+          - kind: paragraph
+            text: 'Der Ausschuss wird zu allen wichtigen Ausbildungsfragen angehört. Bei der IHK beschließt er auch die Rechtsvorschriften dazu, etwa die Prüfungsordnung. Tarife und Lehrpläne gehören nicht zu seinen Aufgaben.'
           - kind: paragraph
             text: 'Das **Bundesinstitut für Berufsbildung (BIBB)** forscht und bereitet Ausbildungsordnungen mit vor. Erlassen werden sie von einem Bundesministerium.'
           - kind: callout
             tone: remember
             text: 'Der **Bund** legt die Berufe fest, das **BIBB** arbeitet ihm zu. Die **Kammer** berät, überwacht, trägt ein und prüft.'
     advanced:
-      legalRefs: ['§ 6 Abs. 1 HwO', '§ 28 Abs. 1 HwO', '§ 30 Abs. 1 HwO', '§ 90 Abs. 3 BBiG']
+      legalRefs:
+        [
+          '§ 6 Abs. 1 HwO',
+          '§ 28 Abs. 1 HwO',
+          '§ 30 Abs. 1 HwO',
+          '§ 90 Abs. 3 BBiG',
+          '§ 44 Abs. 4 HwO',
+        ]
       blocks:
         - kind: paragraph
           text: 'Die Handwerkskammer führt zwei Verzeichnisse mit ähnlichem Namen:'
@@ -150,6 +159,8 @@ lessons:
           items:
             - 'In der **Handwerksrolle** stehen die Inhaber zulassungspflichtiger Handwerksbetriebe, nicht ihre Gesellen. Zulassungspflichtig heißt: Der Betrieb braucht in der Regel einen Meister. Die Eignung zum Ausbilden belegt der Eintrag nicht.'
             - 'In der **Lehrlingsrolle** stehen die Ausbildungsverhältnisse. Der Betrieb beantragt den Eintrag unverzüglich nach Vertragsschluss. Wirksam ist der Vertrag schon vorher.'
+        - kind: paragraph
+          text: 'Im Handwerk beschließt die Vollversammlung der Kammer die Vorschriften zur Berufsbildung. Der Berufsbildungsausschuss nimmt vorher Stellung.'
         - kind: paragraph
           text: 'Das BIBB wirkt auch am jährlichen Berufsbildungsbericht mit und fördert überbetriebliche Berufsbildungsstätten, also Lehrwerkstätten für viele Betriebe. Prüfungsaufgaben erstellt es nicht; sie kommen von den Kammern. Rahmenlehrpläne beschließt die Kultusministerkonferenz.'
 
@@ -184,7 +195,7 @@ lessons:
             tone: example
             text: 'Dein Betrieb schult den Dachdecker um und schließt mit ihm den Vertrag. Ihr zeigt das der Kammer **vor Beginn** an. Sie überwacht die Umschulung, ihr Prüfungsausschuss prüft. Geld erhält er vom Betrieb oder von einem Kostenträger wie der Rentenversicherung.'
           - kind: paragraph
-            text: 'Manche Berufe lernt man in Vollzeit an einer **Berufsfachschule**, etwa Assistentenberufe. Wie die duale Ausbildung führt das zu einem staatlich anerkannten Berufsabschluss. Es gilt aber Landesrecht statt BBiG, und geprüft wird an der Schule. Praktika machen diesen Weg nicht dual.'
+            text: 'Manche Berufe lernt man in Vollzeit an einer **Berufsfachschule**, etwa als chemisch-technischer Assistent. Wie die duale Ausbildung führt das zu einem staatlich anerkannten Berufsabschluss. Statt des BBiG gilt aber meist Landesrecht, und geprüft wird an der Schule. Praktika machen diesen Weg nicht dual.'
       - title: 'Der Platz im Bildungssystem'
         blocks:
           - kind: steps
@@ -248,7 +259,7 @@ glossary:
   - id: berufsbildungsausschuss
     term: 'Berufsbildungsausschuss'
     aliases: ['BBA']
-    definition: 'Gremium der Kammer, das ihre Rechtsvorschriften zur Berufsbildung beschließt. Arbeitgeber, Arbeitnehmer und beratende Lehrkräfte stellen je sechs Mitglieder.'
+    definition: 'Gremium der Kammer, das zu wichtigen Ausbildungsfragen gehört wird und bei der IHK die Rechtsvorschriften dazu beschließt. Arbeitgeber, Arbeitnehmer und beratende Lehrkräfte stellen je sechs Mitglieder.'
     lesson: vocational-system-chambers
   - id: bundesinstitut-fuer-berufsbildung
     term: 'Bundesinstitut für Berufsbildung'

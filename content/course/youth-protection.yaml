@@ -174,13 +174,13 @@ lessons:
           - kind: paragraph
             text: 'Deine Auszubildende Ida (16) will endlich an die Kreissäge. **Gefährliche Arbeiten** sind Jugendlichen aber grundsätzlich verboten. Dazu zählen Arbeiten mit Unfallgefahren, die sie noch nicht erkennen, mit schädlichem Lärm oder mit Gefahrstoffen.'
           - kind: paragraph
-            text: 'Ohne Säge kann Ida jedoch nicht Tischlerin werden. Deshalb gibt es eine Ausnahme mit zwei Bedingungen, die **beide** erfüllt sein müssen:'
+            text: 'Ohne Säge kann Ida jedoch nicht Tischlerin werden. Deshalb gibt es für solche Arbeiten eine Ausnahme mit zwei Bedingungen, die **beide** erfüllt sein müssen:'
           - kind: list
             items:
               - 'Die Arbeit ist für das **Ausbildungsziel erforderlich**.'
               - 'Die **Aufsicht eines Fachkundigen** sichert ihren Schutz.'
           - kind: paragraph
-            text: 'Auf die Probezeit, eine Einwilligung der Eltern oder eine Genehmigung kommt es nicht an.'
+            text: 'Bei Gefahrstoffen muss zudem der Luftgrenzwert unterschritten sein. Auf die Probezeit, eine Einwilligung der Eltern oder eine Genehmigung kommt es nicht an.'
       - title: 'Kein Akkord'
         legalRefs: ['§ 23 Abs. 1 JArbSchG']
         blocks:
@@ -265,7 +265,7 @@ lessons:
               - 'Die Bescheinigung **liegt dem Betrieb vor**.'
           - kind: callout
             tone: trap
-            text: 'Nachreichen gilt nicht, auch nicht mit Zustimmung der Eltern. Der Vertrag bleibt zwar wirksam, aber du darfst Samira noch nicht beschäftigen.'
+            text: 'Nachreichen gilt nicht, auch nicht mit festem Arzttermin oder Zustimmung der Eltern. Der Vertrag bleibt zwar wirksam, aber du darfst Samira noch nicht beschäftigen.'
       - title: 'Nach einem Jahr noch einmal'
         legalRefs: ['§ 33 JArbSchG']
         blocks:
@@ -297,7 +297,7 @@ lessons:
                 ]
               - ['Vergütung für die Ausfallzeit', 'der **Betrieb**, ohne Erstattung']
           - kind: paragraph
-            text: 'Du stellst Samira für den Termin frei. Sie muss weder Urlaub nehmen noch nacharbeiten. Die Bescheinigungen bewahrst du auf, längstens bis zu ihrem 18. Geburtstag. Volljährige brauchen diese Untersuchungen nicht.'
+            text: 'Du stellst Samira für den Termin frei. Sie muss weder Urlaub nehmen noch nacharbeiten. Die Bescheinigungen bewahrst du auf, längstens bis zu Samiras 18. Geburtstag. Volljährige brauchen diese Untersuchungen nicht.'
           - kind: callout
             tone: remember
             text: '**Zweimal 14 Monate:** So alt darf die Erstuntersuchung beim Start sein. Und so lange nach dem Start darfst du Jugendliche ohne Nachweis der Nachuntersuchung beschäftigen.'

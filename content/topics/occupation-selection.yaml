@@ -54,7 +54,7 @@ questions:
         rationale: 'Volljährige dürfen auch als Anfänger eine nicht anerkannte Ausbildung machen.'
     takeaway: 'Jugendliche unter 18 Jahren dürfen grundsätzlich nur in anerkannten Ausbildungsberufen ausgebildet werden.'
     explanation: |-
-      Diese Regel heißt Ausschließlichkeitsgrundsatz. Sie schützt Minderjährige vor einer Ausbildung, die außerhalb des eigenen Betriebs kaum etwas wert ist.
+      Diese Regel gehört zum Ausschließlichkeitsgrundsatz. Sie schützt Minderjährige vor einer Ausbildung, die außerhalb des eigenen Betriebs kaum etwas wert ist.
 
       Erwachsene dürfen selbst entscheiden, ob sie sich auf einen anderen Weg einlassen.
     legalRefs: ['§ 4 Abs. 4 BBiG']
@@ -174,8 +174,8 @@ questions:
         rationale: 'Eine solche Erlaubnis gibt es nicht; Büroberufe sind in jeder Branche möglich.'
       - text: 'Einen Nachweis, dass später eine Stelle frei wird'
         rationale: 'Betriebe dürfen auch über ihren Bedarf hinaus ausbilden.'
-      - text: 'Eine Zustimmung der zuständigen Agentur für Arbeit'
-        rationale: 'Die Agentur vermittelt Bewerber und entscheidet nicht über das Berufsangebot.'
+      - text: 'Einen Inhaber mit kaufmännischem Berufsabschluss'
+        rationale: 'Der Inhaber muss den Beruf nicht gelernt haben, wenn er einen geeigneten Ausbilder bestellt.'
     takeaway: 'Ein Betrieb darf in jedem anerkannten Beruf ausbilden, für den Ausbildungsstätte und Ausbilder geeignet sind.'
     explanation: |-
       Auf die Branche kommt es nicht an. Die Eignung wird aber für jeden Beruf gesondert geprüft.
@@ -195,12 +195,12 @@ questions:
         correct: true
       - text: 'Welche Inhalte können wir vermitteln?'
         correct: true
-      - text: 'In welchem Beruf ist die Vergütung am niedrigsten?'
+      - text: 'Wo haben wir die geringsten Kosten?'
         rationale: 'Eine günstige Ausbildung nützt nichts, wenn der Beruf später nicht gebraucht wird.'
-      - text: 'Wo fehlen in dieser Saison Aushilfen?'
+      - text: 'Wo fehlt uns in dieser Saison Personal?'
         rationale: 'Ausbildung wirkt erst nach Jahren und deckt keine kurzfristigen Engpässe.'
-      - text: 'Welcher Beruf hat die wenigsten Schultage?'
-        rationale: 'Die Zahl der Schultage sagt nichts darüber, ob der Beruf zum Betrieb passt.'
+      - text: 'Welcher Beruf ist gerade am beliebtesten?'
+        rationale: 'Beliebtheit erleichtert die Suche, sagt aber nichts darüber, ob der Beruf zum Betrieb passt.'
     takeaway: 'Der Ausbildungsberuf muss zum künftigen Fachkräftebedarf und zu den Arbeiten im Betrieb passen.'
     explanation: |-
       Eine Ausbildung dauert meist drei Jahre. Maßstab ist deshalb, wen das Radhaus danach braucht.
@@ -290,11 +290,11 @@ questions:
     scenario: bicycle-shop-range
     stem: 'Für die Läden kommen Verkäufer (zwei Jahre) oder Kaufleute im Einzelhandel (drei Jahre) infrage. Was gilt beim zweijährigen Beruf?'
     options:
-      - text: 'Frau Mertin darf ein drittes Jahr selbst bei Bestnoten ablehnen.'
+      - text: 'Frau Mertin darf ein drittes Ausbildungsjahr ablehnen.'
         correct: true
-      - text: 'Die Mindestvergütung ist in beiden Jahren dieselbe wie im dreijährigen Beruf.'
+      - text: 'Es gilt dieselbe Mindestvergütung wie im dreijährigen Beruf.'
         correct: true
-      - text: 'Frau Mertin muss auf Verlangen im dreijährigen Beruf weiter ausbilden.'
+      - text: 'Frau Mertin muss auf Wunsch ein drittes Jahr anbieten.'
         rationale: 'Die Fortsetzung kommt durch eine neue Vereinbarung zustande, die keine Seite erzwingen kann.'
       - text: 'Frau Mertin muss für ein drittes Jahr einen anderen Betrieb vermitteln.'
         rationale: 'Mit der bestandenen Prüfung ist der Vertrag erfüllt; eine Vermittlungspflicht schließt sich nicht an.'

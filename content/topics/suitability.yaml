@@ -43,7 +43,7 @@ questions:
     difficulty: NORMAL
     points: 1
     free: true
-    lessons: [suitability-professional]
+    lessons: [suitability-professional, primer-who-is-who, primer-laws]
     stem: 'Sie sollen zum Ausbilder bestellt werden und müssen dafür fachlich geeignet sein. Woraus besteht die fachliche Eignung nach dem BBiG?'
     options:
       - text: 'Aus beruflichem Wissen und Können'
@@ -268,7 +268,7 @@ questions:
     points: 2
     lessons: [suitability-professional, suitability-personal]
     scenario: startup-first-trainee
-    stem: 'Drei Entwickler haben lange Praxis. Frau Maric ist Fachinformatikerin ohne Ausbilderprüfung. Herr Mertens hat ein deutsches Informatikdiplom und die Ausbilderprüfung. Herr Ünal hat die Ausbilderprüfung, aber keinen Abschluss. Weitere Nachweise gibt es nicht. Niemand im Betrieb hat gegen Gesetze verstoßen. Was trifft zu?'
+    stem: 'Drei Entwickler haben lange Praxis. Niemand im Betrieb hat gegen Gesetze verstoßen. Frau Maric hat nur den Abschluss als Fachinformatikerin, Herr Ünal nur die Ausbilderprüfung. Herr Mertens hat ein deutsches Informatikdiplom und die Ausbilderprüfung. Was trifft zu?'
     options:
       - text: 'Frau Maric fehlt die fachliche Eignung.'
         correct: true
@@ -413,7 +413,7 @@ questions:
         rationale: 'Der Abschluss gehört zur fachlichen Eignung.'
       - text: 'Sie kann durch einen einzigen schweren Verstoß gegen das BBiG entfallen.'
         correct: true
-    takeaway: 'Persönlich geeignet ist, gegen wen kein Ausschlussgrund vorliegt; das müssen Ausbildende und Ausbilder erfüllen.'
+    takeaway: 'Ausbildende und Ausbilder müssen persönlich geeignet sein; das sind sie, solange kein Ausschlussgrund vorliegt.'
     explanation: |-
       Die persönliche Eignung muss niemand erwerben, man kann sie aber verlieren. Dafür genügen wiederholte Verstöße gegen das BBiG oder ein schwerer.
 
@@ -478,13 +478,13 @@ questions:
     scenario: plastics-staffing
     stem: 'Frau Mahler wundert sich über den Besuch, denn die Eignung wurde schon vor Jahren bestätigt. Was erklären Sie ihr?'
     options:
-      - text: 'Die IHK wacht auch über die persönliche Eignung der Ausbilder.'
+      - text: 'Die IHK wacht auch über die Eignung der Ausbilder.'
         correct: true
       - text: 'Wer der IHK die Besichtigung verweigert, riskiert ein Bußgeld.'
         correct: true
-      - text: 'Die Eignung muss laut Gesetz alle fünf Jahre neu bestätigt werden.'
+      - text: 'Die Eignung wird laut Gesetz alle fünf Jahre neu bestätigt.'
         rationale: 'Einen festen Turnus nennt das Gesetz nicht; die Überwachung ist eine Daueraufgabe.'
-      - text: 'Eine erneute Prüfung setzt einen Anlass voraus, etwa eine Beschwerde.'
+      - text: 'Die IHK darf erst nach einer Beschwerde wieder prüfen.'
         rationale: 'Die IHK darf sich auch ohne Verdacht davon überzeugen, dass die Eignung fortbesteht.'
       - text: 'Die IHK kontrolliert die jährliche Pflichtfortbildung der Ausbilder.'
         rationale: 'Weder das Berufsbildungsgesetz noch die AEVO schreibt eine jährliche Fortbildung vor.'

@@ -163,26 +163,24 @@ questions:
     points: 2
     lessons: [training-benefits-costs-and-returns]
     scenario: furniture-costs
-    stem: 'Je Platz und Jahr zahlt die Fabrik 15.000 € für den Auszubildenden, 6.000 € für das Ausbildungspersonal und 4.000 € für alles Übrige. Die Mitarbeit ist jährlich 14.000 € wert. Eine Übernahme erspart später die Personalsuche, umgerechnet 4.000 € je Jahr. Wie hoch sind die Nettokosten?'
+    stem: 'Ein Platz kostet im Jahr 15.000 € für den Auszubildenden, 6.000 € für das Ausbildungspersonal und 4.000 € für alles Übrige. Die Mitarbeit des Auszubildenden ist 14.000 € wert. Wie hoch sind die Nettokosten?'
     options:
       - text: '11.000 € im Jahr'
         correct: true
       - text: '7.000 € im Jahr'
-        rationale: 'Hier ist auch die ersparte Personalsuche abgezogen, die erst nach der Ausbildung und nur bei Übernahme nützt.'
+        rationale: 'Hier fehlen die übrigen Kosten von 4.000 €, die ebenfalls zu den Bruttokosten gehören.'
       - text: '21.000 € im Jahr'
-        rationale: 'Abgezogen wurde die spätere Ersparnis statt des Werts der produktiven Mitarbeit.'
+        rationale: 'Das sind allein die Personalkosten; die übrigen Kosten und die Erträge fehlen.'
       - text: '5.000 € im Jahr'
         rationale: 'In dieser Rechnung fehlt das Ausbildungspersonal, das zu den Bruttokosten gehört.'
       - text: '25.000 € im Jahr'
         rationale: 'Das ist die Summe aller Kosten vor Abzug der Erträge, also der Bruttowert.'
-    takeaway: 'In die Nettokosten gehen nur Erträge ein, die während der Ausbildung entstehen.'
+    takeaway: 'Für die Nettokosten zählen Sie alle Kosten zusammen und ziehen den Wert der Mitarbeit ab.'
     explanation: |-
-      Zählen Sie alle Kosten zusammen und ziehen Sie den Wert der Mitarbeit ab.
+      Alle drei Posten gehören zu den Bruttokosten. Die Mitarbeit ist der Ertrag, denn für diese Arbeit müsste die Fabrik sonst jemanden bezahlen.
 
       Bruttokosten: 15.000 € + 6.000 € + 4.000 € = 25.000 €
       Nettokosten: 25.000 € − 14.000 € = 11.000 €
-
-      Die ersparte Personalsuche bleibt außen vor. Sie nützt erst nach der Ausbildung und nur bei einer Übernahme.
     legalRefs: ['§ 3 Abs. 1 Nr. 1 AEVO']
 
   - id: training-benefits-19
@@ -197,11 +195,11 @@ questions:
         correct: true
       - text: 'Die Fabrik teilt sich die Lehrwerkstatt mit einem Nachbarbetrieb.'
         correct: true
-      - text: 'Die Auszubildenden müssen ihr Werkzeug kaufen und dürfen es dafür behalten.'
+      - text: 'Die Auszubildenden kaufen das nötige Werkzeug mit Rabatt und dürfen es behalten.'
         rationale: 'Nötiges Werkzeug stellt der Betrieb kostenlos zur Verfügung.'
-      - text: 'Fabrik und Auszubildende teilen sich die Prüfungsgebühr.'
-        rationale: 'Für Auszubildende ist die Abschlussprüfung gebührenfrei.'
-      - text: 'Die Fabrik vergütet Berufsschultage mit dem halben Satz.'
+      - text: 'Wer die Abschlussprüfung nicht besteht, zahlt die Gebühr selbst.'
+        rationale: 'Für Auszubildende ist die Abschlussprüfung gebührenfrei, auch wenn sie durchfallen.'
+      - text: 'Die Fabrik vergütet die Tage im Betrieb, nicht die Schultage.'
         rationale: 'Während des Unterrichts läuft die Vergütung ungekürzt weiter.'
     takeaway: 'Der Betrieb darf durch gute Organisation sparen, seine Ausbildungskosten aber nicht auf Auszubildende abwälzen.'
     explanation: |-

@@ -56,7 +56,7 @@ questions:
     difficulty: NORMAL
     points: 2
     free: true
-    lessons: [training-roles-responsibilities]
+    lessons: [training-roles-responsibilities, primer-who-is-who]
     stem: 'Eine Kollegin soll Ihre Auszubildenden im Einkauf als Ausbildungsbeauftragte anleiten. Was muss sie dafür nach dem BBiG mitbringen?'
     options:
       - text: 'Die persönliche Eignung'
@@ -80,7 +80,7 @@ questions:
     type: ORDER
     difficulty: NORMAL
     points: 1
-    lessons: [training-roles-organization]
+    lessons: [training-roles-organization, primer-laws]
     stem: 'Die AEVO gliedert die Arbeit von Ausbildern in vier Handlungsfelder. Jede dieser Aufgaben gehört zu einem davon. Ordnen Sie vom ersten bis zum vierten Feld.'
     items:
       - 'Die Eignung des Betriebs prüfen'
@@ -168,21 +168,21 @@ questions:
     points: 2
     lessons: [training-roles-responsibilities]
     scenario: utility-roles
-    stem: 'Herr Vetter wollte seinen Abschnitt „in eigener Verantwortung“ übernehmen, hat aber vorgesehene Messübungen ausgelassen. Eine Auszubildende verlangt, dass sie nachgeholt werden. Wie ist die Rechtslage?'
+    stem: 'Herr Vetter hat vorgesehene Messübungen ausgelassen. Wer schuldet den Auszubildenden diese Übungen laut Vertrag, und wer trägt die Verantwortung als Ausbilder?'
     options:
-      - text: 'Die GmbH schuldet das Nachholen; die Ausbilderverantwortung lag bei Ihnen.'
+      - text: 'Die GmbH schuldet die Übungen; verantwortlich sind Sie.'
         correct: true
-      - text: 'Die GmbH schuldet das Nachholen; die Ausbilderverantwortung lag bei Herrn Vetter.'
-        rationale: 'Seine Zusage ersetzt keine Bestellung, auch wenn er die Ausbilderprüfung bestanden hat.'
-      - text: 'Herr Naumann schuldet das Nachholen; die Ausbilderverantwortung lag bei Ihnen.'
-        rationale: 'Herr Naumann unterschreibt als Vertreter der GmbH und wird nicht selbst Valeskas Vertragspartner.'
-      - text: 'Herr Naumann schuldet das Nachholen; die Ausbilderverantwortung lag bei Herrn Vetter.'
+      - text: 'Die GmbH schuldet die Übungen; verantwortlich ist Herr Vetter.'
+        rationale: 'Herr Vetter hat zwar die Ausbilderprüfung, ist aber nicht bestellt.'
+      - text: 'Herr Naumann schuldet die Übungen; verantwortlich sind Sie.'
+        rationale: 'Herr Naumann unterschreibt als Vertreter der GmbH und wird nicht selbst Vertragspartner.'
+      - text: 'Herr Naumann schuldet die Übungen; verantwortlich ist Herr Vetter.'
         rationale: 'Weder ist Herr Naumann Partei des Ausbildungsvertrags, noch ist Herr Vetter zum Ausbilder bestellt.'
     takeaway: 'Aufgaben lassen sich an Fachkräfte weitergeben, die Verantwortung von Betrieb und Ausbilder bleibt.'
     explanation: |-
       Als Vertragspartnerin muss die GmbH dafür sorgen, dass alle Inhalte vermittelt werden. Im Betrieb verantworten Sie als bestellter Ausbilder auch die Abschnitte der Fachkräfte.
 
-      Herrn Vetters Zusage ändert daran nichts. Organisieren Sie die fehlenden Übungen und prüfen Sie künftig den Lernstand.
+      Herrn Vetters Ausbilderprüfung ändert daran nichts. Organisieren Sie die fehlenden Übungen und prüfen Sie künftig den Lernstand.
     legalRefs: ['§ 14 Abs. 1 Nr. 1 BBiG', '§ 28 Abs. 3 BBiG']
 
   - id: training-roles-04
@@ -348,7 +348,7 @@ questions:
   - id: training-roles-24
     type: NUMBERS
     difficulty: NORMAL
-    points: 2
+    points: 1
     lessons: [training-roles-organization]
     scenario: clinic-departments
     stem: 'Die Klinik schreibt eine Stellenbeschreibung für Sie. Welche Aufgaben gehören zu Ihrer Rolle als Ausbilder?'
@@ -403,17 +403,17 @@ questions:
     points: 2
     lessons: [training-roles-responsibilities]
     scenario: clinic-departments
-    stem: 'Herr Nguyen fragt nach seiner rechtlichen Stellung als Ausbildungsbeauftragter. Welche Auskünfte treffen zu?'
+    stem: 'Herr Nguyen fragt, was für ihn als Ausbildungsbeauftragten gilt. Welche Auskünfte treffen zu?'
     options:
-      - text: 'Ein bestimmtes Zeitbudget für die Anleitung steht ihm nach dem BBiG nicht zu.'
+      - text: 'Das BBiG gibt ihm keine feste Stundenzahl für das Anleiten.'
         correct: true
-      - text: 'Die Klinik darf ihm ein Weisungsrecht gegenüber den Auszubildenden übertragen.'
+      - text: 'Die Klinik darf ihm erlauben, Auszubildenden Weisungen zu geben.'
         correct: true
       - text: 'Ohne Ausbilderprüfung darf er Auszubildende nicht schriftlich beurteilen.'
         rationale: 'Betriebliche Beurteilungen sind nicht dem Ausbilder vorbehalten und stammen oft von den anleitenden Fachkräften.'
-      - text: 'Die Klinik darf ihm für seine Abteilung die Ausbilderverantwortung übertragen.'
+      - text: 'Die Klinik darf ihn ohne Weiteres zum Ausbilder seiner Abteilung machen.'
         rationale: 'Dafür müsste er fachlich geeignet sein, also auch die berufs- und arbeitspädagogische Eignung nachweisen.'
-      - text: 'Eine bezahlte pädagogische Schulung steht ihm nach der AEVO zu.'
+      - text: 'Die AEVO gibt ihm Anspruch auf eine bezahlte Schulung.'
         rationale: 'Die AEVO regelt den Eignungsnachweis der Ausbilder und gibt keinen Anspruch auf Schulung.'
     takeaway: 'Ausbildungsbeauftragte dürfen anleiten, anweisen und beurteilen, tragen aber nicht die Ausbilderverantwortung.'
     explanation: |-
@@ -478,10 +478,10 @@ questions:
     points: 2
     lessons: [training-roles-organization]
     stem: |-
-      Frau Nebel ist in Vollzeit angestellt und als Ausbilderin bestellt. Überwiegend betreut sie aber Kundenaufträge. Ergänzen Sie.
+      Frau Nebel ist als Ausbilderin bestellt, betreut aber überwiegend Kundenaufträge. Ergänzen Sie.
       Frau Nebel gilt als {{trainerRole}}.
-      Nach dem üblichen Richtwert soll sie so höchstens {{currentLimit}} Auszubildende selbst ausbilden.
-      Ohne andere Aufgaben läge der Richtwert bei {{fullTimeLimit}} Auszubildenden.
+      Nach dem üblichen Richtwert soll sie höchstens {{currentLimit}} Auszubildende selbst ausbilden.
+      Wer ausschließlich ausbildet, soll höchstens {{fullTimeLimit}} Auszubildende haben.
     gaps:
       - id: trainerRole
         answer: 'nebenberufliche Ausbilderin'
@@ -500,7 +500,7 @@ questions:
         choices: ['10', '12', '16', '24']
     takeaway: 'Nebenberufliche Ausbilder sollen höchstens drei Auszubildende selbst ausbilden, hauptberufliche höchstens 16.'
     explanation: |-
-      Nebenberuflich heißt ein Ausbilder, der noch andere betriebliche Aufgaben hat. Das gilt für Frau Nebel, obwohl sie in Vollzeit arbeitet.
+      Nebenberuflich heißt ein Ausbilder, der noch andere betriebliche Aufgaben hat. Das trifft auf Frau Nebel zu, selbst wenn sie in Vollzeit angestellt ist.
 
       Die Richtwerte stehen nicht im Gesetz, sondern in einer Empfehlung des Hauptausschusses des Bundesinstituts für Berufsbildung.
     legalRefs: ['§ 3 Abs. 1 Nr. 7 AEVO']

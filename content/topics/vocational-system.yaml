@@ -5,7 +5,7 @@ summary:
   - 'Stärken und Schwächen: Die Ausbildung ist praxisnah und bundesweit einheitlich. Das Platzangebot schwankt aber, und die Lernorte müssen sich abstimmen.'
   - 'Zuständige Stelle: Die Kammer berät, überwacht, trägt Verträge ein und organisiert Prüfungen. Welche zuständig ist, hängt vom Beruf ab. In Handwerksbetrieben ist es auch für Büroberufe die Handwerkskammer.'
   - 'Handwerk: BBiG und Handwerksordnung gelten nebeneinander. Verträge stehen in der Lehrlingsrolle, Betriebsinhaber in der Handwerksrolle. Der Beitritt zur Innung ist freiwillig.'
-  - 'Berufsbildungsausschuss: Er beschließt die Rechtsvorschriften der Kammer zur Berufsbildung. Arbeitgeber, Arbeitnehmer und beratende Lehrkräfte stellen je sechs Mitglieder.'
+  - 'Berufsbildungsausschuss: Bei der IHK beschließt er die Rechtsvorschriften zur Berufsbildung. Arbeitgeber, Arbeitnehmer und beratende Lehrkräfte stellen je sechs Mitglieder.'
   - 'BIBB: Das Bundesinstitut für Berufsbildung forscht und bereitet Ausbildungsordnungen mit vor.'
   - 'Berufsbildung: Sie umfasst Berufsausbildungsvorbereitung, Berufsausbildung, Fortbildung und Umschulung. Für Schulen der Länder und Studiengänge gilt das BBiG nicht.'
   - 'Umschulung: Sie befähigt zu einer anderen Tätigkeit und wird der Kammer vor Beginn angezeigt.'
@@ -203,17 +203,17 @@ questions:
     scenario: startup-founder
     stem: 'Frau Murphy fasst zusammen, wie sie das duale System verstanden hat. Welche ihrer Aussagen stimmen?'
     options:
-      - text: '„Die IHK beaufsichtigt beide Lernorte, also uns und die Berufsschule.“'
+      - text: '„Die IHK beaufsichtigt uns und die Berufsschule.“'
         rationale: 'Die IHK überwacht die betriebliche Ausbildung; die Berufsschule untersteht der staatlichen Schulaufsicht.'
       - text: '„Am Ausbildungsvertrag ist die Berufsschule nicht beteiligt.“'
         correct: true
-      - text: '„Was wir im Betrieb vermitteln müssen, steht im Rahmenlehrplan.“'
+      - text: '„Unsere Inhalte stehen im Rahmenlehrplan.“'
         rationale: 'Der Rahmenlehrplan betrifft den Unterricht; für den Betrieb gilt die Ausbildungsordnung mit dem Ausbildungsrahmenplan.'
-      - text: '„Auch Fachwissen müssen wir vermitteln, nicht nur die Praxis.“'
+      - text: '„Wir vermitteln die Praxis und das Fachwissen dazu.“'
         correct: true
-      - text: '„Die Zeugnisnoten der Berufsschule zählen für das Ergebnis der Abschlussprüfung mit.“'
+      - text: '„Die Schulnoten zählen für das Prüfungsergebnis mit.“'
         rationale: 'Das Schulergebnis kann auf dem Prüfungszeugnis ausgewiesen werden, wird aber nicht eingerechnet.'
-      - text: '„Die Abschlussprüfung nimmt ein Ausschuss ab, dem auch eine Lehrkraft angehört.“'
+      - text: '„Im Prüfungsausschuss sitzt auch eine Lehrkraft.“'
         correct: true
     takeaway: 'Betrieb und Berufsschule sind eigenständige Lernorte mit eigenen Plänen und eigener Aufsicht; die Abschlussprüfung liegt bei der Kammer.'
     explanation: |-
@@ -334,13 +334,13 @@ questions:
     scenario: pharmacy-intern
     stem: 'Zur Assistentenausbildung gehören mehrere Praktika. Marie bittet Sie, beide Wege zu vergleichen. Welche Aussagen sind richtig?'
     options:
-      - text: 'Das Berufsbildungsgesetz regelt nur die PKA-Ausbildung.'
+      - text: 'Das BBiG gilt nur für die PKA-Ausbildung.'
         correct: true
-      - text: 'Beide Wege gehören im Bildungssystem zum Sekundarbereich II.'
+      - text: 'Beide Wege gehören zum Sekundarbereich II.'
         correct: true
-      - text: 'Beide Wege enden mit einer Prüfung vor der zuständigen Kammer.'
+      - text: 'Beide Wege enden mit einer Kammerprüfung.'
         rationale: 'Die Assistentenausbildung schließt mit einer staatlichen Prüfung an der Schule ab.'
-      - text: 'Beide Wege zählen wegen ihrer Praxisanteile zum dualen System.'
+      - text: 'Beide Wege zählen zum dualen System.'
         rationale: 'Praktika machen einen schulischen Bildungsgang nicht dual; es fehlt der Ausbildungsvertrag mit einem Betrieb.'
       - text: 'Staatlich anerkannt ist nur der Abschluss als Assistentin.'
         rationale: 'PKA ist ein durch Rechtsverordnung staatlich anerkannter Ausbildungsberuf.'
@@ -384,17 +384,17 @@ questions:
     points: 2
     lessons: [vocational-system-pathways]
     scenario: pharmacy-intern
-    stem: 'Maries Vater fragt, wo der PKA-Abschluss im Deutschen Qualifikationsrahmen (DQR) steht. Was trifft zu?'
+    stem: 'Maries Vater fragt, wo der Abschluss der dreijährigen Ausbildung im Deutschen Qualifikationsrahmen (DQR) steht. Was trifft zu?'
     options:
-      - text: 'Er steht auf dem vierten von acht Niveaus.'
+      - text: 'Er steht auf Niveau 4 von 8.'
         correct: true
-      - text: 'Er liegt ein Niveau über einer zweijährigen dualen Ausbildung.'
+      - text: 'Er steht höher als eine zweijährige duale Ausbildung.'
         correct: true
-      - text: 'Er steht auf dem dritten von sechs Niveaus.'
+      - text: 'Er steht auf Niveau 3 von 6.'
         rationale: 'Der DQR hat acht Niveaus, und dreijährige Ausbildungen stehen oberhalb des dritten.'
-      - text: 'Er liegt ein Niveau unter dem Abitur.'
+      - text: 'Er steht niedriger als das Abitur.'
         rationale: 'Die allgemeine Hochschulreife ist demselben Niveau zugeordnet wie eine dreijährige Ausbildung.'
-      - text: 'Er liegt ein Niveau unter einer dreieinhalbjährigen Ausbildung.'
+      - text: 'Er steht niedriger als eine dreieinhalbjährige Ausbildung.'
         rationale: 'Drei- und dreieinhalbjährige Ausbildungsberufe teilen sich ein Niveau.'
       - text: 'Er ist durch die Zuordnung EU-weit rechtlich anerkannt.'
         rationale: 'Die Zuordnung erleichtert den Vergleich in Europa, ersetzt aber kein Anerkennungsverfahren.'
@@ -638,15 +638,15 @@ questions:
     options:
       - text: 'Über die Verkürzung einer Ausbildung entscheiden'
         correct: true
-      - text: 'Die Durchführung betrieblicher Umschulungen überwachen'
+      - text: 'Umschulungen im Betrieb überwachen'
         correct: true
-      - text: 'Den Ausbildungsrahmenplan eines Berufs festlegen'
+      - text: 'Die Inhalte eines Berufs im Ausbildungsrahmenplan festlegen'
         rationale: 'Der Ausbildungsrahmenplan ist Teil der Ausbildungsordnung, die ein Bundesministerium erlässt.'
       - text: 'Die Aufsicht über den Jugendarbeitsschutz führen'
         rationale: 'Das tut die staatliche Aufsichtsbehörde, der die IHK ihre Wahrnehmungen mitteilt.'
       - text: 'Die Höhe der Mindestvergütung festsetzen'
         rationale: 'Die Mindestvergütung folgt aus dem Gesetz und wird bundesweit fortgeschrieben.'
-      - text: 'Die Mitglieder der Prüfungsausschüsse berufen'
+      - text: 'Die Prüfungsausschüsse besetzen'
         correct: true
     takeaway: 'Die zuständige Stelle berät, überwacht, trägt Verträge ein, entscheidet über Verkürzungen und organisiert die Prüfungen.'
     explanation: |-
@@ -673,7 +673,7 @@ questions:
         rationale: 'Über Lehrpläne entscheiden die Länder.'
       - text: 'Er handelt die tarifliche Ausbildungsvergütung aus.'
         rationale: 'Tarifverträge schließen Arbeitgeber und Gewerkschaften außerhalb der Kammer.'
-    takeaway: 'Der Berufsbildungsausschuss beschließt die Rechtsvorschriften der Kammer zur Berufsbildung und wird in allen wichtigen Fragen dazu gehört.'
+    takeaway: 'Der Berufsbildungsausschuss der IHK beschließt deren Rechtsvorschriften zur Berufsbildung und wird in allen wichtigen Fragen dazu gehört.'
     explanation: |-
       Über diesen Ausschuss bestimmen Arbeitgeber und Arbeitnehmer mit, nach welchen Regeln die Kammer arbeitet. Das wichtigste Beispiel ist die Prüfungsordnung.
 

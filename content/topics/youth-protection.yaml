@@ -50,7 +50,7 @@ questions:
     difficulty: NORMAL
     points: 1
     free: true
-    lessons: [youth-protection-hours-and-breaks]
+    lessons: [youth-protection-hours-and-breaks, primer-dual-system, primer-laws]
     stem: 'Wie lange dürfen Jugendliche in der Regel höchstens arbeiten?'
     options:
       - text: '8 Stunden am Tag, 40 in der Woche'
@@ -668,19 +668,19 @@ questions:
     options:
       - text: 'Er darf heute nicht beschäftigt werden.'
         correct: true
-      - text: 'Vor seinem Start muss dem Betrieb die Bescheinigung vorliegen.'
+      - text: 'Sein Ausbildungsvertrag bleibt trotzdem wirksam.'
         correct: true
       - text: 'Er darf anfangen, wenn die Eltern schriftlich zustimmen.'
         rationale: 'Auf die Untersuchung können auch die Eltern nicht verzichten.'
       - text: 'Er darf anfangen und die Bescheinigung in der Probezeit nachreichen.'
         rationale: 'Für die Erstuntersuchung gibt es keine Nachfrist.'
-      - text: 'Sein Ausbildungsvertrag muss neu geschlossen werden.'
-        rationale: 'Der Vertrag bleibt wirksam, verboten ist die Beschäftigung.'
+      - text: 'Er darf anfangen, wenn er den Arzttermin nachweist.'
+        rationale: 'Ein Termin genügt nicht; die Bescheinigung muss dem Betrieb vorliegen.'
     takeaway: 'Ohne Bescheinigung über die Erstuntersuchung dürfen Jugendliche ihre Ausbildung nicht antreten.'
     explanation: |-
       Das Gesetz verlangt zweierlei: Der Jugendliche wurde in den letzten 14 Monaten untersucht, und der Arbeitgeber hat die Bescheinigung.
 
-      Bei Kolja fehlt beides. Sie müssen seinen Start verschieben, bis er den Nachweis bringt.
+      Bei Kolja fehlt beides. Sie müssen seinen Start verschieben, bis er den Nachweis bringt. Verboten ist nur die Beschäftigung, der Vertrag bleibt wirksam.
     legalRefs: ['§ 32 Abs. 1 JArbSchG']
 
   - id: youth-protection-41
