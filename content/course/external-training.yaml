@@ -47,7 +47,7 @@ lessons:
               - 'Ihr braucht weiterhin einen Ausbilder, und die Berufsschule läuft weiter.'
           - kind: callout
             tone: example
-            text: 'Dein Azubi lernt die Buchhaltung beim Partner. Dort fallen zwei Wochen aus. Vergütung und Nachholen schuldet ihm dein Betrieb, nicht der Partner oder die Kammer. Die Ausbildung verlängert sich nicht von selbst.'
+            text: 'Dein Azubi lernt die Buchhaltung acht Wochen bei eurem Dienstleister. Sein Vertragspartner bleibt dein Betrieb. Ihr schuldet ihm also die Vergütung und alle Inhalte, nicht der Dienstleister oder die Kammer. Was offenbleibt, holt ihr nach. Das Vertragsende verschiebt sich dadurch nicht.'
           - kind: callout
             tone: remember
             text: 'Abschnitte kannst du abgeben. Die **Verantwortung** bleibt beim **Ausbildenden**.'
@@ -94,7 +94,7 @@ lessons:
           - kind: paragraph
             text: 'Inhalte und Abschlussprüfung sind dieselben wie im Betrieb. Der Azubi soll möglichst noch vor dem Abschluss in einen Betrieb wechseln.'
           - kind: paragraph
-            text: 'Ähnlich klingen zwei andere Begriffe: Die Assistierte Ausbildung ist Nachhilfe und Begleitung für Azubis im Betrieb. Mobiles Ausbilden meint digitales Anleiten auf Distanz.'
+            text: 'Verwechsle das nicht mit zwei anderen Begriffen: Die Assistierte Ausbildung ist Nachhilfe und Begleitung für Azubis im Betrieb. Mobiles Ausbilden meint digitales Anleiten auf Distanz.'
       - title: 'Der Unterschied auf einen Blick'
         blocks:
           - kind: table
@@ -118,7 +118,7 @@ glossary:
     lesson: external-training-network
   - id: leitbetrieb
     term: 'Leitbetrieb'
-    aliases: ['Leitbetrieb mit Partnerbetrieben', 'Stammbetrieb']
+    aliases: ['Leitbetrieb mit Partnerbetrieben']
     definition: 'Das Unternehmen, das in einem Verbund die Ausbildungsverträge schließt und die Ausbildung steuert, während Partner einzelne Abschnitte übernehmen.'
     lesson: external-training-network
   - id: ausbildungskonsortium

@@ -16,11 +16,11 @@ lessons:
                 ]
               - [
                   'Berufseignung',
-                  'Was **ein bestimmter** Beruf verlangt, etwa Schwindelfreiheit oder gesunde Haut',
+                  'Was **ein bestimmter** Beruf verlangt, etwa Farbensehen, Höhentauglichkeit oder robuste Gesundheit',
                 ]
               - [
                   'Vermittelbarkeit',
-                  'Ob äußere Hürden bestehen, etwa ein fehlendes Zeugnis oder ein zu weiter Weg',
+                  'Ob äußere Hürden bestehen: zu wenige Plätze, verlangte Zeugnisse, schlechte Verkehrsanbindung',
                 ]
           - kind: paragraph
             text: 'Zur Ausbildungsreife gehört auch, die eigenen Stärken und Interessen zu kennen. Fachkenntnisse, ein bestimmter Schulabschluss oder Volljährigkeit gehören nicht dazu.'
@@ -62,7 +62,7 @@ lessons:
         legalRefs: ['§ 54a SGB III', '§ 51 SGB III', '§ 3 Abs. 1 BBiG']
         blocks:
           - kind: paragraph
-            text: 'Es ist Oktober, und dein Ausbildungsplatz ist noch frei. Die Berufsberaterin ruft an: „Ich hätte jemanden aus dem BVJ und eine aus der BvB. Wie wäre es mit einer EQ?“ Hinter den Kürzeln stecken drei Wege in die Ausbildung.'
+            text: 'Es ist Oktober, und dein Ausbildungsplatz ist noch frei. Die Berufsberaterin ruft an: „Ich hätte zwei Bewerber, einen aus dem BVJ und einen aus der BvB. Wie wäre es mit einer EQ?“ Hinter den Kürzeln stecken drei Wege in die Ausbildung.'
           - kind: table
             columns: ['Kürzel', 'Was und wo?']
             rows:
@@ -70,7 +70,7 @@ lessons:
               - ['**BvB**', 'Berufsvorbereitende Bildungsmaßnahme: bei einem **Bildungsträger**']
               - ['**BVJ**', 'Berufsvorbereitungsjahr: an einer beruflichen **Schule**']
           - kind: paragraph
-            text: 'Keiner der drei Wege führt zu einem Berufsabschluss.'
+            text: 'Alle drei liegen vor der Ausbildung und führen zu keinem Berufsabschluss. Eine Umschulung ist etwas anderes: Mit ihr wechselt man den Beruf.'
       - title: 'Die Einstiegsqualifizierung'
         legalRefs: ['§ 54a SGB III', '§ 26 BBiG', '§ 8 Abs. 1 BBiG']
         blocks:
@@ -88,7 +88,7 @@ lessons:
           - kind: timeline
             items:
               - label: 'Vor dem Start'
-                text: 'Ihr schließt einen EQ-Vertrag, keinen Arbeits- oder Ausbildungsvertrag. Ihr zeigt ihn der Kammer an.'
+                text: 'Ihr schließt einen EQ-Vertrag, keinen Arbeits- oder Ausbildungsvertrag. Ihr zeigt ihn der Kammer an, meldet ihn also dort.'
               - label: 'Jeden Monat'
                 text: 'Der **Betrieb** zahlt die Vergütung. Einen Zuschuss kann die **Agentur für Arbeit** geben, nicht die Kammer.'
               - label: 'Am Ende'

@@ -53,7 +53,7 @@ lessons:
       - title: 'Die Anzeige'
         blocks:
           - kind: paragraph
-            text: 'Eine gute Anzeige nennt Betrieb, Beruf und Beginn, deine **Erwartungen**, euer Angebot und den **Bewerbungsweg** mit Ansprechperson. Ausbildungsplan, Kündigungsregeln und Betriebsvereinbarungen sind erst für den Vertrag wichtig. Beim Aufbau hilft die AIDA-Formel.'
+            text: 'Eine gute Anzeige nennt Betrieb, Beruf und Beginn, deine **Erwartungen**, euer Angebot und den **Bewerbungsweg** mit Ansprechperson. Ausbildungsplan und Kündigungsregeln sind erst für den Vertrag wichtig. Beim Aufbau hilft die AIDA-Formel.'
           - kind: steps
             items:
               - label: 'Attention: Aufmerksamkeit'
@@ -70,7 +70,7 @@ lessons:
           - kind: paragraph
             text: 'Das Allgemeine Gleichbehandlungsgesetz (AGG) gilt schon für die Anzeige. Es verbietet rassistische Benachteiligung und Nachteile wegen ethnischer Herkunft, Geschlecht, Religion, Weltanschauung, Behinderung, Alter oder sexueller Identität.'
           - kind: paragraph
-            text: 'Sprich alle Geschlechter an, etwa mit **„m/w/d“** für männlich, weiblich, divers. Der Zusatz rettet aber keinen Text, der andere Gruppen ausschließt. Sachliches wie Noten, Schulabschluss oder ein Praktikum darfst du verlangen.'
+            text: 'Sprich alle Geschlechter an, etwa mit **„m/w/d“** für männlich, weiblich, divers. Der Zusatz rettet aber keinen Text, der andere Gruppen ausschließt. Sachliches wie Noten, Schulabschluss oder ein Praktikum darfst du verlangen. Fordere kein Foto: Es sagt nichts über die Eignung.'
           - kind: callout
             tone: remember
             text: 'Erst das Profil, dann die Anzeige. Verlange, was der Beruf braucht, und schließe niemanden wegen eines geschützten Merkmals aus.'
@@ -113,7 +113,7 @@ lessons:
             rows:
               - [
                   'Viele erreichen',
-                  'Anzeigen, Videos in sozialen Medien, Karriereseite, Online-Lehrstellenbörse',
+                  'Anzeigen, Werbebriefe, Videos in sozialen Medien, Karriereseite, Online-Lehrstellenbörse',
                 ]
               - [
                   'Persönlich reden, auch mit Eltern',
@@ -133,6 +133,7 @@ lessons:
           - kind: paragraph
             text: 'In Schulen überzeugen fast Gleichaltrige am meisten. **Ausbildungsbotschafter** sind deshalb Auszubildende, keine Ausbilder oder Berater. Sie erzählen von ihrem Weg in den Beruf und ihrem Alltag. Firmenwerbung und die Beratung über Stärken einzelner Schüler sind nicht ihre Aufgabe.'
       - title: 'Das Praktikum'
+        legalRefs: ['§ 20 BBiG']
         blocks:
           - kind: paragraph
             text: 'Im Schülerpraktikum siehst du, wie sich jemand bei der Arbeit verhält. Die Jugendlichen prüfen zugleich ihren Berufswunsch. Das schützt beide Seiten vor einem späteren Abbruch.'
@@ -141,7 +142,7 @@ lessons:
             text: 'Mia schnuppert eine Woche in deiner Küche. Sie hat eine feste Ansprechperson und richtet ein eigenes Dessert an. Am Freitag besprecht ihr, wie es war.'
           - kind: callout
             tone: trap
-            text: 'Das Praktikum gibt keinen Anspruch auf einen Platz und zählt nicht als Ausbildungszeit. Nach der Rechtsprechung verkürzt es auch nicht die Probezeit, also die Erprobung am Anfang der Ausbildung.'
+            text: 'Das Praktikum gibt keinen Anspruch auf einen Platz und zählt nicht als Ausbildungszeit. Nach der Rechtsprechung verkürzt es auch nicht die Probezeit, also die Erprobung am Anfang der Ausbildung. Sie bleibt Pflicht.'
       - title: 'Neue Gruppen, guter Ruf'
         blocks:
           - kind: paragraph
@@ -166,7 +167,7 @@ lessons:
         - kind: paragraph
           text: 'Für Jugendliche, die noch in Vollzeit zur Schule müssen, gelten die Vorschriften für **Kinder**. Im Betriebspraktikum der Schule sind leichte Tätigkeiten bis zu **7 Stunden** täglich und **35 Stunden** wöchentlich erlaubt.'
         - kind: paragraph
-          text: '**Selbstselektion** heißt: Interessierte erkennen selbst, ob der Beruf passt. Dabei helfen Einblicke in unbeliebte Aufgaben und anonyme Selbsttests. Ranglisten für den Betrieb, gezielte Anzeigen, Prämien und bequeme Terminwahl leisten das nicht.'
+          text: '**Selbstselektion** heißt: Interessierte erkennen selbst, ob der Beruf passt. Dabei helfen Einblicke in unbeliebte Aufgaben und anonyme Selbsttests. Wählt dagegen der Betrieb oder eine Plattform aus, ist das keine Selbstselektion. Auch was nur anlockt oder das Bewerben erleichtert, gehört nicht dazu.'
         - kind: paragraph
           text: 'Gegen Absprünge hilft Tempo. Den Vertrag darfst du viele Monate vor dem Start schließen. Für den Text genügt ein PDF ohne Unterschrift mit Empfangsnachweis. Bei Minderjährigen müssen die Eltern zustimmen. Pauschalen für den Nichtantritt und ein Kündigungsverzicht der Auszubildenden sind unwirksam.'
 glossary:

@@ -14,7 +14,7 @@ lessons:
         legalRefs: ['§ 3 Abs. 1 BBiG', 'Art. 70 Abs. 1 GG']
         blocks:
           - kind: paragraph
-            text: 'Der Bund regelt die betriebliche Seite, etwa Ausbildungsordnung, Mindestvergütung und Freistellung. Lehrpläne und **Berufsschulpflicht** regelt jedes Land selbst. Eine bundesweite Altersgrenze gibt es deshalb nicht. Über Befreiungen entscheidet die Schule oder die Schulbehörde.'
+            text: 'Der Bund regelt die betriebliche Seite, etwa Ausbildungsordnung, Mindestvergütung und Freistellung. Jedes Land regelt selbst die Lehrpläne und die **Berufsschulpflicht**, also wer wie lange zur Schule muss. Eine bundesweite Altersgrenze gibt es deshalb nicht. Über Befreiungen entscheidet die Schule oder die Schulbehörde.'
           - kind: paragraph
             text: 'Damit der Unterricht überall ähnlich ist, beschließen die Länder in der Kultusministerkonferenz (KMK) einen **Rahmenlehrplan**.'
           - kind: table
@@ -84,13 +84,13 @@ lessons:
         legalRefs: ['§ 15 Abs. 1 BBiG', '§ 15 Abs. 2 BBiG', '§ 9 Abs. 2 JArbSchG']
         blocks:
           - kind: paragraph
-            text: 'Anrechnen heißt: Die Schulzeit zählt als Ausbildungszeit.'
+            text: 'Anrechnen heißt: Die Schulzeit zählt als Ausbildungszeit. Welcher Fall gilt, hängt vom Umfang des Unterrichts ab, nicht von Thema, Form oder Uhrzeit.'
           - kind: table
             columns: ['Fall', 'Folge']
             rows:
               - [
-                  '**Langer Tag:** mehr als 5 Stunden zu je 45 Minuten, einmal pro Woche',
-                  'Ganz frei. Es zählt die durchschnittliche tägliche Ausbildungszeit.',
+                  '**Langer Tag:** mehr als 5 Stunden zu mindestens 45 Minuten, einmal pro Woche',
+                  'Kein Einsatz im Betrieb. Es zählt die durchschnittliche tägliche Ausbildungszeit.',
                 ]
               - [
                   '**Kurzer Tag** oder zweiter langer Tag',
@@ -120,9 +120,9 @@ lessons:
       legalRefs: ['§ 15 Abs. 1 BBiG', '§ 13 Satz 2 Nr. 2 BBiG', '§ 19 Abs. 1 Nr. 1 BBiG']
       blocks:
         - kind: paragraph
-          text: 'Für den langen Schultag zählt allein die Stundenzahl. Er bleibt auch bei Vertretung, Projektunterricht oder spätem Beginn ganz frei.'
+          text: 'Am langen Schultag gilt die Freistellung für den ganzen Tag. Du darfst Auszubildende also auch vor dem Unterricht nicht einplanen, selbst wenn er erst mittags beginnt.'
         - kind: paragraph
-          text: 'Wer unentschuldigt fehlt, verletzt eine Pflicht gegenüber dem Betrieb. Du darfst die Vergütung für diese Tage kürzen und unabhängig von der Schule abmahnen. Urlaub abziehen oder die Ausbildung verlängern darfst du nicht. Eine Meldung an die Kammer verlangt das BBiG nicht.'
+          text: 'Wer unentschuldigt fehlt, verletzt eine Pflicht gegenüber dem Betrieb. Du darfst die Vergütung für diese Tage kürzen und unabhängig von der Schule abmahnen, also förmlich verwarnen. Urlaub abziehen oder die Ausbildung verlängern darfst du nicht. Eine Meldung an die Kammer verlangt das BBiG nicht.'
 
   - id: school-cooperation-partners
     title: 'Mit Partnern zusammenarbeiten'
@@ -150,7 +150,7 @@ lessons:
               - label: 'Zusammenwirken'
                 text: 'Ihr plant und betreut ein gemeinsames Projekt.'
           - kind: paragraph
-            text: 'In einer Klasse sitzen meist Auszubildende vieler Betriebe. Dafür eignet sich ein **Ausbilderarbeitskreis**: Die Betriebe eines Berufs treffen sich freiwillig und regelmäßig mit den Lehrkräften.'
+            text: 'In einer Klasse sitzen meist Auszubildende vieler Betriebe. Dafür eignet sich ein **Ausbilderarbeitskreis**: Die Betriebe eines Berufs treffen sich freiwillig und regelmäßig mit den Lehrkräften. Förmliche Ausschüsse der Kammer oder der Kultusministerkonferenz kümmern sich dagegen nicht um einzelne Klassen.'
           - kind: callout
             tone: example
             text: 'Im Arbeitskreis hörst du, dass im März Hydraulik unterrichtet wird. Du planst deine Auszubildende für April in der Instandhaltung ein.'

@@ -45,7 +45,7 @@ lessons:
         legalRefs: ['§ 11 Abs. 1 BBiG', '§ 11 Abs. 3 BBiG', '§ 36 Abs. 1 BBiG', '§ 76 Abs. 3 BBiG']
         blocks:
           - kind: paragraph
-            text: 'Der Abschnitt gehört in den Vertrag. Kommt er später hinzu, hältst du die Änderung in Textform fest; Unterschriften sind nicht nötig. Dann reichst du sie bei der Kammer zur Eintragung ein.'
+            text: 'Der Abschnitt gehört in den Vertrag. Kommt er später hinzu, hältst du die Änderung in Textform fest, etwa als PDF. Unterschriften sind nicht nötig. Dann reichst du sie bei der Kammer zur Eintragung ein.'
           - kind: paragraph
             text: 'Die Kammer **überwacht und fördert** die Ausbildung auch im Ausland. Sie muss dafür weder den Gastbetrieb anerkennen noch dort Ausbilder eintragen. Die Zeit zählt ohne besondere Anrechnung.'
           - kind: callout

@@ -78,7 +78,7 @@ lessons:
           - kind: paragraph
             text: 'Deine Auszubildende im Autohaus schreibt saubere Rechnungen. Was vorher in der Werkstatt passiert, weiß sie aber nicht. Ihr fehlt der Zusammenhang.'
           - kind: paragraph
-            text: 'Nach der AEVO orientiert sich dein Plan deshalb an **Arbeits- und Geschäftsprozessen**. Das sind ganze, berufstypische Abläufe von der Anfrage bis zur fertigen Leistung. Fachbuchkapitel, Einzelübungen oder Prüfungsaufgaben sind keine solchen Abläufe.'
+            text: 'Nach der AEVO orientiert sich dein Plan deshalb an **Arbeits- und Geschäftsprozessen**. Das sind ganze, berufstypische Abläufe von der Anfrage bis zur fertigen Leistung. Wer nur Kapitel, Übungen oder Geräte aneinanderreiht, zeigt noch keinen solchen Ablauf.'
           - kind: callout
             tone: example
             text: 'Sie begleitet eine Reparatur: Termin vereinbaren, Auto annehmen, Teile bestellen, abrechnen. Jetzt versteht sie jede Zeile ihrer Rechnung.'
@@ -99,11 +99,11 @@ lessons:
         legalRefs: ['§ 37 Abs. 1 BBiG', '§ 44 Abs. 3 BBiG']
         blocks:
           - kind: paragraph
-            text: 'Plane **vom Einfachen zum Schwierigen** und **vom Allgemeinen zum Speziellen**. Der Personalbedarf ist kein Maßstab.'
+            text: 'Plane **vom Einfachen zum Schwierigen** und **vom Allgemeinen zum Speziellen**. Theorie und Praxis wechseln sich dabei ab. Der Personalbedarf ist kein Maßstab.'
           - kind: timeline
             items:
               - label: 'Am Anfang'
-                text: 'Berufliche Grundbildung: fachliche Grundlagen verwandter Berufe, etwa Zeichnungen, Messen, Werkstoffe und Spanen. Nicht gemeint sind Schulwissen, Firmenwissen oder angelernte Handgriffe.'
+                text: 'Berufliche Grundbildung: fachliche Grundlagen verwandter Berufe, im Metallbereich etwa Zeichnungen, Messen und Werkstoffbearbeitung. Nicht gemeint sind Schulwissen, Firmenwissen oder angelernte Handgriffe.'
               - label: 'In der Mitte'
                 text: 'Fachbildung: die typischen Aufgaben des Berufs.'
               - label: 'Zum Ende'
@@ -156,7 +156,7 @@ lessons:
           - kind: paragraph
             text: 'Erfordern es betriebliche Besonderheiten, darfst du vom Rahmenplan abweichen. Das erlaubt die **Flexibilitätsklausel** der Ausbildungsordnung, ohne Antrag bei der Kammer. Du darfst Inhalte vorziehen, straffen oder auf andere Stationen verteilen. Prüfungsstoff bleibt dabei vor der Prüfung.'
           - kind: paragraph
-            text: 'Auch Vorkenntnisse oder eine längere Krankheit verlangen Änderungen. So entsteht ein **individueller Ausbildungsplan**. Versäumte Pflichtinhalte planst du neu ein.'
+            text: 'Auch Vorkenntnisse oder eine längere Krankheit verlangen Änderungen. So entsteht ein **individueller Ausbildungsplan**. Versäumte Pflichtinhalte planst du neu ein, und zwar in der Ausbildungszeit, nicht in der Freizeit.'
           - kind: callout
             tone: trap
             text: 'Du darfst Pflichtinhalte weder streichen noch austauschen noch der Berufsschule überlassen. Auch die Gesamtdauer kannst du nicht selbst verlängern.'

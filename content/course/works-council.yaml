@@ -94,7 +94,7 @@ lessons:
         legalRefs: ['§ 98 Abs. 2 BetrVG', '§ 98 Abs. 5 BetrVG']
         blocks:
           - kind: paragraph
-            text: 'Der Betriebsrat kann der Bestellung eines Ausbilders **widersprechen** oder seine **Abberufung** verlangen. Dafür gibt es nur zwei Gründe:'
+            text: 'Der Betriebsrat kann der Bestellung eines Ausbilders **widersprechen** oder seine **Abberufung** verlangen, also den Entzug der Aufgabe. Dafür gibt es nur zwei Gründe:'
           - kind: list
             items:
               - 'Die persönliche oder fachliche Eignung fehlt. Dazu zählt auch die pädagogische.'
@@ -123,7 +123,7 @@ lessons:
         legalRefs: ['§ 102 Abs. 1 BetrVG']
         blocks:
           - kind: paragraph
-            text: 'Vor jeder Kündigung muss der Arbeitgeber den Betriebsrat **anhören** und ihm die Gründe nennen, auch in der Probezeit. Sonst ist sie unwirksam. Danach entscheidet und unterschreibt er allein, selbst bei Bedenken. Mehr Schutz haben etwa gewählte Vertreter der Belegschaft.'
+            text: 'Vor jeder Kündigung muss der Arbeitgeber den Betriebsrat **anhören** und ihm die Gründe nennen, auch in der Probezeit. Sonst ist sie unwirksam. Danach entscheidet und unterschreibt der Arbeitgeber allein, auch wenn der Betriebsrat Bedenken hat. Mehr Schutz haben etwa gewählte Vertreter der Belegschaft.'
           - kind: callout
             tone: remember
             text: 'Das **Ob** wird beraten, das **Wie** mitbestimmt. Zur Einstellung gehört die **Zustimmung**, zur Kündigung die **Anhörung**.'
@@ -149,7 +149,7 @@ lessons:
         - kind: list
           items:
             - 'Verstoß gegen Vorschriften, etwa Beschäftigung Jugendlicher ohne Erstuntersuchung'
-            - 'Verstoß gegen eine vereinbarte Auswahlrichtlinie'
+            - 'Verstoß gegen eine Auswahlrichtlinie, also gemeinsam vereinbarte Regeln für die Auswahl'
             - 'Ungerechtfertigte Nachteile für Beschäftigte oder die Person selbst; eine fehlende Übernahme zählt nicht dazu'
             - 'Eine verlangte interne Ausschreibung fehlt'
             - 'Begründete Sorge um den Betriebsfrieden, etwa wegen rassistischen Verhaltens'
@@ -216,7 +216,7 @@ keyFigures:
   - id: works-council-hiring-threshold
     group: co-determination
     label: 'Zustimmung des Betriebsrats zu Einstellungen'
-    question: 'Ab welcher Unternehmensgröße muss der Betriebsrat Einstellungen zustimmen?'
+    question: 'Ab welcher Unternehmensgröße brauchen Einstellungen die Zustimmung des Betriebsrats?'
     answer: 'Mehr als 20 Wahlberechtigte'
     legalRef: '§ 99 Abs. 1 BetrVG'
     lesson: works-council-training-decisions

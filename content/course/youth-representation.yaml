@@ -28,7 +28,7 @@ lessons:
               - ['Andere Arbeitnehmer von 18 bis 24', 'Nein', 'Ja']
               - ['Andere Arbeitnehmer ab 25', 'Nein', 'Nein']
           - kind: paragraph
-            text: 'Wer im Betriebsrat sitzt, kann nicht in die JAV gewählt werden. Sein Wahlrecht als Auszubildender behält er. Minderjährige stimmen selbst ab, nicht ihre Eltern.'
+            text: 'Wählen dürfen heißt **aktives Wahlrecht**, kandidieren dürfen **passives Wahlrecht**. Wer im Betriebsrat sitzt, kann nicht in die JAV gewählt werden. Als Auszubildender darf er aber mitwählen. Minderjährige stimmen selbst ab, nicht ihre Eltern.'
           - kind: callout
             tone: trap
             text: 'Ältere Bücher nennen für Auszubildende eine Grenze von 25 Jahren. Sie gilt nicht mehr.'

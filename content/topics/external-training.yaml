@@ -186,7 +186,7 @@ questions:
     points: 2
     lessons: [external-training-network]
     scenario: brewery-network
-    stem: 'Laut Kooperationsvertrag trägt die Mälzerei die Kosten ihres Abschnitts. Wegen eines Anlagenschadens fällt die Ausbildung dort vier Wochen aus, obwohl Ulla bereitsteht. Welche Ansprüche hat sie?'
+    stem: 'In der Mälzerei fällt Ullas Ausbildung wegen eines Anlagenschadens vier Wochen aus, obwohl sie bereitsteht. Was gilt?'
     options:
       - text: 'Das Nachholen der Inhalte kann sie von der Brauerei verlangen.'
         correct: true
@@ -195,16 +195,16 @@ questions:
       - text: 'Das Nachholen der Inhalte muss sie bei der Mälzerei einfordern.'
         rationale: 'Die Mälzerei hat sich gegenüber der Brauerei verpflichtet; Ulla muss sich nicht an sie verweisen lassen.'
       - text: 'Die Vergütung muss sie bei der Mälzerei einfordern.'
-        rationale: 'Die Kostenregel wirkt zwischen den Betrieben und tauscht Ullas Schuldnerin nicht aus.'
+        rationale: 'Mit der Mälzerei hat Ulla keinen Vertrag; die Vergütung schuldet die Brauerei.'
       - text: 'Einen Ersatzplatz kann sie von der IHK verlangen.'
         rationale: 'Mit der Eintragung übernimmt die IHK keine Pflicht, selbst für Ausbildung zu sorgen.'
       - text: 'Ullas Ausbildung verlängert sich von selbst um die vier Wochen.'
         rationale: 'Ausfallzeiten verschieben das Vertragsende nicht; eine Verlängerung müsste Ulla beantragen.'
     takeaway: 'Auch im Verbund bleibt der Ausbildende für die ganze Ausbildung und die Vergütung verantwortlich.'
     explanation: |-
-      Der Kooperationsvertrag wirkt nur zwischen den Betrieben. Ullas Vertragspartnerin ist die Brauerei.
+      Absprachen im Verbund wirken nur zwischen den Betrieben. Ullas Vertragspartnerin ist die Brauerei.
 
-      Diese muss für alle Inhalte sorgen und die Vergütung bei einem Ausfall bis zu sechs Wochen weiterzahlen. Einen Ausgleich klären die Betriebe untereinander.
+      Diese muss für alle Inhalte sorgen. Hält sich Ulla bereit, erhält sie die Vergütung bei einem Ausfall bis zu sechs Wochen weiter. Einen Ausgleich klären die Betriebe untereinander.
     legalRefs: ['§ 10 Abs. 5 BBiG', '§ 14 Abs. 1 Nr. 1 BBiG', '§ 19 Abs. 1 Nr. 2 BBiG']
 
   - id: external-training-15

@@ -170,12 +170,12 @@ questions:
         correct: true
       - text: 'Er erreicht Bewerber, die am Zeugnis scheitern würden.'
         correct: true
-      - text: 'Er kann die Teilnehmenden zu einer Lehre verpflichten.'
+      - text: 'Er hat die feste Zusage der Teilnehmenden für eine Lehre.'
         rationale: 'Nach der EQ entscheiden beide Seiten frei über eine Ausbildung.'
-      - text: 'Er hat danach Fachkräfte mit Berufsabschluss.'
+      - text: 'Er führt Schwächere zu einem ersten Berufsabschluss.'
         rationale: 'Die EQ vermittelt Grundlagen, aber keinen Berufsabschluss.'
-      - text: 'Er spart bei einer späteren Lehre automatisch ein Jahr.'
-        rationale: 'Eine Verkürzung müssten beide Seiten bei der zuständigen Stelle beantragen.'
+      - text: 'Er deckt damit schon das erste Lehrjahr ab.'
+        rationale: 'Die EQ ist kein Lehrjahr; eine Verkürzung müssten beide Seiten bei der zuständigen Stelle beantragen.'
     takeaway: 'Mit einer EQ lernt der Betrieb mögliche Auszubildende in der Praxis kennen und erschließt neue Bewerbergruppen.'
     explanation: |-
       Über Monate zeigt sich, ob jemand zuverlässig ist und zum Beruf passt. Das verrät ein Schulzeugnis oft nicht.
@@ -315,17 +315,17 @@ questions:
     scenario: furniture-open-day
     stem: 'Noemi (16) besucht ein Berufsvorbereitungsjahr in Holztechnik und will sich danach bei Ihnen bewerben. Was gilt für diesen Bildungsgang?'
     options:
-      - text: 'Inhalt und Dauer des Bildungsgangs regelt das Bundesland.'
+      - text: 'Inhalt und Dauer regelt das Bundesland.'
         correct: true
-      - text: 'Sie dürfen mit Noemi danach die volle Ausbildungsdauer vereinbaren.'
+      - text: 'Noemis Ausbildung darf danach die volle Zeit dauern.'
         correct: true
-      - text: 'Inhalt und Dauer des Bildungsgangs regelt das Berufsbildungsgesetz.'
+      - text: 'Inhalt und Dauer regelt das Berufsbildungsgesetz.'
         rationale: 'Für berufsbildende Schulen, die dem Schulrecht der Länder unterstehen, gilt das BBiG nicht.'
-      - text: 'Sie müssen Noemi im selben Berufsfeld auf ihren Wunsch sechs Monate anrechnen.'
+      - text: 'Sie müssen Noemi auf ihren Wunsch sechs Monate anrechnen.'
         rationale: 'Gegen den Willen des Betriebs wird nichts angerechnet, denn nötig wäre ein gemeinsamer Antrag.'
-      - text: 'Den fachpraktischen Unterricht überwacht die Kammer.'
+      - text: 'Den Werkstattunterricht überwacht die Kammer.'
         rationale: 'Auch der Unterricht in der Schulwerkstatt untersteht der Schulaufsicht.'
-      - text: 'Noemi erwirbt dort einen ersten berufsqualifizierenden Abschluss.'
+      - text: 'Noemi erwirbt dort einen ersten Berufsabschluss.'
         rationale: 'Erreichbar ist ein allgemeinbildender Schulabschluss, aber kein Berufsabschluss.'
     takeaway: 'Das Berufsvorbereitungsjahr ist ein schulischer Bildungsgang nach Landesrecht und führt zu keinem Berufsabschluss.'
     explanation: |-

@@ -137,10 +137,10 @@ questions:
     options:
       - text: 'Der Betrieb erlebt Vincents Arbeitsverhalten im Alltag.'
         correct: true
-      - text: 'Vincent kann prüfen, ob der Tischlerberuf wirklich zu ihm passt.'
+      - text: 'Vincent kann seinen Berufswunsch überprüfen.'
         correct: true
-      - text: 'Die spätere Probezeit wird von selbst zwei Wochen kürzer.'
-        rationale: 'Nach der Rechtsprechung verkürzt ein früheres Praktikum die Probezeit nicht.'
+      - text: 'Bewährt sich Vincent, darf die spätere Probezeit entfallen.'
+        rationale: 'Jede Ausbildung beginnt mit einer Probezeit von mindestens einem Monat, auch nach einem Praktikum.'
       - text: 'Die zwei Wochen zählen schon als Ausbildungszeit.'
         rationale: 'Ein Schulpraktikum dient der Orientierung und ist kein Teil der Berufsausbildung.'
       - text: 'Vincent erwirbt einen Anspruch auf einen Platz.'
@@ -150,7 +150,7 @@ questions:
       Zwei Wochen in der Werkstatt zeigen, was kein Zeugnis verrät: Pünktlichkeit, Geschick und den Umgang mit Kollegen. Vincent merkt zugleich, ob ihm die Arbeit liegt.
 
       Das beugt einem Abbruch vor. An Probezeit und Dauer einer späteren Ausbildung ändert es nichts.
-    legalRefs: ['§ 3 Abs. 2 Nr. 4 AEVO']
+    legalRefs: ['§ 3 Abs. 2 Nr. 4 AEVO', '§ 20 BBiG']
 
   - id: recruiting-03
     type: CLOZE
@@ -193,8 +193,8 @@ questions:
         rationale: 'Sie gehören in den Vertrag und helfen nicht bei der Entscheidung für eine Bewerbung.'
       - text: 'Der vollständige Ausbildungsplan'
         rationale: 'Für die Anzeige genügt ein kurzer Einblick in die Aufgaben.'
-      - text: 'Die geltenden Betriebsvereinbarungen'
-        rationale: 'Auf sie weist erst der Ausbildungsvertrag hin.'
+      - text: 'Der Hinweis, dass ein Foto verlangt wird'
+        rationale: 'Ein Foto sagt nichts über die Eignung und kann Benachteiligungen begünstigen.'
     takeaway: 'Eine Anzeige nennt Betrieb, Beruf, Beginn, Voraussetzungen, Angebot und Bewerbungsweg.'
     explanation: |-
       Wer eine Anzeige liest, will schnell wissen: Passt das zu mir, und wie bewerbe ich mich?
@@ -210,17 +210,17 @@ questions:
     scenario: clinic-advertisement
     stem: 'Herr Nissen hat vier Überschriften notiert. Welche entspricht dem Allgemeinen Gleichbehandlungsgesetz (AGG)?'
     options:
-      - text: '„Auszubildende (m/w/d) mit guten Noten in Mathematik gesucht“'
+      - text: '„Nur mit guter Mathenote: Auszubildende (m/w/d) gesucht“'
         correct: true
-      - text: '„Freundliche Damen für die Ausbildung am Empfang gesucht“'
-        rationale: 'Diese Überschrift spricht ausschließlich Frauen an.'
+      - text: '„Talente (m/w/d) bis 25 Jahre für unsere Ausbildung gesucht“'
+        rationale: 'Die Altersgrenze schließt ältere Bewerber ohne sachlichen Grund aus.'
       - text: '„Männliche Verstärkung für unser Frauenteam gesucht“'
         rationale: 'Der Wunsch nach einem gemischten Team erlaubt es nicht, Frauen auszuschließen.'
       - text: '„Auszubildende (m/w/d) ohne körperliches Handicap gesucht“'
         rationale: 'Das benachteiligt Menschen mit Behinderung; der Zusatz „m/w/d“ ändert daran nichts.'
     takeaway: 'Eine Ausschreibung darf sachliche Anforderungen nennen, aber niemanden wegen eines geschützten Merkmals benachteiligen.'
     explanation: |-
-      Das AGG gilt schon für die Anzeige. Zu seinen Merkmalen zählen das Geschlecht und eine Behinderung. Der Zusatz „m/w/d“ steht für männlich, weiblich und divers.
+      Das AGG gilt schon für die Anzeige. Zu seinen Merkmalen zählen Alter, Geschlecht und Behinderung. Der Zusatz „m/w/d“ steht für männlich, weiblich und divers.
 
       Gute Noten darf die Klinik verlangen, denn Schulleistungen sind kein geschütztes Merkmal.
     legalRefs: ['§ 11 AGG', '§ 1 AGG']
@@ -324,8 +324,8 @@ questions:
         correct: true
       - text: 'Online-Lehrstellenbörse der Kammer'
         rationale: 'Dort finden Suchende Ihr Angebot, begegnen Ihnen aber nicht.'
-      - text: 'Karriereseite'
-        rationale: 'Sie informiert ausführlich, ersetzt aber kein Gespräch.'
+      - text: 'Persönlich adressierter Werbebrief'
+        rationale: 'Ein Brief informiert, ist aber noch kein Gespräch.'
       - text: 'Werbevideo in sozialen Medien'
         rationale: 'Ein Video bringt vor allem Reichweite.'
     takeaway: 'Veranstaltungen schaffen persönlichen Kontakt, Anzeigen und Onlineangebote vor allem Reichweite.'
@@ -395,9 +395,9 @@ questions:
     scenario: rail-process
     stem: |-
       Ein Werbevideo nach der AIDA-Formel beginnt mit einem überraschenden Blick aus dem Führerstand. Ergänzen Sie die übrigen Stufen.
-      Die zweite Szene soll vor allem {{secondStage}}.
-      Die dritte Szene soll vor allem {{thirdStage}}.
-      Die vierte Szene soll vor allem {{fourthStage}}.
+      Die zweite Szene (Interest) soll vor allem {{secondStage}}.
+      Die dritte Szene (Desire) soll vor allem {{thirdStage}}.
+      Die vierte Szene (Action) soll vor allem {{fourthStage}}.
     gaps:
       - id: secondStage
         answer: 'auf den Beruf neugierig machen'
@@ -455,7 +455,7 @@ questions:
         rationale: 'Prämien locken auch Menschen an, zu denen die Tätigkeit nicht passt.'
     takeaway: 'Ehrliche Einblicke lassen Interessierte schon vor der Bewerbung selbst erkennen, ob der Beruf passt.'
     explanation: |-
-      Selbstselektion heißt, dass Interessierte vor der Bewerbung selbst erkennen, ob Beruf und Betrieb zu ihnen passen. Dafür brauchen sie realistische Einblicke, die auch frühe Arbeitszeiten, Wetter und unbeliebte Aufgaben zeigen. Am glaubwürdigsten berichten die eigenen Auszubildenden.
+      Selbstselektion heißt, dass Interessierte vor der Bewerbung selbst erkennen, ob Beruf und Betrieb zu ihnen passen. Dafür brauchen sie realistische Einblicke, die auch frühe Arbeitszeiten und unbeliebte Aufgaben zeigen. Am glaubwürdigsten berichten die eigenen Auszubildenden.
 
       Ebenso hilft ein Test, dessen Ergebnis die Teilnehmenden für ihre eigene Entscheidung erhalten. Die Zahl der Bewerbungen kann dadurch sinken. Wer sich trotzdem meldet, wird in der Probezeit seltener enttäuscht.
     legalRefs: ['§ 3 Abs. 2 Nr. 4 AEVO']
@@ -480,7 +480,7 @@ questions:
         rationale: 'Das Recht der Auszubildenden, in der Probezeit zu kündigen, lässt sich nicht ausschließen.'
     takeaway: 'Gegen Absprünge hilft ein früher, einfacher Vertragsschluss; Strafzahlungen und ein Kündigungsverzicht der Auszubildenden sind nichtig.'
     explanation: |-
-      Gegen Absprünge helfen Tempo und Kontakt, Druckmittel dagegen nicht. Der Vertrag darf lange vor Ausbildungsbeginn geschlossen werden, ein Schulzeugnis setzt das Gesetz nicht voraus. Für die Vertragsabfassung genügt die Textform, wenn die Empfänger sie speichern und ausdrucken können und der Empfang nachgewiesen wird.
+      Gegen Absprünge helfen Tempo und Kontakt, Druckmittel dagegen nicht. Der Vertrag darf lange vor Ausbildungsbeginn geschlossen werden. Für die Vertragsabfassung genügt die Textform, wenn die Empfänger sie speichern und ausdrucken können und der Empfang nachgewiesen wird.
 
       Bei Minderjährigen müssen die Eltern dem Vertrag aber zustimmen. Pauschalen für den Nichtantritt und ein Kündigungsverzicht der Auszubildenden sind nichtig.
     legalRefs: ['§ 11 Abs. 2 BBiG', '§ 12 Abs. 2 BBiG', '§ 25 BBiG', '§ 107 BGB']

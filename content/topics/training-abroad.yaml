@@ -32,15 +32,15 @@ questions:
     points: 2
     lessons: [training-abroad-organization, training-abroad-rules]
     scenario: wind-denmark
-    stem: 'Der Geschäftsführer fragt, was der Betrieb von dem Aufenthalt hat. Welche Argumente stimmen?'
+    stem: 'Der Geschäftsführer fragt, was der Aufenthalt bringt. Welche Argumente stimmen?'
     options:
       - text: 'Tjorven lernt, mit ausländischen Partnern zu arbeiten.'
         correct: true
       - text: 'Die Ausbildung wird für Bewerber attraktiver.'
         correct: true
-      - text: 'Tjorven erwirbt zugleich einen dänischen Berufsabschluss.'
-        rationale: 'Ein Auslandsabschnitt führt zu keinem zweiten Abschluss.'
-      - text: 'Tjorven erhält Zusatzpunkte in der Prüfung.'
+      - text: 'Der Partner nimmt dem Betrieb die Verantwortung für die Inhalte ab.'
+        rationale: 'Ihr Betrieb bleibt Ausbildender und steht auch für diese Wochen ein.'
+      - text: 'Eine gute Beurteilung des Partners zählt für die Prüfungsnote.'
         rationale: 'Für die Bewertung der Prüfung spielt der Aufenthalt keine Rolle.'
       - text: 'Die Ausbildung verkürzt sich um sechs Wochen.'
         rationale: 'Die Wochen zählen als gewöhnliche Ausbildungszeit.'
@@ -187,15 +187,15 @@ questions:
     scenario: laboratory-netherlands
     stem: 'Welche Aufgabe hat die IHK nach dem BBiG bei Tizians Aufenthalt?'
     options:
-      - text: 'Die IHK muss Tizians Ausbildung auch im Ausland überwachen.'
+      - text: 'Sie überwacht und fördert die Ausbildung auch im Ausland.'
         correct: true
-      - text: 'Die IHK muss das Gastlabor vor der Abreise förmlich als Ausbildungsstätte anerkennen.'
+      - text: 'Sie erkennt das Gastlabor förmlich an.'
         rationale: 'Ein Anerkennungsverfahren für ausländische Gastbetriebe sieht das BBiG nicht vor.'
-      - text: 'Die IHK muss den Betrieb beraten; die Aufsicht geht auf das Gastland über.'
+      - text: 'Sie berät und gibt die Aufsicht an das Gastland ab.'
         rationale: 'Die Kammer kann sich von Partnern im Gastland helfen lassen, bleibt aber selbst zuständig.'
-      - text: 'Die IHK muss die Betreuungsperson im Gastlabor als Ausbilder eintragen.'
+      - text: 'Sie trägt den dortigen Betreuer als Ausbilder ein.'
         rationale: 'Verantwortlicher Ausbilder bleiben Sie; die Betreuungsperson wird nicht eigens bestellt.'
-      - text: 'Die IHK muss nach der Rückkehr über die Anrechnung der fünf Wochen entscheiden.'
+      - text: 'Sie entscheidet hinterher, ob die fünf Wochen zählen.'
         rationale: 'Der Aufenthalt ist selbst Teil der Ausbildung und bedarf keiner Anrechnung.'
     takeaway: 'Die zuständige Stelle überwacht und fördert die Ausbildung auch während eines Auslandsaufenthalts.'
     explanation: |-

@@ -88,7 +88,7 @@ questions:
     points: 2
     lessons: [works-council-role-and-rights]
     scenario: supplier-reorganization
-    stem: 'Eine Betriebsvereinbarung soll allen Auszubildenden zwei Stunden Lernzeit pro Woche sichern. Was gilt für sie?'
+    stem: 'Eine Betriebsvereinbarung soll allen Auszubildenden zwei Stunden Lernzeit pro Woche sichern. Was gilt für diese Vereinbarung?'
     options:
       - text: 'Arbeitgeber und Betriebsrat schließen sie ab.'
         correct: true
@@ -140,7 +140,7 @@ questions:
     points: 3
     lessons: [works-council-training-decisions]
     scenario: supplier-reorganization
-    stem: 'Ausbilder werden sollen Herr Rust, ein Ingenieur ohne pädagogische Qualifikation, und Herr Reimers (23), ein Facharbeiter mit Berufspraxis und Ausbilderprüfung. Ausbilderin Yildiz leitet ihre Auszubildenden wegen eines Großauftrags seit Monaten nicht an. Was steht dem Betriebsrat zu?'
+    stem: 'Zwei neue Ausbilder sind vorgesehen: Ingenieur Rust hat keine pädagogische Qualifikation. Facharbeiter Reimers (23) hat Berufspraxis und die Ausbilderprüfung. Ausbilderin Yildiz leitet ihre Auszubildenden wegen eines Großauftrags seit Monaten nicht an. Was steht dem Betriebsrat zu?'
     options:
       - text: 'Der Bestellung von Herrn Rust widersprechen'
         correct: true
@@ -221,7 +221,7 @@ questions:
     options:
       - text: 'Die Mittagspause beginnt künftig eine Viertelstunde später.'
         correct: true
-      - text: 'Der freie Wochentag wechselt auf Wunsch aller von Mittwoch auf Montag.'
+      - text: 'Der freie Wochentag der Volljährigen wechselt auf deren Wunsch von Mittwoch auf Montag.'
         correct: true
       - text: 'Neue Verträge sehen 39 statt 37,5 Wochenstunden vor.'
         rationale: 'Der regelmäßige Umfang ist Sache des Vertrags; mitbestimmt wird erst die Verteilung dieser Stunden.'
@@ -411,7 +411,7 @@ questions:
     lessons: [works-council-role-and-rights]
     stem: |-
       Ergänzen Sie die Zahlen zum Betriebsrat.
-      Für seine Wahl braucht ein Betrieb in der Regel mindestens {{employees}} ständige wahlberechtigte Arbeitnehmer.
+      Ein Betrieb braucht für die Wahl in der Regel mindestens {{employees}} ständige wahlberechtigte Arbeitnehmer.
       Regelmäßig gewählt wird alle {{years}} Jahre.
     gaps:
       - id: employees
@@ -488,7 +488,7 @@ questions:
         rationale: 'Wen er einstellen möchte, entscheidet der Arbeitgeber.'
       - text: 'Ihm die spätere Übernahme zusichern'
         rationale: 'Ein Betrieb darf auch über den eigenen Bedarf ausbilden.'
-    takeaway: 'In Unternehmen mit mehr als 20 Wahlberechtigten muss der Betriebsrat jeder Einstellung vorher zustimmen, auch bei Auszubildenden.'
+    takeaway: 'In Unternehmen mit mehr als 20 Wahlberechtigten braucht jede Einstellung vorher die Zustimmung des Betriebsrats, auch bei Auszubildenden.'
     explanation: |-
       Auszubildende gelten im Betriebsverfassungsgesetz als Arbeitnehmer. Mit 80 Wahlberechtigten liegt das Unternehmen über der Schwelle.
 

@@ -251,7 +251,7 @@ questions:
     points: 2
     lessons: [youth-representation-rights-and-protection]
     scenario: shipyard-council-meeting
-    stem: 'Die Werft hat Yella rechtzeitig mitgeteilt, dass sie nicht übernommen wird. Sechs Wochen vor Ausbildungsende verlangt Yella schriftlich die Weiterbeschäftigung. Was gilt?'
+    stem: 'Die Werft möchte Yella nicht übernehmen. Sechs Wochen vor Ausbildungsende verlangt Yella schriftlich die Weiterbeschäftigung. Was gilt?'
     options:
       - text: 'Es entsteht ein unbefristetes Arbeitsverhältnis.'
         correct: true
@@ -259,10 +259,10 @@ questions:
         correct: true
       - text: 'Es entsteht ein Arbeitsverhältnis bis zum Ende der Amtszeit.'
         rationale: 'Das Arbeitsverhältnis ist nicht an die Dauer des Amts gebunden.'
-      - text: 'Das Verlangen ist wegen der Mitteilung wirkungslos.'
-        rationale: 'Die Mitteilung nimmt Yella ihr Recht nicht.'
-      - text: 'Das Verlangen kommt zu spät.'
-        rationale: 'Es ist während der gesamten letzten drei Monate möglich.'
+      - text: 'Ohne Zusage der Werft bleibt das Verlangen wirkungslos.'
+        rationale: 'Das Arbeitsverhältnis entsteht auch gegen den Willen der Werft.'
+      - text: 'Über die Übernahme entscheidet die IHK.'
+        rationale: 'Die Kammer hat mit der Übernahme nichts zu tun; bei Streit entscheidet das Arbeitsgericht.'
     takeaway: 'Verlangt ein JAV-Mitglied in den letzten drei Ausbildungsmonaten schriftlich die Weiterbeschäftigung, entsteht ein unbefristetes Arbeitsverhältnis.'
     explanation: |-
       Niemand soll die Übernahme verlieren, weil er sich für andere eingesetzt hat.
