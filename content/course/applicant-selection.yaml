@@ -118,7 +118,7 @@ lessons:
               - label: 'Auswerten'
                 text: 'Gleich nach dem Abschied füllst du den Bewertungsbogen aus.'
           - kind: paragraph
-            text: 'Der erste Eindruck und die Erinnerung nach Tagen hängen stark an Sympathie. Bewerte deshalb sofort und nach **festen Kriterien**, die für alle gleich sind. Am besten urteilt eine zweite Person unabhängig von dir.'
+            text: 'Der erste Eindruck und die Erinnerung nach Tagen hängen stark an Sympathie, auch bei viel Menschenkenntnis. Bewerte deshalb sofort und nach **festen Kriterien**, die für alle gleich sind. Am besten urteilt eine zweite Person unabhängig von dir.'
       - title: 'So fragst du'
         blocks:
           - kind: paragraph
@@ -158,7 +158,10 @@ lessons:
         - kind: table
           columns: ['Gesprächsform', 'Merkmal']
           rows:
-            - ['Frei', 'Ohne Leitfaden; sagt Erfolg und Persönlichkeit am unsichersten voraus']
+            - [
+                'Frei',
+                'Ohne Leitfaden; das unsicherste Urteil über Persönlichkeit und späteren Erfolg',
+              ]
             - ['Teilstrukturiert', 'Feste Kernfragen und Maßstäbe, freie Nachfragen']
             - ['Standardisiert', 'Wortlaut und Reihenfolge stehen fest; am besten vergleichbar']
         - kind: paragraph

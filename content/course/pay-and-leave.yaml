@@ -62,7 +62,7 @@ lessons:
     title: 'Überstunden und Fehlzeiten'
     pages:
       - title: 'Heute wird es später'
-        legalRefs: ['§ 17 Abs. 7 BBiG', '§ 11 Abs. 1 BBiG']
+        legalRefs: ['§ 17 Abs. 7 BBiG', '§ 11 Abs. 1 BBiG', '§ 25 BBiG']
         blocks:
           - kind: paragraph
             text: 'Kurz vor Feierabend kommt noch eine Lieferung. Deine volljährige Auszubildende Carla bleibt auf deine Bitte länger und prüft mit dir die Ware. Am nächsten Tag fragt sie: „Was bekomme ich dafür?“'
@@ -70,7 +70,7 @@ lessons:
             text: 'Alles über der **vereinbarten täglichen Ausbildungszeit** sind Überstunden. Der Betrieb muss sie **besonders vergüten oder durch Freizeit ausgleichen**, schon beim ersten Mal. Welcher Weg gilt, steht im Vertrag.'
           - kind: callout
             tone: trap
-            text: 'Überstunden sind nicht mit der Monatsvergütung abgegolten, auch wenn man dabei etwas lernt. Ein Lob ist kein Ausgleich. Mit Krankheitstagen darfst du sie nicht verrechnen.'
+            text: 'Überstunden sind nicht mit der Monatsvergütung abgegolten, auch wenn man dabei etwas lernt. Mit Krankheitstagen darfst du sie nicht verrechnen. Eine Abrede, dass sie nicht zählen, ist nichtig.'
           - kind: callout
             tone: example
             text: 'In Carlas Vertrag stehen acht Stunden am Tag. Gestern waren es achteinhalb. Dafür geht sie am Freitag eine halbe Stunde früher nach Hause.'
@@ -95,7 +95,7 @@ lessons:
           - kind: paragraph
             text: 'Die Zahlung bei Krankheit heißt **Entgeltfortzahlung**. Sie gilt auch nach einem Unfall in der Freizeit. Der Anspruch entsteht, sobald die Ausbildung vier Wochen besteht. Nach sechs Wochen Krankheit übernimmt die Krankenkasse mit Krankengeld.'
           - kind: paragraph
-            text: 'Anders ist es, wenn jemand aus eigener Schuld fehlt, also schwänzt, verschläft oder sich zum Lernen oder für eine Fahrstunde selbst freigibt. Diese Zeit muss der Betrieb nicht bezahlen. Ein Tag zählt als ein Dreißigstel des Monats.'
+            text: 'Anders ist es, wenn jemand aus eigener Schuld fehlt, also schwänzt oder verschläft. Auch für Hausaufgaben, Lerntage oder freiwillige Kurse darf sich niemand selbst freigeben. Diese Zeit muss der Betrieb nicht bezahlen. Ein Tag zählt als ein Dreißigstel des Monats.'
           - kind: callout
             tone: example
             text: 'Carla erhält 900 € im Monat und fehlt einen Tag unentschuldigt. Der Betrieb darf 30 € abziehen.'
@@ -111,11 +111,14 @@ lessons:
           columns: ['Anlass', 'Weiterzahlen?']
           rows:
             - [
-                'Frost oder Kurzarbeit legt die Ausbildung still',
+                'Der Betrieb steht still, etwa durch Wetter oder Kurzarbeit',
                 'Ja, wenn sich Auszubildende bereithalten',
               ]
-            - ['Beerdigung eines Elternteils', 'Ja, unverschuldeter persönlicher Grund']
-            - ['Streik im Nahverkehr', 'Nein, kein Grund in der Person']
+            - [
+                'Todesfall und Beerdigung in der engsten Familie',
+                'Ja, unverschuldeter persönlicher Grund',
+              ]
+            - ['Busse und Bahnen fallen für alle aus', 'Nein, kein Grund in der Person']
             - ['Fahrstunde, Feier bei Freunden', 'Nein, das gehört in Freizeit oder Urlaub']
 
   - id: pay-and-leave-annual-leave

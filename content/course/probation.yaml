@@ -18,7 +18,7 @@ lessons:
                 text: '**Onboarding:** Du führst über Wochen in Aufgaben, Team und Regeln ein.'
           - kind: callout
             tone: trap
-            text: 'Gegen das Abspringen vor dem Start hilft Kontakt, kein Zwang. Eine **Vertragsstrafe** im Ausbildungsvertrag ist nichtig, sie gilt also nicht.'
+            text: 'Gegen das Abspringen vor dem Start hilft Kontakt, kein Zwang. Wer nicht antritt, soll zahlen? Eine solche **Vertragsstrafe** ist im Ausbildungsvertrag nichtig, sie gilt also nicht.'
       - title: 'Der erste Tag'
         blocks:
           - kind: paragraph
@@ -40,7 +40,7 @@ lessons:
           - kind: paragraph
             text: 'In der Sicherheitsunterweisung erklärst du, welche Gefahren drohen und wie man sich schützt. Alle Neuen erhalten sie, **bevor sie zu arbeiten beginnen**. Das gilt in jedem Alter und auch für Arbeit unter Aufsicht.'
           - kind: paragraph
-            text: 'Jugendliche unterschätzen Gefahren leicht. Das JArbSchG verlangt für sie deshalb ausdrücklich weitere Unterweisungen:'
+            text: 'Jugendliche unterschätzen Gefahren leicht. Das Jugendarbeitsschutzgesetz verlangt für sie deshalb ausdrücklich weitere Unterweisungen:'
           - kind: list
             items:
               - 'vor der ersten Arbeit an Maschinen, an gefährlichen Stellen oder mit gesundheitsgefährdenden Stoffen'
@@ -48,7 +48,7 @@ lessons:
               - 'zur Wiederholung **mindestens halbjährlich**'
           - kind: callout
             tone: trap
-            text: 'Die Halbjahresfrist hängt am Alter. Für volljährige Auszubildende gilt sie nicht.'
+            text: 'Die Halbjahresfrist hängt am Alter. Für volljährige Auszubildende gilt sie nicht. Auch sie werden aber erneut unterwiesen, etwa vor neuen Aufgaben oder an neuen Maschinen.'
       - title: 'Paten: Hilfe auf Augenhöhe'
         blocks:
           - kind: paragraph
@@ -60,7 +60,7 @@ lessons:
                   'geben Tipps und zeigen, wie sie selbst arbeiten',
                   'planst Inhalte und verteilst Aufgaben',
                 ]
-              - ['weisen auf ungeschriebene Regeln hin', 'gibst Anweisungen']
+              - ['erinnern kollegial an Regeln, auch an ungeschriebene', 'gibst Anweisungen']
               - ['behalten Alltagsärger für sich', 'beurteilst Stärken und Schwächen']
           - kind: callout
             tone: remember
@@ -94,12 +94,12 @@ lessons:
         legalRefs: ['§ 20 BBiG', '§ 11 Abs. 1 BBiG']
         blocks:
           - kind: paragraph
-            text: 'Deine Chefin bereitet Emmas Ausbildungsvertrag vor. „Sechs Monate Probezeit, wie bei allen anderen?“, fragt sie. Hier musst du widersprechen, denn für Auszubildende hat das BBiG eine eigene Regel.'
+            text: 'Deine Chefin bereitet Emmas Ausbildungsvertrag vor. „Sechs Monate Probezeit, wie bei allen anderen?“, fragt sie. Hier musst du widersprechen, denn für Auszubildende hat das Berufsbildungsgesetz (BBiG) eine eigene Regel.'
           - kind: paragraph
             text: 'Die Probezeit dauert **mindestens einen und höchstens vier Monate**. So bleibt genug Zeit zum Kennenlernen, und Emma hat trotzdem bald Sicherheit. Dazwischen darf der Vertrag jede Dauer festlegen, auch in Wochen oder Tagen.'
           - kind: callout
             tone: trap
-            text: 'Die Probezeit ist **Pflicht**. Ihre Grenzen gelten auch, wenn beide Seiten etwas anderes wollen. Alter, Teilzeit und Ausbildungsdauer ändern daran nichts. Und vier Wochen sind noch kein voller Monat.'
+            text: 'Die Probezeit ist **Pflicht**. Ihre Grenzen gelten auch, wenn beide Seiten etwas anderes wollen. Alter, Teilzeit und Ausbildungsdauer ändern daran nichts. Und vier Wochen sind fast immer kürzer als ein Monat.'
       - title: 'Wann ist sie vorbei?'
         legalRefs: ['§ 20 BBiG', '§ 187 Abs. 2 BGB', '§ 188 Abs. 2 BGB']
         blocks:
@@ -145,7 +145,7 @@ lessons:
             title: 'Wenn der Betrieb kündigt'
             items:
               - label: 'Betriebsrat anhören'
-                text: 'Gibt es diese gewählte Vertretung der Beschäftigten, wird sie **vorher** angehört. Sonst ist die Kündigung unwirksam, auch bei späterer Billigung. Zustimmen muss der Betriebsrat nicht.'
+                text: 'Gibt es diese gewählte Vertretung der Beschäftigten, erfährt sie **vorher** die Gründe und wird angehört. Sonst ist die Kündigung unwirksam, auch bei späterer Billigung. Zustimmen muss der Betriebsrat nicht.'
               - label: 'Auf Papier unterschreiben'
                 text: 'Nötig ist das eigenhändig unterschriebene Original. Gespräch, E-Mail oder Scan genügen nicht, auch wenn Auszubildende kündigen.'
               - label: 'Richtig adressieren'
@@ -165,12 +165,15 @@ lessons:
           '§ 22 Abs. 1 BBiG',
           '§ 23 Abs. 1 BBiG',
           '§ 20 BBiG',
+          '§ 17 Abs. 1 MuSchG',
         ]
       blocks:
         - kind: paragraph
           text: '**Zugang:** Ein Brief geht zu, wenn er übergeben wird. Im Briefkasten geht er zu, sobald mit der Leerung zu rechnen ist. Lesen oder quittieren muss ihn niemand. Verspätet sich die Post, trägt der Absender das Risiko.'
         - kind: paragraph
           text: '**Minderjährige:** Auch bei gemeinsamem Sorgerecht genügt es, wenn **ein Elternteil** den Brief erhält. Ein Anruf reicht nicht, ebenso wenig ein Brief an den Jugendlichen oder die Kammer. Wollen Minderjährige selbst kündigen, brauchen sie vorher die Einwilligung der Eltern.'
+        - kind: paragraph
+          text: '**Schwangerschaft:** Einer schwangeren Auszubildenden darf der Betrieb grundsätzlich auch in der Probezeit nicht kündigen.'
         - kind: paragraph
           text: '**Vor dem Start:** Nach der Rechtsprechung kann schon vor Ausbildungsbeginn ohne Frist gekündigt werden, wenn nichts anderes vereinbart ist. Der Vertrag endet dann mit dem Zugang. Schadensersatz, etwa für die Nachbesetzung, sieht das BBiG erst nach der Probezeit vor.'
         - kind: paragraph
@@ -203,7 +206,7 @@ lessons:
               - label: 'Bei der Arbeit beobachten'
                 text: 'Emma übernimmt früh und unter Anleitung **berufstypische Aufgaben**. Du machst Notizen und gibst laufend Rückmeldung, nicht erst am Schluss.'
               - label: 'Bewerten'
-                text: 'Du betrachtest die ganze Zeit. Weder der erste Eindruck noch die Leistung von Fachkräften ist der Maßstab.'
+                text: 'Du betrachtest die ganze Zeit. Der erste Eindruck, die Noten aus der Bewerbung und die Leistung von Fachkräften sind kein Maßstab.'
               - label: 'Besprechen'
                 text: 'Im **Probezeitgespräch** zieht ihr gemeinsam Bilanz. Du erklärst deine Bewertung und hörst Emmas Sicht.'
               - label: 'Entscheiden'
@@ -250,7 +253,7 @@ lessons:
         - kind: paragraph
           text: '**Blockunterricht:** Auch mehrere Wochen Berufsschule am Stück unterbrechen die Ausbildung nicht. Eine Vertragsklausel für Unterbrechungen greift deshalb nicht. Du musst mit den übrigen Wochen auskommen.'
         - kind: paragraph
-          text: 'Für den Unterricht musst du freistellen, selbst wenn Auszubildende darauf verzichten wollen. In Blockwochen mit mindestens 25 Stunden an fünf Tagen sind zusätzlich höchstens **zwei Stunden** betriebliche Ausbildung erlaubt.'
+          text: 'Für den Unterricht musst du freistellen, selbst wenn Auszubildende darauf verzichten wollen. In Blockwochen mit mindestens 25 Stunden an fünf Tagen sind zusätzlich höchstens **zwei Stunden** betriebliche Ausbildung pro Woche erlaubt.'
 glossary:
   - id: preboarding
     term: 'Preboarding'

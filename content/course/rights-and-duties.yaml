@@ -9,7 +9,7 @@ lessons:
           - kind: paragraph
             text: '„Der Azubi hat doch Zeit“, sagt dein Chef. „Er kann heute bei mir zu Hause den Rasen mähen.“ Du schüttelst den Kopf. Mit dem Vertrag hat der Betrieb keine Hilfskraft eingestellt. Er hat versprochen, einen Beruf zu vermitteln.'
           - kind: paragraph
-            text: 'Diese **Ausbildungspflicht** heißt: planmäßig, gegliedert und mit allen Inhalten, die zum Ziel führen. Was gerade anfällt, genügt nicht. Der Ausbildende bildet selbst aus oder beauftragt ausdrücklich einen Ausbilder. Den Prüfungserfolg garantiert er nicht, und den Rahmenlehrplan unterrichtet die Berufsschule.'
+            text: 'Diese **Ausbildungspflicht** heißt: planmäßig, gegliedert und mit allen Inhalten, die zum Ziel führen. Was gerade anfällt, genügt nicht. Der Ausbildende bildet selbst aus oder beauftragt ausdrücklich einen Ausbilder. Zusatzkurse oder den Prüfungserfolg schuldet er nicht, und den Rahmenlehrplan unterrichtet die Berufsschule.'
       - title: 'Die weiteren Pflichten'
         legalRefs: ['§ 14 BBiG', '§ 15 Abs. 1 BBiG', '§ 16 Abs. 1 BBiG', '§ 17 Abs. 1 BBiG']
         blocks:
@@ -54,7 +54,7 @@ lessons:
             text: 'Jede Aufgabe muss dem **Ausbildungszweck** dienen und zu den **körperlichen Kräften** passen, auch bei Volljährigen. Den eigenen Platz und das Werkzeug zu reinigen gehört dazu, ebenso das Vorbereiten eines Auftrags.'
           - kind: callout
             tone: example
-            text: 'Eine angehende Köchin putzt ihren Posten und räumt Ware ein. Das ist Ausbildung. Private Einkäufe für den Chef, tagelanges Verteilen von Werbung oder der Ersatz der Putzkraft sind **ausbildungsfremd**.'
+            text: 'Eine angehende Köchin putzt ihren Posten und räumt Ware ein. Das ist Ausbildung. Private Einkäufe für den Chef, das Verteilen von Prospekten oder der Ersatz der Putzkraft sind **ausbildungsfremd**.'
           - kind: callout
             tone: remember
             text: 'Der Betrieb bildet planmäßig aus, stellt die Mittel, gibt für Schule und Prüfung frei und schützt seine Auszubildenden.'
@@ -85,7 +85,7 @@ lessons:
           - kind: paragraph
             text: 'Zwei Azubis bringen eine Fünf aus der Berufsschule mit. Emre hat tagelang gelernt. Lisa hat den Unterricht geschwänzt. Die Note ist gleich, doch nur Lisa hat eine Pflicht verletzt. Emre braucht keine Ermahnung, sondern deine Hilfe.'
           - kind: paragraph
-            text: 'Die **Lernpflicht** verlangt, dass sich Auszubildende ernsthaft bemühen, ihren Beruf zu erlernen. Gute Noten, ein bestimmtes Tempo oder eine bestandene Prüfung schulden sie nicht. Auch Nachhilfe an freien Tagen dürfen sie ablehnen. Werkzeug und Eintragungsantrag sind Sache des Betriebs.'
+            text: 'Die **Lernpflicht** verlangt, dass sich Auszubildende ernsthaft bemühen, ihren Beruf zu erlernen. Gute Noten, ein bestimmtes Tempo oder eine bestandene Prüfung schulden sie nicht. Auch Nachhilfe an freien Tagen dürfen sie ablehnen.'
       - title: 'Die Pflichten im Alltag'
         legalRefs: ['§ 13 BBiG', '§ 15 Abs. 1 BBiG']
         blocks:
@@ -106,14 +106,14 @@ lessons:
               - ['Schweigen', 'Betriebs- und Geschäftsgeheimnisse wahren']
               - ['Nachweis', 'Den Ausbildungsnachweis, das Berichtsheft, führen']
           - kind: paragraph
-            text: 'Freiwillig sind dagegen Betriebsversammlungen, Jugend- und Auszubildendenversammlungen und Informationstage der Kammer.'
+            text: 'Freiwillig sind dagegen Betriebsversammlungen, Jugend- und Auszubildendenversammlungen und Informationstage der Kammer. Eigenes Werkzeug muss niemand mitbringen, und um die Eintragung des Vertrags kümmert sich der Betrieb.'
       - title: 'Weisungen und Geheimnisse'
         legalRefs: ['§ 13 Satz 2 Nr. 3 BBiG', '§ 13 Satz 2 Nr. 6 BBiG']
         blocks:
           - kind: paragraph
             text: 'Weisungen geben der Ausbildende, du als Ausbilder und alle, die der Betrieb dazu ermächtigt hat. Ausbildungsfremde Arbeiten dürfen Auszubildende verweigern.'
           - kind: paragraph
-            text: 'Die **Schweigepflicht** gilt auch ohne Vertragsklausel, selbst gegenüber Familie und Berufsschule. Geheim sind etwa Kalkulationen, geplante Preise, Rezepturen und neue Konstruktionen. Nicht geheim sind Veröffentlichtes, allgemeines Fachwissen und der Ablauf der eigenen Ausbildung.'
+            text: 'Die **Schweigepflicht** gilt auch ohne Vertragsklausel, selbst gegenüber Familie und Berufsschule. Geheim sind etwa Kalkulationen, geplante Preise, Rezepturen und neue Konstruktionen. Nicht geheim sind allgemeines Fachwissen und Veröffentlichtes, etwa Tarifsätze oder Angaben aus der Werbung.'
       - title: 'Wenn jemand krank ist'
         legalRefs: ['§ 5 Abs. 1 EntgFG', '§ 5 Abs. 1a EntgFG']
         blocks:
@@ -142,9 +142,9 @@ lessons:
         ]
       blocks:
         - kind: paragraph
-          text: 'Auch ein fachfremder Inhaber darf Weisungen geben. Er kann jede Fachkraft formlos dazu ermächtigen; im Vertrag muss sie nicht stehen. Sicherheitsbeauftragte und der Lehrlingswart der Innung beraten nur.'
+          text: 'Auch ein fachfremder Inhaber darf Weisungen geben. Er kann jede Fachkraft formlos dazu ermächtigen; im Vertrag muss sie nicht stehen. Sicherheitsbeauftragte und der Lehrlingswart, ein Ansprechpartner der Innung, beraten nur.'
         - kind: paragraph
-          text: 'Legt der Vertrag die Ausbildungsstätte fest, braucht ein dauerhafter Wechsel die freiwillige Zustimmung. Weder eine Weisung noch die Kammer ersetzt sie. Für eine Änderungskündigung wäre nach der Probezeit ein wichtiger Grund nötig.'
+          text: 'Legt der Vertrag die Ausbildungsstätte fest, braucht ein dauerhafter Wechsel die freiwillige Zustimmung. Weder eine Weisung noch die Kammer ersetzt sie. Für eine Änderungskündigung, also eine Kündigung mit neuem Vertragsangebot, wäre nach der Probezeit ein wichtiger Grund nötig.'
         - kind: paragraph
           text: 'Die Betriebsordnung bindet auch ohne Zustimmung, etwa bei Firmenkleidung oder einem Handyverbot in der Halle, selbst während der Pause. Das BBiG geht aber vor:'
         - kind: list

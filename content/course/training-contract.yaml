@@ -7,7 +7,7 @@ lessons:
         legalRefs: ['§ 10 Abs. 1 BBiG', '§ 10 Abs. 2 BBiG']
         blocks:
           - kind: paragraph
-            text: 'Dein Chef bietet Jonas nach dem Praktikum einen Ausbildungsplatz an und nennt alle Bedingungen. Jonas strahlt und sagt Ja. Damit ist der Vertrag geschlossen. **Angebot und Annahme** genügen, auch mündlich. Unterschrift und Eintragung sind dafür nicht nötig.'
+            text: 'Dein Chef bietet Jonas nach dem Praktikum einen Ausbildungsplatz an und nennt alle Bedingungen. Jonas strahlt und sagt Ja. Damit ist der Vertrag geschlossen. **Angebot und Annahme** genügen, auch mündlich. Eine Unterschrift oder die Eintragung bei der Kammer ist dafür nicht nötig.'
           - kind: paragraph
             text: 'Vertragspartner sind der **Ausbildende**, also der Inhaber oder zum Beispiel die GmbH, und der **Auszubildende**. Geschäftsführer und Ausbilder handeln nur für den Betrieb. Kammer und Berufsschule sind keine Vertragspartner.'
       - title: 'Wenn jemand noch nicht 18 ist'
@@ -101,7 +101,7 @@ lessons:
         legalRefs: ['§ 12 Abs. 1 BBiG']
         blocks:
           - kind: paragraph
-            text: 'Nach dem Abschluss sollen junge Fachkräfte frei wählen, wo sie arbeiten. Ein Verbot, später zur Konkurrenz zu gehen, ist deshalb nichtig. Für die Pflicht zum Bleiben kommt es auf den Zeitpunkt an.'
+            text: 'Nach dem Abschluss sollen junge Fachkräfte frei wählen, wo sie arbeiten. Ein Verbot, später zur Konkurrenz zu gehen (Wettbewerbsverbot), ist deshalb nichtig. Für die Pflicht zum Bleiben kommt es auf den Zeitpunkt an.'
           - kind: timeline
             items:
               - label: 'Beim Vertragsschluss'
@@ -150,7 +150,7 @@ lessons:
                 'Einseitige Übernahmezusage des Betriebs zu jeder Zeit',
               ]
             - [
-                'Ordentliche Kündigung durch den Betrieb nach der Probezeit',
+                'Ordentliche Kündigung (mit Frist, ohne wichtigen Grund) durch den Betrieb nach der Probezeit',
                 'Weniger als die gesetzlichen vier Wochen Frist, wenn Auszubildende den Beruf aufgeben',
               ]
             - [

@@ -295,11 +295,11 @@ questions:
         correct: true
       - text: 'Offene Punkte aus den Unterlagen notieren'
         correct: true
-      - text: 'Die meiste Zeit für die Vorstellung des Markts einplanen'
+      - text: 'Als Hauptteil den Markt und seine Vorzüge vorstellen'
         rationale: 'Wer vor allem selbst redet, erfährt wenig über die Bewerber.'
-      - text: 'Einen Platz mitten im Verkaufsraum wählen'
+      - text: 'Einen Tisch im Verkauf wählen, nah an der Praxis'
         rationale: 'Dort stören Kunden, und andere hören mit.'
-      - text: 'Die Themen dem Gesprächsverlauf überlassen'
+      - text: 'Für ein natürliches Gespräch die Themen offenlassen'
         rationale: 'Dann spricht jede Person über etwas anderes, und der Vergleich fällt schwer.'
     takeaway: 'Ein gutes Vorstellungsgespräch braucht gelesene Unterlagen, einen Leitfaden und einen ungestörten Raum.'
     explanation: |-
@@ -413,7 +413,7 @@ questions:
     points: 3
     lessons: [applicant-selection-interview]
     scenario: airport-applications
-    stem: 'Sie schlagen Herrn Wendt ein teilstrukturiertes Interview vor. Welche Aussagen über ein solches Interview treffen zu?'
+    stem: 'Sie schlagen Herrn Wohlfahrt ein teilstrukturiertes Interview vor. Welche Aussagen über ein solches Interview treffen zu?'
     options:
       - text: 'Es sagt den Erfolg besser voraus als ein freies Gespräch.'
         correct: true
@@ -440,15 +440,15 @@ questions:
     scenario: airport-applications
     stem: 'Bei den Einzelgesprächen soll Sympathie das Urteil möglichst wenig beeinflussen. Wie werten Sie die Gespräche aus?'
     options:
-      - text: 'Sie vergeben Punkte nach vorher festgelegten Kriterien.'
+      - text: 'Sie vergeben Punkte nach einem festen Schema.'
         correct: true
       - text: 'Sie lassen zwei Personen unabhängig voneinander urteilen.'
         correct: true
-      - text: 'Sie stützen sich auf den ersten Eindruck.'
-        rationale: 'Gerade der erste Eindruck hängt stark von Sympathie ab.'
-      - text: 'Sie bewerten alle am Ende der Woche aus dem Gedächtnis.'
+      - text: 'Sie vertrauen auf Ihre langjährige Menschenkenntnis.'
+        rationale: 'Auch erfahrene Ausbilder lassen sich unbemerkt von Sympathie leiten.'
+      - text: 'Sie bewerten alle erst am Ende der Woche, mit etwas Abstand.'
         rationale: 'Nach Tagen bleiben vor allem Gefühle und Auffälliges in Erinnerung.'
-      - text: 'Sie passen den Maßstab an die jeweilige Person an.'
+      - text: 'Sie stimmen den Maßstab individuell auf jede Person ab.'
         rationale: 'Wechselnde Maßstäbe öffnen persönlichen Vorlieben die Tür.'
     takeaway: 'Feste Kriterien und ein zweites Urteil machen die Auswertung eines Gesprächs sachlicher.'
     explanation: |-
@@ -567,7 +567,7 @@ questions:
     points: 2
     lessons: [applicant-selection-equal-treatment]
     scenario: call-center-rejection
-    stem: 'Sie überarbeiten die Vorlage für Absagen. Sonderregeln für schwerbehinderte Menschen bleiben außer Betracht. Was gilt?'
+    stem: 'Sie überarbeiten die Absage für Bewerber ohne Schwerbehinderung. Was gilt?'
     options:
       - text: 'Die Absage darf ohne jede Begründung bleiben.'
         correct: true
@@ -575,11 +575,11 @@ questions:
         correct: true
       - text: 'Die Absage muss auf die Frist für Ansprüche nach dem AGG hinweisen.'
         rationale: 'Eine solche Belehrung schreibt das Gesetz nicht vor.'
-      - text: 'Die Absage darf damit begründet werden, einer jungen Mutter Spätdienste zu ersparen.'
+      - text: 'Die Absage darf die Rücksicht auf eine Mutterschaft als Grund nennen.'
         rationale: 'Auch eine fürsorglich gemeinte Absage wegen der Mutterschaft benachteiligt wegen des Geschlechts.'
       - text: 'Die Absage muss die betriebliche Beschwerdestelle nennen.'
         rationale: 'Die Beschwerdestelle ist im Betrieb bekannt zu machen, aber kein Pflichtinhalt einer Absage.'
-      - text: 'Mündliche Erläuterungen nach der Absage zählen nicht mehr als Indiz.'
+      - text: 'Was Sie nach der Absage am Telefon sagen, hat keine rechtlichen Folgen.'
         rationale: 'Auch eine spätere Äußerung am Telefon kann auf die wahren Beweggründe schließen lassen.'
     takeaway: 'Eine Absage braucht in der Regel keine Begründung; ein genannter Grund sollte sich auf die Anforderungen beziehen.'
     explanation: |-
@@ -669,14 +669,14 @@ questions:
     difficulty: NORMAL
     points: 2
     lessons: [applicant-selection-documents-and-tests]
-    stem: 'Ein Werk mit 300 Beschäftigten und Betriebsrat erwartet viele Bewerbungen. Die Auswahl soll wenig kosten und keinen Platz unbesetzt lassen. Ordnen Sie die Schritte.'
+    stem: 'Ein Werk mit 300 Beschäftigten und Betriebsrat erwartet viele Bewerbungen. Günstige Auswahlverfahren kommen vor teuren. Springt jemand vor dem Vertragsschluss ab, soll eine andere Person nachrücken. Ordnen Sie die Schritte.'
     items:
       - 'Die Bewerbungen mit dem Anforderungsprofil abgleichen'
-      - 'Einen schriftlichen Eignungstest im Werk durchführen'
-      - 'Einzelgespräche mit Ausbilderin und Personalleiter führen'
+      - 'Einen Eignungstest in Gruppen durchführen'
+      - 'Einzelgespräche führen'
       - 'Entscheiden, wer die Plätze erhalten soll'
-      - 'Dem Betriebsrat die Bewerbungen vorlegen und seine Äußerungsfrist abwarten'
-      - 'Die Ausbildungsverträge ohne Vorbehalt abschließen'
+      - 'Den Betriebsrat um Zustimmung zu den Ausgewählten bitten'
+      - 'Die Ausbildungsverträge verbindlich abschließen'
       - 'Den Nächstplatzierten der Endrunde absagen'
     takeaway: 'Die Auswahl führt vom günstigsten zum aufwendigsten Verfahren; der Betriebsrat wird vor der Einstellung beteiligt.'
     explanation: |-

@@ -147,7 +147,7 @@ questions:
     points: 1
     lessons: [pay-and-leave-amount-and-due-date]
     scenario: agency-minimum-pay
-    stem: 'Herr Lindqvist will Unterkunft und Verpflegung auf die Vergütung anrechnen. Welchen Anteil der Bruttovergütung dürfen solche Sachleistungen höchstens ausmachen?'
+    stem: 'Einer Auszubildenden von auswärts will Herr Lindqvist Zimmer und Verpflegung stellen und beides auf die Vergütung anrechnen. Welchen Anteil der Bruttovergütung dürfen solche Sachleistungen höchstens ausmachen?'
     options:
       - text: '75 %'
         correct: true
@@ -201,17 +201,17 @@ questions:
         correct: true
       - text: 'Für die Teilnahme an der Gesellenprüfung'
         correct: true
-      - text: 'Für eine private Fahrstunde am Nachmittag'
-        rationale: 'Diesen Termin kann Luana in ihre Freizeit legen.'
-      - text: 'Für einen verschlafenen Vormittag'
-        rationale: 'Diesen Ausfall hat Luana selbst verschuldet.'
-      - text: 'Für einen Lerntag, den sie sich selbst nimmt'
-        rationale: 'Auch zum Lernen darf sie nicht ohne Freistellung zu Hause bleiben.'
+      - text: 'Für einen selbst gebuchten Kurs zur Prüfungsvorbereitung'
+        rationale: 'Für freiwillige Kurse gibt es keine gesetzliche Freistellung.'
+      - text: 'Für die Hausaufgaben der Schule'
+        rationale: 'Hausaufgaben erledigt Luana in ihrer Freizeit.'
+      - text: 'Für einen Lerntag vor einer Klassenarbeit'
+        rationale: 'Bezahlt frei ist der Arbeitstag vor der schriftlichen Abschlussprüfung, nicht vor Klassenarbeiten.'
     takeaway: 'Für Berufsschule, Prüfungen und andere gesetzliche Freistellungen nach dem BBiG läuft die Vergütung weiter.'
     explanation: |-
       Unterricht und Prüfungen sind Teil der Ausbildung. Sie werden deshalb bezahlt wie die Zeit im Betrieb.
 
-      Kürzen darf Frau Lenz dagegen, wenn Luana aus eigener Schuld fehlt. Für einen ganzen Tag ist das ein Dreißigstel der Monatsvergütung.
+      Kürzen darf Frau Lenz dagegen, wenn Luana sich selbst freigibt. Für einen ganzen Tag ist das ein Dreißigstel der Monatsvergütung.
     legalRefs: ['§ 19 Abs. 1 Nr. 1 BBiG', '§ 15 Abs. 1 BBiG', '§ 18 Abs. 1 BBiG']
 
   - id: pay-and-leave-05
@@ -306,18 +306,18 @@ questions:
         correct: true
       - text: 'Er gibt Oleg an einem anderen Tag eine Stunde frei.'
         correct: true
-      - text: 'Er sieht die Stunde als mit der Vergütung abgegolten an.'
+      - text: 'Er wertet die Stunde als Lernzeit, die schon bezahlt ist.'
         rationale: 'Die Monatsvergütung deckt nur die vereinbarte Ausbildungszeit ab.'
       - text: 'Er verrechnet die Stunde mit einem Krankheitstag.'
         rationale: 'Krankheitszeiten muss niemand nacharbeiten.'
-      - text: 'Er würdigt den Einsatz stattdessen in der Beurteilung.'
-        rationale: 'Ein Lob ersetzt weder Geld noch Freizeit.'
+      - text: 'Er vereinbart mit Oleg, dass einzelne Stunden nicht zählen.'
+        rationale: 'Eine solche Abrede weicht zu Olegs Nachteil vom BBiG ab und ist nichtig.'
     takeaway: 'Überstunden werden besonders vergütet oder durch Freizeit ausgeglichen.'
     explanation: |-
       Die vereinbarte Zeit reicht normalerweise aus, um den Beruf zu lernen. Wer länger beschäftigt wird, bekommt dafür einen Ausgleich.
 
       Oleg erhält also Geld oder eine freie Stunde. Welcher Weg gilt, muss in seinem Vertrag stehen.
-    legalRefs: ['§ 17 Abs. 7 BBiG', '§ 11 Abs. 1 BBiG']
+    legalRefs: ['§ 17 Abs. 7 BBiG', '§ 11 Abs. 1 BBiG', '§ 25 BBiG']
 
   - id: pay-and-leave-28
     type: MC_SINGLE
@@ -356,7 +356,7 @@ questions:
         correct: true
       - text: 'Einen Tag, an dem er an der Beerdigung seines Vaters teilnahm'
         correct: true
-      - text: 'Einen Vormittag, an dem er Gast bei der Trauung eines Freundes war'
+      - text: 'Einen Vormittag, den er sich als Gast für die Hochzeit eines Freundes selbst freinahm'
         rationale: 'Eine Einladung im Freundeskreis hindert ihn nicht an der Ausbildung; dafür müsste er Urlaub nehmen.'
       - text: 'Vier Wochen, in denen er bereitstand, wegen Kurzarbeit aber niemand ausbildete'
         correct: true
@@ -398,7 +398,7 @@ questions:
     points: 3
     lessons: [pay-and-leave-annual-leave]
     scenario: florist-youth-leave
-    stem: 'Lotta erhält auf eigenen Wunsch zwei Wochen Urlaub außerhalb der Ferien. In beiden Wochen besucht sie einen Schultag mit acht und einen mit vier Stunden. Was gilt?'
+    stem: 'Lotta erhält auf eigenen Wunsch zwei Wochen Urlaub außerhalb der Ferien. In jeder dieser Wochen besucht sie einen Schultag mit acht und einen mit vier Stunden. Was gilt?'
     options:
       - text: 'Lotta stehen dafür insgesamt vier weitere Urlaubstage zu.'
         correct: true
@@ -498,14 +498,14 @@ questions:
     points: 2
     lessons: [pay-and-leave-annual-leave]
     scenario: toolmaker-summer-leave
-    stem: 'Frau Oehler hat zwei Wochen Urlaub und liegt in der ersten von Montag bis Freitag krank im Bett. Ärztlich bescheinigt sind Mittwoch bis Freitag. Welche Folgen hat das?'
+    stem: 'Frau Oehler hat zwei Wochen Urlaub, also zehn Arbeitstage. An fünf davon ist sie krank, für drei hat sie eine ärztliche Bescheinigung. Welche Folgen hat das?'
     options:
       - text: 'Die beiden Wochen verbrauchen sieben Arbeitstage Urlaub.'
         correct: true
       - text: 'Der Urlaub endet am ursprünglich festgelegten Tag.'
         correct: true
       - text: 'Die beiden Wochen verbrauchen fünf Arbeitstage Urlaub.'
-        rationale: 'Für Montag und Dienstag fehlt das ärztliche Zeugnis, die Krankmeldung genügt im Urlaub nicht.'
+        rationale: 'Für zwei Tage fehlt das ärztliche Zeugnis, die Krankmeldung genügt im Urlaub nicht.'
       - text: 'Die beiden Wochen verbrauchen zehn Arbeitstage Urlaub.'
         rationale: 'Bescheinigte Krankheitstage zählen auch dann nicht als Urlaub, wenn es nur drei sind.'
       - text: 'Frau Oehler darf gutgeschriebene Tage von sich aus anhängen.'

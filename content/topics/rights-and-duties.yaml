@@ -94,11 +94,11 @@ questions:
     options:
       - text: 'Eine planmäßige, gegliederte Ausbildung'
         correct: true
-      - text: 'Alle Inhalte, die sie für das Ausbildungsziel braucht'
+      - text: 'Auch Pflichtinhalte, die im Salon kaum vorkommen'
         correct: true
-      - text: 'Lediglich die Inhalte, die im Salon gerade anfallen'
-        rationale: 'Der Umfang richtet sich nach dem Beruf und nicht nach der Auftragslage.'
-      - text: 'Eine Garantie für das Bestehen der Prüfung'
+      - text: 'Zusatzkurse über den Beruf hinaus, wenn sie gut lernt'
+        rationale: 'Geschuldet ist, was zum Ausbildungsziel führt; weitere Kurse sind freiwillig.'
+      - text: 'Den erfolgreichen Abschluss der Gesellenprüfung'
         rationale: 'Er muss den Erfolg ermöglichen, kann ihn aber nicht garantieren.'
       - text: 'Den Unterricht nach dem Rahmenlehrplan'
         rationale: 'Diesen Unterricht erteilt die Berufsschule.'
@@ -115,13 +115,13 @@ questions:
     points: 2
     lessons: [rights-and-duties-employer]
     scenario: salon-first-trainees
-    stem: 'Lorenas Vertrag endet im Juli, ihre praktische Prüfung ist im August. Was muss der Salon nach dem BBiG kostenlos stellen?'
+    stem: 'Was muss der Salon nach dem BBiG als Ausbildungsmittel kostenlos stellen?'
     options:
       - text: 'Die Scheren, mit denen Olga im Salon das Schneiden lernt'
         correct: true
       - text: 'Das Fachbuch, das Olga für Ihre Unterweisungen braucht'
         correct: true
-      - text: 'Das Material, das Lorena für ihre Prüfung im August braucht'
+      - text: 'Das Material, das Lorena für ihre praktische Prüfung braucht'
         correct: true
       - text: 'Das Fachbuch, das Olga für den Berufsschulunterricht braucht'
         rationale: 'Was allein der Unterricht erfordert, ist ein schulisches Lernmittel und kein Ausbildungsmittel des Betriebs.'
@@ -133,7 +133,7 @@ questions:
     explanation: |-
       Entscheidend ist, wofür etwas gebraucht wird. Schulbücher, die Fahrt zur Prüfung und freiwillige Kurse sind keine Ausbildungsmittel des Betriebs.
 
-      Olgas Scheren und das Buch für Ihre Unterweisungen muss der Salon dagegen stellen, zumindest leihweise. Für Lorenas Prüfungsmaterial gilt das sogar nach dem Vertragsende.
+      Olgas Scheren und das Buch für Ihre Unterweisungen muss der Salon dagegen stellen, zumindest leihweise. Dasselbe gilt für Lorenas Prüfungsmaterial.
     legalRefs: ['§ 14 Abs. 1 Nr. 3 BBiG']
 
   - id: rights-and-duties-21
@@ -196,9 +196,9 @@ questions:
     scenario: roofer-site-crew
     stem: 'Leon soll in dieser Woche vier Aufgaben übernehmen. Welche darf ihm der Betrieb nach dem BBiG nicht übertragen?'
     options:
-      - text: 'Zwei Tage lang Werbezettel des Betriebs austragen'
+      - text: 'Werbezettel des Betriebs in der Siedlung austragen'
         correct: true
-      - text: 'Nach der Arbeit das benutzte Werkzeug reinigen'
+      - text: 'Jeden Abend das benutzte Werkzeug reinigen'
         rationale: 'Die Pflege des Werkzeugs gehört zum Beruf.'
       - text: 'Seinen Arbeitsbereich auf der Baustelle fegen'
         rationale: 'Ordnung am eigenen Arbeitsplatz ist Teil der Ausbildung.'
@@ -208,7 +208,7 @@ questions:
     explanation: |-
       Es zählt nicht, ob eine Arbeit angenehm ist oder dem Betrieb nützt. Sie muss zum Erlernen des Berufs gehören.
 
-      Reinigen, Aufräumen und Laden sind Teil der Arbeit eines Dachdeckers. Beim tagelangen Austragen von Werbung lernt Leon dafür nichts.
+      Reinigen, Aufräumen und Laden sind Teil der Arbeit eines Dachdeckers. Beim Austragen von Werbung lernt Leon dafür nichts.
     legalRefs: ['§ 14 Abs. 3 BBiG']
 
   - id: rights-and-duties-03
@@ -244,11 +244,11 @@ questions:
     points: 3
     lessons: [rights-and-duties-employer]
     scenario: roofer-site-crew
-    stem: 'Leon und Orhan brauchen Sicherheitsschuhe und Schutzhandschuhe. Herr Overbeck will die Ausgaben begrenzen. Welche Regelungen sind zulässig?'
+    stem: 'Leon und Orhan brauchen Sicherheitsschuhe und Schutzhandschuhe. Herr Overbeck will die Ausgaben begrenzen. Welche Regelungen lässt das Arbeitsschutzgesetz zu?'
     options:
-      - text: 'Wer ausscheidet, muss auch die getragenen Schuhe zurückgeben.'
+      - text: 'Wer ausscheidet, muss die geliehenen Schuhe zurückgeben.'
         correct: true
-      - text: 'Wer statt der geeigneten Standardschuhe ein Wunschmodell wählt, zahlt den Aufpreis.'
+      - text: 'Wer statt der geeigneten Standardschuhe freiwillig teurere wählt, zahlt den Aufpreis.'
         correct: true
       - text: 'Wer in der Probezeit selbst kündigt, erstattet die Hälfte der Anschaffungskosten.'
         rationale: 'Auch eine nachträgliche Erstattung wälzt Kosten des Arbeitsschutzes auf den Auszubildenden ab.'
@@ -350,9 +350,9 @@ questions:
         correct: true
       - text: 'Über die Konstruktion eines unveröffentlichten Werkzeugs'
         correct: true
-      - text: 'Über den Ablauf seiner Ausbildung'
-        rationale: 'Seine Stationen im Betrieb sind kein Geheimnis.'
-      - text: 'Über die Preise im Onlinekatalog'
+      - text: 'Über die tarifliche Vergütung, die er erhält'
+        rationale: 'Tarifsätze gelten für viele Betriebe und sind kein Geschäftsgeheimnis.'
+      - text: 'Über die Kundennamen, mit denen der Betrieb wirbt'
         rationale: 'Was der Betrieb selbst veröffentlicht, ist nicht geheim.'
       - text: 'Über übliche Frästechniken, die er gelernt hat'
         rationale: 'Allgemeines Fachwissen darf er weitergeben.'
@@ -360,7 +360,7 @@ questions:
     explanation: |-
       Geheim ist, was nicht allgemein bekannt ist und was der Betrieb aus gutem Grund schützt. Die Pflicht gilt auch gegenüber Mitschülern und Lehrkräften.
 
-      Kalkulation und neue Konstruktion könnten der Konkurrenz nützen. Über Bekanntes und seinen Ausbildungsalltag darf Herr Osei sprechen.
+      Kalkulation und neue Konstruktion könnten der Konkurrenz nützen. Über allgemein Bekanntes darf Herr Osei sprechen.
     legalRefs: ['§ 13 Satz 2 Nr. 6 BBiG']
 
   - id: rights-and-duties-07
@@ -371,7 +371,7 @@ questions:
     scenario: toolmaker-workshop
     stem: 'Geschäftsführung und Betriebsrat haben eine neue Werkstattordnung vereinbart. Herr Osei kennt sie, hat aber nicht zugestimmt. Welche Regeln binden ihn?'
     options:
-      - text: '„Das Handyverbot in der Halle gilt auch in der unbezahlten Pause.“'
+      - text: '„In der Halle sind Handys wegen der Unfallgefahr auch in der Pause verboten.“'
         correct: true
       - text: '„Auszubildende tragen in der Werkstatt die gestellte Firmenkleidung.“'
         correct: true

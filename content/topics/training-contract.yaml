@@ -432,7 +432,7 @@ questions:
     points: 3
     lessons: [training-contract-void-clauses]
     scenario: roofer-side-agreements
-    stem: 'Herr Oltmann ist bereit, verschiedene Kosten zu tragen. Welche darf ihm der Vertrag trotzdem nicht auferlegen?'
+    stem: 'Herr Oltmann ist bereit, verschiedene Kosten zu tragen. Welche darf ihm der Vertrag nach dem BBiG nicht auferlegen?'
     options:
       - text: 'Ein Zehntel der Gebühren für die vorgeschriebenen überbetrieblichen Lehrgänge'
         correct: true

@@ -114,7 +114,7 @@ questions:
     points: 2
     lessons: [warning-and-termination-warning-and-cause]
     scenario: department-store-lateness
-    stem: 'Frau Yildirim erwägt vier Reaktionen. Welche wäre rechtlich eine Abmahnung?'
+    stem: 'Frau Yildirim erwägt vier Reaktionen. Welche enthält alles, was eine Abmahnung inhaltlich braucht?'
     options:
       - text: 'Die drei Vorfälle mündlich rügen und für den nächsten die Kündigung in Aussicht stellen'
         correct: true
