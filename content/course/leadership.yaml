@@ -60,14 +60,14 @@ lessons:
             tone: example
             text: 'Paul gestaltet sicher und gern Plakate. Diese Aufgabe delegierst du. Den Aufbau des Stands kennt er nicht, hier leitest du ihn an. Als er auf eine kippelnde Leiter steigen will, rufst du: „Stopp!“'
           - kind: paragraph
-            text: 'Bei **akuter Gefahr** ist eine knappe Anweisung richtig. Fragen und Erklärungen folgen danach.'
+            text: 'Bei **akuter Gefahr** ist eine knappe, autoritäre Anweisung richtig. Erklärungen folgen danach. Situativ führst du aber den ganzen Tag, nicht erst im Notfall. Maßstab ist, was Paul braucht, und nicht, was er sich wünscht.'
           - kind: callout
             tone: remember
             text: 'Autoritär heißt allein entscheiden, kooperativ heißt beteiligen, laissez-faire heißt laufen lassen. Je mehr jemand **kann und will**, desto mehr Freiraum gibst du.'
     advanced:
       blocks:
         - kind: paragraph
-          text: 'Im Reifegradmodell heißt Lenkung **Aufgabenorientierung**. Austausch und Rückhalt heißen **Beziehungsorientierung**.'
+          text: 'Im Reifegradmodell heißt Lenkung **Aufgabenorientierung**. Austausch und Rückhalt heißen **Beziehungsorientierung**. Du lernst hier die klassische Fassung. In einer späteren sind Anfänger erst begeistert und auf Stufe 2 ernüchtert. Die Folge der Stile bleibt gleich.'
         - kind: matrix
           columns: ['Wenig Lenkung', 'Viel Lenkung']
           rows: ['Viel Rückhalt', 'Wenig Rückhalt']

@@ -170,7 +170,7 @@ lessons:
                 text: 'Erst sprechen die **Spieler**, dann die **Beobachter**, zuletzt **du**.'
           - kind: callout
             tone: trap
-            text: 'Für neues Fachwissen taugt das Rollenspiel kaum. Es ist aktivierend, bleibt aber eine Simulation außerhalb der echten Arbeit. Wie jemand im Ernstfall handelt, zeigt es nicht sicher.'
+            text: 'Für neues Fachwissen taugt das Rollenspiel kaum. Es aktiviert, statt fertigen Stoff darzubieten, bleibt aber eine Simulation außerhalb der echten Arbeit. Wie jemand im Ernstfall handelt, zeigt es nicht sicher.'
       - title: 'Übungsfirma und Juniorfirma'
         blocks:
           - kind: paragraph

@@ -45,13 +45,16 @@ lessons:
             columns: ['Das fördert', 'Das bremst']
             rows:
               - ['ungestörte Lernzeit', 'Hektik, Lärm, ständige Unterbrechungen']
-              - ['lösbare Aufgaben knapp über dem Können', 'Überforderung oder nur Bekanntes']
+              - [
+                  'lösbare Aufgaben knapp über dem Können',
+                  'zu viel Stoff auf einmal oder nur Bekanntes',
+                ]
               - ['Fragen und Üben ohne Angst', 'Notendruck bei jedem Versuch']
               - ['zeitnahe Rückmeldung', 'Ungewissheit über den eigenen Stand']
       - title: 'Aus Fehlern lernen'
         blocks:
           - kind: paragraph
-            text: 'Leon hat ein Paket falsch adressiert. In einer guten **Fehlerkultur** wird das weder verschwiegen noch bestraft. Auch du sprichst offen über eigene Fehler. Nur bei Gefahr gibt es kein Ausprobieren: Da greifst du sofort ein.'
+            text: 'Leon hat ein Paket falsch adressiert. In einer guten **Fehlerkultur** wird das weder verschwiegen noch bestraft. Auch du sprichst offen über eigene Fehler. Harmlose Fehler dürfen passieren. Bei Gefahr greifst du dagegen sofort ein.'
           - kind: steps
             items:
               - label: 'Sachlich benennen'
@@ -142,7 +145,7 @@ lessons:
       - title: 'Sechs didaktische Prinzipien'
         blocks:
           - kind: paragraph
-            text: 'Du erklärst Leon eine halbe Stunde lang die Inventur. Alles stimmt, doch er schaut dich ratlos an. Hier hilft die Didaktik, die Lehre vom Lehren. Ihre Grundsätze heißen **didaktische Prinzipien**.'
+            text: 'Du erklärst Leon eine halbe Stunde lang die Inventur. Alles stimmt, doch er schaut dich ratlos an. Hier hilft die Didaktik, die Lehre vom Lehren. Ihre Grundsätze heißen **didaktische Prinzipien**. Jedes Lehrbuch zählt sie etwas anders auf. Diese sechs solltest du kennen:'
           - kind: table
             columns: ['Prinzip', 'Das tust du']
             rows:

@@ -114,7 +114,7 @@ lessons:
           - kind: paragraph
             text: 'Oft sind Kopf und Hand zugleich beteiligt. Frage dann: Woran würde ein Anfänger scheitern? Dort liegt der Schwerpunkt.'
           - kind: paragraph
-            text: 'Jonas soll die passende Grundierung aus dem Regal nehmen. Greifen kann er längst, neu ist die Auswahl. Das Ziel ist also kognitiv. Dasselbe gilt, wenn er etwas richtig sortiert, markiert, abliest oder eine Zeit einstellt.'
+            text: 'Jonas soll die passende Grundierung aus dem Regal nehmen. Greifen kann er längst, neu ist die Auswahl. Das Ziel ist also kognitiv. Das gilt immer, wenn der Handgriff leicht ist und das Wissen entscheidet, etwa beim Sortieren oder Ablesen.'
           - kind: callout
             tone: trap
             text: 'Wer einen Handgriff **beschreibt**, führt ihn noch nicht aus. Wer **begründet**, warum Sorgfalt wichtig ist, ist noch nicht sorgfältig. Beides ist kognitiv.'

@@ -30,14 +30,14 @@ lessons:
             text: 'Extrinsisch sind materielle Anreize wie Prämien, aber auch Auszeichnungen oder die Erwartungen der Eltern.'
           - kind: callout
             tone: trap
-            text: 'Freiwillig heißt nicht intrinsisch. Wer freiwillig für die Karriere lernt, ist extrinsisch motiviert. Und auch eine Pflichtaufgabe kann von sich aus fesseln.'
+            text: 'Freiwillig heißt nicht intrinsisch. Wer freiwillig für ein gutes Zeugnis übt, ist extrinsisch motiviert. Und auch eine Pflichtaufgabe kann von sich aus fesseln.'
       - title: 'So motivierst du im Alltag'
         blocks:
           - kind: list
             items:
               - '**Nutzen zeigen:** Nenne das Ziel und zeige, wozu man das Thema im Beruf braucht.'
               - '**Neugier wecken:** Beginne mit einem Problem oder einer echten Frage.'
-              - '**Erfolge ermöglichen:** Stelle Aufgaben, die mit Anstrengung zu schaffen sind.'
+              - '**Erfolge ermöglichen:** Stelle Aufgaben, die mit Anstrengung zu schaffen sind. So wächst das Vertrauen ins eigene Können, die Selbstwirksamkeit.'
               - '**Verantwortung geben:** Lass mitentscheiden und erkenne Fortschritte an.'
           - kind: callout
             tone: example
@@ -96,7 +96,7 @@ lessons:
           - kind: paragraph
             text: 'Die unteren vier Stufen heißen **Defizitbedürfnisse**. Sind sie gestillt, treiben sie nicht mehr an. Selbstverwirklichung ist ein **Wachstumsbedürfnis**: Der Wunsch, sich zu entfalten, ist nie ganz erfüllt.'
           - kind: paragraph
-            text: 'Das Modell vereinfacht. Im Alltag wirken oft mehrere Bedürfnisse zugleich.'
+            text: 'Das Modell vereinfacht. Im Alltag wirken oft mehrere Bedürfnisse zugleich. Manche Bücher zählen außerdem schon die Wertschätzung zum Wachstum.'
       - title: 'Zwei Faktoren nach Herzberg'
         blocks:
           - kind: paragraph

@@ -13,7 +13,7 @@ lessons:
       - title: 'Vier anleitende Methoden'
         blocks:
           - kind: paragraph
-            text: 'Diese Methoden sind **ausbilderzentriert**: Du lenkst den Weg.'
+            text: 'Bei diesen Methoden lenkst du den Weg. Die ersten drei heißen deshalb **ausbilderzentriert**. Das Lehrgespräch ordnen Lehrbücher verschieden ein, weil die Auszubildenden dabei viel selbst beitragen.'
           - kind: table
             columns: ['Methode', 'Wofür?']
             rows:
@@ -36,7 +36,7 @@ lessons:
               - ['Stelle aufrauen', 'Größer als der Flicken', 'Sonst löst sich der Rand']
               - ['Flicken aufsetzen', 'Mittig und mit festem Druck', 'Nur so wird er dicht']
           - kind: paragraph
-            text: 'Der Lernabschnitt ist ein Arbeitsschritt. Kernpunkte sagen, wie er richtig und sicher gelingt. Die Begründung nennt den Sinn oder die Folge eines Fehlers. Weitere Spalten, etwa für das Lernziel, brauchst du nicht.'
+            text: 'Der Lernabschnitt ist ein Arbeitsschritt. Kernpunkte sagen, wie er richtig und sicher gelingt. Die Begründung nennt den Sinn oder die Folge eines Fehlers. Das Feinlernziel hat keine eigene Spalte. Leitsätze, also kurze Fachtexte, gehören zu einer anderen Methode.'
       - title: 'Der Unterweisungsentwurf'
         legalRefs: ['§ 3 Abs. 3 Nr. 4 AEVO']
         blocks:
@@ -55,7 +55,7 @@ lessons:
         legalRefs: ['§ 14 Abs. 1 Nr. 1 BBiG', '§ 28 Abs. 3 BBiG']
         blocks:
           - kind: paragraph
-            text: 'Bei der **Beistellmethode** sieht Paula einer Fachkraft zu und hilft mit. Sie plant nichts selbst und löst auch keinen aufbereiteten Fall. So lernt sie, was zufällig anfällt. Das BBiG verlangt aber eine **planmäßige** Ausbildung.'
+            text: 'Bei der **Beistellmethode** sieht Paula einer Fachkraft zu und hilft mit. Anders als bei einer vollständigen Handlung plant sie nichts selbst. Sie löst auch kein aufbereitetes Problem wie bei der Fallmethode. So lernt sie, was zufällig anfällt. Das BBiG verlangt aber eine **planmäßige** Ausbildung.'
           - kind: paragraph
             text: 'Eine geeignete Fachkraft darf ohne Ausbilderprüfung mitwirken. Du musst ihr jedoch vorgeben, was sie wann vermittelt. Hinterher das Berichtsheft zu lesen, reicht nicht.'
           - kind: callout
@@ -155,10 +155,7 @@ lessons:
             columns: ['Frageart', 'Woran du sie erkennst']
             rows:
               - ['**Offene Frage**', 'Verlangt eigene Worte: „Woran erkennst du frischen Salat?“']
-              - [
-                  '**Geschlossene Frage**',
-                  'Ja oder Nein genügt: „Hast du Obst oder Ähnliches schon geprüft?“',
-                ]
+              - ['**Geschlossene Frage**', 'Ja oder Nein genügt: „Hast du das Obst schon geprüft?“']
               - ['**Alternativfrage**', 'Stellt zwei Antworten zur Wahl: „Kühlhaus oder Regal?“']
               - ['**Rhetorische Frage**', 'Erwartet keine Antwort: „Wer mag schon saure Milch?“']
               - [

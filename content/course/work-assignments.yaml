@@ -16,7 +16,7 @@ lessons:
             text: 'Die AEVO nennt zwei Quellen: den **betrieblichen Ausbildungsplan** und die **berufstypischen Arbeits- und Geschäftsprozesse**, also eure Abläufe. Wähle **exemplarisch** aus: einen typischen Fall, der für viele ähnliche steht. An einer Torte lernt Nele, was für viele gilt.'
           - kind: callout
             tone: trap
-            text: 'Rahmenlehrplan, Prüfungsordnung, Stellenprofile und Personalpläne sind nicht die Quellen. Und exemplarisch meint die Auswahl des Stoffs: nicht dein Vormachen, nicht Anschaulichkeit oder Praxisnähe und nicht die Folge vom Leichten zum Schweren.'
+            text: 'Der Rahmenlehrplan ist keine dieser Quellen, denn er gilt für die Berufsschule. Auch Neles spätere Stelle zählt nicht: Du bildest für den ganzen Beruf aus.'
           - kind: paragraph
             text: 'Das BBiG zieht zwei Grenzen. Jede Aufgabe muss dem **Ausbildungszweck** dienen und zu den **körperlichen Kräften** passen. Sie muss nicht selbst im Plan stehen und darf neues Wissen verlangen.'
       - title: 'Ganze Aufgaben statt Häppchen'
@@ -69,7 +69,7 @@ lessons:
           - kind: paragraph
             text: 'Vier Auszubildende kommen neu in deine Fahrradfertigung. Sollen sie gleich an Kundenrädern arbeiten oder erst an einem alten Rahmen üben?'
           - kind: paragraph
-            text: 'Echte Aufträge haben **Ernstcharakter**: Die vier erleben die betrieblichen Abläufe und tragen Verantwortung. Das motiviert. Im **Schonraum**, etwa am Übungsstück, bleiben Fehler dafür ohne Folgen. Dort können sie ohne Zeitdruck beliebig oft üben. Eine gute Ausbildung nutzt beides.'
+            text: 'Echte Aufträge haben **Ernstcharakter**: Die vier erleben die betrieblichen Abläufe und tragen Verantwortung. Das motiviert. Im **Schonraum**, etwa am Übungsstück, bleiben Fehler dagegen ohne Folgen. Dort können sie ohne Zeitdruck beliebig oft üben. Eine gute Ausbildung nutzt beides.'
       - title: 'Erkundung und Lerninsel'
         blocks:
           - kind: paragraph
@@ -86,7 +86,10 @@ lessons:
               - ['**Einzelarbeit**', 'Eigenes Tempo, der Lernstand wird sichtbar']
               - ['**Partnerarbeit**', 'Zu zweit kommen auch Stille zu Wort']
               - ['**Gruppenarbeit**', 'Große Aufgaben teilen, Zusammenarbeit üben']
-              - ['**Plenum**', 'Alle gemeinsam mit dir: informieren und Ergebnisse sichern']
+              - [
+                  '**Plenum** (oft: Frontalunterricht)',
+                  'Alle gemeinsam mit dir: informieren und Ergebnisse sichern',
+                ]
           - kind: callout
             tone: trap
             text: 'Methoden wie Projekt oder Erkundung sind keine Sozialformen. Auch neue Gesprächsregeln, Medien oder ein anderer Führungsstil ändern die Sozialform nicht.'

@@ -66,11 +66,11 @@ questions:
     options:
       - text: 'Den Stil an Person und Aufgabe anpassen'
         correct: true
-      - text: 'Alle Auszubildenden auf dieselbe Weise führen'
+      - text: 'In jeder Situation verlässlich gleich führen'
         rationale: 'Ein fester Stil übergeht die Unterschiede zwischen Personen und Aufgaben.'
-      - text: 'Den Stil nach der eigenen Stimmung wählen'
-        rationale: 'Maßstab ist, was die Auszubildenden brauchen, und nicht Ihre Laune.'
-      - text: 'Erst bei einer Beschwerde eingreifen'
+      - text: 'Den Stil nach den Wünschen der Gruppe wählen'
+        rationale: 'Maßstab ist, was die Auszubildenden für eine Aufgabe brauchen, und nicht, was ihnen gefällt.'
+      - text: 'Erst in kritischen Situationen führen'
         rationale: 'Bloßes Abwarten kommt dem Laissez-faire-Stil nahe.'
     takeaway: 'Situativ führt, wer seinen Stil an Person, Aufgabe und Lage anpasst.'
     explanation: |-
@@ -85,16 +85,16 @@ questions:
     points: 2
     lessons: [leadership-styles]
     scenario: metal-workshop
-    stem: 'Malte will gerade mit der Hand Späne aus der laufenden Drehmaschine ziehen. Welches Führungsverhalten ist jetzt richtig?'
+    stem: 'Malte will Späne aus der laufenden Drehmaschine ziehen. Sie rufen ohne Begründung: „Hände weg!“ Wie ist dieses Führungsverhalten einzuordnen?'
     options:
-      - text: 'Sie stoppen ihn mit einer knappen Anweisung.'
+      - text: 'Autoritär und in dieser Lage angemessen'
         correct: true
-      - text: 'Sie fragen ihn, welches Vorgehen er für sicher hält.'
-        rationale: 'Für Fragen ist erst Zeit, wenn die Gefahr vorbei ist.'
-      - text: 'Sie lassen ihn eigene Erfahrungen sammeln.'
-        rationale: 'Malte könnte sich dabei schwer verletzen.'
-      - text: 'Sie sprechen es später unter vier Augen an.'
-        rationale: 'Ein späteres Gespräch verhindert den Unfall nicht.'
+      - text: 'Autoritär und daher mit situativem Führen unvereinbar'
+        rationale: 'Situatives Führen schließt knappe Anordnungen ein, wenn die Lage sie verlangt.'
+      - text: 'Kooperativ, weil Sie zu Maltes Wohl handeln'
+        rationale: 'Kooperativ wäre es erst, wenn Malte mitentscheiden dürfte.'
+      - text: 'Laissez-faire, weil Sie nichts erklären'
+        rationale: 'Beim Laissez-faire-Stil würden Sie gar nicht eingreifen.'
     takeaway: 'Bei akuter Gefahr ist eine sofortige, klare Anweisung richtig.'
     explanation: |-
       Auch wer sonst kooperativ führt, entscheidet bei Gefahr allein und ohne Diskussion. Die Gesundheit geht vor.
@@ -270,15 +270,15 @@ questions:
     scenario: wholesale-new-trainer
     stem: 'Im Wareneingang ist auch Schichtleiterin Frau Aydin weisungsberechtigt, wie Viktor weiß. Eine Ausbilderprüfung hat sie nicht. Für alle gilt eine Lagerordnung. Welche Aussagen treffen zu?'
     options:
-      - text: 'Mit Viktors Einverständnis dürfen Sie ihn bei Personalmangel auch einige Wochen ausbildungsfremd einsetzen.'
+      - text: 'Mit Viktors Einverständnis dürfen Sie ihn wochenlang ausbildungsfremd einsetzen.'
         rationale: 'Die Bindung an den Ausbildungszweck entfällt auch dann nicht, wenn Viktor zustimmt.'
-      - text: 'Viktor muss eine Lieferung nach Frau Aydins Vorgabe prüfen, auch wenn sein eigenes Verfahren ebenso gut ist.'
+      - text: 'Viktor muss eine Lieferung so prüfen, wie Frau Aydin es ihm vorgibt.'
         correct: true
       - text: 'Weil Viktor volljährig ist, reicht das Weisungsrecht so weit wie bei den ausgelernten Lagerkräften.'
         rationale: 'Die Bindung an den Ausbildungszweck gilt für Auszubildende jeden Alters.'
       - text: 'Soll Frau Aydin dauerhaft Weisungen erteilen, muss sie die Ausbilderprüfung nachholen.'
         rationale: 'Das Gesetz stellt auf die Weisungsberechtigung ab und verlangt dafür keine Ausbilderprüfung.'
-      - text: 'Sie dürfen Viktor gegen seinen Willen anweisen, täglich seinen Arbeitsplatz zu fegen.'
+      - text: 'Sie dürfen Viktor anweisen, täglich seinen eigenen Arbeitsplatz zu fegen.'
         correct: true
       - text: 'Damit die Lagerordnung Viktor bindet, muss sein Ausbildungsvertrag auf sie verweisen.'
         rationale: 'Die Ordnung der Ausbildungsstätte muss er schon kraft Gesetzes beachten.'
@@ -286,7 +286,7 @@ questions:
     explanation: |-
       Auszubildende müssen Weisungen folgen, die sie im Rahmen der Berufsausbildung erhalten. Erteilen dürfen diese neben Ausbildenden und Ausbildern auch andere weisungsberechtigte Personen, hier Frau Aydin. Eine Ausbilderprüfung braucht sie dafür nicht. Die betriebliche Ordnung muss Viktor ohnehin beachten.
 
-      Seine Grenze findet das Weisungsrecht im Ausbildungszweck. Den eigenen Arbeitsplatz sauber zu halten, gehört zum Beruf. Wochenlange ausbildungsfremde Arbeit bleibt dagegen trotz Volljährigkeit, Personalmangel und Einverständnis unzulässig.
+      Seine Grenze findet das Weisungsrecht im Ausbildungszweck. Den eigenen Arbeitsplatz sauber zu halten, gehört zum Beruf. Wochenlange ausbildungsfremde Arbeit bleibt dagegen trotz Volljährigkeit und Einverständnis unzulässig.
     legalRefs: ['§ 13 Satz 2 Nr. 3 BBiG', '§ 13 Satz 2 Nr. 4 BBiG', '§ 14 Abs. 3 BBiG', '§ 25 BBiG']
 
   - id: leadership-26
@@ -379,14 +379,14 @@ questions:
     options:
       - text: 'Daria übernimmt womöglich Ihre Nachlässigkeit.'
         correct: true
-      - text: 'Eine gute Erklärung gleicht Ihr Verhalten aus.'
+      - text: 'Eine gut begründete Regel wirkt stärker als Ihr Verhalten.'
         rationale: 'Widersprechen sich Wort und Tat, wirkt meist die Tat.'
       - text: 'Ihre Anweisung verliert an Glaubwürdigkeit.'
         correct: true
       - text: 'Vorbild sind Sie erst, wenn Sie bewusst etwas vormachen.'
         rationale: 'Auszubildende beobachten Sie auch dann, wenn Sie nichts zeigen wollen.'
-      - text: 'Auf Volljährige wirken Vorbilder nicht mehr.'
-        rationale: 'Menschen jeden Alters lernen durch Beobachten.'
+      - text: 'Geben Sie das Versäumnis zu, verlieren Sie persönliche Autorität.'
+        rationale: 'Wer zu eigenen Fehlern steht, gewinnt an Glaubwürdigkeit.'
     takeaway: 'Ausbilder wirken ständig als Vorbild; ihr Verhalten zählt mehr als ihre Worte.'
     explanation: |-
       Auszubildende lesen an Ihrem Verhalten ab, welche Regeln wirklich gelten. Das geschieht auch gegen Ihre Absicht.

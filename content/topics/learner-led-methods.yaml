@@ -492,7 +492,12 @@ questions:
     type: MC_SINGLE
     difficulty: NORMAL
     points: 1
-    lessons: [learner-led-methods-simulations]
+    lessons:
+      [
+        learner-led-methods-simulations,
+        learner-led-methods-guide-text-and-project,
+        trainer-led-methods-dialogue,
+      ]
     scenario: insurance-claim-file
     stem: 'Danach sollen die Auszubildenden üben, im Gespräch mit einem enttäuschten Kunden ruhig und freundlich zu bleiben. Welche Methode eignet sich am besten?'
     options:
@@ -621,7 +626,7 @@ questions:
     type: MC_SINGLE
     difficulty: NORMAL
     points: 1
-    lessons: [learner-led-methods-simulations]
+    lessons: [learner-led-methods-simulations, learner-led-methods-guide-text-and-project]
     scenario: kitchen-role-play
     stem: 'Später führen die sechs am Computer ein erfundenes Restaurant. In mehreren Runden legen sie Preise fest und sehen jeweils die Folgen für den Gewinn. Wie heißt diese Methode?'
     options:
@@ -654,9 +659,9 @@ questions:
         correct: true
       - text: 'In jeder Gruppe das Gespräch leiten'
         rationale: 'Ihr Gespräch sollen die Gruppen selbst steuern, denn daran lernen sie Zusammenarbeit.'
-      - text: 'Jedem seine Arbeitsschritte zuteilen'
+      - text: 'Die Arbeit innerhalb der Gruppen gerecht verteilen'
         rationale: 'Die Arbeit aufzuteilen ist Sache der Gruppe.'
-      - text: 'Bei Umwegen gleich die Lösung zeigen'
+      - text: 'Umwege durch frühe Lösungstipps verhindern'
         rationale: 'Damit nehmen Sie der Gruppe die Chance, den Weg selbst zu finden.'
     takeaway: 'Bei der Gruppenarbeit setzen Sie den Rahmen und sichern die Ergebnisse; dazwischen arbeitet die Gruppe selbstständig.'
     explanation: |-

@@ -122,11 +122,11 @@ questions:
         correct: true
       - text: 'Sie stellen Aufgaben knapp über ihrem Können.'
         correct: true
-      - text: 'Sie legen die Einführung in die Stoßzeit an der Anmeldung.'
-        rationale: 'Unter Hektik und ständigen Störungen nimmt sie Neues schlecht auf.'
-      - text: 'Sie beschränken die Übungen auf das, was sie schon kann.'
+      - text: 'Sie erklären ihr alle Funktionen am Stück.'
+        rationale: 'So viel Neues auf einmal überfordert sie, und wenig bleibt hängen.'
+      - text: 'Sie bleiben bei Übungen, die ihr mühelos gelingen.'
         rationale: 'Ohne neue Anforderung lernt sie nichts dazu.'
-      - text: 'Sie benoten jeden ihrer ersten Versuche.'
+      - text: 'Sie spornen sie mit einer Note für jeden Versuch an.'
         rationale: 'Ständiger Notendruck erzeugt Angst vor Fehlern und bremst das Ausprobieren.'
     takeaway: 'Lernförderlich sind ungestörte Zeit, ein Klima ohne Angst und Aufgaben, die fordern, aber lösbar sind.'
     explanation: |-
@@ -563,7 +563,7 @@ questions:
         correct: true
       - text: 'Asya überprüft ihren Fortschritt anhand des Ziels.'
         correct: true
-      - text: 'Asya arbeitet Ihren genauen Lernplan allein ab.'
+      - text: 'Asya arbeitet einen vorgegebenen Lernplan allein ab.'
         rationale: 'Wer einem fremden Plan folgt, lernt zwar allein, aber fremdgesteuert.'
       - text: 'Asya muss ohne Ihre Beratung auskommen.'
         rationale: 'Sie bleiben ansprechbar; sich Hilfe zu holen gehört zur Selbststeuerung.'
@@ -659,8 +659,8 @@ questions:
         rationale: 'So entgeht den Auszubildenden gerade der lehrreiche Schritt.'
       - text: 'Ausbilder sprechen auch über eigene Fehler.'
         correct: true
-      - text: 'Auch gefährliche Fehler sollen Auszubildende selbst erleben.'
-        rationale: 'Bei Gefahr für die Gesundheit müssen Sie sofort eingreifen.'
+      - text: 'Ausbilder verhindern auch harmlose Fehler schon im Ansatz.'
+        rationale: 'Harmlose Fehler dürfen geschehen, denn an ihnen lernen die Auszubildenden.'
     takeaway: 'Fehler sind Lernanlässe: Sie werden offen angesprochen und ausgewertet.'
     explanation: |-
       Eine positive Fehlerkultur nimmt die Angst, ohne Fehler zu übergehen. Die Auszubildenden finden die Ursache und bessern selbst nach.
@@ -701,10 +701,10 @@ questions:
     lessons: [learning-conditions-memory-and-practice]
     stem: |-
       Ihr Auszubildender Alessio arbeitet im Hotelrestaurant. In welchem Speicher des Gedächtnismodells wird die Information jeweils aufbewahrt?
-      Die Artikelnummern, die er bei der Arbeit täglich auswendig in die Kasse tippt: {{itemNumbers}}
+      Die Artikelnummern, die er seit Monaten auswendig in die Kasse tippt: {{itemNumbers}}
       Die Zwischensumme, die er beim Kopfrechnen für einen Moment bewusst festhält: {{subtotal}}
       Das Stimmengewirr, das einen Moment nachklingt, ohne dass er es beachtet: {{noise}}
-      Das Festmenü vom Vormonat, das er heute noch weiß und bald vergessen haben wird: {{menu}}
+      Das Festmenü vom Vormonat, das er heute noch aufzählen kann: {{menu}}
     gaps:
       - id: itemNumbers
         answer: 'Langzeitgedächtnis'

@@ -97,11 +97,11 @@ questions:
         correct: true
       - text: 'Die Groblernziele für den Betrieb stehen im Rahmenlehrplan.'
         rationale: 'Der Rahmenlehrplan gilt für die Berufsschule; für den Betrieb gilt der Ausbildungsrahmenplan.'
-      - text: 'Die Feinlernziele darf sie ohne Abstimmung mit der Kammer festlegen.'
+      - text: 'Die Feinlernziele legt sie selbst fest, ohne die Kammer zu fragen.'
         correct: true
-      - text: 'Für zwei Auszubildende darf sie aus demselben Groblernziel verschiedene Feinlernziele ableiten.'
+      - text: 'Feinlernziele dürfen je nach Auszubildendem verschieden sein.'
         correct: true
-      - text: 'Richtlernziele sind Empfehlungen, unter denen der Betrieb nach Bedarf auswählt.'
+      - text: 'Richtlernziele sind unverbindliche Empfehlungen.'
         rationale: 'Sie sind allgemein gefasst, bezeichnen aber den verbindlichen Mindestinhalt der Ausbildung.'
       - text: 'Den Maßstab für jedes Feinlernziel gibt die Ausbildungsordnung vor.'
         rationale: 'Die Ausbildungsordnung regelt Prüfungsanforderungen, aber keine Maßstäbe für einzelne Lerneinheiten.'

@@ -50,7 +50,7 @@ questions:
     difficulty: NORMAL
     points: 1
     lessons: [motivation-and-feedback-motives]
-    stem: 'Ein angehender Koch probiert neue Rezepte aus, weil ihm das Kochen selbst Freude macht. Wie heißt diese Art der Motivation?'
+    stem: 'Ein angehender Koch probiert neue Rezepte aus, weil ihm das Kochen selbst Freude macht. Welcher Fachbegriff beschreibt das?'
     options:
       - text: 'Intrinsische Motivation'
         correct: true
@@ -58,8 +58,8 @@ questions:
         rationale: 'Extrinsisch wäre sein Antrieb, wenn er für Lob oder Noten kochte.'
       - text: 'Sekundäre Lernmotivation'
         rationale: 'Das ist ein anderer Name für den Antrieb durch äußere Folgen.'
-      - text: 'Materielle Motivation'
-        rationale: 'Geld oder Sachprämien spielen für ihn keine Rolle.'
+      - text: 'Selbstwirksamkeit'
+        rationale: 'Das ist das Vertrauen in das eigene Können und nicht die Freude am Tun.'
     takeaway: 'Intrinsisch motiviert ist, wer etwas aus Interesse oder Freude an der Sache tut.'
     explanation: |-
       Intrinsisch bedeutet „von innen“: Der Reiz liegt in der Tätigkeit. Extrinsisch bedeutet „von außen“: Der Reiz liegt in ihren Folgen.
@@ -95,17 +95,17 @@ questions:
     scenario: hotel-survey
     stem: 'Welche Äußerungen aus den Gesprächen zeigen intrinsische Motivation?'
     options:
-      - text: '„Ich pauke aus eigenem Antrieb Französisch, weil ich Karriere machen will.“'
+      - text: '„Ich lerne abends Französisch, weil ich Karriere machen will.“'
         rationale: 'Das Lernen ist freiwillig, bleibt aber ein Mittel zum Aufstieg.'
-      - text: '„Die Weinschulung ist Pflicht, und ich vergesse dort jedes Mal die Zeit.“'
+      - text: '„Die Weinschulung ist Pflicht, aber ich finde das Thema spannend.“'
         correct: true
-      - text: '„Es ist mir ein inneres Bedürfnis, meine Eltern nicht zu enttäuschen.“'
+      - text: '„Ich strenge mich an, um meine Eltern nicht zu enttäuschen.“'
         rationale: 'Der Antrieb stammt aus den Erwartungen anderer und nicht aus der Arbeit.'
-      - text: '„Am Belegungsplan knoble ich herum wie andere an einem Sudoku.“'
+      - text: '„Am Belegungsplan tüftle ich, weil mir das Knobeln Spaß macht.“'
         correct: true
       - text: '„Ich gebe im Service alles, weil mich das Lob der Gäste glücklich macht.“'
         rationale: 'Die Freude gilt dem Lob, also einer Belohnung von außen.'
-      - text: '„Ich habe mir selbst vorgenommen, die Urkunde als Jahrgangsbeste zu holen.“'
+      - text: '„Ich will die Urkunde als Jahrgangsbeste holen.“'
         rationale: 'Auch ein selbst gesetztes Ziel ist extrinsisch, wenn es auf eine Auszeichnung gerichtet ist.'
     takeaway: 'Intrinsische Motivation kommt aus der Tätigkeit selbst, extrinsische aus Folgen wie Lob oder Aufstieg.'
     explanation: |-
@@ -224,11 +224,11 @@ questions:
         correct: true
       - text: 'Sie lassen vermuten, warum ein Motor nicht anläuft.'
         correct: true
-      - text: 'Sie erläutern vorab alle Normen und Sonderfälle der Schaltung.'
+      - text: 'Sie erklären vorab gründlich die Sonderfälle der Schaltung.'
         rationale: 'Viele Einzelheiten am Anfang überfordern, bevor Interesse entstehen kann.'
-      - text: 'Sie betonen, wie viele an dem Thema scheitern.'
+      - text: 'Sie sagen offen, dass viele daran scheitern.'
         rationale: 'Das weckt Angst vor dem Misserfolg statt Lust auf die Aufgabe.'
-      - text: 'Sie lassen die Fachbegriffe sauber abschreiben.'
+      - text: 'Sie lassen als leichten Start die Fachbegriffe abschreiben.'
         rationale: 'Beim Abschreiben bleibt offen, wofür sich das Lernen lohnt.'
     takeaway: 'Ein motivierender Einstieg zeigt den Nutzen des Themas und weckt Neugier.'
     explanation: |-
@@ -385,8 +385,8 @@ questions:
         rationale: 'Der Vergleich setzt andere herab und schürt Rivalität.'
       - text: 'Auch ein kleiner Fortschritt verdient Anerkennung.'
         correct: true
-      - text: 'Sie übertreiben etwas, damit das Lob stärker wirkt.'
-        rationale: 'Übertriebenes Lob wird unglaubwürdig.'
+      - text: 'Sie loben vor allem Annikas natürliches Talent.'
+        rationale: 'Ein Lob für Begabung zeigt ihr nicht, welches Vorgehen sie beibehalten soll.'
     takeaway: 'Lob wirkt, wenn es zeitnah, konkret und ehrlich ist und auch kleine Fortschritte würdigt.'
     explanation: |-
       Ein Lob zeigt Auszubildenden, was sie beibehalten sollen. Maßstab ist ihre eigene Entwicklung.
@@ -400,7 +400,7 @@ questions:
     points: 2
     lessons: [motivation-and-feedback-praise-and-criticism]
     scenario: bank-consultation
-    stem: 'Sie haben neun Verbesserungen notiert. Arne wirkt gelassen, Sie sind ungestört, und am Dienstag berät er wieder. Wann und in welchem Umfang geben Sie ihm Feedback?'
+    stem: 'Sie haben neun Verbesserungsvorschläge notiert. Arne wirkt gelassen, Sie sind ungestört, und am Dienstag berät er wieder. Wann und in welchem Umfang geben Sie ihm Feedback?'
     options:
       - text: 'Gleich im Anschluss, zu zwei oder drei Punkten'
         correct: true
@@ -585,7 +585,7 @@ questions:
     scenario: dental-reception
     stem: 'An einem anderen Tag fragen Sie Aleyna, warum Aufgaben liegen bleiben. Leistung braucht Fähigkeit, Bereitschaft und Möglichkeit. Bei welchen Antworten fehlt die Möglichkeit?'
     options:
-      - text: '„Terminänderungen hat sich Frau Bauer vorbehalten.“'
+      - text: '„Terminänderungen hat sich meine Kollegin vorbehalten.“'
         correct: true
       - text: '„Dass Azubis ans Telefon gehen, sieht man hier ungern.“'
         correct: true
@@ -633,7 +633,7 @@ questions:
     difficulty: NORMAL
     points: 2
     lessons: [motivation-and-feedback-maslow-and-herzberg]
-    stem: 'Ihr Auszubildender Bilal ärgert sich über sein gespanntes Verhältnis zum Meister. Sie vermitteln, und die beiden kommen fortan gut miteinander aus. Wie ist das nach Herzberg einzuordnen?'
+    stem: 'Ihr Auszubildender Bilal ärgert sich über sein gespanntes Verhältnis zum Meister. Sie vermitteln mit Erfolg. Bilals Aufgaben bleiben dieselben. Was hat sich nach Herzberg verbessert, und mit welcher Wirkung?'
     options:
       - text: 'Hygienefaktor: Bilal ist weniger unzufrieden, aber noch nicht zufrieden.'
         correct: true
@@ -663,9 +663,9 @@ questions:
         correct: true
       - text: 'Auf das Verhalten bezogen'
         correct: true
-      - text: 'Allgemein gehalten'
-        rationale: 'Aus allgemeinen Worten erfährt niemand, was er beibehalten oder ändern soll.'
-      - text: 'Auf den Charakter bezogen'
+      - text: 'Möglichst vollständig'
+        rationale: 'Mehr als zwei oder drei Punkte kann kaum jemand auf einmal umsetzen.'
+      - text: 'Auf die Persönlichkeit bezogen'
         rationale: 'Ein Urteil über die Person kränkt und zeigt keinen Weg zur Verbesserung.'
     takeaway: 'Gutes Feedback ist zeitnah, konkret und auf das Verhalten bezogen.'
     explanation: |-

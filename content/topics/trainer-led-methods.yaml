@@ -184,8 +184,8 @@ questions:
     stem: |-
       Sie übertragen Ihre Notizen zum Pipettieren in eine Arbeitszergliederung. Ordnen Sie zu; Begriffe können mehrfach vorkommen.
       „Senkrecht halten, Marke auf Augenhöhe“: {{eyeLevel}}
-      „Ein schräger Blick verfälscht das Volumen“: {{parallax}}
-      „Pipette entleeren“: {{emptyPipette}}
+      „Sonst wird das Volumen falsch abgelesen“: {{parallax}}
+      „Nächster Schritt: Pipette entleeren“: {{emptyPipette}}
       „Spitze dabei an der Gefäßwand lassen“: {{tipPosition}}
     gaps:
       - id: eyeLevel
@@ -204,7 +204,7 @@ questions:
     explanation: |-
       Eine Arbeitszergliederung hat drei Spalten. Das Feinlernziel ist keine davon, und Leitsätze gehören zur Leittextmethode.
 
-      Das Entleeren der Pipette ist ein Arbeitsschritt, also ein Lernabschnitt. Haltung, Blickhöhe und Lage der Spitze sagen, wie ein Schritt gelingt. Das verfälschte Volumen ist der Grund für die Blickhöhe.
+      Das Entleeren der Pipette ist ein Arbeitsschritt, also ein Lernabschnitt. Haltung, Blickhöhe und Lage der Spitze sagen, wie ein Schritt gelingt. Der drohende Ablesefehler ist der Grund für die Blickhöhe.
     legalRefs: ['§ 3 Abs. 3 Nr. 4 AEVO']
 
   - id: trainer-led-methods-09
@@ -610,7 +610,7 @@ questions:
     options:
       - text: 'Falsche Handgriffe fallen bei dieser Methode erst spät auf.'
         rationale: 'Beim Nachmachen sieht der Ausbilder jeden Fehlgriff unmittelbar.'
-      - text: 'Die Methodenkompetenz der Auszubildenden wird wenig gefördert.'
+      - text: 'Eigenes planvolles Vorgehen (Methodenkompetenz) wird wenig gefördert.'
         correct: true
       - text: 'Die Auszubildenden bleiben bis zur letzten Stufe Zuschauer.'
         rationale: 'Schon in der dritten Stufe führen sie die Tätigkeit selbst aus.'
@@ -618,9 +618,9 @@ questions:
         rationale: 'Kleine Schritte und rasche Rückmeldung kommen gerade Lernschwächeren entgegen.'
       - text: 'Die Zusammenarbeit im Team wird kaum geübt.'
         correct: true
-      - text: 'Die Auszubildenden durchlaufen keine vollständige Handlung.'
+      - text: 'Zu einer vollständigen Handlung fehlt das eigene Entscheiden.'
         correct: true
-      - text: 'Der kognitive Lernbereich wird nicht angesprochen.'
+      - text: 'Wissen und Verständnis werden bei dieser Methode nicht angesprochen.'
         rationale: 'Wer Handgriffe erklärt und begründet, erwirbt auch Wissen und Verständnis.'
     takeaway: 'Die Vier-Stufen-Methode vermittelt Fertigkeiten sicher, fördert aber kaum eigenes Planen und Teamarbeit.'
     explanation: |-

@@ -75,15 +75,15 @@ questions:
     points: 2
     lessons: [work-assignments-design]
     scenario: workshop-orders
-    stem: 'Sie prüfen, ob Sie Femke eine Aufgabe übertragen dürfen. Welche Bedingungen nennt das BBiG für die Aufgabe?'
+    stem: 'Sie prüfen, ob Sie Femke eine Aufgabe übertragen dürfen. Welche Bedingungen nennt das BBiG?'
     options:
-      - text: 'Sie dient dem Ausbildungszweck und passt zu Femkes körperlichen Kräften.'
+      - text: 'Die Aufgabe dient dem Ausbildungszweck und passt zu Femkes körperlichen Kräften.'
         correct: true
-      - text: 'Sie dient dem Ausbildungszweck und ist mit Femkes Vorkenntnissen lösbar.'
+      - text: 'Die Aufgabe dient dem Ausbildungszweck und ist mit Femkes Vorkenntnissen lösbar.'
         rationale: 'Ein Auftrag darf Wissen verlangen, das Femke sich erst noch erarbeiten muss.'
-      - text: 'Sie steht im Ausbildungsplan und passt zu Femkes körperlichen Kräften.'
+      - text: 'Die Aufgabe steht im Ausbildungsplan und passt zu Femkes körperlichen Kräften.'
         rationale: 'Aufträge werden aus dem Ausbildungsplan abgeleitet, müssen dort aber nicht selbst verzeichnet sein.'
-      - text: 'Sie steht im Ausbildungsplan und ist mit Femkes Vorkenntnissen lösbar.'
+      - text: 'Die Aufgabe steht im Ausbildungsplan und ist mit Femkes Vorkenntnissen lösbar.'
         rationale: 'Plan und Vorkenntnisse helfen Ihnen bei der Auswahl, das Gesetz zieht die Grenze aber anders.'
     takeaway: 'Jede Aufgabe muss dem Ausbildungszweck dienen und darf Auszubildende körperlich nicht überfordern.'
     explanation: |-
@@ -96,7 +96,7 @@ questions:
     type: MC_SINGLE
     difficulty: NORMAL
     points: 2
-    lessons: [work-assignments-design]
+    lessons: [work-assignments-design, learning-conditions-teaching-principles]
     scenario: workshop-orders
     stem: 'Aus den Kundenaufträgen wählen Sie für Femke die Fehlersuche an einer stummen Hupe aus. Welche Ihrer Überlegungen folgt dem exemplarischen Prinzip?'
     options:
@@ -445,7 +445,7 @@ questions:
     scenario: logistics-group
     stem: 'Die Auszubildenden sollen den Wareneingang durch einen Erkundungsauftrag kennenlernen. Wie gehen Sie methodengerecht vor?'
     options:
-      - text: 'Sie begrenzen den Auftrag auf den Umgang mit Transportschäden.'
+      - text: 'Sie begrenzen den Auftrag auf ein Thema, etwa Transportschäden.'
         correct: true
       - text: 'Sie lassen schon vorher festlegen, worauf geachtet und wer befragt wird.'
         correct: true
@@ -472,13 +472,13 @@ questions:
     scenario: logistics-group
     stem: 'Für die Retourenbearbeitung schlagen Sie eine Lerninsel vor. Welche Merkmale gehören in Ihr Konzept?'
     options:
-      - text: 'Bearbeitet werden Rücksendungen, auf deren Gutschrift Kunden warten.'
+      - text: 'Bearbeitet werden echte Rücksendungen von Kunden.'
         correct: true
       - text: 'Die Arbeitsplätze liegen mitten in der Retourenabteilung.'
         correct: true
       - text: 'Die Gruppe verteilt die anfallende Arbeit selbst.'
         correct: true
-      - text: 'Bearbeitet werden Pakete, die Sie mit typischen Mängeln präpariert haben.'
+      - text: 'Bearbeitet werden eigens vorbereitete Übungspakete.'
         rationale: 'Nachgestellte Fälle gehören in die Lehrwerkstatt oder ein Übungslager.'
       - text: 'Für die Ergebnisse gelten mildere Qualitätsmaßstäbe als in der Abteilung.'
         rationale: 'Die Lernenden erhalten mehr Zeit, müssen aber dieselbe Qualität liefern.'
@@ -653,7 +653,7 @@ questions:
     difficulty: NORMAL
     points: 2
     lessons: [work-assignments-sustainability]
-    stem: 'Ihre Auszubildende Esma vergleicht Drucker nach Kaufpreis, Seitenkosten, Stromverbrauch und Recyclinganteil. Eine Dimension der Nachhaltigkeit fehlt noch. Welche Kriterien ergänzen sie?'
+    stem: 'Ihre Auszubildende Esma vergleicht Drucker nach Kaufpreis, Seitenkosten, Stromverbrauch und Recyclinganteil. Eine Dimension der Nachhaltigkeit fehlt noch. Welche Kriterien gehören zu dieser Dimension?'
     options:
       - text: 'Bedienbarkeit der Geräte vom Rollstuhl aus'
         correct: true
