@@ -70,7 +70,7 @@ lessons:
       - title: 'Sitzt es wirklich?'
         blocks:
           - kind: paragraph
-            text: '„Alles verstanden“, sagt deine Auszubildende Nele nach der Unterweisung an der Kasse. Ob das stimmt, zeigt eine Lernerfolgskontrolle. Mit ihr stellst du den **Lernstand** fest und erkennst **Förderbedarf**. Sie liefert keine Vornote, ändert nichts an der Vergütung und ersetzt nicht den Ausbildungsnachweis.'
+            text: '„Alles verstanden“, sagt deine Auszubildende Nele nach der Unterweisung an der Kasse. Ob das stimmt, zeigt eine Lernerfolgskontrolle. Mit ihr stellst du den **Lernstand** fest und erkennst **Förderbedarf**. Du siehst auch, ob deine Anleitung gewirkt hat.'
           - kind: table
             columns: ['Lernziel', 'Passende Kontrolle']
             rows:
@@ -81,7 +81,7 @@ lessons:
                 ]
               - ['Haltung (affektiv)', 'Beobachtung über längere Zeit']
           - kind: paragraph
-            text: 'Selbsteinschätzung und Ausbildungsnachweis ergänzen das Bild, beweisen aber kein Können.'
+            text: 'Selbsteinschätzung und Ausbildungsnachweis ergänzen das Bild, beweisen aber kein Können. Die Ergebnisse deiner Kontrollen meldest du nicht der Kammer. Sie sind keine Vornote und ändern nichts an der Vergütung.'
       - title: 'Drei Gütekriterien'
         blocks:
           - kind: table
@@ -94,7 +94,9 @@ lessons:
                   'Gültigkeit: Gemessen wird, was gemessen werden soll, also das Lernziel.',
                 ]
           - kind: paragraph
-            text: 'Objektiver wird eine Kontrolle durch ein gemeinsames Punkteschema und gleiche Bedingungen, etwa keine Tipps der Aufsicht. Rücksicht auf Vorkenntnisse oder den Gruppenschnitt schadet ihr. Praxisnahe Fragen dienen der Validität. Angekündigte Themen schaffen Transparenz, also Durchschaubarkeit.'
+            text: 'Objektiver wird eine Kontrolle durch ein gemeinsames Punkteschema und gleiche Bedingungen, etwa keine Tipps der Aufsicht. Richtet sich jeder Prüfer nach den Vorkenntnissen oder dem Schnitt seiner Gruppe, bekommt dieselbe Leistung verschiedene Noten.'
+          - kind: paragraph
+            text: 'Anderes ist sinnvoll, macht den Test aber nicht objektiver. Praxisnahe Fragen dienen der Validität. Angekündigte Themen schaffen Transparenz: Nele weiß, was sie erwartet.'
           - kind: callout
             tone: example
             text: 'Ein Quiz über Kassentasten kann objektiv und reliabel sein. Für das Lernziel „Kunden abkassieren“ ist es trotzdem nicht valide.'
@@ -235,7 +237,7 @@ lessons:
           - kind: paragraph
             text: 'Dein Azubi Leon grüßt jeden, lacht viel und ist immer gut gekleidet. Im Bogen kreuzt du überall „sehr gut“ an. Dann fragt eine Kollegin: „Hast du seine Abrechnungen mal angesehen?“ Hast du nicht.'
           - kind: paragraph
-            text: 'Das ist der **Halo-Effekt**: Ein auffälliges Merkmal überstrahlt die anderen wie ein Heiligenschein. Das geht auch zum Nachteil, etwa bei einem ungepflegten Äußeren.'
+            text: 'Das ist der **Halo-Effekt**: Ein auffälliges Merkmal überstrahlt die anderen wie ein Heiligenschein. Das geht auch zum Nachteil, etwa wenn jemand mürrisch wirkt oder nachlässig gekleidet ist.'
           - kind: paragraph
             text: 'Solche Beurteilungsfehler passieren unbewusst und jedem. Entweder ist deine Wahrnehmung verzerrt, oder dein Maßstab ist verschoben.'
       - title: 'Verzerrte Wahrnehmung'
@@ -253,7 +255,7 @@ lessons:
               - ['Klebeeffekt', '**Frühere Noten**, die fortgeschrieben werden']
               - [
                   'Kontrastfehler',
-                  'Der Vergleich mit einer **anderen Person**, etwa einem starken Vorgänger',
+                  'Der Vergleich mit einer **anderen Person**, etwa der Jahrgangsbesten',
                 ]
               - ['Sympathiefehler', 'Ob du jemanden **magst** oder nicht']
               - [

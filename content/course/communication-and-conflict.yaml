@@ -17,6 +17,8 @@ lessons:
                 text: 'Er entschlüsselt die Zeichen. Störung: Er deutet sie anders, als sie gemeint sind.'
       - title: 'Mehr als Worte'
         blocks:
+          - kind: paragraph
+            text: 'Noah hat auch deinen knappen Ton gehört und deine gerunzelte Stirn gesehen. Du sendest auf drei Wegen zugleich:'
           - kind: list
             items:
               - '**Verbal** sind alle Wörter, gesprochen oder geschrieben.'
@@ -24,8 +26,6 @@ lessons:
               - '**Nonverbal** ist die Körpersprache: Blick, Mimik, Gestik, Haltung.'
           - kind: paragraph
             text: 'Der Forscher Paul Watzlawick sagt: **Man kann nicht nicht kommunizieren.** Jedes Verhalten teilt etwas mit, auch Schweigen. Das gilt selbst ohne Absicht oder bei falscher Deutung.'
-          - kind: paragraph
-            text: 'Im **Eisbergmodell** ragt nur die Sachebene aus dem Wasser: Tatsachen, Zahlen, Regeln. Darunter liegt die größere Beziehungsebene mit Gefühlen, Werten und Erwartungen. Sie bestimmt, wie der Inhalt ankommt.'
       - title: 'Vier Seiten, vier Ohren'
         blocks:
           - kind: paragraph
@@ -43,35 +43,20 @@ lessons:
                 text: 'Was du tun sollst: „Räum auf!“'
           - kind: paragraph
             text: 'Der Empfänger hat dafür vier Ohren. Das Sachohr prüft die Angaben, das Appellohr hört einen Auftrag. Das Selbstkundgabe-Ohr fragt: Wie geht es dem Sender? Das Beziehungsohr fragt: Wie behandelt er mich? Mit diesem Ohr hat Noah gehört.'
-      - title: 'Aktiv zuhören'
+      - title: 'Was unter der Oberfläche liegt'
         blocks:
           - kind: paragraph
-            text: 'Du sprichst Noah an. Er sagt: „Immer bin ich schuld.“ Jetzt hilft aktives Zuhören.'
-          - kind: table
-            columns: ['Technik', 'So geht sie']
-            rows:
-              - ['Nachfragen', 'Unklares klären: „Wann war das noch so?“']
-              - ['Paraphrasieren', 'Den **Inhalt** mit eigenen Worten wiedergeben']
-              - ['Verbalisieren', 'Sein **Gefühl** aussprechen: „Das kränkt dich wohl.“']
-          - kind: callout
-            tone: trap
-            text: 'Ratschläge, Trost, Lob, eigene Gefühle und eigene Geschichten klingen freundlich. Aktives Zuhören sind sie nicht.'
-      - title: 'Von dir selbst sprechen'
-        blocks:
-          - kind: paragraph
-            text: 'Eine Du-Botschaft urteilt oder belehrt: „Du bist unordentlich.“ Eine vollständige **Ich-Botschaft** nennt drei Dinge: das Verhalten, die Folge für dich und dein Gefühl. Der Satzanfang ist egal. „Ich finde, du bist faul“ bleibt eine Du-Botschaft.'
+            text: 'Warum trifft Noah ein so harmloser Satz? Im **Eisbergmodell** ragt nur die Sachebene aus dem Wasser: Tatsachen, Zahlen, Regeln. Darunter liegt die größere Beziehungsebene mit Gefühlen, Werten und Erwartungen. Sie bestimmt, wie der Inhalt ankommt.'
           - kind: callout
             tone: example
-            text: '„Wenn das Werkzeug liegen bleibt, muss ich morgens suchen. Das stresst mich.“'
-          - kind: paragraph
-            text: 'Ähnlich arbeitet die Gewaltfreie Kommunikation nach Rosenberg. Ihre Reihenfolge: **Beobachtung, Gefühl, Bedürfnis, Bitte**. Das Bedürfnis sagt, was dir wichtig ist.'
+            text: 'Noah hat den ganzen Vormittag einem Kollegen geholfen und auf ein Dankeschön gehofft. Um die Werkbank geht es ihm gar nicht.'
           - kind: callout
             tone: remember
-            text: 'Jede Nachricht hat vier Seiten. Frag nach, was angekommen ist, und sprich von dir, statt zu urteilen.'
+            text: 'Jede Nachricht hat vier Seiten: **Sachinhalt, Selbstkundgabe, Beziehung und Appell**. Frag nach, welche angekommen ist.'
     advanced:
       blocks:
         - kind: paragraph
-          text: 'Passen Worte, Sprechweise und Körpersprache zusammen, ist eine Botschaft **kongruent**. Widersprechen sie sich, ist sie **inkongruent**. Ein gebrülltes „Ich bin ganz ruhig!“ ist ein paraverbaler Widerspruch, ein „Gern“ mit Augenrollen ein nonverbaler.'
+          text: 'Passen Worte, Sprechweise und Körpersprache zusammen, ist eine Botschaft **kongruent**. Widersprechen sie sich, ist sie **inkongruent**. Ein gebrülltes „Ich bin ganz ruhig!“ ist ein paraverbaler Widerspruch, ein „Gern“ mit Augenrollen ein nonverbaler. Manche Lehrbücher zählen auch die Sprechweise zum Nonverbalen.'
         - kind: paragraph
           text: 'Watzlawick hat fünf Grundsätze aufgestellt, die Axiome. Das erste kennst du schon. Die übrigen:'
         - kind: table
@@ -93,13 +78,68 @@ lessons:
         - kind: paragraph
           text: 'Steckt ein Gespräch fest, hilft **Metakommunikation**: Ihr redet darüber, wie ihr gerade miteinander redet. Wie Feedback ist sie ein Werkzeug und keine Seite der Nachricht.'
 
+  - id: communication-and-conflict-listening-and-speaking
+    title: 'Zuhören und Klartext reden'
+    pages:
+      - title: 'Erst verstehen, dann antworten'
+        blocks:
+          - kind: paragraph
+            text: 'Du fragst Noah, warum er so still ist. Er sagt: „Immer bin ich schuld, wenn etwas herumliegt.“ Am liebsten würdest du sofort widersprechen. Doch dann erfährst du nicht, was los ist.'
+          - kind: paragraph
+            text: 'Jetzt hilft **aktives Zuhören**. Du stellst deine eigene Sicht zurück und sagst Noah, was du verstanden hast. So kann er zustimmen oder dich berichtigen.'
+      - title: 'Drei Techniken zum Zuhören'
+        blocks:
+          - kind: paragraph
+            text: 'Leg deine Arbeit beiseite, schau Noah an und lass ihn ausreden. Dann hast du drei Möglichkeiten:'
+          - kind: table
+            columns: ['Technik', 'So geht sie']
+            rows:
+              - ['Nachfragen', 'Unklares klären: „Wann war das noch so?“']
+              - [
+                  'Paraphrasieren',
+                  'Den **Inhalt** mit eigenen Worten wiedergeben: „Du meinst, ich spreche nur dich darauf an.“',
+                ]
+              - ['Verbalisieren', 'Sein **Gefühl** aussprechen: „Das kränkt dich wohl.“']
+          - kind: callout
+            tone: trap
+            text: 'Ratschläge, Trost, Lob, eigene Gefühle und eigene Geschichten klingen freundlich. Aktives Zuhören sind sie nicht.'
+      - title: 'Von dir selbst sprechen'
+        blocks:
+          - kind: paragraph
+            text: 'Danach bist du an der Reihe. Eine Du-Botschaft urteilt oder belehrt: „Du bist unordentlich.“ Dagegen wird Noah sich wehren.'
+          - kind: paragraph
+            text: 'Eine vollständige **Ich-Botschaft** nennt nach Thomas Gordon drei Dinge: das Verhalten, die Folge für dich und dein Gefühl. Viele Lehrbücher ergänzen noch einen Wunsch.'
+          - kind: callout
+            tone: example
+            text: '„Wenn das Werkzeug liegen bleibt, muss ich morgens suchen. Das stresst mich.“'
+          - kind: callout
+            tone: trap
+            text: 'Der Satzanfang ist egal. „Ich finde, du bist faul“ bleibt eine Du-Botschaft.'
+      - title: 'In vier Schritten zur Bitte'
+        blocks:
+          - kind: paragraph
+            text: 'Ähnlich arbeitet die **Gewaltfreie Kommunikation** nach Marshall Rosenberg. Gemeint ist ein Gespräch ohne Vorwürfe.'
+          - kind: steps
+            items:
+              - label: 'Beobachtung'
+                text: 'Was ist geschehen? „Heute früh lagen drei Feilen auf der Werkbank.“'
+              - label: 'Gefühl'
+                text: 'Wie geht es dir damit? „Ich bin verärgert.“'
+              - label: 'Bedürfnis'
+                text: 'Was ist dir wichtig? „Ich brauche Ordnung.“'
+              - label: 'Bitte'
+                text: 'Was wünschst du dir? „Räumst du sie bitte vor Feierabend ein?“'
+          - kind: callout
+            tone: remember
+            text: 'Höre **aktiv** zu, bevor du antwortest. Sprich dann **von dir**, statt über den anderen zu urteilen.'
+
   - id: communication-and-conflict-resolving
     title: 'Konflikte erkennen und lösen'
     pages:
       - title: 'Wenn es knirscht'
         blocks:
           - kind: paragraph
-            text: 'Lea und Tarek wollen beide am Brückentag frei haben. Einer muss aber ins Lager. Seit gestern reden sie kaum noch miteinander. Das ist ein Konflikt: Wünsche oder Ziele scheinen unvereinbar.'
+            text: 'Lea und Tarek wollen beide am Brückentag freihaben. Einer muss aber ins Lager. Seit gestern reden sie kaum noch miteinander. Das ist ein Konflikt: Wünsche oder Ziele scheinen unvereinbar.'
           - kind: list
             items:
               - '**Intrapersonell** ist ein Konflikt in einer Person. Sie schwankt zwischen zwei Wünschen.'
@@ -113,7 +153,10 @@ lessons:
             columns: ['Konfliktart', 'Daran erkennst du sie']
             rows:
               - ['Zielkonflikt', 'Beide wollen Verschiedenes erreichen.']
-              - ['Beurteilungskonflikt', 'Das Ziel ist gleich, der Weg dorthin strittig.']
+              - [
+                  'Beurteilungskonflikt',
+                  'Das Ziel ist gleich, der Weg dorthin strittig (auch Wegekonflikt genannt).',
+                ]
               - ['Verteilungskonflikt', 'Beide wollen dasselbe knappe Gut.']
               - ['Beziehungskonflikt', 'Es geht um Abneigung oder Kränkung.']
               - ['Rollenkonflikt', 'An eine Person richten sich widersprüchliche Erwartungen.']
@@ -156,7 +199,7 @@ lessons:
                   'Kompromiss',
                   'Beide machen Abstriche: Sie teilen, oder ein Verzicht wird entschädigt.',
                 ]
-              - ['Konsens', 'Die Anliegen beider werden voll erfüllt.']
+              - ['Konsens', 'Die Anliegen beider werden voll erfüllt (Win-win-Lösung).']
           - kind: callout
             tone: example
             text: 'Du fragst nach dem Warum. Lea braucht nur den Vormittag für die Fahrprüfung. Tarek will erst nachmittags verreisen. Sie legen ihre Dienste passend, und keiner verliert etwas: ein Konsens.'
@@ -173,7 +216,7 @@ lessons:
             - 'Bleibt der Betrieb untätig, verletzt er seine Fürsorgepflicht und damit den Ausbildungsvertrag.'
             - 'Er darf die Angreifer ohne Vermittlungsversuch abmahnen, also rügen und ihnen die Kündigung androhen.'
             - 'Der zuständigen Stelle muss er den Fall nicht melden.'
-            - 'Das Allgemeine Gleichbehandlungsgesetz greift nur bei Angriffen wegen ethnischer Herkunft, Geschlecht, Religion, Weltanschauung, Behinderung, Alter oder sexueller Identität.'
+            - 'Das Allgemeine Gleichbehandlungsgesetz greift nur bei rassistischen Angriffen oder solchen wegen ethnischer Herkunft, Geschlecht, Religion, Weltanschauung, Behinderung, Alter oder sexueller Identität.'
             - 'Die Kündigung mit vier Wochen Frist gilt nicht für einen Betriebswechsel im selben Beruf. Betroffenen bleibt die einvernehmliche Aufhebung oder, in schweren Fällen, die fristlose Kündigung.'
 
   - id: communication-and-conflict-dropout-and-conciliation
@@ -199,7 +242,7 @@ lessons:
             text: 'Zweifelt jemand schon, klärst du **zuerst die Ursache**. Lass Mara unter vier Augen erzählen. Die Entscheidung bleibt offen, und ihr vereinbart einen zweiten Termin.'
           - kind: callout
             tone: trap
-            text: 'Eine Prämie fürs Bleiben kommt im ersten Gespräch zu früh. Das gilt auch für einen Aufhebungsvertrag, also die einvernehmliche Trennung. Volljährige entscheiden selbst, ob ihre Eltern dazukommen.'
+            text: 'Überreden zum Bleiben kommt im ersten Gespräch zu früh. Das gilt auch für einen Aufhebungsvertrag, also die einvernehmliche Trennung. Volljährige entscheiden selbst, ob ihre Eltern dazukommen.'
       - title: 'Wer hilft bei Streit?'
         legalRefs: ['§ 76 Abs. 1 BBiG', '§ 111 Abs. 2 ArbGG']
         blocks:
@@ -309,12 +352,12 @@ glossary:
     term: 'Aktives Zuhören'
     aliases: ['Paraphrasieren', 'Verbalisieren']
     definition: 'Gesprächstechnik: nachfragen, den Inhalt mit eigenen Worten wiedergeben und Gefühle des Gegenübers ansprechen, ohne zu bewerten oder Ratschläge zu geben.'
-    lesson: communication-and-conflict-messages
+    lesson: communication-and-conflict-listening-and-speaking
   - id: ich-botschaft
     term: 'Ich-Botschaft'
     aliases: ['Ich-Aussage']
     definition: 'Äußerung, die ein Verhalten, seine Folge für den Sprecher und dessen Gefühl nennt, statt über den anderen zu urteilen.'
-    lesson: communication-and-conflict-messages
+    lesson: communication-and-conflict-listening-and-speaking
   - id: eskalationsstufen
     term: 'Eskalationsstufen'
     aliases: ['Konflikteskalation', 'Glasl-Modell']

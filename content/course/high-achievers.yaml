@@ -18,7 +18,7 @@ lessons:
       - title: 'Mehr Anspruch, nicht mehr Menge'
         blocks:
           - kind: paragraph
-            text: 'Gib Aylin **schwierigere Aufgaben** und **mehr Verantwortung**. Weitere Routine wirkt wie eine Strafe. Eine Prämie oder früher Feierabend freut sie, bringt ihr aber nichts bei.'
+            text: 'Gib Aylin **schwierigere Aufgaben** und **mehr Verantwortung**. Weitere Routine wirkt wie eine Strafe. Eine Prämie oder ein früher Feierabend freut sie, bringt ihr aber nichts bei.'
           - kind: paragraph
             text: 'Gut passen die **Leittextmethode** und die **Projektmethode**, denn dort plant sie selbst. Bei der Vier-Stufen-Methode und im fragend-entwickelnden Gespräch steuerst dagegen du. Beim programmierten Lernen steuert das Programm, bei der Beistellmethode die Fachkraft, der sie zuschaut.'
           - kind: callout
@@ -84,7 +84,7 @@ lessons:
         legalRefs: ['§ 8 Abs. 3 BBiG']
         blocks:
           - kind: paragraph
-            text: 'Die Kammern folgen einer Empfehlung des Hauptausschusses des Bundesinstituts für Berufsbildung. Das sind Richtwerte, im Gesetz stehen sie nicht.'
+            text: 'Die Kammern folgen meist einer Empfehlung des Hauptausschusses des Bundesinstituts für Berufsbildung. Das sind Richtwerte, im Gesetz stehen sie nicht.'
           - kind: table
             columns: ['Grund', 'Verkürzung']
             rows:
@@ -97,7 +97,7 @@ lessons:
         legalRefs: ['§ 45 Abs. 1 BBiG', '§ 21 Abs. 1 BBiG', '§ 21 Abs. 2 BBiG']
         blocks:
           - kind: paragraph
-            text: 'Der zweite Weg ist die **vorzeitige Zulassung** zur Abschlussprüfung. Aylin beantragt sie selbst. Es zählen ihre **Leistungen in Betrieb und Berufsschule**, nicht Schulabschluss, Alter oder Personalbedarf. Üblich ist mindestens „gut“, also besser als 2,5.'
+            text: 'Der zweite Weg ist die **vorzeitige Zulassung** zur Abschlussprüfung. Aylin beantragt sie selbst. Es zählen ihre **Leistungen in Betrieb und Berufsschule**, nicht Schulabschluss, Alter oder Personalbedarf. Üblich ist mindestens „gut“, also besser als 2,5. Einzelne Kammern verlangen mehr.'
           - kind: paragraph
             text: 'Die Kammer **hört Betrieb und Berufsschule an**. Zustimmen muss keiner von beiden.'
           - kind: callout
@@ -119,7 +119,7 @@ lessons:
       legalRefs: ['§ 8 BBiG', '§ 43 Abs. 1 BBiG', '§ 45 Abs. 1 BBiG', '§ 21 Abs. 3 BBiG']
       blocks:
         - kind: paragraph
-          text: '**Zeitpunkt:** Verkürzen könnt ihr zu Beginn oder später, auch nach der Probezeit und auch um ein ganzes Jahr. Empfohlen wird, dass danach noch mindestens ein Jahr Ausbildung bleibt.'
+          text: '**Zeitpunkt:** Verkürzen könnt ihr zu Beginn oder später, auch nach der Probezeit und auch um ein ganzes Jahr. Empfohlen wird, dass danach noch mindestens ein Jahr Ausbildung bleibt. Bei Minderjährigen müssen die gesetzlichen Vertreter dem Antrag zustimmen.'
         - kind: paragraph
           text: '**Nach der Verkürzung** wird Aylin ganz normal zur Prüfung zugelassen: ohne Notengrenze und ohne Anhörung der Berufsschule. Die Zwischenprüfung entfällt nicht. Fällt sie am Ende durch, lebt das alte Vertragsende nicht wieder auf. Sie muss die Verlängerung dann verlangen.'
         - kind: paragraph
@@ -181,6 +181,6 @@ keyFigures:
     label: 'Übliche Note für die vorzeitige Zulassung'
     question: 'Welche Leistungen verlangen die Kammern üblicherweise für eine vorzeitige Zulassung?'
     answer: 'besser als 2,5'
-    note: 'Gilt für Betrieb und Berufsschule. Das Gesetz selbst nennt keine Note.'
+    note: 'Gilt für Betrieb und Berufsschule. Das Gesetz nennt keine Note, einzelne Kammern verlangen mehr.'
     legalRef: '§ 45 Abs. 1 BBiG'
     lesson: high-achievers-finishing-early

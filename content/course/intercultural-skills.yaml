@@ -25,7 +25,7 @@ lessons:
       - title: 'Missverständnisse klären'
         blocks:
           - kind: paragraph
-            text: 'Lächeln, Blickkontakt oder ein offenes Nein bedeuten nicht überall dasselbe. Ein gesenkter Blick kann Respekt zeigen. Wenn dich etwas irritiert, geh so vor:'
+            text: 'Lächeln, Blickkontakt oder ein offenes Nein bedeuten nicht überall dasselbe. Wenn dich etwas irritiert, geh so vor:'
           - kind: steps
             items:
               - label: 'Beobachten'
@@ -37,7 +37,7 @@ lessons:
           - kind: paragraph
             text: 'Höfliches Schweigen hilft niemandem, denn dann bleibt das Missverständnis bestehen.'
       - title: 'Vom Bild im Kopf zum Nachteil'
-        legalRefs: ['§ 3 Abs. 1 AGG']
+        legalRefs: ['§ 3 Abs. 1 AGG', '§ 3 Abs. 2 AGG', '§ 5 AGG']
         blocks:
           - kind: paragraph
             text: 'Die Herkunft verrät dir nicht, wie ein einzelner Mensch ist. Halte drei Begriffe auseinander:'
@@ -54,6 +54,8 @@ lessons:
                   'Ein Verhalten: Jemand wird etwa wegen der Herkunft schlechter behandelt, auch in guter Absicht.',
                 ]
           - kind: paragraph
+            text: 'Trifft eine scheinbar neutrale Regel ohne sachlichen Grund vor allem Zugewanderte, ist das eine **mittelbare Benachteiligung**. Erlaubt ist dagegen eine **positive Maßnahme**, die bestehende Nachteile ausgleicht, etwa ein Sprachkurs.'
+          - kind: paragraph
             text: 'Wer die eigene Kultur für normal hält und alle anderen daran misst, zeigt **Ethnozentrismus**.'
       - title: 'Vielfalt als Stärke'
         blocks:
@@ -65,7 +67,6 @@ lessons:
             tone: remember
             text: '**Erst nachfragen, dann urteilen.** Stereotype verallgemeinern, Vorurteile werten, Diskriminierung benachteiligt.'
     advanced:
-      legalRefs: ['§ 3 Abs. 2 AGG', '§ 5 AGG']
       blocks:
         - kind: paragraph
           text: 'Begegnung baut Vorurteile vor allem unter vier Bedingungen ab: **gleicher Status**, **gemeinsames Ziel**, **Zusammenarbeit** und **klarer Rückhalt der Leitung**. Feste Helferrollen, Wettkämpfe nach Herkunft und bloßes Nebeneinandersitzen leisten das nicht. Bei freier Partnerwahl bleiben die Gruppen meist unter sich.'
@@ -73,8 +74,6 @@ lessons:
           text: '**Kulturalisierung** erklärt ein Verhalten vorschnell mit der Herkunft. Das passiert auch gut gemeint, etwa mit Nachsicht („Dort ist das eben so“) oder einem Kulturseminar. Regeln für alle sind keine Kulturalisierung. Ein voreiliges Urteil ohne Bezug zur Herkunft ist es auch nicht.'
         - kind: paragraph
           text: 'Nicht ethnozentrisch ist, wer an der eigenen Herkunft hängt oder gern die eigene Sprache spricht. Die Gegenposition zum Ethnozentrismus heißt Kulturrelativismus: Eine Kultur lasse sich von außen gar nicht beurteilen.'
-        - kind: paragraph
-          text: 'Eine **mittelbare Benachteiligung** entsteht durch eine scheinbar neutrale Regel. Eine **positive Maßnahme** gleicht bestehende Nachteile aus, etwa ein Sprachkurs.'
 
   - id: intercultural-skills-language-and-religion
     title: 'Sprache, Religion und Schutz'
@@ -108,7 +107,7 @@ lessons:
             items:
               - '**Gebet:** In der Pause darf jeder beten. Wer dafür die Arbeit unterbrechen will, spricht das ab.'
               - '**Fasten:** Verbieten kannst du es nicht. Wird jemandem schwindlig, untersagst du gefährliche Arbeiten.'
-              - '**Feste:** Feiertagsvergütung gibt es nur an gesetzlichen Feiertagen. Für andere Feste können Azubis beim Betrieb **Urlaub** beantragen. Einfach wegbleiben dürfen sie nicht.'
+              - '**Feste:** Feiertagsvergütung gibt es nur an gesetzlichen Feiertagen. Für andere Feste können Azubis beim Betrieb **Urlaub** beantragen. Zusatzurlaub oder einen Tausch von Feiertagen können sie nicht verlangen. Einfach wegbleiben dürfen sie auch nicht.'
           - kind: callout
             tone: example
             text: 'Ana feiert das orthodoxe Weihnachtsfest am 7. Januar. Du gibst ihr dafür einen ihrer Urlaubstage. Das benachteiligt niemanden.'

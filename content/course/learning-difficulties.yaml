@@ -29,7 +29,7 @@ lessons:
               - '**Exogene** Ursachen wirken **von außen**: Streit in der Familie, Freunde oder die Schule. Auch der Betrieb gehört dazu, etwa mit Lärm oder wechselnden Anleitern.'
           - kind: callout
             tone: trap
-            text: 'Nachhilfe, leichtere Aufgaben oder ein Übungsplan sind nicht der erste Schritt. Frage **zuerst unter vier Augen nach den Gründen**. Sprich dazu mit dem Azubi selbst, nicht mit den Eltern.'
+            text: 'Nachhilfe, leichtere Aufgaben oder ein Übungsplan sind nicht der erste Schritt. Frage **zuerst unter vier Augen nach den Gründen**. Sprich mit dem Azubi selbst. Die Eltern von Minderjährigen beziehst du bei Bedarf danach ein.'
       - title: 'Schritt für Schritt fördern'
         blocks:
           - kind: cycle
@@ -52,9 +52,9 @@ lessons:
       - title: 'Was hilft und wo deine Rolle endet'
         blocks:
           - kind: paragraph
-            text: 'Beginne leicht und steigere in **kleinen Schritten**. Lass **oft und kurz** üben statt selten und lang. So entstehen Erfolge. Ein Wettkampf mit Stärkeren entmutigt. Nimmst du Tom die Aufgabe ab, bleibt die Lücke.'
+            text: 'Beginne leicht und steigere in **kleinen Schritten**. Lass **oft und kurz** üben statt selten und lang. So entstehen Erfolge. Zu schwere Aufgaben entmutigen. Nimmst du Tom die Aufgabe ab, bleibt die Lücke.'
           - kind: paragraph
-            text: 'Manchmal steckt eine seelische Belastung dahinter. Dann hörst du zu, vereinbarst eine Entlastung auf Zeit und rätst zu **ärztlicher Hilfe**. Du stellst keine Diagnose und arbeitest keine seelischen Ursachen auf. Das Team erfährt davon nur, wenn Tom es möchte.'
+            text: 'Manchmal steckt eine seelische Belastung dahinter. Dann hörst du zu, vereinbarst eine Entlastung auf Zeit und rätst zu **ärztlicher Hilfe**. Du stellst keine Diagnose und arbeitest keine seelischen Ursachen auf. Das Team erfährt davon nur, wenn Tom es möchte. Bei akuter Gefahr holst du sofort Hilfe.'
           - kind: callout
             tone: remember
             text: '**Erst die Ursache, dann die Maßnahme.** Du förderst das Lernen. Diagnose und Therapie überlässt du Fachleuten.'
@@ -103,10 +103,10 @@ lessons:
         legalRefs: ['§ 75 Abs. 2 SGB III', '§ 75 Abs. 6 SGB III', '§ 75 Abs. 7 SGB III']
         blocks:
           - kind: paragraph
-            text: 'Der Bildungsträger bietet drei Arten von Hilfe:'
+            text: 'Der Bildungsträger bietet vor allem drei Arten von Hilfe:'
           - kind: list
             items:
-              - '**Stützunterricht** in Fachtheorie und Deutsch'
+              - '**Stützunterricht**, also Nachhilfe, etwa in Fachtheorie und Deutsch'
               - '**Sozialpädagogische Begleitung**, etwa bei Problemen in der Familie'
               - '**Hilfe für den Betrieb** bei Verwaltung und Organisation'
           - kind: paragraph
@@ -126,7 +126,7 @@ lessons:
                 ]
               - [
                   '**Senior Expert Service**',
-                  'Ehrenamtliche Mentoren gegen Ausbildungsabbrüche, bekannt als Programm VerA',
+                  'Fachleute im Ruhestand begleiten Azubis ehrenamtlich (Programm VerAplus, früher VerA)',
                 ]
               - ['**Berufsschule**', 'Auskunft zum Lernstand, oft auch Förderunterricht']
               - [

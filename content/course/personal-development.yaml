@@ -33,7 +33,7 @@ lessons:
             text: 'Manche sind Gleichaltrigen voraus. Eine beschleunigte Entwicklung heißt **Akzeleration**. Andere sind später dran. Eine verzögerte Entwicklung heißt **Retardierung**.'
           - kind: callout
             tone: example
-            text: 'Mara ist 15 und sieht erwachsen aus. Die Kollegen lassen sie deshalb mit einem wütenden Kunden allein. Das überfordert sie. Nur ihr Körper ist voraus, sozial verhält sie sich altersgemäß. Sie braucht keine besondere Förderung, sondern passende Aufgaben.'
+            text: 'Mara ist 15 und einen Kopf größer als ihre Freundinnen. Die Kollegen lassen sie deshalb mit einem wütenden Kunden allein. Das überfordert sie. Nur ihr Körper ist voraus, sozial verhält sie sich altersgemäß. Sie braucht keine besondere Förderung, sondern passende Aufgaben.'
       - title: 'Wenn du eine Sucht vermutest'
         legalRefs: ['§ 14 Abs. 1 Nr. 5 BBiG']
         blocks:
@@ -57,7 +57,7 @@ lessons:
         - kind: paragraph
           text: '**Betrunken im Betrieb:** Wer schwankt und nach Alkohol riecht, darf nicht arbeiten, auch nicht in Begleitung. Dein Eindruck genügt. Schicke ihn nicht allein heim. Lass ihn unter Aufsicht warten, bis er abgeholt wird. Über die Gründe sprecht ihr, wenn er nüchtern ist.'
         - kind: paragraph
-          text: '**Sozialisation** ist das Hineinwachsen in die Werte und Regeln der Gesellschaft.'
+          text: '**Sozialisation** ist das Hineinwachsen in die Werte und Regeln der Gesellschaft. Meist unterscheidet man drei Stufen. Manche Bücher fassen die letzten beiden zusammen.'
         - kind: timeline
           items:
             - label: 'Frühe Kindheit'
@@ -89,7 +89,7 @@ lessons:
           - kind: steps
             items:
               - label: 'Forming: kennenlernen'
-                text: 'Alle sind höflich, tasten sich ab und schauen auf dich. Du leitest und gibst Ziel, Ablauf und erste Schritte vor.'
+                text: 'Alle sind höflich und unsicher, tasten sich ab und schauen auf dich. Du leitest und gibst Ziel, Ablauf und erste Schritte vor.'
               - label: 'Storming: streiten'
                 text: 'Die Mitglieder ringen um Führung, bilden Lager und zweifeln an der Aufgabe. Du moderierst den Konflikt.'
               - label: 'Norming: sich einigen'

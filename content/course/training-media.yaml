@@ -50,7 +50,7 @@ lessons:
               - label: 'Beobachtungsauftrag geben'
                 text: '„Achtet darauf, wo die Gurte sitzen.“'
               - label: 'Zeigen'
-                text: 'Erkläre währenddessen nichts anderes.'
+                text: 'Alle schauen hin. Tipps nebenbei oder ständiges Mitschreiben lenken ab.'
               - label: 'Auswerten'
                 text: 'Die Gruppe trägt zusammen, was sie gesehen hat.'
               - label: 'Selbst üben'
@@ -100,7 +100,7 @@ lessons:
             rows: ['Stoff aufnehmen', 'Sich austauschen']
             items:
               - label: 'Webinar'
-                text: 'Live-Schulung im Internet, auch virtuelles Klassenzimmer genannt'
+                text: 'Live-Schulung im Internet, etwa in einem virtuellen Klassenzimmer'
               - label: 'Lernprogramm'
                 text: 'Im Netz als Web Based Training, lokal installiert als Computer Based Training'
               - label: 'Live-Gespräch'
@@ -161,13 +161,13 @@ lessons:
           - kind: steps
             items:
               - label: 'Informationstechnik'
-                text: 'Ihr seid digital verbunden. Ein gedrucktes Skript für zu Hause genügt nicht.'
+                text: 'Ihr seid digital verbunden. Nur Unterlagen auf Papier mitzugeben, genügt nicht.'
               - label: 'Geeignete Inhalte und Orte'
-                text: 'Berichte und Auswertungen passen, erste Versuche mit Gefahrstoffen nicht. Auch dein eigener Aufenthaltsort muss geeignet sein.'
+                text: 'Arbeit am Bildschirm passt. Gefährliche Arbeiten, bei denen du eingreifen können musst, passen nicht. Auch dein eigener Aufenthaltsort muss geeignet sein.'
               - label: 'Gleichwertige Qualität'
                 text: 'Du betreust Lena so gut wie im Betrieb.'
           - kind: paragraph
-            text: 'Eine Zustimmung der Berufsschule, einen Tarifvertrag oder eine ständig laufende Kamera verlangt das Gesetz nicht.'
+            text: 'Eine Abstimmung mit der Berufsschule, zertifizierte Software oder eine Medienschulung verlangt das Gesetz dafür nicht.'
       - title: 'So sieht ein guter Tag aus'
         legalRefs: ['§ 28 Abs. 2 Satz 2 Nr. 3 BBiG']
         blocks:

@@ -234,21 +234,21 @@ questions:
     points: 2
     lessons: [assessment-record-and-results]
     scenario: food-interim-exam
-    stem: 'Beim Thema Verpackung erreicht Ihre Gruppe 55 Punkte, der Kammerbezirk 52. Bei der Qualitätssicherung erreicht sie 62 Punkte, der Bezirk 79. Sie suchen Lücken in der betrieblichen Ausbildung. Was gleichen Sie ab?'
+    stem: 'Beim Thema Verpackung liegt Ihre Gruppe knapp über dem Kammerschnitt, bei der Qualitätssicherung weit darunter. Sie suchen Lücken in der betrieblichen Ausbildung. Was gleichen Sie ab?'
     options:
       - text: 'Ihre Planung zur Qualitätssicherung mit dem Ausbildungsrahmenplan'
         correct: true
       - text: 'Ihre Planung zur Qualitätssicherung mit dem Rahmenlehrplan'
         rationale: 'Das Thema stimmt, doch der Rahmenlehrplan beschreibt den Unterricht der Berufsschule.'
       - text: 'Ihre Planung zur Verpackung mit dem Ausbildungsrahmenplan'
-        rationale: 'Hier liegt Ihre Gruppe über dem Bezirk, was eher für schwere Aufgaben als für ein eigenes Versäumnis spricht.'
+        rationale: 'Hier liegt Ihre Gruppe über dem Schnitt, sodass nichts auf ein Versäumnis deutet.'
       - text: 'Ihre Planung zur Verpackung mit dem Rahmenlehrplan'
         rationale: 'Weder fällt Ihr Betrieb bei diesem Thema ab, noch regelt der Rahmenlehrplan seine Pflichtinhalte.'
     takeaway: 'Liegt eine ganze Gruppe deutlich unter dem Kammerschnitt, gehört die eigene Planung anhand des Ausbildungsrahmenplans überprüft.'
     explanation: |-
       Prüfungsergebnisse sagen auch etwas über die Ausbildung aus. Aufschlussreich ist der Abstand zur Vergleichsgruppe. Was der Betrieb vermitteln muss, steht im Ausbildungsrahmenplan.
 
-      17 Punkte Rückstand bei der Qualitätssicherung können auf eine betriebliche Ursache deuten. Der Wert bei der Verpackung ist zwar niedriger, liegt aber über dem Durchschnitt.
+      Der große Rückstand bei der Qualitätssicherung kann auf eine betriebliche Ursache deuten. Bei der Verpackung gibt es keinen solchen Hinweis.
     legalRefs: ['§ 3 Abs. 3 Nr. 8 AEVO', '§ 5 Abs. 1 Satz 1 Nr. 4 BBiG']
 
   - id: assessment-36
@@ -339,12 +339,12 @@ questions:
     options:
       - text: 'Den Lernstand festzustellen'
         correct: true
-      - text: 'Förderbedarf zu erkennen'
+      - text: 'Die eigene Anleitung zu überprüfen'
         correct: true
-      - text: 'Vornoten für die Kammer zu bilden'
+      - text: 'Vornoten für die Abschlussprüfung zu bilden'
         rationale: 'Betriebliche Ergebnisse fließen nicht in die Kammerprüfung ein.'
-      - text: 'Den Ausbildungsnachweis zu ersetzen'
-        rationale: 'Der Nachweis bleibt Pflicht, gleich wie oft der Betrieb testet.'
+      - text: 'Der Kammer die Fortschritte zu melden'
+        rationale: 'Die Ergebnisse betrieblicher Tests werden der Kammer nicht gemeldet.'
       - text: 'Die Vergütung festzulegen'
         rationale: 'Die Vergütung richtet sich nach Vertrag und Ausbildungsjahr statt nach Testergebnissen.'
     takeaway: 'Lernerfolgskontrollen zeigen, ob die Lernziele erreicht sind und wo Förderung nötig ist.'
@@ -362,23 +362,23 @@ questions:
     scenario: mechatronics-test
     stem: 'Jeder von Ihnen beaufsichtigt und korrigiert eine Hälfte der Gruppe. Welche Änderungen erhöhen die Objektivität des Tests?'
     options:
-      - text: 'Beide Aufsichten lassen inhaltliche Rückfragen unbeantwortet.'
+      - text: 'Keiner von Ihnen gibt während des Tests Tipps.'
         correct: true
-      - text: 'Beide Korrektoren vergeben Teilpunkte nur nach einer gemeinsamen Liste.'
+      - text: 'Beide korrigieren nach einem festen Punkteschema.'
         correct: true
-      - text: 'Beide Korrektoren richten die Noten am Durchschnitt ihrer Gruppenhälfte aus.'
+      - text: 'Jeder benotet nach dem Durchschnitt seiner Gruppenhälfte.'
         rationale: 'Dieselbe Antwort ergäbe dann je nach Gruppenhälfte eine andere Note.'
-      - text: 'Beide Korrektoren beziehen ein, mit welchen Vorkenntnissen jemand gestartet ist.'
+      - text: 'Beide berücksichtigen die Vorkenntnisse des Einzelnen.'
         rationale: 'Das würdigt den Lernfortschritt, vergrößert aber den persönlichen Ermessensspielraum.'
-      - text: 'Die Fragen behandeln nur noch Bauteile, die im Betrieb tatsächlich vorkommen.'
+      - text: 'Sie fragen nur nach Bauteilen aus dem Betrieb.'
         rationale: 'Die Stoffauswahl betrifft die inhaltliche Gültigkeit und ändert nichts am Einfluss der Prüfenden.'
-      - text: 'Alle Auszubildenden erfahren die Themen eine Woche vor dem Test.'
+      - text: 'Sie kündigen die Themen vorher an.'
         rationale: 'Die Ankündigung schafft Transparenz, vereinheitlicht aber weder Aufsicht noch Korrektur.'
     takeaway: 'Gleiche Bedingungen und ein gemeinsames Punkteschema machen eine Kontrolle objektiver.'
     explanation: |-
       Objektiv ist eine Kontrolle, wenn ihr Ergebnis nicht davon abhängt, wer sie durchführt und auswertet.
 
-      Gibt eine Aufsicht Tipps und die andere nicht, sind schon die Bedingungen ungleich. Bei der Korrektur begrenzt die gemeinsame Liste den Spielraum. Praxisnähe, Transparenz und Rücksicht auf Vorkenntnisse können sinnvoll sein, dienen jedoch anderen Zielen.
+      Gibt eine Aufsicht Tipps und die andere nicht, sind schon die Bedingungen ungleich. Bei der Korrektur begrenzt das gemeinsame Punkteschema den Spielraum. Praxisnähe, Transparenz und Rücksicht auf Vorkenntnisse können sinnvoll sein, dienen jedoch anderen Zielen.
     legalRefs: ['§ 3 Abs. 3 Nr. 8 AEVO']
 
   - id: assessment-06
@@ -714,18 +714,18 @@ questions:
       - id: middle
         answer: 'Tendenz zur Mitte'
         choices:
-          ['Halo-Effekt', 'Kontrastfehler', 'Mildefehler', 'Strengefehler', 'Tendenz zur Mitte']
+          ['Klebeeffekt', 'Mildefehler', 'Nikolaus-Effekt', 'Strengefehler', 'Tendenz zur Mitte']
       - id: lenient
         answer: 'Mildefehler'
         choices:
-          ['Halo-Effekt', 'Kontrastfehler', 'Mildefehler', 'Strengefehler', 'Tendenz zur Mitte']
+          ['Klebeeffekt', 'Mildefehler', 'Nikolaus-Effekt', 'Strengefehler', 'Tendenz zur Mitte']
       - id: strict
         answer: 'Strengefehler'
         choices:
-          ['Halo-Effekt', 'Kontrastfehler', 'Mildefehler', 'Strengefehler', 'Tendenz zur Mitte']
+          ['Klebeeffekt', 'Mildefehler', 'Nikolaus-Effekt', 'Strengefehler', 'Tendenz zur Mitte']
     takeaway: 'Wer zu Milde, Strenge oder zur Mitte neigt, nutzt bei allen Beurteilten nur einen Teil der Skala.'
     explanation: |-
-      Bei diesen drei Fehlern ist der Maßstab des Beurteilers verschoben. Halo-Effekt und Kontrastfehler verzerren dagegen den Blick auf eine einzelne Person.
+      Bei diesen drei Fehlern ist der Maßstab des Beurteilers verschoben. Beim Klebeeffekt wirken dagegen frühere Noten nach, beim Nikolaus-Effekt die letzten Eindrücke.
 
       Der Meister scheut klare Urteile, die Kollegin verlangt zu wenig und der Kollege zu viel. Herrn Imhof helfen Musterbeispiele für jede Note.
     legalRefs: ['§ 3 Abs. 3 Nr. 8 AEVO']
@@ -816,7 +816,7 @@ questions:
     explanation: |-
       Fragen Sie jeweils, was an die Stelle der beobachteten Leistung tritt. Beim Hierarchie-Effekt wäre es der Rang, beim Projektionsfehler eine Eigenschaft des Beurteilers selbst.
 
-      Hier überstrahlt einmal das Auftreten das Fachwissen. Dann entscheidet eine Woche über fünf Monate. Im dritten Fall wird die Vorgängerin zum Maßstab, im vierten wird eine alte Note fortgeschrieben.
+      Hier überstrahlt einmal das Auftreten das Fachwissen. Dann entscheidet eine Woche über fünf Monate. Im dritten Fall wird die Vorgängerin zum Maßstab, im vierten wird eine alte Note fortgeschrieben. Manche Lehrbücher nennen das Korrekturfehler.
     legalRefs: ['§ 3 Abs. 3 Nr. 8 AEVO']
 
   - id: assessment-20

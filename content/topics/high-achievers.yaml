@@ -118,11 +118,11 @@ questions:
         correct: true
       - text: 'Er plant einen kleinen Auftrag selbst.'
         correct: true
-      - text: 'Er baut dieselbe Schaltung noch mehrmals auf.'
+      - text: 'Er festigt sein Können an weiteren Schaltungen derselben Art.'
         rationale: 'Was er schon beherrscht, bringt ihn auch in größerer Menge nicht weiter.'
       - text: 'Er darf als Anerkennung früher gehen.'
         rationale: 'Freizeit belohnt ihn, ist aber kein Lernangebot.'
-      - text: 'Er übernimmt die Routinearbeiten der Gruppe.'
+      - text: 'Er unterstützt das Team bei Routinearbeiten.'
         rationale: 'Routine lastet ihn aus, ohne ihn zu fordern.'
     takeaway: 'Leistungsstarke brauchen schwierigere Aufgaben und mehr Verantwortung statt mehr vom Gleichen.'
     explanation: |-
@@ -284,7 +284,7 @@ questions:
         rationale: 'Regelmäßige Anwesenheit ist schon in der regulären Dauer vorausgesetzt.'
     takeaway: 'Gründe für eine Verkürzung sind vor allem ein mittlerer oder höherer Schulabschluss und eine abgeschlossene Berufsausbildung.'
     explanation: |-
-      Ein Verkürzungsgrund muss erwarten lassen, dass das Ausbildungsziel schneller erreicht wird. Die Kammern folgen dabei einer Empfehlung des Hauptausschusses des Bundesinstituts für Berufsbildung.
+      Ein Verkürzungsgrund muss erwarten lassen, dass das Ausbildungsziel schneller erreicht wird. Die Kammern folgen dabei meist einer Empfehlung des Hauptausschusses des Bundesinstituts für Berufsbildung.
 
       Sie nennt bis zu sechs Monate für den mittleren Schulabschluss und bis zu zwölf für Fachhochschulreife, Abitur oder eine abgeschlossene Berufsausbildung, auch in einem fremden Beruf. Terminwünsche und betrieblicher Bedarf tragen eine solche Prognose nicht.
     legalRefs: ['§ 8 Abs. 1 BBiG', '§ 8 Abs. 3 BBiG']
@@ -373,21 +373,21 @@ questions:
     lessons: [high-achievers-extra-challenges]
     stem: 'Ein Auszubildender wirkt lustlos und stört in Unterweisungen. Welche weiteren Beobachtungen sprechen dafür, dass er unterfordert ist?'
     options:
-      - text: 'Er löst Aufgaben lange vor den anderen.'
+      - text: 'Bei einfachen Aufgaben macht er Flüchtigkeitsfehler.'
         correct: true
-      - text: 'Bei kniffligen Problemen arbeitet er konzentriert.'
+      - text: 'In knifflige Probleme vertieft er sich lange.'
         correct: true
-      - text: 'Er weicht neuen Aufgaben aus.'
+      - text: 'Er bleibt am liebsten bei Aufgaben, die er gut beherrscht.'
         rationale: 'Wer Neues meidet, fürchtet eher, daran zu scheitern.'
       - text: 'Er bittet oft um eine zweite Erklärung.'
         rationale: 'Das deutet darauf hin, dass es ihm zu schnell geht.'
-      - text: 'Er blüht auf, sobald er Routinearbeit bekommt.'
+      - text: 'Routinearbeiten erledigt er gern und sorgfältig.'
         rationale: 'Unterforderte langweilen sich gerade bei Routine.'
     takeaway: 'Unterforderte langweilen sich bei leichten Aufgaben und leben bei schwierigen auf.'
     explanation: |-
       Lustlosigkeit und Störungen kommen bei Unterforderung ebenso vor wie bei Überforderung. Achten Sie deshalb darauf, bei welchen Aufgaben sie auftreten.
 
-      Ist der Auszubildende früh fertig und bei Schwierigem ganz bei der Sache, braucht er mehr Anspruch.
+      Ist der Auszubildende bei Leichtem nachlässig und bei Schwierigem ganz bei der Sache, braucht er mehr Anspruch.
     legalRefs: ['§ 3 Abs. 3 Nr. 6 AEVO']
 
   - id: high-achievers-22
@@ -440,7 +440,7 @@ questions:
   - id: high-achievers-25
     type: CLOZE
     difficulty: NORMAL
-    points: 2
+    points: 1
     lessons: [high-achievers-finishing-early, high-achievers-extra-challenges]
     stem: |-
       Ordnen Sie jedem Wunsch den passenden Weg zu.

@@ -41,15 +41,15 @@ questions:
     scenario: forwarding-diversity
     stem: 'Sie formulieren Lernziele für die Auszubildenden. Welche gehören zur affektiven Dimension interkultureller Kompetenz?'
     options:
-      - text: 'Aushalten, ein Verhalten vorerst nicht einordnen zu können'
+      - text: 'Unklare Situationen gelassen aushalten'
         correct: true
       - text: 'Neugierig auf fremde Arbeitsweisen sein'
         correct: true
-      - text: 'Angeben, welche Gesten anderswo Gefühle verletzen'
-        rationale: 'Kenntnisse über Gefühle anderer sind Wissen und damit kognitiv.'
-      - text: 'Aufgebrachte Fahrer in einfachem Englisch beruhigen'
+      - text: 'Wissen, welche Gesten anderswo verletzen'
+        rationale: 'Kenntnisse über Gesten sind Wissen und damit kognitiv.'
+      - text: 'Fahrer auf Englisch beruhigen'
         rationale: 'Das ist eine kommunikative Fertigkeit und zählt zur Dimension des Verhaltens.'
-      - text: 'Verstehen, wie Ängste vor Fremden entstehen'
+      - text: 'Erklären können, wie Ängste vor Fremden entstehen'
         rationale: 'Wer die Entstehung von Ängsten erklären kann, hat deshalb noch keine andere Haltung.'
       - text: 'Geschäftspartner auf landesübliche Weise begrüßen'
         rationale: 'Umgangsformen anzuwenden ist beobachtbares Handeln.'
@@ -68,15 +68,15 @@ questions:
     scenario: forwarding-diversity
     stem: 'Eka ist neu in Deutschland und senkt im Gespräch mit Vorgesetzten den Blick. Ein Disponent hält das für Desinteresse. Wie gehen Sie vor?'
     options:
-      - text: 'Sie fragen Eka, was Blickkontakt für sie bedeutet.'
+      - text: 'Sie fragen Eka, warum sie den Blickkontakt meidet.'
         correct: true
-      - text: 'Sie erklären ihr, wie das hier wirken kann.'
+      - text: 'Sie sagen ihr, dass das hier abweisend wirken kann.'
         correct: true
       - text: 'Sie übergehen das Thema aus Respekt vor ihrer Kultur.'
         rationale: 'Dann bleibt das Missverständnis bestehen und schadet Eka weiter.'
-      - text: 'Sie lassen die Gruppe über ihr Verhalten diskutieren.'
+      - text: 'Sie besprechen ihr Verhalten offen mit der ganzen Gruppe.'
         rationale: 'Damit stellen Sie Eka vor den anderen bloß.'
-      - text: 'Sie geben ihr interessantere Aufgaben.'
+      - text: 'Sie motivieren sie mit spannenderen Aufgaben.'
         rationale: 'So übernehmen Sie die Deutung des Disponenten, ohne sie zu prüfen.'
     takeaway: 'Bei einem möglichen kulturellen Missverständnis fragen Sie nach und erklären die eigenen Gepflogenheiten.'
     explanation: |-
@@ -149,11 +149,11 @@ questions:
         correct: true
       - text: 'Sie zeigen jeden Schritt am Bauteil.'
         correct: true
-      - text: 'Sie lassen Artikel und Endungen weg.'
+      - text: 'Sie vereinfachen Ihr Deutsch und lassen Artikel weg.'
         rationale: 'Gebrochenes Deutsch ist ein falsches Vorbild und wirkt herablassend.'
-      - text: 'Sie nutzen viele bildhafte Redewendungen.'
+      - text: 'Sie nutzen anschauliche Redewendungen.'
         rationale: 'Redewendungen werden in einer neuen Sprache leicht wörtlich verstanden.'
-      - text: 'Sie erklären alle Schritte ohne Pause am Stück.'
+      - text: 'Sie erklären alles zusammenhängend in einem Zug.'
         rationale: 'In der Zweitsprache brauchen die beiden Zeit, um jeden Schritt zu verarbeiten.'
     takeaway: 'Bei Sprachhürden helfen kurze, korrekte Sätze und das Zeigen am Gegenstand.'
     explanation: |-
@@ -270,18 +270,18 @@ questions:
     points: 2
     lessons: [intercultural-skills-language-and-religion]
     scenario: event-religion
-    stem: 'Emin möchte am Fest des Fastenbrechens den ganzen Tag bezahlt freihaben. Es ist kein gesetzlicher Feiertag und kein Berufsschultag. Was gilt?'
+    stem: 'Emin möchte am Fest des Fastenbrechens den ganzen Tag bezahlt freihaben. Es ist kein gesetzlicher Feiertag und kein Berufsschultag. Was gilt nach dem Gesetz?'
     options:
-      - text: 'Er kann dafür einen Tag seines Urlaubs beantragen.'
+      - text: 'Er kann dafür seinen Jahresurlaub nutzen.'
         correct: true
-      - text: 'Ihm steht dafür Feiertagsvergütung zu.'
+      - text: 'Ihm steht wegen der Religionsfreiheit Feiertagsvergütung zu.'
         rationale: 'Diese Vergütung gibt es nur an gesetzlichen Feiertagen.'
-      - text: 'Er darf ohne Absprache zu Hause bleiben.'
+      - text: 'Er darf an diesem Tag ohne Absprache zu Hause bleiben.'
         rationale: 'Auch an einem religiösen Fest muss er sein Fehlen vorher klären.'
-      - text: 'Er muss die Freistellung bei der Kammer beantragen.'
-        rationale: 'Über freie Tage entscheidet der Betrieb.'
-      - text: 'Sie müssen wegen der Gleichbehandlung ablehnen.'
-        rationale: 'Ein erfüllter Urlaubswunsch benachteiligt niemanden.'
+      - text: 'Er erhält dafür einen zusätzlichen Urlaubstag.'
+        rationale: 'Einen Zusatzurlaub für religiöse Feste sieht das Urlaubsrecht nicht vor.'
+      - text: 'Er kann den Tausch gegen einen christlichen Feiertag verlangen.'
+        rationale: 'Gesetzliche Feiertage gelten für alle; ein Recht zum Tauschen gibt es nicht.'
     takeaway: 'Für religiöse Feste, die keine gesetzlichen Feiertage sind, können Auszubildende Urlaub beantragen.'
     explanation: |-
       Der Betrieb muss Urlaubswünsche berücksichtigen. Ablehnen darf er nur wegen dringender betrieblicher Belange oder vorrangiger Wünsche anderer.
@@ -320,17 +320,17 @@ questions:
     points: 2
     lessons: [intercultural-skills-language-and-religion]
     scenario: event-religion
-    stem: 'Emin beschwert sich: Ein Kollege beleidigt ihn immer wieder wegen seines Glaubens. Was gilt für den Betrieb?'
+    stem: 'Emin beschwert sich: Ein Kollege beleidigt ihn immer wieder wegen seines Glaubens. Welche Aussagen treffen zu?'
     options:
-      - text: 'Er darf die Klärung den beiden überlassen.'
+      - text: 'Der Betrieb darf die Klärung den beiden überlassen.'
         rationale: 'Der Schutz vor Benachteiligung ist Pflicht des Betriebs und keine Privatsache.'
-      - text: 'Er muss die Beschwerde prüfen.'
+      - text: 'Der Betrieb muss die Beschwerde prüfen.'
         correct: true
-      - text: 'Er muss erst nach einer Strafanzeige handeln.'
+      - text: 'Der Betrieb muss erst nach einer Strafanzeige handeln.'
         rationale: 'Seine Pflichten hängen nicht von Polizei oder Gericht ab.'
-      - text: 'Er darf eine mündliche Beschwerde zurückweisen.'
+      - text: 'Der Betrieb darf eine mündliche Beschwerde zurückweisen.'
         rationale: 'Für die Beschwerde ist keine Form vorgeschrieben.'
-      - text: 'Er darf den Kollegen abmahnen, wenn der Vorwurf stimmt.'
+      - text: 'Der Betrieb darf den Kollegen abmahnen, wenn der Vorwurf stimmt.'
         correct: true
     takeaway: 'Der Betrieb muss Beschwerden über Benachteiligungen prüfen und Verstöße unterbinden.'
     explanation: |-
@@ -346,15 +346,15 @@ questions:
     lessons: [intercultural-skills-culture-and-prejudice]
     stem: 'Als Ausbilder sollen Sie die interkulturelle Kompetenz Ihrer Auszubildenden fördern. Was gehört zu dieser Kompetenz?'
     options:
-      - text: 'Die eigene Prägung kennen'
+      - text: 'Die eigene Prägung hinterfragen'
         correct: true
-      - text: 'Die Perspektive wechseln können'
+      - text: 'Die Perspektive anderer einnehmen können'
         correct: true
-      - text: 'Die eigenen Werte aufgeben'
+      - text: 'Die eigenen Werte denen des Gegenübers anpassen'
         rationale: 'Andere zu verstehen verlangt keinen Verzicht auf den eigenen Standpunkt.'
-      - text: 'Über Unterschiede höflich schweigen'
+      - text: 'Unterschiede höflich übergehen'
         rationale: 'Was niemand anspricht, führt leicht zu Missverständnissen.'
-      - text: 'Menschen nach ihrer Herkunft einschätzen'
+      - text: 'An der Herkunft erkennen, was jemand braucht'
         rationale: 'Wer von der Herkunft auf die Person schließt, folgt einem Stereotyp.'
     takeaway: 'Interkulturell kompetent ist, wer die eigene Prägung kennt und sich in andere hineinversetzen kann.'
     explanation: |-
@@ -393,9 +393,9 @@ questions:
     lessons: [intercultural-skills-culture-and-prejudice]
     stem: |-
       Ordnen Sie jedem Beispiel den Begriff zu, der es am genauesten trifft.
-      Frau Endres will eine Auszubildende wegen ihrer Herkunft vor Anfeindungen bewahren und nimmt sie als Einzige nicht zu Kunden mit: {{unequalTreatment}}
-      Herr Faber hegt eine feste Abneigung gegen Zugewanderte, lässt sich im Umgang aber nichts anmerken: {{negativeAttitude}}
-      Frau Esser meint, ohne das gut oder schlecht zu finden, alle Engländer tränken Tee: {{generalization}}
+      Frau Endres nimmt eine Auszubildende ausdrücklich wegen deren Herkunft nicht zu Kunden mit: {{unequalTreatment}}
+      Herr Faber lehnt Zugewanderte innerlich ab, behandelt sie aber wie alle anderen: {{negativeAttitude}}
+      Frau Esser glaubt ganz ohne Wertung, dass alle Engländer Tee trinken: {{generalization}}
     gaps:
       - id: unequalTreatment
         answer: 'Diskriminierung'
@@ -431,7 +431,7 @@ questions:
     explanation: |-
       Frau Esser hat nur ein pauschales Bild, bei Herrn Faber kommt Ablehnung hinzu. Frau Endres handelt: Sie nimmt der Auszubildenden wegen der Herkunft Lerngelegenheiten.
 
-      Das ist trotz guter Absicht eine unmittelbare Benachteiligung. Mittelbar wäre sie bei einer scheinbar neutralen Regel. Eine positive Maßnahme müsste Nachteile ausgleichen, statt neue zu schaffen.
+      Das ist eine unmittelbare Benachteiligung. Mittelbar wäre sie bei einer scheinbar neutralen Regel. Eine positive Maßnahme müsste Nachteile ausgleichen, statt neue zu schaffen.
     legalRefs: ['§ 3 Abs. 1 AGG', '§ 3 Abs. 3 Nr. 9 AEVO']
 
   - id: intercultural-skills-13

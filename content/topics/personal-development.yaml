@@ -64,15 +64,15 @@ questions:
     scenario: plumbing-teenager
     stem: 'Emil stellt Regeln infrage und will nicht mehr wie ein Kind behandelt werden. Welches Verhalten fördert seine Entwicklung?'
     options:
-      - text: 'Sie begründen die Regeln und bestehen auf ihnen.'
+      - text: 'Sie bestehen auf begründeten Regeln, auch wenn er murrt.'
         correct: true
-      - text: 'Sie übertragen ihm schrittweise Verantwortung.'
+      - text: 'Sie machen ihn für kleine Aufträge selbst verantwortlich.'
         correct: true
-      - text: 'Sie verzichten vorerst auf Kritik.'
+      - text: 'Sie schonen sein Selbstwertgefühl und verzichten auf Kritik.'
         rationale: 'Ohne Rückmeldung lernt er weder das Fach noch den Umgang mit Kritik.'
-      - text: 'Sie lassen ihn wählen, welche Regeln für ihn gelten.'
-        rationale: 'Ohne verlässliche Grenzen fehlt ihm die Orientierung.'
-      - text: 'Sie klären Alltägliches lieber mit seinen Eltern.'
+      - text: 'Sie geben ihm denselben Freiraum wie den Gesellen.'
+        rationale: 'So viel Freiraum auf einmal überfordert ihn; er braucht noch Orientierung.'
+      - text: 'Sie stimmen Alltägliches eng mit seinen Eltern ab.'
         rationale: 'Damit behandeln Sie ihn wie ein Kind und bremsen seine Ablösung.'
     takeaway: 'Jugendliche brauchen klare, begründete Grenzen und wachsende Verantwortung.'
     explanation: |-
@@ -118,7 +118,7 @@ questions:
     options:
       - text: 'Sein Vorsprung ist eine individuelle Akzeleration.'
         correct: true
-      - text: 'Seine soziale Reife gibt keinen Anlass zu besonderer Förderung.'
+      - text: 'Sozial hat er keinen Rückstand, der besondere Förderung verlangt.'
         correct: true
       - text: 'Sein Vorsprung ist eine säkulare Akzeleration.'
         rationale: 'Säkular heißt die Vorverlagerung der Reife gegenüber früheren Generationen.'
@@ -196,14 +196,14 @@ questions:
     options:
       - text: 'Zwei Mitglieder ringen um die Führung.'
         correct: true
-      - text: 'Es bilden sich gegnerische Lager.'
+      - text: 'Einige stellen den Auftrag infrage.'
         correct: true
-      - text: 'Alle tasten sich vorsichtig ab.'
-        rationale: 'Vorsicht und Zurückhaltung prägen den Anfang, das Forming.'
-      - text: 'Das Team einigt sich auf Spielregeln.'
+      - text: 'Alle sind unsicher und warten auf Ihre Ansage.'
+        rationale: 'Unsicherheit und der Blick zur Leitung prägen den Anfang, das Forming.'
+      - text: 'Das Team legt Spielregeln fest.'
         rationale: 'Gemeinsame Regeln entstehen im Norming.'
-      - text: 'Die Ideen sprudeln, die Arbeit läuft.'
-        rationale: 'So arbeitet ein Team im Performing.'
+      - text: 'Alle entwickeln gemeinsam viele Ideen.'
+        rationale: 'So arbeitet ein Team im Performing; mit Brainstorming hat die Phase nichts zu tun.'
     takeaway: 'Im Storming ringen die Mitglieder einer Gruppe um Einfluss und Rollen.'
     explanation: |-
       Nach dem Kennenlernen treten Gegensätze offen hervor. Dieser Streit ist normal und bereitet tragfähige Absprachen vor.
@@ -214,7 +214,7 @@ questions:
   - id: personal-development-27
     type: CLOZE
     difficulty: NORMAL
-    points: 2
+    points: 1
     lessons: [personal-development-groups]
     scenario: event-charity
     stem: |-
@@ -440,7 +440,7 @@ questions:
         rationale: 'Die Pubertät ist ein Abschnitt der Entwicklung, den die Anlagen auslösen.'
     takeaway: 'Die Persönlichkeit entwickelt sich aus dem Zusammenspiel von Anlage, Umwelt und Selbststeuerung.'
     explanation: |-
-      Die Anlagen bringt ein Mensch mit. Familie, Freunde und Betrieb bilden seine Umwelt. Mit eigenen Zielen und Entscheidungen steuert er sich zudem selbst.
+      Die Anlagen bringt ein Mensch mit. Familie, Freunde und Betrieb bilden seine Umwelt. Mit eigenen Zielen und Entscheidungen steuert er sich zudem selbst. Manche Lehrbücher nennen nur Anlage und Umwelt.
 
       Als Ausbilder gehören Sie zur Umwelt und haben deshalb Einfluss.
     legalRefs: ['§ 3 Abs. 3 Nr. 7 AEVO']
@@ -531,7 +531,7 @@ questions:
         rationale: 'Geschwister gehören zur Herkunftsfamilie und damit zur primären Instanz.'
     takeaway: 'Primär prägt die Familie, sekundär prägen Schule, Verein und Gleichaltrige, tertiär prägt das Erwachsenenleben.'
     explanation: |-
-      Sozialisation ist das Hineinwachsen in die Werte, Normen und Rollen einer Gesellschaft. Die drei Stufen folgen dem Lebenslauf.
+      Sozialisation ist das Hineinwachsen in die Werte, Normen und Rollen einer Gesellschaft. Die drei Stufen folgen dem Lebenslauf. Manche Lehrbücher kennen nur zwei und zählen auch den Beruf zur sekundären.
 
       Oma und Bruder prägten Ewa als Kleinkind, Beruf und Schwiegereltern als Erwachsene. Dazwischen liegt die Zeit in der Jugendmannschaft.
     legalRefs: ['§ 3 Abs. 3 Nr. 7 AEVO']

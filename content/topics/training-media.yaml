@@ -81,7 +81,7 @@ questions:
         rationale: 'Wer ganze Sätze liest, hört Ihnen in dieser Zeit kaum zu.'
       - text: 'Sie beleben jede Folie mit Animationen.'
         rationale: 'Effekte ziehen die Aufmerksamkeit vom Inhalt ab.'
-      - text: 'Sie geben jeder Zeile eine eigene Farbe.'
+      - text: 'Sie lockern mit vielen Farben auf.'
         rationale: 'Bei vielen Farben fällt das Wichtige nicht mehr auf.'
     takeaway: 'Eine gute Folie zeigt eine Kernaussage in wenigen, gut lesbaren Stichworten.'
     explanation: |-
@@ -98,16 +98,16 @@ questions:
     scenario: hotel-check-in
     stem: 'Sie zeigen ein Lernvideo über den Empfang eines Gastes. Wie setzen Sie es lernwirksam ein?'
     options:
-      - text: 'Sie geben vorher einen Beobachtungsauftrag.'
+      - text: 'Sie legen vorher fest, worauf zu achten ist.'
         correct: true
-      - text: 'Sie werten es danach mit der Gruppe aus.'
+      - text: 'Sie werten es danach gemeinsam aus.'
         correct: true
-      - text: 'Sie starten ohne Hinweis, damit alle unbefangen zusehen.'
+      - text: 'Sie lassen die Gruppe ohne Vorgaben unbefangen zusehen.'
         rationale: 'Anfänger wissen ohne Hinweis nicht, worauf es ankommt.'
-      - text: 'Sie erläutern währenddessen die Preisliste.'
-        rationale: 'Zwei Inhalte zur selben Zeit stören einander.'
-      - text: 'Sie ersetzen damit die praktische Übung.'
-        rationale: 'Vom Zusehen allein kann noch niemand einen Gast empfangen.'
+      - text: 'Sie geben nebenbei weitere Tipps aus der Praxis.'
+        rationale: 'Wer zugleich dem Video und Ihnen folgen soll, verpasst von beidem etwas.'
+      - text: 'Sie lassen alles mitschreiben.'
+        rationale: 'Wer ständig schreibt, sieht nicht, was im Bild geschieht.'
     takeaway: 'Ein Lernvideo braucht vorher einen Beobachtungsauftrag und danach eine Auswertung.'
     explanation: |-
       Beim Zusehen bleiben Lernende leicht passiv. Eine Frage vorab lenkt ihren Blick, das Gespräch danach sichert das Ergebnis.
@@ -171,25 +171,25 @@ questions:
     points: 2
     lessons: [training-media-choosing-media]
     scenario: joinery-media
-    stem: 'Die vier sollen ein Schloss erklären und einbauen können. Sie haben ein vergrößertes Modell aus Acrylglas, das nur Falle, Riegel und Feder enthält. Welche Vorzüge hat es gegenüber einem echten Schloss?'
+    stem: 'Sie zeigen ein großes, durchsichtiges Modell eines Schlosses. Es enthält nur Falle, Riegel und Feder. Welche Vorzüge hat es gegenüber einem echten Schloss?'
     options:
-      - text: 'Das Modell leistet eine didaktische Reduktion.'
+      - text: 'Es dient der didaktischen Reduktion.'
         correct: true
-      - text: 'Das Modell unterstützt das kognitive Lernziel besser.'
+      - text: 'Es hilft besser beim Verstehen der Funktion.'
         correct: true
-      - text: 'Das Modell unterstützt das psychomotorische Lernziel besser.'
+      - text: 'Es hilft besser beim Üben der Handgriffe.'
         rationale: 'Den Einbau üben die Auszubildenden nur an einem Schloss mit echten Maßen.'
-      - text: 'Das Modell verlangt weniger Transfer in den Arbeitsalltag.'
+      - text: 'Das Gelernte passt direkter zum Arbeitsalltag.'
         rationale: 'Was am Modell verstanden wurde, muss zusätzlich auf das Original übertragen werden.'
-      - text: 'Das Modell entspricht stärker dem Prinzip der Praxisnähe.'
+      - text: 'Es ist praxisnäher.'
         rationale: 'Praxisnäher ist der Gegenstand, der auch auf der Baustelle verwendet wird.'
-      - text: 'Das Modell macht die Einheit handlungsorientiert.'
+      - text: 'Es macht die Einheit handlungsorientiert.'
         rationale: 'Handlungsorientierung hängt von der Aufgabe ab und entsteht nicht durch ein Anschauungsmittel.'
     takeaway: 'Am Modell versteht man die Funktion, am Original übt man die Handgriffe.'
     explanation: |-
       Ein Modell hilft, wenn das Entscheidende verborgen, zu klein oder zu verwickelt ist. Dass Teile fehlen, ist gewollt: Diese didaktische Reduktion erleichtert das Verstehen.
 
-      Das Acrylmodell zeigt das Zusammenspiel von Falle, Riegel und Feder. Für den Einbau brauchen die vier dagegen echte Maße und echtes Material.
+      Ihr Modell zeigt das Zusammenspiel von Falle, Riegel und Feder. Für den Einbau brauchen die vier dagegen echte Maße und echtes Material.
     legalRefs: ['§ 3 Abs. 3 Nr. 4 AEVO']
 
   - id: training-media-03
@@ -293,7 +293,7 @@ questions:
       - text: 'Alle messen im Lehrlabor und werten ihre Daten danach in einem Onlinekurs aus.'
         correct: true
       - text: 'Ein Teil der Gruppe sitzt im Lehrlabor, die übrigen sind per Video zugeschaltet.'
-        rationale: 'Das ist eine hybride Veranstaltung, bei der niemand zwischen Online- und Präsenzphase wechselt.'
+        rationale: 'Alle nehmen an derselben Veranstaltung teil, niemand wechselt zwischen Online- und Präsenzphase.'
       - text: 'Alle lernen mit einer abgestimmten Mischung aus Videos, Podcasts und Onlinetests.'
         rationale: 'Ein Mix digitaler Medien ohne Präsenzphase bleibt reines E-Learning.'
       - text: 'Jeder wählt, ob er das Thema im Lehrlabor oder in einem Onlinekurs bearbeitet.'
@@ -302,7 +302,7 @@ questions:
         rationale: 'Beide Formen kommen vor, sind aber inhaltlich nicht miteinander verbunden.'
     takeaway: 'Beim Blended Learning bauen Präsenz- und Onlinephasen inhaltlich aufeinander auf.'
     explanation: |-
-      Ein bloßes Nebeneinander von Medien, Orten oder Kursen genügt nicht. Beide Phasen müssen zu einem Lernweg gehören. Welche zuerst kommt, ist nicht festgelegt.
+      Ein bloßes Nebeneinander von Medien, Orten oder Kursen genügt nicht. Beide Phasen müssen zu einem Lernweg gehören. Welche zuerst kommt, ist nicht festgelegt. Manche Bücher nennen das auch hybrides Lernen.
 
       Hier schaffen die eigenen Messdaten die Verbindung: Im Lehrlabor wird gemessen, online wird ausgewertet.
     legalRefs: ['§ 3 Abs. 3 Nr. 4 AEVO']
@@ -369,16 +369,16 @@ questions:
     scenario: insurance-remote-training
     stem: 'Sie prüfen den Plan der Geschäftsführung. Welche Voraussetzungen stellt das BBiG für die mobilen Tage auf?'
     options:
-      - text: 'Die Inhalte eignen sich für das Lernen auf Distanz.'
+      - text: 'Die Inhalte eignen sich für die Distanz.'
         correct: true
       - text: 'Der zeitliche Umfang bleibt angemessen.'
         correct: true
-      - text: 'Die Berufsschule hat zugestimmt.'
+      - text: 'Der Plan ist mit der Berufsschule abgestimmt.'
         rationale: 'Die Schule entscheidet nicht darüber, wie der Betrieb ausbildet.'
-      - text: 'Die Kamera bleibt ständig an.'
-        rationale: 'Eine dauernde Bildverbindung fordert das Gesetz nicht.'
-      - text: 'Ein Tarifvertrag lässt solche Tage zu.'
-        rationale: 'Das BBiG erlaubt das mobile Ausbilden auch ohne Tarifvertrag.'
+      - text: 'Die Lernsoftware ist zertifiziert.'
+        rationale: 'Das Gesetz verlangt Informationstechnik, aber kein Zertifikat dafür.'
+      - text: 'Die Auszubildenden haben eine Medienschulung erhalten.'
+        rationale: 'Eine solche Schulung ist nützlich, aber keine gesetzliche Voraussetzung.'
     takeaway: 'Digitales mobiles Ausbilden ist nur in angemessenem Umfang und mit geeigneten Inhalten erlaubt.'
     explanation: |-
       Das Lernen auf Distanz ergänzt die Ausbildung im Betrieb. Nötig sind Informationstechnik, geeignete Inhalte und Orte sowie eine gleichwertige Qualität.
@@ -431,7 +431,7 @@ questions:
         rationale: 'Es spricht von einem angemessenen Umfang und nennt keine Zahl.'
       - text: 'Das Gesetz verlangt bei Minderjährigen eine erwachsene Aufsicht vor Ort.'
         rationale: 'Die Voraussetzungen sind für minderjährige und volljährige Auszubildende dieselben.'
-      - text: 'Das Gesetz gibt Cora bei geeigneten Inhalten einen Anspruch auf solche Tage.'
+      - text: 'Das Gesetz gibt Cora einen Anspruch auf solche Tage.'
         rationale: 'Es eröffnet eine Möglichkeit, verpflichtet den Betrieb aber nicht dazu.'
     takeaway: 'Für mobiles Ausbilden kennt das BBiG keine Genehmigung, keine feste Tageszahl, keine Altersgrenze und keine Sperre in der Probezeit.'
     explanation: |-
@@ -474,9 +474,9 @@ questions:
     lessons: [training-media-choosing-media]
     stem: |-
       Ordnen Sie jedem Zweck das Medium zu, das sich am besten eignet.
-      Ideen auf Karten sammeln und danach umsortieren: {{sortCards}}
-      Einen schnellen Vorgang in Zeitlupe zeigen: {{slowMotion}}
-      Einen Handgriff mit echtem Material üben: {{practiceSkill}}
+      Ideen der Gruppe sammeln und mehrmals umsortieren: {{sortCards}}
+      Eine sehr schnelle Bewegung verlangsamt zeigen: {{slowMotion}}
+      Einen Handgriff selbst einüben: {{practiceSkill}}
     gaps:
       - id: sortCards
         answer: 'Pinnwand'
@@ -489,7 +489,7 @@ questions:
         choices: ['Arbeitsblatt', 'Flipchart', 'Originalgegenstand', 'Pinnwand', 'Video']
     takeaway: 'Die Pinnwand ordnet Ideen, das Video zeigt Bewegung, am Original wird geübt.'
     explanation: |-
-      Jedes Medium hat eine eigene Stärke. Karten lassen sich umstecken, ein Film lässt sich verlangsamen, und nur der echte Gegenstand fühlt sich an wie im Beruf.
+      Jedes Medium hat eine eigene Stärke. An der Pinnwand lassen sich Karten umstecken, ein Film lässt sich verlangsamen, und nur der echte Gegenstand fühlt sich an wie im Beruf.
 
       Das Flipchart eignet sich zum Mitschreiben und Skizzieren. Mit einem Arbeitsblatt festigen Auszubildende ihr Wissen.
     legalRefs: ['§ 3 Abs. 3 Nr. 4 AEVO']
