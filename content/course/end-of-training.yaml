@@ -42,7 +42,7 @@ lessons:
         legalRefs: ['§ 37 Abs. 1 BBiG', '§ 21 BBiG']
         blocks:
           - kind: paragraph
-            text: 'Paul darf zweimal wiederholen, hat also insgesamt **drei Versuche**. Eine bestandene Prüfung lässt sich nicht wiederholen, auch nicht für eine bessere Note. Teil 1 einer gestreckten Prüfung kann man nicht für sich allein wiederholen.'
+            text: 'Paul darf zweimal wiederholen, hat also insgesamt **drei Versuche**. Auch eine Prüfung nach vorzeitiger Zulassung zählt als Versuch. Eine bestandene Prüfung lässt sich nicht wiederholen, auch nicht für eine bessere Note. Teil 1 einer gestreckten Prüfung kann man nicht für sich allein wiederholen.'
           - kind: callout
             tone: remember
             text: '**Bestanden:** Schluss mit der Bekanntgabe, spätestens am Vertragsende. **Durchgefallen:** auf Verlangen weiter bis zur nächsten Wiederholung, höchstens ein Jahr.'
@@ -112,7 +112,7 @@ lessons:
           - kind: list
             items:
               - 'das **Ausbildungszeugnis**, auch ohne Aufforderung'
-              - 'die **Vergütung** bis zum letzten Tag der Ausbildung'
+              - 'die **Vergütung** bis zum letzten Tag der Ausbildung, nicht darüber hinaus'
               - 'Geld für Resturlaub, der nicht mehr genommen werden kann: die **Urlaubsabgeltung**'
           - kind: callout
             tone: remember

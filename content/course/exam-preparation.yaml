@@ -14,7 +14,7 @@ lessons:
             text: 'Stoff sind ihr Berufsbild und ihr Ausbildungsrahmenplan. Dazu kommt der beruflich wesentliche Stoff aus dem Lehrplan der Berufsschule.'
           - kind: callout
             tone: trap
-            text: 'Es zählt, was vorgesehen ist, nicht was tatsächlich behandelt wurde. Ausgefallener Unterricht kann drankommen. Extras aus deinem betrieblichen Plan kommen nicht dran.'
+            text: 'Es zählt, was vorgesehen ist, nicht was tatsächlich behandelt wurde. Ausgefallener Unterricht kann drankommen. Extras aus deinem betrieblichen Plan kommen nicht dran. Auch Ausbildungsnachweis und Schulzeugnis bestimmen den Stoff nicht.'
       - title: 'Zwischenprüfung oder Teil 1?'
         legalRefs: ['§ 48 BBiG', '§ 5 Abs. 2 BBiG', '§ 43 Abs. 1 BBiG', '§ 44 Abs. 3 BBiG']
         blocks:
@@ -27,7 +27,7 @@ lessons:
               - ['Endnote', 'zählt **nie** mit', 'zählt **immer** mit']
               - ['Teilnahme', 'nötig für die Abschlussprüfung', 'in der Regel nötig für Teil 2']
           - kind: paragraph
-            text: 'In der Zwischenprüfung kann niemand durchfallen, und niemand muss sie wiederholen. Ein sehr gutes Ergebnis gibt auch keinen Anspruch auf eine kürzere Ausbildung.'
+            text: 'In der Zwischenprüfung kann niemand durchfallen, und niemand muss sie wiederholen. Ein sehr gutes Ergebnis gibt auch keinen Anspruch auf eine kürzere Ausbildung. Ob der Beruf zu Jonas passt, hat schon die Probezeit geklärt.'
       - title: 'Wann hat Jonas frei?'
         legalRefs: ['§ 15 Abs. 1 BBiG', '§ 19 Abs. 1 Nr. 1 BBiG', '§ 10 JArbSchG']
         blocks:
@@ -100,7 +100,7 @@ lessons:
       - title: 'Die Probeprüfung'
         blocks:
           - kind: paragraph
-            text: 'Einige Wochen vorher spielst du die Prüfung mit Mira durch. Es gelten **echte Bedingungen**: dieselbe Zeit, nur die zugelassenen Hilfsmittel und keine Tipps. Die Aufgaben wählst du nach den Prüfungsanforderungen aus. Die Lösungen besprecht ihr erst danach.'
+            text: 'Einige Wochen vorher spielst du die Prüfung mit Mira durch. Es gelten **echte Bedingungen**: dieselbe Zeit, nur die zugelassenen Hilfsmittel und keine Tipps. Die Aufgaben folgen den Prüfungsanforderungen, nicht Miras Lernstand. Die Lösungen besprecht ihr erst danach.'
           - kind: callout
             tone: example
             text: 'Mira soll in 90 Minuten eine Schaltung aufbauen. Sie sucht lange nach Werkzeug, und du schweigst. Hinterher erkennt sie selbst: Beim nächsten Mal richtet sie zuerst ihren Platz ein.'

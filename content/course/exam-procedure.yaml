@@ -70,7 +70,7 @@ lessons:
             text: 'Sie regelt das **Verfahren**: Zulassung, Gliederung, Bewertungsmaßstäbe, Zeugnisse, Folgen von Verstößen und Wiederholung. Zulassung heißt: Ben darf antreten.'
           - kind: callout
             tone: example
-            text: 'Die Aufsicht erwischt jemanden beim Abschreiben. Sie protokolliert das, und der Prüfling schreibt **unter Vorbehalt** weiter. Über die Folgen entscheidet der **Prüfungsausschuss**. Eine Täuschung bringt null Punkte.'
+            text: 'Die Aufsicht erwischt jemanden beim Abschreiben. Nach den üblichen Prüfungsordnungen protokolliert sie das, und der Prüfling schreibt **unter Vorbehalt** weiter. Über die Folgen entscheidet der **Prüfungsausschuss**. Eine Täuschung bringt null Punkte.'
           - kind: callout
             tone: trap
             text: 'Die Prüfungsanforderungen des Berufs stehen in der Ausbildungsordnung, die Lernfelder im Rahmenlehrplan. Den freien Vortag regelt das Gesetz.'
@@ -135,7 +135,7 @@ glossary:
   - id: pruefungsausschuss
     term: 'Prüfungsausschuss'
     aliases: ['Prüfungskommission', 'Gesellenprüfungsausschuss']
-    definition: 'Ehrenamtliches Gremium aus mindestens drei Personen: Beauftragte der Arbeitgeber und der Arbeitnehmer sowie eine Lehrkraft. Es bewertet die Leistungen und beschließt über das Bestehen.'
+    definition: 'Ehrenamtliches Gremium aus mindestens drei Personen: Beauftragte der Arbeitgeber und der Arbeitnehmer sowie mindestens eine Lehrkraft. Es bewertet die Leistungen und beschließt über das Bestehen.'
     lesson: exam-procedure-exam-board
   - id: paritaetische-besetzung
     term: 'Paritätische Besetzung'

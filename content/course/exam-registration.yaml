@@ -38,7 +38,7 @@ lessons:
         blocks:
           - kind: callout
             tone: example
-            text: 'Kevin hat die Zwischenprüfung verschlafen. Wer fehlt, hat nicht teilgenommen, also muss er sie nachholen. Auch die Lücken im Ausbildungsnachweis füllt er selbst. Kein Schulzeugnis und kein Ausbildungsplan ersetzt das.'
+            text: 'Kevin hat die Zwischenprüfung verschlafen. Wer fehlt, hat nicht teilgenommen, also muss er sie nachholen. Auch die Lücken im Ausbildungsnachweis füllt er selbst. Kein Schulzeugnis und kein Ausbildungsplan ersetzt das. Benotet wird der Nachweis nicht, und das Gesetz verlangt darauf keine Unterschriften.'
           - kind: paragraph
             text: 'Über die Zulassung entscheidet die **zuständige Stelle**. Ablehnen darf sie aber nicht allein. Hält sie eine Voraussetzung für nicht erfüllt, entscheidet der **Prüfungsausschuss**. Der Berufsbildungsausschuss ist nicht beteiligt.'
       - title: 'Wer zahlt die Gebühr?'
@@ -122,7 +122,7 @@ lessons:
         - kind: paragraph
           text: 'Eine **Behinderung** ist eine gesundheitliche Beeinträchtigung, die die Teilhabe voraussichtlich länger als sechs Monate erschwert. Dazu können Diabetes oder starkes Stottern gehören. Kurze Verletzungen, Nervosität und geringe Deutschkenntnisse zählen nicht.'
         - kind: paragraph
-          text: 'Der Ausgleich muss zur konkreten Einschränkung passen. Sprachlich vereinfachte („textoptimierte“) Aufgaben helfen etwa bei einer Hörbehinderung, nicht bei kranken Gelenken. Zusatzzeit wird im Einzelfall bemessen, nicht nach dem Grad der Behinderung.'
+          text: 'Der Ausgleich muss zur konkreten Einschränkung passen. Sprachlich vereinfachte („textoptimierte“) Aufgaben helfen etwa bei einer Hörbehinderung, nicht bei eingeschränkter Beweglichkeit. Zusatzzeit wird im Einzelfall bemessen, nicht nach dem Grad der Behinderung.'
         - kind: paragraph
           text: 'Bei Menschen mit Behinderung scheitert die Zulassung nicht an Zwischenprüfung, Ausbildungsnachweis oder Eintragung.'
         - kind: paragraph

@@ -11,7 +11,7 @@ lessons:
           - kind: list
             items:
               - '**Das legt die AEVO fest:** Du bearbeitest schriftlich Aufgaben zu Fällen aus allen vier Handlungsfeldern.'
-              - '**Das ist bei den Kammern üblich:** Ein kurzer Text, die Ausgangssituation, gilt für drei bis fünf Aufgaben. Du wirst mit „Sie“ angesprochen und bist meist der Ausbilder.'
+              - '**Das ist bei der IHK üblich:** Ein kurzer Text, die Ausgangssituation, gilt für drei bis fünf Aufgaben. Du wirst mit „Sie“ angesprochen und bist meist der Ausbilder.'
       - title: 'Unser Rat: vier Schritte'
         blocks:
           - kind: steps
@@ -45,7 +45,7 @@ lessons:
             tone: example
             text: '„Paul (17) lernt im zweiten Jahr in einem kleinen Modegeschäft. Er ist sehr zuverlässig. Bei einer Abendaktion möchte er bis 21 Uhr verkaufen, seine Eltern sind einverstanden. Bis wann dürfen Sie ihn einsetzen?“'
           - kind: paragraph
-            text: '„Dürfen“ fragt nach dem Recht. Dafür zählen zwei Angaben: **17 Jahre** und **Modegeschäft**. Jugendliche arbeiten bis 20 Uhr, und der Handel hat keine eigene Ausnahme. Pauls Eifer und das Ja der Eltern ändern daran nichts.'
+            text: '„Dürfen“ fragt nach dem Recht. Dafür zählen zwei Angaben: **17 Jahre** und **Modegeschäft**. Jugendliche dürfen grundsätzlich nur bis 20 Uhr arbeiten, und der Handel hat keine eigene Ausnahme. Pauls Eifer und das Ja der Eltern ändern daran nichts.'
           - kind: callout
             tone: remember
             text: 'Lies **zuerst die Frage**, dann den Fall. Eine Antwort kann freundlich klingen oder allgemein stimmen und für diesen Fall trotzdem falsch sein.'
@@ -101,7 +101,7 @@ lessons:
                   'Lückentext, Zuordnung',
                   'Beginne mit der sichersten Lücke. Lies zum Schluss alles im Zusammenhang.',
                 ]
-      - title: 'Streichen statt raten'
+      - title: 'Unser Rat: streichen statt raten'
         blocks:
           - kind: paragraph
             text: 'Bist du unsicher, nutze das **Ausschlussverfahren**: Streiche zuerst, was sicher falsch ist. Widersprechen sich zwei Antworten, kann höchstens eine stimmen.'
@@ -148,7 +148,7 @@ lessons:
                 minutes: 15
           - kind: paragraph
             text: 'Merke dir einen Kontrollpunkt: Nach **einer Stunde** solltest du etwa bei **Aufgabe 40** sein. Prüfe gleich zu Beginn, ob und wie du zu früheren Aufgaben zurückkommst.'
-      - title: 'Wenn es hakt'
+      - title: 'Unser Rat, wenn es hakt'
         blocks:
           - kind: list
             items:
@@ -159,7 +159,7 @@ lessons:
           - kind: callout
             tone: example
             text: 'Bei Aufgabe 7 schwankst du zwischen zwei Fristen. Du wählst eine und markierst die Aufgabe. In der zweiten Runde findest du die Frist in Ruhe im Gesetz. Die leichten Punkte hast du da schon gesammelt.'
-      - title: 'Vorher ausprobieren'
+      - title: 'Unser Rat: vorher ausprobieren'
         blocks:
           - kind: paragraph
             text: 'Drei Stunden Konzentration kannst du üben. Mach vor der Prüfung mindestens eine ganze Simulation ohne Unterbrechung. Liest du eher langsam, gib der ersten Runde mehr Zeit und schlage weniger nach.'

@@ -36,7 +36,7 @@ lessons:
           - kind: paragraph
             text: 'Auch dein Betrieb gewinnt. Das Wissen bleibt aktuell, gute Leute sehen eine Zukunft, und Leitungsstellen lassen sich intern besetzen.'
           - kind: paragraph
-            text: 'Kostenlos ist das nicht: Die Kammer erstattet keinen Lohn, und betriebliche Kurstage sind kein Urlaub. Kein Gesetz verpflichtet Geförderte zum Bleiben.'
+            text: 'Dafür investiert der Betrieb: Schickt er Tarek zum Kurs, darf er die Tage nicht vom Mindesturlaub abziehen, und die Kammer erstattet keinen Lohn. Auch verpflichtet kein Gesetz Tarek, danach zu bleiben.'
       - title: 'Das Aufstiegs-BAföG'
         legalRefs: ['§ 10 AFBG', '§ 12 Abs. 1 AFBG', '§ 13b Abs. 1 AFBG']
         blocks:
@@ -50,7 +50,7 @@ lessons:
           - kind: paragraph
             text: 'Mit einem besonders guten Abschluss kann sich Tarek um das **Weiterbildungsstipendium** bewerben. Dafür muss er grundsätzlich jünger als 25 sein.'
           - kind: paragraph
-            text: '**Bildungsurlaub** ist bezahlte Freistellung für anerkannte Kurse. Ob es ihn gibt, regelt das Bundesland, in dem Tarek **arbeitet**.'
+            text: '**Bildungsurlaub** ist bezahlte Freistellung für anerkannte Kurse. Ob es ihn gibt, regelt kein Bundesgesetz, sondern das Bundesland, in dem Tarek **arbeitet**.'
           - kind: callout
             tone: trap
             text: 'Einstiegsqualifizierung, Assistierte Ausbildung und Berufsausbildungsbeihilfe helfen vor oder in der Ausbildung. Eine Fortbildung fördern sie nicht.'

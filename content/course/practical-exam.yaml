@@ -10,7 +10,7 @@ lessons:
           - kind: table
             columns: ['Quelle', 'Wie verbindlich?']
             rows:
-              - ['**Die AEVO**', 'Sie gilt überall, regelt aber nur den Rahmen.']
+              - ['**Die AEVO**', 'Sie gilt bundesweit, regelt aber nur den Rahmen.']
               - [
                   '**Die Kammern**',
                   'Sie regeln die Einzelheiten, jede etwas anders. Für dich gilt deine Einladung.',
@@ -27,7 +27,7 @@ lessons:
               - 'Beides zusammen dauert **höchstens 30 Minuten**. Die Präsentation soll **15 Minuten** nicht überschreiten.'
               - 'Der Prüfungsausschuss hat mindestens **drei Mitglieder**.'
               - 'Du brauchst mindestens **„ausreichend“**. Ein guter schriftlicher Teil gleicht nichts aus.'
-              - 'Du darfst **zweimal** wiederholen. Ein bestandener Teil kann dabei angerechnet werden.'
+              - 'Fällst du durch, darfst du **zweimal** wiederholen. Ein bestandener Teil kann dabei angerechnet werden.'
       - title: 'Das regelt deine Kammer'
         blocks:
           - kind: paragraph
@@ -86,7 +86,7 @@ lessons:
           - kind: paragraph
             text: 'Den Azubi spielt je nach Kammer ein Mitglied des Ausschusses, ein echter Auszubildender oder eine Begleitperson. Bei der Präsentation gibt es keinen.'
           - kind: paragraph
-            text: 'Nach Auskunft von Dozenten darf eine Präsentation auch eine längere Einheit beschreiben, etwa eine ganze Stunde. Nur dein Vortrag muss in die Prüfungszeit passen.'
+            text: 'Laut Dozenten darf eine Präsentation auch eine längere Einheit beschreiben, etwa eine ganze Stunde. Nur dein Vortrag muss in die Prüfungszeit passen.'
       - title: 'Unser Rat: So wählst du'
         blocks:
           - kind: list
@@ -99,7 +99,7 @@ lessons:
       - title: 'Unser Rat: Plane 14 Minuten'
         blocks:
           - kind: paragraph
-            text: 'So bleibt eine Minute Reserve. Eine Durchführung gliederst du nach den Phasen deiner Methode. Für eine Präsentation schlagen wir vor:'
+            text: 'Bei den üblichen 15 Minuten bleibt so eine Minute Reserve. Gibt deine Kammer weniger Zeit, kürze den Plan. Eine Durchführung gliederst du nach den Phasen deiner Methode. Für eine Präsentation schlagen wir vor:'
           - kind: timeline
             items:
               - { label: 'Minute 1', minutes: 1, text: 'Begrüßung, Thema und Überblick' }

@@ -262,7 +262,7 @@ questions:
       - 'Du legst passende Aufgaben im Betrieb zeitlich nahe an den Unterricht.'
     followUp:
       question: 'Ist der Rahmenlehrplan für Ihren Betrieb verbindlich?'
-      answer: 'Nein, er richtet sich an die Berufsschule. Für den Betrieb gilt die Ausbildungsordnung mit dem Ausbildungsrahmenplan. Beide sind aufeinander abgestimmt.'
+      answer: 'Nein, er richtet sich an die Berufsschule. Für den Betrieb gilt die Ausbildungsordnung mit dem Ausbildungsrahmenplan. Die beiden Pläne sind aufeinander abgestimmt.'
 
   - id: examiner-024
     subject: planning
@@ -967,9 +967,9 @@ questions:
     methods: [criticism-meeting]
     question: 'Formulieren Sie Ihre Kritik bitte einmal als Ich-Botschaft.'
     answerPoints:
-      - 'Wahrnehmung: Du beschreibst ohne Wertung, was du wann gesehen hast.'
-      - 'Wirkung: Du sagst, was das bei dir auslöst.'
-      - 'Wunsch: Du nennst das Verhalten, das du künftig erwartest.'
+      - 'Verhalten: Du beschreibst ohne Wertung, was du wann gesehen hast.'
+      - 'Folge und Gefühl: Du sagst, was das für dich bedeutet und was es bei dir auslöst.'
+      - 'Oft ergänzt du einen Wunsch: das Verhalten, das du künftig erwartest.'
       - 'Du verzichtest auf „immer“, „nie“ und Urteile über den Charakter.'
     followUp:
       question: 'Ist „Ich finde, du bist unzuverlässig“ eine Ich-Botschaft?'
@@ -1300,7 +1300,7 @@ questions:
       - 'Danach in angemessenen Abständen, mindestens jedes halbe Jahr.'
     followUp:
       question: 'Entfällt die Unterweisung bei Volljährigen?'
-      answer: 'Nein. Nach dem Arbeitsschutzgesetz werden auch sie unterwiesen: bei der Einstellung, bei neuen Aufgaben oder Arbeitsmitteln und, soweit erforderlich, regelmäßig wieder.'
+      answer: 'Nein. Nach dem Arbeitsschutzgesetz werden auch sie unterwiesen: bei der Einstellung, bei neuen Aufgaben oder Arbeitsmitteln und, soweit erforderlich, regelmäßig wieder. Die Unfallverhütungsvorschrift der Berufsgenossenschaft verlangt das mindestens einmal im Jahr.'
     legalRefs: ['§ 29 JArbSchG', '§ 12 Abs. 1 ArbSchG']
 
   - id: examiner-113
@@ -1369,7 +1369,7 @@ questions:
     answerPoints:
       - 'Der Azubi führt ihn, schriftlich oder elektronisch.'
       - 'Der Betrieb hält ihn dazu an und sieht den Nachweis regelmäßig durch.'
-      - 'Er gibt ihm Gelegenheit, den Nachweis am Arbeitsplatz zu führen.'
+      - 'Der Azubi muss Gelegenheit bekommen, den Nachweis am Arbeitsplatz zu führen.'
     followUp:
       question: 'Was droht, wenn der Nachweis am Ende fehlt?'
       answer: 'Die Zulassung zur Abschlussprüfung ist gefährdet, denn dafür muss er über den Betrieb vorgelegt werden. Unterschriften verlangt das BBiG nicht mehr.'
@@ -1386,7 +1386,7 @@ questions:
     followUp:
       question: 'Ihr Betrieb kann einen vorgeschriebenen Inhalt nicht vermitteln. Was nun?'
       answer: 'Weglassen darfst du ihn nicht. Er wird außerhalb des Betriebs vermittelt, etwa bei einem Partnerbetrieb oder überbetrieblich. Diese Maßnahme gehört in den Ausbildungsvertrag.'
-    legalRefs: ['§ 5 Abs. 1 BBiG']
+    legalRefs: ['§ 5 Abs. 1 BBiG', '§ 27 Abs. 2 BBiG', '§ 11 Abs. 1 BBiG']
 
   - id: examiner-120
     subject: law
@@ -1430,11 +1430,11 @@ questions:
     answerPoints:
       - 'Du sprichst die Zweifel früh an, förderst gezielt und beobachtest bei verschiedenen Aufgaben.'
       - 'Du behältst das Ende im Blick: Die Probezeit dauert einen bis vier Monate.'
-      - 'Bis dahin kann der Betrieb schriftlich kündigen, ohne Frist und ohne Angabe von Gründen.'
+      - 'Bis dahin kann der Betrieb schriftlich kündigen, ohne Frist und ohne Angabe von Gründen. Einen Betriebsrat muss er vorher anhören.'
     followUp:
       question: 'Und nach der Probezeit?'
       answer: 'Dann kann der Betrieb nur noch aus wichtigem Grund fristlos kündigen, schriftlich und mit Gründen. Die Tatsachen dürfen ihm nicht länger als zwei Wochen bekannt sein.'
-    legalRefs: ['§ 20 BBiG', '§ 22 BBiG']
+    legalRefs: ['§ 20 BBiG', '§ 22 BBiG', '§ 102 Abs. 1 BetrVG']
 
   - id: examiner-124
     subject: law

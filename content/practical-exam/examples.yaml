@@ -18,7 +18,7 @@ examples:
     methodReason: 'Die Anzeige abzulesen ist leicht. Neu ist, den Messschieber gerade und mit wenig Kraft anzulegen. Dieser Handgriff hat einen festen Ablauf, den Jannik sehen und üben muss. Beim Nachmachen korrigiere ich, bevor sich Fehler festsetzen. Ein Lehrgespräch würde kein Gefühl für die Messkraft vermitteln. Das Begründen der Schritte spricht zusätzlich den Kopf an, der Umgang mit dem Messzeug die Sorgfalt.'
     workSteps:
       - what: 'Werkstück und Messflächen säubern'
-        how: 'Mit einem fusselfreien Tuch abwischen und die Kanten auf Grat ansehen.'
+        how: 'Erst nachsehen, ob die Kanten gratfrei sind. Dann mit einem fusselfreien Tuch abwischen.'
         why: 'Schmutz und Grat werden mitgemessen und vergrößern den Wert.'
       - what: 'Nullstellung prüfen'
         how: 'Einschalten, Einheit mm wählen, Messschenkel sanft schließen und die Anzeige auf 0,00 setzen.'
@@ -121,7 +121,7 @@ examples:
     methodReason: 'Marco fehlt weder Wissen noch Geschick. Unter Druck nimmt er die Kühlung nicht wichtig genug. Eine weitere Unterweisung ginge deshalb an der Ursache vorbei. Eine Abmahnung wäre verfrüht, denn seine Gründe habe ich noch nicht gehört. Im Kritikgespräch schildert er seine Sicht und entwickelt die Lösung selbst. An eine eigene Lösung hält er sich eher als an eine Anordnung.'
     workSteps:
       - what: 'Vorfall benennen'
-        how: 'Nach der Begrüßung in der Ich-Form: „Ich habe am Montag und heute gesehen, dass die Milch über 30 Minuten im Gang stand. Das macht mir Sorgen.“'
+        how: 'Nach der Begrüßung in der Ich-Form: „Ich habe die Milch am Montag und heute im Gang gefunden. Du warst da seit über 30 Minuten an der Kasse. Das macht mir Sorgen.“'
         why: 'Eine genaue Beobachtung lässt sich besprechen, ohne die Person anzugreifen.'
       - what: 'Zuhören und Ursachen klären'
         how: 'Offen fragen: „Wie kam es dazu?“ Marco ausreden lassen und seine Sicht zusammenfassen.'
@@ -136,7 +136,7 @@ examples:
         how: 'Ich spreche ihm mein Vertrauen aus, kündige die Beobachtung an und lege das Folgegespräch fest.'
         why: 'Erst der Alltag zeigt, ob sich das Verhalten geändert hat.'
     materials: 'Für das Gespräch: meine Notizen mit Tag und Uhrzeit, die betriebliche Anweisung zur Kühlware, ein Blatt für die Vereinbarung und ein Beobachtungsbogen. Für die Präsentation: ein Flipchart mit Gliederung und Lernziel, eine Skizze der Wege im Markt sowie Karten für die drei Lösungswege und die fünf Gesprächsschritte.'
-    safety: 'In zu warmer Ware vermehren sich Keime schneller. Die betroffene Milch habe ich sofort aus dem Verkauf genommen, ihre Temperatur gemessen und sie nach unserem Hygienekonzept behandelt. Ein verlassener Wagen ist außerdem ein Hindernis im Gang. Das Gespräch bleibt vertraulich: Das Kassenteam erfährt nur den neuen Ablauf.'
+    safety: 'In zu warmer Ware vermehren sich Keime schneller. Die betroffene Milch habe ich sofort aus dem Verkauf genommen und ihre Temperatur gemessen. Zu warme Ware wurde nach unserem Hygienekonzept entsorgt. Ein verlassener Wagen ist außerdem ein Hindernis im Gang. Das Gespräch bleibt vertraulich: Das Kassenteam erfährt nur den neuen Ablauf.'
     phases:
       - title: 'Einstieg'
         minutes: 1
@@ -222,13 +222,13 @@ examples:
     format: performance
     title: 'Lauch im Krallengriff in Julienne schneiden'
     occupation: 'Koch/Köchin'
-    learner: 'Noah ist 16 Jahre alt, hat den Hauptschulabschluss und ist in der dritten Woche der Ausbildung. Er ist Rechtshänder. Er kann Gemüse waschen und putzen und ist in Hygiene und in den Gefahren der Küche unterwiesen. Mit dem großen Kochmesser hat er noch nicht gearbeitet. Er ist eifrig und möchte so schnell schneiden wie die Köche.'
+    learner: 'Noah ist 16 Jahre alt, hat den Hauptschulabschluss und ist in der dritten Woche der Ausbildung. Er ist Rechtshänder. Er kann Gemüse waschen und putzen und ist in Hygiene und in den Gefahren der Küche unterwiesen. Die Belehrung nach dem Infektionsschutzgesetz liegt vor. Mit dem großen Kochmesser hat er noch nicht gearbeitet. Er ist eifrig und möchte so schnell schneiden wie die Köche.'
     setting: 'Einzelunterweisung am Gemüseposten, um 9:30 Uhr vor dem Mittagsgeschäft, 14 Minuten. Den Lauch hat Noah vorher gewaschen, ich habe ihn in 5 cm lange Blattstücke geteilt. In der nächsten Einheit schneidet er aus Streifen feine Würfel (Brunoise).'
     broadObjective: 'Grundlegende Arbeitstechniken in der Küche anwenden.'
     intermediateObjective: 'Lebensmittel mit Messern sicher und hygienisch in verschiedene Schnittformen bringen.'
     objective:
       condition: 'ohne Hilfe mit dem Kochmesser im Krallengriff'
-      standard: 'in zwei Minuten bei höchstens 2 mm Schnittbreite'
+      standard: 'bei stets eingezogenen Fingerkuppen und höchstens 2 mm Schnittbreite'
       behavior: 'zwei vorbereitete Lauchblätter in Julienne schneiden'
     learningDomain: psychomotor
     motivation: 'Ich zeige zwei Schalen, eine mit feinen, gleichmäßigen Streifen und eine mit groben Stücken: „Welche möchtest du als Gast in deiner Suppe?“ Gleichmäßige Streifen sehen besser aus und sind gleichzeitig gar. Noahs Julienne kommt heute Mittag in die Brühe. Den Griff, der seine Finger schützt, braucht er jeden Tag.'
@@ -248,13 +248,13 @@ examples:
         how: 'Die Fingerkuppen der Haltehand nach innen krümmen, den Daumen dahinter halten. Die Klinge liegt seitlich an den mittleren Fingergliedern.'
         why: 'Die Finger führen die Klinge, und die Kuppen bleiben von der Schneide fern.'
       - what: 'Streifen schneiden'
-        how: 'Die Spitze bleibt auf dem Brett. Die Klinge nur wenig anheben und nach vorn unten schieben. Die Haltehand rückt je 1 bis 2 mm zurück.'
+        how: 'Die Spitze bleibt auf dem Brett. Die Schneide nie über die führenden Fingerglieder heben. Die Klinge nach vorn unten schieben. Die Haltehand rückt je 1 bis 2 mm zurück.'
         why: 'Die gleitende Klinge quetscht den Lauch nicht. Gleiche Abstände ergeben gleiche Streifen.'
       - what: 'Ablegen und abräumen'
         how: 'Das Messer hinter das Brett legen, die Schneide vom Körper weg. Die Streifen mit der Teigkarte in die Schale heben.'
         why: 'Niemand greift in die Klinge, und sie wird nicht durch Schaben stumpf.'
-    materials: 'Zwei scharfe Kochmesser mit Klingenschutz, zwei Bretter mit rutschfesten Matten, zwölf gewaschene Lauchblätter von etwa 5 × 3 cm, Teigkarte, Schalen, zwei Schnittmuster, abwaschbares Lineal, Uhr, Schürzen, Kopfbedeckungen, Schnittschutzhandschuhe, Tücher, Abfallbehälter und blaue Pflaster. Ob ich Messer mitbringen darf, kläre ich vorher mit der Kammer.'
-    safety: 'Noah ist minderjährig. Ich erkläre die Schnittgefahr vor dem ersten Griff und bleibe auch beim Üben in Sichtweite. Wir tragen Schürze, Kopfbedeckung, rutschfeste Schuhe und an der Haltehand einen Schnittschutzhandschuh. Schmuck ist abgelegt, die Hände sind gewaschen. Ein fallendes Messer wird nie aufgefangen. Beim Erklären ruht das Messer. Streckt Noah einen Finger vor, stoppe ich sofort.'
+    materials: 'Zwei scharfe Kochmesser mit Klingenschutz, zwei Bretter mit rutschfesten Matten, zwölf gewaschene Lauchblätter von etwa 5 × 3 cm, Teigkarte, Schalen, zwei Schnittmuster, abwaschbares Lineal, Schürzen, Kopfbedeckungen, lebensmittelechte Schnittschutzhandschuhe, Tücher, Abfallbehälter und blaue Pflaster. Ob ich Messer mitbringen darf, kläre ich vorher mit der Kammer.'
+    safety: 'Noah ist minderjährig. Ich erkläre die Schnittgefahr vor dem ersten Griff und beaufsichtige ihn auch beim Üben aus der Nähe. Wir tragen Schürze, Kopfbedeckung, rutschfeste Schuhe und an der Haltehand einen Schnittschutzhandschuh. Schmuck ist abgelegt, die Hände sind gewaschen. Ein fallendes Messer wird nie aufgefangen. Beim Erklären ruht das Messer. Streckt Noah einen Finger vor, stoppe ich sofort.'
     phases:
       - title: 'Vorbereiten'
         minutes: 3
@@ -267,8 +267,8 @@ examples:
         notes: 'Noah zeigt den Krallengriff zuerst ohne Messer. Dann erklärt und begründet er jeden Schritt, bevor er ihn ausführt. Ich korrigiere die Haltung sofort und lobe ruhiges Arbeiten.'
       - title: 'Üben, kontrollieren, abschließen'
         minutes: 4
-        notes: 'Noah übt kurz allein und schneidet dann den Stapel für die Kontrolle. Er prüft sein Ergebnis, ich gebe Feedback. Ich übertrage ihm die Suppeneinlage, kündige die Würfel an und erinnere an den Ausbildungsnachweis.'
-    assessment: 'Noah schneidet ohne Hilfe zwei vorbereitete Lauchblätter. Ich beobachte die Haltehand und achte unauffällig auf die Zeit, damit er nicht hetzt. Dann sucht er die drei breitesten Streifen heraus und misst sie nach. Das Ziel ist erreicht, wenn er durchgehend im Krallengriff gearbeitet hat, höchstens zwei Minuten braucht und kein Streifen breiter als 2 mm ist. Sonst mache ich den unsicheren Schritt noch einmal vor, und er übt ohne Zeitvorgabe weiter.'
+        notes: 'Noah übt kurz ohne Hilfe und schneidet dann den Stapel für die Kontrolle. Er prüft sein Ergebnis, ich gebe Feedback. Die Suppeneinlage schneidet er später unter meiner Aufsicht. Ich kündige die Würfel an und erinnere an den Ausbildungsnachweis.'
+    assessment: 'Noah schneidet ohne Hilfe zwei vorbereitete Lauchblätter. Ich beobachte die Haltehand. Eine Zeit gebe ich bewusst nicht vor, damit er nicht hetzt. Dann sucht er die drei breitesten Streifen heraus und misst sie nach. Das Ziel ist erreicht, wenn er durchgehend im Krallengriff gearbeitet hat und kein Streifen breiter als 2 mm ist. Sonst mache ich den unsicheren Schritt noch einmal vor, und er übt weiter.'
 
   - id: logistics-delivery-check
     trade: 'Logistik'
@@ -298,13 +298,13 @@ examples:
         how: 'Die Zahl der für uns bestimmten Pakete mit dem Frachtbrief vergleichen.'
         why: 'Mit der Unterschrift bestätigen wir, dass wir diese Anzahl erhalten haben.'
       - what: 'Verpackung ansehen'
-        how: 'Im Beisein des Fahrers alle sechs Seiten auf Dellen, Risse, Nässe und geöffnetes Klebeband prüfen.'
+        how: 'Im Beisein des Fahrers alle sechs Seiten auf Dellen, Risse, Nässe und geöffnetes Klebeband prüfen. Pakete mit Ausrichtungspfeilen dazu nur anheben, nicht kippen.'
         why: 'Sichtbare Schäden müssen bei der Ablieferung angezeigt werden. Sonst wird vermutet, dass alles in Ordnung war.'
       - what: 'Vermerken, dann quittieren'
         how: 'Fehlmenge und Schaden mit Paketnummer genau auf den Frachtbrief schreiben. Den Fahrer gegenzeichnen lassen, erst dann unterschreiben.'
         why: 'Ein genauer Vermerk sichert den Beweis. „Unter Vorbehalt“ allein beschreibt keinen Schaden.'
     materials: 'Zwei Übungslieferungen aus je drei leichten, nummerierten Paketen mit erfundenen Anschriften. Die erste enthält einen Irrläufer und einen eingerissenen Karton. Bei der zweiten nennt der Frachtbrief vier Pakete, und eines ist unten eingedrückt. Dazu zwei Frachtbriefe, Liste der erwarteten Lieferungen, eine halbseitige Arbeitsanweisung, leere Checkliste, zwei Lösungsblätter, Stift, Handschuhe und Uhr.'
-    safety: 'Wir tragen Sicherheitsschuhe, Warnweste und beim Anfassen beschädigter Kartons Handschuhe. Die Pakete wiegen unter 2 kg und stehen auf Tischhöhe. Zwei Regeln gebe ich vorab vor, statt sie entdecken zu lassen: Fahrwege bleiben frei. Ein Paket, aus dem etwas ausläuft, fasst Selina nicht an, sondern meldet es sofort.'
+    safety: 'Wir tragen Sicherheitsschuhe, Warnweste und beim Anfassen beschädigter Kartons Handschuhe. Die Pakete wiegen unter 2 kg und stehen auf Tischhöhe. Zwei Regeln gebe ich zu Beginn vor, statt sie entdecken zu lassen: Fahrwege bleiben frei. Ein Paket, aus dem etwas ausläuft, fasst Selina nicht an, sondern meldet es sofort.'
     phases:
       - title: 'Auftrag klären'
         minutes: 2

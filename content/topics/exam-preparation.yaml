@@ -52,7 +52,7 @@ questions:
         rationale: 'Das Ergebnis kann einen Antrag auf vorzeitige Zulassung stützen, begründet für sich aber keinen Anspruch.'
     takeaway: 'Die Zwischenprüfung ermittelt den Ausbildungsstand und zählt nicht für die Endnote.'
     explanation: |-
-      Eine Zwischenprüfung kann man weder bestehen noch daran scheitern. Ihre Punkte fließen nicht in die Abschlussprüfung ein.
+      In der Zwischenprüfung gibt es kein Bestehen und kein Durchfallen. Ihre Punkte fließen nicht in die Abschlussprüfung ein.
 
       Teilnehmen muss Sofia trotzdem, weil davon die spätere Zulassung abhängt. Das Ergebnis zeigt Ihnen beiden, wo noch Lücken sind.
     legalRefs: ['§ 48 Abs. 1 BBiG']
@@ -65,15 +65,15 @@ questions:
     scenario: bookshop-first-exams
     stem: 'Sofia schneidet in der Zwischenprüfung beim Einkauf schwach ab, sonst gut. Welche Schritte sind jetzt sinnvoll?'
     options:
-      - text: 'Mit Sofia die Ursachen der Fehler klären'
+      - text: 'Den Ursachen ihrer Fehler nachgehen'
         correct: true
-      - text: 'Zusätzliche Übungsphasen für die Lücken einplanen'
+      - text: 'Zusätzliche Übungsphasen in den Plan aufnehmen'
         correct: true
-      - text: 'Sofia erneut zur Zwischenprüfung anmelden'
+      - text: 'Sofia einen zweiten Versuch ermöglichen'
         rationale: 'Die einmalige Teilnahme genügt; ein zweiter Termin schließt keine Lücke.'
-      - text: 'Den gesamten bisherigen Stoff noch einmal durchnehmen'
+      - text: 'Mit Sofia den bisherigen Stoff von Grund auf wiederholen'
         rationale: 'Sofia beherrscht das meiste; die Zeit würde für neue Inhalte fehlen.'
-      - text: 'Sofia zu einer längeren Ausbildung raten'
+      - text: 'Sofia durch eine Verlängerung mehr Zeit verschaffen'
         rationale: 'Eine Verlängerung ist die Ausnahme und bei einer einzelnen Lücke nicht nötig.'
     takeaway: 'Nach der Zwischenprüfung klärt der Ausbilder die Ursachen schwacher Ergebnisse und fördert gezielt.'
     explanation: |-
@@ -160,14 +160,14 @@ questions:
     scenario: confectionery-rehearsal
     stem: 'Eine Probeprüfung soll zeigen, ob die drei die echte Prüfung schon bewältigen würden. Wie gestalten Sie sie?'
     options:
-      - text: 'Sie geben dieselbe Zeit vor wie am Prüfungstag.'
+      - text: 'Sie brechen ab, wenn die vorgesehene Zeit um ist.'
         correct: true
       - text: 'Sie erlauben nur die zugelassenen Hilfsmittel.'
         correct: true
       - text: 'Sie geben Tipps, sobald jemand nicht weiterkommt.'
         rationale: 'Mit Ihrer Hilfe zeigt das Ergebnis nicht, was die drei allein können.'
-      - text: 'Sie lassen alle ihre Lieblingsaufgabe wählen.'
-        rationale: 'So bleiben gerade die Schwächen verborgen.'
+      - text: 'Sie passen die Aufgaben dem jeweiligen Lernstand an.'
+        rationale: 'Das passt zum Üben; die Probeprüfung misst alle an den echten Anforderungen.'
       - text: 'Sie besprechen die Lösungen am Vortag.'
         rationale: 'Bekannte Lösungen täuschen Sicherheit vor; besprochen wird hinterher.'
     takeaway: 'Eine Probeprüfung läuft unter denselben Bedingungen ab wie die echte Prüfung.'
@@ -264,11 +264,11 @@ questions:
         correct: true
       - text: 'Die Zeit vorab nach Punkten aufteilen'
         correct: true
-      - text: 'Die Aufgaben streng der Reihe nach lösen'
-        rationale: 'So bleibt sie weiter an der ersten schweren Aufgabe hängen.'
+      - text: 'Das Schwerste zuerst lösen, solange sie frisch ist'
+        rationale: 'So bleibt sie gleich zu Beginn hängen und verliert die leichten Punkte.'
       - text: 'Das Lehrbuch noch einmal gründlich lesen'
         rationale: 'Ihr fehlt kein Wissen, sondern eine Einteilung der Zeit.'
-      - text: 'Jede Antwort sofort zweimal kontrollieren'
+      - text: 'Jede Antwort gleich kontrollieren'
         rationale: 'Das kostet weitere Zeit; kontrolliert wird am Schluss.'
     takeaway: 'In Klausuren teilt man die Zeit ein, löst Leichtes zuerst und stellt Schweres zurück.'
     explanation: |-

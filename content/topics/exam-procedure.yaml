@@ -206,7 +206,7 @@ questions:
     points: 2
     lessons: [exam-procedure-rules-and-results]
     scenario: bookshop-results
-    stem: 'Die Inhaberin der Buchhandlung möchte die Prüfungsergebnisse kennen. Wann muss die IHK sie ihr übermitteln?'
+    stem: 'Die Inhaberin der Buchhandlung möchte die Prüfungsergebnisse kennen. Was gilt für die Übermittlung durch die IHK?'
     options:
       - text: 'Es genügt, dass die Inhaberin die Übermittlung verlangt.'
         correct: true
@@ -403,10 +403,10 @@ questions:
     difficulty: NORMAL
     points: 2
     lessons: [exam-procedure-rules-and-results]
-    stem: 'Svenjas Vertrag läuft bis Ende August. Im Juni erfährt sie vom Ausschuss, dass sie die gestreckte Abschlussprüfung bestanden hat. Das Zeugnis folgt im Juli. Ordnen Sie die Ereignisse, das früheste zuerst.'
+    stem: 'Svenja legt eine gestreckte Abschlussprüfung ab. Im Juni teilt ihr der Ausschuss das Bestehen mit, im Juli kommt das Zeugnis. Ihr Vertrag liefe bis August. Ordnen Sie die Ereignisse, das früheste zuerst.'
     items:
       - 'Svenja wird zu Teil 1 zugelassen.'
-      - 'Svenja wird ihr Ergebnis aus Teil 1 mitgeteilt.'
+      - 'Svenja erfährt ihr Ergebnis aus Teil 1.'
       - 'Svenja wird zu Teil 2 zugelassen.'
       - 'Der Prüfungsausschuss beschließt die Gesamtnote.'
       - 'Svenjas Ausbildungsverhältnis endet.'

@@ -91,15 +91,15 @@ questions:
     scenario: bookshop-summer-exam
     stem: 'Herr Sandhoff will Frau Zeller erst zum Winter anmelden. Sie möchte im Sommer antreten und bietet an, ihm bei einem Misserfolg die Prüfungsgebühr zu erstatten. Was trifft zu?'
     options:
-      - text: 'Der Betrieb hat für die Anmeldung zum Sommer zu sorgen.'
+      - text: 'Der Betrieb muss sie zum Sommer anmelden.'
         correct: true
-      - text: 'Eine Vereinbarung über die Erstattung der Gebühr wäre nichtig.'
+      - text: 'Ihre Zusage, die Gebühr zu erstatten, wäre nichtig.'
         correct: true
-      - text: 'Der Betrieb darf die Anmeldung im Einvernehmen mit der Berufsschule aufschieben.'
+      - text: 'Der Betrieb darf warten, wenn die Berufsschule zustimmt.'
         rationale: 'Auch gemeinsam können Betrieb und Schule Frau Zeller nicht das Recht nehmen, zum regulären Termin anzutreten.'
-      - text: 'Die IHK kann die Ausbildung auf Antrag des Betriebs bis zum Winter verlängern.'
+      - text: 'Der Betrieb kann bei der IHK eine Verlängerung beantragen.'
         rationale: 'Eine Verlängerung, um das Ausbildungsziel zu erreichen, setzt einen Antrag der Auszubildenden voraus.'
-      - text: 'Eine Zusage der Erstattung wäre in Schriftform wirksam.'
+      - text: 'Schriftlich wäre ihre Zusage wirksam.'
         rationale: 'Auch schriftlich und auf eigenen Vorschlag können sich Auszubildende nicht verpflichten, Kosten der Ausbildung zu tragen.'
       - text: 'Die IHK darf die Gebühr bei Volljährigen direkt erheben.'
         rationale: 'Die Prüfung ist für Auszubildende jeden Alters gebührenfrei; den Bescheid erhält der Betrieb.'
@@ -141,7 +141,7 @@ questions:
   - id: exam-registration-19
     type: NUMBERS
     difficulty: NORMAL
-    points: 2
+    points: 1
     lessons: [exam-registration-admission]
     scenario: it-two-part-exam
     stem: 'Was gehört bei Sandros Anmeldung zu Ihren Aufgaben?'
@@ -152,8 +152,8 @@ questions:
         correct: true
       - text: 'Über seine Zulassung entscheiden'
         rationale: 'Über die Zulassung entscheidet nicht der Betrieb, sondern die Kammer.'
-      - text: 'Die Unterlagen an die Agentur für Arbeit senden'
-        rationale: 'Die Anmeldung geht an die zuständige Stelle.'
+      - text: 'Ihm die Prüfungsreife bescheinigen'
+        rationale: 'Eine solche Bescheinigung verlangt das Gesetz für die Zulassung nicht.'
       - text: 'Die Unterlagen auf Vollständigkeit prüfen'
         correct: true
     takeaway: 'Der Betrieb sorgt dafür, dass die Anmeldung vollständig und fristgerecht bei der zuständigen Stelle eingeht.'
@@ -325,17 +325,17 @@ questions:
     points: 2
     lessons: [exam-registration-admission]
     scenario: workshop-disability
-    stem: 'Mit Silas melden Sie auch Timo an. Er führt seinen Ausbildungsnachweis wie vereinbart am Computer, doch die letzten Wochen fehlen. Wie sichern Sie Timos Zulassung?'
+    stem: 'Mit Silas melden Sie auch Timo an. Er führt seinen Ausbildungsnachweis wie vereinbart am Computer, doch die letzten Wochen fehlen. Was gilt für diesen Nachweis?'
     options:
-      - text: 'Sie lassen Timo die Einträge nachholen.'
+      - text: 'Die Einträge nachzuholen, ist Timos Aufgabe.'
         correct: true
-      - text: 'Sie leiten den fertigen Nachweis elektronisch weiter.'
+      - text: 'Er darf für die Zulassung elektronisch vorgelegt werden.'
         correct: true
-      - text: 'Sie schreiben die fehlenden Einträge selbst.'
-        rationale: 'Den Nachweis führt der Auszubildende; Sie halten ihn dazu an.'
-      - text: 'Sie reichen als Ersatz den Ausbildungsplan ein.'
+      - text: 'Die Berufsschule muss ihn laut Gesetz abzeichnen.'
+        rationale: 'Das Gesetz verlangt nur die Vorlage über den Betrieb und keine Unterschriften.'
+      - text: 'Der betriebliche Ausbildungsplan kann ihn ersetzen.'
         rationale: 'Der Plan zeigt nur, was vorgesehen war, und ersetzt den Nachweis nicht.'
-      - text: 'Sie lassen den Nachweis von der Berufsschule benoten.'
+      - text: 'Er fließt in die Prüfungsnote ein.'
         rationale: 'Für die Zulassung wird der Nachweis vorgelegt, aber nicht benotet.'
     takeaway: 'Für die Zulassung wird der Ausbildungsnachweis über den Betrieb vorgelegt, schriftlich oder elektronisch.'
     explanation: |-

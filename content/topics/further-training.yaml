@@ -132,7 +132,7 @@ questions:
   - id: further-training-24
     type: NUMBERS
     difficulty: NORMAL
-    points: 2
+    points: 1
     lessons: [further-training-advice-and-funding]
     scenario: bookshop-development
     stem: 'Die Inhaberin fragt, was die Buchhandlung davon hat, Weiterbildung zu fördern. Welche Argumente treffen zu?'
@@ -193,9 +193,9 @@ questions:
         correct: true
       - text: 'Sie werten mit ihr aus, wo ihre Stärken liegen.'
         correct: true
-      - text: 'Sie empfehlen ihr den beliebtesten Lehrgang.'
-        rationale: 'Was viele wählen, muss nicht zu ihr passen.'
-      - text: 'Sie füllen mit ihr einen Förderantrag aus.'
+      - text: 'Sie empfehlen ihr einen bewährten Lehrgang.'
+        rationale: 'Was sich bei anderen bewährt hat, muss nicht zu ihr passen.'
+      - text: 'Sie klären, welche Förderung sie bekommen kann.'
         rationale: 'Die Förderung hängt vom Lehrgang ab, der noch nicht feststeht.'
       - text: 'Sie vergleichen mit ihr die Preise der Anbieter.'
         rationale: 'Anbieter vergleicht man erst, wenn der Weg klar ist.'
@@ -435,15 +435,15 @@ questions:
     difficulty: NORMAL
     points: 2
     lessons: [further-training-levels]
-    stem: 'Vier Beschäftigte möchten einen Master Professional erwerben. Wer erfüllt die Voraussetzung, die das Berufsbildungsgesetz im Regelfall vorsieht?'
+    stem: 'Vier gelernte Fachkräfte möchten einen Master Professional erwerben. Wer erfüllt die Voraussetzung, die das Berufsbildungsgesetz im Regelfall vorsieht?'
     options:
-      - text: 'Frau Seeger: Realschulabschluss, Ausbildung und Fortbildung zur Geprüften Fachwirtin für Marketing'
+      - text: 'Frau Seeger: Geprüfte Fachwirtin für Marketing'
         correct: true
-      - text: 'Herr Zahn: Realschulabschluss, Ausbildung und Fortbildung zum Geprüften Berufsspezialisten'
+      - text: 'Herr Zahn: Geprüfter Berufsspezialist'
         rationale: 'Sein Abschluss gehört zur ersten Stufe und eröffnet den Regelzugang zur zweiten.'
-      - text: 'Frau Sokol: Abitur, Ausbildung und acht Jahre Erfahrung als Teamleiterin'
+      - text: 'Frau Sokol: Abitur und acht Jahre als Teamleiterin'
         rationale: 'Führungspraxis kann nach der Fortbildungsordnung einen anderen Zugang begründen, ist aber nicht der Regelzugang.'
-      - text: 'Herr Zeman: Abitur, Ausbildung mit Bestnote und bestandene Ausbildereignungsprüfung'
+      - text: 'Herr Zeman: Abitur und Ausbildereignungsprüfung'
         rationale: 'Die Ausbildereignungsprüfung ist kein Abschluss einer der drei Fortbildungsstufen.'
     takeaway: 'Regelzugang zum Master Professional ist ein Abschluss der zweiten Fortbildungsstufe.'
     explanation: |-
