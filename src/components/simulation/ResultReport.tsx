@@ -69,7 +69,7 @@ export function ResultReport({ session, withdrawnCount }: ResultReportProps): Re
       {withdrawnCount > 0 && (
         <Notice
           title={t('result.withdrawn', { count: withdrawnCount })}
-          message={t('result.withdrawnNote')}
+          message={t(`result.withdrawnNote.${catalog.tier}`)}
         />
       )}
       {allTasks.length > 0 && (

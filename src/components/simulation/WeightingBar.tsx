@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { RADIUS } from '../../constants/theme';
 import type { FieldCounts } from '../../domain/content/fieldCounts';
 import { useColors } from '../../hooks/useTheme';
-import { FIELDS } from '../../schemas/question';
+import { FIELDS, type Field } from '../../schemas/question';
 import { Column, Row } from '../ui/Layout';
 import { Text } from '../ui/Text';
 
@@ -13,6 +13,9 @@ import { Text } from '../ui/Text';
 export function WeightingBar({ taskCounts }: { taskCounts: FieldCounts }): ReactNode {
   const { t } = useTranslation();
   const colors = useColors();
+  // The short name of CROSS is "cases", which would misstate a simulation's case count.
+  const getLabel = (field: Field): string =>
+    t(field === 'CROSS' ? 'simulation.allFields' : `fields.${field}.short`);
   return (
     <Column gap="sm">
       <Row gap="xs">
@@ -29,7 +32,7 @@ export function WeightingBar({ taskCounts }: { taskCounts: FieldCounts }): React
             <Text variant="smallStrong" color={field}>
               {taskCounts[field]}
             </Text>
-            {`\u2009×\u2009${t(`fields.${field}.short`)}`}
+            {`\u2009×\u2009${getLabel(field)}`}
           </Text>
         ))}
       </Row>

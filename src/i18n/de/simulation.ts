@@ -14,6 +14,7 @@ export const simulationTexts = {
     },
     presetSize: '{{taskCount}} Aufgaben · {{minutes}} Minuten',
     freeDescription: 'Felder, Anzahl und Zeit selbst wählen',
+    allFields: 'HF 1–4',
     taskCount: 'Aufgaben',
     minutes: 'Minuten',
     recent: 'Zuletzt',
@@ -35,7 +36,7 @@ export const simulationTexts = {
   paused: {
     title: 'Simulation pausiert',
     resume: 'Simulation fortsetzen',
-    status: '{{answeredCount}} von {{totalCount}} beantwortet · noch {{time}}',
+    status: '{{answeredCount}} von {{totalCount}} beantwortet · noch\u00a0{{time}}',
     withdrawn_one: '1 zurückgezogene Aufgabe entfällt',
     withdrawn_other: '{{count}} zurückgezogene Aufgaben entfallen',
     needsRestore: 'Stelle die Vollversion wieder her, um weiterzumachen.',
@@ -93,7 +94,10 @@ export const simulationTexts = {
     notInstalled: 'Die Aufgaben dieser Simulation fehlen auf diesem Gerät',
     withdrawn_one: '1 Aufgabe wurde zurückgezogen',
     withdrawn_other: '{{count}} Aufgaben wurden zurückgezogen',
-    withdrawnNote: 'Der Fragenkatalog wurde überarbeitet. Deine Punkte und deine Note bleiben.',
+    withdrawnNote: {
+      FREE: 'Die Gratisfragen wurden neu ausgewählt. Deine Punkte und deine Note bleiben.',
+      FULL: 'Der Fragenkatalog wurde überarbeitet. Deine Punkte und deine Note bleiben.',
+    },
     reviewed: 'Durchgesehen',
     reviewProgress: '{{reviewedCount}} von {{totalCount}} durchgesehen',
     difficultyNote: 'Viele Fragen sind bewusst schwerer als in der echten Prüfung.',
