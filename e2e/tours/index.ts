@@ -3,6 +3,12 @@ import type { AppDriver } from '../support/AppDriver';
 import { visitBlocks, visitCards, visitCourse, visitFreeCourse } from './courseTours';
 import { visitMore, visitReference, visitStorageFaults } from './moreTours';
 import {
+  visitConceptEditor,
+  visitConversation,
+  visitLockedPracticalExam,
+  visitRehearsal,
+} from './practicalExamTours';
+import {
   visitEmptyStates,
   visitLongestContent,
   visitMissingQuestions,
@@ -27,6 +33,10 @@ export const TOURS: Record<string, Tour> = {
   'course-full': visitCourse,
   'course-blocks': visitBlocks,
   'course-cards': visitCards,
+  'practical-locked': visitLockedPracticalExam,
+  'practical-concept': visitConceptEditor,
+  'practical-rehearsal': visitRehearsal,
+  'practical-conversation': visitConversation,
   simulation: visitSimulation,
   'simulation-history': visitSimulationHistory,
   'simulation-withdrawn': visitWithdrawnTasks,

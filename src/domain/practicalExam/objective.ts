@@ -1,9 +1,10 @@
-import type { Concept, LearningDomain } from '../../schemas/practicalExam';
+import { CONCEPT_LIMITS, type Concept, type LearningDomain } from '../../schemas/practicalExam';
 
 const UNOBSERVABLE_VERBS = [
   'kennen ?lernen',
   'kenn(?:en|t)',
-  'wissen',
+  // After a determiner, "Wissen" is the noun.
+  '(?<!\\b(?:das|ihr|sein) )wissen',
   // Without a following clause, "weiß" is the colour.
   'wei(?:ß|ss)(?=,? (?:wie|was|wo|wann|warum|welche|dass)\\b)',
   'versteh(?:en|t)',
@@ -39,8 +40,11 @@ export function replaceUnobservableVerb(behavior: string, verb: string): string 
   return behavior.replace(UNOBSERVABLE_VERB_PATTERN, verb);
 }
 
-export function getObservableVerbs(learningDomain: LearningDomain | null): string[] {
-  return OBSERVABLE_VERBS[learningDomain ?? 'any'];
+/** Returns the observable verbs with which `behavior` stays within its length limit. */
+export function proposeVerbs(behavior: string, learningDomain: LearningDomain | null): string[] {
+  return OBSERVABLE_VERBS[learningDomain ?? 'any'].filter(
+    (verb) => replaceUnobservableVerb(behavior, verb).length <= CONCEPT_LIMITS.objectivePartLength,
+  );
 }
 
 function normalizePart(part: string): string {

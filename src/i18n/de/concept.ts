@@ -1,6 +1,8 @@
 export const conceptTexts = {
   concept: {
     title: 'Dein Konzept',
+    count_one: '{{count}} Konzept',
+    count_other: '{{count}} Konzepte',
     untitled: 'Noch ohne Thema',
     introduction: {
       title: 'In acht Schritten zum Konzept',
@@ -25,6 +27,13 @@ export const conceptTexts = {
     current: 'Aktuell · {{date}}, {{time}}',
     makeCurrent: 'Mit diesem Konzept trainieren',
     locked: 'Dein Konzept bleibt dir erhalten. Weiterschreiben kannst du mit der Vollversion.',
+    lockedEditor: {
+      headline: 'In acht Schritten zum Konzept',
+      points: [
+        'Geführt: Jeder Schritt hat einen Tipp und ein Beispiel.',
+        'Erhalten: Was du schon geschrieben hast, kannst du weiter lesen und als PDF teilen.',
+      ],
+    },
     delete: {
       action: 'Konzept löschen',
       title: 'Konzept löschen?',

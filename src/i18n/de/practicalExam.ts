@@ -26,8 +26,14 @@ export const practicalExamTexts = {
       title: 'Beispielkonzepte',
       description: 'Aus sechs Berufen',
       single: 'Beispiel: {{trade}}',
-      locked:
-        'Sechs fertige Konzepte aus Metall, Büro, Einzelhandel, IT, Küche und Logistik, als Durchführung und als Präsentation.',
+      locked: {
+        headline: 'Sechs fertige Konzepte',
+        points: [
+          'Berufe: Metall, Büro, Einzelhandel, IT, Küche und Logistik.',
+          'Beide Formate: Du siehst, wie sich Durchführung und Präsentation unterscheiden.',
+          'Vollständig: Jedes reicht vom Feinlernziel bis zur Lernerfolgskontrolle.',
+        ],
+      },
       readOnly:
         'Die Beispiele sind zum Lesen da. Dein Konzept schreibst du selbst: Im Fachgespräch musst du jede Entscheidung begründen.',
     },
@@ -74,6 +80,14 @@ export const practicalExamTexts = {
       title: 'Spiel es einmal durch',
       message:
         'Sprich laut und mit echtem Material. Die Uhr führt dich durch deine Phasen und zeigt danach, wo die Zeit geblieben ist. Nichts wird aufgenommen.',
+    },
+    locked: {
+      headline: 'Sicher durch deine 15 Minuten',
+      points: [
+        'Deine Phasen: Die Uhr folgt deinem Konzept und meldet, wenn eine Phase um ist.',
+        'Auswertung: Du siehst für jede Phase die geplante und die gebrauchte Zeit.',
+        'Selbsteinschätzung: Du prüfst dich an typischen Kriterien und vergleichst deine Läufe.',
+      ],
     },
     noPhases: {
       title: 'Erst planen, dann proben',
@@ -138,8 +152,14 @@ export const practicalExamTexts = {
     title: 'Fachgespräch',
     description: 'Fragen zu deinem Konzept',
     questionCount: '{{count}} Prüferfragen',
-    locked:
-      'Typische Prüferfragen, jede mit den Punkten einer guten Antwort und einer Nachfrage. Das Probegespräch beginnt bei deiner Methode.',
+    locked: {
+      headline: 'Antworten, bevor es ernst wird',
+      points: [
+        'Prüferfragen: Sie reichen von den Lernzielen bis zum Recht.',
+        'Antworten: Zu jeder Frage gibt es die Punkte einer guten Antwort und eine Nachfrage.',
+        'Probegespräch: Zehn Fragen, zuerst zu deiner Methode und deinem Lernbereich.',
+      ],
+    },
     mock: {
       title: 'Probegespräch',
       size: '{{questionCount}} Fragen · etwa {{minutes}} Minuten',
@@ -161,6 +181,8 @@ export const practicalExamTexts = {
     answerPoints: 'Eine gute Antwort',
     followUp: 'Nachfrage',
     revealFollowUp: 'Antwort auf die Nachfrage',
+    endTitle_one: '{{count}} Frage beantwortet',
+    endTitle_other: '{{count}} Fragen beantwortet',
     subjects: {
       reflection: 'Selbsteinschätzung',
       objectives: 'Lernziele',

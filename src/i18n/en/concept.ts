@@ -3,6 +3,8 @@ import { conceptTexts as germanTexts } from '../de/concept';
 export const conceptTexts: typeof germanTexts = {
   concept: {
     title: 'Your Konzept',
+    count_one: '{{count}} Konzept',
+    count_other: '{{count}} Konzepte',
     untitled: 'No topic yet',
     introduction: {
       title: 'Your Konzept in eight steps',
@@ -26,6 +28,13 @@ export const conceptTexts: typeof germanTexts = {
     current: 'Current · {{date}}, {{time}}',
     makeCurrent: 'Train with this Konzept',
     locked: 'Your Konzept stays yours. To keep writing, you need the full version.',
+    lockedEditor: {
+      headline: 'Your Konzept in eight steps',
+      points: [
+        'Guided: Each step has a hint and an example.',
+        'Kept: You can still read what you have written, and share it as a PDF.',
+      ],
+    },
     delete: {
       action: 'Delete Konzept',
       title: 'Delete this Konzept?',

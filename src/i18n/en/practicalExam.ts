@@ -28,8 +28,14 @@ export const practicalExamTexts: typeof germanTexts = {
       title: 'Example Konzepte',
       description: 'From six trades',
       single: 'Example: {{trade}}',
-      locked:
-        'Six finished Konzepte from metalwork, office, retail, IT, kitchen and logistics, as a performance and as a presentation.',
+      locked: {
+        headline: 'Six finished Konzepte',
+        points: [
+          'Trades: Metalwork, office, retail, IT, kitchen and logistics.',
+          'Both formats: See how a performance and a presentation differ.',
+          'Complete: Each runs from the objective to the check of the result.',
+        ],
+      },
       readOnly:
         'The examples are for reading. Write your own Konzept: in the Fachgespräch you have to justify every decision.',
     },
@@ -73,6 +79,14 @@ export const practicalExamTexts: typeof germanTexts = {
       title: 'Run through it once',
       message:
         'Speak aloud and use your real materials. The timer leads you through your phases, then shows where the time went. Nothing is recorded.',
+    },
+    locked: {
+      headline: 'Master your 15 minutes',
+      points: [
+        'Your phases: The timer follows your Konzept and signals when a phase is over.',
+        'Result: See the planned and the actual time of each phase.',
+        'Self-assessment: Check yourself against typical criteria, and compare your runs.',
+      ],
     },
     noPhases: {
       title: 'Plan first, then rehearse',
@@ -137,8 +151,14 @@ export const practicalExamTexts: typeof germanTexts = {
     title: 'Fachgespräch',
     description: 'Questions on your Konzept',
     questionCount: '{{count}} examiner questions',
-    locked:
-      'Typical examiner questions, each with the points of a good answer and a follow-up. The mock conversation starts with your method.',
+    locked: {
+      headline: 'Answer before it counts',
+      points: [
+        'Examiner questions: They range from objectives to the law.',
+        'Answers: Each question has the points of a good answer and a follow-up.',
+        'Mock conversation: Ten questions, starting with your method and learning domain.',
+      ],
+    },
     mock: {
       title: 'Mock conversation',
       size: '{{questionCount}} questions · about {{minutes}} minutes',
@@ -160,6 +180,8 @@ export const practicalExamTexts: typeof germanTexts = {
     answerPoints: 'A good answer',
     followUp: 'Follow-up',
     revealFollowUp: 'Answer to the follow-up',
+    endTitle_one: '{{count}} question answered',
+    endTitle_other: '{{count}} questions answered',
     subjects: {
       reflection: 'Self-assessment',
       objectives: 'Objectives',

@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
+import { PhaseTotal } from '../../components/practicalExam/editor/PhaseTotal';
 import { StepForm } from '../../components/practicalExam/editor/StepForm';
 import { StepSheet } from '../../components/practicalExam/editor/StepSheet';
 import { LockedFeature } from '../../components/practicalExam/LockedFeature';
@@ -53,7 +54,7 @@ export function ConceptEditorScreen({
       <LockedFeature
         {...TASK_TILES.concept}
         title={t('concept.title')}
-        message={t('concept.locked')}
+        {...t('concept.lockedEditor', { returnObjects: true })}
       />
     );
   }
@@ -72,20 +73,23 @@ export function ConceptEditorScreen({
     />
   );
   const footer = (
-    <ButtonRow>
-      {previousStep && (
-        <Button
-          label={t('common.back')}
-          variant="secondary"
-          onPress={() => openStep(previousStep)}
-        />
-      )}
-      {nextStep ? (
-        <Button label={t('common.next')} onPress={() => openStep(nextStep)} />
-      ) : (
-        <Button label={t('concept.done')} onPress={finishEditing} />
-      )}
-    </ButtonRow>
+    <>
+      {step === 'phases' && <PhaseTotal conceptId={conceptId} />}
+      <ButtonRow>
+        {previousStep && (
+          <Button
+            label={t('common.back')}
+            variant="secondary"
+            onPress={() => openStep(previousStep)}
+          />
+        )}
+        {nextStep ? (
+          <Button label={t('common.next')} onPress={() => openStep(nextStep)} />
+        ) : (
+          <Button label={t('concept.done')} onPress={finishEditing} />
+        )}
+      </ButtonRow>
+    </>
   );
   return (
     <Screen header={header} footer={footer}>

@@ -40,7 +40,7 @@ export function ExaminerQuestionsScreen({
       <LockedFeature
         {...TASK_TILES.conversation}
         title={title}
-        message={t('conversation.locked')}
+        {...t('conversation.locked', { returnObjects: true })}
       />
     );
   }

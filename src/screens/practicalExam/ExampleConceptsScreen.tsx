@@ -33,7 +33,7 @@ export function ExampleConceptsScreen({ navigation }: ScreenProps<'ExampleConcep
       <LockedFeature
         icon="documents-outline"
         title={title}
-        message={t('practicalExam.examples.locked')}
+        {...t('practicalExam.examples.locked', { returnObjects: true })}
       />
     );
   }

@@ -29,7 +29,7 @@ export function RehearsalsScreen({ navigation }: ScreenProps<'Rehearsals'>): Rea
       <LockedFeature
         {...TASK_TILES.rehearsal}
         title={title}
-        message={t('rehearsal.introduction.message')}
+        {...t('rehearsal.locked', { returnObjects: true })}
       />
     );
   }

@@ -1,7 +1,8 @@
 import { isEqual } from 'es-toolkit/predicate/isEqual';
-import { useState, type ReactNode } from 'react';
+import { useState, type ComponentType, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useStableCallback } from '../../../hooks/useStableCallback';
 import { moveItem } from '../../../utils/moveItem';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
@@ -10,19 +11,33 @@ import { IconButton } from '../../ui/IconButton';
 import { Column, layout, Row } from '../../ui/Layout';
 import { Text } from '../../ui/Text';
 
+export interface ItemFieldsProps<Item> {
+  item: Item;
+  onChange(changes: Partial<Item>): void;
+}
+
 interface ListEditorProps<Item> {
   items: Item[];
   emptyItem: Item;
   maxCount: number;
   addLabel: string;
   getTitle(number: number): string;
-  renderFields(item: Item, updateItem: (changes: Partial<Item>) => void): ReactNode;
+  ItemFields: ComponentType<ItemFieldsProps<Item>>;
   onChange(items: Item[]): void;
+}
+
+/** Gives `onChange` a constant identity, so that a keystroke skips the other items' memoised fields. */
+function StableItemFields<Item>({
+  ItemFields,
+  item,
+  onChange,
+}: ItemFieldsProps<Item> & Pick<ListEditorProps<Item>, 'ItemFields'>): ReactNode {
+  return <ItemFields item={item} onChange={useStableCallback(onChange)} />;
 }
 
 /** One card per item, which can be moved up or removed. Removing a filled item asks first. */
 export function ListEditor<Item>(props: ListEditorProps<Item>): ReactNode {
-  const { items, emptyItem, maxCount, addLabel, getTitle, renderFields, onChange } = props;
+  const { items, emptyItem, maxCount, addLabel, getTitle, ItemFields, onChange } = props;
   const { t } = useTranslation();
   const [removalIndex, setRemovalIndex] = useState<number | null>(null);
   // Items have no IDs. A new key keeps a card's focus and errors from passing to another item.
@@ -69,7 +84,11 @@ export function ListEditor<Item>(props: ListEditorProps<Item>): ReactNode {
                 }
               />
             </Row>
-            {renderFields(item, (changes) => updateItem(index, changes))}
+            <StableItemFields
+              ItemFields={ItemFields}
+              item={item}
+              onChange={(changes) => updateItem(index, changes)}
+            />
           </Card>
         );
       })}

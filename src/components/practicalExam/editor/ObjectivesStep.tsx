@@ -2,10 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../../constants/theme';
-import {
-  getObservableVerbs,
-  replaceUnobservableVerb,
-} from '../../../domain/practicalExam/objective';
+import { proposeVerbs, replaceUnobservableVerb } from '../../../domain/practicalExam/objective';
 import { createStylesHook } from '../../../hooks/useTheme';
 import { CONCEPT_LIMITS, LEARNING_DOMAINS, type Concept } from '../../../schemas/practicalExam';
 import { layout, Row } from '../../ui/Layout';
@@ -74,7 +71,7 @@ export function ObjectivesStep({ concept, updateConcept }: ConceptEditing): Reac
       {renderPartField('behavior')}
       <FieldWarning concept={concept} kind="unobservableVerb">
         <VerbChips
-          verbs={getObservableVerbs(learningDomain)}
+          verbs={proposeVerbs(objective.behavior, learningDomain)}
           onSelect={(verb) =>
             updatePart('behavior', replaceUnobservableVerb(objective.behavior, verb))
           }

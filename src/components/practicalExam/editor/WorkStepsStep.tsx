@@ -1,13 +1,29 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EMPTY_WORK_STEP } from '../../../domain/practicalExam/concepts';
-import { CONCEPT_LIMITS } from '../../../schemas/practicalExam';
+import { CONCEPT_LIMITS, type WorkStep } from '../../../schemas/practicalExam';
 import { ConceptField } from './ConceptField';
-import { ListEditor } from './ListEditor';
+import { ListEditor, type ItemFieldsProps } from './ListEditor';
 import type { ConceptEditing } from './useConceptEditing';
 
 const WORK_STEP_FIELDS = ['what', 'how', 'why'] as const;
+
+const WorkStepFields = memo(function WorkStepFields({
+  item: workStep,
+  onChange,
+}: ItemFieldsProps<WorkStep>): ReactNode {
+  return WORK_STEP_FIELDS.map((name) => (
+    <ConceptField
+      key={name}
+      name={name}
+      value={workStep[name]}
+      lengthLimit={CONCEPT_LIMITS.workStepTextLength}
+      isShort
+      onChange={(text) => onChange({ [name]: text })}
+    />
+  ));
+});
 
 export function WorkStepsStep({ concept, updateConcept }: ConceptEditing): ReactNode {
   const { t } = useTranslation();
@@ -19,18 +35,7 @@ export function WorkStepsStep({ concept, updateConcept }: ConceptEditing): React
       addLabel={t('concept.items.addWorkStep')}
       getTitle={(number) => t('concept.items.workStep', { number })}
       onChange={(workSteps) => updateConcept({ workSteps })}
-      renderFields={(workStep, updateWorkStep) =>
-        WORK_STEP_FIELDS.map((name) => (
-          <ConceptField
-            key={name}
-            name={name}
-            value={workStep[name]}
-            lengthLimit={CONCEPT_LIMITS.workStepTextLength}
-            isShort
-            onChange={(text) => updateWorkStep({ [name]: text })}
-          />
-        ))
-      }
+      ItemFields={WorkStepFields}
     />
   );
 }

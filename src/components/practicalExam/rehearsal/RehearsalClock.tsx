@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { SPACING } from '../../../constants/theme';
 import { sumActualSec, TIME_LIMIT_SEC } from '../../../domain/practicalExam/rehearsal';
 import { formatCountdown } from '../../../domain/simulation/simulationTimer';
 import type { PhaseTime } from '../../../schemas/practicalExamProgress';
@@ -25,7 +26,7 @@ export function RehearsalClock({ phases, currentIndex, isPaused }: RehearsalCloc
   const isLarge = useWindowDimensions().height >= MIN_HEIGHT_FOR_LARGE_RING;
   const elapsedSec = sumActualSec(phases);
   return (
-    <View style={layout.centered}>
+    <View style={[layout.centered, isLarge && styles.largeClock]}>
       <PhaseRing
         phases={phases}
         currentIndex={currentIndex}
@@ -53,3 +54,5 @@ export function RehearsalClock({ phases, currentIndex, isPaused }: RehearsalCloc
     </View>
   );
 }
+
+const styles = StyleSheet.create({ largeClock: { paddingVertical: SPACING.md } });

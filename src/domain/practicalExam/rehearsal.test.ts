@@ -1,0 +1,20 @@
+import { PHASE_PLANS } from './phasePlans';
+import { calculateOvertimeSec, calculatePhaseTimes } from './rehearsal';
+
+const phases = PHASE_PLANS['four-step'];
+
+test('each phase lasts from the previous offset to its own', () => {
+  const phaseTimes = calculatePhaseTimes(phases, [160, 420]);
+
+  expect(phaseTimes.map(({ actualSec }) => actualSec)).toEqual([160, 260, 0, 0]);
+});
+
+test.each([
+  [899, 0],
+  [900, 0],
+  [970, 70],
+])('a run of %i seconds has %i seconds of overtime', (totalSec, expectedSec) => {
+  expect(calculateOvertimeSec(calculatePhaseTimes(phases, [100, 200, 300, totalSec]))).toBe(
+    expectedSec,
+  );
+});
