@@ -47,6 +47,9 @@ export function ImportPreviewDialog({ backup, ...handlers }: ImportPreviewDialog
           <Badge tone="primary" label={t('course.lessons', { count: lessonCount })} />
         )}
         {cardCount > 0 && <Badge tone="primary" label={t('cards.count', { count: cardCount })} />}
+        {backup.concepts.length > 0 && (
+          <Badge tone="primary" label={t('concept.count', { count: backup.concepts.length })} />
+        )}
       </Row>
       {currentAttemptCount > 0 && (
         <Notice message={t('backup.preview.merge', { count: currentAttemptCount })} />

@@ -17,6 +17,7 @@ interface CardSessionProps {
   renderCard(cardId: string, isRevealed: boolean, revealCard: () => void): ReactNode;
   getTitle?(number: number, totalCount: number): string;
   revealLabel?: string;
+  endTitle?: string;
 }
 
 /** A whole screen that reveals and rates cards of any kind. */
@@ -25,6 +26,7 @@ export function CardSession({
   renderCard,
   getTitle,
   revealLabel,
+  endTitle,
 }: CardSessionProps): ReactNode {
   const { t } = useTranslation();
   const closeScreen = useCloseScreen();
@@ -52,7 +54,10 @@ export function CardSession({
     return (
       <Screen header={header} footer={<Button label={t('course.done')} onPress={closeScreen} />}>
         <ScrollArea>
-          <CardSessionSummary cardCount={totalCount} reviews={reviews} />
+          <CardSessionSummary
+            title={endTitle ?? t('cards.end.title', { count: totalCount })}
+            reviews={reviews}
+          />
         </ScrollArea>
       </Screen>
     );

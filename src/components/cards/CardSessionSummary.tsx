@@ -10,14 +10,13 @@ import { Section } from '../ui/Section';
 import { RATING_TONES } from './RatingButtons';
 
 export function CardSessionSummary({
-  cardCount,
+  title,
   reviews,
 }: {
-  cardCount: number;
+  title: string;
   reviews: CardReview[];
 }): ReactNode {
   const { t } = useTranslation();
-  const title = t('cards.end.title', { count: cardCount });
   useAnnouncement(title);
   return (
     <>

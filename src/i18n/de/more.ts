@@ -125,6 +125,7 @@ export const moreTexts = {
         subtitle: 'Nur auf deinen Wunsch',
         points: [
           'Sicherung: Du bestimmst, wohin die Datei geht. Auf iPhone und iPad kann auch deine Gerätesicherung App-Daten enthalten.',
+          'Konzept: Das PDF entsteht auf deinem Gerät und enthält deinen Namen und deine Texte. Du bestimmst, wohin es geht.',
           'E-Mail: Wenn du eine Frage meldest oder uns zu einem Kauf schreibst, nutzen wir deine Nachricht nur für dieses Anliegen.',
         ],
       },

@@ -152,7 +152,7 @@ export const simulationTexts = {
       action: 'Gesamten Fortschritt zurücksetzen',
       title: 'Alles zurücksetzen?',
       message:
-        'Antworten, Merkliste und Simulationen werden endgültig gelöscht. Dein Kauf bleibt erhalten.',
+        'Antworten, Merkliste, Simulationen, Probeläufe und dein Stand bei Lektionen und Karten werden endgültig gelöscht. Deine Konzepte und dein Kauf bleiben erhalten.',
       confirm: 'Zurücksetzen',
       done: 'Fortschritt zurückgesetzt',
       failed: 'Zurücksetzen fehlgeschlagen. Prüfe den freien Speicher.',

@@ -126,6 +126,7 @@ export const moreTexts: typeof germanTexts = {
         subtitle: 'Only at your request',
         points: [
           'Backup: you decide where the file goes. On iPhone and iPad, your device backup may also hold app data.',
+          'Konzept: the PDF is created on your device and holds your name and your texts. You decide where it goes.',
           'Email: if you report a question or write to us about a purchase, we use your message only for that matter.',
         ],
       },

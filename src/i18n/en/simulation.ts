@@ -151,7 +151,8 @@ export const simulationTexts: typeof germanTexts = {
     reset: {
       action: 'Reset all progress',
       title: 'Reset everything?',
-      message: 'Answers, bookmarks and simulations are deleted for good. Your purchase is kept.',
+      message:
+        'Answers, bookmarks, simulations, rehearsals and your progress in lessons and cards are deleted for good. Your Konzepte and your purchase are kept.',
       confirm: 'Reset',
       done: 'Progress reset',
       failed: 'The reset failed. Check your free storage.',

@@ -17,6 +17,7 @@ section { margin-bottom: 8mm; }
 .objective { padding-left: 3mm; border-left: 2pt solid ${colors.primary}; font-weight: bold; }
 table { width: 100%; border-collapse: collapse; table-layout: fixed; font-size: 10pt; }
 th, td { padding: 2mm 3mm 2mm 0; border-bottom: 0.5pt solid ${colors.controlBorder}; vertical-align: top; }
+section td { -webkit-hyphens: auto; hyphens: auto; }
 .number { width: 7mm; }
 .phase { width: 45mm; }
 .minutes { width: 18mm; padding-right: 0; text-align: right; }
@@ -24,8 +25,7 @@ header { padding-top: 25mm; }
 header + section { page-break-before: always; }
 header h1 { margin: 3mm 0 16mm; font-size: 26pt; line-height: 1.2; }
 header table { margin-bottom: 30mm; font-size: 11pt; }
-header th { width: 42mm; vertical-align: baseline; }
-header td { vertical-align: baseline; }
+header th { width: 42mm; font: inherit; }
 .exam { margin-bottom: 22mm; color: ${colors.textSubdued}; }
 .kind { font-size: 13pt; font-weight: bold; color: ${colors.primary}; }
 .signatures { display: flex; gap: 12mm; margin-top: 20mm; }
