@@ -89,7 +89,10 @@ export const simulationTexts = {
     pointsColumn: 'Punkte',
     total: 'Gesamt',
     correctCount: '{{correctCount}} von {{totalCount}} richtig',
-    examLevel: { title: 'Aufgaben auf Prüfungsniveau', empty: 'Alle Aufgaben waren schwerer' },
+    examLevel: {
+      title: 'Aufgaben auf Prüfungs\u00adniveau',
+      empty: 'Alle Aufgaben waren schwerer',
+    },
     unseen: { title: 'Neue Aufgaben', empty: 'Alle Aufgaben kanntest du schon' },
     notInstalled: 'Die Aufgaben dieser Simulation fehlen auf diesem Gerät',
     withdrawn_one: '1 Aufgabe wurde zurückgezogen',
