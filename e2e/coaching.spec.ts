@@ -1,5 +1,6 @@
 import { readFile } from 'node:fs/promises';
 
+import { DEFAULT_STUDY_GOAL } from '../src/domain/plan/studyGoal';
 import { freePack, fullPack } from '../test/realPacks';
 import { practiseQuestions } from '../test/storeActions';
 import { answerCurrentQuestion, completeQuestion, getCurrentQuestion } from './support/answering';
@@ -16,32 +17,58 @@ const probationQuestions = fullPack.questions.filter(({ topic }) => topic === 'p
 // Prepared progress is dated 8 January.
 test.beforeEach(({ page }) => page.clock.install({ time: '2027-01-09T10:00:00+01:00' }));
 
-test('the exam date sets the countdown and the daily amount', async ({ app }) => {
+test('a new user answers the starter set, sets up the plan and takes the placement test', async ({
+  app,
+  page,
+}) => {
+  test.slow();
   await app.launchApp();
-  await buyFullVersion(app);
-  await pickExamDate(app, '2027-02-08');
-  await app.restartApp();
+  await app.tapButton('Start your first question');
+  for (const starterId of freePack.starterQuestionIds) {
+    expect((await getCurrentQuestion(app)).id).toBe(starterId);
+    await completeQuestion(app);
+  }
+  await app.tapButton('Home');
 
+  await app.tapButton('Set up your plan');
+  await app.tapRow('Set your exam date');
+  await page.locator('input[type=date]').fill('2027-02-08');
+  await app.tapButton('Save');
+  await app.tapRow('Yes, I know the material', 'radio');
+  await app.tapButton('Done');
+  await app.restartApp();
   await expect(app.getText('30 days until your exam')).toBeVisible();
-  await expect(app.getText('0 of 40 questions today')).toBeVisible();
+
+  await app.tapRow('Where do you stand?');
+  await app.tapButton('Start the placement test');
+  for (let index = 0; index < 20; index += 1) await completeQuestion(app);
+  await expect(app.getText('First forecast')).toBeVisible();
+  await expect(app.getText('Your starting topics')).toBeVisible();
 });
 
-test("today's set starts with yesterday's mistake and ends in the finished state", async ({
+test("the agenda starts with yesterday's mistake and ends in the finished state", async ({
   app,
 }) => {
   const mistake = freePack.questions.at(-1)!;
   await app.launchApp(async (stores) => {
-    stores.progress.saveValue('studyGoal', { examDate: null, dailyLimit: 10 });
+    stores.progress.saveValue('studyGoal', {
+      ...DEFAULT_STUDY_GOAL,
+      hasCourse: true,
+      dailyMinutes: 15,
+    });
     await practiseQuestions(stores, [mistake], false);
   });
-  await app.tapButton('Study today · 10 questions');
+  await app.tapButton('Keep studying');
   await expect(app.getText('Wrong last time')).toBeVisible();
   expect((await getCurrentQuestion(app)).id).toBe(mistake.id);
-  for (let index = 0; index < 10; index += 1) await completeQuestion(app);
+  await completeQuestion(app);
   await app.tapButton('Home');
 
+  await app.tapButton('Keep studying');
+  for (let index = 0; index < 11; index += 1) await completeQuestion(app);
+  await app.tapButton('Home');
   await expect(app.getText('Done for today')).toBeVisible();
-  await expect(app.getButton('Keep going')).toBeVisible();
+  await expect(app.getButton('Extra round')).toBeVisible();
 });
 
 test('a field opens its topics, and a topic its summary', async ({ app }) => {
@@ -91,7 +118,6 @@ test('an exported backup restores the progress on an empty device', async ({ app
 
 test('the reminder is scheduled for each day before the exam', async ({ app, page }) => {
   await app.launchApp();
-  await app.openFromMore('Study plan');
   await pickExamDate(app, '2027-01-11');
   await app.tapRow('Daily reminder', 'switch');
   await expect

@@ -68,8 +68,15 @@ export async function buyFullVersion(app: AppDriver) {
   await app.tapButton(app.t('unlock.startLearning'));
 }
 
+export async function openStudyGoal(app: AppDriver) {
+  await app.openFromMore(app.t('plan.title'));
+  await app.tapRow(app.t('plan.adjust'));
+}
+
+/** Sets the date of the written exam, from any tab, and stays on the study goal screen. */
 export async function pickExamDate(app: AppDriver, localDate: string) {
-  await app.tapRow(app.t('plan.examDate'));
+  await openStudyGoal(app);
+  await app.tapRow(app.t('examDates.written.set'));
   await app.page.locator('input[type=date]').fill(localDate);
   await app.tapButton(app.t('common.save'));
 }

@@ -2,6 +2,7 @@ import { DURATION_MS } from '../../src/constants/theme';
 import type { AppDriver } from '../support/AppDriver';
 import { visitBlocks, visitCards, visitCourse, visitFreeCourse } from './courseTours';
 import { visitMore, visitReference, visitStorageFaults } from './moreTours';
+import { visitPlanSetup, visitPlanStates } from './planTours';
 import {
   visitConceptEditor,
   visitConversation,
@@ -15,7 +16,7 @@ import {
   visitOpenSet,
   visitQuestionTypes,
 } from './practiceTours';
-import { visitPlanStates, visitProgress } from './progressTours';
+import { visitProgress } from './progressTours';
 import { visitPackUpdate, visitPurchase, visitRestore } from './purchaseTours';
 import { visitQuestionAids } from './questionTours';
 import { visitSearch } from './searchTours';
@@ -41,6 +42,7 @@ export const TOURS: Record<string, Tour> = {
   'simulation-history': visitSimulationHistory,
   'simulation-withdrawn': visitWithdrawnTasks,
   progress: visitProgress,
+  'plan-setup': visitPlanSetup,
   plan: visitPlanStates,
   purchase: visitPurchase,
   restore: visitRestore,

@@ -15,6 +15,7 @@ export const visitProgress: Tour = async (app, captureState) => {
   await app.launchApp(({ progress }) => progress.importProgress(sample));
   await buyFullVersion(app);
   await pickExamDate(app, '2027-01-27');
+  await app.tapButton(t('studyGoal.finish'));
   await app.restartApp();
   await captureState('home');
   await app.tapRow(t('fields.HF3.title'));
@@ -35,37 +36,10 @@ export const visitProgress: Tour = async (app, captureState) => {
   await captureState('reset-dialog');
   await app.tapButton(t('common.cancel'));
   await app.goBack();
-  for (const name of ['plan', 'mistakes'] as const) {
-    await app.openFromMore(t(`${name}.title`));
-    await captureState(name);
-    await app.goBack();
-  }
+  await app.openFromMore(t('mistakes.title'));
+  await captureState('mistakes');
+  await app.goBack();
   await app.openFromMore(t('bookmarks.title'));
   await app.tapRow(t('bookmarks.remove'));
   await captureState('bookmarks-with-undo');
-};
-
-export const visitPlanStates: Tour = async (app, captureState) => {
-  await app.launchApp((stores) => practiseQuestions(stores, freePack.questions));
-  await captureState('free-tier-exhausted');
-  await app.tapRow(app.t('plan.setExamDate'));
-  await captureState('date-picker');
-  await app.closeScreen();
-  await buyFullVersion(app);
-  await pickExamDate(app, '2027-01-12');
-  for (const [name, day] of [
-    ['limit-too-low', 9],
-    ['exam-today', 12],
-    ['exam-passed', 13],
-  ] as const) {
-    await app.page.clock.setSystemTime(new Date(TOUR_DATE).setDate(day));
-    await app.restartApp();
-    await captureState(name);
-  }
-
-  await app.page.clock.setSystemTime(new Date(TOUR_DATE).setDate(8));
-  await app.launchApp((stores) => practiseQuestions(stores, fullPack.questions.slice(0, 600)));
-  await buyFullVersion(app);
-  await app.restartApp();
-  await captureState('finished-and-simulation-due');
 };

@@ -2,7 +2,7 @@ import { createPracticeItems, needsReplaceConfirmation } from '../domain/practic
 import { createNewQuestionsFilter } from '../domain/practice/practiceFilter';
 import { prependStarterItems, sortUnsolvedFirst } from '../domain/practice/setOrder';
 import type { PracticeFilter } from '../schemas/practiceFilter';
-import type { PracticeItem } from '../schemas/progress';
+import type { PracticeItem, PracticeSet } from '../schemas/progress';
 import type { Question } from '../schemas/question';
 import type { SetStart } from '../store/practiceStore';
 import { useAppNavigation, useOpenTab } from './useAppNavigation';
@@ -16,7 +16,7 @@ export interface PracticeLauncher {
   /** Starts a set from the daily plan. */
   startItems(items: PracticeItem[]): void;
   startFiltered(matches: Question[], filter: PracticeFilter): void;
-  startQuestions(questions: Question[]): void;
+  startQuestions(questions: Question[], kind?: PracticeSet['kind']): void;
   /** See `sortUnsolvedFirst`. */
   startUnsolvedFirst(questions: Question[]): void;
   /** Looks up one question while the stored set waits. */
@@ -36,8 +36,8 @@ export function usePracticeLauncher(): PracticeLauncher {
     else navigation.push('Question', { setId: startSet() });
   }
 
-  function startQuestions(questions: Question[]): void {
-    launchSet(() => practice.startSet(createPracticeItems(questions)));
+  function startQuestions(questions: Question[], kind?: PracticeSet['kind']): void {
+    launchSet(() => practice.startSet(createPracticeItems(questions), kind));
   }
 
   return {

@@ -1,3 +1,4 @@
+import type { Weekday } from '../schemas/studyGoal';
 import type { LocalDate } from '../utils/localDate';
 
 /** A null ratio or score is shown as a dash. */
@@ -7,7 +8,9 @@ export interface Formatter {
   /** Rounds half up to one decimal. */
   formatScore(score: number | null): string;
   formatDay(date: LocalDate): string;
+  formatShortDay(date: LocalDate): string;
   formatFullDate(date: LocalDate): string;
+  formatWeekday(weekday: Weekday, width: 'short' | 'long'): string;
   formatTime(date: Date): string;
 }
 
@@ -31,12 +34,20 @@ function createFormatter(locale: string): Formatter {
   // A `LocalDate` parses as midnight UTC, so formatting in UTC gives the same day in any time zone.
   const dayOptions = { day: 'numeric', month: 'long', timeZone: 'UTC' } as const;
   const day = new Intl.DateTimeFormat(locale, dayOptions);
+  const shortDay = new Intl.DateTimeFormat(locale, { ...dayOptions, month: 'numeric' });
   const fullDate = new Intl.DateTimeFormat(locale, { ...dayOptions, year: 'numeric' });
+  const weekdays = {
+    short: new Intl.DateTimeFormat(locale, { weekday: 'short', timeZone: 'UTC' }),
+    long: new Intl.DateTimeFormat(locale, { weekday: 'long', timeZone: 'UTC' }),
+  };
   return {
     formatPercent: (value) => (value === null ? NO_VALUE : percent.format(roundRatio(value))),
     formatScore: (value) => (value === null ? NO_VALUE : score.format(roundScore(value))),
     formatDay: (date) => day.format(new Date(date)),
+    formatShortDay: (date) => shortDay.format(new Date(date)),
     formatFullDate: (date) => fullDate.format(new Date(date)),
+    // 4 January 1970 was a Sunday.
+    formatWeekday: (weekday, width) => weekdays[width].format(Date.UTC(1970, 0, 4 + weekday)),
     formatTime: (date) => date.toLocaleTimeString(locale, { hour: '2-digit', minute: '2-digit' }),
   };
 }

@@ -15,6 +15,7 @@ import { KeyFiguresScreen } from '../screens/course/KeyFiguresScreen';
 import { LessonScreen } from '../screens/course/LessonScreen';
 import { StatisticsScreen } from '../screens/progress/StatisticsScreen';
 import { FieldScreen } from '../screens/content/FieldScreen';
+import { ForecastScreen } from '../screens/forecast/ForecastScreen';
 import { ImprintScreen } from '../screens/info/ImprintScreen';
 import { InfoScreen } from '../screens/info/InfoScreen';
 import { LawScreen } from '../screens/content/LawScreen';
@@ -30,6 +31,7 @@ import { SetSummaryScreen } from '../screens/practice/SetSummaryScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { SimulationResultScreen } from '../screens/simulation/SimulationResultScreen';
 import { SimulationRunnerScreen } from '../screens/simulation/SimulationRunnerScreen';
+import { StudyGoalScreen } from '../screens/plan/StudyGoalScreen';
 import { StudyPlanScreen } from '../screens/plan/StudyPlanScreen';
 import { TaskReviewScreen } from '../screens/simulation/TaskReviewScreen';
 import { TopicScreen } from '../screens/content/TopicScreen';
@@ -80,6 +82,8 @@ export function AppNavigation(): ReactNode {
         <Stack.Screen name="Mistakes" component={MistakesScreen} />
         <Stack.Screen name="Bookmarks" component={BookmarksScreen} />
         <Stack.Screen name="StudyPlan" component={StudyPlanScreen} />
+        <Stack.Screen name="StudyGoal" component={StudyGoalScreen} />
+        <Stack.Screen name="Forecast" component={ForecastScreen} />
         <Stack.Screen name="Field" component={FieldScreen} />
         <Stack.Screen name="Topic" component={TopicScreen} />
         <Stack.Screen name="Glossary" component={GlossaryScreen} />

@@ -25,6 +25,8 @@ export type StackParams = {
   Mistakes: undefined;
   Bookmarks: undefined;
   StudyPlan: undefined;
+  StudyGoal: undefined;
+  Forecast: undefined;
   Field: { field: Field };
   Topic: { topicId: string };
   Lesson: {

@@ -86,12 +86,6 @@ export const practiceSetSchema = z.object({
   outcomes: z.array(z.enum(['correct', 'wrong', 'skipped'])),
 });
 
-export const studyGoalSchema = z.object({
-  examDate: z.nullable(z.iso.date()),
-  practicalExamDate: z._default(z.nullable(z.iso.date()), null),
-  dailyLimit: z.int().check(z.positive()),
-});
-
 /** Option keys, digits or gap texts. An empty string stands for an unfilled box or gap. */
 export type Answer = z.infer<typeof answerSchema>;
 export type Attempt = z.infer<typeof attemptSchema>;
@@ -105,4 +99,3 @@ export type PracticeSet = z.infer<typeof practiceSetSchema>;
 export type PracticeItem = PracticeSet['items'][number];
 export type StudyReason = NonNullable<PracticeItem['reason']>;
 export type PracticeOutcome = PracticeSet['outcomes'][number];
-export type StudyGoal = z.infer<typeof studyGoalSchema>;

@@ -8,14 +8,15 @@ import {
   preferDevice,
 } from '../domain/backup/mergeRules';
 import { mergeFinishedLessons } from '../domain/course/lessonProgress';
-import { DEFAULT_STUDY_GOAL } from '../domain/plan/studyPlan';
+import { DEFAULT_STUDY_GOAL } from '../domain/plan/studyGoal';
 import { DEFAULT_PRACTICE_FILTER } from '../domain/practice/practiceFilter';
 import { mergeConcepts } from '../domain/practicalExam/concepts';
 import { mergeRehearsals } from '../domain/practicalExam/rehearsal';
 import { finishedLessonsSchema, readingPositionSchema } from '../schemas/courseProgress';
 import { rehearsalSchema, userConceptSchema } from '../schemas/practicalExamProgress';
 import { practiceFilterSchema } from '../schemas/practiceFilter';
-import { practiceSetSchema, questionIdsSchema, studyGoalSchema } from '../schemas/progress';
+import { practiceSetSchema, questionIdsSchema } from '../schemas/progress';
+import { omissionNoticeSchema, studyGoalSchema } from '../schemas/studyGoal';
 import { salvageItems, type StoredValue } from './storedValue';
 
 interface ValueDeclaration<T> extends Omit<StoredValue<T>, 'key' | 'isRequired'> {
@@ -47,6 +48,12 @@ const PROGRESS_VALUES = {
     schema: finishedLessonsSchema,
     defaultValue: {},
     merge: mergeFinishedLessons,
+    onReset: 'clear',
+  }),
+  omissionNotice: declareValue({
+    schema: z.nullable(omissionNoticeSchema),
+    defaultValue: null,
+    merge: preferDevice,
     onReset: 'clear',
   }),
   /** The last choices in the practice setup. */

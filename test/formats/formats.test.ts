@@ -10,7 +10,7 @@ import { launchStores } from '../storeActions';
 const EXPECTED_PROGRESS = {
   summary: { attemptCount: 8, questionStates: { 'HF1-0': { lastCorrect: true } } },
   bookmarks: ['HF1-3'],
-  studyGoal: { examDate: '2027-03-02', dailyLimit: 40 },
+  studyGoal: { examDate: '2027-03-02', dailyMinutes: 60 },
   history: [{ kind: 'SHORT', score: 100, grade: 1, localDate: '2027-01-08' }],
   openSimulation: { status: 'PAUSED', remainingSec: 1500 },
 };

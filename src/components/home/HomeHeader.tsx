@@ -1,8 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { findUpcomingExam } from '../../domain/plan/studyGoal';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useServices } from '../../hooks/useStores';
+import { useProgress, useServices } from '../../hooks/useStores';
+import { useToday } from '../../hooks/useToday';
 import { IconButton } from '../ui/IconButton';
 import { Column, Row } from '../ui/Layout';
 import { Logo } from '../ui/Logo';
@@ -13,28 +15,25 @@ function getDayPeriod(hour: number): 'morning' | 'afternoon' | 'evening' {
   return hour < 12 ? 'morning' : 'afternoon';
 }
 
-function Countdown({ daysUntilExam }: { daysUntilExam: number | null }): ReactNode {
+function Countdown(): ReactNode {
   const { t } = useTranslation();
-  if (daysUntilExam === null || daysUntilExam < 0) return t('home.tagline');
-  if (daysUntilExam === 0) return t('home.examToday');
+  const studyGoal = useProgress((progress) => progress.studyGoal);
+  const exam = findUpcomingExam(studyGoal, useToday());
+  if (!exam) return t('home.tagline');
+  if (exam.daysLeft === 0) return t(`home.examToday.${exam.part}`);
   return (
     <>
       <Text variant="smallStrong" color="warning" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
-        {t('home.daysLeft', { count: daysUntilExam })}
+        {t('home.daysLeft', { count: exam.daysLeft })}
       </Text>{' '}
-      {t('home.untilExam')}
+      {t(`home.untilExam.${exam.part}`)}
     </>
   );
 }
 
-export function HomeHeader({
-  isFirstUse,
-  daysUntilExam,
-}: {
-  isFirstUse: boolean;
-  daysUntilExam: number | null;
-}): ReactNode {
+export function HomeHeader(): ReactNode {
   const { t } = useTranslation();
+  const isFirstUse = useProgress(({ summary }) => summary.attemptCount === 0);
   const navigation = useAppNavigation();
   const dayPeriod = getDayPeriod(useServices().clock.getDate().getHours());
   return (
@@ -45,7 +44,7 @@ export function HomeHeader({
           {isFirstUse ? 'Vierfeld' : t(`home.greeting.${dayPeriod}`)}
         </Text>
         <Text variant="small" color="textSubdued" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
-          <Countdown daysUntilExam={daysUntilExam} />
+          <Countdown />
         </Text>
       </Column>
       <IconButton

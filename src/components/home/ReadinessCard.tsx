@@ -1,79 +1,93 @@
 import type { TFunction } from 'i18next';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
-import {
-  MIN_ATTEMPTS_FOR_READINESS,
-  SIMULATION_GOAL,
-  type Readiness,
-} from '../../domain/progress/readiness';
+import { RADIUS } from '../../constants/theme';
+import { READINESS_GOALS, type Readiness } from '../../domain/progress/readiness';
+import { isSimulationAvailable } from '../../domain/purchase/contentAccess';
+import { useContentAccess } from '../../hooks/useContentAccess';
 import { useFormatter } from '../../hooks/useFormatter';
-import { Divider } from '../ui/Layout';
-import { ProgressRing } from '../ui/ProgressRing';
-import { RingCard } from '../ui/RingCard';
-import { SectionLabel } from '../ui/Section';
+import { Card } from '../ui/Card';
+import { Column, Divider, Row } from '../ui/Layout';
+import { SegmentedRing, type RingSegment } from '../ui/SegmentedRing';
 import { Text } from '../ui/Text';
-import { ReadinessGoals } from './ReadinessGoals';
+import { Touchable } from '../ui/Touchable';
+import { ReadinessSheet } from './ReadinessSheet';
 
-function describeMissingGoals(readiness: Readiness, attemptCount: number, t: TFunction): string {
-  if (readiness.level === 'ready') return t('readiness.allGoalsMet');
-  if (readiness.level === 'notEnoughData') {
-    return t('readiness.answersNeeded', { count: MIN_ATTEMPTS_FOR_READINESS - attemptCount });
-  }
-  const { missingQuestionCount, isAccuracyMet, isSimulationMet } = readiness;
+/** With less room at normal text size, the headline moves below the ring. */
+const MIN_HEADLINE_WIDTH = 120;
+
+function describeMissingGoals(readiness: Readiness, canSimulate: boolean, t: TFunction): string {
+  const { level, missingAttemptCount, missingQuestionCount, goalFractions } = readiness;
+  if (level === 'ready') return t('readiness.allGoalsMet');
+  if (level === 'notEnoughData')
+    return t('readiness.answersNeeded', { count: missingAttemptCount });
   const parts = [
     missingQuestionCount > 0 && t('readiness.missingQuestions', { count: missingQuestionCount }),
-    !isAccuracyMet && t('readiness.missingAccuracy'),
-    !isSimulationMet && t('readiness.missingSimulation', { score: SIMULATION_GOAL }),
+    goalFractions.accuracy < 1 && t('readiness.missingAccuracy'),
+    goalFractions.simulation < 1 &&
+      t(canSimulate ? 'readiness.missingSimulation' : 'readiness.missingLockedSimulation'),
+    readiness.isFullPackMissing && t('readiness.missingFullPack'),
   ];
   return t('readiness.missing', { list: parts.filter(Boolean).join(', ') });
 }
 
 interface ReadinessCardProps {
   readiness: Readiness;
-  attemptCount: number;
-  /** The main action. */
-  children: ReactNode;
+  /** From the day of the written exam on, the card asks for nothing more. */
+  isFinal?: boolean;
+  /** Shown below the gauge. */
+  children?: ReactNode;
 }
 
-export function ReadinessCard({
-  readiness,
-  attemptCount,
-  children,
-}: ReadinessCardProps): ReactNode {
+export function ReadinessCard({ readiness, isFinal, children }: ReadinessCardProps): ReactNode {
   const { t } = useTranslation();
   const { formatPercent } = useFormatter();
-  const fraction = readiness.percentage / 100;
+  const { fontScale } = useWindowDimensions();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const segments = READINESS_GOALS.map((goal): RingSegment => {
+    const fraction = readiness.goalFractions[goal];
+    return { weight: 1, fraction, color: fraction === 1 ? 'success' : 'primaryText' };
+  });
+  const percentage = formatPercent(readiness.percentage / 100);
+  const level = t(`readiness.levels.${readiness.level}`);
+  const canSimulate = isSimulationAvailable('STANDARD', useContentAccess());
+  const metCount = segments.filter(({ fraction }) => fraction === 1).length;
+  const status = isFinal
+    ? t('readiness.metGoals', { metCount })
+    : describeMissingGoals(readiness, canSimulate, t);
+
   return (
-    <RingCard
-      ring={
-        <ProgressRing
-          size={104}
-          fraction={fraction}
-          color={readiness.level === 'ready' ? 'success' : 'primaryText'}
-        >
-          <Text variant="heading" allowFontScaling={false}>
-            {formatPercent(fraction)}
-          </Text>
-        </ProgressRing>
-      }
-      headline={
-        <>
-          <SectionLabel>{t('readiness.question')}</SectionLabel>
-          <Text variant="heading">{t(`readiness.levels.${readiness.level}`)}</Text>
-          <Text variant="small" color="textSubdued">
-            {describeMissingGoals(readiness, attemptCount, t)}
-          </Text>
-        </>
-      }
-    >
-      {attemptCount > 0 && (
-        <>
-          <Divider />
-          <ReadinessGoals readiness={readiness} />
-        </>
-      )}
+    <Card style={styles.card}>
+      <Touchable
+        label={`${t('readiness.question')} ${percentage}, ${level}. ${status}`}
+        onPress={() => setIsSheetOpen(true)}
+      >
+        <Row gap="lg" isWrapping>
+          <SegmentedRing size={108} segments={segments}>
+            <Text variant="heading" allowFontScaling={false}>
+              {percentage}
+            </Text>
+          </SegmentedRing>
+          <Column isFlexible style={{ minWidth: MIN_HEADLINE_WIDTH * Math.min(2, fontScale) }}>
+            <Text variant="label" color="textHint">
+              {t('readiness.question')}
+            </Text>
+            <Text variant="heading">{level}</Text>
+            <Text variant="small" color="textSubdued">
+              {status}
+            </Text>
+          </Column>
+        </Row>
+      </Touchable>
+      {children && <Divider />}
       {children}
-    </RingCard>
+      {isSheetOpen && (
+        <ReadinessSheet readiness={readiness} onClose={() => setIsSheetOpen(false)} />
+      )}
+    </Card>
   );
 }
+
+const styles = StyleSheet.create({ card: { borderRadius: RADIUS.hero } });

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { RADIUS, type ColorName } from '../../constants/theme';
-import { findQuestions } from '../../domain/content/catalog';
 import { findWrongQuestions } from '../../domain/practice/practice';
 import { useAppNavigation, useOpenTab } from '../../hooks/useAppNavigation';
 import { useCatalog, useProgress } from '../../hooks/useStores';
@@ -47,9 +46,7 @@ export function Shortcuts(): ReactNode {
   const openTab = useOpenTab();
   const catalog = useCatalog();
   const questionStates = useProgress(({ summary }) => summary.questionStates);
-  const bookmarks = useProgress((progress) => progress.bookmarks);
   const mistakeCount = findWrongQuestions(catalog.questions, questionStates).length;
-  const bookmarkCount = findQuestions(catalog, bookmarks).length;
   return (
     <Row isWrapping>
       <Shortcut
@@ -69,10 +66,9 @@ export function Shortcuts(): ReactNode {
         onPress={() => navigation.navigate('Mistakes')}
       />
       <Shortcut
-        icon="bookmark-outline"
-        color="warning"
-        label={t('home.bookmarks', { count: bookmarkCount })}
-        onPress={() => navigation.navigate('Bookmarks')}
+        icon="bar-chart-outline"
+        label={t('statistics.title')}
+        onPress={() => navigation.navigate('Statistics')}
       />
     </Row>
   );

@@ -1,31 +1,30 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { EXAM_DATE_FIELDS, type ExamPart } from '../../domain/plan/studyGoal';
 import { useFormatter } from '../../hooks/useFormatter';
-import { useProgress, useServices, useStores } from '../../hooks/useStores';
+import { useServices } from '../../hooks/useStores';
 import { useToday } from '../../hooks/useToday';
 import { parseLocalDate, toLocalDate, type LocalDate } from '../../utils/localDate';
 import { IconButton } from '../ui/IconButton';
 import { IconTile } from '../ui/IconTile';
 import { Column, Row } from '../ui/Layout';
 import { ListRow } from '../ui/ListRow';
-
-const DATE_FIELDS = { written: 'examDate', practical: 'practicalExamDate' } as const;
+import { useStudyGoal } from './useStudyGoal';
 
 /** Sets, shows and removes the date of one part of the exam, with the platform's date picker. */
-export function ExamDateRow({ part = 'written' }: { part?: 'written' | 'practical' }): ReactNode {
+export function ExamDateRow({ part }: { part: ExamPart }): ReactNode {
   const { t } = useTranslation();
   const { formatFullDate } = useFormatter();
   const { DateTimePicker } = useServices();
-  const { progress } = useStores();
-  const studyGoal = useProgress((state) => state.studyGoal);
+  const [studyGoal, updateGoal] = useStudyGoal();
   const today = useToday();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const date = studyGoal[DATE_FIELDS[part]];
+  const date = studyGoal[EXAM_DATE_FIELDS[part]];
 
   function saveDate(newDate: LocalDate | null): void {
     setIsPickerOpen(false);
-    progress.saveValue('studyGoal', { ...studyGoal, [DATE_FIELDS[part]]: newDate });
+    updateGoal({ [EXAM_DATE_FIELDS[part]]: newDate });
   }
 
   return (

@@ -1,82 +1,100 @@
-import type { ReactNode } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { lacksOnlySimulation } from '../../domain/progress/readiness';
-import { isSimulationAvailable } from '../../domain/purchase/contentAccess';
+import type { Advice } from '../../domain/plan/advice';
 import { useAppNavigation, useOpenTab } from '../../hooks/useAppNavigation';
-import type { TodayPlan } from './useDailyPlan';
-import { useReadiness } from '../progress/useReadiness';
 import { useContentAccess } from '../../hooks/useContentAccess';
+import { useStores } from '../../hooks/useStores';
+import { useStudyDate } from '../../hooks/useToday';
+import { FullVersionProgressNotice } from '../progress/FullVersionProgressNotice';
 import { Notice } from '../ui/Notice';
+import { OmissionNotice } from './OmissionNotice';
 
-interface PlanAdviceProps {
-  plan: TodayPlan;
-  /** Opens the plan's settings; omitted where they are already on screen. */
-  onAdjust?(): void;
+/** Records the day on which it is seen, after which `findAdvice` no longer returns it. */
+function OmissionAdvice({ omission, examDate }: Extract<Advice, { kind: 'omission' }>): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { progress } = useStores();
+  const shownOn = useStudyDate();
+  useFocusEffect(
+    useCallback(
+      () => progress.saveValue('omissionNotice', { examDate, shownOn }),
+      [examDate, progress, shownOn],
+    ),
+  );
+  const action = { label: t('plan.adjust'), onPress: () => navigation.navigate('StudyGoal') };
+  return <OmissionNotice omission={omission} action={action} />;
 }
 
-/** Shows the notice with the highest priority that applies to `plan`, if any. */
-export function PlanAdvice({ plan, onAdjust }: PlanAdviceProps): ReactNode {
+function FreeContentAdvice(): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const access = useContentAccess();
+  if (access === 'complete') return null;
+  return (
+    <Notice
+      tone="primary"
+      icon="lock-open-outline"
+      {...t('advice.freeContentUsed', { returnObjects: true })}
+      action={{
+        label: t(`missingContent.${access}.action`),
+        onPress: () => navigation.navigate('Unlock'),
+      }}
+    />
+  );
+}
+
+export function PlanAdvice({ advice }: { advice: Advice }): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const openTab = useOpenTab();
-  const access = useContentAccess();
-  const readiness = useReadiness();
-  const adjustAction = onAdjust && { label: t('plan.adjust'), onPress: onAdjust };
 
-  if (plan.daysUntilExam === 0) {
-    return (
-      <Notice
-        tone="primary"
-        icon="school-outline"
-        {...t('plan.examToday', { returnObjects: true })}
-      />
-    );
+  switch (advice.kind) {
+    case 'fullPackMissing':
+      return <FullVersionProgressNotice />;
+    case 'freeContentUsed':
+      return <FreeContentAdvice />;
+    case 'omission':
+      return <OmissionAdvice {...advice} />;
+    case 'eve':
+    case 'examDay':
+      return (
+        <Notice
+          tone="primary"
+          icon={advice.kind === 'eve' ? 'bag-check-outline' : 'school-outline'}
+          {...t(`advice.${advice.kind}.${advice.part}`, { returnObjects: true })}
+        />
+      );
+    case 'simulationBelowForecast':
+      return <Notice {...t('advice.simulationBelowForecast', { returnObjects: true })} />;
+    case 'simulationDue':
+      return (
+        <Notice
+          tone="primary"
+          icon="stopwatch-outline"
+          title={t('advice.simulationDue.title')}
+          message={t('advice.simulationDue.message')}
+          action={{
+            label: t('plan.openSimulation'),
+            onPress: () => openTab('SimulationSetup'),
+          }}
+        />
+      );
+    case 'setup':
+    case 'writtenExamOver':
+    case 'examsOver':
+      return (
+        <Notice
+          tone="primary"
+          icon="calendar-outline"
+          title={t(`advice.${advice.kind}.title`)}
+          message={t(`advice.${advice.kind}.message`)}
+          action={{
+            label: t(`advice.${advice.kind}.action`),
+            onPress: () => navigation.navigate('StudyGoal'),
+          }}
+        />
+      );
   }
-  if (plan.daysUntilExam !== null && plan.daysUntilExam < 0) {
-    return (
-      <Notice
-        icon="calendar-outline"
-        {...t('plan.examPassed', { returnObjects: true })}
-        action={adjustAction}
-      />
-    );
-  }
-  if (!plan.isGoalReachable) {
-    const counts = {
-      requiredCount: plan.requiredDailyCount,
-      limit: plan.input.studyGoal.dailyLimit,
-    };
-    return (
-      <Notice
-        tone="warning"
-        title={t('plan.unreachable.title')}
-        message={t('plan.unreachable.message', counts)}
-        action={adjustAction}
-      />
-    );
-  }
-  if (access === 'locked' && plan.unseenCount === 0) {
-    const action = { label: t('unlock.action'), onPress: () => navigation.navigate('Unlock') };
-    return (
-      <Notice
-        tone="primary"
-        icon="lock-open-outline"
-        {...t('plan.freeExhausted', { returnObjects: true })}
-        action={action}
-      />
-    );
-  }
-  if (isSimulationAvailable('STANDARD', access) && lacksOnlySimulation(readiness)) {
-    const action = { label: t('plan.openSimulation'), onPress: () => openTab('SimulationSetup') };
-    return (
-      <Notice
-        tone="primary"
-        icon="stopwatch-outline"
-        {...t('plan.simulationDue', { returnObjects: true })}
-        action={action}
-      />
-    );
-  }
-  return null;
 }

@@ -3,8 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { AppState, Linking } from 'react-native';
 import { useStore } from 'zustand';
 
+import { haveExamDatesPassed } from '../../domain/plan/studyGoal';
 import { useFormatter } from '../../hooks/useFormatter';
-import { useServices, useStores } from '../../hooks/useStores';
+import { useProgress, useServices, useStores } from '../../hooks/useStores';
+import { useToday } from '../../hooks/useToday';
 import { ListCard } from '../ui/Card';
 import { IconTile } from '../ui/IconTile';
 import { ListRow } from '../ui/ListRow';
@@ -50,6 +52,8 @@ export function ReminderCard(): ReactNode {
   const { reminderScheduler } = useServices();
   const { settings } = useStores();
   const isEnabled = useStore(settings, (state) => state.isReminderEnabled);
+  const today = useToday();
+  const isPaused = useProgress(({ studyGoal }) => haveExamDatesPassed(studyGoal, today));
   const [isDenied, setIsDenied] = useState(false);
 
   // The permission can be granted or withdrawn in the system settings at any time.
@@ -76,7 +80,7 @@ export function ReminderCard(): ReactNode {
         <SwitchRow
           icon="notifications-outline"
           title={t('reminder.title')}
-          subtitle={t('reminder.description')}
+          subtitle={t(isPaused ? 'reminder.paused' : 'reminder.description')}
           isOn={isActive}
           onChange={setReminderEnabled}
         />

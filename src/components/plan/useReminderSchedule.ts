@@ -1,47 +1,52 @@
+import { debounce } from 'es-toolkit/function/debounce';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
 import { calculateReminderDates } from '../../domain/plan/reminders';
-import { calculateDailyPlan } from '../../domain/plan/studyPlan';
+import { countOpenMinutes, createTodayPlan } from '../../domain/plan/todayPlan';
 import { useCatalog, useServices, useStores } from '../../hooks/useStores';
 import { useStudyDate, useToday } from '../../hooks/useToday';
 
-/** Keeps the scheduled notifications in line with the settings, the exam date and today's plan. */
+/** Keeps the calculation of the plan out of the tap that changed the progress. */
+const UPDATE_DELAY_MS = 250;
+
+/** Keeps the scheduled notifications in line with the settings, the study goal and today's plan. */
 export function useReminderSchedule(): void {
   const { t } = useTranslation();
   const { clock, reminderScheduler } = useServices();
   const { progress, settings, toasts } = useStores();
-  const { isReminderEnabled, reminderTime } = useStore(settings);
-  const { questions } = useCatalog();
-  const today = useToday();
-  // Before 04:00, the finished plan is still yesterday's.
-  const hasStudyDayBegun = useStudyDate() === today;
-  const examDate = useStore(progress, ({ studyGoal }) => studyGoal.examDate);
-  const isTodayDone = useStore(
-    progress,
-    ({ summary: { questionStates }, studyGoal }) =>
-      isReminderEnabled &&
-      hasStudyDayBegun &&
-      calculateDailyPlan({ questions, questionStates, studyGoal, today }).remainingCount === 0,
-  );
+  const time = useStore(settings, (state) => (state.isReminderEnabled ? state.reminderTime : null));
+  const catalog = useCatalog();
+  const today = useStudyDate();
+  const calendarDate = useToday();
 
   useEffect(() => {
-    const dates = isReminderEnabled
-      ? calculateReminderDates({ now: clock.getDate(), time: reminderTime, examDate, isTodayDone })
-      : [];
-    reminderScheduler
-      .replaceReminders(dates, t('reminder.notification', { returnObjects: true }))
-      .catch(() => toasts.showToast({ message: t('reminder.schedulingFailed') }));
-  }, [
-    clock,
-    examDate,
-    isReminderEnabled,
-    isTodayDone,
-    reminderScheduler,
-    reminderTime,
-    t,
-    toasts,
-    today,
-  ]);
+    function calculateDates(): Date[] {
+      if (!time) return [];
+      const input = { ...progress.getState(), catalog, today, calendarDate };
+      const isTodayDone = countOpenMinutes(createTodayPlan(input)) === 0;
+      const { studyGoal } = input;
+      return calculateReminderDates({ now: clock.getDate(), time, studyGoal, isTodayDone });
+    }
+
+    let scheduledDates: Date[] | undefined;
+    function updateReminders(): void {
+      const dates = calculateDates();
+      if (isEqual(dates, scheduledDates)) return;
+      scheduledDates = dates;
+      reminderScheduler
+        .replaceReminders(dates, t('reminder.notification', { returnObjects: true }))
+        .catch(() => toasts.showToast({ message: t('reminder.schedulingFailed') }));
+    }
+
+    updateReminders();
+    const updateLater = debounce(updateReminders, UPDATE_DELAY_MS);
+    const unsubscribe = progress.subscribe(updateLater);
+    return () => {
+      unsubscribe();
+      updateLater.cancel();
+    };
+  }, [calendarDate, catalog, clock, progress, reminderScheduler, t, time, toasts, today]);
 }

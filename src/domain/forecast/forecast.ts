@@ -1,14 +1,17 @@
 import { sumBy } from 'es-toolkit/math/sumBy';
 
+import type { Lesson } from '../../schemas/course';
+import type { FinishedLessons } from '../../schemas/courseProgress';
 import type { Topic } from '../../schemas/pack';
 import { FIELDS, type Field } from '../../schemas/question';
 import { fromDayNumber, toDayNumber, type LocalDate } from '../../utils/localDate';
-import type { Catalog } from '../content/catalog';
+import { findChapter, findLesson, type Catalog } from '../content/catalog';
 import { isPassingScore } from '../question/scoring';
 import { estimateGroups, type GroupEstimate } from './groupEstimates';
 import type { Observation } from './observations';
 
 export const MIN_FORECAST_OBSERVATIONS = 15;
+const MIN_SETTLED_OBSERVATIONS = 50;
 /** The half-width of a 90 % interval in standard deviations. */
 const RANGE_Z_SCORE = 1.645;
 /** The standard deviation, in points, allowed for the model's own assumptions. */
@@ -65,6 +68,17 @@ function summarizeGroups(
   return { range, observationCount };
 }
 
+function calculateTopicGains(topics: Topic[], groups: GroupEstimate[]): TopicGain[] {
+  const gains: Record<string, number> = {};
+  for (const { topic, examPoints, successRate } of groups.flatMap((group) => group.parts)) {
+    const gainPoints = examPoints * Math.max(0, ATTAINABLE_SUCCESS_RATE - successRate);
+    gains[topic.id] = (gains[topic.id] ?? 0) + gainPoints;
+  }
+  return topics
+    .map((topic) => ({ topic, gainPoints: gains[topic.id] ?? 0 }))
+    .sort((left, right) => right.gainPoints - left.gainPoints);
+}
+
 export function calculateForecast(
   catalog: Catalog,
   observations: Observation[],
@@ -77,13 +91,7 @@ export function calculateForecast(
       const fieldGroups = groups.filter((group) => group.field === field);
       return { field, ...summarizeGroups(fieldGroups, 1) };
     }),
-    topicGains: groups
-      .flatMap((group) => group.topics)
-      .map(({ topic, examPoints, successRate }) => ({
-        topic,
-        gainPoints: examPoints * Math.max(0, ATTAINABLE_SUCCESS_RATE - successRate),
-      }))
-      .sort((left, right) => right.gainPoints - left.gainPoints),
+    topicGains: calculateTopicGains(catalog.topics, groups),
   };
 }
 
@@ -93,8 +101,23 @@ export function getVerdict({ low, high }: ScoreRange): Verdict {
   return isPassingScore(high) ? 'uncertain' : 'fail';
 }
 
+export function isPreliminary(observationCount: number): boolean {
+  return observationCount < MIN_SETTLED_OBSERVATIONS;
+}
+
 export function findTopGains({ topicGains }: Forecast): TopicGain[] {
   return topicGains.slice(0, TOP_GAIN_COUNT).filter((gain) => gain.gainPoints >= MIN_GAIN_POINTS);
+}
+
+/** Returns the topic's first unfinished lesson or, if all are finished, its first one. */
+export function findTopicLesson(
+  catalog: Catalog,
+  topicId: string,
+  finishedLessons: FinishedLessons,
+): Lesson | undefined {
+  const outlines = findChapter(catalog, topicId)?.lessons ?? [];
+  const lessons = outlines.flatMap(({ id }) => findLesson(catalog, id) ?? []);
+  return lessons.find(({ id }) => !finishedLessons[id]) ?? lessons[0];
 }
 
 /** Returns the forecast at the end of a few evenly chosen study days before `today`, oldest first. */

@@ -3,35 +3,27 @@ import { sumBy } from 'es-toolkit/math/sumBy';
 
 import { FIELDS, type Field } from '../../schemas/question';
 import type { Catalog } from '../content/catalog';
-import { weightTopics, type WeightedTopic } from './examWeights';
+import type { WeightedTopic } from './examWeights';
 import type { Observation } from './observations';
-import {
-  LEVEL_ODDS_RATIO,
-  REFERENCE_LEVEL,
-  tallyObservations,
-  type Tally,
-  type TopicTally,
-} from './topicTallies';
+import { LEVEL_ODDS_RATIO, REFERENCE_LEVEL, sumTallies, type Odds } from './tallies';
+import { splitTopics, type TopicPart } from './topicParts';
 
 const EXAM_LEVEL_MIX = [
   { level: 1, share: 0.25 },
   { level: 2, share: 0.6 },
   { level: 3, share: 0.15 },
 ];
-const MIN_OBSERVATIONS_OF_STUDIED_TOPIC = 3;
 /** Added to both sides of each group's tally, so that no estimate is 0 or 1. */
 const SMOOTHING_WEIGHT = 0.25;
-/** A topic without an observation counts as a quarter of a beginner's answer, 30 % correct. */
-const UNSEEN_TOPIC_TALLY: TopicTally = { correct: 0.075, wrong: 0.175, observationCount: 0 };
-/** In a topic's estimate, its group weighs as much as this many of its own answers. */
+/** In a part's estimate, its group weighs as much as this many of its own answers. */
 const GROUP_PRIOR_WEIGHT = 5;
 
-export interface TopicEstimate extends WeightedTopic {
+interface PartEstimate extends WeightedTopic {
   /** The estimated share of exam tasks that would be solved. */
   successRate: number;
 }
 
-/** The studied or the unstudied topics of one field. No group's estimate depends on another's. */
+/** The topic parts of one field and status. No group's estimate depends on another's. */
 export interface GroupEstimate {
   field: Field;
   examPoints: number;
@@ -39,12 +31,10 @@ export interface GroupEstimate {
   /** The variance of `successRate`. */
   variance: number;
   observationCount: number;
-  topics: TopicEstimate[];
+  parts: PartEstimate[];
 }
 
-type TalliedTopic = WeightedTopic & { tally: TopicTally };
-
-function calculateSuccessRate({ correct, wrong }: Tally): number {
+function calculateSuccessRate({ correct, wrong }: Odds): number {
   return sumBy(
     EXAM_LEVEL_MIX,
     ({ level, share }) =>
@@ -52,9 +42,10 @@ function calculateSuccessRate({ correct, wrong }: Tally): number {
   );
 }
 
-function estimateGroup(field: Field, members: TalliedTopic[]): GroupEstimate {
-  const correct = SMOOTHING_WEIGHT + sumBy(members, ({ tally }) => tally.correct);
-  const wrong = SMOOTHING_WEIGHT + sumBy(members, ({ tally }) => tally.wrong);
+function estimateGroup(field: Field, members: TopicPart[]): GroupEstimate {
+  const total = sumTallies(members.map(({ tally }) => tally));
+  const correct = SMOOTHING_WEIGHT + total.correct;
+  const wrong = SMOOTHING_WEIGHT + total.wrong;
   const successRate = calculateSuccessRate({ correct, wrong });
   const priorScale = GROUP_PRIOR_WEIGHT / (correct + wrong);
   return {
@@ -63,8 +54,8 @@ function estimateGroup(field: Field, members: TalliedTopic[]): GroupEstimate {
     successRate,
     // As for a beta distribution.
     variance: (successRate * (1 - successRate)) / (correct + wrong + 1),
-    observationCount: sumBy(members, ({ tally }) => tally.observationCount),
-    topics: members.map(({ topic, examPoints, tally }) => ({
+    observationCount: total.observationCount,
+    parts: members.map(({ topic, examPoints, tally }) => ({
       topic,
       examPoints,
       successRate: calculateSuccessRate({
@@ -81,18 +72,10 @@ export function estimateGroups(
   observations: Observation[],
   day: number,
 ): GroupEstimate[] {
-  const tallies = tallyObservations(catalog, observations, day);
-  const topics = weightTopics(catalog.topics).map(({ topic, examPoints }) => ({
-    topic,
-    examPoints,
-    tally: tallies[topic.id] ?? UNSEEN_TOPIC_TALLY,
-  }));
+  const parts = splitTopics(catalog, observations, day);
   return FIELDS.flatMap((field) => {
-    const groups = groupBy(
-      topics.filter(({ topic }) => topic.field === field),
-      ({ tally }) =>
-        tally.observationCount >= MIN_OBSERVATIONS_OF_STUDIED_TOPIC ? 'studied' : 'unstudied',
-    );
+    const fieldParts = parts.filter(({ topic }) => topic.field === field);
+    const groups = groupBy(fieldParts, ({ status }) => status);
     return Object.values(groups).map((members) => estimateGroup(field, members));
   });
 }

@@ -1,7 +1,7 @@
 import type { Attempt } from '../../schemas/progress';
 
 /** An earlier repeat mostly shows that the solution is remembered. */
-const MIN_REPEAT_INTERVAL_DAYS = 21;
+export const MIN_REPEAT_INTERVAL_DAYS = 21;
 /** Older observations would have less than 1 % of a new one's weight. */
 export const MAX_OBSERVATIONS = 1500;
 

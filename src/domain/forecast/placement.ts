@@ -7,6 +7,7 @@ import { shuffleItems, type Random } from '../../utils/random';
 import type { Catalog } from '../content/catalog';
 import { apportionByExamWeight, countByField } from '../content/fieldCounts';
 import type { QuestionStates } from '../progress/progressSummary';
+import { isPreliminary } from './forecast';
 
 export const PLACEMENT_QUESTION_COUNT = 20;
 
@@ -21,6 +22,11 @@ function findCandidates(catalog: Catalog, questionStates: QuestionStates): Quest
 /** Less than `PLACEMENT_QUESTION_COUNT` if too few unanswered questions are left. */
 export function countPlacementQuestions(catalog: Catalog, questionStates: QuestionStates): number {
   return Math.min(PLACEMENT_QUESTION_COUNT, findCandidates(catalog, questionStates).length);
+}
+
+/** Returns whether a whole test is left that would still sharpen an existing forecast. */
+export function isPlacementUseful(observationCount: number, questionCount: number): boolean {
+  return isPreliminary(observationCount) && questionCount === PLACEMENT_QUESTION_COUNT;
 }
 
 /** Weights the fields like the exam, and repeats no topic while others remain. Easiest first. */

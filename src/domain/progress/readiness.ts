@@ -1,5 +1,7 @@
-import { isPassingScore } from '../question/scoring';
+import { meanBy } from 'es-toolkit/math/meanBy';
 
+/** In the order of the gauge's arcs. */
+export const READINESS_GOALS = ['coverage', 'accuracy', 'simulation'] as const;
 export const MIN_ATTEMPTS_FOR_READINESS = 50;
 export const COVERAGE_GOAL = 0.6;
 export const ACCURACY_GOAL = 0.7;
@@ -21,25 +23,17 @@ export interface ReadinessInput {
 
 export interface Readiness {
   level: 'notEnoughData' | 'notYet' | 'almost' | 'ready';
+  /** The mean of `goalFractions`, rounded down. */
   percentage: number;
+  /** The progress toward each goal; 1 once it is met. */
+  goalFractions: Record<(typeof READINESS_GOALS)[number], number>;
   coverage: number;
   accuracy: number;
   lastSimulationScore: number | null;
   /** How many more questions must be answered to meet the coverage goal. */
   missingQuestionCount: number;
-  isAccuracyMet: boolean;
-  isSimulationMet: boolean;
+  missingAttemptCount: number;
   isFullPackMissing: boolean;
-}
-
-export function countMissingQuestions(answeredCount: number, availableCount: number): number {
-  return Math.max(0, Math.ceil(availableCount * COVERAGE_GOAL) - answeredCount);
-}
-
-function calculatePercentage(coverage: number, accuracy: number, score: number): number {
-  const practiceFactor = Math.min(1, coverage / COVERAGE_GOAL, accuracy / ACCURACY_GOAL);
-  const simulationFactor = isPassingScore(score) ? Math.min(1, score / SIMULATION_GOAL) : 0;
-  return Math.floor(practiceFactor * (50 + 50 * simulationFactor) + ROUNDING_TOLERANCE);
 }
 
 function getLevel(
@@ -56,27 +50,31 @@ export function calculateReadiness(input: ReadinessInput): Readiness {
   const { attemptCount, answeredCount, availableCount, recentResults, lastSimulationScore } = input;
   const coverage = answeredCount / availableCount;
   const accuracy = recentResults.filter(Boolean).length / Math.max(1, recentResults.length);
-  const missingQuestionCount = countMissingQuestions(answeredCount, availableCount);
-  const isAccuracyMet = accuracy >= ACCURACY_GOAL;
-  const isSimulationMet = (lastSimulationScore ?? 0) >= SIMULATION_GOAL;
-  const areGoalsMet = missingQuestionCount === 0 && isAccuracyMet && isSimulationMet;
+  const goalFractions = {
+    coverage: Math.min(1, coverage / COVERAGE_GOAL),
+    accuracy:
+      Math.min(1, accuracy / ACCURACY_GOAL) *
+      Math.min(1, attemptCount / MIN_ATTEMPTS_FOR_READINESS),
+    simulation: Math.min(1, (lastSimulationScore ?? 0) / SIMULATION_GOAL),
+  };
+  const meanFraction = meanBy(READINESS_GOALS, (goal) => goalFractions[goal]);
   const { isFullPackMissing } = input;
-  const percentage = calculatePercentage(coverage, accuracy, lastSimulationScore ?? 0);
+  const percentage = Math.floor(100 * meanFraction + ROUNDING_TOLERANCE);
   return {
-    level: getLevel(attemptCount, accuracy, areGoalsMet && !isFullPackMissing),
+    level: getLevel(attemptCount, accuracy, meanFraction === 1 && !isFullPackMissing),
     // 100 % means ready.
     percentage: isFullPackMissing ? Math.min(99, percentage) : percentage,
+    goalFractions,
     coverage,
     accuracy,
     lastSimulationScore,
-    missingQuestionCount,
-    isAccuracyMet,
-    isSimulationMet,
+    missingQuestionCount: Math.max(0, Math.ceil(availableCount * COVERAGE_GOAL) - answeredCount),
+    missingAttemptCount: Math.max(0, MIN_ATTEMPTS_FOR_READINESS - attemptCount),
     isFullPackMissing,
   };
 }
 
-export function lacksOnlySimulation(readiness: Readiness): boolean {
-  const { missingQuestionCount, isAccuracyMet, isSimulationMet } = readiness;
-  return missingQuestionCount === 0 && isAccuracyMet && !isSimulationMet;
+export function lacksOnlySimulation({ goalFractions }: Readiness): boolean {
+  const { coverage, accuracy, simulation } = goalFractions;
+  return coverage === 1 && accuracy === 1 && simulation < 1;
 }

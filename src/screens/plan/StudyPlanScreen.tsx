@@ -1,49 +1,53 @@
-import type { ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { OmissionNotice } from '../../components/plan/OmissionNotice';
+import { Outlook } from '../../components/plan/Outlook';
 import { PlanAdvice } from '../../components/plan/PlanAdvice';
-import { PlanButton } from '../../components/plan/PlanButton';
-import { PlanProgressRow } from '../../components/plan/PlanProgressRow';
-import { ReminderCard } from '../../components/plan/ReminderCard';
-import { StudyGoalCard } from '../../components/plan/StudyGoalCard';
+import { StudyGoalRow } from '../../components/plan/StudyGoalRow';
+import { TodaySection } from '../../components/plan/TodaySection';
+import { usePlanInput } from '../../components/plan/usePlanInput';
+import { MissingContentNotice } from '../../components/purchase/MissingContentNotice';
 import { ListCard } from '../../components/ui/Card';
-import { IconTile } from '../../components/ui/IconTile';
-import { ListRow } from '../../components/ui/ListRow';
 import { Screen } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
 import { ScrollArea } from '../../components/ui/ScrollArea';
 import { Section } from '../../components/ui/Section';
-import { useDailyPlan } from '../../components/plan/useDailyPlan';
+import { findDateAdvice } from '../../domain/plan/advice';
+import { findOmission } from '../../domain/plan/omission';
+import { createOutlook } from '../../domain/plan/outlook';
+import { findUpcomingExam } from '../../domain/plan/studyGoal';
+import { createTodayPlan } from '../../domain/plan/todayPlan';
+import type { ScreenProps } from '../../navigation/types';
 
-export function StudyPlanScreen(): ReactNode {
+export function StudyPlanScreen({ navigation }: ScreenProps<'StudyPlan'>): ReactNode {
   const { t } = useTranslation();
-  const plan = useDailyPlan();
-  const parts = [
-    { reason: 'mistake', count: plan.mistakeCount, icon: 'refresh', color: 'error' },
-    { reason: 'review', count: plan.reviewCount, icon: 'repeat', color: 'HF2' },
-    { reason: 'new', count: plan.newCount, icon: 'sparkles-outline', color: 'HF3' },
-  ] as const;
+  const input = usePlanInput();
+  const plan = useMemo(() => createTodayPlan(input), [input]);
+  const days = useMemo(() => createOutlook(input, plan), [input, plan]);
+  const exam = findUpcomingExam(input.studyGoal, input.calendarDate);
+  const advice = findDateAdvice(input);
+  const omission = advice ? null : findOmission(input);
+  const countdown =
+    exam && exam.daysLeft > 0
+      ? `${t('home.daysLeft', { count: exam.daysLeft })} ${t(`home.untilExam.${exam.part}`)}`
+      : undefined;
+
   return (
-    <Screen header={<ScreenHeader title={t('plan.title')} />} footer={<PlanButton plan={plan} />}>
+    <Screen header={<ScreenHeader title={t('plan.title')} subtitle={countdown} />}>
       <ScrollArea>
-        <StudyGoalCard />
-        <PlanAdvice plan={plan} />
-        <Section title={t('plan.today')}>
-          <ListCard>
-            <PlanProgressRow plan={plan} />
-            {parts
-              .filter(({ count }) => count > 0)
-              .map(({ reason, count, icon, color }) => (
-                <ListRow
-                  key={reason}
-                  title={t(`plan.reasons.${reason}.title`, { count })}
-                  subtitle={t(`plan.reasons.${reason}.explanation`)}
-                  leading={<IconTile icon={icon} color={color} />}
-                />
-              ))}
-          </ListCard>
-        </Section>
-        <ReminderCard />
+        <ListCard>
+          <StudyGoalRow title={t('plan.adjust')} onPress={() => navigation.navigate('StudyGoal')} />
+        </ListCard>
+        {advice && <PlanAdvice advice={advice} />}
+        {omission && <OmissionNotice omission={omission} />}
+        <TodaySection input={input} plan={plan} />
+        {days.length > 0 && (
+          <Section title={t(exam ? 'plan.daysToExam' : 'plan.nextDays')}>
+            <MissingContentNotice title={t('plan.installedContentOnly')} />
+            <Outlook days={days} />
+          </Section>
+        )}
       </ScrollArea>
     </Screen>
   );

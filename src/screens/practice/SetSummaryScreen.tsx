@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { QuestionPreview } from '../../components/content/QuestionPreview';
 import { WeakTopicList } from '../../components/content/WeakTopicList';
+import { PlacementResult } from '../../components/forecast/PlacementResult';
 import { RepeatFooter } from '../../components/practice/RepeatFooter';
 import { SetScoreCard } from '../../components/practice/SetScoreCard';
 import { SkippedQuestionsCard } from '../../components/practice/SkippedQuestionsCard';
@@ -30,7 +31,11 @@ export function SetSummaryScreen({ navigation, route }: ScreenProps<'SetSummary'
     <>
       <SetScoreCard summary={summarizeSet(set)} />
       <SkippedQuestionsCard questions={findQuestions(catalog, skippedIds)} />
-      <WeakTopicList weakTopics={findSessionWeakTopics(answeredQuestions, correctIds)} />
+      {set.kind === 'placement' ? (
+        <PlacementResult />
+      ) : (
+        <WeakTopicList weakTopics={findSessionWeakTopics(answeredQuestions, correctIds)} />
+      )}
       {wrongQuestions.length > 0 && <Section title={t('summary.wrongQuestions')} />}
     </>
   );

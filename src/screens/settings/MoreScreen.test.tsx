@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { openFromMore, renderApp } from '../../../test/renderApp';
 
 test.each([
-  [/^Study plan/, '20 new questions'],
+  [/^Study plan/, 'The next days'],
   [/^Legal reference/, 'BBiG · 2 sections'],
   [/^Privacy/, 'Operator name'],
   [/^Imprint/, 'Operator address'],

@@ -17,6 +17,13 @@ const practiceMarksSchema = z.object({
   skippedIds: z.array(z.string()),
   sequentialCursor: z.nullable(z.string()),
 });
+const studyGoalSchema = z.object({ examDate: z.nullable(z.string()), dailyLimit: z.number() });
+
+const DEFAULT_DAILY_LIMIT = 60;
+const DEFAULT_DAILY_MINUTES = 30;
+const DAILY_MINUTES_OPTIONS = [15, 30, 45, 60, 90, 120, 180] as const;
+/** The estimate that version 1 showed to the user. */
+const MINUTES_PER_QUESTION = 1.5;
 
 function splitPracticeMarks(progress: RawProgress): RawProgress {
   const { practiceMarks, ...otherValues } = progress;
@@ -39,7 +46,31 @@ function copyAnswersToPracticeSet(progress: RawProgress): RawProgress {
   return { ...progress, practiceSet: { ...practiceSet, items } };
 }
 
-const STEPS = [splitPracticeMarks, copyAnswersToPracticeSet];
+/** Returns the most minutes that stay within the limit. An unchanged limit gives the new default. */
+function convertLimitToMinutes(dailyLimit: number): number {
+  if (dailyLimit === DEFAULT_DAILY_LIMIT) return DEFAULT_DAILY_MINUTES;
+  const options = DAILY_MINUTES_OPTIONS.filter(
+    (minutes) => minutes <= dailyLimit * MINUTES_PER_QUESTION,
+  );
+  return Math.max(DAILY_MINUTES_OPTIONS[0], ...options);
+}
+
+function convertStudyGoal(progress: RawProgress): RawProgress {
+  const { studyGoal } = progress;
+  if (!z.validate(studyGoalSchema, studyGoal)) return progress;
+  return {
+    ...progress,
+    studyGoal: {
+      examDate: studyGoal.examDate,
+      practicalExamDate: null,
+      hasCourse: null,
+      dailyMinutes: convertLimitToMinutes(studyGoal.dailyLimit),
+      weekdays: [1, 2, 3, 4, 5, 6, 0],
+    },
+  };
+}
+
+const STEPS = [splitPracticeMarks, copyAnswersToPracticeSet, convertStudyGoal];
 
 export function migrateToVersion2(progress: RawProgress): RawProgress {
   return STEPS.reduce((current, applyStep) => applyStep(current), progress);

@@ -1,0 +1,93 @@
+import { DEFAULT_STUDY_GOAL } from '../../src/domain/plan/studyGoal';
+import { freePack, fullPack } from '../../test/realPacks';
+import { createSampleProgress } from '../../test/sampleProgress';
+import { practiseQuestions } from '../../test/storeActions';
+import { buyFullVersion } from '../support/flows';
+import { scrollScreen, scrollToEnd, TOUR_DATE, type Tour } from './tour';
+
+const starters = freePack.questions.filter(({ id }) => freePack.starterQuestionIds.includes(id));
+const otherFreeQuestions = freePack.questions.filter((question) => !starters.includes(question));
+
+export const visitPlanSetup: Tour = async (app, captureState) => {
+  const { t } = app;
+  await app.launchApp((stores) => practiseQuestions(stores, starters));
+  await captureState('home-before-setup');
+  await app.tapButton(t('advice.setup.action'));
+  await captureState('study-goal');
+  await app.tapRow(t('examDates.written.set'));
+  await captureState('date-picker');
+  await app.restartApp();
+  await app.tapRow(t('placement.question'));
+  await captureState('placement-offer');
+
+  await app.launchApp(async ({ practice }) => {
+    const questions = otherFreeQuestions.slice(0, 20);
+    const setId = practice.startSet(
+      questions.map(({ id }) => ({ questionId: id })),
+      'placement',
+    );
+    for (const [index, question] of questions.slice(0, -1).entries()) {
+      await practice.checkAnswer(setId, question, index % 3 === 0 ? [] : question.correct);
+      practice.advanceSet(setId);
+    }
+  });
+  await app.tapButton(t('openSet.end'));
+  await captureState('placement-result');
+
+  await app.launchApp((stores) => {
+    stores.progress.saveValue('studyGoal', { ...DEFAULT_STUDY_GOAL, hasCourse: true });
+    return practiseQuestions(stores, freePack.questions);
+  });
+  await captureState('free-content-used');
+  await app.tapRow(t('forecast.firstTitle'));
+  await captureState('forecast-free');
+};
+
+export const visitPlanStates: Tour = async (app, captureState) => {
+  const { t } = app;
+  const sample = createSampleProgress({
+    questions: fullPack.questions,
+    attemptCount: 600,
+    simulationCount: 1,
+    now: TOUR_DATE,
+  });
+  await app.launchApp(async ({ progress }) => {
+    await progress.importProgress(sample);
+    progress.saveValue('studyGoal', {
+      examDate: '2027-01-28',
+      practicalExamDate: '2027-02-10',
+      hasCourse: false,
+      dailyMinutes: 30,
+      weekdays: [1, 2, 3, 4, 5, 6],
+    });
+  });
+  await buyFullVersion(app);
+  await app.restartApp();
+  await captureState('time-is-short');
+  await app.tapRow(t('readiness.question'));
+  await captureState('readiness-goals');
+  await app.closeScreen();
+  await app.tapRow(t('forecast.title'));
+  await captureState('forecast');
+  await scrollScreen(app, 680);
+  await captureState('forecast-fields');
+  await app.goBack();
+  await app.openFromMore(t('plan.title'));
+  await captureState('plan');
+  await scrollToEnd(app);
+  await captureState('plan-last-days');
+
+  for (const [name, date] of [
+    ['rest-day', '2027-01-10'],
+    ['learning-day', '2027-01-11'],
+    ['simulation-day', '2027-01-23'],
+    ['eve', '2027-01-27'],
+    ['exam-day', '2027-01-28'],
+    ['toward-practical-exam', '2027-01-29'],
+    ['exams-over', '2027-02-11'],
+  ] as const) {
+    await app.page.clock.setSystemTime(`${date}T19:00:00+01:00`);
+    await app.restartApp();
+    await captureState(name);
+  }
+};

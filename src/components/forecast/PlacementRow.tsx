@@ -1,0 +1,20 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { ViewStyle } from 'react-native';
+
+import { IconTile } from '../ui/IconTile';
+import { ListRow } from '../ui/ListRow';
+import { usePlacementTest } from './usePlacementTest';
+
+export function PlacementRow(props: { onPress(): void; style?: ViewStyle }): ReactNode {
+  const { t } = useTranslation();
+  const { questionCount, minutes } = usePlacementTest();
+  return (
+    <ListRow
+      {...props}
+      title={t('placement.question')}
+      subtitle={t('placement.summary', { questionCount, minutes })}
+      leading={<IconTile icon="compass-outline" />}
+    />
+  );
+}

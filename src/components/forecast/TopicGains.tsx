@@ -1,0 +1,74 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { SPACING } from '../../constants/theme';
+import { getTopicQuestions } from '../../domain/content/catalog';
+import { findTopicLesson, type TopicGain } from '../../domain/forecast/forecast';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useFormatter } from '../../hooks/useFormatter';
+import { usePracticeLauncher } from '../../hooks/usePracticeLauncher';
+import { useCatalog, useProgress } from '../../hooks/useStores';
+import { FieldTile } from '../content/FieldTile';
+import { Button, ButtonRow } from '../ui/Button';
+import { ListCard } from '../ui/Card';
+import { Column } from '../ui/Layout';
+import { ListRow } from '../ui/ListRow';
+import { Section } from '../ui/Section';
+
+function TopicGainRow({ topic, gainPoints }: TopicGain): ReactNode {
+  const { t } = useTranslation();
+  const { formatScore } = useFormatter();
+  const navigation = useAppNavigation();
+  const { startUnsolvedFirst } = usePracticeLauncher();
+  const catalog = useCatalog();
+  const finishedLessons = useProgress((progress) => progress.finishedLessons);
+  const lesson = findTopicLesson(catalog, topic.id, finishedLessons);
+  const questions = getTopicQuestions(catalog, topic.id);
+  return (
+    <Column>
+      <ListRow
+        title={topic.title}
+        subtitle={t('forecast.gains.points', { points: formatScore(gainPoints) })}
+        lockLabel={catalog.tier === 'FREE' && !lesson ? t('forecast.gains.locked') : undefined}
+        leading={<FieldTile field={topic.field} />}
+        onPress={() => navigation.navigate('Topic', { topicId: topic.id })}
+      />
+      {questions.length > 0 && (
+        <Column style={styles.actions}>
+          <ButtonRow>
+            {lesson && (
+              <Button
+                variant="secondary"
+                icon="book-outline"
+                label={t('agenda.lesson')}
+                onPress={() => navigation.push('Lesson', { lessonId: lesson.id })}
+              />
+            )}
+            <Button
+              variant="secondary"
+              icon="play"
+              label={t('forecast.gains.practise')}
+              onPress={() => startUnsolvedFirst(questions)}
+            />
+          </ButtonRow>
+        </Column>
+      )}
+    </Column>
+  );
+}
+
+export function TopicGains({ title, gains }: { title: string; gains: TopicGain[] }): ReactNode {
+  if (gains.length === 0) return null;
+  return (
+    <Section title={title}>
+      <ListCard>
+        {gains.map((gain) => (
+          <TopicGainRow key={gain.topic.id} {...gain} />
+        ))}
+      </ListCard>
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({ actions: { paddingBottom: SPACING.lg } });

@@ -1,0 +1,50 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { READINESS_GOALS, type Readiness } from '../../domain/progress/readiness';
+import { useFormatter } from '../../hooks/useFormatter';
+import { Icon } from '../ui/Icon';
+import { Column, Row } from '../ui/Layout';
+import { ProgressBar } from '../ui/ProgressBar';
+import { Sheet } from '../ui/Sheet';
+import { Text } from '../ui/Text';
+
+interface ReadinessSheetProps {
+  readiness: Readiness;
+  onClose(): void;
+}
+
+/** Explains the gauge's three arcs. */
+export function ReadinessSheet({ readiness, onClose }: ReadinessSheetProps): ReactNode {
+  const { t } = useTranslation();
+  const { formatPercent, formatScore } = useFormatter();
+  const values = {
+    coverage: formatPercent(readiness.coverage),
+    accuracy: formatPercent(readiness.accuracy),
+    simulation: formatScore(readiness.lastSimulationScore),
+  };
+  return (
+    <Sheet title={t('readiness.goalsTitle')} onClose={onClose}>
+      <Column gap="xl">
+        {READINESS_GOALS.map((goal) => {
+          const fraction = readiness.goalFractions[goal];
+          return (
+            <Column key={goal} accessible gap="sm">
+              <Row isSpread>
+                <Text variant="bodyStrong">{t(`readiness.${goal}`)}</Text>
+                <Row gap="xs">
+                  {fraction === 1 && <Icon name="checkmark-circle" color="success" size={18} />}
+                  <Text variant="metric">{values[goal]}</Text>
+                </Row>
+              </Row>
+              <ProgressBar fraction={fraction} color={fraction === 1 ? 'success' : 'primaryText'} />
+              <Text variant="small" color="textSubdued">
+                {t(`readiness.goals.${goal}`)}
+              </Text>
+            </Column>
+          );
+        })}
+      </Column>
+    </Sheet>
+  );
+}

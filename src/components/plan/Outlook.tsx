@@ -1,0 +1,86 @@
+import type { TFunction } from 'i18next';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { SPACING } from '../../constants/theme';
+import type { PlanDay } from '../../domain/plan/outlook';
+import { getWeekday } from '../../domain/plan/studyGoal';
+import { useFormatter } from '../../hooks/useFormatter';
+import { toDayNumber } from '../../utils/localDate';
+import { ListCard } from '../ui/Card';
+import { IconTile } from '../ui/IconTile';
+import { Column } from '../ui/Layout';
+import { ListRow } from '../ui/ListRow';
+import { COMPACT_FONT_SCALE, Text } from '../ui/Text';
+import type { AgendaTile } from './AgendaRow';
+
+/** Only the days that differ from the routine have a tile. */
+const TILES: Partial<Record<PlanDay['kind'], AgendaTile>> = {
+  simulation: { icon: 'stopwatch-outline' },
+  final: { icon: 'locate-outline', color: 'HF3' },
+  writtenExam: { icon: 'flag', color: 'success' },
+  practicalExam: { icon: 'flag', color: 'success' },
+};
+
+function describeDay(
+  { kind, lessons }: PlanDay,
+  t: TFunction,
+): { title: string; subtitle?: string } {
+  if (lessons.length > 0) {
+    const subtitle = lessons.map(({ title }) => title).join(' · ');
+    return { title: t('agenda.openLessons', { count: lessons.length }), subtitle };
+  }
+  return t(`plan.days.${kind}`, { returnObjects: true });
+}
+
+function DayRow({ day }: { day: PlanDay }): ReactNode {
+  const { t } = useTranslation();
+  const { formatShortDay, formatWeekday } = useFormatter();
+  const tile = TILES[day.kind];
+  const dateProps = { isCentered: true, maxFontSizeMultiplier: COMPACT_FONT_SCALE };
+  return (
+    <ListRow
+      {...describeDay(day, t)}
+      leading={
+        <Column style={styles.date}>
+          <Text
+            {...dateProps}
+            variant="bodyStrong"
+            color={day.kind === 'rest' ? 'textHint' : 'primaryText'}
+          >
+            {formatWeekday(getWeekday(toDayNumber(day.date)), 'short')}
+          </Text>
+          <Text {...dateProps} variant="caption" color="textHint">
+            {formatShortDay(day.date)}
+          </Text>
+        </Column>
+      }
+      trailing={tile ? <IconTile {...tile} size={32} /> : null}
+    />
+  );
+}
+
+export function Outlook({ days }: { days: PlanDay[] }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <ListCard>
+      {days.flatMap((day) => [
+        day.skippedDayCount > 0 && (
+          <Text
+            key={`gap-${day.date}`}
+            variant="small"
+            color="textHint"
+            isCentered
+            style={styles.gap}
+          >
+            {t('plan.skippedDays', { count: day.skippedDayCount })}
+          </Text>
+        ),
+        <DayRow key={day.date} day={day} />,
+      ])}
+    </ListCard>
+  );
+}
+
+const styles = StyleSheet.create({ date: { minWidth: 44 }, gap: { paddingVertical: SPACING.md } });

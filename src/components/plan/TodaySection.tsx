@@ -1,0 +1,28 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { PlanInput } from '../../domain/plan/planInput';
+import { countOpenMinutes, type TodayPlan } from '../../domain/plan/todayPlan';
+import { Column, Row } from '../ui/Layout';
+import { SectionLabel } from '../ui/Section';
+import { Text } from '../ui/Text';
+import { TodayCard } from './TodayCard';
+
+export function TodaySection({ input, plan }: { input: PlanInput; plan: TodayPlan }): ReactNode {
+  const { t } = useTranslation();
+  if (plan.kind === 'exam' || plan.kind === 'afterExams') return null;
+  const openMinutes = countOpenMinutes(plan);
+  return (
+    <Column gap="sm">
+      <Row isSpread isWrapping>
+        <SectionLabel>{t('agenda.title')}</SectionLabel>
+        {openMinutes > 0 && (
+          <Text variant="small" color="textSubdued">
+            {t('agenda.minutesLeft', { count: openMinutes })}
+          </Text>
+        )}
+      </Row>
+      <TodayCard input={input} plan={plan} />
+    </Column>
+  );
+}

@@ -1,0 +1,94 @@
+import { range } from 'es-toolkit/math/range';
+
+import type { Lesson } from '../../schemas/course';
+import { fromDayNumber, toDayNumber, type LocalDate } from '../../utils/localDate';
+import { getDayKind } from './dayKind';
+import { findUnreadLessons, prioritizeLessons } from './lessonQueue';
+import type { PlanInput } from './planInput';
+import { countDailyLessons, countDailyQuestions } from './priorities';
+import { createSchedule, getDayFocus, type DayFocus, type Schedule } from './schedule';
+import { findUpcomingExam } from './studyGoal';
+import type { TodayPlan } from './todayPlan';
+
+/** Beyond these, the outlook lists only simulations, the last days and the exam. */
+const DETAILED_DAY_COUNT = 28;
+const DAY_COUNT_WITHOUT_EXAM = 7;
+
+export interface PlanDay {
+  date: LocalDate;
+  /** `repetition` is a learning day for which no new material will be left. */
+  kind: DayFocus | 'repetition' | 'rest' | 'practical' | 'writtenExam' | 'practicalExam';
+  /** What a beginner who keeps to the plan will read at least. */
+  lessons: Lesson[];
+  /** The days between the previous entry and this one. */
+  skippedDayCount: number;
+}
+
+function getPlanDayKind(
+  { studyGoal }: PlanInput,
+  schedule: Schedule,
+  day: number,
+): PlanDay['kind'] {
+  const date = fromDayNumber(day);
+  const kind = getDayKind(studyGoal, date);
+  if (kind === 'exam') return date === studyGoal.examDate ? 'writtenExam' : 'practicalExam';
+  if (kind === 'written') return getDayFocus(schedule, day);
+  return kind === 'practical' ? kind : 'rest';
+}
+
+function listDays({ studyGoal, today, calendarDate }: PlanInput, schedule: Schedule): number[] {
+  if (getDayKind(studyGoal, today, calendarDate) === 'afterExams') return [];
+  const tomorrow = toDayNumber(today) + 1;
+  const detailedDays = range(tomorrow, tomorrow + DETAILED_DAY_COUNT);
+  const exam = findUpcomingExam(studyGoal, calendarDate);
+  if (!exam) return detailedDays.slice(0, DAY_COUNT_WITHOUT_EXAM);
+
+  const examDay = toDayNumber(exam.date);
+  const milestones =
+    exam.part === 'written'
+      ? [...schedule.simulationDays, ...range(schedule.firstFinalDay, examDay)]
+      : [];
+  return [...new Set([...detailedDays, ...milestones, examDay])]
+    .filter((day) => day >= tomorrow && day <= examDay)
+    .sort((left, right) => left - right);
+}
+
+/** Returns the lessons that a beginner reads after today, in the order of the plan. */
+function listLaterLessons(input: PlanInput, schedule: Schedule, todayPlan: TodayPlan): Lesson[] {
+  const { catalog, studyGoal, finishedLessons } = input;
+  if (studyGoal.hasCourse) return [];
+  const todaySteps = todayPlan.kind === 'written' ? todayPlan.steps : [];
+  const todayLessons = todaySteps.flatMap((step) =>
+    step.kind === 'lessons' ? step.openLessons : [],
+  );
+  const lessons = findUnreadLessons(input).filter(
+    (lesson) => !finishedLessons[lesson.id] && !todayLessons.includes(lesson),
+  );
+  const isLearningDay = getPlanDayKind(input, schedule, toDayNumber(input.today)) === 'learning';
+  const dayCount = schedule.learningDayCount - Number(isLearningDay);
+  return prioritizeLessons(catalog, lessons, dayCount * countDailyLessons(studyGoal.dailyMinutes));
+}
+
+/** Returns the days from tomorrow to the upcoming exam, given that `todayPlan` gets done. */
+export function createOutlook(input: PlanInput, todayPlan: TodayPlan): PlanDay[] {
+  const { catalog, studyGoal, summary, today } = input;
+  const schedule = createSchedule(input);
+  const lessonQueue = listLaterLessons(input, schedule, todayPlan);
+  let unseenCount = catalog.questions.filter(({ id }) => !summary.questionStates[id]).length;
+
+  function takeMaterial(): Pick<PlanDay, 'kind' | 'lessons'> {
+    const lessons = lessonQueue.splice(0, countDailyLessons(studyGoal.dailyMinutes));
+    const kind = lessons.length > 0 || unseenCount > 0 ? 'learning' : 'repetition';
+    if (lessons.length === 0) unseenCount -= countDailyQuestions(studyGoal.dailyMinutes);
+    return { kind, lessons };
+  }
+
+  return listDays(input, schedule).map((day, index, days) => {
+    const kind = getPlanDayKind(input, schedule, day);
+    return {
+      ...(kind === 'learning' ? takeMaterial() : { kind, lessons: [] }),
+      date: fromDayNumber(day),
+      skippedDayCount: day - (days[index - 1] ?? toDayNumber(today)) - 1,
+    };
+  });
+}

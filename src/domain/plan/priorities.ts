@@ -1,0 +1,78 @@
+import type { Round } from './allocation';
+import { QUESTION_MINUTES } from './durations';
+import type { DayFocus } from './schedule';
+
+/** A beginner's day has room for one lesson per this many minutes, beside the reserved part. */
+const DAILY_MINUTES_PER_LESSON = 15;
+const GRADUATE_QUESTION_SHARE = 0.5;
+
+/** The part of every day that no new material can take. */
+const RESERVED_ROUNDS: Round[] = [
+  { activity: 'mistakes', maxShare: 0.17 },
+  { activity: 'reviews', maxShare: 0.09 },
+];
+
+const BEGINNER_ROUNDS: Round[] = [
+  { activity: 'cards', maxShare: 0.05 },
+  { activity: 'lessons', maxShare: 0.69 },
+  { activity: 'mistakes' },
+  { activity: 'cards', maxShare: 0.15 },
+  { activity: 'reviews', maxShare: 0.3 },
+  { activity: 'lessons' },
+  { activity: 'newQuestions' },
+  { activity: 'reviews' },
+  { activity: 'cards' },
+];
+
+const GRADUATE_ROUNDS: Round[] = [
+  { activity: 'cards', maxShare: 0.05 },
+  { activity: 'lessons', maxShare: 0.35 },
+  { activity: 'newQuestions', maxShare: GRADUATE_QUESTION_SHARE },
+  { activity: 'mistakes' },
+  { activity: 'reviews', maxShare: 0.2 },
+  { activity: 'newQuestions' },
+  { activity: 'lessons' },
+  { activity: 'reviews' },
+  { activity: 'cards' },
+];
+
+const FINAL_ROUNDS: Round[] = [
+  { activity: 'cards', maxShare: 0.2 },
+  { activity: 'newQuestions', maxShare: 0.3 },
+];
+
+const FINAL_WEAK_LESSON_ROUND: Round = { activity: 'lessons', maxShare: 0.17 };
+
+/** Lessons come late: they fill the day of someone who has read too little to practise. */
+const FINAL_REMAINDER_ROUNDS: Round[] = [
+  { activity: 'mistakes' },
+  { activity: 'newQuestions' },
+  { activity: 'reviews' },
+  { activity: 'lessons' },
+  { activity: 'cards' },
+];
+
+/** Returns the order in which the activities get a day's minutes. */
+export function getRounds(focus: DayFocus, hasCourse: boolean | null): Round[] {
+  switch (focus) {
+    case 'simulation':
+      return RESERVED_ROUNDS;
+    case 'learning':
+      return [...RESERVED_ROUNDS, ...(hasCourse ? GRADUATE_ROUNDS : BEGINNER_ROUNDS)];
+    case 'final':
+      return [
+        ...RESERVED_ROUNDS,
+        ...FINAL_ROUNDS,
+        ...(hasCourse ? [FINAL_WEAK_LESSON_ROUND] : []),
+        ...FINAL_REMAINDER_ROUNDS,
+      ];
+  }
+}
+
+export function countDailyLessons(dailyMinutes: number): number {
+  return Math.floor(dailyMinutes / DAILY_MINUTES_PER_LESSON);
+}
+
+export function countDailyQuestions(dailyMinutes: number): number {
+  return Math.floor((GRADUATE_QUESTION_SHARE * dailyMinutes) / QUESTION_MINUTES);
+}
