@@ -52,6 +52,6 @@ export function measureForecasts(users: SimulatedUser[]) {
     meanError: meanBy(results, ({ expected, score }) => Math.abs(expected - score)),
     rangeWidth: meanBy(results, ({ low, high }) => high - low),
     coverage: meanBy(results, ({ low, high, score }) => Number(low <= score && score <= high)),
-    passShare: meanBy(results, (result) => Number(getVerdict(result) === 'pass')),
+    passRatio: meanBy(results, (result) => Number(getVerdict(result) === 'pass')),
   };
 }

@@ -17,8 +17,8 @@ const APPLICATION_RATES: Record<number, number> = { 1: 0.98, 2: 0.9, 3: 0.7, 4: 
 /** The chance of a correct answer without the fact, at level 2. */
 const GUESS_RATES = { MC_SINGLE: 0.3, MC_MULTI: 0.15, NUMBERS: 0.08, ORDER: 0.1, CLOZE: 0.12 };
 const GUESS_FACTORS: Record<number, number> = { 1: 1.5, 2: 1, 3: 0.7, 4: 0.5 };
-const EXAM_FIELD_SHARES = { HF1: 0.2, HF2: 0.25, HF3: 0.4, HF4: 0.1, CROSS: 0.05 };
-const EXAM_LEVEL_SHARES = { 1: 0.25, 2: 0.6, 3: 0.15 };
+const EXAM_FIELD_RATIOS = { HF1: 0.2, HF2: 0.25, HF3: 0.4, HF4: 0.1, CROSS: 0.05 };
+const EXAM_LEVEL_RATIOS = { 1: 0.25, 2: 0.6, 3: 0.15 };
 /** A card shows a bare term or figure, so it teaches this part of what an explanation does. */
 const CARD_EFFECT = 0.3;
 
@@ -109,16 +109,16 @@ export function createLearner(catalog: Catalog, seed: string, background: Backgr
     /** The expected score in an exam of unseen tasks on `day`. */
     getTrueScore(day: number) {
       return sumBy(FIELDS, (field) => {
-        const levels = Object.entries(EXAM_LEVEL_SHARES).flatMap(([level, share]) => {
+        const levels = Object.entries(EXAM_LEVEL_RATIOS).flatMap(([level, ratio]) => {
           const questions = strata[`${field}:${level}`];
-          return questions ? [{ share, questions }] : [];
+          return questions ? [{ ratio, questions }] : [];
         });
-        const solvedShare = sumBy(
+        const solvedRatio = sumBy(
           levels,
-          ({ share, questions }) =>
-            share * meanBy(questions, (question) => getTransferRate(question, day)),
+          ({ ratio, questions }) =>
+            ratio * meanBy(questions, (question) => getTransferRate(question, day)),
         );
-        return (100 * EXAM_FIELD_SHARES[field] * solvedShare) / sumBy(levels, ({ share }) => share);
+        return (100 * EXAM_FIELD_RATIOS[field] * solvedRatio) / sumBy(levels, ({ ratio }) => ratio);
       });
     },
   };

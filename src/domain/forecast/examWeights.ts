@@ -14,7 +14,7 @@ export function weightTopics(topics: Topic[]): WeightedTopic[] {
   const questionCounts = createZeroCounts();
   for (const topic of topics) questionCounts[topic.field] += topic.fullQuestionCount;
   return topics.map((topic) => {
-    const fieldShare = topic.fullQuestionCount / questionCounts[topic.field];
-    return { topic, examPoints: fieldShare * EXAM_TASK_COUNTS[topic.field] * POINTS_PER_TASK };
+    const fieldRatio = topic.fullQuestionCount / questionCounts[topic.field];
+    return { topic, examPoints: fieldRatio * EXAM_TASK_COUNTS[topic.field] * POINTS_PER_TASK };
   });
 }

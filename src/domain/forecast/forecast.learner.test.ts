@@ -32,11 +32,11 @@ describe('after 100 first attempts across all fields', () => {
 });
 
 test('memorising 100 questions gives no beginner a pass forecast', () => {
-  expect(measureAfter(memorizeQuestions, 20, 'beginner').passShare).toBe(0);
+  expect(measureAfter(memorizeQuestions, 20, 'beginner').passRatio).toBe(0);
 });
 
 test('studying only the largest field gives no beginner a pass forecast', () => {
-  expect(measureAfter(studyOneField, 20, 'beginner').passShare).toBe(0);
+  expect(measureAfter(studyOneField, 20, 'beginner').passRatio).toBe(0);
 });
 
 test("an improving learner's forecast follows at least half of the gain", () => {

@@ -49,7 +49,7 @@ test('recent answers weigh more', () => {
   );
 });
 
-test('the same share correct is worth more on hard questions', () => {
+test('the same correct ratio is worth more on hard questions', () => {
   const forecastHalfCorrect = (level) => {
     const attempts = createAttempts(questions.filter(({ points }) => points === level));
     return getForecast(

@@ -5,21 +5,21 @@ import { FIELDS, type Field } from '../../schemas/question';
 import type { Catalog } from '../content/catalog';
 import type { WeightedTopic } from './examWeights';
 import type { Observation } from './observations';
-import { LEVEL_ODDS_RATIO, REFERENCE_LEVEL, sumTallies, type Odds } from './tallies';
+import { LEVEL_ODDS_RATIO, REFERENCE_LEVEL, sumCounts, type Odds } from './weightedCounts';
 import { splitTopics, type TopicPart } from './topicParts';
 
 const EXAM_LEVEL_MIX = [
-  { level: 1, share: 0.25 },
-  { level: 2, share: 0.6 },
-  { level: 3, share: 0.15 },
+  { level: 1, ratio: 0.25 },
+  { level: 2, ratio: 0.6 },
+  { level: 3, ratio: 0.15 },
 ];
-/** Added to both sides of each group's tally, so that no estimate is 0 or 1. */
+/** Added to both sides of each group's counts, so that no estimate is 0 or 1. */
 const SMOOTHING_WEIGHT = 0.25;
 /** In a part's estimate, its group weighs as much as this many of its own answers. */
 const GROUP_PRIOR_WEIGHT = 5;
 
 interface PartEstimate extends WeightedTopic {
-  /** The estimated share of exam tasks that would be solved. */
+  /** The estimated ratio of exam tasks that would be solved. */
   successRate: number;
 }
 
@@ -37,13 +37,13 @@ export interface GroupEstimate {
 function calculateSuccessRate({ correct, wrong }: Odds): number {
   return sumBy(
     EXAM_LEVEL_MIX,
-    ({ level, share }) =>
-      (share * correct) / (correct + wrong * LEVEL_ODDS_RATIO ** (level - REFERENCE_LEVEL)),
+    ({ level, ratio }) =>
+      (ratio * correct) / (correct + wrong * LEVEL_ODDS_RATIO ** (level - REFERENCE_LEVEL)),
   );
 }
 
 function estimateGroup(field: Field, members: TopicPart[]): GroupEstimate {
-  const total = sumTallies(members.map(({ tally }) => tally));
+  const total = sumCounts(members.map(({ counts }) => counts));
   const correct = SMOOTHING_WEIGHT + total.correct;
   const wrong = SMOOTHING_WEIGHT + total.wrong;
   const successRate = calculateSuccessRate({ correct, wrong });
@@ -55,12 +55,12 @@ function estimateGroup(field: Field, members: TopicPart[]): GroupEstimate {
     // As for a beta distribution.
     variance: (successRate * (1 - successRate)) / (correct + wrong + 1),
     observationCount: total.observationCount,
-    parts: members.map(({ topic, examPoints, tally }) => ({
+    parts: members.map(({ topic, examPoints, counts }) => ({
       topic,
       examPoints,
       successRate: calculateSuccessRate({
-        correct: tally.correct + priorScale * correct,
-        wrong: tally.wrong + priorScale * wrong,
+        correct: counts.correct + priorScale * correct,
+        wrong: counts.wrong + priorScale * wrong,
       }),
     })),
   };

@@ -1,7 +1,7 @@
 import { findChapter, type Catalog } from '../content/catalog';
 import { weightTopics, type WeightedTopic } from './examWeights';
 import type { Observation } from './observations';
-import { EMPTY_TALLY, sumTallies, tallyObservations, type Tally } from './tallies';
+import { EMPTY_COUNTS, sumCounts, weightObservations, type WeightedCounts } from './weightedCounts';
 
 const MIN_OBSERVATIONS_OF_STUDY = 3;
 /** A whole topic without an observation counts as this part of a beginner's answer. */
@@ -11,13 +11,13 @@ const BEGINNER_SUCCESS_RATE = 0.3;
 /** A topic's lessons whose closing questions were answered (`read`), or the rest of the topic. */
 export interface TopicPart extends WeightedTopic {
   status: 'read' | 'practised' | 'unstudied';
-  tally: Tally;
+  counts: WeightedCounts;
 }
 
-function createUnseenTally(topicShare: number): Tally {
-  const weight = UNSEEN_TOPIC_WEIGHT * topicShare;
+function createUnseenCounts(topicRatio: number): WeightedCounts {
+  const weight = UNSEEN_TOPIC_WEIGHT * topicRatio;
   const correct = weight * BEGINNER_SUCCESS_RATE;
-  return { ...EMPTY_TALLY, correct, wrong: weight - correct };
+  return { ...EMPTY_COUNTS, correct, wrong: weight - correct };
 }
 
 /** Splits each topic, so that a lesson's closing questions say nothing about its unread neighbours. */
@@ -26,31 +26,31 @@ export function splitTopics(
   observations: Observation[],
   day: number,
 ): TopicPart[] {
-  const tallies = tallyObservations(catalog, observations, day);
+  const countsByTopic = weightObservations(catalog, observations, day);
   return weightTopics(catalog.topics).flatMap(({ topic, examPoints }): TopicPart[] => {
     const lessons = findChapter(catalog, topic.id)?.lessons ?? [];
-    const lessonTallies = tallies[topic.id] ?? {};
-    const readTallies = lessons
-      .map(({ id }) => lessonTallies[id] ?? EMPTY_TALLY)
+    const countsByLesson = countsByTopic[topic.id] ?? {};
+    const readCounts = lessons
+      .map(({ id }) => countsByLesson[id] ?? EMPTY_COUNTS)
       .filter(({ closingCount }) => closingCount >= MIN_OBSERVATIONS_OF_STUDY);
-    const readShare = readTallies.length / Math.max(1, lessons.length);
-    const allTallies = Object.values(lessonTallies);
-    if (readShare === 1)
-      return [{ topic, examPoints, status: 'read', tally: sumTallies(allTallies) }];
+    const readRatio = readCounts.length / Math.max(1, lessons.length);
+    const allCounts = Object.values(countsByLesson);
+    if (readRatio === 1)
+      return [{ topic, examPoints, status: 'read', counts: sumCounts(allCounts) }];
 
-    const rest = sumTallies(allTallies.filter((tally) => !readTallies.includes(tally)));
+    const rest = sumCounts(allCounts.filter((counts) => !readCounts.includes(counts)));
     const parts: TopicPart[] = [
       {
         topic,
-        examPoints: examPoints * readShare,
+        examPoints: examPoints * readRatio,
         status: 'read',
-        tally: sumTallies(readTallies),
+        counts: sumCounts(readCounts),
       },
       {
         topic,
-        examPoints: examPoints * (1 - readShare),
+        examPoints: examPoints * (1 - readRatio),
         status: rest.observationCount >= MIN_OBSERVATIONS_OF_STUDY ? 'practised' : 'unstudied',
-        tally: rest.observationCount > 0 ? rest : createUnseenTally(1 - readShare),
+        counts: rest.observationCount > 0 ? rest : createUnseenCounts(1 - readRatio),
       },
     ];
     return parts.filter((part) => part.examPoints > 0);

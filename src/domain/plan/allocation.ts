@@ -10,11 +10,11 @@ export interface Demand {
   getItemMinutes(index: number): number | undefined;
 }
 
-/** Lets an activity grow to `maxShare` of the day, or without a limit of its own. */
+/** Lets an activity grow to `maxRatio` of the day, or without a limit of its own. */
 export interface Round {
   activity: Activity;
   /** It does not apply to the activity's first item of the day. */
-  maxShare?: number;
+  maxRatio?: number;
 }
 
 export interface Allotment {
@@ -33,14 +33,14 @@ export function allocateMinutes(
 ): Record<Activity, Allotment> {
   const allotments = mapValues(demands, (): Allotment => ({ count: 0, minutes: 0 }));
   let freeMinutes = dailyMinutes - sumBy(Object.values(demands), (demand) => demand.spentMinutes);
-  for (const { activity, maxShare = 1 } of rounds) {
+  for (const { activity, maxRatio = 1 } of rounds) {
     const { spentMinutes, getItemMinutes } = demands[activity];
     const allotment = allotments[activity];
     while (true) {
       const itemMinutes = getItemMinutes(allotment.count);
       if (itemMinutes === undefined || itemMinutes > freeMinutes) break;
       const usedMinutes = spentMinutes + allotment.minutes;
-      if (usedMinutes > 0 && usedMinutes + itemMinutes > maxShare * dailyMinutes) break;
+      if (usedMinutes > 0 && usedMinutes + itemMinutes > maxRatio * dailyMinutes) break;
       allotment.count += 1;
       allotment.minutes += itemMinutes;
       freeMinutes -= itemMinutes;

@@ -4,20 +4,20 @@ import type { DayFocus } from './schedule';
 
 /** A beginner's day has room for one lesson per this many minutes, beside the reserved part. */
 const DAILY_MINUTES_PER_LESSON = 15;
-const GRADUATE_QUESTION_SHARE = 0.5;
+const GRADUATE_QUESTION_RATIO = 0.5;
 
 /** The part of every day that no new material can take. */
 const RESERVED_ROUNDS: Round[] = [
-  { activity: 'mistakes', maxShare: 0.17 },
-  { activity: 'reviews', maxShare: 0.09 },
+  { activity: 'mistakes', maxRatio: 0.17 },
+  { activity: 'reviews', maxRatio: 0.09 },
 ];
 
 const BEGINNER_ROUNDS: Round[] = [
-  { activity: 'cards', maxShare: 0.05 },
-  { activity: 'lessons', maxShare: 0.69 },
+  { activity: 'cards', maxRatio: 0.05 },
+  { activity: 'lessons', maxRatio: 0.69 },
   { activity: 'mistakes' },
-  { activity: 'cards', maxShare: 0.15 },
-  { activity: 'reviews', maxShare: 0.3 },
+  { activity: 'cards', maxRatio: 0.15 },
+  { activity: 'reviews', maxRatio: 0.3 },
   { activity: 'lessons' },
   { activity: 'newQuestions' },
   { activity: 'reviews' },
@@ -25,11 +25,11 @@ const BEGINNER_ROUNDS: Round[] = [
 ];
 
 const GRADUATE_ROUNDS: Round[] = [
-  { activity: 'cards', maxShare: 0.05 },
-  { activity: 'lessons', maxShare: 0.35 },
-  { activity: 'newQuestions', maxShare: GRADUATE_QUESTION_SHARE },
+  { activity: 'cards', maxRatio: 0.05 },
+  { activity: 'lessons', maxRatio: 0.35 },
+  { activity: 'newQuestions', maxRatio: GRADUATE_QUESTION_RATIO },
   { activity: 'mistakes' },
-  { activity: 'reviews', maxShare: 0.2 },
+  { activity: 'reviews', maxRatio: 0.2 },
   { activity: 'newQuestions' },
   { activity: 'lessons' },
   { activity: 'reviews' },
@@ -37,11 +37,11 @@ const GRADUATE_ROUNDS: Round[] = [
 ];
 
 const FINAL_ROUNDS: Round[] = [
-  { activity: 'cards', maxShare: 0.2 },
-  { activity: 'newQuestions', maxShare: 0.3 },
+  { activity: 'cards', maxRatio: 0.2 },
+  { activity: 'newQuestions', maxRatio: 0.3 },
 ];
 
-const FINAL_WEAK_LESSON_ROUND: Round = { activity: 'lessons', maxShare: 0.17 };
+const FINAL_WEAK_LESSON_ROUND: Round = { activity: 'lessons', maxRatio: 0.17 };
 
 /** Lessons come late: they fill the day of someone who has read too little to practise. */
 const FINAL_REMAINDER_ROUNDS: Round[] = [
@@ -74,5 +74,5 @@ export function countDailyLessons(dailyMinutes: number): number {
 }
 
 export function countDailyQuestions(dailyMinutes: number): number {
-  return Math.floor((GRADUATE_QUESTION_SHARE * dailyMinutes) / QUESTION_MINUTES);
+  return Math.floor((GRADUATE_QUESTION_RATIO * dailyMinutes) / QUESTION_MINUTES);
 }

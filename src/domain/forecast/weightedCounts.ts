@@ -10,7 +10,7 @@ const HALF_LIFE_OBSERVATIONS = 200;
 /** A question is this much easier right after its lesson. */
 const AFTER_LESSON_LEVELS = 0.5;
 /** An answer shows what was known before its explanation, so this part of a miss counts as learnt. */
-const LEARNT_SHARE_OF_MISS = 0.08;
+const LEARNT_RATIO_OF_MISS = 0.08;
 
 /** Weighted counts of answers. */
 export interface Odds {
@@ -18,36 +18,41 @@ export interface Odds {
   wrong: number;
 }
 
-export interface Tally extends Odds {
+export interface WeightedCounts extends Odds {
   observationCount: number;
   /** The observations that were a lesson's closing questions. */
   closingCount: number;
 }
 
-export const EMPTY_TALLY: Tally = { correct: 0, wrong: 0, observationCount: 0, closingCount: 0 };
+export const EMPTY_COUNTS: WeightedCounts = {
+  correct: 0,
+  wrong: 0,
+  observationCount: 0,
+  closingCount: 0,
+};
 
-export function sumTallies(tallies: Tally[]): Tally {
-  return tallies.reduce(
-    (sum, tally) => ({
-      correct: sum.correct + tally.correct,
-      wrong: sum.wrong + tally.wrong,
-      observationCount: sum.observationCount + tally.observationCount,
-      closingCount: sum.closingCount + tally.closingCount,
+export function sumCounts(countsList: WeightedCounts[]): WeightedCounts {
+  return countsList.reduce(
+    (sum, counts) => ({
+      correct: sum.correct + counts.correct,
+      wrong: sum.wrong + counts.wrong,
+      observationCount: sum.observationCount + counts.observationCount,
+      closingCount: sum.closingCount + counts.closingCount,
     }),
-    EMPTY_TALLY,
+    EMPTY_COUNTS,
   );
 }
 
 /**
- * Tallies the observations by topic ID and main lesson ID. The starter questions are left out,
+ * Sums the weighted observations by topic ID and main lesson ID. The starter questions are left out,
  * because they were chosen for being easy.
  */
-export function tallyObservations(
+export function weightObservations(
   catalog: Catalog,
   observations: Observation[],
   day: number,
-): Record<string, Record<string, Tally>> {
-  const tallies: Record<string, Record<string, Tally>> = {};
+): Record<string, Record<string, WeightedCounts>> {
+  const countsByTopic: Record<string, Record<string, WeightedCounts>> = {};
   observations.forEach((observation, index) => {
     const question = catalog.questionsById.get(observation.questionId);
     if (!question || catalog.starterQuestionIds.includes(question.id)) return;
@@ -58,16 +63,16 @@ export function tallyObservations(
       (observation.attemptNumber - 1);
     const weight = 0.5 ** halfLives;
     const level = question.points - (observation.isAfterLesson ? AFTER_LESSON_LEVELS : 0);
-    // The Mantel-Haenszel weighting: half of the odds ratio goes to each side of the tally.
+    // The Mantel-Haenszel weighting: half of the odds ratio goes to each side of the counts.
     const levelFactor = LEVEL_ODDS_RATIO ** ((level - REFERENCE_LEVEL) / 2);
 
-    const lessonTallies = (tallies[question.topic] ??= {});
-    const tally = (lessonTallies[question.lessonIds[0] ?? ''] ??= { ...EMPTY_TALLY });
-    if (observation.isAfterLesson) tally.closingCount += 1;
-    tally.observationCount += 1;
-    const correctShare = observation.correct ? 1 : LEARNT_SHARE_OF_MISS;
-    tally.correct += correctShare * weight * levelFactor;
-    tally.wrong += ((1 - correctShare) * weight) / levelFactor;
+    const countsByLesson = (countsByTopic[question.topic] ??= {});
+    const counts = (countsByLesson[question.lessonIds[0] ?? ''] ??= { ...EMPTY_COUNTS });
+    if (observation.isAfterLesson) counts.closingCount += 1;
+    counts.observationCount += 1;
+    const correctRatio = observation.correct ? 1 : LEARNT_RATIO_OF_MISS;
+    counts.correct += correctRatio * weight * levelFactor;
+    counts.wrong += ((1 - correctRatio) * weight) / levelFactor;
   });
-  return tallies;
+  return countsByTopic;
 }
