@@ -6,7 +6,7 @@ jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual('react-native-keyboard-controller/jest'),
 );
 jest.mock('expo-localization', () => ({ useLocales: jest.fn(() => [{ languageCode: 'en' }]) }));
-jest.mock('expo-font', () => ({ loadAsync: async () => undefined, isLoaded: () => true }));
+jest.mock('expo-font', () => ({ loadAsync: async () => undefined }));
 jest.mock('expo-haptics', () => ({
   ...jest.requireActual('expo-haptics'),
   notificationAsync: jest.fn(),

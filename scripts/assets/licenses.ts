@@ -19,7 +19,7 @@ interface LicenseNotice extends LicenseFile {
   license: string;
 }
 
-/** `@expo/vector-icons` includes the Ionicons font without its license file. */
+/** `@react-native-vector-icons/ionicons` includes the font without its license file. */
 const IONICONS_NOTICE: LicenseNotice = {
   name: 'Ionicons',
   license: 'MIT',

@@ -78,6 +78,7 @@ export const FONTS = {
   regular: 'Inter-Regular',
   semiBold: 'Inter-SemiBold',
   extraBold: 'Inter-ExtraBold',
+  icons: 'Ionicons-Subset',
 };
 
 /** Each weight is its own family, because Android does not apply `fontWeight` to loaded fonts. */

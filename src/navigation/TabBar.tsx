@@ -12,11 +12,21 @@ import { createStylesHook } from '../hooks/useTheme';
 import type { TabParams } from './types';
 
 const TABS = [
-  { name: 'Home', icon: 'home', labelKey: 'home.title' },
-  { name: 'Course', icon: 'book', labelKey: 'course.title' },
-  { name: 'SimulationSetup', icon: 'stopwatch', labelKey: 'simulation.title' },
-  { name: 'PracticeSetup', icon: 'albums', labelKey: 'practice.title' },
-  { name: 'More', icon: 'menu', labelKey: 'more.title' },
+  { name: 'Home', icon: 'home-outline', selectedIcon: 'home', labelKey: 'home.title' },
+  { name: 'Course', icon: 'book-outline', selectedIcon: 'book', labelKey: 'course.title' },
+  {
+    name: 'SimulationSetup',
+    icon: 'stopwatch-outline',
+    selectedIcon: 'stopwatch',
+    labelKey: 'simulation.title',
+  },
+  {
+    name: 'PracticeSetup',
+    icon: 'albums-outline',
+    selectedIcon: 'albums',
+    labelKey: 'practice.title',
+  },
+  { name: 'More', icon: 'menu-outline', selectedIcon: 'menu', labelKey: 'more.title' },
 ] as const;
 
 const RAISED_TAB: keyof TabParams = 'SimulationSetup';
@@ -31,9 +41,9 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
   return (
     <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
       <View role="tablist" testID="tab-bar" style={[layout.contentColumn, styles.tabs]}>
-        {TABS.map(({ name, icon, labelKey }) => {
+        {TABS.map(({ name, icon, selectedIcon, labelKey }) => {
           const isSelected = state.routeNames[state.index] === name;
-          const iconName = isSelected ? icon : (`${icon}-outline` as const);
+          const iconName = isSelected ? selectedIcon : icon;
           const color = isSelected ? 'primaryText' : 'textHint';
           return (
             <Touchable

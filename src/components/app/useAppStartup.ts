@@ -1,4 +1,3 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
 import { loadAsync } from 'expo-font';
 import { useEffect, useState } from 'react';
 
@@ -24,10 +23,10 @@ interface StartupFlow {
 }
 
 const FONT_ASSETS = {
-  ...Ionicons.font,
   [FONTS.regular]: require('../../../assets/generated/Inter-Regular.ttf'),
   [FONTS.semiBold]: require('../../../assets/generated/Inter-SemiBold.ttf'),
   [FONTS.extraBold]: require('../../../assets/generated/Inter-ExtraBold.ttf'),
+  [FONTS.icons]: require('../../../assets/generated/Ionicons-Subset.ttf'),
 };
 
 function getFailureReason(error: unknown, kind: LaunchKind): StartupFailure {

@@ -1,10 +1,15 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
 import type { ReactNode } from 'react';
+import { Text } from 'react-native';
 
-import type { ColorName } from '../../constants/theme';
+import glyphMap from '../../../assets/generated/glyphMap.json';
+import { FONTS, type ColorName } from '../../constants/theme';
 import { useColors } from '../../hooks/useTheme';
 
-export type IconName = keyof typeof Ionicons.glyphMap;
+/**
+ * Only the Ionicons that `src` names in a string literal are bundled. After using a new one, run
+ * `npm run assets:build`.
+ */
+export type IconName = keyof typeof glyphMap;
 
 interface IconProps {
   name: IconName;
@@ -15,5 +20,14 @@ interface IconProps {
 /** Decorative: the surrounding control carries the label. */
 export function Icon({ name, color = 'text', size = 20 }: IconProps): ReactNode {
   const colors = useColors();
-  return <Ionicons aria-hidden name={name} size={size} color={colors[color]} />;
+  return (
+    <Text
+      aria-hidden
+      allowFontScaling={false}
+      selectable={false}
+      style={{ fontFamily: FONTS.icons, fontSize: size, color: colors[color] }}
+    >
+      {String.fromCodePoint(glyphMap[name])}
+    </Text>
+  );
 }
