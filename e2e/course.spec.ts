@@ -60,7 +60,9 @@ test('a question leads to its lesson and back into the same set', async ({ app }
 });
 
 test('a question that was failed three times offers its lesson', async ({ app }) => {
-  const question = lessonQuestions.find(({ lessonIds }) => lessonIds[0] === firstLesson.id)!;
+  const question = lessonQuestions.find(
+    ({ lessonIds }) => lessonIds.find((id) => findLesson(freeCatalog, id)) === firstLesson.id,
+  )!;
   await app.launchApp(async (stores) => {
     for (let count = 0; count < 3; count += 1) await practiseQuestions(stores, [question], false);
   });

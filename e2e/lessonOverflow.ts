@@ -52,3 +52,11 @@ test('no page of a lesson for the written exam overflows', async ({ app }) => {
   await app.tapRow(app.t('course.nextLesson'));
   expect(await inspectLessons(app, getCourseLessons(fullCatalog))).toEqual([]);
 });
+
+test('no page of a lesson for the practical exam overflows', async ({ app }) => {
+  const lessons = fullCatalog.practicalExamLessons;
+  await app.tapButton(app.t('practicalExam.shortTitle'));
+  await app.tapRow(`${app.t('practicalExam.lessons.title')},`);
+  await pressButton(app, `${lessons[0]!.title},`, '^=');
+  expect(await inspectLessons(app, lessons)).toEqual([]);
+});

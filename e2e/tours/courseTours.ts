@@ -17,7 +17,7 @@ import {
   turnToPage,
 } from '../support/course';
 import { buyFullVersion, openQuestion } from '../support/flows';
-import { scrollScreen, scrollToEnd, type Tour } from './tour';
+import { scrollScreen, type Tour } from './tour';
 
 /** The other kinds of block appear on the same pages. */
 const BLOCK_SAMPLES: Record<string, (block: Block) => boolean> = {
@@ -78,6 +78,10 @@ export const visitFreeCourse: Tour = async (app, captureState) => {
   await captureState('locked-lesson');
   await app.closeScreen();
   await captureState('locked-topic');
+  await app.goBack();
+  await app.openFromMore(t('legal.title'));
+  await app.tapRow('BBiG ·');
+  await captureState('locked-sections');
   await app.restartApp();
   await openQuestion(app, question);
   await captureState('lesson-offer');

@@ -1,5 +1,7 @@
-import { useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { LayoutChangeEvent } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import type { LessonPage, LessonSection } from '../../schemas/course';
@@ -8,12 +10,15 @@ import { Icon } from '../ui/Icon';
 import { IconTile } from '../ui/IconTile';
 import { Column, Row } from '../ui/Layout';
 import { ListRow } from '../ui/ListRow';
-import { ScrollArea } from '../ui/ScrollArea';
+import { ScrollArea, type ScrollAreaRef } from '../ui/ScrollArea';
 import { SlideIn } from '../ui/SlideIn';
 import { Text } from '../ui/Text';
 import { ChapterBadge, getChapterColor, useLessonChapter } from './ChapterBadge';
 import { LessonSectionView } from './LessonSectionView';
 import { OpenLessonIdContext } from './TermSheet';
+
+/** Keeps the row that opened the advanced section in view above it. */
+const ADVANCED_SCROLL_MARGIN = 120;
 
 interface LessonPageViewProps {
   lessonId: string;
@@ -29,10 +34,18 @@ export function LessonPageView(props: LessonPageViewProps): ReactNode {
   const { t } = useTranslation();
   const color = getChapterColor(useLessonChapter(lessonId));
   const [isAdvancedOpen, setIsAdvancedOpen] = useState(isAdvancedInitiallyOpen);
+  const scrollRef = useRef<ScrollAreaRef>(null);
+  const isReducedMotion = useReducedMotion();
   useAnnouncement(page.title);
+
+  function scrollToAdvanced({ nativeEvent }: LayoutChangeEvent): void {
+    const y = nativeEvent.layout.y - ADVANCED_SCROLL_MARGIN;
+    scrollRef.current?.scrollTo({ y, animated: !isReducedMotion });
+  }
+
   return (
     <OpenLessonIdContext value={lessonId}>
-      <ScrollArea>
+      <ScrollArea scrollRef={scrollRef}>
         <SlideIn distance={8}>
           <Column testID="lesson-page" gap="md">
             <Row>
@@ -59,7 +72,11 @@ export function LessonPageView(props: LessonPageViewProps): ReactNode {
                 />
               </ListCard>
             )}
-            {advanced && isAdvancedOpen && <LessonSectionView section={advanced} color={color} />}
+            {advanced && isAdvancedOpen && (
+              <Column onLayout={scrollToAdvanced}>
+                <LessonSectionView section={advanced} color={color} />
+              </Column>
+            )}
           </Column>
         </SlideIn>
       </ScrollArea>

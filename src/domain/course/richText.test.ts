@@ -1,5 +1,5 @@
 import { chunk } from 'es-toolkit/array/chunk';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { splitParagraphs, splitSegments } from './richText';
 

@@ -12,7 +12,7 @@ export const courseTexts = {
     finishedOf_other: '{{finishedCount}} von {{count}} Lektionen',
     moreLessons_one: '{{count}} weitere Lektion',
     moreLessons_other: '{{count}} weitere Lektionen',
-    minutes: '{{minutes}} Min.',
+    minutes: '{{minutes}}\u00a0Min.',
     hours: '{{hours, number}} Std.',
     nextLesson: 'Nächste Lektion',
     continueReading: 'Weiterlesen',
@@ -54,7 +54,7 @@ export const courseTexts = {
     offer: {
       title: 'Erst nachlesen?',
       message:
-        'Diese Frage ging schon mehrmals daneben. „{{title}}“ erklärt die Regel in {{minutes}} Min.',
+        'Diese Frage ging schon mehrmals daneben. „{{title}}“ erklärt die Regel in {{minutes}}\u00a0Min.',
       action: 'Lektion lesen',
     },
     end: {

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { createFullPack } from '../../../test/packFixture';
+import { createFakeServices } from '../../../test/fakeServices';
+import { createFreePack, createFullPack } from '../../../test/packFixture';
 import { openFromMore, openTab, pressControl, renderApp } from '../../../test/renderApp';
 import { createUnlockedServices, practiseQuestions } from '../../../test/storeActions';
 
@@ -27,4 +28,19 @@ test('a locked legal section says that it is part of the full version', async ()
   await pressControl(/^BBiG/);
   await pressControl(/^§ 21 BBiG · locked/);
   expect(screen.getByText('This is part of the full version.')).toBeOnTheScreen();
+});
+
+test('a buyer whose pack has no course is offered the update', async () => {
+  const services = createFakeServices({ freePack: createFreePack(2) });
+  await renderApp(await createUnlockedServices({ ...createFullPack(1), chapters: [] }, services));
+  await openTab('Learn');
+  expect(screen.getByText('This comes with the update, which is free for you.')).toBeOnTheScreen();
+});
+
+test('progress that consists of lessons alone can be reset', async () => {
+  await renderApp(undefined, ({ progress }) =>
+    progress.saveValue('finishedLessons', { 'primer-lesson-0': '2027-01-07' }),
+  );
+  await openFromMore(/^Statistics/);
+  expect(screen.getByRole('button', { name: 'Reset all progress' })).toBeOnTheScreen();
 });

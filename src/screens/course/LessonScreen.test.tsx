@@ -1,8 +1,14 @@
 import { screen } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 
-import { createFreePack } from '../../../test/packFixture';
-import { openTab, pressControl, readStoredProgress, renderApp } from '../../../test/renderApp';
+import { createFreePack, createQuestion } from '../../../test/packFixture';
+import {
+  openTab,
+  pressControl,
+  readStoredProgress,
+  renderApp,
+  renderPracticeSet,
+} from '../../../test/renderApp';
 import { createPracticeItems } from '../../domain/practice/practice';
 
 async function openPage(pageIndex, { fontScale = 1, prepareDevice } = {}) {
@@ -62,4 +68,13 @@ test('the next lesson starts on its first page', async () => {
   await pressControl('Finish');
   await pressControl('Next lesson, Lektion primer-lesson-1');
   expect(screen.getByText('1 of 3')).toBeOnTheScreen();
+});
+
+test('a locked term in an explanation leads to Unlock', async () => {
+  const explanationMarks = [{ start: 0, end: 9, termId: 'term-HF1-topic-0-lesson-0' }];
+  await renderPracticeSet([createQuestion({ explanationMarks })]);
+  await pressControl(/^I don.t know/);
+  await pressControl('Erklärung', 'link');
+  await pressControl('Unlock the full version');
+  expect(screen.getByText('Everything for your exam')).toBeOnTheScreen();
 });

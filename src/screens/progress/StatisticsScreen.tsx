@@ -20,6 +20,12 @@ export function StatisticsScreen(): ReactNode {
   const history = useProgress((state) => state.history);
   const hasAttempts = useProgress(({ summary }) => summary.attemptCount > 0);
   const hasBookmarks = useProgress(({ bookmarks }) => bookmarks.length > 0);
+  const hasCourseProgress = useProgress(
+    ({ finishedLessons, readingPositions, cardSummary }) =>
+      Object.keys(finishedLessons).length > 0 ||
+      readingPositions.length > 0 ||
+      cardSummary.studyDays.length > 0,
+  );
   const [entryToDelete, setEntryToDelete] = useState<HistoryEntry | null>(null);
   const header = <ScreenHeader title={t('statistics.title')} />;
 
@@ -33,7 +39,7 @@ export function StatisticsScreen(): ReactNode {
             {...t('statistics.empty', { returnObjects: true })}
             action={action}
           />
-          {hasBookmarks && <ResetProgressButton />}
+          {(hasBookmarks || hasCourseProgress) && <ResetProgressButton />}
         </ScrollArea>
       </Screen>
     );

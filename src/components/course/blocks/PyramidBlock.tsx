@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path, Polygon } from 'react-native-svg';
 
-import { MIN_TOUCH_SIZE, SPACING } from '../../../constants/theme';
+import { MIN_TOUCH_SIZE, SPACING, type ColorName } from '../../../constants/theme';
 import { useColors } from '../../../hooks/useTheme';
 import { Text } from '../../ui/Text';
 import { Touchable } from '../../ui/Touchable';
@@ -88,21 +88,30 @@ function PyramidFigure(props: FigureProps & { width: number }): ReactNode {
   );
 }
 
+/** A small pyramid that shows a layer's position. */
+function LayerMarker(props: { index: number; layerCount: number; color: ColorName }): ReactNode {
+  const { index, layerCount, color } = props;
+  const colors = useColors();
+  return (
+    <View style={styles.marker}>
+      {Array.from({ length: layerCount }, (_, layerIndex) => {
+        const width = (MARKER_SIZE * (layerIndex + 1)) / layerCount;
+        const backgroundColor = colors[layerIndex === index ? color : 'border'];
+        return <View key={layerIndex} style={[styles.markerLayer, { width, backgroundColor }]} />;
+      })}
+    </View>
+  );
+}
+
 export function PyramidBlock({ block: { title, items }, color }: BlockProps<'pyramid'>): ReactNode {
   const { t } = useTranslation();
-  const backgroundColor = useColors()[color];
   const { width, fontScale } = useBlockWidth(SPACING.lg);
   const list = (
     <DiagramList
       items={items}
       color={color}
       renderMarker={(index) => (
-        <View
-          style={[
-            styles.marker,
-            { width: (MARKER_SIZE * (index + 1)) / items.length, backgroundColor },
-          ]}
-        />
+        <LayerMarker index={index} layerCount={items.length} color={color} />
       )}
     />
   );
@@ -130,5 +139,6 @@ const styles = StyleSheet.create({
     paddingRight: SPACING.xs,
     paddingBottom: LAYER_GAP,
   },
-  marker: { height: 10, borderRadius: 3 },
+  marker: { height: MARKER_SIZE, alignItems: 'center', gap: 1 },
+  markerLayer: { flex: 1, borderRadius: 2 },
 });

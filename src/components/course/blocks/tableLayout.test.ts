@@ -1,5 +1,5 @@
 import { sum } from 'es-toolkit/math/sum';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { calculateColumnWidths } from './tableLayout';
 import { estimateTextWidth } from './textWidth';

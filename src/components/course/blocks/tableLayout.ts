@@ -5,6 +5,8 @@ import { estimateTextWidth } from './textWidth';
 
 /** Below this mean width in em, wrapped columns are too narrow to read. */
 const MIN_MEAN_COLUMN_WIDTH = 6;
+/** A cell of up to this width in em counts as one word. */
+const MAX_UNWRAPPED_CELL_WIDTH = 4.5;
 
 function measureColumns(columns: string[][], splitCell: (cell: string) => string[]): number[] {
   return columns.map((cells) => Math.max(1, ...cells.flatMap(splitCell).map(estimateTextWidth)));
@@ -30,7 +32,9 @@ export function calculateColumnWidths(columns: string[][], totalWidth: number): 
   if (spareWidth >= 0) return cellWidths.map((width) => width + spareWidth / columns.length);
   if (totalWidth < columns.length * MIN_MEAN_COLUMN_WIDTH) return null;
 
-  const wordWidths = measureColumns(columns, splitWords);
+  const wordWidths = measureColumns(columns, (cell) =>
+    estimateTextWidth(cell) <= MAX_UNWRAPPED_CELL_WIDTH ? [cell] : splitWords(cell),
+  );
   if (sum(wordWidths) <= totalWidth) return interpolateWidths(wordWidths, cellWidths, totalWidth);
 
   const partWidths = measureColumns(columns, (cell) =>
