@@ -38,3 +38,8 @@ test('soft hyphens let long words fit', () => {
     calculateColumnWidths([['Ausbildungs\u00adnachweis'], ['Ausbildungs\u00adordnung']], 16),
   ).toHaveLength(2);
 });
+
+test('a column of one word is wider than the estimate of that word', () => {
+  const [width] = calculateColumnWidths([['Niveau'], ['Ein Satz, der über zwei Zeilen geht']], 16);
+  expect(width).toBeGreaterThan(estimateTextWidth('Niveau'));
+});

@@ -7,9 +7,13 @@ import { estimateTextWidth } from './textWidth';
 const MIN_MEAN_COLUMN_WIDTH = 6;
 /** A cell of up to this width in em counts as one word. */
 const MAX_UNWRAPPED_CELL_WIDTH = 4.5;
+/** How much wider than its estimate a word can be, in em. */
+const ESTIMATE_TOLERANCE = 0.25;
 
 function measureColumns(columns: string[][], splitCell: (cell: string) => string[]): number[] {
-  return columns.map((cells) => Math.max(1, ...cells.flatMap(splitCell).map(estimateTextWidth)));
+  return columns.map(
+    (cells) => Math.max(...cells.flatMap(splitCell).map(estimateTextWidth)) + ESTIMATE_TOLERANCE,
+  );
 }
 
 function splitWords(cell: string): string[] {
