@@ -3,7 +3,7 @@ import type { Observation } from './observations';
 
 /** From one level to the next, the odds of a correct answer fall by this factor. An assumption. */
 export const LEVEL_ODDS_RATIO = 2;
-/** Tallies are expressed in tasks of this level. */
+/** Counts are expressed in tasks of this level. */
 export const REFERENCE_LEVEL = 2;
 const HALF_LIFE_DAYS = 45;
 const HALF_LIFE_OBSERVATIONS = 200;

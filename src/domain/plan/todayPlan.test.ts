@@ -68,3 +68,9 @@ test('the practical tasks keep to the daily minutes', () => {
   const plan = getPlan({ goal: { practicalExamDate: NEXT_WEEK, dailyMinutes: 15 } });
   expect(countOpenMinutes(plan)).toBeLessThanOrEqual(15);
 });
+
+test('a beginner whose pack has no course gets questions', () => {
+  const catalogWithoutCourse = createCatalog({ ...createFullPack(), chapters: [], lessons: [] });
+  const { steps } = createTodayPlan(createPlanInput(catalogWithoutCourse, { attempts }));
+  expect(steps.map(({ kind }) => kind)).toEqual(['mistakes', 'newQuestions']);
+});
