@@ -1,6 +1,6 @@
 import { createPracticeItems, needsReplaceConfirmation } from '../domain/practice/practice';
 import { createNewQuestionsFilter } from '../domain/practice/practiceFilter';
-import { prependStarterItems, sortUnsolvedFirst } from '../domain/practice/setOrder';
+import { sortUnsolvedFirst } from '../domain/practice/setOrder';
 import type { PracticeFilter } from '../schemas/practiceFilter';
 import type { PracticeItem, PracticeSet } from '../schemas/progress';
 import type { Question } from '../schemas/question';
@@ -42,11 +42,7 @@ export function usePracticeLauncher(): PracticeLauncher {
 
   return {
     startQuestions,
-    startItems(items) {
-      const { catalog } = content.getState();
-      const { attemptCount } = progress.getState().summary;
-      launchSet(() => practice.startSet(prependStarterItems(items, catalog, attemptCount)));
-    },
+    startItems: (items) => launchSet(() => practice.startSet(items)),
     startFiltered: (matches, filter) => launchSet(() => practice.startFilteredSet(matches, filter)),
     startUnsolvedFirst: (questions) =>
       startQuestions(sortUnsolvedFirst(questions, progress.getState().summary.questionStates)),

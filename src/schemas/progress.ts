@@ -51,6 +51,7 @@ const finishedSimulationSchema = z.object({
   /** Orders the history, even if the device's clock was changed. */
   sequenceNumber: countSchema,
   submittedAt: z.iso.datetime(),
+  /** The study day of the submission; see `toStudyDate`. */
   localDate: z.iso.date(),
   score: z.number().check(z.gte(0), z.lte(100)),
   grade: z.literal([1, 2, 3, 4, 5, 6]),

@@ -26,6 +26,12 @@ beforeEach(async () => {
   startAnsweredSimulation(app, 4);
 });
 
+test('a simulation that ends after midnight belongs to the study day of the evening', () => {
+  app.services.clock.date = new Date(2027, 0, 9, 0, 30);
+  app.simulation.submitSimulation();
+  expect(app.progress.getState().history[0].localDate).toBe('2027-01-08');
+});
+
 describe('the timer', () => {
   test('follows the monotonic clock, not the number of ticks', () => {
     advanceTimer(100);

@@ -1,9 +1,7 @@
 import { sortBy } from 'es-toolkit/array/sortBy';
 import { union } from 'es-toolkit/array/union';
-import { unionBy } from 'es-toolkit/array/unionBy';
 
 import type { PracticeFilter } from '../../schemas/practiceFilter';
-import type { PracticeItem } from '../../schemas/progress';
 import type { Question } from '../../schemas/question';
 import { shuffleItems, type Random } from '../../utils/random';
 import { findQuestions, type Catalog } from '../content/catalog';
@@ -39,19 +37,6 @@ export function drawPracticeQuestions(
       ? shuffleMatches(matches, context)
       : continueSequence(matches, context.catalog.questions, context.sequentialCursorIds);
   return ordered.slice(0, countSetQuestions(filter.size, matches.length));
-}
-
-/** Opens a new user's set from the daily plan with the starter questions, and keeps its size. */
-export function prependStarterItems(
-  items: PracticeItem[],
-  catalog: Catalog,
-  attemptCount: number,
-): PracticeItem[] {
-  const starterItems = getStarterQuestions(catalog, attemptCount).map(({ id }): PracticeItem => ({
-    questionId: id,
-    reason: 'new',
-  }));
-  return unionBy(starterItems, items, (item) => item.questionId).slice(0, items.length);
 }
 
 /** Puts the questions that are not answered correctly first, and each part easiest first. */

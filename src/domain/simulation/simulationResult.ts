@@ -11,7 +11,7 @@ import type {
 import { FIELDS, type Question } from '../../schemas/question';
 import { getAnswerStatus } from '../question/answerInput';
 import { createAttempt } from '../progress/attempt';
-import { toLocalDate } from '../../utils/localDate';
+import { toStudyDate } from '../../utils/localDate';
 import type { ProgressSummary } from '../progress/progressSummary';
 import { calculateGrade, calculateScore } from '../question/scoring';
 
@@ -76,7 +76,7 @@ export function scoreSimulation(
     status: session.remainingSec === 0 ? 'EXPIRED' : 'SUBMITTED',
     sequenceNumber: (history[0]?.sequenceNumber ?? 0) + 1,
     submittedAt: date.toISOString(),
-    localDate: toLocalDate(date),
+    localDate: toStudyDate(date),
     score,
     grade: calculateGrade(score),
     fieldScores,
