@@ -1,4 +1,7 @@
+import { randomUUID } from 'node:crypto';
+
 import { MAX_FAILURE_COUNT } from '../src/http/failureLimit';
+import { VERIFICATION_TTL_MS } from '../src/orders/verificationCache';
 import { GOOGLE_ORDER_ID, GOOGLE_TOKEN, signTransaction } from './marketplaceFixtures';
 import { createTestBackend, type TestBackend } from './testBackend';
 
@@ -7,7 +10,7 @@ const PROXY_ADDRESS = '192.0.2.1';
 const CLIENT_ADDRESS = '203.0.113.1';
 const OTHER_ADDRESS = '203.0.113.2';
 
-const FORGED_TOKEN = `forged-${GOOGLE_TOKEN}`;
+const createForgedToken = () => `forged-${randomUUID()}`;
 
 let backend: TestBackend;
 
@@ -19,14 +22,18 @@ afterEach(async () => {
   await backend.close();
 });
 
-function sendForgedToken(forwardedFor = CLIENT_ADDRESS, remoteAddress = PROXY_ADDRESS) {
+function sendToken(token: string, forwardedFor = CLIENT_ADDRESS, remoteAddress = PROXY_ADDRESS) {
   return backend.app.inject({
     method: 'POST',
     url: '/purchase/verify',
-    payload: { token: FORGED_TOKEN },
+    payload: { token },
     headers: { 'x-forwarded-for': forwardedFor },
     remoteAddress,
   });
+}
+
+function sendForgedToken(forwardedFor?: string, remoteAddress?: string) {
+  return sendToken(createForgedToken(), forwardedFor, remoteAddress);
 }
 
 /** Sends `MAX_FAILURE_COUNT` requests and returns their distinct status codes. */
@@ -47,7 +54,7 @@ describe('at an address that has sent invalid credentials to every route', () =>
 
   beforeEach(async () => {
     restoreCode = await backend.getRestoreCode(GOOGLE_TOKEN);
-    await repeatRequest(() => backend.verifyPurchase(FORGED_TOKEN));
+    await repeatRequest(() => backend.verifyPurchase(createForgedToken()));
     await repeatRequest(() => backend.restorePurchase('unknown', 'unknown'));
     await repeatRequest(() => backend.downloadPack('unknown'));
   });
@@ -55,7 +62,7 @@ describe('at an address that has sent invalid credentials to every route', () =>
   test.each(['verifyPurchase', 'downloadPack'] as const)(
     '%s with an unknown Play token gets 429 with Retry-After',
     async (methodName) => {
-      const response = await backend[methodName](FORGED_TOKEN);
+      const response = await backend[methodName](createForgedToken());
 
       expect(response.statusCode).toBe(429);
       expect(Number(response.headers['retry-after'])).toBeGreaterThan(0);
@@ -90,6 +97,28 @@ test('concurrent forged tokens cost no more calls to Google than the limit', asy
   expect(backend.googlePlay.requestCount).toBe(MAX_FAILURE_COUNT);
 });
 
+test.each([
+  ['paid', 0],
+  ['cancelled', 1],
+  ['pending', 2],
+])(
+  'repeating the token of a %s purchase costs one call to Google',
+  async (_name, purchaseState) => {
+    Object.assign(backend.googlePlay.purchase, { purchaseState, acknowledgementState: 1 });
+
+    await repeatRequest(() => backend.verifyPurchase(GOOGLE_TOKEN));
+
+    expect(backend.googlePlay.requestCount).toBe(1);
+  },
+);
+
+test('a new Play token that got 429 passes at once from another address', async () => {
+  await repeatRequest(sendForgedToken);
+  await sendToken(GOOGLE_TOKEN);
+
+  expect((await sendToken(GOOGLE_TOKEN, OTHER_ADDRESS)).statusCode).toBe(200);
+});
+
 test('the limit resets after 10 minutes', async () => {
   await repeatRequest(sendForgedToken);
 
@@ -100,7 +129,11 @@ test('the limit resets after 10 minutes', async () => {
 
 test('verifications of a pending payment are not counted', async () => {
   backend.googlePlay.purchase.purchaseState = 2;
-  await repeatRequest(() => backend.verifyPurchase(GOOGLE_TOKEN));
+  await repeatRequest(() => {
+    backend.clock.time += VERIFICATION_TTL_MS;
+    return backend.verifyPurchase(GOOGLE_TOKEN);
+  });
+  backend.clock.time += VERIFICATION_TTL_MS;
 
   expect((await backend.verifyPurchase(GOOGLE_TOKEN)).statusCode).toBe(409);
 });

@@ -29,12 +29,14 @@ export async function createTestBackend(overrides: Partial<AppOptions> = {}) {
     appAppleId: APPLE_APP_ID,
     productId: PRODUCT_ID,
   });
+  const googleVerifier = createGoogleVerifier({
+    purchasesApi,
+    packageName: APPLICATION_ID,
+    productId: PRODUCT_ID,
+  });
   const options: AppOptions = {
     repository: createMemoryOrderRepository(),
-    verifiers: [
-      appleVerifier,
-      createGoogleVerifier({ purchasesApi, packageName: APPLICATION_ID, productId: PRODUCT_ID }),
-    ],
+    verifiers: [appleVerifier, googleVerifier],
     appleNotificationVerifier: appleVerifier,
     restoreCodeSecret: 'test-restore-code-secret',
     packDirectory: packDirectory.path,
@@ -59,6 +61,7 @@ export async function createTestBackend(overrides: Partial<AppOptions> = {}) {
     packDirectory,
     repository: options.repository,
     googlePlay: googlePlay.state,
+    googleVerifier,
     postJson,
     verifyPurchase,
     async getRestoreCode(token: string) {

@@ -11,6 +11,7 @@ import {
   RESTORE_CODE_LENGTH,
 } from './credentials';
 import type { Order, OrderRepository } from './orderRepository';
+import { createVerificationCache } from './verificationCache';
 
 const SANDBOX_VALIDITY_MS = 14 * 24 * 60 * 60 * 1000;
 
@@ -39,6 +40,7 @@ export interface OrderService {
 export function createOrderService(options: OrderServiceOptions): OrderService {
   const { repository, verifiers, restoreCodeSecret, getCurrentTime = () => new Date() } = options;
   const marketplaces = verifiers.flatMap((verifier) => verifier.marketplaces);
+  const verifyOnce = createVerificationCache(getCurrentTime);
 
   /** A shared database may hold orders of other marketplaces, such as the dev checkout. */
   function filterByMarketplace(order: Order | null): Order | null {
@@ -78,26 +80,32 @@ export function createOrderService(options: OrderServiceOptions): OrderService {
     });
   }
 
-  async function verifyToken(token: string, failureLimit: FailureLimit): Promise<VerifiedPurchase> {
-    const verifier = verifiers.find((candidate) => candidate.matchesToken(token));
-    if (!verifier) {
-      throw new InvalidCredentialError('token does not have the form of a marketplace token');
-    }
+  async function deliverPurchase(
+    verifier: MarketplaceVerifier,
+    token: string,
+    failureLimit: FailureLimit,
+  ): Promise<PurchaseReply> {
     // Thousands of buyers can share an address, so the limit never applies to a known token.
     const isLimited = verifier.usesApiQuota && !(await findOrderByToken(token));
-    return isLimited
-      ? failureLimit.runVerification(() => verifier.verifyToken(token))
-      : verifier.verifyToken(token);
-  }
-
-  async function verifyPurchase(token: string, failureLimit: FailureLimit): Promise<PurchaseReply> {
-    const purchase = await verifyToken(token, failureLimit);
+    const purchase = isLimited
+      ? await failureLimit.runVerification(() => verifier.verifyToken(token))
+      : await verifier.verifyToken(token);
     const order = await recordPurchase(purchase);
     // Acknowledged only once the order is stored: Google refunds an unacknowledged purchase.
     if (isOrderActive(order)) {
       await purchase.acknowledgeDelivery?.();
     }
     return createReply(order, deriveRestoreCode(restoreCodeSecret, purchase));
+  }
+
+  async function verifyPurchase(token: string, failureLimit: FailureLimit): Promise<PurchaseReply> {
+    const verifier = verifiers.find((candidate) => candidate.matchesToken(token));
+    if (!verifier) {
+      throw new InvalidCredentialError('token does not have the form of a marketplace token');
+    }
+    return verifier.usesApiQuota
+      ? verifyOnce(token, () => deliverPurchase(verifier, token, failureLimit))
+      : deliverPurchase(verifier, token, failureLimit);
   }
 
   async function restorePurchase(orderId: string, restoreCode: string): Promise<PurchaseReply> {
