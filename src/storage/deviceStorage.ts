@@ -40,6 +40,8 @@ export interface DeviceStorage {
   writeText(key: string, text: string | null): void;
   /** Returns an error for the keys that start with `keyPrefix` and whose last read failed. */
   findReadError(keyPrefix: string): StorageReadError | null;
+  /** Lists the keys whose last read failed, without those that the user has chosen to skip. */
+  listFailedKeys(): Promise<string[]>;
   /** Rejects with `StorageReadError` if a read has failed that the user has not chosen to skip. */
   assertNoFailedRead(): Promise<void>;
   /** Resolves to whether all writes so far are stored. */
@@ -114,16 +116,24 @@ export function createDeviceStorage(
     return keys[0] ? new StorageReadError(keys, readFailures.get(keys[0])) : null;
   }
 
+  async function listFailedKeys(): Promise<string[]> {
+    const keys: string[] = [];
+    for (const key of readFailures.keys()) {
+      if (!(await hasSkipMarker(key))) keys.push(key);
+    }
+    return keys;
+  }
+
   return {
     readValue,
     writeValue,
     readText,
     writeText,
     findReadError,
+    listFailedKeys,
     async assertNoFailedRead() {
-      for (const [key, cause] of readFailures) {
-        if (await hasSkipMarker(key)) continue;
-        if (!options.skipsFailedReads) throw new StorageReadError([key], cause);
+      for (const key of await listFailedKeys()) {
+        if (!options.skipsFailedReads) throw new StorageReadError([key], readFailures.get(key));
         writeText(getSkipMarkerKey(key), 'true');
       }
     },

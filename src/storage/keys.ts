@@ -1,6 +1,8 @@
 export const VERSION_KEY = 'vierfeld:version';
 export const MIGRATION_JOURNAL_KEY = 'vierfeld:migrationJournal';
 export const UNREADABLE_KEY_PREFIX = 'vierfeld:unreadable:';
+/** Precedes a key that AsyncStorage has dropped from its index; see `trackStoredKeys`. */
+export const DROP_MARKER_PREFIX = 'vierfeld:dropped:';
 const PROGRESS_KEY_PREFIX = 'vierfeld:progress:';
 
 /** The keys of one generation of progress. Reset and import each start a new generation. */

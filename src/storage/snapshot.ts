@@ -29,6 +29,8 @@ export function createSnapshot<T>(
     },
     async saveContent(content) {
       if (!(await storage.flushWrites())) return;
+      // On iOS, a write after a failed read keeps a restart from bringing the value back.
+      if ((await storage.listFailedKeys()).length > 0) return;
       const json = JSON.stringify(content);
       const checksum = await calculateChecksum(json);
       // Bypasses the write queue: a failure only slows the next launch and must not block answers.

@@ -91,6 +91,46 @@ describe.each(['android', 'ios'])('a failed read on %s', (platform) => {
   });
 });
 
+describe('after iOS has dropped the key of a result', () => {
+  let restoreReads;
+
+  beforeEach(async () => {
+    restoreReads = failReads(services, /:simulation:/, 'ios');
+    await app.progress.readFinishedSimulation(resultId).catch(() => undefined);
+  });
+
+  async function restartAfterWrite() {
+    app.progress.addBookmark(questions[20].id);
+    await app.flushWrites();
+    restoreReads();
+    return launchStores(services);
+  }
+
+  test('leaving and restarting the app brings the result back', async () => {
+    await app.progress.saveSnapshot();
+    restoreReads();
+    const { progress } = await launchStores(services);
+    expect(await progress.readFinishedSimulation(resultId)).toMatchObject({ id: resultId });
+  });
+
+  test('the history keeps its entry after a write', async () => {
+    const { progress } = await restartAfterWrite();
+    expect(progress.getState().history).toHaveLength(1);
+  });
+
+  test('an export reports the loss after a write', async () => {
+    const { progress } = await restartAfterWrite();
+    await expect(progress.exportProgress()).rejects.toThrow(StorageReadError);
+  });
+
+  test('the lost result can be deleted for good', async () => {
+    const restartedApp = await restartAfterWrite();
+    restartedApp.progress.deleteSimulation(resultId);
+    const { progress } = await restartStores(restartedApp);
+    expect((await progress.exportProgress()).simulations).toEqual([]);
+  });
+});
+
 test('a read that fails once is repeated', async () => {
   jest.spyOn(services.keyValueStorage, 'getItem').mockRejectedValueOnce(new Error('I/O error'));
   expect((await app.progress.exportProgress()).attempts).toHaveLength(120);
