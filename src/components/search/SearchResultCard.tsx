@@ -6,7 +6,11 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 import { RADIUS, SPACING } from '../../constants/theme';
 import { findKeyFigure, findLessonOutline, type Catalog } from '../../domain/content/catalog';
 import type { SearchDocument } from '../../domain/search/documents';
-import { createExcerpt, highlightMatches } from '../../domain/search/highlight';
+import {
+  createExcerpt,
+  findMatchingCitation,
+  highlightMatches,
+} from '../../domain/search/highlight';
 import type { SearchOutcome } from '../../domain/search/search';
 import { useCatalog } from '../../hooks/useStores';
 import { Badge } from '../ui/Badge';
@@ -42,17 +46,20 @@ function getCaption(t: TFunction, catalog: Catalog, result: SearchDocument): str
 
 interface SearchResultCardProps {
   result: SearchDocument;
-  isMatch: SearchOutcome['isMatch'];
+  outcome: SearchOutcome;
   onPress(): void;
 }
 
-export function SearchResultCard({ result, isMatch, onPress }: SearchResultCardProps): ReactNode {
+export function SearchResultCard({ result, outcome, onPress }: SearchResultCardProps): ReactNode {
   const { t } = useTranslation();
   const catalog = useCatalog();
   const lineCount = Math.ceil(LINE_COUNT * useWindowDimensions().fontScale);
   const { kind, id, title, body, field, isLocked } = result;
+  const { isMatch } = outcome;
   const caption = getCaption(t, catalog, result);
-  const color = field ?? 'textSubdued';
+  const citation = findMatchingCitation(result, outcome.citations);
+  const isCitedSection = citation === caption;
+  const color = isCitedSection ? 'primaryText' : (field ?? 'textSubdued');
   const answer = kind === 'keyFigure' ? findKeyFigure(catalog, id)?.answer : undefined;
   // A definition is the answer itself, so it is shown whole.
   const excerpt =
@@ -96,6 +103,11 @@ export function SearchResultCard({ result, isMatch, onPress }: SearchResultCardP
         />
       )}
       {kind === 'term' && <MatchingAliases aliases={result.names.slice(1)} isMatch={isMatch} />}
+      {citation !== undefined && !isCitedSection && (
+        <Row>
+          <Badge tone="primary" label={citation} />
+        </Row>
+      )}
     </Touchable>
   );
 }

@@ -24,7 +24,7 @@ export function SearchResults({
   const navigation = useAppNavigation();
   const { openQuestion } = usePracticeLauncher();
   const [openTermId, setOpenTermId] = useState<string | null>(null);
-  const { results, correctedQuery, isMatch } = outcome;
+  const { results, correctedQuery } = outcome;
 
   function openResult({ kind, id, page }: SearchDocument): void {
     Keyboard.dismiss();
@@ -66,7 +66,7 @@ export function SearchResults({
         header={header}
         footer={<MissingContentNotice />}
         renderItem={(result) => (
-          <SearchResultCard result={result} isMatch={isMatch} onPress={() => openResult(result)} />
+          <SearchResultCard result={result} outcome={outcome} onPress={() => openResult(result)} />
         )}
       />
       {openTermId !== null && <TermSheet termId={openTermId} onClose={() => setOpenTermId(null)} />}

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { SPACING } from '../../constants/theme';
 import { SUGGESTIONS } from '../../domain/search/suggestions';
 import { LinkChip } from '../content/LinkChip';
 import { Column, Row } from '../ui/Layout';
@@ -14,7 +15,7 @@ export function SearchSuggestions({ onSelect }: { onSelect(query: string): void 
   const { t } = useTranslation();
   return (
     <ScrollArea>
-      <Column gap="xs">
+      <Column gap="xs" style={styles.prompt}>
         <Text role="heading" variant="heading">
           {t('search.prompt.title')}
         </Text>
@@ -38,4 +39,4 @@ export function SearchSuggestions({ onSelect }: { onSelect(query: string): void 
   );
 }
 
-const styles = StyleSheet.create({ chips: { rowGap: 0 } });
+const styles = StyleSheet.create({ prompt: { paddingTop: SPACING.md }, chips: { rowGap: 0 } });

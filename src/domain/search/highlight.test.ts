@@ -1,6 +1,6 @@
 import { fullPack } from '../../../test/realPacks';
 import { buildSearchIndex } from '../../../test/searchIndex';
-import { createExcerpt, highlightMatches } from './highlight';
+import { createExcerpt, findMatchingCitation, highlightMatches } from './highlight';
 import { searchDocuments } from './search';
 
 const index = buildSearchIndex(fullPack);
@@ -26,4 +26,9 @@ test('an excerpt starts at a word shortly before a late match', () => {
   const excerpt = createExcerpt([`${'Einleitung '.repeat(9)}Frist`], isDeadline);
   expect(excerpt.text).toBe('… Einleitung Einleitung Einleitung Frist');
   expect(getMarkedWords(excerpt)).toEqual(['Frist']);
+});
+
+test.each(['§ 2', '§ 2 BBiG'])('"%s" matches the citation of an Absatz', (queriedCitation) => {
+  const document = { ...index.documents[0], citations: ['§ 22 BBiG', '§ 2 Abs. 3 BBiG'] };
+  expect(findMatchingCitation(document, [queriedCitation])).toBe('§ 2 Abs. 3 BBiG');
 });

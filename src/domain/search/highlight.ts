@@ -1,6 +1,8 @@
 import { maxBy } from 'es-toolkit/array/maxBy';
 
 import type { Mark, RichText } from '../../schemas/richText';
+import { formatSectionCitation, parseLegalReference } from '../content/legalReference';
+import type { SearchDocument } from './documents';
 import type { SearchOutcome } from './search';
 import { HYPHENATED_WORDS_PATTERN } from './words';
 
@@ -30,4 +32,19 @@ export function createExcerpt(paragraphs: string[], isMatch: MatchPredicate): Ri
     .slice(matchStart - MAX_LEAD_LENGTH, matchStart)
     .replace(/^\S*\s?/, '');
   return highlightMatches(`… ${lead}${paragraph.text.slice(matchStart)}`, isMatch);
+}
+
+/** Returns the first citation of `document` that is within one of `queriedCitations`. */
+export function findMatchingCitation(
+  document: SearchDocument,
+  queriedCitations: string[],
+): string | undefined {
+  return document.citations.find((citation) => {
+    const reference = parseLegalReference(citation);
+    return (
+      reference !== null &&
+      (queriedCitations.includes(reference.section) ||
+        queriedCitations.includes(formatSectionCitation(reference)))
+    );
+  });
 }

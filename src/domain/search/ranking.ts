@@ -11,6 +11,7 @@ const KIND_FACTORS: Record<SearchDocument['kind'], number> = {
   question: 0.7,
 };
 const LOCKED_FACTOR = 0.8;
+const NAME_FACTOR = 1.3;
 
 /** A result covers at least this share of what the most complete result covers of the query. */
 const MIN_COVERAGE = 0.65;
@@ -27,14 +28,15 @@ function sumMatches(
 ): { totals: Float32Array; coverages: Float32Array } {
   const totals = new Float32Array(documentCount);
   const coverages = new Float32Array(documentCount);
-  for (const { scores, documentIndexes } of matches) {
+  for (const { scores, documentIndexes, isName } of matches) {
     const rarity = Math.log(
       1 + documentCount / Math.max(documentIndexes.length, RARE_DOCUMENT_COUNT),
     );
+    const importance = isName ? rarity * NAME_FACTOR : rarity;
     documentIndexes.forEach((index) => {
       // The root favours a fair match of every word over a strong match of one.
-      totals[index] = (totals[index] ?? 0) + rarity * Math.sqrt(scores[index] ?? 0);
-      coverages[index] = (coverages[index] ?? 0) + rarity;
+      totals[index] = (totals[index] ?? 0) + importance * Math.sqrt(scores[index] ?? 0);
+      coverages[index] = (coverages[index] ?? 0) + importance;
     });
   }
   return { totals, coverages };

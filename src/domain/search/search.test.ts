@@ -128,6 +128,13 @@ test.each(['xyz', '.*', '  ', '§ 999 BBiG', 'constructor'])('"%s" finds nothing
   expect(searchDocuments(fullIndex, query)).toMatchObject({ results: [], correctedQuery: null });
 });
 
+test('every result of a question mentions its subject', () => {
+  const unrelatedResults = findResults('Wie lange dauert die Probezeit?').filter(
+    ({ names, context, body }) => !/probezeit/i.test([names, context, body].join()),
+  );
+  expect(unrelatedResults.map(describeResult)).toEqual([]);
+});
+
 test('a lesson result names the page that matches', () => {
   const { id, page } = findResults('Bedürfnispyramide').find(({ kind }) => kind === 'lesson');
   const { pages } = fullPack.lessons.find((lesson) => lesson.id === id);

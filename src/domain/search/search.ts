@@ -14,6 +14,8 @@ export interface SearchOutcome {
   results: SearchDocument[];
   /** What was searched instead, if a word matched nothing and was corrected or left out. */
   correctedQuery: string | null;
+  /** The sections that the query cites. */
+  citations: string[];
   /** Whether `spelling`, a word of a result, is a match. */
   isMatch(spelling: string): boolean;
 }
@@ -98,6 +100,7 @@ export function searchDocuments(index: SearchIndex, query: string): SearchOutcom
   return {
     results,
     correctedQuery: (isCorrected || isCitationUnknown) && results.length > 0 ? searchedText : null,
+    citations,
     isMatch: (spelling) =>
       index.entriesBySpelling.get(spelling)?.some((entry) => matchedEntries.has(entry)) ?? false,
   };

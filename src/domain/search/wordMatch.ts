@@ -23,6 +23,8 @@ export interface WordMatch {
   documentIndexes: number[];
   /** The words to highlight. */
   entries: IndexEntry[];
+  /** Whether the word names a document, and so probably is the subject of the query. */
+  isName?: boolean;
 }
 
 export function createEmptyMatch(index: SearchIndex): WordMatch {
@@ -105,7 +107,8 @@ function splitCompound({ entriesByStem }: SearchIndex, stem: string): string[] {
 export function matchWord(index: SearchIndex, word: string): WordMatch {
   const stem = getStem(word);
   const match = matchStem(index, word);
-  if (index.documentsByName.has(stem)) {
+  match.isName = index.documentsByName.has(stem);
+  if (match.isName) {
     addAlternative(index, match, findSynonym(index, stem), SYNONYM_FACTOR);
   } else if (match.documentIndexes.length < RARE_COMPOUND_DOCUMENT_COUNT) {
     addAlternative(index, match, splitCompound(index, stem), SPLIT_COMPOUND_FACTOR);
