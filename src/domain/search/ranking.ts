@@ -20,6 +20,23 @@ const RELAXED_MIN_COVERAGE = 0.4;
 const FEW_RESULT_COUNT = 5;
 /** Words in fewer documents than this count alike, so that one rare word cannot outweigh the rest. */
 const RARE_DOCUMENT_COUNT = 40;
+const SCORE_RESOLUTION = 1e6;
+
+interface Candidate {
+  index: number;
+  score: number;
+}
+
+/**
+ * Returns the indexes by descending score, then ascending. One number encodes both, because a sort
+ * without a comparator runs natively.
+ */
+function sortCandidates(candidates: Candidate[], documentCount: number): number[] {
+  const sortKeys = candidates.map(
+    ({ index, score }) => Math.round(SCORE_RESOLUTION / score) * documentCount + index,
+  );
+  return [...new Float64Array(sortKeys).sort()].map((sortKey) => sortKey % documentCount);
+}
 
 /** Sums `matches` per document. A word counts less the more documents contain it. */
 function sumMatches(
@@ -47,8 +64,8 @@ export function rankDocuments({ documents }: SearchIndex, matches: WordMatch[]):
   const { totals, coverages } = sumMatches(documents.length, matches);
   const maxCoverage = coverages.reduce((max, coverage) => (coverage > max ? coverage : max), 0);
 
-  function scoreDocuments(minCoverage: number): { index: number; score: number }[] {
-    const candidates: { index: number; score: number }[] = [];
+  function scoreDocuments(minCoverage: number): Candidate[] {
+    const candidates: Candidate[] = [];
     documents.forEach((document, index) => {
       const coverage = (coverages[index] ?? 0) / maxCoverage;
       if (coverage >= minCoverage) {
@@ -60,7 +77,9 @@ export function rankDocuments({ documents }: SearchIndex, matches: WordMatch[]):
   }
 
   const candidates = scoreDocuments(MIN_COVERAGE);
-  return (candidates.length < FEW_RESULT_COUNT ? scoreDocuments(RELAXED_MIN_COVERAGE) : candidates)
-    .sort((left, right) => right.score - left.score || left.index - right.index)
-    .map(({ index }) => index);
+  const isNarrow = candidates.length < FEW_RESULT_COUNT;
+  return sortCandidates(
+    isNarrow ? scoreDocuments(RELAXED_MIN_COVERAGE) : candidates,
+    documents.length,
+  );
 }

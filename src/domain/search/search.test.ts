@@ -51,6 +51,10 @@ describe.each(
       ['Wann endet die Ausbildung', 'section § 21 BBiG'],
     ],
     'incidental words': [['Mindestvergütung 2026', 'term Mindestvergütung']],
+    'unfinished words': [
+      ['berichtsh', 'term Ausbildungsnachweis'],
+      ['Abmahnung p', 'term Abmahnung'],
+    ],
     citations: [
       ['Paragraf 22', 'section § 22 BBiG'],
       ['§22 Abs.2 BBiG', 'section § 22 BBiG'],

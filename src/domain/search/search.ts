@@ -76,7 +76,8 @@ export function searchDocuments(index: SearchIndex, query: string): SearchOutcom
     cleanQuery(query.slice(0, MAX_QUERY_LENGTH)),
   );
   const typedWords = splitWords(remainingText);
-  const keywords = typedWords.filter((word) => !isFillerWord(word));
+  // A single letter is mostly a word that is still being typed.
+  const keywords = typedWords.filter((word) => !isFillerWord(word) && !/^\D$/.test(word));
   // A filler word on its own can be the start of a keyword, as "aus" is.
   const words =
     keywords.length > 0 || citations.length > 0 ? [...new Set(keywords)] : typedWords.slice(-1);
