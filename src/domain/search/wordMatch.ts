@@ -10,6 +10,8 @@ const RELATED_WORD_FACTOR = 0.5;
 const SPLIT_COMPOUND_FACTOR = 0.3;
 
 const MIN_PREFIX_LENGTH = 2;
+/** Hundreds of words start with `au`. The first in the index are those of the glossary. */
+const MAX_SHORT_PREFIX_ENTRY_COUNT = 40;
 const MIN_COMPOUND_PART_LENGTH = 4;
 /** A shorter stem is in the middle of many words by chance. */
 const MIN_INFIX_LENGTH = 6;
@@ -41,10 +43,14 @@ export function raiseScore(match: WordMatch, documentIndex: number, score: numbe
 /** Returns the entries of `word`, of the compounds that contain it and, for `-ung`, of its verb. */
 function findRelatedEntries(index: SearchIndex, word: string): IndexEntry[] {
   const stem = getStem(word);
-  if (/\d/.test(word) || stem.length < MIN_PREFIX_LENGTH) {
-    return compact([index.entriesByStem.get(stem)]);
+  const exactEntries = compact([index.entriesByStem.get(stem)]);
+  if (/\d/.test(word) || stem.length < MIN_PREFIX_LENGTH) return exactEntries;
+  if (stem.length < MIN_COMPOUND_PART_LENGTH) {
+    return [
+      ...exactEntries,
+      ...findEntries(index, STEM_SEPARATOR + stem).slice(0, MAX_SHORT_PREFIX_ENTRY_COUNT),
+    ];
   }
-  if (stem.length < MIN_COMPOUND_PART_LENGTH) return findEntries(index, STEM_SEPARATOR + stem);
   const entries = findEntries(index, stem).filter(
     (entry) =>
       stem.length >= MIN_INFIX_LENGTH || entry.stem.startsWith(stem) || entry.stem.endsWith(stem),
