@@ -1,6 +1,9 @@
 law: 'BUrlG'
 title: 'Bundesurlaubsgesetz'
 sections:
+  - section: '§ 2'
+    title: 'Für wen das Gesetz gilt'
+    summary: 'Das Bundesurlaubsgesetz zählt neben Arbeitern und Angestellten auch die Auszubildenden zu den Arbeitnehmern. Erfasst sind außerdem Personen, die wirtschaftlich abhängig und deshalb arbeitnehmerähnlich sind. Sie alle haben Anspruch auf bezahlten Erholungsurlaub. Prüfungsfalle: Wie viele Urlaubstage Jugendlichen mindestens zustehen, bestimmt § 19 des Jugendarbeitsschutzgesetzes.'
   - section: '§ 3'
     title: 'Mindesturlaub'
     summary: 'Der gesetzliche Mindesturlaub umfasst 24 Werktage im Jahr (Abs. 1). Werktage sind Montag bis Samstag, sofern kein gesetzlicher Feiertag ist (Abs. 2). Das ergibt vier Wochen. Die Regel gilt auch für Auszubildende, die zu Beginn des Kalenderjahres volljährig sind. Jüngere erhalten nach § 19 JArbSchG mehr. Prüfungsfalle: 24 Werktage entsprechen bei einer Fünftagewoche 20 Arbeitstagen.'

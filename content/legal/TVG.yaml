@@ -1,6 +1,9 @@
 law: 'TVG'
 title: 'Tarifvertragsgesetz'
 sections:
+  - section: '§ 2'
+    title: 'Wer Tarifverträge schließt'
+    summary: 'Für die Beschäftigten schließt eine Gewerkschaft den Tarifvertrag. Ihr Partner ist ein Arbeitgeberverband oder ein einzelner Arbeitgeber (Abs. 1). Im zweiten Fall spricht man von einem Haus- oder Firmentarifvertrag. Auch Dachverbände können Tarifverträge schließen, wenn sie bevollmächtigt sind oder ihre Satzung es vorsieht (Abs. 2 und 3). Prüfungsfalle: Der Betriebsrat ist keine Tarifpartei. Was er mit dem Arbeitgeber regelt, heißt Betriebsvereinbarung.'
   - section: '§ 3'
     title: 'Tarifbindung'
     summary: 'An einen Tarifvertrag gebunden sind die Mitglieder der Gewerkschaft und des Arbeitgeberverbands, die ihn geschlossen haben. Gebunden ist auch ein Arbeitgeber mit eigenem Haustarifvertrag (Abs. 1). Für Regeln zu betrieblichen Fragen und zur Betriebsverfassung genügt die Bindung des Arbeitgebers (Abs. 2). Die Bindung dauert bis zum Ende des Tarifvertrags (Abs. 3). Prüfungsfalle: Ein Austritt aus dem Verband befreit nicht vom laufenden Tarifvertrag.'
