@@ -213,7 +213,7 @@ lessons:
           - kind: timeline
             items:
               - label: 'Zugang der Absage'
-                text: 'Die Frist beginnt. Solange Ansprüche drohen, darfst du die Unterlagen ohne Einwilligung behalten.'
+                text: 'Die Absage kommt an, die Frist beginnt. Solange Ansprüche drohen, darfst du die Unterlagen ohne Einwilligung behalten.'
               - label: 'Binnen 2 Monaten'
                 text: 'Ansprüche nach dem AGG müssen schriftlich erhoben werden.'
               - label: 'Nach etwa 6 Monaten'
@@ -283,7 +283,7 @@ glossary:
 keyFigures:
   - id: discrimination-claim-deadline
     group: deadlines
-    label: 'Ansprüche nach dem AGG erheben'
+    label: 'Entschädigung nach dem AGG verlangen'
     question: 'Wie lange haben abgelehnte Bewerber Zeit, eine Entschädigung nach dem AGG schriftlich zu verlangen?'
     answer: '2 Monate ab Zugang der Absage'
     note: 'Ein Tarifvertrag kann etwas anderes bestimmen.'

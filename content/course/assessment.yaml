@@ -334,7 +334,6 @@ glossary:
     lesson: assessment-learning-checks
   - id: bezugsnorm
     term: 'Bezugsnorm'
-    aliases: ['Beurteilungsmaßstab']
     definition: 'Das, womit eine Leistung verglichen wird: eine feste Anforderung (sachlich), die Gruppe (sozial) oder frühere Leistungen derselben Person (individuell).'
     lesson: assessment-learning-checks
   - id: gebundene-aufgaben

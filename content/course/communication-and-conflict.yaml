@@ -375,8 +375,8 @@ glossary:
     lesson: communication-and-conflict-resolving
   - id: ausbildungsabbruch
     term: 'Ausbildungsabbruch'
-    aliases: ['Vertragslösung', 'Lehrabbruch']
-    definition: 'Vorzeitiges Ende einer Ausbildung ohne Abschluss. Nicht jeder gelöste Vertrag ist ein endgültiger Ausstieg: Viele wechseln nur Betrieb oder Beruf.'
+    aliases: ['Lehrabbruch']
+    definition: 'Vorzeitiges Ende einer Ausbildung ohne Abschluss. Nicht jede Vertragslösung ist ein endgültiger Ausstieg: Viele wechseln nur Betrieb oder Beruf.'
     lesson: communication-and-conflict-dropout-and-conciliation
   - id: schlichtungsausschuss
     term: 'Schlichtungsausschuss'

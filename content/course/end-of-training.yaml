@@ -133,7 +133,7 @@ glossary:
   - id: wiederholungspruefung
     term: 'Wiederholungsprüfung'
     aliases: ['Zweitversuch']
-    definition: 'Neuer Versuch nach einer nicht bestandenen Abschlussprüfung. Bis zum nächstmöglichen Termin verlängert sich die Ausbildung auf Verlangen, höchstens um ein Jahr.'
+    definition: 'Neuer Versuch für alle, die in der Abschlussprüfung durchgefallen sind; zweimal möglich. Bis zum nächstmöglichen Termin verlängert sich die Ausbildung auf Verlangen, höchstens um ein Jahr.'
     lesson: end-of-training-end-date
   - id: weiterarbeit
     term: 'Weiterarbeit'
@@ -147,6 +147,11 @@ glossary:
     definition: 'Einstellung als Fachkraft im Ausbildungsbetrieb nach dem Abschluss, befristet oder unbefristet. Einen allgemeinen gesetzlichen Anspruch darauf gibt es nicht.'
     lesson: end-of-training-staying-or-leaving
     linked: false
+  - id: aufhebungsvertrag
+    term: 'Aufhebungsvertrag'
+    aliases: ['Auflösungsvertrag']
+    definition: 'Schriftliche Vereinbarung, mit der beide Seiten die Ausbildung einvernehmlich beenden. Sie braucht weder Frist noch Grund. Bei Minderjährigen müssen die gesetzlichen Vertreter zustimmen.'
+    lesson: end-of-training-staying-or-leaving
   - id: urlaubsabgeltung
     term: 'Urlaubsabgeltung'
     aliases: ['Resturlaub auszahlen']
@@ -157,7 +162,7 @@ keyFigures:
     group: deadlines
     label: 'Verlängerung nach nicht bestandener Prüfung'
     question: 'Um wie viel verlängert sich die Ausbildung nach nicht bestandener Abschlussprüfung höchstens?'
-    answer: 'höchstens 1 Jahr'
+    answer: 'Höchstens 1 Jahr'
     note: 'Nur auf Verlangen und bis zur nächstmöglichen Wiederholungsprüfung.'
     legalRef: '§ 21 Abs. 3 BBiG'
     lesson: end-of-training-end-date

@@ -131,6 +131,8 @@ lessons:
             - 'Vor Beginn der Prüfung kann man ohne Grund schriftlich zurücktreten. Das kostet keinen Versuch.'
             - 'Wer nach dem Beginn abbricht oder einfach fehlt, erhält ohne wichtigen Grund null Punkte.'
             - 'Ein wichtiger Grund ist unverzüglich mitzuteilen und nachzuweisen, bei Krankheit mit ärztlichem Attest. Schon erbrachte selbstständige Leistungen bleiben dann erhalten.'
+        - kind: paragraph
+          text: 'Viele Ausbildungsordnungen erlauben auf Antrag eine **mündliche Ergänzungsprüfung**. Mit ihr lässt sich ein schriftlicher Bereich verbessern, der schlechter als „ausreichend“ war. Das geht nur, wenn sie über das Bestehen entscheiden kann.'
 glossary:
   - id: pruefungsausschuss
     term: 'Prüfungsausschuss'
@@ -154,7 +156,12 @@ glossary:
   - id: 100-punkte-schluessel
     term: '100-Punkte-Schlüssel'
     aliases: ['Notenschlüssel', 'IHK-Notenschlüssel']
-    definition: 'Bewertungsmaßstab der Kammern: sehr gut ab 92, gut ab 81, befriedigend ab 67, ausreichend ab 50, mangelhaft ab 30.'
+    definition: 'Bewertungsmaßstab der Kammern: sehr gut ab 92, gut ab 81, befriedigend ab 67, ausreichend ab 50, mangelhaft ab 30 Punkten, darunter ungenügend.'
+    lesson: exam-procedure-rules-and-results
+  - id: muendliche-ergaenzungspruefung
+    term: 'Mündliche Ergänzungsprüfung'
+    aliases: ['Ergänzungsprüfung']
+    definition: 'Zusätzliches Gespräch zu einem schwachen schriftlichen Bereich der Abschlussprüfung, wenn es über das Bestehen entscheiden kann. Die Voraussetzungen stehen in der Ausbildungsordnung.'
     lesson: exam-procedure-rules-and-results
   - id: pruefungszeugnis
     term: 'Prüfungszeugnis'
@@ -166,7 +173,7 @@ keyFigures:
     group: exam
     label: 'Größe des Prüfungsausschusses'
     question: 'Wie viele Mitglieder hat ein Prüfungsausschuss mindestens?'
-    answer: 'mindestens 3'
+    answer: 'Mindestens 3 Mitglieder'
     note: 'Arbeitgeberseite, Arbeitnehmerseite und Lehrkraft.'
     legalRef: '§ 40 Abs. 1 BBiG'
     lesson: exam-procedure-exam-board
@@ -174,7 +181,7 @@ keyFigures:
     group: exam
     label: 'Arbeitgeber und Arbeitnehmer im Prüfungsausschuss'
     question: 'Welchen Anteil des Prüfungsausschusses stellen die Beauftragten der Arbeitgeber und Arbeitnehmer zusammen?'
-    answer: 'mindestens zwei Drittel'
+    answer: 'Mindestens zwei Drittel'
     note: 'Beide Seiten sind gleich stark.'
     legalRef: '§ 40 Abs. 2 BBiG'
     lesson: exam-procedure-exam-board
@@ -182,21 +189,21 @@ keyFigures:
     group: exam
     label: 'Amtszeit im Prüfungsausschuss'
     question: 'Für wie lange werden Mitglieder des Prüfungsausschusses berufen?'
-    answer: 'längstens 5 Jahre'
+    answer: 'Längstens 5 Jahre'
     legalRef: '§ 40 Abs. 3 BBiG'
     lesson: exam-procedure-exam-board
   - id: exam-board-quorum
     group: exam
     label: 'Beschlussfähigkeit des Prüfungsausschusses'
     question: 'Wie viele Mitglieder müssen mitwirken, damit der Prüfungsausschuss beschlussfähig ist?'
-    answer: 'zwei Drittel, mindestens 3'
+    answer: 'Zwei Drittel, mindestens 3'
     legalRef: '§ 41 Abs. 2 BBiG'
     lesson: exam-procedure-exam-board
   - id: final-exam-retakes
     group: exam
     label: 'Wiederholung der Abschlussprüfung'
     question: 'Wie oft kann eine nicht bestandene Abschlussprüfung wiederholt werden?'
-    answer: 'zweimal'
+    answer: 'Zweimal'
     note: 'Das sind insgesamt drei Versuche.'
     legalRef: '§ 37 Abs. 1 Satz 2 BBiG'
     lesson: exam-procedure-rules-and-results

@@ -137,7 +137,7 @@ glossary:
   - id: zulassung-zur-abschlusspruefung
     term: 'Zulassung zur Abschlussprüfung'
     aliases: ['Prüfungszulassung', 'Zulassungsvoraussetzungen']
-    definition: 'Die Erlaubnis, zur Prüfung anzutreten. Regulär verlangt sie Ausbildungsdauer, Teilnahme an der Zwischenprüfung, Ausbildungsnachweis und Eintragung.'
+    definition: 'Die Erlaubnis, zur Prüfung anzutreten. Regulär muss die Ausbildungsdauer fast oder ganz zurückgelegt, die Zwischenprüfung abgelegt, der Ausbildungsnachweis vorgelegt und der Vertrag eingetragen sein.'
     lesson: exam-registration-admission
   - id: pruefungsgebuehr
     term: 'Prüfungsgebühr'
@@ -158,9 +158,9 @@ glossary:
 keyFigures:
   - id: admission-remaining-time
     group: exam
-    label: 'Restliche Ausbildung nach dem Prüfungstermin'
+    label: 'Zulassung: Vertragsende nach dem Prüfungstermin'
     question: 'Wie lange darf die Ausbildung bei regulärer Zulassung nach dem Prüfungstermin noch dauern?'
-    answer: 'höchstens 2 Monate'
+    answer: 'Höchstens 2 Monate'
     legalRef: '§ 43 Abs. 1 Nr. 1 BBiG'
     lesson: exam-registration-admission
   - id: external-candidate-experience

@@ -174,7 +174,7 @@ keyFigures:
     group: pay
     label: 'Aufstiegs-BAföG: Zuschuss zu den Gebühren'
     question: 'Welchen Anteil der Lehrgangs- und Prüfungsgebühren zahlt das Aufstiegs-BAföG als Zuschuss?'
-    answer: '50 Prozent'
+    answer: '50 %'
     note: 'Gefördert werden Gebühren bis 15.000 €. Für den Rest gibt es ein Darlehen.'
     legalRef: '§ 12 Abs. 1 AFBG'
     lesson: further-training-advice-and-funding

@@ -6,7 +6,7 @@ lessons:
       - title: 'Schon wieder fertig'
         blocks:
           - kind: paragraph
-            text: 'Du hast für die Aufgabe eine Stunde eingeplant. Nach 20 Minuten ist Aylin fertig und lenkt ihren Nachbarn ab. Ist sie undiszipliniert? Vielleicht ist sie einfach **unterfordert**.'
+            text: 'Du hast für die Aufgabe eine Stunde eingeplant. Nach 20 Minuten ist Aylin fertig und lenkt ihren Nachbarn ab. Ist sie undiszipliniert? Vielleicht ist sie einfach **unterfordert**. Dafür muss sie nicht hochbegabt sein.'
           - kind: paragraph
             text: 'Lustlos wirken Überforderte und Unterforderte gleichermaßen. Den Unterschied siehst du an den Aufgaben:'
           - kind: table
@@ -121,7 +121,7 @@ lessons:
         - kind: paragraph
           text: '**Zeitpunkt:** Verkürzen könnt ihr zu Beginn oder später, auch nach der Probezeit und auch um ein ganzes Jahr. Empfohlen wird, dass danach noch mindestens ein Jahr Ausbildung bleibt. Bei Minderjährigen müssen die gesetzlichen Vertreter dem Antrag zustimmen.'
         - kind: paragraph
-          text: '**Nach der Verkürzung** wird Aylin ganz normal zur Prüfung zugelassen: ohne Notengrenze und ohne Anhörung der Berufsschule. Die Zwischenprüfung entfällt nicht. Fällt sie am Ende durch, lebt das alte Vertragsende nicht wieder auf. Sie muss die Verlängerung dann verlangen.'
+          text: '**Nach der Verkürzung** wird Aylin ganz normal zur Prüfung zugelassen: ohne Notengrenze und ohne Anhörung der Berufsschule. Die Zwischenprüfung, etwa zur Hälfte der Ausbildung, entfällt nicht. Fällt Aylin am Ende durch, lebt das alte Vertragsende nicht wieder auf. Sie muss die Verlängerung dann verlangen.'
         - kind: paragraph
           text: '**Beide Wege lassen sich verbinden.** Die Richtwerte für den Schulabschluss begrenzen die vorzeitige Zulassung nicht. Von 42, 36 oder 24 Monaten sollen aber mindestens 24, 18 oder 12 bleiben.'
         - kind: paragraph
@@ -141,9 +141,11 @@ glossary:
     term: 'Enrichment'
     definition: 'Förderung von Leistungsstarken durch zusätzliche oder vertiefte Inhalte, ohne die Ausbildung zu beschleunigen.'
     lesson: high-achievers-extra-challenges
+    linked: false
   - id: verkuerzung-der-ausbildungsdauer
     term: 'Verkürzung der Ausbildungsdauer'
-    aliases: ['Ausbildungsverkürzung', 'Lehrzeitverkürzung', 'Abkürzung der Ausbildungszeit']
+    aliases:
+      ['Ausbildungsverkürzung', 'Lehrzeitverkürzung', 'Abkürzung der Ausbildungszeit', 'Verkürzung']
     definition: 'Vorverlegung des Vertragsendes durch die Kammer auf gemeinsamen Antrag von Auszubildenden und Betrieb. Das Ausbildungsziel muss in der kürzeren Zeit voraussichtlich erreicht werden.'
     lesson: high-achievers-finishing-early
   - id: vorzeitige-zulassung
@@ -156,7 +158,7 @@ keyFigures:
     group: deadlines
     label: 'Verkürzung mit mittlerem Schulabschluss'
     question: 'Um wie viel lässt sich die Ausbildung wegen eines mittleren Schulabschlusses verkürzen?'
-    answer: 'bis zu 6 Monate'
+    answer: 'Bis zu 6 Monate'
     note: 'Richtwert aus der Empfehlung des BIBB-Hauptausschusses. Im Gesetz steht er nicht.'
     legalRef: '§ 8 Abs. 3 BBiG'
     lesson: high-achievers-finishing-early
@@ -164,7 +166,7 @@ keyFigures:
     group: deadlines
     label: 'Verkürzung mit Abitur oder Fachhochschulreife'
     question: 'Um wie viel lässt sich die Ausbildung wegen Abitur oder Fachhochschulreife verkürzen?'
-    answer: 'bis zu 12 Monate'
+    answer: 'Bis zu 12 Monate'
     note: 'Empfohlener Richtwert. Er gilt auch nach einer abgeschlossenen Berufsausbildung.'
     legalRef: '§ 8 Abs. 3 BBiG'
     lesson: high-achievers-finishing-early
@@ -180,7 +182,7 @@ keyFigures:
     group: exam
     label: 'Übliche Note für die vorzeitige Zulassung'
     question: 'Welche Leistungen verlangen die Kammern üblicherweise für eine vorzeitige Zulassung?'
-    answer: 'besser als 2,5'
+    answer: 'Besser als 2,5'
     note: 'Gilt für Betrieb und Berufsschule. Das Gesetz nennt keine Note, einzelne Kammern verlangen mehr.'
     legalRef: '§ 45 Abs. 1 BBiG'
     lesson: high-achievers-finishing-early

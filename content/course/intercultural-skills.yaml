@@ -81,7 +81,7 @@ lessons:
       - title: 'Einfach und richtig sprechen'
         blocks:
           - kind: paragraph
-            text: '„Mach mal klar Schiff“, sagst du zu Samira. Sie nickt und bleibt ratlos stehen. Deutsch ist ihre zweite Sprache. Du hilfst ihr, wenn du **sprachsensibel** ausbildest, also Fach und Sprache zusammen vermittelst.'
+            text: '„Mach mal klar Schiff“, sagst du zu Samira. Sie nickt und bleibt ratlos stehen. Deutsch ist ihre zweite Sprache, wie bei vielen Zugewanderten und Flüchtlingen. Du hilfst ihr, wenn du **sprachsensibel** ausbildest, also Fach und Sprache zusammen vermittelst.'
           - kind: table
             columns: ['Das hilft', 'Das erschwert']
             rows:

@@ -152,6 +152,11 @@ lessons:
           tone: trap
           text: 'Die **persönliche Eignung** nach dem BBiG setzt keine Form der Autorität voraus. Sie liegt vor, solange kein Ausschlussgrund besteht, etwa ein Verbot, Jugendliche zu beschäftigen.'
 glossary:
+  - id: fuehrungsstil
+    term: 'Führungsstil'
+    definition: 'Die Art, wie jemand andere leitet und an Entscheidungen beteiligt. Nach Kurt Lewin gibt es drei Formen: autoritär, kooperativ und laissez-faire.'
+    lesson: leadership-styles
+    linked: false
   - id: autoritaerer-fuehrungsstil
     term: 'Autoritärer Führungsstil'
     aliases: ['autoritär', 'autokratischer Führungsstil']
@@ -184,8 +189,8 @@ glossary:
     lesson: leadership-trainer-role
   - id: erziehungsauftrag
     term: 'Erziehungsauftrag'
-    aliases: ['charakterliche Förderung']
-    definition: 'Pflicht der Ausbildenden, den Charakter der Auszubildenden zu fördern und sie vor sittlichen und körperlichen Gefahren zu schützen. Sie gilt auch bei Volljährigen.'
+    aliases: ['charakterliche Förderung', 'Erziehungspflicht']
+    definition: 'Ausbildende müssen Auszubildende charakterlich fördern, etwa in Zuverlässigkeit und Verantwortung. Das gilt auch bei Volljährigen. Das BBiG verbindet damit den Schutz vor sittlichen und körperlichen Gefahren.'
     lesson: leadership-trainer-role
   - id: autoritaet
     term: 'Autorität'

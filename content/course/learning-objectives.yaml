@@ -263,6 +263,11 @@ lessons:
         - kind: paragraph
           text: 'Der Betrieb muss für die ganze Handlungsfähigkeit sorgen, also auch für Kenntnisse. Eine Grundbildung genügt nicht: Die Abschlussprüfung stellt fest, ob die Handlungsfähigkeit erworben ist.'
 glossary:
+  - id: lernziel
+    term: 'Lernziel'
+    definition: 'Beschreibung dessen, was Auszubildende nach dem Lernen können sollen. Je nach Genauigkeit unterscheidet man Richt-, Grob- und Feinlernziele.'
+    lesson: learning-objectives-wording
+    linked: false
   - id: richtlernziel
     term: 'Richtlernziel'
     aliases: ['Richtziel']
@@ -354,6 +359,6 @@ glossary:
     lesson: learning-objectives-competence
   - id: schluesselqualifikationen
     term: 'Schlüsselqualifikationen'
-    aliases: ['Schlüsselkompetenzen']
+    aliases: ['Schlüsselkompetenzen', 'Soft Skills']
     definition: 'Berufsübergreifende Fähigkeiten, die kaum veralten, etwa Teamfähigkeit, Flexibilität und Lernbereitschaft.'
     lesson: learning-objectives-competence

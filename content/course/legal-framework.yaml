@@ -295,9 +295,9 @@ keyFigures:
 
   - id: adult-averaging-period
     group: working-time
-    label: 'Volljährige: Ausgleich langer Tage'
+    label: 'Volljährige: Ausgleich für Tage über 8 Stunden'
     question: 'In welchem Zeitraum sind Arbeitstage Volljähriger von über acht Stunden auszugleichen?'
-    answer: '6 Monate oder 24 Wochen'
+    answer: 'In 6 Monaten oder 24 Wochen'
     legalRef: '§ 3 ArbZG'
     lesson: legal-framework-laws-and-working-time
 
@@ -319,7 +319,7 @@ keyFigures:
 
   - id: adult-rest-period
     group: working-time
-    label: 'Volljährige: Ruhezeit'
+    label: 'Volljährige: Ruhezeit zwischen zwei Arbeitstagen'
     question: 'Wie lang ist die Ruhezeit Volljähriger zwischen zwei Arbeitstagen?'
     answer: 'Mindestens 11 Stunden'
     note: 'Einige Branchen dürfen sie mit Ausgleich um eine Stunde kürzen.'
@@ -355,7 +355,7 @@ keyFigures:
 
   - id: accident-report-deadline
     group: deadlines
-    label: 'Unfallanzeige'
+    label: 'Unfallanzeige an die Berufsgenossenschaft'
     question: 'Wie schnell muss der Betrieb einen anzeigepflichtigen Unfall melden?'
     answer: 'Binnen 3 Tagen ab Kenntnis'
     note: 'Anzuzeigen sind Unfälle mit Todesfolge oder mehr als drei Tagen Arbeitsunfähigkeit.'

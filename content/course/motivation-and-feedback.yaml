@@ -6,7 +6,7 @@ lessons:
       - title: 'Wie Motivation entsteht'
         blocks:
           - kind: paragraph
-            text: 'Am Schaufenster arbeitet deine Auszubildende Sina voller Eifer. Beim Prüfen der Lieferscheine schaut sie ständig auf die Uhr. Motivation ist also keine feste Eigenschaft. Sie entsteht, wenn Person und Situation zusammenpassen.'
+            text: 'Am Schaufenster arbeitet deine Auszubildende Sina voller Eifer. Beim Prüfen der Lieferscheine wirkt sie unmotiviert und schaut ständig auf die Uhr. Motivation ist also keine feste Eigenschaft. Sie entsteht, wenn Person und Situation zusammenpassen.'
           - kind: steps
             items:
               - label: 'Motiv'
@@ -193,7 +193,6 @@ lessons:
 glossary:
   - id: motiv
     term: 'Motiv'
-    aliases: ['Beweggrund']
     definition: 'Ein dauerhafter Beweggrund in der Person, etwa das Streben nach Leistung. Spricht ein Anreiz ihn an, entsteht die Bereitschaft zu handeln.'
     lesson: motivation-and-feedback-motives
     linked: false

@@ -185,7 +185,7 @@ lessons:
 glossary:
   - id: ausbildungsverguetung
     term: 'Ausbildungsvergütung'
-    aliases: ['Azubi-Gehalt', 'Lehrlingslohn']
+    aliases: ['Azubi-Gehalt', 'Lehrlingslohn', 'Gehalt', 'Lohn']
     definition: 'Monatliche Zahlung des Betriebs an Auszubildende. Sie muss angemessen sein und mindestens jährlich steigen.'
     lesson: pay-and-leave-amount-and-due-date
     linked: false
@@ -231,18 +231,27 @@ keyFigures:
     answer: 'Mindestens jährlich'
     legalRef: '§ 17 Abs. 1 BBiG'
     lesson: pay-and-leave-amount-and-due-date
+  - id: minimum-pay-first-year
+    group: pay
+    label: 'Mindestvergütung im 1. Jahr (Beginn 2027)'
+    question: 'Wie hoch ist die Mindestvergütung im ersten Jahr, wenn die Ausbildung 2027 beginnt?'
+    answer: '764 € im Monat'
+    note: 'Der Betrag wird für jeden Jahrgang neu bekannt gemacht.'
+    legalRef: '§ 17 Abs. 2 BBiG'
+    lesson: pay-and-leave-amount-and-due-date
   - id: minimum-pay-increases
     group: pay
     label: 'Mindestvergütung im 2., 3. und 4. Jahr'
     question: 'Um wie viel liegt die Mindestvergütung im zweiten, dritten und vierten Jahr über dem Startbetrag?'
     answer: '18 %, 35 % und 40 % mehr'
+    note: 'Jeweils gemessen am Betrag für das erste Ausbildungsjahr.'
     legalRef: '§ 17 Abs. 2 BBiG'
     lesson: pay-and-leave-amount-and-due-date
   - id: collective-pay-margin
     group: pay
-    label: 'Abstand zum Tarif ohne Tarifbindung'
+    label: 'Vergütung ohne Tarifbindung'
     question: 'Wie weit darf ein ungebundener Betrieb in der Regel unter dem einschlägigen Tarif bleiben?'
-    answer: 'Höchstens 20 %'
+    answer: 'Höchstens 20 % unter Tarif'
     note: 'Die Mindestvergütung muss er trotzdem erreichen.'
     legalRef: '§ 17 Abs. 4 BBiG'
     lesson: pay-and-leave-amount-and-due-date
@@ -250,7 +259,7 @@ keyFigures:
     group: pay
     label: 'Anrechnung von Sachleistungen'
     question: 'Welchen Anteil der Bruttovergütung dürfen Sachleistungen ersetzen?'
-    answer: 'Höchstens 75 %'
+    answer: 'Höchstens 75 % vom Brutto'
     legalRef: '§ 17 Abs. 6 BBiG'
     lesson: pay-and-leave-amount-and-due-date
   - id: pay-due-date
@@ -264,7 +273,7 @@ keyFigures:
     group: pay
     label: 'Vergütung für einen einzelnen Tag'
     question: 'Welcher Teil der Monatsvergütung entfällt auf einen einzelnen Tag?'
-    answer: 'Ein Dreißigstel'
+    answer: '1/30 der Monatsvergütung'
     legalRef: '§ 18 Abs. 1 BBiG'
     lesson: pay-and-leave-overtime-and-absence
   - id: sick-pay-duration
@@ -328,7 +337,7 @@ keyFigures:
     lesson: pay-and-leave-annual-leave
   - id: leave-carry-over-deadline
     group: leave
-    label: 'Übertragener Urlaub'
+    label: 'Übertragenen Urlaub aus dem Vorjahr nehmen'
     question: 'Bis wann ist Urlaub zu nehmen, der ins nächste Jahr übertragen wurde?'
     answer: 'Bis zum 31. März'
     legalRef: '§ 7 Abs. 3 BUrlG'

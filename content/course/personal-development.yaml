@@ -182,7 +182,7 @@ glossary:
   - id: teamphasen
     term: 'Teamphasen'
     aliases: ['Gruppenphasen', 'Tuckman', 'Teamuhr', 'Forming', 'Storming', 'Norming', 'Performing']
-    definition: 'Entwicklung einer Gruppe nach Tuckman: kennenlernen (Forming), streiten (Storming), sich einigen (Norming), leisten (Performing) und auseinandergehen (Adjourning).'
+    definition: 'Modell der Gruppendynamik nach Tuckman: kennenlernen (Forming), streiten (Storming), sich einigen (Norming), leisten (Performing) und auseinandergehen (Adjourning).'
     lesson: personal-development-groups
   - id: soziogramm
     term: 'Soziogramm'

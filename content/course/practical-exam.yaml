@@ -366,15 +366,15 @@ keyFigures:
     group: exam
     label: 'Ausbilderprüfung: praktischer Teil'
     question: 'Wie lange dauert der praktische Teil der Ausbilderprüfung samt Fachgespräch höchstens?'
-    answer: '30 Minuten'
+    answer: 'Höchstens 30 Minuten'
     note: 'Für Landwirtschaft und Hauswirtschaft gilt eine eigene Regel.'
     legalRef: '§ 4 Abs. 3 AEVO'
     lesson: practical-exam-procedure
   - id: trainer-exam-presentation-duration
     group: exam
     label: 'Ausbilderprüfung: Präsentation'
-    question: 'Welche Dauer soll die Präsentation in der Ausbilderprüfung nicht überschreiten?'
-    answer: '15 Minuten'
+    question: 'Wie lange soll die Präsentation in der Ausbilderprüfung dauern?'
+    answer: 'Bis zu 15 Minuten'
     note: 'Sie zählt zu den höchstens 30 Minuten des praktischen Teils.'
     legalRef: '§ 4 Abs. 3 AEVO'
     lesson: practical-exam-procedure
@@ -382,7 +382,7 @@ keyFigures:
     group: exam
     label: 'AEVO-Praxisteil in Land- und Hauswirtschaft'
     question: 'Wie lange soll der praktische Teil der Ausbilderprüfung in Landwirtschaft und Hauswirtschaft höchstens dauern?'
-    answer: '60 Minuten'
+    answer: 'Bis zu 60 Minuten'
     note: 'Dort gibt es nur die Durchführung mit Fachgespräch, keine Präsentation.'
     legalRef: '§ 4 Abs. 4 AEVO'
     lesson: practical-exam-procedure

@@ -157,6 +157,6 @@ keyFigures:
     group: working-time
     label: 'Einstiegsqualifizierung in Teilzeit'
     question: 'Wie viele Wochenstunden muss eine geförderte Einstiegsqualifizierung mindestens umfassen?'
-    answer: '20 Wochenstunden'
+    answer: 'Mindestens 20 Wochenstunden'
     legalRef: '§ 54a Abs. 2 SGB III'
     lesson: pre-vocational-programs-offers

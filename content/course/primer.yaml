@@ -107,10 +107,10 @@ lessons:
           - kind: list
             items:
               - '**Persönliche Eignung:** Man kann dir junge Menschen anvertrauen. Dagegen sprechen etwa bestimmte Vorstrafen.'
-              - '**Fachliche Eignung:** Du hast das Wissen und Können deines Berufs. Und du kannst es vermitteln. Das heißt berufs- und arbeitspädagogisches Können.'
+              - '**Fachliche Eignung:** Du hast das Wissen und Können deines Berufs. Und du kannst es vermitteln. Dieses Vermitteln nennt man berufs- und arbeitspädagogisches Können.'
           - kind: paragraph
             text: 'Von **Ausbildungsbeauftragten** verlangt das Gesetz weniger. Sie müssen persönlich geeignet sein und beherrschen, was sie Lena zeigen. Eine Ausbilderprüfung, eine Zulassung der Kammer oder bestimmte Berufsjahre brauchen sie nicht.'
-      - title: 'Probier es aus'
+      - title: 'Wer ist gemeint?'
         legalRefs: ['§ 17 Abs. 1 BBiG', '§ 10 Abs. 1 BBiG']
         blocks:
           - kind: callout
@@ -135,7 +135,7 @@ lessons:
           - kind: list
             items:
               - 'Das **Berufsbildungsgesetz (BBiG)** ist die Grundlage der Ausbildung im Betrieb. Es regelt Vertrag, Pflichten, Probezeit und Prüfungen, für Azubis jeden Alters.'
-              - 'Das **Jugendarbeitsschutzgesetz (JArbSchG)** schützt alle unter 18. Jugendliche sind **15 bis 17 Jahre** alt. Es erlaubt ihnen in der Regel 8 Stunden Arbeit am Tag und 40 in der Woche.'
+              - 'Das **Jugendarbeitsschutzgesetz (JArbSchG)** schützt alle unter 18. Jugendliche sind **15 bis 17 Jahre** alt. Sie dürfen in der Regel höchstens 8 Stunden am Tag und 40 in der Woche arbeiten.'
               - 'Die **Ausbildungsordnung** gilt für einen bestimmten Beruf. Sie legt fest, was der Betrieb mindestens vermitteln muss.'
               - 'Die **Ausbilder-Eignungsverordnung (AEVO)** betrifft dich. Sie bestimmt, was Ausbilder können müssen, und regelt deine Prüfung, den „Ausbilderschein“.'
           - kind: paragraph
@@ -253,12 +253,12 @@ glossary:
         'AdA-Schein',
         'Ausbildung der Ausbilder',
       ]
-    definition: 'Die Verordnung, die festlegt, was Ausbilder pädagogisch können müssen und wie sie es nachweisen: in der Regel durch eine Prüfung mit schriftlichem und praktischem Teil.'
+    definition: 'Die Verordnung, die festlegt, was Ausbilder pädagogisch können müssen und wie sie es nachweisen: in der Regel durch eine Prüfung mit schriftlichem und praktischem Teil. Das Zeugnis darüber wird oft Ausbilderschein genannt.'
     lesson: primer-laws
   - id: jugendliche
     term: 'Jugendliche'
     aliases: ['Jugendlicher']
-    definition: 'Im Arbeitsschutz alle, die mindestens 15, aber noch keine 18 Jahre alt sind.'
+    definition: 'Im Arbeitsschutz alle, die mindestens 15, aber noch keine 18 Jahre alt sind. Jüngere Minderjährige gelten als Kinder.'
     lesson: primer-laws
     linked: false
   - id: handlungsfeld

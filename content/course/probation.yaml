@@ -48,7 +48,7 @@ lessons:
               - 'zur Wiederholung **mindestens halbjährlich**'
           - kind: callout
             tone: trap
-            text: 'Die Halbjahresfrist hängt am Alter. Für volljährige Auszubildende gilt sie nicht. Auch sie werden aber erneut unterwiesen, etwa vor neuen Aufgaben oder an neuen Maschinen.'
+            text: 'Die Halbjahresfrist hängt am Alter. Für volljährige Auszubildende gilt sie nicht. Auch ihre Unterweisung wird aber regelmäßig wiederholt, außerdem vor neuen Aufgaben oder an neuen Maschinen.'
       - title: 'Paten: Hilfe auf Augenhöhe'
         blocks:
           - kind: paragraph
@@ -133,7 +133,7 @@ lessons:
                 ]
               - ['Form', 'schriftlich', 'schriftlich mit Gründen']
           - kind: paragraph
-            text: 'Ein wichtiger Grund macht das Weitermachen unzumutbar. Wer nach der Probezeit die Ausbildung aufgibt oder den Beruf wechselt, hat vier Wochen Frist.'
+            text: 'Ein wichtiger Grund macht das Weitermachen unzumutbar. Wer nach der Probezeit die Ausbildung aufgibt oder den Beruf wechselt, kündigt mit vier Wochen Frist.'
           - kind: callout
             tone: trap
             text: 'Bis zu sechs Monate Probezeit mit zwei Wochen Kündigungsfrist: Das gilt im **Arbeitsverhältnis**, nicht in der Ausbildung.'
@@ -145,13 +145,13 @@ lessons:
             title: 'Wenn der Betrieb kündigt'
             items:
               - label: 'Betriebsrat anhören'
-                text: 'Gibt es diese gewählte Vertretung der Beschäftigten, erfährt sie **vorher** die Gründe und wird angehört. Sonst ist die Kündigung unwirksam, auch bei späterer Billigung. Zustimmen muss der Betriebsrat nicht.'
+                text: 'Gibt es einen Betriebsrat, erfährt er **vorher** die Gründe und darf sich äußern. Sonst ist die Kündigung unwirksam, auch wenn er sie später billigt. Zustimmen muss er nicht.'
               - label: 'Auf Papier unterschreiben'
                 text: 'Nötig ist das eigenhändig unterschriebene Original. Gespräch, E-Mail oder Scan genügen nicht, auch wenn Auszubildende kündigen.'
               - label: 'Richtig adressieren'
                 text: 'Bei Minderjährigen geht der Brief an die gesetzlichen Vertreter, meist die Eltern.'
               - label: 'Rechtzeitig zustellen'
-                text: 'Der Brief muss **in der Probezeit ankommen**. Das heißt Zugang. Der Poststempel zählt nicht.'
+                text: 'Der Brief muss **in der Probezeit ankommen**. Das nennt man Zugang. Der Poststempel zählt nicht.'
           - kind: callout
             tone: remember
             text: 'Die Probezeit dauert **1 bis 4 Monate**. Beide Seiten können ohne Frist und ohne Grund kündigen, aber **nur schriftlich**.'
@@ -262,7 +262,7 @@ glossary:
     lesson: probation-onboarding
   - id: onboarding
     term: 'Onboarding'
-    aliases: ['Einführungsphase', 'Einarbeitung']
+    aliases: ['Einführungsphase']
     definition: 'Die geplante Einführung ab dem ersten Ausbildungstag. Neue lernen dabei ihre Aufgaben, das Team und die Regeln des Betriebs kennen.'
     lesson: probation-onboarding
   - id: pate

@@ -169,7 +169,7 @@ lessons:
         - kind: paragraph
           text: '**Selbstselektion** heißt: Interessierte erkennen selbst, ob der Beruf passt. Dabei helfen Einblicke in unbeliebte Aufgaben und anonyme Selbsttests. Wählt dagegen der Betrieb oder eine Plattform aus, ist das keine Selbstselektion. Auch was nur anlockt oder das Bewerben erleichtert, gehört nicht dazu.'
         - kind: paragraph
-          text: 'Gegen Absprünge hilft Tempo. Den Vertrag darfst du viele Monate vor dem Start schließen. Für den Text genügt ein PDF ohne Unterschrift mit Empfangsnachweis. Bei Minderjährigen müssen die Eltern zustimmen. Pauschalen für den Nichtantritt und ein Kündigungsverzicht der Auszubildenden sind unwirksam.'
+          text: 'Gegen Absprünge hilft Tempo. Den Vertrag darfst du viele Monate vor dem Start schließen. Für den Text genügt ein PDF ohne Unterschrift, wenn du den Empfang nachweisen kannst. Bei Minderjährigen müssen die Eltern zustimmen. Pauschalen für den Nichtantritt und ein Kündigungsverzicht der Auszubildenden sind unwirksam.'
 glossary:
   - id: anforderungsprofil
     term: 'Anforderungsprofil'
@@ -185,6 +185,11 @@ glossary:
     term: 'AIDA-Formel'
     aliases: ['AIDA', 'AIDA-Modell']
     definition: 'Aufbau von Werbung in vier Stufen: Aufmerksamkeit erregen, Interesse wecken, einen Wunsch auslösen und zum Handeln auffordern.'
+    lesson: recruiting-profile-and-advertisement
+  - id: allgemeines-gleichbehandlungsgesetz
+    term: 'Allgemeines Gleichbehandlungsgesetz'
+    aliases: ['AGG', 'Antidiskriminierungsgesetz']
+    definition: 'Es verbietet rassistische Benachteiligung und Nachteile wegen ethnischer Herkunft, Geschlecht, Religion, Weltanschauung, Behinderung, Alter oder sexueller Identität, und zwar schon bei Anzeige und Auswahl.'
     lesson: recruiting-profile-and-advertisement
   - id: employer-branding
     term: 'Employer Branding'

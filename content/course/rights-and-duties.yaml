@@ -166,8 +166,7 @@ glossary:
     lesson: rights-and-duties-employer
   - id: fuersorgepflicht
     term: 'Fürsorgepflicht'
-    aliases: ['Erziehungspflicht']
-    definition: 'Auftrag der Ausbildenden, Auszubildende charakterlich zu fördern und vor sittlicher und körperlicher Gefährdung zu schützen.'
+    definition: 'Ausbildende müssen Auszubildende vor körperlichen und sittlichen Gefahren schützen, etwa vor Unfällen oder Mobbing. Im weiteren Sinn gehört auch die charakterliche Förderung dazu.'
     lesson: rights-and-duties-employer
   - id: lernpflicht
     term: 'Lernpflicht'

@@ -233,15 +233,15 @@ keyFigures:
     lesson: school-cooperation-release
   - id: school-long-day
     group: working-time
-    label: 'Ganz freier Berufsschultag'
-    question: 'Wie viel Unterricht macht einen Berufsschultag einmal pro Woche ganz frei?'
+    label: 'Freistellung für den ganzen Berufsschultag'
+    question: 'Bei wie viel Unterricht müssen Auszubildende an einem Schultag nicht mehr in den Betrieb?'
     answer: 'Mehr als 5 Unterrichtsstunden'
-    note: 'Jede dauert mindestens 45 Minuten. Der Tag zählt mit der durchschnittlichen täglichen Ausbildungszeit.'
+    note: 'Einmal pro Woche, bei mindestens 45 Minuten je Stunde. Der Tag zählt mit der durchschnittlichen täglichen Ausbildungszeit.'
     legalRef: '§ 15 Abs. 1 Satz 2 Nr. 2 BBiG'
     lesson: school-cooperation-release
   - id: school-block-week
     group: working-time
-    label: 'Volle Blockwoche'
+    label: 'Freistellung für die ganze Blockwoche'
     question: 'Ab welchem Umfang ist für eine ganze Woche Blockunterricht freizustellen?'
     answer: 'Ab 25 Stunden an 5 Tagen'
     legalRef: '§ 15 Abs. 1 Satz 2 Nr. 3 BBiG'

@@ -228,17 +228,9 @@ glossary:
     definition: 'Widerrufliche Entscheidung der Landesbehörde, dass jemand auch ohne die üblichen Nachweise fachlich zum Ausbilden geeignet ist.'
     lesson: suitability-professional
 keyFigures:
-  - id: unsuitable-trainer-fine
-    group: pay
-    label: 'Geldbuße für Ausbilden ohne Eignung'
-    question: 'Wie hoch kann die Geldbuße sein, wenn jemand ohne persönliche oder fachliche Eignung ausbildet?'
-    answer: 'bis zu 5.000 €'
-    note: 'Der Ausbildungsvertrag bleibt wirksam.'
-    legalRef: '§ 101 Abs. 2 BBiG'
-    lesson: suitability-personal
   - id: employment-ban-after-conviction
     group: deadlines
-    label: 'Verbot, Jugendliche zu beschäftigen'
+    label: 'Nach Verurteilung: Verbot, Jugendliche auszubilden'
     question: 'Wie lange darf jemand nach einer einschlägigen Verurteilung keine Jugendlichen beschäftigen oder ausbilden?'
     answer: '5 Jahre ab Rechtskraft'
     note: 'Haftzeiten zählen nicht mit. So lange fehlt auch die persönliche Eignung.'
@@ -248,7 +240,7 @@ keyFigures:
     group: exam
     label: 'Wiederholung der Ausbilderprüfung'
     question: 'Wie oft darf die Ausbilderprüfung in einem Prüfungsverfahren wiederholt werden?'
-    answer: 'zweimal'
+    answer: 'Zweimal'
     note: 'Ein bestandener Teil kann angerechnet werden.'
     legalRef: '§ 4 Abs. 1 AEVO'
     lesson: suitability-professional

@@ -55,7 +55,7 @@ lessons:
         legalRefs: ['§ 14 Abs. 1 Nr. 1 BBiG', '§ 28 Abs. 3 BBiG']
         blocks:
           - kind: paragraph
-            text: 'Bei der **Beistellmethode** sieht Paula einer Fachkraft zu und hilft mit. Anders als bei einer vollständigen Handlung plant sie nichts selbst. Sie löst auch kein aufbereitetes Problem wie bei der Fallmethode. So lernt sie, was zufällig anfällt. Das BBiG verlangt aber eine **planmäßige** Ausbildung.'
+            text: 'Bei der **Beistellmethode** sieht Paula einer Fachkraft zu und hilft mit. Eine vollständige Handlung, vom eigenen Planen bis zum Bewerten, fehlt. Sie löst auch kein aufbereitetes Problem wie bei der Fallmethode. So lernt sie, was zufällig anfällt. Das BBiG verlangt aber eine **planmäßige** Ausbildung.'
           - kind: paragraph
             text: 'Eine geeignete Fachkraft darf ohne Ausbilderprüfung mitwirken. Du musst ihr jedoch vorgeben, was sie wann vermittelt. Hinterher das Berichtsheft zu lesen, reicht nicht.'
           - kind: callout
@@ -209,7 +209,6 @@ glossary:
     lesson: trainer-led-methods-planning
   - id: demonstration
     term: 'Demonstration'
-    aliases: ['Vorführung']
     definition: 'Der Ausbilder zeigt einen Vorgang, damit die Auszubildenden ihn verstehen. Nachgemacht und geübt wird nicht.'
     lesson: trainer-led-methods-planning
   - id: beistellmethode
@@ -219,7 +218,7 @@ glossary:
     lesson: trainer-led-methods-planning
   - id: vier-stufen-methode
     term: 'Vier-Stufen-Methode'
-    aliases: ['4-Stufen-Methode', 'Vierstufenmethode']
+    aliases: ['4-Stufen-Methode', 'Vierstufenmethode', 'Vier-Stufen-Modell']
     definition: 'Unterweisung für Fertigkeiten mit festem Ablauf: vorbereiten, vormachen und erklären, nachmachen und erklären lassen, selbstständig üben.'
     lesson: trainer-led-methods-four-steps
   - id: lehrgespraech

@@ -142,8 +142,8 @@ keyFigures:
     lesson: training-abroad-rules
   - id: abroad-agreed-plan
     group: deadlines
-    label: 'Auslandsabschnitt mit abgestimmtem Plan'
+    label: 'Ausland: Plan mit der Kammer abstimmen'
     question: 'Bei welcher Dauer braucht ein Auslandsabschnitt einen mit der Kammer abgestimmten Plan?'
-    answer: 'Mehr als 8 Wochen'
+    answer: 'Bei mehr als 8 Wochen'
     legalRef: '§ 76 Abs. 3 BBiG'
     lesson: training-abroad-rules

@@ -70,7 +70,7 @@ lessons:
             - ['Reputationsmotiv', 'es seinem Ruf nützt']
             - ['Soziale Verantwortung', 'er jungen Menschen eine Chance geben will']
         - kind: paragraph
-          text: '**Für Auszubildende:** Die Vergütung steigt mindestens jährlich, unabhängig von der Leistung. Sie sind vom ersten Tag an sozialversichert, auch gegen Arbeitslosigkeit, und zahlen dafür Beiträge. Ist die Probezeit vorbei, braucht der Betrieb für eine Kündigung einen wichtigen Grund. Das schützt sie stärker als gewöhnliche Arbeitnehmer.'
+          text: '**Für Auszubildende:** Die Vergütung steigt mindestens jährlich, unabhängig von der Leistung. Sie sind vom ersten Tag an sozialversichert, auch gegen Arbeitslosigkeit, und zahlen dafür Beiträge. Ist die Probezeit vorbei, braucht der Betrieb für eine Kündigung einen wichtigen Grund: Weitermachen muss unzumutbar sein. Das schützt sie stärker als gewöhnliche Arbeitnehmer.'
         - kind: paragraph
           text: 'Einen allgemeinen gesetzlichen Anspruch auf Weiterbeschäftigung gibt es aber nicht. Das Mindestlohngesetz kennt auch keinen höheren Satz für Fachkräfte.'
         - kind: paragraph

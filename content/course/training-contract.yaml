@@ -366,7 +366,7 @@ keyFigures:
     lesson: training-contract-conclusion
   - id: stay-agreement-period
     group: deadlines
-    label: 'Verpflichtung zur Weiterarbeit'
+    label: 'Weiterarbeit nach der Ausbildung vereinbaren'
     question: 'Wann können sich Auszubildende verpflichten, nach der Ausbildung im Betrieb zu bleiben?'
     answer: 'In den letzten 6 Monaten'
     legalRef: '§ 12 Abs. 1 BBiG'
@@ -397,6 +397,6 @@ keyFigures:
     group: deadlines
     label: 'Anrechnung beruflicher Vorbildung'
     question: 'In welchen Schritten wird berufliche Vorbildung auf die Ausbildungsdauer angerechnet?'
-    answer: 'Je 6 Monate'
+    answer: 'In Schritten von 6 Monaten'
     legalRef: '§ 7 Abs. 4 BBiG'
     lesson: training-contract-part-time-and-credit

@@ -28,7 +28,7 @@ lessons:
               - label: 'Versetzungsplan'
                 text: 'Verteilt die Auszubildenden mit Namen und Terminen.'
               - label: 'Arbeitszergliederung'
-                text: 'Zerlegt eine einzelne Tätigkeit für eine Unterweisung in Schritte.'
+                text: 'Zerlegt eine einzelne Tätigkeit in Schritte, für eine kurze Lerneinheit (Unterweisung).'
       - title: 'So gehst du vor'
         blocks:
           - kind: steps

@@ -117,9 +117,10 @@ lessons:
 glossary:
   - id: ausbildungszeugnis
     term: 'Ausbildungszeugnis'
-    aliases: ['Betriebliches Zeugnis', 'Lehrzeugnis']
+    aliases: ['Betriebliches Zeugnis', 'Lehrzeugnis', 'Arbeitszeugnis', 'Zeugnis']
     definition: 'Dokument des Betriebs über die Ausbildung. Es ist bei jeder Beendigung unaufgefordert auszustellen, auch bei Abbruch oder Übernahme.'
     lesson: training-reference-duty-and-contents
+    linked: false
   - id: einfaches-zeugnis
     term: 'Einfaches Zeugnis'
     aliases: ['Einfaches Ausbildungszeugnis']

@@ -44,7 +44,7 @@ lessons:
         legalRefs: ['§ 28 Abs. 3 BBiG', '§ 13 Satz 2 Nr. 3 BBiG']
         blocks:
           - kind: paragraph
-            text: 'Aylin darf anleiten und schriftlich beurteilen. Der Betrieb kann ihr auch ein Weisungsrecht geben. Du musst nicht danebenstehen. Vereinbare aber die Lernziele mit ihr und prüfe den Stand.'
+            text: 'Aylin darf anleiten und schriftlich beurteilen. Der Betrieb kann ihr auch erlauben, Weisungen zu geben. Du musst nicht danebenstehen. Vereinbare aber mit ihr die Lernziele, also was die Azubis danach können sollen, und prüfe den Stand.'
           - kind: paragraph
             text: 'Ein festes Zeitbudget oder eine Schulung sichern ihr weder BBiG noch AEVO zu. Setz dich trotzdem für beides ein.'
           - kind: callout
@@ -82,7 +82,7 @@ lessons:
               - label: 'Voraussetzungen prüfen und planen'
                 text: 'Du klärst Nutzen, Bedarf und Eignung des Betriebs und stimmst ab, wer wofür zuständig ist.'
               - label: 'Vorbereiten und einstellen'
-                text: 'Du erstellst den Ausbildungsplan mit den Einsätzen, hältst Kontakt zur Berufsschule, wählst Bewerber aus und prüfst Auslandsabschnitte.'
+                text: 'Du erstellst den Ausbildungsplan mit den Einsätzen, hältst Kontakt zur Berufsschule, wählst Bewerber aus und prüfst, ob Teile der Ausbildung im Ausland möglich sind.'
               - label: 'Durchführen'
                 text: 'Du gestaltest die Probezeit, leitest an und beurteilst Lernfortschritte.'
               - label: 'Abschließen'
@@ -137,7 +137,7 @@ lessons:
         - kind: paragraph
           text: 'Große Betriebe haben eine Ausbildungsleitung. Ist sie eine **Stabsstelle**, entwirft sie Konzepte, wertet Ergebnisse aus und berät die Geschäftsleitung. Vorgaben machen, Streit entscheiden oder Personal freistellen darf sie nicht. Das bleibt Sache der Vorgesetzten, der sogenannten Linie.'
         - kind: paragraph
-          text: '**Betriebsarzt** und **Fachkraft für Arbeitssicherheit** beraten im Arbeitsschutz. Der Arbeitgeber beteiligt sie, wenn er den Schutz Jugendlicher plant, umsetzt und überwacht. Für die Unterweisung bleibt er selbst verantwortlich. Die Aufsicht an Maschinen kann jeder Fachkundige führen.'
+          text: '**Betriebsarzt** und **Fachkraft für Arbeitssicherheit** beraten im Arbeitsschutz. Der Arbeitgeber beteiligt sie, wenn er den Schutz Jugendlicher plant, umsetzt und überwacht. Für die Unterweisung über Gefahren bleibt er selbst verantwortlich. Die Aufsicht an Maschinen kann jeder Fachkundige führen.'
         - kind: paragraph
           text: 'Erstuntersuchung und Nachuntersuchung sind nicht an den Betriebsarzt gebunden. Halbjährlich wiederholt wird die Unterweisung, nicht die Untersuchung.'
 glossary:

@@ -11,7 +11,7 @@ lessons:
           - kind: paragraph
             text: 'Eine Ausbildung befähigt für einen ganzen Beruf, nicht für einen einzelnen Arbeitsplatz. Ihr Ziel ist die **berufliche Handlungsfähigkeit**: alle Fertigkeiten, Kenntnisse und Fähigkeiten, die der Beruf verlangt. Außerdem muss sie **Berufserfahrung** ermöglichen. Einen höheren Schulabschluss oder die Übernahme verspricht das BBiG nicht.'
           - kind: paragraph
-            text: 'Vorgeschrieben ist **kein Schulabschluss** und auch keine Berufsvorbereitung. Selbst für die Abschlussprüfung braucht niemand den Abschluss der Berufsschule.'
+            text: 'Vorgeschrieben ist **kein Schulabschluss** und auch kein Kurs zur Berufsvorbereitung. Selbst für die Abschlussprüfung braucht niemand den Abschluss der Berufsschule.'
       - title: 'Zwei Lernorte, zwei Regelwerke'
         legalRefs: ['§ 2 Abs. 2 BBiG', '§ 3 Abs. 1 BBiG', '§ 5 Abs. 1 BBiG', '§ 40 Abs. 2 BBiG']
         blocks:
@@ -137,7 +137,7 @@ lessons:
           - kind: paragraph
             text: 'Jede Kammer hat einen **Berufsbildungsausschuss**. Arbeitgeber, Arbeitnehmer und Lehrkräfte berufsbildender Schulen stellen **je sechs** Mitglieder. Die Lehrkräfte haben in der Regel nur eine beratende Stimme.'
           - kind: paragraph
-            text: 'Der Ausschuss wird zu allen wichtigen Ausbildungsfragen angehört. Bei der IHK beschließt er auch die Rechtsvorschriften dazu, etwa die Prüfungsordnung. Tarife und Lehrpläne gehören nicht zu seinen Aufgaben.'
+            text: 'Der Ausschuss wird zu allen wichtigen Ausbildungsfragen angehört. Bei der IHK beschließt er auch die Rechtsvorschriften dazu, etwa die Prüfungsordnung mit den Regeln für das Prüfungsverfahren. Tarife und Lehrpläne gehören nicht zu seinen Aufgaben.'
           - kind: paragraph
             text: 'Das **Bundesinstitut für Berufsbildung (BIBB)** forscht und bereitet Ausbildungsordnungen mit vor. Erlassen werden sie von einem Bundesministerium.'
           - kind: callout
@@ -308,7 +308,7 @@ glossary:
 keyFigures:
   - id: vocational-training-committee-members
     group: co-determination
-    label: 'Berufsbildungsausschuss der Kammer'
+    label: 'Mitglieder im Berufsbildungsausschuss der Kammer'
     question: 'Wie viele Mitglieder hat der Berufsbildungsausschuss der Kammer?'
     answer: '18 (3 Gruppen mit je 6)'
     note: 'Arbeitgeber, Arbeitnehmer und Lehrkräfte; die Lehrkräfte beraten in der Regel nur.'

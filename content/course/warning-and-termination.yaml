@@ -175,12 +175,12 @@ glossary:
     lesson: warning-and-termination-warning-and-cause
   - id: wichtiger-grund
     term: 'Wichtiger Grund'
-    definition: 'Tatsachen, die es nach Abwägung aller Umstände unzumutbar machen, die Ausbildung bis zum Ende fortzusetzen, etwa Gewalt oder ständiges Fehlen trotz Abmahnung.'
+    definition: 'Bei einer Kündigung: Tatsachen, die es nach Abwägung aller Umstände unzumutbar machen, die Ausbildung fortzusetzen, etwa Gewalt oder ständiges Fehlen trotz Abmahnung. Bei einer versäumten Prüfung: eine anerkannte Entschuldigung, etwa Krankheit.'
     lesson: warning-and-termination-warning-and-cause
   - id: ausserordentliche-kuendigung
     term: 'Außerordentliche Kündigung'
     aliases: ['Fristlose Kündigung']
-    definition: 'Einseitige Beendigung aus wichtigem Grund ohne Frist. Sie muss schriftlich, mit Gründen und binnen zwei Wochen ab Kenntnis erfolgen.'
+    definition: 'Einseitige Beendigung aus wichtigem Grund ohne Frist. Sie muss schriftlich, mit Gründen und binnen zwei Wochen ab Kenntnis erfolgen. Kündigt der Betrieb, ist im Alltag oft von Rauswurf die Rede.'
     lesson: warning-and-termination-form-and-deadlines
   - id: ordentliche-kuendigung
     term: 'Ordentliche Kündigung'

@@ -139,7 +139,7 @@ lessons:
         ]
       blocks:
         - kind: paragraph
-          text: '**Formulare:** Personalfragebogen brauchen die Zustimmung, auch als Onlineformular für Bewerber. Dasselbe gilt für allgemeine Beurteilungsgrundsätze, also einheitliche Merkmale und Stufen. Zustimmungsfrei sind die einzelne Beurteilung, Abmahnungen, Anzeigen und Absagen.'
+          text: '**Formulare:** Personalfragebogen brauchen die Zustimmung, auch als Onlineformular für Bewerber. Dasselbe gilt für allgemeine Beurteilungsgrundsätze, also einheitliche Merkmale und Stufen. Zustimmungsfrei sind die einzelne Beurteilung, Abmahnungen (förmliche Warnungen), Anzeigen und Absagen.'
         - kind: paragraph
           text: '**Zeiten:** Mitbestimmt wird ihre Lage, selbst wenn alle Betroffenen die Änderung wünschen. Nicht erfasst sind die vertragliche Zahl der Wochenstunden und Urlaubstage. Auch was Gesetz oder Tarifvertrag schon regeln, ist ausgenommen, etwa der freie Tag vor der schriftlichen Abschlussprüfung.'
         - kind: paragraph
@@ -186,8 +186,8 @@ keyFigures:
   - id: works-council-threshold
     group: co-determination
     label: 'Mindestgröße für einen Betriebsrat'
-    question: 'Ab wie vielen ständigen wahlberechtigten Arbeitnehmern kann ein Betriebsrat gewählt werden?'
-    answer: 'Ab 5'
+    question: 'Wie viele Arbeitnehmer braucht ein Betrieb mindestens, damit ein Betriebsrat gewählt werden kann?'
+    answer: '5 ständige Wahlberechtigte'
     note: 'Drei von ihnen müssen wählbar sein.'
     legalRef: '§ 1 Abs. 1 BetrVG'
     lesson: works-council-role-and-rights
@@ -201,7 +201,7 @@ keyFigures:
     lesson: works-council-role-and-rights
   - id: works-council-voting-age
     group: co-determination
-    label: 'Betriebsrat wählen'
+    label: 'Betriebsrat: Wahlalter'
     question: 'Ab welchem Alter dürfen Auszubildende den Betriebsrat wählen?'
     answer: 'Ab 16 Jahren'
     legalRef: '§ 7 BetrVG'
@@ -210,7 +210,7 @@ keyFigures:
     group: co-determination
     label: 'Für den Betriebsrat kandidieren'
     question: 'Ab welchem Alter und welcher Zeit im Betrieb ist man in den Betriebsrat wählbar?'
-    answer: 'Ab 18, nach 6 Monaten'
+    answer: 'Ab 18 und 6 Monaten im Betrieb'
     legalRef: '§ 8 Abs. 1 BetrVG'
     lesson: works-council-role-and-rights
   - id: works-council-hiring-threshold

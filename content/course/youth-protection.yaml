@@ -205,7 +205,7 @@ lessons:
           - kind: timeline
             items:
               - label: 'Vor Beginn'
-                text: 'Noch vor der Beschäftigung beurteilt der Betrieb die Gefährdungen und unterweist zum ersten Mal.'
+                text: 'Noch vor der Beschäftigung beurteilt der Betrieb die Gefährdungen und unterweist zum ersten Mal: Er erklärt die Gefahren und den Schutz davor.'
               - label: 'Vor neuen Gefahren'
                 text: 'Du unterweist vor der ersten Arbeit an Maschinen, an gefährlichen Stellen oder mit schädlichen Stoffen.'
               - label: 'Mindestens halbjährlich'
@@ -399,7 +399,7 @@ keyFigures:
 
   - id: minor-age-range
     group: working-time
-    label: 'Alter Jugendlicher im Arbeitsschutz'
+    label: 'Jugendliche: Alter nach dem JArbSchG'
     question: 'In welchem Alter ist man Jugendlicher nach dem JArbSchG?'
     answer: '15 bis unter 18 Jahre'
     legalRef: '§ 2 Abs. 2 JArbSchG'
@@ -407,7 +407,7 @@ keyFigures:
 
   - id: minor-shift-length
     group: working-time
-    label: 'Jugendliche: Schichtzeit'
+    label: 'Jugendliche: Schichtzeit (Arbeit plus Pausen)'
     question: 'Wie lang darf die Schichtzeit Jugendlicher im Regelfall sein?'
     answer: 'Höchstens 10 Stunden'
     note: 'In Gaststätten, Landwirtschaft, Tierhaltung und auf Bau- und Montagestellen sind es 11.'
@@ -435,6 +435,7 @@ keyFigures:
     label: 'Mindestdauer einer einzelnen Pause'
     question: 'Ab welcher Dauer zählt eine Unterbrechung als Ruhepause?'
     answer: '15 Minuten'
+    note: 'Für Volljährige gilt nach dem Arbeitszeitgesetz dasselbe.'
     legalRef: '§ 11 Abs. 1 JArbSchG'
     lesson: youth-protection-hours-and-breaks
 
@@ -443,12 +444,13 @@ keyFigures:
     label: 'Jugendliche: Arbeit ohne Pause'
     question: 'Wie lange dürfen Jugendliche am Stück arbeiten?'
     answer: 'Höchstens 4,5 Stunden'
+    note: 'Bei Volljährigen sind es 6 Stunden.'
     legalRef: '§ 11 Abs. 2 JArbSchG'
     lesson: youth-protection-hours-and-breaks
 
   - id: minor-daily-rest
     group: working-time
-    label: 'Jugendliche: tägliche Freizeit'
+    label: 'Jugendliche: Freizeit zwischen zwei Arbeitstagen'
     question: 'Wie viel Freizeit haben Jugendliche zwischen zwei Arbeitstagen?'
     answer: 'Mindestens 12 Stunden'
     legalRef: '§ 13 JArbSchG'
@@ -489,7 +491,7 @@ keyFigures:
 
   - id: initial-examination-validity
     group: deadlines
-    label: 'Alter der Erstuntersuchung'
+    label: 'Erstuntersuchung: Abstand zum Arbeitsbeginn'
     question: 'Wie lange darf die Erstuntersuchung bei Beschäftigungsbeginn zurückliegen?'
     answer: 'Höchstens 14 Monate'
     legalRef: '§ 32 Abs. 1 JArbSchG'
@@ -497,7 +499,7 @@ keyFigures:
 
   - id: follow-up-examination-due
     group: deadlines
-    label: 'Erste Nachuntersuchung'
+    label: 'Nachweis der ersten Nachuntersuchung'
     question: 'Wann ist die Bescheinigung über die erste Nachuntersuchung fällig?'
     answer: '1 Jahr nach Beginn'
     note: 'Die Untersuchung darf dann höchstens drei Monate zurückliegen.'

@@ -125,7 +125,7 @@ glossary:
   - id: passives-wahlrecht
     term: 'Passives Wahlrecht'
     aliases: ['Wählbarkeit']
-    definition: 'Das Recht zu kandidieren. Bei der JAV haben es Arbeitnehmer unter 25 und alle Auszubildenden, sofern sie nicht im Betriebsrat sitzen.'
+    definition: 'Das Recht zu kandidieren. Bei der JAV haben es Arbeitnehmer unter 25 und alle Auszubildenden, sofern sie nicht im Betriebsrat sitzen. Beim Betriebsrat gilt es ab 18 Jahren und sechs Monaten im Betrieb.'
     lesson: youth-representation-election-and-tasks
   - id: jugend-und-auszubildendenversammlung
     term: 'Jugend- und Auszubildendenversammlung'
@@ -140,8 +140,8 @@ keyFigures:
   - id: youth-representation-threshold
     group: co-determination
     label: 'Mindestzahl für eine JAV'
-    question: 'Ab wie vielen Jugendlichen oder Auszubildenden wird eine JAV gewählt?'
-    answer: 'Ab 5'
+    question: 'Wie viele Wahlberechtigte braucht ein Betrieb mindestens für eine JAV?'
+    answer: '5 Jugendliche oder Auszubildende'
     note: 'Außerdem muss ein Betriebsrat bestehen.'
     legalRef: '§ 60 Abs. 1 BetrVG'
     lesson: youth-representation-election-and-tasks
@@ -155,7 +155,7 @@ keyFigures:
     lesson: youth-representation-election-and-tasks
   - id: youth-representation-voting-age
     group: co-determination
-    label: 'JAV wählen'
+    label: 'Wahlberechtigt für die JAV'
     question: 'Wer darf die JAV wählen?'
     answer: 'Unter 18 oder in Ausbildung'
     legalRef: '§ 61 Abs. 1 BetrVG'
@@ -170,7 +170,7 @@ keyFigures:
     lesson: youth-representation-election-and-tasks
   - id: youth-representation-suspension
     group: co-determination
-    label: 'Aussetzung eines Betriebsratsbeschlusses'
+    label: 'JAV lässt Betriebsratsbeschluss aussetzen'
     question: 'Für wie lange kann die JAV einen Beschluss des Betriebsrats aussetzen lassen?'
     answer: '1 Woche'
     legalRef: '§ 66 Abs. 1 BetrVG'

@@ -68,7 +68,7 @@ questions:
         rationale: 'Nach dem bisherigen Werdegang darf der Betrieb fragen.'
       - text: '„Wo sehen Sie Ihre größten Schwächen?“'
         rationale: 'Diese Selbsteinschätzung betrifft die Eignung und ist erlaubt.'
-    takeaway: 'Im Vorstellungsgespräch sind nur Fragen erlaubt, auf die es für die Ausbildung ankommt.'
+    takeaway: 'Im Vorstellungsgespräch darf der Betrieb nur nach dem fragen, was für die Ausbildung von Bedeutung ist.'
     explanation: |-
       Ob eine Frage unangenehm ist, spielt keine Rolle. Noten, Werdegang und Selbsteinschätzung helfen Ihnen, die Eignung zu beurteilen.
 

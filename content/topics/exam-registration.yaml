@@ -93,13 +93,13 @@ questions:
     options:
       - text: 'Der Betrieb muss sie zum Sommer anmelden.'
         correct: true
-      - text: 'Ihre Zusage, die Gebühr zu erstatten, wäre nichtig.'
+      - text: 'Die Zusage, die Gebühr zu erstatten, wäre nichtig.'
         correct: true
       - text: 'Der Betrieb darf warten, wenn die Berufsschule zustimmt.'
         rationale: 'Auch gemeinsam können Betrieb und Schule Frau Zeller nicht das Recht nehmen, zum regulären Termin anzutreten.'
       - text: 'Der Betrieb kann bei der IHK eine Verlängerung beantragen.'
         rationale: 'Eine Verlängerung, um das Ausbildungsziel zu erreichen, setzt einen Antrag der Auszubildenden voraus.'
-      - text: 'Schriftlich wäre ihre Zusage wirksam.'
+      - text: 'Schriftlich wäre Frau Zellers Zusage wirksam.'
         rationale: 'Auch schriftlich und auf eigenen Vorschlag können sich Auszubildende nicht verpflichten, Kosten der Ausbildung zu tragen.'
       - text: 'Die IHK darf die Gebühr bei Volljährigen direkt erheben.'
         rationale: 'Die Prüfung ist für Auszubildende jeden Alters gebührenfrei; den Bescheid erhält der Betrieb.'

@@ -77,7 +77,7 @@ questions:
       - text: 'Zum psychomotorischen Bereich'
         rationale: 'Psychomotorisch wäre der Handgriff, etwa ein sauberer Zuschnitt.'
       - text: 'Zum methodischen Bereich'
-        rationale: 'Es gibt eine Methodenkompetenz, aber „methodisch“ heißt keiner der drei Lernbereiche.'
+        rationale: 'Es gibt eine Methodenkompetenz, aber keinen methodischen Lernbereich.'
     takeaway: 'Kognitiv steht für Wissen (Kopf), psychomotorisch für Bewegung (Hand) und affektiv für Einstellung (Herz).'
     explanation: |-
       Den Lernbereich erkennen Sie meist am Verb. „Bereit sein“, „Wert legen“ und „ernst nehmen“ beschreiben eine innere Haltung.

@@ -409,7 +409,7 @@ questions:
       - text: 'Lotta stehen dafür insgesamt drei weitere Urlaubstage zu.'
         rationale: 'Auch ein kurzer Schultag wird mit einem ganzen und nicht mit einem halben Urlaubstag ersetzt.'
       - text: 'Der Betrieb hätte den Urlaub in die Schulferien verlegen müssen.'
-        rationale: 'Die Ferienregel ist eine Soll-Vorschrift, von der auf Lottas begründeten Wunsch abgewichen werden darf.'
+        rationale: 'Die Ferienregel ist eine Soll-Vorschrift, von der auf Lottas Wunsch abgewichen werden darf.'
       - text: 'Der Betrieb hätte Lotta für den Urlaub vom Unterricht befreien können.'
         rationale: 'Vom Unterricht beurlauben kann die Schule, nicht der Ausbildungsbetrieb.'
     takeaway: 'Für jeden Berufsschultag, den Jugendliche im Urlaub besuchen, erhalten sie einen weiteren Urlaubstag.'
@@ -511,7 +511,7 @@ questions:
       - text: 'Frau Oehler darf gutgeschriebene Tage von sich aus anhängen.'
         rationale: 'Die erhalten gebliebenen Tage muss der Betrieb erst neu gewähren.'
       - text: 'Der Urlaub ist abgebrochen und endet mit der Genesung.'
-        rationale: 'Die Bewilligung für die zweite Woche bleibt von der Erkrankung unberührt.'
+        rationale: 'Nach der Genesung läuft der bewilligte Urlaub bis zu seinem Ende weiter.'
     takeaway: 'Ärztlich bescheinigte Krankheitstage zählen nicht als Urlaub, verlängern ihn aber nicht von selbst.'
     explanation: |-
       Im Urlaub ist der ärztliche Nachweis vom ersten Krankheitstag an nötig.

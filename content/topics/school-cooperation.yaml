@@ -494,9 +494,9 @@ questions:
         rationale: 'Der Heimweg ist wie an anderen Tagen Privatsache.'
     takeaway: 'An kurzen Schultagen zählen Unterricht, Pausen und der notwendige Weg zwischen Schule und Betrieb.'
     explanation: |-
-      Pauschal angerechnet wird bei Jesper der lange Montag. Am Freitag zählt die tatsächliche Zeit vom Beginn des Unterrichts bis zur Ankunft auf dem Hof auf direktem Weg.
+      Ein Schultag pro Woche mit mehr als fünf Unterrichtsstunden zählt wie ein durchschnittlicher Arbeitstag. Bei Jesper ist das der Montag.
 
-      Für den Rest des Tages dürfen Sie ihn dort ausbilden.
+      Am Freitag zählt die tatsächliche Zeit: Unterricht, Pausen und der direkte Weg zum Hof. Für den Rest des Tages dürfen Sie ihn dort ausbilden.
     legalRefs: ['§ 9 Abs. 2 Nr. 3 JArbSchG']
 
   - id: school-cooperation-22
