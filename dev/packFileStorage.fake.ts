@@ -1,7 +1,14 @@
 import type { PackFileStorage } from '../src/services/services';
 
-const DATABASE_NAME = 'dev:packs';
-const OBJECT_STORE_NAME = 'files';
+const DATABASE_NAME = 'dev:packChunks';
+const OBJECT_STORE_NAME = 'chunks';
+
+/** Each append is one record, so that its cost does not grow with the file. */
+type ChunkKey = [fileName: string, chunkIndex: number];
+
+function getChunkRange(fileName: string): IDBKeyRange {
+  return IDBKeyRange.bound([fileName, 0], [fileName, Infinity]);
+}
 
 function openDatabase(): Promise<IDBDatabase> {
   return new Promise((resolve, reject) => {
@@ -30,32 +37,38 @@ export function createBrowserPackFileStorage(): PackFileStorage {
     });
   }
 
-  function findBytes(fileName: string): Promise<Uint8Array<ArrayBuffer> | undefined> {
-    return runTransaction('readonly', (objectStore) => objectStore.get(fileName));
+  async function readFile(fileName: string): Promise<Blob> {
+    const chunks = await runTransaction('readonly', (objectStore) =>
+      objectStore.getAll(getChunkRange(fileName)),
+    );
+    return new Blob(chunks);
   }
 
-  async function readBytes(fileName: string): Promise<Uint8Array<ArrayBuffer>> {
-    const bytes = await findBytes(fileName);
-    if (!bytes) throw new Error(`File ${fileName} does not exist`);
-    return bytes;
+  async function readExistingFile(fileName: string): Promise<Blob> {
+    const file = await readFile(fileName);
+    if (file.size === 0) throw new Error(`File ${fileName} does not exist`);
+    return file;
   }
 
   return {
     async listFiles() {
       const keys = await runTransaction('readonly', (objectStore) => objectStore.getAllKeys());
-      return keys.map(String);
+      return [...new Set((keys as ChunkKey[]).map(([fileName]) => fileName))];
     },
-    getByteSize: async (fileName) => (await findBytes(fileName))?.length ?? 0,
+    getByteSize: async (fileName) => (await readFile(fileName)).size,
     async appendBytes(fileName, bytes) {
-      const storedBytes = (await findBytes(fileName)) ?? new Uint8Array();
-      const combinedBytes = new Uint8Array(storedBytes.length + bytes.length);
-      combinedBytes.set(storedBytes);
-      combinedBytes.set(bytes, storedBytes.length);
-      await runTransaction('readwrite', (objectStore) => objectStore.put(combinedBytes, fileName));
+      const chunkCount = await runTransaction('readonly', (objectStore) =>
+        objectStore.count(getChunkRange(fileName)),
+      );
+      const key: ChunkKey = [fileName, chunkCount];
+      await runTransaction('readwrite', (objectStore) => objectStore.add(bytes, key));
     },
-    readBytes,
-    readText: async (fileName) => new TextDecoder().decode(await readBytes(fileName)),
+    async readBytes(fileName) {
+      const file = await readExistingFile(fileName);
+      return new Uint8Array(await file.arrayBuffer());
+    },
+    readText: async (fileName) => (await readExistingFile(fileName)).text(),
     deleteFile: (fileName) =>
-      runTransaction('readwrite', (objectStore) => objectStore.delete(fileName)),
+      runTransaction('readwrite', (objectStore) => objectStore.delete(getChunkRange(fileName))),
   };
 }

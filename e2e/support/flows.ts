@@ -7,6 +7,8 @@ import { fullPack } from '../../test/realPacks';
 import { launchStores } from '../../test/storeActions';
 import type { AppDriver } from './AppDriver';
 
+const DOWNLOAD_TIMEOUT_MS = 60_000;
+
 export async function startSequentialPractice(app: AppDriver) {
   await app.openTab('practice');
   await app.tapRow(app.t('practice.orders.sequential'), 'radio');
@@ -57,7 +59,7 @@ export async function completeCheckout(
 export async function waitForInstallation(app: AppDriver) {
   await expect(
     app.getText(app.t('download.installed', { fullCount: fullPack.questions.length })),
-  ).toBeVisible();
+  ).toBeVisible({ timeout: DOWNLOAD_TIMEOUT_MS });
 }
 
 /** Buys in the sandbox, from Home and back to it. */
