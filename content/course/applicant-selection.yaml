@@ -61,7 +61,7 @@ lessons:
           - kind: paragraph
             text: 'Eine **Arbeitsprobe** ist eine praktische Aufgabe, kein Fragebogen. Standardisiert ist sie, wenn Vorlage, Material, Zeit und Bewertung für alle gleich sind. Sie darf nichts voraussetzen, was erst die Ausbildung vermittelt.'
           - kind: paragraph
-            text: 'Im **Assessment-Center** sehen mehrere geschulte Beobachter mehrere Bewerber in verschiedenen Übungen. Der Aufwand lohnt sich für die Endrunde.'
+            text: 'Im **Assessment-Center** sehen mehrere geschulte Beobachter mehrere Bewerber in verschiedenen Übungen. Der Aufwand lohnt sich für die Endrunde. Ein standardisiertes Interview ist dagegen ein Gespräch mit festen Fragen.'
           - kind: table
             columns: ['Übung', 'Das zeigt sie']
             rows:

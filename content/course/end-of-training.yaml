@@ -24,7 +24,7 @@ lessons:
               - ['Durchgefallen, Azubi verlangt nichts', 'am **vereinbarten** Tag']
               - [
                   'Durchgefallen, Azubi verlangt die Fortsetzung',
-                  'mit der nächstmöglichen **Wiederholungsprüfung**',
+                  'mit der nächsten **Wiederholungsprüfung**, bei weiterer Verlängerung spätestens nach einem Jahr',
                 ]
           - kind: paragraph
             text: 'Der zweite Fall überrascht viele. Nach der Rechtsprechung verlängert ein später Prüfungstermin den Vertrag nicht von selbst. Die Prüfung findet trotzdem statt.'
@@ -43,6 +43,8 @@ lessons:
         blocks:
           - kind: paragraph
             text: 'Paul darf zweimal wiederholen, hat also insgesamt **drei Versuche**. Auch eine Prüfung nach vorzeitiger Zulassung zählt als Versuch. Eine bestandene Prüfung lässt sich nicht wiederholen, auch nicht für eine bessere Note. Teil 1 einer gestreckten Prüfung kann man nicht für sich allein wiederholen.'
+          - kind: paragraph
+            text: 'Fällt Paul auch in der ersten Wiederholung durch, kann er nach der Rechtsprechung **erneut** die Fortsetzung verlangen. Die zweite Wiederholung muss dafür noch in das eine Verlängerungsjahr fallen.'
           - kind: callout
             tone: remember
             text: '**Bestanden:** Schluss mit der Bekanntgabe, spätestens am Vertragsende. **Durchgefallen:** auf Verlangen weiter bis zur nächsten Wiederholung, höchstens ein Jahr.'

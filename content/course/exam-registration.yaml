@@ -10,6 +10,8 @@ lessons:
             text: 'Im Postfach liegt eine Erinnerung der Kammer: Bald endet die Anmeldung zur Abschlussprüfung. Dein Chef zögert: „Muss Kevin wirklich schon hin, bei seinen Noten?“'
           - kind: paragraph
             text: 'Ja, wenn Kevin antreten will. Der Betrieb sorgt für die **Anmeldung** bei der Kammer. Du achtest auf den **Anmeldeschluss** und prüfst, ob die **Unterlagen vollständig** sind. Die Berufsschule muss nicht zustimmen.'
+          - kind: paragraph
+            text: 'Die Pflicht zur Anmeldung steht nicht ausdrücklich im BBiG, sondern üblicherweise im **Ausbildungsvertrag**. Die AEVO zählt es zu deinen Aufgaben, dich darum zu kümmern.'
           - kind: callout
             tone: trap
             text: 'Schwache Leistungen erlauben keinen Aufschub, auch nicht zusammen mit der Schule. Eine Verlängerung kann nur Kevin selbst beantragen.'

@@ -116,6 +116,8 @@ lessons:
         blocks:
           - kind: paragraph
             text: 'Das **Allgemeine Gleichbehandlungsgesetz (AGG)** verbietet Benachteiligungen wegen ethnischer Herkunft oder Religion. Wird Samira deshalb beleidigt, ist das keine Privatsache. Der Betrieb muss handeln, auch ohne Strafanzeige.'
+          - kind: paragraph
+            text: 'Verwechsle das AGG nicht mit dem Bundesgleichstellungsgesetz: Es betrifft Frauen und Männer im Dienst des Bundes. Das Aufenthaltsgesetz regelt, wer einreisen und bleiben darf.'
           - kind: steps
             items:
               - label: 'Beschwerde prüfen'

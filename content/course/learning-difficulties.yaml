@@ -115,14 +115,14 @@ lessons:
             tone: trap
             text: 'Ältere Bücher nennen ausbildungsbegleitende Hilfen (abH). Sie sind in der Assistierten Ausbildung aufgegangen.'
       - title: 'Weitere Anlaufstellen'
-        legalRefs: ['§ 56 Abs. 1 SGB III', '§ 60 Abs. 1 SGB III', '§ 8 Abs. 2 BBiG']
+        legalRefs: ['§ 56 Abs. 1 SGB III', '§ 60 SGB III', '§ 8 Abs. 2 BBiG', '§ 185 Abs. 1 SGB IX']
         blocks:
           - kind: table
             columns: ['Stelle', 'Hilfe']
             rows:
               - [
                   '**Agentur für Arbeit**',
-                  'Berufsausbildungsbeihilfe, wenn Azubis auswärts wohnen und das Geld nicht reicht',
+                  'Berufsausbildungsbeihilfe, wenn Azubis nicht bei den Eltern wohnen und das Geld nicht reicht',
                 ]
               - [
                   '**Senior Expert Service**',
@@ -133,11 +133,15 @@ lessons:
                   '**Kammer**',
                   'Beratung und Entscheidung über eine Verlängerung, auch bei Behinderung',
                 ]
+          - kind: paragraph
+            text: '**Minderjährige** erhalten die Beihilfe in der Regel nur, wenn der Betrieb von der Wohnung der Eltern aus nicht in angemessener Zeit erreichbar ist. Bei Volljährigen spielt die Entfernung keine Rolle.'
+          - kind: paragraph
+            text: 'Das Integrationsamt hat eine andere Aufgabe: Es unterstützt schwerbehinderte Menschen im Arbeitsleben.'
       - title: 'Die Ausbildung verlängern'
         legalRefs: ['§ 8 Abs. 2 BBiG']
         blocks:
           - kind: paragraph
-            text: 'Manchmal reicht die Zeit nicht, etwa nach langer Krankheit. Von selbst verlängert sich dann nichts, und Fehltage sind nicht einzeln nachzuholen. Der Weg geht so:'
+            text: 'Manchmal reicht die Zeit nicht, etwa nach langer Krankheit. Von selbst verlängert sich dann nichts, und Fehltage sind nicht einzeln nachzuholen. Eine feste Grenze für Fehlzeiten nennt das Gesetz nicht. Der Weg geht so:'
           - kind: steps
             items:
               - label: 'Der Azubi beantragt'

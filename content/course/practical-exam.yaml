@@ -29,9 +29,10 @@ lessons:
               - 'Du brauchst mindestens **„ausreichend“**. Ein guter schriftlicher Teil gleicht nichts aus.'
               - 'Fällst du durch, darfst du **zweimal** wiederholen. Ein bestandener Teil kann dabei angerechnet werden.'
       - title: 'Das regelt deine Kammer'
+        legalRefs: ['§ 4 Abs. 3 AEVO']
         blocks:
           - kind: paragraph
-            text: 'Üblich sind zwei Hälften von etwa 15 Minuten. Deine Kammer kann die Zeit anders aufteilen. Dozenten schildern den Termin meist so:'
+            text: 'Üblich sind zwei Hälften von etwa 15 Minuten. Für die Präsentation sind 15 Minuten zugleich die **Soll-Grenze** der AEVO. In diesem Rahmen teilt deine Kammer die Zeit ein. Dozenten schildern den Termin meist so:'
           - kind: timeline
             items:
               - label: 'Vor dem Start'

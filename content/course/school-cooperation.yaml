@@ -36,7 +36,7 @@ lessons:
               - label: 'Lernsituation'
                 text: 'Die Klasse bearbeitet einen konkreten Fall, etwa die Inspektion vor einer Urlaubsfahrt.'
           - kind: paragraph
-            text: 'Rechnen und Fachkunde fallen dabei nicht weg. Die Klasse lernt sie dort, wo der Fall sie verlangt. Frage deine Auszubildenden nach dem aktuellen Lernfeld: Oft findest du im Betrieb eine passende Aufgabe dazu.'
+            text: 'Rechnen und Fachkunde fallen dabei nicht weg. Die Klasse lernt sie dort, wo der Fall sie verlangt. Frage deine Auszubildenden nach dem aktuellen Lernfeld: Oft findest du im Betrieb eine passende Aufgabe dazu. Eine Lerninsel ist dagegen ein Lernplatz im Betrieb.'
       - title: 'Einzelne Tage oder Block'
         blocks:
           - kind: table

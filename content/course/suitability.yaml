@@ -89,7 +89,7 @@ lessons:
             text: 'Für die persönliche Eignung brauchst du keine Prüfung, keinen Abschluss, keine Praxis und kein bestimmtes Alter. Du hast sie, solange nichts gegen dich spricht. Sie fehlt vor allem in zwei Fällen:'
           - kind: list
             items:
-              - 'Jemand darf **Kinder und Jugendliche nicht beschäftigen**. Dieses Verbot folgt aus bestimmten Verurteilungen, etwa wegen Sexual- oder Drogendelikten. Es gilt **fünf Jahre** ab Rechtskraft. Nicht jede Vorstrafe zählt.'
+              - 'Jemand darf **Kinder und Jugendliche nicht beschäftigen**. Dieses Verbot folgt aus bestimmten Verurteilungen, etwa wegen Sexual- oder Drogendelikten. Es gilt **fünf Jahre** ab Rechtskraft; Haftzeiten zählen dabei nicht mit. Nicht jede Vorstrafe führt dazu.'
               - 'Jemand hat **wiederholt oder schwer gegen das BBiG** verstoßen. Ein einziger schwerer Verstoß genügt.'
           - kind: callout
             tone: trap

@@ -22,7 +22,7 @@ lessons:
               - ['**Vier-Stufen-Methode**', 'Anfängern Handgriffe beibringen, auch gefährliche']
               - ['**Lehrgespräch**', 'Mit Fragen von Erfahrungen zu Regeln und Gründen führen']
           - kind: paragraph
-            text: 'Beim Vortrag bleiben die Zuhörer **passiv**. Sie arbeiten nicht zusammen, und du siehst nicht, was ankommt.'
+            text: 'Beim Vortrag bleiben die Zuhörer **passiv**. Sie arbeiten nicht zusammen, und du siehst nicht, was ankommt. Auch Praxisbeispiele machen ihn nicht handlungsorientiert.'
           - kind: paragraph
             text: 'Eine Demonstration fördert Verständnis (kognitiv) und kann Einstellungen prägen (affektiv). Anders als beim Vormachen übt danach niemand. Sie ist weder psychomotorisch noch handlungsorientiert.'
       - title: 'Die Arbeit zerlegen'

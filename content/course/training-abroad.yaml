@@ -102,7 +102,7 @@ lessons:
       - title: 'Geld und Nachweis'
         blocks:
           - kind: paragraph
-            text: 'Das EU-Programm **Erasmus+** zahlt Zuschüsse zu Reise und Aufenthalt. Den Antrag stellt eine Einrichtung, etwa Betrieb, Schule oder Kammer.'
+            text: 'Das EU-Programm **Erasmus+** zahlt Zuschüsse zu Reise und Aufenthalt. Den Antrag stellt eine Einrichtung, etwa Betrieb, Schule oder Kammer. Das Aufstiegs-BAföG fördert dagegen Fortbildungen wie den Meister.'
           - kind: paragraph
             text: 'Der **Europass Mobilität** hält fest, was im Ausland gelernt wurde. Die entsendende Einrichtung und der Gastbetrieb bestätigen es. Den Europass-Lebenslauf schreibt man dagegen selbst.'
           - kind: callout

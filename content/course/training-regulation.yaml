@@ -11,7 +11,7 @@ lessons:
           - kind: paragraph
             text: 'Das zuständige Bundesministerium erlässt sie als **Rechtsverordnung** und erkennt den Beruf damit staatlich an. Sie bindet jeden Ausbildungsbetrieb unmittelbar, auch ohne Hinweis im Vertrag. Den Unterricht der Berufsschule regelt sie nicht: Er ist Sache der Länder.'
           - kind: paragraph
-            text: 'So sind Mindestinhalte und Prüfungsanforderungen in ganz Deutschland gleich. Den Ablauf im eigenen Haus plant jeder Betrieb selbst. Auch was bei einem Betriebswechsel angerechnet wird, regelt die Verordnung nicht.'
+            text: 'So sind Mindestinhalte und Prüfungsanforderungen in ganz Deutschland gleich. Den Ablauf im eigenen Haus plant jeder Betrieb selbst, etwa die Abteilungswechsel im Versetzungsplan. Auch was bei einem Betriebswechsel angerechnet wird, regelt die Verordnung nicht.'
       - title: 'Die fünf Pflichtteile'
         legalRefs: ['§ 5 Abs. 1 BBiG']
         blocks:
@@ -38,7 +38,7 @@ lessons:
         legalRefs: ['§ 5 Abs. 1 BBiG', '§ 4 Abs. 3 BBiG']
         blocks:
           - kind: paragraph
-            text: 'Das Berufsbild ist das Minimum. Du darfst **mehr** vermitteln, aber nichts streichen oder austauschen. Die Methoden wählst du frei.'
+            text: 'Das Berufsbild ist das Minimum. Du darfst **mehr** vermitteln, aber nichts streichen oder austauschen. Die Methoden wählst du frei. Was Auszubildende tatsächlich gelernt haben, notieren sie im Ausbildungsnachweis.'
           - kind: callout
             tone: example
             text: 'Im Berufsbild steht knapp, dass Güter versandt werden. Der Ausbildungsrahmenplan nennt dazu einzelne Lernziele und einen Zeitraum. Wo und wie du sie vermittelst, entscheidest du: etwa an der Rampe oder in einem Projekt. Einen Englischkurs darfst du zusätzlich anbieten.'

@@ -117,8 +117,8 @@ questions:
         correct: true
       - text: 'Über ihr Geschick im Umgang mit Kunden'
         rationale: 'Das zeigt sich erst in einem Rollenspiel oder Praktikum.'
-      - text: 'Über die Gründe für ihren Berufswunsch'
-        rationale: 'Beweggründe erfahren Sie von der Bewerberin selbst.'
+      - text: 'Über ihren Rang unter allen Bewerbern'
+        rationale: 'Jede Schule benotet etwas anders, sodass Noten keine verlässliche Rangfolge ergeben.'
       - text: 'Über ihre Belastbarkeit im Beruf'
         rationale: 'Den Arbeitsalltag hat die Schule nicht beobachtet.'
     takeaway: 'Schulzeugnisse zeigen schulische Stärken und ihre Entwicklung, aber kaum das Verhalten im Beruf.'
@@ -157,7 +157,7 @@ questions:
     type: MC_SINGLE
     difficulty: NORMAL
     points: 2
-    lessons: [applicant-selection-documents-and-tests]
+    lessons: [applicant-selection-documents-and-tests, school-cooperation-vocational-school]
     scenario: publisher-screening
     stem: 'Aus den Unterlagen haben Sie für jede Person ein erstes Eignungsprofil erstellt. Womit vergleichen Sie es, um über die Einladung zu entscheiden?'
     options:
@@ -396,10 +396,10 @@ questions:
         correct: true
       - text: 'Die Tagesform spielt für das Ergebnis keine Rolle.'
         rationale: 'Ein Test ist eine Momentaufnahme, die Aufregung oder Müdigkeit verzerren können.'
-      - text: 'Das Verhalten im Team wird sichtbar.'
-        rationale: 'Einen schriftlichen Test bearbeitet jede Person für sich.'
-      - text: 'Das Vorstellungsgespräch wird entbehrlich.'
-        rationale: 'Auftreten und Beweggründe erfasst der Test nicht.'
+      - text: 'Das Verhalten im Team wird objektiv vergleichbar.'
+        rationale: 'Den Test schreibt jeder für sich, Zusammenarbeit ist dabei nicht zu beobachten.'
+      - text: 'Feste Punktwerte sichern eine gültige Prognose.'
+        rationale: 'Feste Punktwerte machen den Test objektiv; ob er das Richtige misst, bleibt offen.'
     takeaway: 'Tests liefern mit wenig Aufwand vergleichbare Ergebnisse, bleiben aber eine Momentaufnahme.'
     explanation: |-
       Aufgaben, Zeit und Auswertung sind bei einem Test einheitlich. Bei 600 Bewerbungen spart er zudem viel Zeit, weil ganze Gruppen ihn zusammen schreiben.

@@ -661,7 +661,7 @@ questions:
         rationale: 'Gefördert werden damit Aufstiegsfortbildungen wie der Meister, nicht die Erstausbildung.'
     takeaway: 'Gegen einen Abbruch hilft, was zur Ursache passt: Beihilfe bei Geldnot, Assistierte Ausbildung in Krisen, Teilzeit bei Zeitmangel.'
     explanation: |-
-      Berufsausbildungsbeihilfe kann den Lebensunterhalt sichern, wenn Auszubildende nicht bei den Eltern wohnen und die Mittel fehlen. Die Assistierte Ausbildung bietet neben Stützunterricht auch sozialpädagogische Begleitung.
+      Berufsausbildungsbeihilfe kann den Lebensunterhalt sichern, wenn Auszubildende nicht bei den Eltern wohnen und die Mittel fehlen. Bei Minderjährigen zählt in der Regel auch die Entfernung zum Elternhaus. Die Assistierte Ausbildung bietet neben Stützunterricht auch sozialpädagogische Begleitung.
 
       Teilzeit können die Vertragsparteien ohne besonderen Grund vereinbaren, also auch für den Sport. Streit unter Auszubildenden klären Sie im Betrieb, etwa in einem moderierten Gespräch.
     legalRefs:

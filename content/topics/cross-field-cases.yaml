@@ -593,7 +593,8 @@ questions:
     type: MC_SINGLE
     difficulty: NORMAL
     points: 2
-    lessons: [learning-objectives-domains, rights-and-duties-employer]
+    lessons:
+      [learning-objectives-domains, rights-and-duties-employer, legal-framework-health-and-data]
     scenario: glazier-first-year
     stem: 'Henrik soll eine Scheibe ruhig und gleichmäßig am Schleifband führen. Dabei braucht er eine Schutzbrille. Welcher Lernbereich steht im Vordergrund, und wer bezahlt die Brille?'
     options:

@@ -211,7 +211,7 @@ questions:
     type: MC_SINGLE
     difficulty: NORMAL
     points: 1
-    lessons: [external-training-network]
+    lessons: [external-training-network, vocational-system-responsibilities]
     scenario: brewery-network
     stem: 'Im nächsten Jahr will die Brauerei auch einen Laborabschnitt gegen Bezahlung bei einem anderen Betrieb einkaufen. Weitere Bindungen soll es nicht geben. Wie heißt dieses Modell?'
     options:

@@ -187,14 +187,14 @@ questions:
     points: 2
     lessons: [further-training-advice-and-funding]
     scenario: bookshop-development
-    stem: 'Frau Zöllner weiß noch nicht, welche Weiterbildung zu ihr passt. Womit beginnen Sie die Beratung?'
+    stem: 'Im ersten Gespräch fragt Frau Zöllner: „Was gibt es denn so an Weiterbildung?“ Womit beginnen Sie eine planvolle Beratung?'
     options:
       - text: 'Sie fragen nach ihren beruflichen Zielen.'
         correct: true
       - text: 'Sie werten mit ihr aus, wo ihre Stärken liegen.'
         correct: true
-      - text: 'Sie empfehlen ihr einen bewährten Lehrgang.'
-        rationale: 'Was sich bei anderen bewährt hat, muss nicht zu ihr passen.'
+      - text: 'Sie stellen ihr die wichtigsten Lehrgänge vor.'
+        rationale: 'Welche Lehrgänge für sie wichtig sind, zeigt sich erst an ihren Zielen und Stärken.'
       - text: 'Sie klären, welche Förderung sie bekommen kann.'
         rationale: 'Die Förderung hängt vom Lehrgang ab, der noch nicht feststeht.'
       - text: 'Sie vergleichen mit ihr die Preise der Anbieter.'

@@ -441,7 +441,12 @@ questions:
     type: CLOZE
     difficulty: NORMAL
     points: 1
-    lessons: [high-achievers-finishing-early, high-achievers-extra-challenges]
+    lessons:
+      [
+        high-achievers-finishing-early,
+        high-achievers-extra-challenges,
+        pre-vocational-programs-offers,
+      ]
     stem: |-
       Ordnen Sie jedem Wunsch den passenden Weg zu.
       Gloria hat Abitur und will von Anfang an ein früheres Vertragsende: {{earlierContractEnd}}

@@ -328,7 +328,7 @@ questions:
         correct: true
       - text: 'Der Betrieb muss erst nach einer Strafanzeige handeln.'
         rationale: 'Seine Pflichten hängen nicht von Polizei oder Gericht ab.'
-      - text: 'Der Betrieb darf eine mündliche Beschwerde zurückweisen.'
+      - text: 'Emin muss die Beschwerde schriftlich einreichen.'
         rationale: 'Für die Beschwerde ist keine Form vorgeschrieben.'
       - text: 'Der Betrieb darf den Kollegen abmahnen, wenn der Vorwurf stimmt.'
         correct: true

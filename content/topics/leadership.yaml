@@ -266,7 +266,7 @@ questions:
     type: NUMBERS
     difficulty: NORMAL
     points: 2
-    lessons: [leadership-trainer-role]
+    lessons: [leadership-trainer-role, rights-and-duties-trainee]
     scenario: wholesale-new-trainer
     stem: 'Im Wareneingang ist auch Schichtleiterin Frau Aydin weisungsberechtigt, wie Viktor weiß. Eine Ausbilderprüfung hat sie nicht. Für alle gilt eine Lagerordnung. Welche Aussagen treffen zu?'
     options:
@@ -295,18 +295,18 @@ questions:
     points: 2
     lessons: [leadership-trainer-role]
     scenario: wholesale-new-trainer
-    stem: 'Der Betrieb hat nach dem BBiG auch einen Erziehungsauftrag. Wofür muss er deshalb bei Viktor sorgen?'
+    stem: 'Der Betrieb hat nach dem BBiG auch einen Erziehungsauftrag. Was gilt dabei für Viktor?'
     options:
-      - text: 'Dass er charakterlich gefördert wird'
+      - text: 'Er ist charakterlich zu fördern.'
         correct: true
-      - text: 'Dass er im Lager nicht körperlich gefährdet wird'
+      - text: 'Er ist vor sittlichen und körperlichen Gefahren zu schützen.'
         correct: true
-      - text: 'Dass er seine Freizeit sinnvoll verbringt'
+      - text: 'Der Auftrag umfasst auch seine Freizeit.'
         rationale: 'Die Freizeit ist Viktors Privatsache.'
-      - text: 'Dass er seine Vergütung sparsam verwendet'
-        rationale: 'Über sein Geld entscheidet Viktor selbst.'
-      - text: 'Dass seine Eltern von seinem Verhalten erfahren'
-        rationale: 'Das BBiG verlangt keine Berichte an die Eltern eines Volljährigen.'
+      - text: 'Als Erwachsener ist er nur fachlich zu fördern.'
+        rationale: 'Das Gesetz verlangt die charakterliche Förderung in jedem Alter.'
+      - text: 'Der Auftrag gilt erst mit seiner Einwilligung.'
+        rationale: 'Die Pflicht folgt aus dem Gesetz und hängt von keiner Einwilligung ab.'
     takeaway: 'Ausbildende müssen für charakterliche Förderung sorgen und vor sittlicher und körperlicher Gefährdung schützen, auch bei Volljährigen.'
     explanation: |-
       Ausbildung soll neben dem Fachlichen auch Haltungen wie Zuverlässigkeit und Verantwortung fördern. Dieser Auftrag kennt keine Altersgrenze, endet aber am Privatleben.
@@ -351,22 +351,22 @@ questions:
       In welcher Rolle handeln Sie jeweils vor allem?
       Sie planen Termine, Raum und Geräte für den Auftrag: {{plans}}
       Sie halten Daria zu Pünktlichkeit und Rücksicht an: {{educates}}
-      Sie bewerten Darias Leistung am Ende des Abschnitts: {{assesses}}
+      Sie tragen Daria vor, wie ein neuer Router arbeitet: {{explains}}
     gaps:
       - id: plans
         answer: 'Organisator'
-        choices: ['Berater', 'Beurteiler', 'Erzieher', 'Organisator']
+        choices: ['Berater', 'Erzieher', 'Fachkraft', 'Lernbegleiter', 'Organisator']
       - id: educates
         answer: 'Erzieher'
-        choices: ['Berater', 'Beurteiler', 'Erzieher', 'Organisator']
-      - id: assesses
-        answer: 'Beurteiler'
-        choices: ['Berater', 'Beurteiler', 'Erzieher', 'Organisator']
+        choices: ['Berater', 'Erzieher', 'Fachkraft', 'Lernbegleiter', 'Organisator']
+      - id: explains
+        answer: 'Fachkraft'
+        choices: ['Berater', 'Erzieher', 'Fachkraft', 'Lernbegleiter', 'Organisator']
     takeaway: 'Ausbilder vermitteln nicht nur Fachwissen: Sie organisieren, erziehen, beraten und beurteilen auch.'
     explanation: |-
       Im Lauf eines Tages wechseln Sie mehrmals die Rolle.
 
-      Als Organisator schaffen Sie den Rahmen, als Erzieher fördern Sie Haltungen, als Beurteiler schätzen Sie Leistungen ein. Berater wären Sie, wenn Daria mit einer Sorge oder einer Entscheidung zu Ihnen käme.
+      Als Organisator schaffen Sie den Rahmen, als Erzieher fördern Sie Haltungen, als Fachkraft geben Sie Wissen weiter. Als Lernbegleiter ließen Sie Daria die Lösung selbst finden. Berater wären Sie, wenn sie mit einer Sorge oder einer Entscheidung zu Ihnen käme.
     legalRefs: ['§ 3 Abs. 3 Nr. 1 AEVO']
 
   - id: leadership-28
@@ -484,10 +484,10 @@ questions:
         correct: true
       - text: 'Den Stoff möglichst vollständig vortragen'
         rationale: 'Beim Vortrag bleiben die Auszubildenden Zuhörer.'
-      - text: 'Jeden Arbeitsschritt genau vorgeben'
-        rationale: 'Genaue Vorgaben nehmen den Auszubildenden das Planen ab.'
-      - text: 'Schwierige Aufgaben selbst übernehmen'
-        rationale: 'Gerade an schwierigen Aufgaben lernen Auszubildende am meisten.'
+      - text: 'Den Lernweg in kleinen Etappen vorgeben'
+        rationale: 'Die Etappen planen die Auszubildenden selbst, sonst üben sie das Planen nicht.'
+      - text: 'Bei Fragen rasch mit der Lösung helfen'
+        rationale: 'Lernbegleiter nennen Quellen, damit die Auszubildenden selbst auf die Lösung kommen.'
     takeaway: 'Lernbegleiter lassen Auszubildende selbst Lösungen finden, beraten sie und werten den Lernweg mit ihnen aus.'
     explanation: |-
       Auszubildende sollen später selbstständig planen, arbeiten und prüfen. Das lernen sie nur, wenn sie es schon in der Ausbildung tun.

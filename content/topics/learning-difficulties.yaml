@@ -152,10 +152,10 @@ questions:
         correct: true
       - text: 'Maßnahmen mit Terminen'
         correct: true
-      - text: 'Eine ärztliche Diagnose'
-        rationale: 'Für einen Förderplan genügt der beobachtete Lernstand.'
-      - text: 'Eine Rangliste der Gruppe'
-        rationale: 'Der Plan misst Hugo an seinem eigenen Fortschritt.'
+      - text: 'Die Diagnose einer Rechenschwäche'
+        rationale: 'Diagnosen stellen Fachleute; für den Förderplan brauchen Sie keine.'
+      - text: 'Ein Vergleich mit der Gruppe'
+        rationale: 'Der Plan misst Hugo an seinen eigenen Zielen, nicht an den anderen.'
       - text: 'Die Genehmigung der Kammer'
         rationale: 'Die Förderung im Betrieb muss niemand genehmigen.'
     takeaway: 'Ein Förderplan nennt Ausgangslage, überprüfbare Ziele, Maßnahmen und Termine.'
@@ -323,16 +323,16 @@ questions:
     points: 2
     lessons: [learning-difficulties-external-help-and-extension]
     scenario: food-long-illness
-    stem: 'Hatice muss ihren Antrag begründen. Welcher Grund rechtfertigt nach dem BBiG eine Verlängerung?'
+    stem: 'Die IHK prüft Hatices Antrag. Worauf kommt es nach dem BBiG für die Verlängerung an?'
     options:
-      - text: 'Sie erreicht sonst das Ausbildungsziel nicht.'
+      - text: 'Ob sie sonst das Ausbildungsziel verfehlt'
         correct: true
-      - text: 'Sie möchte mit einer besseren Note abschließen.'
+      - text: 'Ob sie damit eine bessere Note erreicht'
         rationale: 'Der Wunsch nach einer besseren Note macht die Verlängerung nicht erforderlich.'
-      - text: 'Sie hat für die Zeit danach noch keine Stelle.'
+      - text: 'Ob ihr danach eine Stelle fehlt'
         rationale: 'Die Verlängerung dient nicht dazu, Arbeitslosigkeit zu überbrücken.'
-      - text: 'Sie muss laut Gesetz jeden Krankheitstag nachholen.'
-        rationale: 'Eine solche Pflicht gibt es nicht; es kommt auf die entstandenen Lücken an.'
+      - text: 'Ob sie länger als sechs Monate krank war'
+        rationale: 'Eine feste Grenze nennt das Gesetz nicht; entscheidend sind die Lücken, nicht die Zahl der Fehltage.'
     takeaway: 'Verlängert werden kann nur, wenn das nötig ist, um das Ausbildungsziel zu erreichen.'
     explanation: |-
       Fehlzeiten verlängern die Ausbildung nicht von selbst. Die Kammer prüft, ob sich die Lücken in der verbleibenden Zeit noch schließen lassen.

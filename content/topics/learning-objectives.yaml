@@ -89,7 +89,7 @@ questions:
     type: NUMBERS
     difficulty: NORMAL
     points: 2
-    lessons: [learning-objectives-wording]
+    lessons: [learning-objectives-wording, training-regulation-contents]
     scenario: metal-measuring
     stem: 'Ihre neue Kollegin Frau Arslan fragt, woher sie die Lernziele für ihre Unterweisungen nimmt. Welche Auskünfte sind richtig?'
     options:

@@ -512,8 +512,8 @@ questions:
         correct: true
       - text: 'Die gesamte Leistung des Halbjahres bewerten'
         rationale: 'Das ist die Aufgabe eines Beurteilungsgesprächs.'
-      - text: 'Eine Kündigung rechtlich vorbereiten'
-        rationale: 'Das Kritikgespräch ist ein pädagogisches Mittel und keine Abmahnung.'
+      - text: 'Die Persönlichkeit positiv formen'
+        rationale: 'Kritik gilt einem einzelnen Verhalten, nicht dem Charakter.'
       - text: 'Ein Eingeständnis der Schuld erreichen'
         rationale: 'Ein Geständnis betrifft die Vergangenheit und verbessert noch nichts.'
     takeaway: 'Ein Kritikgespräch soll ein konkretes Verhalten für die Zukunft ändern.'

@@ -199,8 +199,8 @@ questions:
         rationale: 'Eine günstige Ausbildung nützt nichts, wenn der Beruf später nicht gebraucht wird.'
       - text: 'Wo fehlt uns in dieser Saison Personal?'
         rationale: 'Ausbildung wirkt erst nach Jahren und deckt keine kurzfristigen Engpässe.'
-      - text: 'Welcher Beruf ist gerade am beliebtesten?'
-        rationale: 'Beliebtheit erleichtert die Suche, sagt aber nichts darüber, ob der Beruf zum Betrieb passt.'
+      - text: 'Welcher Beruf ist in unserer Branche üblich?'
+        rationale: 'Auf die Branche kommt es nicht an, sondern auf Bedarf und Aufgaben im eigenen Betrieb.'
     takeaway: 'Der Ausbildungsberuf muss zum künftigen Fachkräftebedarf und zu den Arbeiten im Betrieb passen.'
     explanation: |-
       Eine Ausbildung dauert meist drei Jahre. Maßstab ist deshalb, wen das Radhaus danach braucht.
@@ -346,8 +346,8 @@ questions:
     options:
       - text: 'Zusätzlich die eigene Produktionssoftware schulen'
         correct: true
-      - text: 'Pflichtinhalte weglassen, die das Werk nicht braucht'
-        rationale: 'Das Berufsbild ist der Mindestinhalt und muss vollständig vermittelt werden.'
+      - text: 'Einzelne Pflichtinhalte durch gleichwertige ersetzen'
+        rationale: 'Jeder Pflichtinhalt ist zu vermitteln; eigene Themen können nur hinzukommen.'
       - text: 'Mit Zustimmung der Auszubildenden eine eigene Fachrichtung schaffen'
         rationale: 'Es gibt nur die Fachrichtungen, die in der Ausbildungsordnung stehen.'
       - text: 'Die Prüfungsanforderungen an das Werk anpassen'

@@ -263,7 +263,7 @@ questions:
     type: MC_SINGLE
     difficulty: NORMAL
     points: 2
-    lessons: [pre-vocational-programs-offers]
+    lessons: [pre-vocational-programs-offers, vocational-system-pathways, external-training-courses]
     scenario: furniture-open-day
     stem: 'Navid (20) will Holzmechaniker werden, ist aber noch nicht ganz ausbildungsreif. Sie möchten ihn acht Monate lang in Ihrer Werkstatt an den Beruf heranführen. Was bieten Sie ihm an?'
     options:

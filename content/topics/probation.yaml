@@ -408,7 +408,7 @@ questions:
         correct: true
       - text: 'Die Kammer prüft die Eignung des Betriebs.'
         rationale: 'Der Betrieb muss schon geeignet sein, bevor er Auszubildende einstellt.'
-      - text: 'Der Betrieb entscheidet über die spätere Übernahme.'
+      - text: 'Der Betrieb prüft, wen er später übernehmen will.'
         rationale: 'Um die Übernahme geht es erst gegen Ende der Ausbildung.'
       - text: 'Die Berufsschule entscheidet über die Aufnahme.'
         rationale: 'Der Besuch der Berufsschule hängt nicht vom Ergebnis der Probezeit ab.'

@@ -42,8 +42,8 @@ questions:
         correct: true
       - text: 'Mehr Unabhängigkeit vom Arbeitsmarkt'
         correct: true
-      - text: 'Sofort voll einsetzbare Arbeitskräfte'
-        rationale: 'Auszubildende lernen den Beruf erst und brauchen dafür Zeit und Anleitung.'
+      - text: 'Schneller Ersatz für fehlende Fachkräfte'
+        rationale: 'Auszubildende müssen erst angeleitet werden und ersetzen auf Jahre keine Fachkraft.'
       - text: 'Befreiung vom Kammerbeitrag'
         rationale: 'Auch Ausbildungsbetriebe zahlen ihren Beitrag an die Kammer.'
       - text: 'Ein Anspruch darauf, dass die Ausgebildeten bleiben'

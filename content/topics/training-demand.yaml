@@ -239,16 +239,16 @@ questions:
     points: 2
     lessons: [training-demand-training-places]
     scenario: weaving-mill
-    stem: 'Die Ausbildung dauert drei Jahre. Sie schlagen vor, wie viele Plätze die Weberei in diesem Sommer besetzt. Woran richten Sie die Zahl vor allem aus?'
+    stem: 'Sie schlagen vor, wie viele Ausbildungsplätze die Weberei in diesem Sommer besetzt. Woran richten Sie die Zahl vor allem aus?'
     options:
-      - text: 'Am Fachkräftebedarf in drei bis vier Jahren'
+      - text: 'Am Personalbedarf in einigen Jahren'
         correct: true
-      - text: 'An den heute unbesetzten Stellen'
+      - text: 'Am aktuellen Bedarf an Fachkräften'
         rationale: 'Für heutige Lücken kommt der neue Jahrgang drei Jahre zu spät.'
       - text: 'Am Auftragsbestand des laufenden Jahres'
         rationale: 'Diese Aufträge sind erledigt, bevor die Neuen ausgelernt haben.'
-      - text: 'An der Zahl der Bewerbungen'
-        rationale: 'Bewerbungen zeigen das Interesse am Betrieb, nicht seinen Bedarf.'
+      - text: 'An der Ausbildungsquote, die das BBiG vorgibt'
+        rationale: 'Das BBiG kennt keine solche Quote; ob und wie viel er ausbildet, entscheidet der Betrieb.'
       - text: 'An der Platzzahl des Vorjahres'
         rationale: 'Die alte Zahl berücksichtigt weder neue Technik noch kommende Abgänge.'
     takeaway: 'Die Zahl der Ausbildungsplätze richtet sich nach dem Bedarf zu der Zeit, in der die Auszubildenden fertig werden.'

@@ -56,8 +56,8 @@ questions:
         rationale: 'Ein Medium hilft nicht schon deshalb beim Lernen, weil es modern ist.'
       - text: 'Nach den Vorgaben der Kammer'
         rationale: 'Die Kammer schreibt für eine Lerneinheit keine Medien vor.'
-      - text: 'Nach dem Unterhaltungswert'
-        rationale: 'Was gut unterhält, kann trotzdem am Stoff vorbeigehen.'
+      - text: 'Nach dem, was am meisten Spaß macht'
+        rationale: 'Ein unterhaltsames Medium nützt nichts, wenn es nicht zum Lernziel führt.'
     takeaway: 'Lernziel und Zielgruppe bestimmen, welches Medium passt.'
     explanation: |-
       Medien sind Hilfsmittel. Fragen Sie zuerst, was die Auszubildenden danach können sollen und was sie schon mitbringen. Dann prüfen Sie Raum, Zeit und Kosten.
@@ -263,21 +263,21 @@ questions:
     points: 2
     lessons: [training-media-digital-formats]
     scenario: laboratory-online-learning
-    stem: 'Die Theorie soll die Gruppe künftig mit einem Lernprogramm erarbeiten. Welche Vorteile hat das gegenüber Ihrem Unterricht im Lehrlabor?'
+    stem: 'Die Theorie soll die Gruppe künftig mit einem Lernprogramm im Internet erarbeiten. Was trifft auf diese Lernform zu?'
     options:
       - text: 'Jeder lernt im eigenen Tempo.'
         correct: true
-      - text: 'Der Stoff lässt sich beliebig oft wiederholen.'
+      - text: 'Es handelt sich um Web Based Training.'
         correct: true
-      - text: 'Es ist weniger Selbstdisziplin nötig.'
-        rationale: 'Wer allein lernt, muss sich stärker selbst zum Lernen anhalten.'
+      - text: 'Die Führung durch das Programm erspart Selbstdisziplin.'
+        rationale: 'Ohne gemeinsamen Unterricht müssen sich die Auszubildenden stärker selbst zum Lernen anhalten.'
       - text: 'Die Sozialkompetenz wird stärker gefördert.'
         rationale: 'Allein am Bildschirm fehlt gerade der Umgang mit anderen.'
-      - text: 'Sie bemerken Unsicherheit im Gespräch früher.'
-        rationale: 'Beim Lernprogramm sind Sie nicht dabei, das direkte Gespräch entfällt.'
+      - text: 'Es handelt sich um ein Webinar.'
+        rationale: 'Ein Webinar ist eine Live-Schulung, an der alle gleichzeitig teilnehmen.'
     takeaway: 'Lernprogramme erlauben eigenes Tempo und beliebige Wiederholung, verlangen aber Selbstdisziplin.'
     explanation: |-
-      E-Learning löst das Lernen von Ort, Termin und Gruppentempo. Dafür fehlen der direkte Kontakt und das Üben am echten Gerät.
+      Ein Lernprogramm im Internet heißt Web Based Training. Es löst das Lernen von Termin und Tempo der Gruppe. Dafür fehlen der direkte Kontakt und das Üben am echten Gerät.
 
       Ihre Auszubildenden können schwierige Kapitel am eigenen Standort mehrmals durchgehen. Für Fragen und Zusammenarbeit brauchen sie weiterhin Sie und die Gruppe.
     legalRefs: ['§ 3 Abs. 3 Nr. 4 AEVO']

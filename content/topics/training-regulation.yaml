@@ -301,8 +301,8 @@ questions:
         correct: true
       - text: 'Welche Inhalte sie zusätzlich vermittelt'
         correct: true
-      - text: 'Welche Pflichtinhalte sie durch eigene ersetzt'
-        rationale: 'Pflichtinhalte darf der Betrieb ergänzen, aber nicht austauschen.'
+      - text: 'Welche veralteten Pflichtinhalte sie ersetzt'
+        rationale: 'Pflichtinhalte gelten, bis der Bund die Ausbildungsordnung ändert.'
       - text: 'Wie der Berufsabschluss heißt'
         rationale: 'Die Berufsbezeichnung legt die Verordnung fest.'
       - text: 'Wie lange die Ausbildung regulär dauert'

@@ -357,10 +357,10 @@ questions:
         correct: true
       - text: 'Lernfortschritte beurteilen'
         correct: true
-      - text: 'Den Lehrplan der Berufsschule festlegen'
-        rationale: 'Lehrpläne sind Sache der Länder.'
-      - text: 'Die Ausbildungsordnung an die Klinik anpassen'
-        rationale: 'Diese Rechtsverordnung kann kein Betrieb ändern.'
+      - text: 'Bei guten Leistungen eine Verkürzung bewilligen'
+        rationale: 'Über eine Verkürzung entscheidet auf Antrag die Kammer.'
+      - text: 'Die Ausbildungsordnung aktuell halten'
+        rationale: 'Die Ausbildungsordnung ist eine Verordnung, die nur der Bund ändern kann.'
       - text: 'Kontakt zur Berufsschule halten'
         correct: true
       - text: 'Den Termin der Abschlussprüfung bestimmen'
@@ -369,8 +369,9 @@ questions:
     explanation: |-
       Als Ausbilder steuern Sie das Lernen im Betrieb. Dazu gehört auch der Austausch mit der Berufsschule.
 
-      Den äußeren Rahmen setzen andere: der Bund mit der Ausbildungsordnung, das Land mit dem Lehrplan und die Kammer mit der Prüfung.
-    legalRefs: ['§ 3 Abs. 1 Nr. 7 AEVO', '§ 3 Abs. 2 AEVO', '§ 3 Abs. 3 Nr. 8 AEVO']
+      Den äußeren Rahmen setzen andere: Der Bund erlässt die Ausbildungsordnung, die Kammer entscheidet über Verkürzungen und Prüfungstermine.
+    legalRefs:
+      ['§ 3 Abs. 1 Nr. 7 AEVO', '§ 3 Abs. 2 AEVO', '§ 3 Abs. 3 Nr. 8 AEVO', '§ 8 Abs. 1 BBiG']
 
   - id: training-roles-09
     type: MC_SINGLE
@@ -476,7 +477,7 @@ questions:
     type: CLOZE
     difficulty: NORMAL
     points: 2
-    lessons: [training-roles-organization]
+    lessons: [training-roles-organization, training-roles-responsibilities]
     stem: |-
       Frau Nebel ist als Ausbilderin bestellt, betreut aber überwiegend Kundenaufträge. Ergänzen Sie.
       Frau Nebel gilt als {{trainerRole}}.

@@ -409,7 +409,7 @@ questions:
     type: MC_SINGLE
     difficulty: NORMAL
     points: 1
-    lessons: [vocational-system-pathways]
+    lessons: [vocational-system-pathways, vocational-system-responsibilities]
     scenario: pharmacy-intern
     stem: 'Der Vater hält eine Ausbildung für eine Sackgasse. Sie erklären, dass Marie danach weitere Abschlüsse erwerben und sogar studieren kann. Wie heißt dieses Merkmal des Bildungssystems?'
     options:
