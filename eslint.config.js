@@ -50,7 +50,14 @@ const IMPORT_ZONES = [
 ];
 
 module.exports = defineConfig([
-  globalIgnores(['**/dist', '**/.expo', '{,dev/}{ios,android}', 'screenshots', 'test-results']),
+  globalIgnores([
+    '**/dist',
+    '**/.expo',
+    '{,dev/}{ios,android}',
+    'screenshots',
+    'test-results',
+    'src/schemas/zod.js',
+  ]),
   expoConfig,
   {
     rules: {
@@ -93,14 +100,14 @@ module.exports = defineConfig([
   },
   {
     files: ['src/{domain,schemas}/**/*.ts'],
-    ignores: TEST_FILES,
+    ignores: [...TEST_FILES, 'src/schemas/zod.d.ts'],
     rules: {
       'no-restricted-imports': [
         'error',
         {
           patterns: [
             {
-              regex: '^(?!\\.|zod/mini$|ts-fsrs$|es-toolkit/)',
+              regex: '^(?!\\.|ts-fsrs$|es-toolkit/)',
               message: 'The domain and the schemas import no React, Expo or I/O.',
             },
           ],

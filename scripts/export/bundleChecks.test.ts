@@ -36,11 +36,14 @@ test('accepts a bundle with only production modules and free content', () => {
   expect(findBundleProblems(createBundle(), { free, full })).toEqual([]);
 });
 
-test.each(['dev/billing.fake.ts', 'test/packFixture.ts'])('reports %s', (extraModulePath) => {
-  expect(findBundleProblems(createBundle({ extraModulePath }), packs)).toEqual([
-    `contains the module ${extraModulePath}`,
-  ]);
-});
+test.each(['dev/billing.fake.ts', 'test/packFixture.ts', 'node_modules/zod/mini/index.cjs'])(
+  'reports %s',
+  (extraModulePath) => {
+    expect(findBundleProblems(createBundle({ extraModulePath }), packs)).toEqual([
+      `contains the module ${extraModulePath}`,
+    ]);
+  },
+);
 
 test("accepts a library's own dev directory", () => {
   const bundle = createBundle({ extraModulePath: 'node_modules/library/dev/index.js' });

@@ -5,6 +5,8 @@ import { countWords } from '../content/text/words';
 
 /** A shorter text, such as a term or a label, can also be one of the app's own strings. */
 const MIN_DISTINCTIVE_WORD_COUNT = 6;
+/** The app imports zod through `src/schemas/zod`. */
+const FORBIDDEN_MODULE_PATTERN = /^(dev|test|node_modules\/zod)\//;
 
 export interface Bundle {
   bytecode: Buffer;
@@ -26,7 +28,7 @@ function containsString(bytecode: Buffer, text: string): boolean {
 
 function findForbiddenModules({ modulePaths }: Bundle): string[] {
   return modulePaths
-    .filter((modulePath) => /^(dev|test)\//.test(modulePath))
+    .filter((modulePath) => FORBIDDEN_MODULE_PATTERN.test(modulePath))
     .map((modulePath) => `contains the module ${modulePath}`);
 }
 

@@ -1,6 +1,5 @@
-import * as z from 'zod/mini';
-
 import { textSchema } from './question';
+import * as z from './zod';
 
 export const packMetadataSchema = z.object({
   version: z.int().check(z.positive()),

@@ -1,7 +1,6 @@
-import * as z from 'zod/mini';
-
 import { fieldSchema, textSchema } from './question';
 import { richTextSchema } from './richText';
+import * as z from './zod';
 
 export const CALLOUT_TONES = ['remember', 'trap', 'example'] as const;
 

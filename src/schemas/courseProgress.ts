@@ -1,6 +1,5 @@
-import * as z from 'zod/mini';
-
 import { textSchema } from './question';
+import * as z from './zod';
 
 /** In display order. */
 export const CARD_RATINGS = ['again', 'hard', 'good'] as const;

@@ -1,5 +1,3 @@
-import * as z from 'zod/mini';
-
 import {
   chapterSchema,
   glossaryTermSchema,
@@ -9,6 +7,7 @@ import {
 } from './course';
 import { examinerQuestionSchema, exampleConceptSchema } from './practicalExam';
 import { fieldSchema, format1QuestionSchema, questionSchema, textSchema } from './question';
+import * as z from './zod';
 
 const countSchema = z.int().check(z.nonnegative());
 

@@ -1,6 +1,5 @@
-import * as z from 'zod/mini';
-
 import { textSchema } from './question';
+import * as z from './zod';
 
 /** Praktische Durchführung and Präsentation. */
 export const EXAM_FORMATS = ['performance', 'presentation'] as const;

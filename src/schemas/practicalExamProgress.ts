@@ -1,5 +1,3 @@
-import * as z from 'zod/mini';
-
 import {
   CONCEPT_LIMITS,
   conceptSchema,
@@ -8,6 +6,7 @@ import {
   TRAINING_METHODS,
 } from './practicalExam';
 import { textSchema } from './question';
+import * as z from './zod';
 
 const REHEARSAL_CRITERIA = [
   'motivation',

@@ -1,6 +1,5 @@
-import * as z from 'zod/mini';
-
 import { fieldSchema } from './question';
+import * as z from './zod';
 
 export const PRACTICE_MODES = ['all', 'unanswered', 'wrong', 'bookmarked'] as const;
 export const PRACTICE_LEVELS = ['both', 'NORMAL', 'HARD'] as const;

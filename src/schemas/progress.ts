@@ -1,6 +1,5 @@
-import * as z from 'zod/mini';
-
 import { fieldSchema, textSchema } from './question';
+import * as z from './zod';
 
 const countSchema = z.int().check(z.nonnegative());
 const answerSchema = z.array(z.string());

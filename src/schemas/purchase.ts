@@ -1,7 +1,6 @@
-import * as z from 'zod/mini';
-
 import { packMetadataSchema } from './api';
 import { textSchema } from './question';
+import * as z from './zod';
 
 /** Stored only while the full version is unlocked. */
 export const entitlementSchema = z.object({

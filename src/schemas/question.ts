@@ -1,6 +1,5 @@
-import * as z from 'zod/mini';
-
 import { markSchema } from './richText';
+import * as z from './zod';
 
 /** The four fields of action and the cross-field cases, in exam order. */
 export const FIELDS = ['HF1', 'HF2', 'HF3', 'HF4', 'CROSS'] as const;

@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import * as z from './zod';
 
 /** A range of a text, as `String.slice` takes it: a glossary link or, without `termId`, emphasis. */
 export const markSchema = z.object({

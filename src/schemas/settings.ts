@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import * as z from './zod';
 
 export const THEME_SETTINGS = ['dark', 'light', 'system'] as const;
 export const LANGUAGE_SETTINGS = ['system', 'de', 'en'] as const;

@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import * as z from './zod';
 
 export const DAILY_MINUTES_OPTIONS = [15, 30, 45, 60, 90, 120, 180] as const;
 /** In display order, numbered like `Date.getDay`. */

@@ -4,7 +4,6 @@ import {
   type AxiosRequestConfig,
   type AxiosResponse,
 } from 'axios';
-import type * as z from 'zod/mini';
 
 import type { RequestFailure } from '../domain/purchase/purchaseState';
 import {
@@ -14,6 +13,7 @@ import {
   type PackMetadata,
   type PurchaseReply,
 } from '../schemas/api';
+import type * as z from '../schemas/zod';
 
 export class BackendError extends Error {
   /**

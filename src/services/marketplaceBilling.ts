@@ -1,10 +1,9 @@
-import * as z from 'zod/mini';
-
 import type {
   NativePurchase,
   NativePurchaseResult,
   StoreBillingModule,
 } from '../../modules/store-billing/types';
+import * as z from '../schemas/zod';
 import type { BackendClient } from './backendClient';
 import { BillingError, type Billing, type BuyResult, type MarketplacePurchase } from './billing';
 

@@ -1,7 +1,6 @@
-import * as z from 'zod/mini';
-
 import { BACKUP_FORMAT, backupCoreSchema, backupHeaderSchema } from '../schemas/backup';
 import { simulationSchema } from '../schemas/progress';
+import * as z from '../schemas/zod';
 import { parseJson } from '../utils/json';
 import { FORMAT_VERSION, migrateProgress } from './migrations/migrations';
 import type { RawProgress } from './migrations/rawProgress';

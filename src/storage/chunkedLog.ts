@@ -1,7 +1,7 @@
 import { uniqBy } from 'es-toolkit/array/uniqBy';
-import * as z from 'zod/mini';
 
 import { mergeById } from '../domain/backup/mergeRules';
+import * as z from '../schemas/zod';
 import type { DeviceStorage } from './deviceStorage';
 import { salvageItems, type StoredValue } from './storedValue';
 

@@ -1,9 +1,8 @@
-import type * as z from 'zod/mini';
-
 import { applyCardEntries, EMPTY_CARD_SUMMARY } from '../domain/cards/cardLog';
 import { applyAttempts, EMPTY_SUMMARY } from '../domain/progress/progressSummary';
 import { cardLogEntrySchema } from '../schemas/courseProgress';
 import { attemptSchema } from '../schemas/progress';
+import type * as z from '../schemas/zod';
 
 interface LogDeclaration<Entry, State, StateName = string> {
   entrySchema: z.ZodMiniType<Entry>;

@@ -1,5 +1,3 @@
-import * as z from 'zod/mini';
-
 import {
   mergeById,
   mergeRecords,
@@ -17,6 +15,7 @@ import { rehearsalSchema, userConceptSchema } from '../schemas/practicalExamProg
 import { practiceFilterSchema } from '../schemas/practiceFilter';
 import { practiceSetSchema, questionIdsSchema } from '../schemas/progress';
 import { omissionNoticeSchema, studyGoalSchema } from '../schemas/studyGoal';
+import * as z from '../schemas/zod';
 import { salvageItems, type StoredValue } from './storedValue';
 
 interface ValueDeclaration<T> extends Omit<StoredValue<T>, 'key' | 'isRequired'> {

@@ -1,6 +1,5 @@
-import * as z from 'zod/mini';
-
 import { preferDevice, type MergeRule } from '../domain/backup/mergeRules';
+import * as z from '../schemas/zod';
 
 /** Declares a JSON value that is stored whole under one key. */
 export interface StoredValue<T> {

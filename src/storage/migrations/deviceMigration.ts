@@ -1,6 +1,6 @@
 import { union } from 'es-toolkit/array/union';
-import * as z from 'zod/mini';
 
+import * as z from '../../schemas/zod';
 import { parseJson } from '../../utils/json';
 import type { DeviceStorage } from '../deviceStorage';
 import { findActiveGeneration } from '../generations';

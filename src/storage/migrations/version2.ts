@@ -1,5 +1,4 @@
-import * as z from 'zod/mini';
-
+import * as z from '../../schemas/zod';
 import type { RawProgress } from './rawProgress';
 
 // These schemas describe version 1, and must not follow the current ones.
