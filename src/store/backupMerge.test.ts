@@ -1,6 +1,5 @@
-import * as fc from 'fast-check';
-
 import { createTestAttempt } from '../../test/answers';
+import { exportBackup, transferProgress } from '../../test/backups';
 import { createFreePack } from '../../test/packFixture';
 import {
   launchStores,
@@ -8,28 +7,13 @@ import {
   restartStores,
   startAnsweredSimulation,
 } from '../../test/storeActions';
-import {
-  BackupSizeError,
-  MAX_BACKUP_BYTES,
-  parseBackup,
-  serializeBackup,
-} from '../storage/backupFile';
+import { BackupSizeError, MAX_BACKUP_BYTES } from '../storage/backupFile';
 
 const { questions } = createFreePack();
 const [first, second] = questions;
 const ITEMS = [{ questionId: first.id }, { questionId: second.id }];
 
 const getProgress = (app) => app.progress.getState();
-
-async function exportBackup(app) {
-  const result = parseBackup(serializeBackup(await app.progress.exportProgress(), new Date(0)));
-  if (result.problem) throw new Error(`The export is ${result.problem}`, { cause: result.cause });
-  return result.backup;
-}
-
-async function transferProgress(source, target) {
-  await target.progress.importProgress(await exportBackup(source));
-}
 
 function submitSimulation(app, correctCount = 3) {
   const { id } = startAnsweredSimulation(app, correctCount);
@@ -40,76 +24,6 @@ function submitSimulation(app, correctCount = 3) {
 function saveExamDate(app, examDate) {
   app.progress.saveValue('studyGoal', { ...getProgress(app).studyGoal, examDate });
 }
-
-describe('for any two devices with a common past', () => {
-  const studyDays = fc.array(
-    fc.record({
-      dayOffset: fc.integer({ min: -2, max: 5 }),
-      practised: fc.shuffledSubarray(questions, { maxLength: 20 }),
-      isCorrect: fc.boolean(),
-      marked: fc.constantFrom(...questions),
-      isSubmitted: fc.boolean(),
-    }),
-    { maxLength: 3 },
-  );
-
-  async function studyOnDevice(app, days) {
-    for (const day of days) {
-      app.services.clock.advanceDays(day.dayOffset);
-      await practiseQuestions(app, day.practised, day.isCorrect);
-      app.progress.addBookmark(day.marked.id);
-      const filter = { order: 'sequential', size: 10 };
-      app.practice.advanceSet(app.practice.startFilteredSet([day.marked, first], filter));
-      if (!getProgress(app).openSimulation) startAnsweredSimulation(app, 3);
-      app.simulation.resumeSimulation();
-      if (day.isSubmitted) app.simulation.submitSimulation();
-      else app.simulation.pauseSimulation();
-    }
-  }
-
-  function assertForDevices(checkDevices) {
-    const property = fc.asyncProperty(
-      studyDays,
-      studyDays,
-      studyDays,
-      async (commonDays, phoneDays, tabletDays) => {
-        const [phone, tablet] = [await launchStores(), await launchStores()];
-        await studyOnDevice(phone, commonDays);
-        await transferProgress(phone, tablet);
-        await studyOnDevice(phone, phoneDays);
-        await studyOnDevice(tablet, tabletDays);
-        await checkDevices(phone, tablet);
-      },
-    );
-    return fc.assert(property, { numRuns: 40 });
-  }
-
-  function listRecords({ attempts, bookmarks, skippedIds, sequentialCursorIds, simulations }) {
-    return [
-      ...attempts.map((attempt) => JSON.stringify(attempt)),
-      ...bookmarks.map((id) => `bookmark ${id}`),
-      ...skippedIds.map((id) => `skipped ${id}`),
-      ...sequentialCursorIds.map((id) => `cursor ${id}`),
-      ...simulations.filter(({ submittedAt }) => submittedAt).map(({ id }) => `result ${id}`),
-    ];
-  }
-
-  test('a merge holds each record of either side once', () =>
-    assertForDevices(async (phone, tablet) => {
-      const records = [await exportBackup(phone), await exportBackup(tablet)].flatMap(listRecords);
-      await transferProgress(tablet, phone);
-      const merged = await exportBackup(await restartStores(phone));
-      expect(listRecords(merged).sort()).toEqual([...new Set(records)].sort());
-    }));
-
-  test('a second import changes nothing', () =>
-    assertForDevices(async (phone, tablet) => {
-      await transferProgress(tablet, phone);
-      const merged = await exportBackup(phone);
-      await transferProgress(tablet, phone);
-      expect(await exportBackup(phone)).toEqual(merged);
-    }));
-});
 
 describe('an import', () => {
   let phone;

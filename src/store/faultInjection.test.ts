@@ -5,18 +5,21 @@ import { createFakeServices } from '../../test/fakeServices';
 import { createFaultyKeyValueStorage } from '../../test/faultyKeyValueStorage';
 import { createFreePack } from '../../test/packFixture';
 import { launchStores } from '../../test/storeActions';
+import { applyCardEntries, createCardReview, EMPTY_CARD_SUMMARY } from '../domain/cards/cardLog';
 import { applyAttempts, EMPTY_SUMMARY } from '../domain/progress/progressSummary';
 import { StorageReadError } from '../storage/deviceStorage';
 
+jest.setTimeout(300_000);
+
 const freePack = createFreePack();
-const EMPTY_MODEL = { logged: [], open: [], bookmarks: [], resultCount: 0 };
+const EMPTY_MODEL = { logged: [], open: [], bookmarks: [], cardIds: [], resultCount: 0 };
 
 const expectReadError = (error) => expect(error).toBeInstanceOf(StorageReadError);
 
 /*
  * Each answer is a unique token. The model lists the tokens that the log must hold (`logged`) and
- * those of the open simulation (`open`), the bookmarks and the number of results. An action runs on
- * the app and returns the next model.
+ * those of the open simulation (`open`), the bookmarks, the rated cards and the number of results.
+ * An action runs on the app and returns the next model.
  */
 const ACTIONS = {
   async checkAnswer(app, model, token) {
@@ -69,6 +72,17 @@ const ACTIONS = {
     app.progress.addBookmark(token);
     return { ...model, bookmarks: [token, ...model.bookmarks] };
   },
+  async rateCard(app, model, token) {
+    const date = app.services.clock.getDate();
+    app.progress.appendEntry('cardReviews', createCardReview(token, 'good', { id: token, date }));
+    return { ...model, cardIds: [...model.cardIds, token] };
+  },
+  async resetProgress(app, model) {
+    return app.progress.resetProgress().then(
+      () => EMPTY_MODEL,
+      () => model,
+    );
+  },
   async enterBackground(app, model) {
     app.simulation.pauseSimulation();
     await app.progress.saveSnapshot();
@@ -104,13 +118,15 @@ const steps = fc.array(
 );
 
 async function readModel(app) {
-  const { attempts } = await app.progress.exportProgress();
-  const { summary, openSimulation, bookmarks, history } = app.progress.getState();
+  const { attempts, cardReviews } = await app.progress.exportProgress();
+  const { summary, cardSummary, openSimulation, bookmarks, history } = app.progress.getState();
   expect(summary).toEqual(applyAttempts(EMPTY_SUMMARY, attempts));
+  expect(cardSummary).toEqual(applyCardEntries(EMPTY_CARD_SUMMARY, cardReviews));
   return {
     logged: attempts.flatMap(({ answer }) => answer),
     open: Object.values(openSimulation?.answers ?? {}).flat(),
     bookmarks,
+    cardIds: cardReviews.map(({ cardId }) => cardId),
     resultCount: history.length,
   };
 }
@@ -148,14 +164,14 @@ test('nothing acknowledged is lost or counted twice under kills, failed writes a
       // The user continues without a value whose read fails at launch.
       await app.flushWrites();
       app = await launchApp({ kind: 'failedRead', operationIndex: skippedReadIndex });
-      for (const actionName of ['checkAnswer', 'addBookmark', 'enterBackground']) {
+      for (const actionName of ['checkAnswer', 'addBookmark', 'rateCard', 'enterBackground']) {
         model = await ACTIONS[actionName](app, model, 'last-token');
       }
 
       await app.flushWrites();
       expect(await readModel(await launchApp())).toEqual(model);
     }),
-    { numRuns: 500 },
+    { numRuns: 1000 },
   );
   expect(Math.min(...Object.values(faultCounts))).toBeGreaterThan(300);
 });
