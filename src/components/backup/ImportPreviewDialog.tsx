@@ -9,6 +9,7 @@ import { Badge } from '../ui/Badge';
 import { Dialog } from '../ui/Dialog';
 import { Row } from '../ui/Layout';
 import { Notice } from '../ui/Notice';
+import { Text } from '../ui/Text';
 
 interface ImportPreviewDialogProps {
   backup: Backup;
@@ -54,6 +55,7 @@ export function ImportPreviewDialog({ backup, ...handlers }: ImportPreviewDialog
       {currentAttemptCount > 0 && (
         <Notice message={t('backup.preview.merge', { count: currentAttemptCount })} />
       )}
+      <Text color="textSubdued">{t('backup.preview.deletedItems')}</Text>
     </Dialog>
   );
 }

@@ -4,15 +4,26 @@ import { failReads } from '../../../test/failingReads';
 import { openFromMore, pressControl, renderApp } from '../../../test/renderApp';
 import { startAnsweredSimulation } from '../../../test/storeActions';
 
-test('a result whose read failed opens after a retry', async () => {
-  const services = await renderApp(undefined, (stores) => {
-    startAnsweredSimulation(stores, 10);
-    stores.simulation.submitSimulation();
+describe('a result whose read failed', () => {
+  let restoreReads;
+
+  beforeEach(async () => {
+    const services = await renderApp(undefined, (stores) => {
+      startAnsweredSimulation(stores, 10);
+      stores.simulation.submitSimulation();
+    });
+    restoreReads = failReads(services, /:simulation:/);
+    await openFromMore(/^Statistics/);
+    await pressControl(/^Short/);
   });
-  const restoreReads = failReads(services, /:simulation:/);
-  await openFromMore(/^Statistics/);
-  await pressControl(/^Short/);
-  restoreReads();
-  await pressControl('Try again');
-  expect(screen.getByText(/Grade 1/)).toBeOnTheScreen();
+
+  test('opens after a retry', async () => {
+    restoreReads();
+    await pressControl('Try again');
+    expect(screen.getByText(/Grade 1/)).toBeOnTheScreen();
+  });
+
+  test('advises the restart that iOS needs', () => {
+    expect(screen.getByText(/close the app completely/)).toBeOnTheScreen();
+  });
 });

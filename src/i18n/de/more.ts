@@ -36,7 +36,7 @@ export const moreTexts = {
       title: 'Lernstand sichern',
       subtitle: 'Er liegt sonst nur auf diesem Gerät',
       points: [
-        'Enthalten: Antworten, Lektionen, Karten, Simulationen, Merkliste und Lernplan.',
+        'Enthalten: Antworten, Lektionen, Karten, Simulationen, Merkliste, Lernplan, Probeläufe und deine Konzepte.',
         'Nicht enthalten: dein Kauf und die Fragen selbst.',
       ],
     },
@@ -60,6 +60,7 @@ export const moreTexts = {
       merge_one: 'Deine bisherige Antwort bleibt erhalten. Nichts zählt doppelt.',
       merge_other:
         'Deine bisherigen {{count, number}} Antworten bleiben erhalten. Nichts zählt doppelt.',
+      deletedItems: 'Was du hier gelöscht hast, kommt zurück, wenn die Sicherung es enthält.',
       confirm: 'Zusammenführen',
     },
     imported: {
@@ -69,7 +70,7 @@ export const moreTexts = {
     unreadable: {
       title: 'Ein Teil deines Lernstands ließ sich nicht lesen',
       message:
-        'Öffne die App neu und versuche es noch einmal. Machst du ohne diesen Teil weiter, fehlt er in der Sicherung, und ein Import verwirft ihn.',
+        'Schließe die App ganz und öffne sie neu, bevor du weiterlernst. Machst du ohne diesen Teil weiter, fehlt er in der Sicherung, und ein Import verwirft ihn.',
     },
     unchanged: 'Dein Lernstand ist unverändert.',
     failures: {

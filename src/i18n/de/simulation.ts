@@ -121,6 +121,11 @@ export const simulationTexts = {
       title: 'Ergebnis nicht lesbar',
       message: 'Diese Simulation ließ sich nicht öffnen. Deine Antworten zählen weiterhin.',
     },
+    readFailed: {
+      title: 'Ergebnis gerade nicht lesbar',
+      message:
+        'Hilft ein neuer Versuch nicht, schließe die App ganz und öffne sie neu, bevor du weiterlernst.',
+    },
   },
   history: {
     scores: 'Punkte der letzten Simulationen: {{values}}',

@@ -38,7 +38,7 @@ export const moreTexts: typeof germanTexts = {
       title: 'Save your progress',
       subtitle: 'It otherwise exists only on this device',
       points: [
-        'Included: answers, lessons, cards, simulations, bookmarks and your study plan.',
+        'Included: answers, lessons, cards, simulations, bookmarks, study plan, rehearsals and your Konzepte.',
         'Not included: your purchase and the questions themselves.',
       ],
     },
@@ -61,6 +61,7 @@ export const moreTexts: typeof germanTexts = {
       bookmarks_other: '{{count, number}} bookmarks',
       merge_one: 'Your one answer so far is kept. Nothing counts twice.',
       merge_other: 'Your {{count, number}} answers so far are kept. Nothing counts twice.',
+      deletedItems: 'What you have deleted here comes back if the backup holds it.',
       confirm: 'Merge progress',
     },
     imported: {
@@ -70,7 +71,7 @@ export const moreTexts: typeof germanTexts = {
     unreadable: {
       title: 'Part of your progress could not be read',
       message:
-        'Reopen the app and try again. If you continue without this part, the backup lacks it, and an import discards it.',
+        'Close the app completely and open it again before you study on. If you continue without this part, the backup lacks it, and an import discards it.',
     },
     unchanged: 'Your progress is unchanged.',
     failures: {

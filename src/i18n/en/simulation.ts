@@ -119,6 +119,11 @@ export const simulationTexts: typeof germanTexts = {
       title: 'Result unreadable',
       message: 'This simulation could not be opened. Your answers still count.',
     },
+    readFailed: {
+      title: 'Result unreadable right now',
+      message:
+        'If another try does not help, close the app completely and open it again before you study on.',
+    },
   },
   history: {
     scores: 'Scores of the latest simulations: {{values}}',

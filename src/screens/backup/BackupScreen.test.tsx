@@ -37,6 +37,12 @@ test('a cancelled preview changes nothing', async () => {
   expect(services.keyValueStorage.values).toEqual(storedValues);
 });
 
+test('the preview says that deleted items come back', async () => {
+  await pressControl('Export backup');
+  await pressControl('Choose a file');
+  expect(screen.getByText(/deleted here comes back/)).toBeOnTheScreen();
+});
+
 test('an import that cannot be stored is reported', async () => {
   await pressControl('Export backup');
   await pressControl('Choose a file');

@@ -33,7 +33,9 @@ export function SimulationResultScreen({
           <EmptyState
             icon="document-outline"
             color="warning"
-            {...t('result.unreadable', { returnObjects: true })}
+            {...t(state.status === 'failed' ? 'result.readFailed' : 'result.unreadable', {
+              returnObjects: true,
+            })}
             action={
               state.status === 'failed'
                 ? { label: t('common.retry'), onPress: state.retryRead }
