@@ -49,7 +49,7 @@ interface ResultReportProps {
   withdrawnCount: number;
 }
 
-/** A result's figures, followed by the list of its tasks. */
+/** A result's metrics, followed by the list of its tasks. */
 export function ResultReport({ session, withdrawnCount }: ResultReportProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();

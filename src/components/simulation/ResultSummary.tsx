@@ -7,7 +7,7 @@ import { FieldScoreTable } from './FieldScoreTable';
 import { ScoreCard } from './ScoreCard';
 import { TaskGroupRatios } from './TaskGroupRatios';
 
-/** The stored figures of a result, which need none of its questions. */
+/** The stored metrics of a result, which need none of its questions. */
 export function ResultSummary({ session }: { session: FinishedSimulation }): ReactNode {
   const { t } = useTranslation();
   const hasHardTasks = session.examLevelIds?.length !== session.questionIds.length;

@@ -11,7 +11,7 @@ import { ListCard } from '../ui/Card';
 import { ListRow } from '../ui/ListRow';
 import { Text } from '../ui/Text';
 
-/** The share correct among the exam-level tasks, and among the tasks never seen before. */
+/** The correct ratio among the exam-level tasks, and among the tasks never seen before. */
 export function TaskGroupRatios({ session }: { session: FinishedSimulation }): ReactNode {
   const { t } = useTranslation();
   const { formatPercent } = useFormatter();

@@ -13,7 +13,7 @@ const KIND_FACTORS: Record<SearchDocument['kind'], number> = {
 const LOCKED_FACTOR = 0.8;
 const NAME_FACTOR = 1.3;
 
-/** A result covers at least this share of what the most complete result covers of the query. */
+/** A result covers at least this ratio of what the most complete result covers of the query. */
 const MIN_COVERAGE = 0.65;
 /** With fewer results than `FEW_RESULT_COUNT`, one word of two is enough. */
 const RELAXED_MIN_COVERAGE = 0.4;

@@ -22,7 +22,7 @@ export interface DrawContext {
 interface Candidate {
   tasks: Question[];
   topic: string;
-  /** The share of `tasks` with an attempt, plus a random tie-breaker. */
+  /** The ratio of `tasks` with an attempt, plus a random tie-breaker. */
   cost: number;
 }
 

@@ -46,12 +46,12 @@ describe('a result', () => {
     expect(screen.getByText('66%')).toBeOnTheScreen();
   });
 
-  test('shows the share correct among exam-level tasks', () => {
+  test('shows the correct ratio among exam-level tasks', () => {
     expect(screen.getByText('1 of 2 correct')).toBeOnTheScreen();
     expect(screen.getByText('50%')).toBeOnTheScreen();
   });
 
-  test('shows the share correct among unseen tasks', () => {
+  test('shows the correct ratio among unseen tasks', () => {
     expect(screen.getByText('1 of 3 correct')).toBeOnTheScreen();
     expect(screen.getByText('33%')).toBeOnTheScreen();
   });
@@ -106,7 +106,7 @@ describe('a result whose tasks need the full pack', () => {
     expect(screen.queryByRole('radio', { name: /^All/ })).toBeNull();
   });
 
-  test('keeps the share correct among exam-level tasks', () => {
+  test('keeps the correct ratio among exam-level tasks', () => {
     expect(screen.getByText('1 of 2 correct')).toBeOnTheScreen();
   });
 });
