@@ -11,9 +11,10 @@ export function useOperatorMail(): (subject: string, body: string) => void {
   const { toasts } = useStores();
   return (subject, body) => {
     const query = `subject=${encodeURIComponent(subject)}&body=${encodeURIComponent(body)}`;
-    Linking.openURL(`mailto:${email}?${query}`).catch(() =>
+    Linking.openURL(`mailto:${email}?${query}`).catch((cause) =>
       toasts.showToast({
         message: t('report.noMailApp', { email }),
+        cause,
         action: {
           label: t('common.copy'),
           onPress: () => void setStringAsync(`${email}\n${subject}`),

@@ -3,6 +3,8 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 interface Toast {
   message: string;
   action?: { label: string; onPress(): void };
+  /** The error that `message` reports. */
+  cause?: unknown;
 }
 
 export interface ToastStore extends StoreApi<{ toast: Toast | null }> {

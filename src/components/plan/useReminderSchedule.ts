@@ -38,7 +38,7 @@ export function useReminderSchedule(): void {
       scheduledDates = dates;
       reminderScheduler
         .replaceReminders(dates, t('reminder.notification', { returnObjects: true }))
-        .catch(() => toasts.showToast({ message: t('reminder.schedulingFailed') }));
+        .catch((cause) => toasts.showToast({ message: t('reminder.schedulingFailed'), cause }));
     }
 
     updateReminders();

@@ -16,8 +16,8 @@ export function ResetProgressButton(): ReactNode {
     try {
       await progress.resetProgress();
       toasts.showToast({ message: t('statistics.reset.done') });
-    } catch {
-      toasts.showToast({ message: t('statistics.reset.failed') });
+    } catch (cause) {
+      toasts.showToast({ message: t('statistics.reset.failed'), cause });
     }
     setStep('idle');
   }

@@ -23,8 +23,8 @@ export function ExportButton({ concept, variant }: ExportButtonProps): ReactNode
     const html = createConceptHtml(concept, toLocalDate(clock.getDate()), i18n.getFixedT('de'));
     try {
       await pdfExporter.sharePdf(getConceptFileName(concept.title), html);
-    } catch {
-      toasts.showToast({ message: t('concept.export.failed') });
+    } catch (cause) {
+      toasts.showToast({ message: t('concept.export.failed'), cause });
     }
     setIsBusy(false);
   }
