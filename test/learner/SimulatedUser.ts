@@ -1,6 +1,6 @@
 import { applyCardEntries, createCardReview } from '../../src/domain/cards/cardLog';
 import { findCourseCard } from '../../src/domain/cards/cards';
-import { createCatalog, findQuestions } from '../../src/domain/content/catalog';
+import { createCatalog, findQuestions, type Catalog } from '../../src/domain/content/catalog';
 import { selectClosingQuestions } from '../../src/domain/course/lessonQuestions';
 import { calculateForecast } from '../../src/domain/forecast/forecast';
 import { findNextStep, type AgendaStep } from '../../src/domain/plan/agenda';
@@ -34,7 +34,7 @@ function getAnswerMinutes({ scenario, stem, options, explanation }: Question) {
 interface UserOptions {
   seed: string;
   background: Background;
-  tier?: keyof typeof CATALOGS;
+  catalog?: Catalog;
   goal?: Partial<StudyGoal>;
 }
 
@@ -45,10 +45,14 @@ export class SimulatedUser {
   readonly random;
   private readonly learner;
 
-  constructor({ seed, background, tier = 'FULL', goal }: UserOptions) {
+  constructor({ seed, background, catalog = CATALOGS.FULL, goal }: UserOptions) {
     this.random = createSeededRandom(`${seed}:choices`);
-    this.learner = createLearner(CATALOGS.FULL, seed, background);
-    this.input = createPlanInput(CATALOGS[tier], {
+    this.learner = createLearner(
+      catalog.tier === 'FULL' ? catalog : CATALOGS.FULL,
+      seed,
+      background,
+    );
+    this.input = createPlanInput(catalog, {
       goal: { hasCourse: background === 'graduate', ...goal },
     });
   }

@@ -1,15 +1,21 @@
 import { meanBy } from 'es-toolkit/math/meanBy';
 import { range } from 'es-toolkit/math/range';
 
+import type { Catalog } from '../../src/domain/content/catalog';
 import { getVerdict } from '../../src/domain/forecast/forecast';
 import { selectPlacementQuestions } from '../../src/domain/forecast/placement';
 import { shuffleItems } from '../../src/utils/random';
 import type { Background } from './learner';
 import { SimulatedUser } from './SimulatedUser';
 
-export function createUsers(seedPrefix: string, count: number, background: Background) {
+export function createUsers(
+  seedPrefix: string,
+  count: number,
+  background: Background,
+  catalog?: Catalog,
+) {
   return range(count).map(
-    (index) => new SimulatedUser({ seed: `${seedPrefix}-${index}`, background }),
+    (index) => new SimulatedUser({ seed: `${seedPrefix}-${index}`, background, catalog }),
   );
 }
 

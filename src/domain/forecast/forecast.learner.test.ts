@@ -7,9 +7,14 @@ import {
   memorizeQuestions,
   studyOneField,
 } from '../../../test/learner/experiments';
+import { createFullPack } from '../../../test/packFixture';
+import { createCatalog } from '../content/catalog';
+
+// With the fixture, an edit of the content draws no new sample. The benchmark uses the real pack.
+const catalog = createCatalog(createFullPack());
 
 function measureAfter(study, userCount, background) {
-  const users = createUsers('test', userCount, background);
+  const users = createUsers('test', userCount, background, catalog);
   users.forEach(study);
   return measureForecasts(users);
 }

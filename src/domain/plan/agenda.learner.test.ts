@@ -16,7 +16,12 @@ const COURSE_IDS = getCourseLessons(CATALOGS.FULL).map(({ id }) => id);
 /** Follows the plan up to the day of the exam, and returns the days on which the app was opened. */
 function followPlan({ dayCount, background, tier = 'FULL', dailyMinutes = 30, missRate = 0 }) {
   const goal = { examDate: addDays(START_DATE, dayCount), dailyMinutes };
-  const user = new SimulatedUser({ seed: `test-${dayCount}`, background, tier, goal });
+  const user = new SimulatedUser({
+    seed: `test-${dayCount}`,
+    background,
+    catalog: CATALOGS[tier],
+    goal,
+  });
   return range(dayCount + 1).flatMap((dayIndex) => {
     const daysLeft = dayCount - dayIndex;
     const { input } = user;
