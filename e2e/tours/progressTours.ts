@@ -1,6 +1,5 @@
-import { freePack, fullPack } from '../../test/realPacks';
+import { fullPack } from '../../test/realPacks';
 import { createSampleProgress } from '../../test/sampleProgress';
-import { practiseQuestions } from '../../test/storeActions';
 import { buyFullVersion, pickExamDate } from '../support/flows';
 import { scrollToEnd, TOUR_DATE, type Tour } from './tour';
 

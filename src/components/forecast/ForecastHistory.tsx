@@ -1,4 +1,4 @@
-import { useMemo, type ReactNode } from 'react';
+import { useDeferredValue, useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -54,7 +54,11 @@ export function ForecastHistory({ currentRange }: { currentRange: ScoreRange }):
   const { formatShortDay } = useFormatter();
   const styles = useStyles();
   const catalog = useCatalog();
-  const observations = useProgress(({ summary }) => summary.observations);
+  // The earlier forecasts are calculated after the screen's first frame.
+  const observations = useDeferredValue(
+    useProgress(({ summary }) => summary.observations),
+    [],
+  );
   const today = useStudyDate();
   const history = useMemo(
     () => calculateForecastHistory(catalog, observations, today),

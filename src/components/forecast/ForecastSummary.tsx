@@ -40,9 +40,7 @@ export function ForecastSummary({ title, range, onPress }: ForecastSummaryProps)
             </Text>
             {onPress && <Icon name="chevron-forward" color="textHint" size={12} />}
           </Row>
-          <Text variant={onPress ? 'stem' : 'heading'} maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
-            {rangeText}
-          </Text>
+          <Text variant={onPress ? 'stem' : 'heading'}>{rangeText}</Text>
         </Column>
         <Badge tone={VERDICT_TONES[verdict]} label={verdictText} />
       </Row>

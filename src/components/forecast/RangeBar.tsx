@@ -33,7 +33,7 @@ export function RangeBar({ range }: { range: ScoreRange | null }): ReactNode {
 }
 
 const useStyles = createStylesHook((colors) => ({
-  scale: { height: 22, justifyContent: 'center' },
+  scale: { height: 22, marginTop: 2, justifyContent: 'center' },
   track: { height: 10, borderRadius: RADIUS.full, backgroundColor: colors.border },
   passMark: {
     position: 'absolute',

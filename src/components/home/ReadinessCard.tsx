@@ -53,9 +53,8 @@ export function ReadinessCard({ readiness, isFinal, children }: ReadinessCardPro
   const percentage = formatPercent(readiness.percentage / 100);
   const level = t(`readiness.levels.${readiness.level}`);
   const canSimulate = isSimulationAvailable('STANDARD', useContentAccess());
-  const metCount = segments.filter(({ fraction }) => fraction === 1).length;
   const status = isFinal
-    ? t('readiness.metGoals', { metCount })
+    ? t('readiness.finalStatus')
     : describeMissingGoals(readiness, canSimulate, t);
 
   return (

@@ -51,7 +51,7 @@ export const forecastTexts = {
     summary: 'Einstufungstest · {{questionCount}}\u00a0Fragen · {{minutes}}\u00a0Min.',
     description:
       'Der Einstufungstest stellt dir {{questionCount}} Fragen auf Prüfungsniveau und dauert etwa {{minutes}} Minuten. Danach siehst du eine erste Prognose und die Themen, mit denen du am besten anfängst.',
-    start: 'Einstufungstest starten',
+    start: 'Test starten',
     startingTopics: 'Deine Startthemen',
   },
 };

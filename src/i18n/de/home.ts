@@ -37,7 +37,7 @@ export const homeTexts = {
     missingAccuracy: '70\u00a0% richtig',
     missingSimulation: 'Standard-Simulation ab 67\u00a0Punkten',
     missingLockedSimulation: 'Standard-Simulation (Vollversion)',
-    metGoals: '{{metCount}} von 3 Zielen für den schriftlichen Teil erreicht',
+    finalStatus: 'Dein Stand für den schriftlichen Teil',
     missingFullPack: 'die Fragen der Vollversion',
     goalsTitle: 'Drei Ziele bis „Bereit“',
     coverage: 'Bearbeitet',

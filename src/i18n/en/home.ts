@@ -39,7 +39,7 @@ export const homeTexts: typeof germanTexts = {
     missingAccuracy: '70% correct',
     missingSimulation: 'standard simulation with 67 points',
     missingLockedSimulation: 'standard simulation (full version)',
-    metGoals: '{{metCount}} of 3 goals for the written part met',
+    finalStatus: 'Your progress for the written part',
     missingFullPack: 'the full version’s questions',
     goalsTitle: 'Three goals to “Ready”',
     coverage: 'Covered',
