@@ -68,6 +68,7 @@ export async function openAppStores(
   const practice = createPracticeStore(services, storage, progress, content);
   practice.removeWithdrawnQuestions();
   content.subscribe(practice.removeWithdrawnQuestions);
+  content.subscribe((_, previous) => practice.resetSequenceAfterUnlock(previous.catalog));
   const simulation = createSimulationStore(services, progress, content);
   content.subscribe(simulation.pauseIfQuestionsAreMissing);
 

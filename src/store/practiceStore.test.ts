@@ -1,12 +1,13 @@
 import { createWrongAnswer } from '../../test/answers';
 import { createFakeServices } from '../../test/fakeServices';
-import { createPack, createFreePack } from '../../test/packFixture';
+import { createFreePack, createFullPack, createPack } from '../../test/packFixture';
 import {
   createUnlockedServices,
   launchStores,
   practiseQuestions,
   restartStores,
 } from '../../test/storeActions';
+import { createCatalog } from '../domain/content/catalog';
 import { getCurrentItem } from '../domain/practice/practice';
 
 const { questions } = createFreePack();
@@ -118,6 +119,26 @@ describe('sequential order', () => {
 
   test('keeps its position in one field while another is practised', () => {
     app.practice.advanceSet(startFieldSequence(app, 'HF2'));
+    startFieldSequence(app, 'HF1');
+    expect(getStoredItem(app).questionId).toBe(second.id);
+  });
+
+  test.each(['wrong', 'bookmarked'])('keeps its position during a set of mode %s', (mode) => {
+    app.practice.advanceSet(app.practice.startFilteredSet([third], { ...SEQUENTIAL_FILTER, mode }));
+    startFieldSequence(app, 'HF1');
+    expect(getStoredItem(app).questionId).toBe(second.id);
+  });
+
+  test('starts at the first question once the full pack replaces the free one', () => {
+    app.content.setState({ catalog: createCatalog(createFullPack()) });
+    startFieldSequence(app, 'HF1');
+    expect(getStoredItem(app).questionId).toBe(first.id);
+  });
+
+  test('keeps its position when the full pack returns to progress from the full version', async () => {
+    const catalog = createCatalog(createFullPack());
+    await practiseQuestions(app, [catalog.questionsById.get('HF3-300')]);
+    app.content.setState({ catalog });
     startFieldSequence(app, 'HF1');
     expect(getStoredItem(app).questionId).toBe(second.id);
   });

@@ -1,6 +1,7 @@
 import { xor } from 'es-toolkit/array/xor';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import type { Catalog } from '../domain/content/catalog';
 import {
   applyAttemptsToSet,
   createPracticeItems,
@@ -11,12 +12,13 @@ import {
   isTemporarySet,
   removeMissingItems,
 } from '../domain/practice/practice';
-import { moveCursor, removeCursors } from '../domain/practice/sequence';
+import { moveCursor, removeCursors, usesCursors } from '../domain/practice/sequence';
 import { drawPracticeQuestions } from '../domain/practice/setOrder';
 import { createAttempt } from '../domain/progress/attempt';
+import { isFullPackMissing } from '../domain/progress/statistics';
 import type { PracticeFilter } from '../schemas/practiceFilter';
 import type { Answer, PracticeItem, PracticeSet } from '../schemas/progress';
-import type { Field, Question } from '../schemas/question';
+import { FIELDS, type Field, type Question } from '../schemas/question';
 import type { Services } from '../services/services';
 import type { DeviceStorage } from '../storage/deviceStorage';
 import { createSeededRandom } from '../utils/random';
@@ -54,6 +56,8 @@ export interface PracticeStore extends StoreApi<PracticeState> {
   removeMissingQuestions(setId: string): PracticeSet | null;
   /** Makes sequential order start again at the first question of each of `fields`. */
   resetSequence(fields: readonly Field[]): void;
+  /** Resets the positions reached among the free questions, which would skip the unlocked ones. */
+  resetSequenceAfterUnlock(previousCatalog: Catalog): void;
   /** Removes the questions that the installed pack has withdrawn from the stored set. */
   removeWithdrawnQuestions(): void;
 }
@@ -113,20 +117,30 @@ export function createPracticeStore(
     return isSetComplete(remainingSet) ? remainingSet : null;
   }
 
+  function resetSequence(fields: readonly Field[]): void {
+    const { sequentialCursorIds } = progress.getState();
+    const { questionsById } = content.getState().catalog;
+    const cursorIds = removeCursors(sequentialCursorIds, fields, questionsById);
+    progress.saveValue('sequentialCursorIds', cursorIds);
+  }
+
   return {
     ...store,
     startSet,
     removeMissingQuestions,
+    resetSequence,
     setPendingStart: (pendingStart) => store.setState({ pendingStart }),
     startFilteredSet(matches, filter) {
+      const { summary, skippedIds, sequentialCursorIds } = progress.getState();
       const questions = drawPracticeQuestions(matches, filter, {
         catalog: content.getState().catalog,
-        attemptCount: progress.getState().summary.attemptCount,
-        sequentialCursorIds: progress.getState().sequentialCursorIds,
+        questionStates: summary.questionStates,
+        skippedIds,
+        sequentialCursorIds,
         random: createSeededRandom(cryptography.createUuid()),
       });
       const items = createPracticeItems(questions);
-      return startSet(items, filter.order === 'sequential' ? 'sequential' : 'standard');
+      return startSet(items, usesCursors(filter) ? 'sequential' : 'standard');
     },
     async checkAnswer(setId, question, answer) {
       const set = findSet(setId);
@@ -163,11 +177,10 @@ export function createPracticeStore(
       saveSet(closedSet, true);
       return closedSet;
     },
-    resetSequence(fields) {
-      const { sequentialCursorIds } = progress.getState();
-      const { questionsById } = content.getState().catalog;
-      const cursorIds = removeCursors(sequentialCursorIds, fields, questionsById);
-      progress.saveValue('sequentialCursorIds', cursorIds);
+    resetSequenceAfterUnlock(previousCatalog) {
+      if (previousCatalog.tier === 'FULL' || content.getState().catalog.tier === 'FREE') return;
+      const { questionStates } = progress.getState().summary;
+      if (!isFullPackMissing(previousCatalog, questionStates)) resetSequence(FIELDS);
     },
     removeWithdrawnQuestions() {
       const { practiceSet } = progress.getState();

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { resolveSetSize } from '../../domain/practice/practiceFilter';
+import { usesCursors } from '../../domain/practice/sequence';
 import {
   PRACTICE_LEVELS,
   PRACTICE_MODES,
@@ -63,7 +64,7 @@ export function FilterOptions({ filter, matchesByMode, onChange }: FilterOptions
           onSelect={(order) => onChange({ order })}
         />
       </Row>
-      {filter.order === 'sequential' && <SequencePositions fields={filter.fields} />}
+      {usesCursors(filter) && <SequencePositions fields={filter.fields} />}
       <Row isSpread isWrapping>
         <SectionLabel>{t('practice.size')}</SectionLabel>
         <ChipGroup

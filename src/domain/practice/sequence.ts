@@ -1,6 +1,12 @@
 import { partition } from 'es-toolkit/array/partition';
 
+import type { PracticeFilter } from '../../schemas/practiceFilter';
 import { FIELDS, type Field, type Question } from '../../schemas/question';
+
+/** A set of mistakes or bookmarks would move the cursors back over questions that were passed. */
+export function usesCursors({ order, mode }: PracticeFilter): boolean {
+  return order === 'sequential' && mode !== 'wrong' && mode !== 'bookmarked';
+}
 
 /** Returns the index in `questions` of the first of `cursorIds` that is among them, or -1. */
 function findCursorIndex(questions: Question[], cursorIds: string[]): number {

@@ -7,22 +7,40 @@ const STARTER_IDS = ['HF3-1', 'HF1-0'];
 const catalog = createCatalog({ ...createFreePack(), starterQuestionIds: STARTER_IDS });
 const getIds = (questions) => questions.map(({ id }) => id);
 
-function drawRandomIds(matches, attemptCount) {
-  const context = { catalog, attemptCount, random: createSeededRandom('seed') };
-  return getIds(drawPracticeQuestions(matches, { order: 'random', size: 10 }, context));
+function drawIds(matches, { filter, questionStates = {}, skippedIds = [] } = {}) {
+  const context = { catalog, questionStates, skippedIds, random: createSeededRandom('seed') };
+  return getIds(drawPracticeQuestions(matches, { order: 'random', size: 10, ...filter }, context));
 }
 
 test('a new user’s random set opens with the starter questions', () => {
-  expect(drawRandomIds(catalog.questions, 0).slice(0, 2)).toEqual(STARTER_IDS);
+  expect(drawIds(catalog.questions).slice(0, 2)).toEqual(STARTER_IDS);
 });
 
-test('a later random set does not open with the starter questions', () => {
-  expect(drawRandomIds(catalog.questions, 1).slice(0, 2)).not.toEqual(STARTER_IDS);
+test('a random set opens with the starter questions after the questions of a lesson', () => {
+  const questionStates = { 'HF2-0': { lastCorrect: true } };
+  expect(drawIds(catalog.questions, { questionStates }).slice(0, 2)).toEqual(STARTER_IDS);
+});
+
+test.each([
+  ['an answered', { questionStates: { 'HF3-1': { lastCorrect: false } } }],
+  ['a skipped', { skippedIds: ['HF3-1'] }],
+])('%s starter question no longer opens a set', (_, progress) => {
+  expect(drawIds(catalog.questions, progress)[0]).toBe('HF1-0');
 });
 
 test('a starter question outside the filter is not drawn', () => {
   const matches = catalog.questions.filter(({ field }) => field === 'HF1');
-  expect(drawRandomIds(matches, 0)).not.toContain('HF3-1');
+  expect(drawIds(matches)).not.toContain('HF3-1');
+});
+
+test('a sequential set of 10 of 11 bookmarks omits the one that was answered last', () => {
+  const matches = catalog.questions.slice(0, 11);
+  const filter = { order: 'sequential', mode: 'bookmarked' };
+  const questionStates = {
+    [matches[0].id]: { lastAttemptIndex: 1 },
+    [matches[1].id]: { lastAttemptIndex: 0 },
+  };
+  expect(drawIds(matches, { filter, questionStates })).toEqual(getIds(matches.slice(1)));
 });
 
 test('a topic’s set starts with its easiest unsolved questions', () => {

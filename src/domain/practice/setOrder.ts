@@ -7,36 +7,46 @@ import { shuffleItems, type Random } from '../../utils/random';
 import { findQuestions, type Catalog } from '../content/catalog';
 import type { QuestionStates } from '../progress/progressSummary';
 import { countSetQuestions } from './practiceFilter';
-import { continueSequence } from './sequence';
+import { continueSequence, usesCursors } from './sequence';
 
 interface DrawContext {
   catalog: Catalog;
-  attemptCount: number;
+  questionStates: QuestionStates;
+  skippedIds: string[];
   sequentialCursorIds: string[];
   random: Random;
 }
 
-/** Returns the questions that open a new user's first set; none once there is an attempt. */
-function getStarterQuestions(catalog: Catalog, attemptCount: number): Question[] {
-  return attemptCount === 0 ? findQuestions(catalog, catalog.starterQuestionIds) : [];
+/** A starter question comes first until it is answered or skipped. */
+function shuffleMatches(matches: Question[], context: DrawContext): Question[] {
+  const { catalog, questionStates, skippedIds, random } = context;
+  const starters = findQuestions(catalog, catalog.starterQuestionIds)
+    .filter(({ id }) => !questionStates[id] && !skippedIds.includes(id))
+    .filter((question) => matches.includes(question));
+  return union(starters, shuffleItems(matches, random));
 }
 
-function shuffleMatches(matches: Question[], context: DrawContext): Question[] {
-  const starters = getStarterQuestions(context.catalog, context.attemptCount);
-  const matchingStarters = starters.filter((question) => matches.includes(question));
-  return union(matchingStarters, shuffleItems(matches, context.random));
+/** Returns the `count` of `matches` that have gone longest without an attempt, in their order. */
+function selectLeastRecent(
+  matches: Question[],
+  count: number,
+  questionStates: QuestionStates,
+): Question[] {
+  const oldestFirst = sortBy(matches, [({ id }) => questionStates[id]?.lastAttemptIndex ?? -1]);
+  const selected = new Set(oldestFirst.slice(0, count));
+  return matches.filter((question) => selected.has(question));
 }
 
 export function drawPracticeQuestions(
   matches: Question[],
-  filter: Pick<PracticeFilter, 'order' | 'size'>,
+  filter: PracticeFilter,
   context: DrawContext,
 ): Question[] {
-  const ordered =
-    filter.order === 'random'
-      ? shuffleMatches(matches, context)
-      : continueSequence(matches, context.catalog.questions, context.sequentialCursorIds);
-  return ordered.slice(0, countSetQuestions(filter.size, matches.length));
+  const { catalog, questionStates, sequentialCursorIds } = context;
+  const count = countSetQuestions(filter.size, matches.length);
+  if (filter.order === 'random') return shuffleMatches(matches, context).slice(0, count);
+  if (!usesCursors(filter)) return selectLeastRecent(matches, count, questionStates);
+  return continueSequence(matches, catalog.questions, sequentialCursorIds).slice(0, count);
 }
 
 /** Puts the questions that are not answered correctly first, and each part easiest first. */
