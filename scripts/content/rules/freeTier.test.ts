@@ -33,3 +33,15 @@ test('rejects a free lesson with only paid questions', () => {
 
   expect(listPackViolations({ blueprint, topics })).toContain('free-lesson-question-quota');
 });
+
+const hardQuestion = { id: 'probation-02', difficulty: 'HARD', points: 3 };
+
+test.each([
+  ['full', [{ ...hardQuestion, free: false }, { free: true }]],
+  ['free', [{ free: false }, { ...hardQuestion, free: true }]],
+])('rejects a %s pack that opens with a HARD question', (_, overrides) => {
+  const blueprint = createBlueprint({ starterQuestionCount: 1 });
+  const topics = [createTopic({ questions: overrides.map(createChoiceQuestion) })];
+
+  expect(listPackViolations({ blueprint, topics })).toContain('opening-question');
+});

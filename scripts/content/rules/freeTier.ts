@@ -86,6 +86,20 @@ function checkStarterQuestions({ blueprint }: Content, freeNormalIds: string[]):
   ];
 }
 
+/** Sequential order ignores the starter questions, and begins with the first ones of a pack. */
+function checkOpeningQuestions(
+  { blueprint }: Content,
+  packQuestions: QuestionContext[],
+): Finding[] {
+  const count = blueprint.starterQuestionCount;
+  return packQuestions
+    .slice(0, count)
+    .filter(({ question }) => question.difficulty === 'HARD')
+    .map(({ location }) =>
+      createError('opening-question', location, `A HARD question is among a pack's first ${count}`),
+    );
+}
+
 export function checkFreeTier(content: Content): Finding[] {
   const contexts = listQuestions(content).filter(({ question }) => question.free);
   const questions = contexts.map(({ question }) => question);
@@ -104,5 +118,7 @@ export function checkFreeTier(content: Content): Finding[] {
     ...checkFreeChapterIds(content),
     ...checkFreeLessons(content, questions),
     ...checkStarterQuestions(content, normalIds),
+    ...checkOpeningQuestions(content, contexts),
+    ...checkOpeningQuestions(content, listQuestions(content)),
   ];
 }
