@@ -10,7 +10,6 @@ import { parseLegalReference } from './legalReference';
 export interface Catalog extends Pack {
   questionsById: Map<string, Question>;
   questionsByTopic: Record<string, Question[]>;
-  questionsByScenario: Record<string, Question[]>;
   questionsByLesson: Record<string, Question[]>;
   /** Includes locked lessons and those of the practical exam. */
   lessonOutlinesById: Map<string, LessonOutline>;
@@ -27,17 +26,15 @@ function indexById<Item extends { id: string }>(items: Item[]): Map<string, Item
 
 function groupQuestions(
   questions: Question[],
-): Pick<Catalog, 'questionsByTopic' | 'questionsByScenario' | 'questionsByLesson'> {
+): Pick<Catalog, 'questionsByTopic' | 'questionsByLesson'> {
   const questionsByTopic: Record<string, Question[]> = {};
-  const questionsByScenario: Record<string, Question[]> = {};
   const questionsByLesson: Record<string, Question[]> = {};
   for (const question of questions) {
-    const { topic, scenarioId, lessonIds } = question;
+    const { topic, lessonIds } = question;
     (questionsByTopic[topic] ??= []).push(question);
-    if (scenarioId !== null) (questionsByScenario[scenarioId] ??= []).push(question);
     for (const lessonId of lessonIds) (questionsByLesson[lessonId] ??= []).push(question);
   }
-  return { questionsByTopic, questionsByScenario, questionsByLesson };
+  return { questionsByTopic, questionsByLesson };
 }
 
 export function createCatalog(pack: Pack): Catalog {
@@ -75,11 +72,6 @@ export function getTopicQuestions(catalog: Catalog, topicId: string): Question[]
 
 export function getFieldQuestions(catalog: Catalog, field: Field): Question[] {
   return catalog.questions.filter((question) => question.field === field);
-}
-
-/** Returns the questions of a case in the order of its events. */
-export function getScenarioQuestions(catalog: Catalog, scenarioId: string): Question[] {
-  return catalog.questionsByScenario[scenarioId] ?? [];
 }
 
 export function countFullQuestions(topics: Topic[]): number {
@@ -129,27 +121,12 @@ export function getLessonQuestions(catalog: Catalog, lessonId: string): Question
   return catalog.questionsByLesson[lessonId] ?? [];
 }
 
-export function getLessonTerms(catalog: Catalog, lessonId: string): GlossaryTerm[] {
-  return catalog.glossary.filter((term) => term.lessonId === lessonId);
-}
-
-export function getLessonKeyFigures(catalog: Catalog, lessonId: string): KeyFigure[] {
-  return catalog.keyFigures.filter((keyFigure) => keyFigure.lessonId === lessonId);
-}
-
 export function findGlossaryTerm(catalog: Catalog, termId: string): GlossaryTerm | undefined {
   return catalog.glossaryTermsById.get(termId);
 }
 
 export function findKeyFigure(catalog: Catalog, keyFigureId: string): KeyFigure | undefined {
   return catalog.keyFiguresById.get(keyFigureId);
-}
-
-export function findExaminerQuestion(
-  catalog: Catalog,
-  questionId: string,
-): ExaminerQuestion | undefined {
-  return catalog.examinerQuestions.find((question) => question.id === questionId);
 }
 
 export function findExampleConcept(

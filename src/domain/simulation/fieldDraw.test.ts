@@ -4,7 +4,7 @@ import * as fc from 'fast-check';
 import { createFreePack, createFullPack } from '../../../test/packFixture';
 import { freePack, fullPack } from '../../../test/realPacks';
 import { createSeededRandom } from '../../utils/random';
-import { createCatalog, findQuestions, getScenarioQuestions } from '../content/catalog';
+import { createCatalog, findQuestions } from '../content/catalog';
 import { countByField } from '../content/fieldCounts';
 import { addRecentDraw, createSimulation } from './simulationDraw';
 
@@ -82,7 +82,9 @@ describe.each([
     for (const tasks of draws) {
       const caseTasks = tasks.filter(({ field, scenarioId }) => scenarioId && field !== 'CROSS');
       const scenarioIds = uniq(caseTasks.map(({ scenarioId }) => scenarioId));
-      const expectedTasks = scenarioIds.flatMap((id) => getScenarioQuestions(catalog, id));
+      const expectedTasks = scenarioIds.flatMap((id) =>
+        catalog.questions.filter(({ scenarioId }) => scenarioId === id),
+      );
       expect(caseTasks.map(({ id }) => id)).toEqual(expectedTasks.map(({ id }) => id));
     }
   });
