@@ -86,7 +86,8 @@ export const infoTexts = {
         points: [
           'Bearbeitet: Du hast 60 % der Fragen mindestens einmal beantwortet.',
           'Zuletzt richtig: 70 % deiner letzten 200 Antworten stimmen.',
-          'Simulation: Deine letzte Standard-Simulation hat mindestens 67 Punkte. Erst mit einer bestandenen steigt die Anzeige über 50 %.',
+          'Simulation: Deine letzte Standard-Simulation hat mindestens 67 Punkte.',
+          'Anzeige: Jedes der drei Ziele zählt ein Drittel.',
         ],
       },
     },

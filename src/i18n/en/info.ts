@@ -88,7 +88,8 @@ export const infoTexts: typeof germanTexts = {
         points: [
           'Covered: you have answered 60% of the questions at least once.',
           'Accuracy: 70% of your last 200 answers are right.',
-          'Simulation: your latest standard simulation has at least 67 points. The gauge passes 50% only once you have passed one.',
+          'Simulation: your latest standard simulation has at least 67 points.',
+          'Gauge: each of the three goals counts for a third.',
         ],
       },
     },
