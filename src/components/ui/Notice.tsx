@@ -72,5 +72,10 @@ export function Notice({
 
 const styles = StyleSheet.create({
   notice: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md, borderRadius: RADIUS.card },
-  action: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center', marginBottom: -SPACING.sm },
+  action: {
+    minHeight: MIN_TOUCH_SIZE,
+    justifyContent: 'center',
+    paddingVertical: SPACING.sm,
+    marginBottom: -SPACING.sm,
+  },
 });
