@@ -38,8 +38,11 @@ test('Acceptance 2: wrong answer in practice', async ({ app }) => {
 
   await expect(app.getText('Incorrect')).toBeVisible();
   await expect(app.getText('Correctly chosen')).toHaveCount(1);
-  await expect(app.getText('Would have been correct')).toHaveCount(1);
-  await expect(app.getText(getExplanationParagraphs(question)[0]!)).toBeVisible();
+  await expect(app.getText('Would have been correct')).toBeInViewport();
+  // Check scrolls to the missed option, so the explanation can start below the viewport.
+  const explanation = app.getText(getExplanationParagraphs(question)[0]!);
+  await explanation.scrollIntoViewIfNeeded();
+  await expect(explanation).toBeInViewport();
   await app.tapButton(question.legalRefs[0]!);
   await expect(app.getText(/^A summary, not the statute’s text/)).toBeVisible();
 });
