@@ -1,4 +1,4 @@
-import { getExplanationParagraphs, getStemPreview } from '../src/domain/question/presentation';
+import { getStemPreview } from '../src/domain/question/presentation';
 import { freePack } from '../test/realPacks';
 import { practiseQuestions } from '../test/storeActions';
 import {
@@ -40,7 +40,7 @@ test('Acceptance 2: wrong answer in practice', async ({ app }) => {
   await expect(app.getText('Correctly chosen')).toHaveCount(1);
   await expect(app.getText('Would have been correct')).toBeInViewport();
   // Check scrolls to the missed option, so the explanation can start below the viewport.
-  const explanation = app.getText(getExplanationParagraphs(question)[0]!);
+  const explanation = app.getText(question.explanation.split('\n\n')[0]!);
   await explanation.scrollIntoViewIfNeeded();
   await expect(explanation).toBeInViewport();
   await app.tapButton(question.legalRefs[0]!);

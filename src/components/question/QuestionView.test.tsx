@@ -5,11 +5,7 @@ import { I18nextProvider } from 'react-i18next';
 import { createWrongAnswer } from '../../../test/answers';
 import { createFakeServices } from '../../../test/fakeServices';
 import { fullPack } from '../../../test/realPacks';
-import {
-  getExplanationParagraphs,
-  getPrompt,
-  shuffleQuestion,
-} from '../../domain/question/presentation';
+import { getPrompt, shuffleQuestion } from '../../domain/question/presentation';
 import { DependencyContext } from '../../hooks/useStores';
 import { createI18n } from '../../i18n/createI18n';
 import { openAppStores } from '../../store/appStores';
@@ -62,7 +58,7 @@ describe.each(fullPack.topics.map(({ id }) => id))('every question on %s', (topi
       const text = renderText(question, { answer: createWrongAnswer(question) });
       const expectedParts = [
         question.takeaway ?? '',
-        ...getExplanationParagraphs(question),
+        ...question.explanation.split('\n\n'),
         ...question.legalRefs,
         ...(question.type === 'CLOZE' ? question.correct : []),
       ];
