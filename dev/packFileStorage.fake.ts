@@ -1,7 +1,7 @@
 import type { PackFileStorage } from '../src/services/services';
 
-const DATABASE_NAME = 'dev:packChunks';
-const OBJECT_STORE_NAME = 'chunks';
+export const DATABASE_NAME = 'dev:packChunks';
+export const OBJECT_STORE_NAME = 'chunks';
 
 /** Each append is one record, so that its cost does not grow with the file. */
 type ChunkKey = [fileName: string, chunkIndex: number];

@@ -5,12 +5,7 @@ import { freePack, fullPack } from '../test/realPacks';
 import { practiseQuestions } from '../test/storeActions';
 import { answerCurrentQuestion, completeQuestion, getCurrentQuestion } from './support/answering';
 import { expect, test } from './support/fixtures';
-import {
-  buyFullVersion,
-  pickBackupFile,
-  pickExamDate,
-  startSequentialPractice,
-} from './support/flows';
+import { pickBackupFile, pickExamDate, startSequentialPractice } from './support/flows';
 
 const probationQuestions = fullPack.questions.filter(({ topic }) => topic === 'probation');
 
@@ -81,8 +76,9 @@ test('a field opens its topics, and a topic its summary', async ({ app }) => {
 });
 
 test('Statistics names the weakest topic, which opens its screen', async ({ app }) => {
-  await app.launchApp((stores) => practiseQuestions(stores, probationQuestions.slice(0, 3), false));
-  await buyFullVersion(app);
+  await app.launchAsBuyer((stores) =>
+    practiseQuestions(stores, probationQuestions.slice(0, 3), false),
+  );
   await app.openFromMore('Statistics');
   await app.tapRow('Weakest: Einführung und Probezeit');
   await expect(app.page.getByRole('heading', { name: 'Einführung und Probezeit' })).toBeVisible();

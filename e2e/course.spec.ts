@@ -14,7 +14,7 @@ import {
   turnToPage,
 } from './support/course';
 import { expect, test } from './support/fixtures';
-import { buyFullVersion, openQuestion } from './support/flows';
+import { openQuestion } from './support/flows';
 import { findOverflow } from './support/overflow';
 
 const lessonQuestions = getLessonQuestions(freeCatalog, firstLesson.id);
@@ -84,8 +84,7 @@ test('a term in an explanation opens its definition', async ({ app, page }) => {
 
 test('the glossary finds a term by its everyday name, and leads to its lesson', async ({ app }) => {
   const term = fullCatalog.glossary.find(({ aliases }) => aliases.includes('Berichtsheft'))!;
-  await app.launchApp();
-  await buyFullVersion(app);
+  await app.launchAsBuyer();
   await app.openTab('course');
   await app.tapButton('Glossary');
   await app.typeText('Find a term', 'berichtsheft');

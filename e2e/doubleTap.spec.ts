@@ -3,12 +3,7 @@ import { freePack } from '../test/realPacks';
 import { answerCurrentQuestion } from './support/answering';
 import type { AppDriver } from './support/AppDriver';
 import { expect, test } from './support/fixtures';
-import {
-  buyFullVersion,
-  openSubmitDialog,
-  readDeviceStorage,
-  startShortSimulation,
-} from './support/flows';
+import { openSubmitDialog, readDeviceStorage, startShortSimulation } from './support/flows';
 import { findFreeQuestion, openPracticeSet } from './support/questions';
 
 const singleChoice = findFreeQuestion('MC_SINGLE');
@@ -133,8 +128,7 @@ test('quick taps on two options tick both', async ({ app, page }) => {
 });
 
 test('quick taps on a stepper all count', async ({ app, page }) => {
-  await app.launchApp();
-  await buyFullVersion(app);
+  await app.launchAsBuyer();
   await app.openTab('simulation');
   await app.tapRow('Free simulation', 'radio');
   await app.typeText('Tasks', '20');

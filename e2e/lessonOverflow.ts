@@ -3,7 +3,6 @@ import type { Lesson } from '../src/schemas/course';
 import type { AppDriver } from './support/AppDriver';
 import { fullCatalog } from './support/course';
 import { expect, test } from './support/fixtures';
-import { buyFullVersion } from './support/flows';
 import { findOverflow } from './support/overflow';
 
 /** Presses as a screen reader does, which needs no pause for the double tap shield. */
@@ -43,8 +42,7 @@ async function inspectLessons(app: AppDriver, outlines: { id: string }[]) {
 }
 
 test.beforeEach(async ({ app }) => {
-  await app.launchApp();
-  await buyFullVersion(app);
+  await app.launchAsBuyer();
   await app.openTab('course');
 });
 

@@ -1,15 +1,13 @@
 import type { AppDriver } from './support/AppDriver';
 import { expect, test } from './support/fixtures';
-import { buyFullVersion } from './support/flows';
 
 async function searchFor(app: AppDriver, query: string) {
   await app.tapButton('Search');
   await app.typeText('Search', query);
 }
 
-test.beforeEach(({ app }) => app.launchApp());
-
 test('a suggestion leads to its key figure', async ({ app }) => {
+  await app.launchApp();
   await app.tapButton('Search');
   await app.tapButton('Wie lange dauert die Probezeit?');
   await app.tapButton('Key figure, Probezeit, 1 bis 4 Monate');
@@ -17,7 +15,7 @@ test('a suggestion leads to its key figure', async ({ app }) => {
 });
 
 test('an alias is highlighted, and opens its definition', async ({ app }) => {
-  await buyFullVersion(app);
+  await app.launchAsBuyer();
   await searchFor(app, 'Berichtsheft');
   const result = app.getButton(/^Glossary, Ausbildungsnachweis,/);
   await expect(result.getByTestId('search-match').last()).toHaveText('Berichtsheft');
@@ -26,6 +24,7 @@ test('an alias is highlighted, and opens its definition', async ({ app }) => {
 });
 
 test('a lesson opens at the matching page, and returns to the results', async ({ app }) => {
+  await app.launchApp();
   await searchFor(app, 'Fundstelle lesen');
   await app.tapButton(/page\s[2-9], So liest du eine Fundstelle/);
   await expect(
@@ -36,12 +35,14 @@ test('a lesson opens at the matching page, and returns to the results', async ({
 });
 
 test('a locked section is listed, and opens as locked', async ({ app }) => {
+  await app.launchApp();
   await searchFor(app, 'hwo 52');
   await app.tapButton(/^§ 52 HwO, .*Locked/);
   await expect(app.getText('This is part of the full version.')).toBeVisible();
 });
 
 test('the questions found despite a typo can be practised', async ({ app }) => {
+  await app.launchApp();
   await searchFor(app, 'probezeti');
   await expect(app.getText('Results for “Probezeit”')).toBeVisible();
   await app.tapButton(/^Practise \d+ questions$/);

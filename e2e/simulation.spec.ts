@@ -1,10 +1,10 @@
+import type { Question } from '../src/schemas/question';
+import type { AppStores } from '../src/store/appStores';
 import { fullPack } from '../test/realPacks';
 import { createPausedSimulation } from '../test/simulations';
 import { answerCurrentQuestion, enterAnswer } from './support/answering';
-import type { AppDriver } from './support/AppDriver';
 import { expect, test } from './support/fixtures';
 import {
-  buyFullVersion,
   openSubmitDialog,
   openTask,
   readDeviceStorage,
@@ -12,11 +12,9 @@ import {
   submitSimulation,
 } from './support/flows';
 
-/** Launches with a paused simulation of exactly `tasks`, the first `correctCount` answered. */
-function launchWithSimulation(app: AppDriver, tasks: typeof fullPack.questions, correctCount = 0) {
-  return app.launchApp(({ progress }) =>
-    progress.saveOpenSimulation(createPausedSimulation(tasks, correctCount)),
-  );
+/** Stores a paused simulation of exactly `tasks`, the first `correctCount` answered. */
+function storeSimulation({ progress }: AppStores, tasks: Question[], correctCount = 0) {
+  progress.saveOpenSimulation(createPausedSimulation(tasks, correctCount));
 }
 
 test('Acceptance 5: pause and resume', async ({ app, page }) => {
@@ -42,8 +40,7 @@ test('Acceptance 5: pause and resume', async ({ app, page }) => {
 
 test('Acceptance 6: timeout', async ({ app, page }) => {
   await page.clock.install();
-  await app.launchApp();
-  await buyFullVersion(app);
+  await app.launchAsBuyer();
   await app.openTab('simulation');
   await app.tapRow('Free simulation', 'radio');
   await app.typeText('Tasks', '5');
@@ -59,12 +56,8 @@ test('Acceptance 6: timeout', async ({ app, page }) => {
 });
 
 test('Acceptance 7: grading', async ({ app }) => {
-  await launchWithSimulation(
-    app,
-    fullPack.questions.filter(({ points }) => points === 2).slice(0, 50),
-    39,
-  );
-  await buyFullVersion(app);
+  const tasks = fullPack.questions.filter(({ points }) => points === 2).slice(0, 50);
+  await app.launchAsBuyer((stores) => storeSimulation(stores, tasks, 39));
   await app.tapRow('Continue');
   await answerCurrentQuestion(app);
   await submitSimulation(app);
@@ -77,7 +70,7 @@ test('Acceptance 7: grading', async ({ app }) => {
 
 test('Acceptance 8: changing answers before submit', async ({ app }) => {
   const tasks = fullPack.questions.filter(({ free, type }) => free && type === 'MC_SINGLE');
-  await launchWithSimulation(app, tasks);
+  await app.launchApp((stores) => storeSimulation(stores, tasks));
   await app.tapRow('Continue');
   await app.tapButton('Next');
   const secondTask = await answerCurrentQuestion(app, false);
@@ -96,8 +89,9 @@ test('Acceptance 8: changing answers before submit', async ({ app }) => {
 });
 
 test('the grid opens scrolled to the current task', async ({ app, page }) => {
-  await launchWithSimulation(app, fullPack.questions.slice(0, 120), 110);
-  await buyFullVersion(app);
+  await app.launchAsBuyer((stores) =>
+    storeSimulation(stores, fullPack.questions.slice(0, 120), 110),
+  );
   await app.tapRow('Continue');
   await app.tapButton('Overview');
 

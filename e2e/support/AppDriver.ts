@@ -2,13 +2,16 @@ import { expect, type Locator, type Page } from '@playwright/test';
 
 import { createI18n } from '../../src/i18n/createI18n';
 import type { AppStores } from '../../src/store/appStores';
-import { createFakeServices } from '../../test/fakeServices';
+import { createFakeServices, type FakeServices } from '../../test/fakeServices';
 import { fullPack } from '../../test/realPacks';
-import { launchStores } from '../../test/storeActions';
+import { createUnlockedServices, launchStores } from '../../test/storeActions';
+import { copyStorageToBrowser } from './browserStorage';
+import { BACKEND_URL } from './environment';
 
 /** How far a finger moves per frame. */
 const DRAG_STEP_PX = 10;
 
+type PrepareDevice = (stores: AppStores) => unknown;
 type TouchType = 'touchStart' | 'touchMove' | 'touchEnd' | 'touchCancel';
 
 function isTouchable(element: Element) {
@@ -29,19 +32,23 @@ export class AppDriver {
   }
 
   /** Starts on an empty device, or with what `prepareDevice` stores through the app's own stores. */
-  async launchApp(prepareDevice?: (stores: AppStores) => unknown) {
-    const stores = await launchStores(createFakeServices({ freePack: fullPack }));
+  async launchApp(prepareDevice?: PrepareDevice) {
+    await this.launchWithServices(createFakeServices({ freePack: fullPack }), prepareDevice);
+  }
+
+  /** Like `launchApp`, with the full pack installed. */
+  async launchAsBuyer(prepareDevice?: PrepareDevice) {
+    // The backend does not know the prepared order, and would count its check as a failed attempt.
+    await this.page.route(`${BACKEND_URL}/**`, (route) => route.abort());
+    await this.launchWithServices(await createUnlockedServices(fullPack), prepareDevice);
+  }
+
+  private async launchWithServices(services: FakeServices, prepareDevice?: PrepareDevice) {
+    const stores = await launchStores(services);
     if (this.theme === 'light') stores.settings.updateSettings({ theme: 'light' });
     await prepareDevice?.(stores);
     await stores.flushWrites();
-    await this.page.goto('/metadata.json');
-    await this.page.evaluate(
-      (entries) => {
-        localStorage.clear();
-        entries.forEach(([key, value]) => localStorage.setItem(key, value));
-      },
-      [...stores.services.keyValueStorage.values],
-    );
+    await copyStorageToBrowser(this.page, services);
     await this.restartApp();
   }
 

@@ -1,8 +1,8 @@
 import type { ConceptStep } from '../../src/domain/practicalExam/conceptSteps';
 import type { conceptTexts } from '../../src/i18n/de/concept';
 import type { ProgressData } from '../../src/storage/progressData';
+import type { AppStores } from '../../src/store/appStores';
 import type { AppDriver } from './AppDriver';
-import { buyFullVersion } from './flows';
 
 export async function openPracticalExam(app: AppDriver) {
   await app.openTab('course');
@@ -14,8 +14,8 @@ export async function launchPracticalExam(
   tier: 'FREE' | 'FULL',
   data: Partial<ProgressData> = {},
 ) {
-  await app.launchApp(({ progress }) => progress.importProgress(data));
-  if (tier === 'FULL') await buyFullVersion(app);
+  const importData = ({ progress }: AppStores) => progress.importProgress(data);
+  await (tier === 'FULL' ? app.launchAsBuyer(importData) : app.launchApp(importData));
   await openPracticalExam(app);
 }
 

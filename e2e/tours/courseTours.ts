@@ -16,7 +16,7 @@ import {
   storeFinishedLessons,
   turnToPage,
 } from '../support/course';
-import { buyFullVersion, openQuestion } from '../support/flows';
+import { openQuestion } from '../support/flows';
 import { scrollScreen, type Tour } from './tour';
 
 /** The other kinds of block appear on the same pages. */
@@ -32,8 +32,7 @@ const BLOCK_SAMPLES: Record<string, (block: Block) => boolean> = {
 };
 
 export const visitBlocks: Tour = async (app, captureState) => {
-  await app.launchApp();
-  await buyFullVersion(app);
+  await app.launchAsBuyer();
   const pages = fullCatalog.lessons.flatMap((lesson) =>
     lesson.pages.map(({ blocks }, pageIndex) => ({ lesson, pageIndex, blocks })),
   );
@@ -93,12 +92,11 @@ export const visitFreeCourse: Tour = async (app, captureState) => {
 export const visitCourse: Tour = async (app, captureState) => {
   const { t } = app;
   const finishedLessons = fullCatalog.lessons.slice(0, 68);
-  await app.launchApp(async (stores) => {
+  await app.launchAsBuyer(async (stores) => {
     storeFinishedLessons(stores, finishedLessons);
     await practiseQuestions(stores, getTopicQuestions(fullCatalog, 'probation').slice(0, 6), false);
     await practiseQuestions(stores, getTopicQuestions(fullCatalog, 'probation').slice(6, 12));
   });
-  await buyFullVersion(app);
   await app.openTab('course');
   await captureState('tab');
   await scrollScreen(app, 420);
@@ -140,8 +138,7 @@ export const visitCards: Tour = async (app, captureState) => {
   await captureState('figure-back');
 
   const count = getLessonCards(freeCatalog, firstLesson.id).length;
-  await app.launchApp((stores) => storeFinishedLessons(stores, [firstLesson]));
-  await buyFullVersion(app);
+  await app.launchAsBuyer((stores) => storeFinishedLessons(stores, [firstLesson]));
   await app.openTab('course');
   await app.tapButton(t('cards.due', { count }));
   await captureState('due');

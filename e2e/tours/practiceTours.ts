@@ -5,7 +5,7 @@ import { QUESTION_TYPES, type Question } from '../../src/schemas/question';
 import { freePack, fullPack } from '../../test/realPacks';
 import { practiseQuestions } from '../../test/storeActions';
 import { answerCurrentQuestion, completeQuestion } from '../support/answering';
-import { buyFullVersion, openQuestion, startSequentialPractice } from '../support/flows';
+import { openQuestion, startSequentialPractice } from '../support/flows';
 import { scrollToEnd, type Tour } from './tour';
 
 export const visitEmptyStates: Tour = async (app, captureState) => {
@@ -76,8 +76,7 @@ export const visitLongestContent: Tour = async (app, captureState) => {
     choice: ({ type, correct }) =>
       type === 'CLOZE' ? Math.max(...correct.map((text) => text.length)) : 0,
   };
-  await app.launchApp();
-  await buyFullVersion(app);
+  await app.launchAsBuyer();
   for (const [name, getLength] of Object.entries(lengthGetters)) {
     await openQuestion(app, sortBy(fullPack.questions, [getLength]).at(-1)!);
     await captureState(name);

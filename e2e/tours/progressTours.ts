@@ -1,6 +1,6 @@
 import { fullPack } from '../../test/realPacks';
 import { createSampleProgress } from '../../test/sampleProgress';
-import { buyFullVersion, pickExamDate } from '../support/flows';
+import { pickExamDate } from '../support/flows';
 import { scrollToEnd, TOUR_DATE, type Tour } from './tour';
 
 export const visitProgress: Tour = async (app, captureState) => {
@@ -11,8 +11,7 @@ export const visitProgress: Tour = async (app, captureState) => {
     simulationCount: 4,
     now: TOUR_DATE,
   });
-  await app.launchApp(({ progress }) => progress.importProgress(sample));
-  await buyFullVersion(app);
+  await app.launchAsBuyer(({ progress }) => progress.importProgress(sample));
   await pickExamDate(app, '2027-01-27');
   await app.tapButton(t('studyGoal.finish'));
   await app.restartApp();

@@ -1,4 +1,3 @@
-import { buyFullVersion } from '../support/flows';
 import type { Tour } from './tour';
 
 const FREE_QUERIES = {
@@ -30,8 +29,7 @@ export const visitSearch: Tour = async (app, captureState) => {
   await app.tapButton(title);
   await captureState('suggestions');
   await captureQueries(FREE_QUERIES);
-  await app.goBack();
-  await buyFullVersion(app);
+  await app.launchAsBuyer();
   await app.tapButton(title);
   await captureQueries(FULL_QUERIES);
 };

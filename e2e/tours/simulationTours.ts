@@ -7,8 +7,7 @@ import { scrollScreen, scrollToEnd, type Tour } from './tour';
 
 export const visitSimulation: Tour = async (app, captureState) => {
   const { t, page } = app;
-  await app.launchApp();
-  await buyFullVersion(app);
+  await app.launchAsBuyer();
   await app.openTab('simulation');
   await app.tapRow(t('simulation.kinds.FREE'), 'radio');
   await app.typeText(t('simulation.taskCount'), '120');
