@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { createUserConcept, rateExaminerCards } from '../../../test/practicalExamFixture';
 import { fullPack } from '../../../test/realPacks';

@@ -26,6 +26,7 @@ header + section { page-break-before: always; }
 header h1 { margin: 3mm 0 16mm; font-size: 26pt; line-height: 1.2; }
 header table { margin-bottom: 30mm; font-size: 11pt; }
 header th { width: 42mm; font: inherit; }
+header td { white-space: normal; }
 .exam { margin-bottom: 22mm; color: ${colors.textSubdued}; }
 .kind { font-size: 13pt; font-weight: bold; color: ${colors.primary}; }
 .signatures { display: flex; gap: 12mm; margin-top: 20mm; }
