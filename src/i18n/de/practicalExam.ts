@@ -2,7 +2,7 @@ export const practicalExamTexts = {
   practicalExam: {
     title: 'Praktische Prüfung',
     shortTitle: 'Praxisteil',
-    description: 'Konzept, Probelauf und Fachgespräch',
+    description: 'Planen, proben, begründen',
     open: 'Praxisteil vorbereiten',
     daysLeft_one: 'Noch {{count}} Tag',
     daysLeft_other: 'Noch {{count}} Tage',
@@ -82,7 +82,7 @@ export const practicalExamTexts = {
         'Sprich laut und mit echtem Material. Die Uhr führt dich durch deine Phasen und zeigt danach, wo die Zeit geblieben ist. Nichts wird aufgenommen.',
     },
     locked: {
-      headline: 'Sicher durch deine 15 Minuten',
+      headline: 'Sicher durch deine 15\u00a0Minuten',
       points: [
         'Deine Phasen: Die Uhr folgt deinem Konzept und meldet, wenn eine Phase um ist.',
         'Auswertung: Du siehst für jede Phase die geplante und die gebrauchte Zeit.',
@@ -100,7 +100,7 @@ export const practicalExamTexts = {
     history: 'Deine Probeläufe',
     pause: 'Pause',
     paused: 'Pausiert',
-    resume: 'Fortsetzen',
+    resume: 'Start',
     nextPhase: 'Nächste Phase',
     finish: 'Beenden',
     ofLimit: 'von {{time}}',

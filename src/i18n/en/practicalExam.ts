@@ -4,7 +4,7 @@ export const practicalExamTexts: typeof germanTexts = {
   practicalExam: {
     title: 'Practical exam',
     shortTitle: 'Practical',
-    description: 'Konzept, rehearsal and Fachgespräch',
+    description: 'Plan, rehearse, justify',
     open: 'Prepare the practical part',
     daysLeft_one: '{{count}} day left',
     daysLeft_other: '{{count}} days left',
