@@ -38,7 +38,7 @@ export type StackParams = {
     isAdvancedOpen?: boolean;
   };
   Glossary: undefined;
-  KeyFigures: { keyFigureId: string } | undefined;
+  KeyFigures: undefined;
   Cards: undefined;
   CardSession: { cardIds: string[] };
   PracticalExam: undefined;
@@ -54,7 +54,7 @@ export type StackParams = {
   ExaminerQuestions: undefined;
   Conversation: { cardIds: string[] };
   Statistics: undefined;
-  Search: undefined;
+  Search: { query: string } | undefined;
   LegalReference: undefined;
   Law: { law: string };
   LegalSection: { citation: string };

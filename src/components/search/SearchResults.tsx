@@ -2,10 +2,14 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
+import { findKeyFigure } from '../../domain/content/catalog';
 import type { SearchDocument } from '../../domain/search/documents';
 import type { SearchOutcome } from '../../domain/search/search';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { usePracticeLauncher } from '../../hooks/usePracticeLauncher';
+import { useCatalog } from '../../hooks/useStores';
+import type { KeyFigure } from '../../schemas/course';
+import { KeyFigureSheet } from '../course/KeyFigureSheet';
 import { TermSheet } from '../course/TermSheet';
 import { MissingContentNotice } from '../purchase/MissingContentNotice';
 import { ItemList } from '../ui/ItemList';
@@ -23,7 +27,9 @@ export function SearchResults({
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { openQuestion } = usePracticeLauncher();
+  const catalog = useCatalog();
   const [openTermId, setOpenTermId] = useState<string | null>(null);
+  const [openFigure, setOpenFigure] = useState<KeyFigure>();
   const { results, correctedQuery } = outcome;
 
   function openResult({ kind, id, page }: SearchDocument): void {
@@ -32,7 +38,7 @@ export function SearchResults({
       case 'term':
         return setOpenTermId(id);
       case 'keyFigure':
-        return navigation.push('KeyFigures', { keyFigureId: id });
+        return setOpenFigure(findKeyFigure(catalog, id));
       case 'lesson':
         return navigation.push('Lesson', { lessonId: id, isLookup: true, ...page });
       case 'topic':
@@ -70,6 +76,9 @@ export function SearchResults({
         )}
       />
       {openTermId !== null && <TermSheet termId={openTermId} onClose={() => setOpenTermId(null)} />}
+      {openFigure && (
+        <KeyFigureSheet keyFigure={openFigure} onClose={() => setOpenFigure(undefined)} />
+      )}
     </>
   );
 }

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createFakeServices } from '../../../test/fakeServices';
 import { createFreePack, createFullPack } from '../../../test/packFixture';
@@ -43,4 +43,13 @@ test('progress that consists of lessons alone can be reset', async () => {
   );
   await openFromMore(/^Statistics/);
   expect(screen.getByRole('button', { name: 'Reset all progress' })).toBeOnTheScreen();
+});
+
+test('a glossary filter without a match carries over to the search', async () => {
+  await renderApp();
+  await openTab('Learn');
+  await pressControl('Glossary');
+  fireEvent.changeText(screen.getByLabelText('Find a term'), '§ 20 BBiG');
+  await pressControl('Open search');
+  expect(screen.getByLabelText('Search')).toHaveDisplayValue('§ 20 BBiG');
 });

@@ -62,7 +62,10 @@ export function GlossaryScreen({ navigation }: ScreenProps<'Glossary'>): ReactNo
       icon="search-outline"
       title={t('glossary.noMatch.title')}
       message={t(lockedCount > 0 ? 'glossary.noMatch.lockedMessage' : 'glossary.noMatch.message')}
-      action={{ label: t('glossary.noMatch.action'), onPress: () => navigation.navigate('Search') }}
+      action={{
+        label: t('glossary.noMatch.action'),
+        onPress: () => navigation.navigate('Search', { query }),
+      }}
     />
   );
   return (

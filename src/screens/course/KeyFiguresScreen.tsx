@@ -13,24 +13,21 @@ import { Screen } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
 import { ScrollArea } from '../../components/ui/ScrollArea';
 import { createFigureCard } from '../../domain/cards/cards';
-import { findKeyFigure, findLessonOutline } from '../../domain/content/catalog';
+import { findLessonOutline } from '../../domain/content/catalog';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useCatalog } from '../../hooks/useStores';
-import type { ScreenProps } from '../../navigation/types';
-import { KEY_FIGURE_GROUPS, type KeyFigureGroup } from '../../schemas/course';
+import { KEY_FIGURE_GROUPS, type KeyFigure, type KeyFigureGroup } from '../../schemas/course';
 
-export function KeyFiguresScreen({ route }: ScreenProps<'KeyFigures'>): ReactNode {
+export function KeyFiguresScreen(): ReactNode {
   const { t } = useTranslation();
   const { formatFullDate } = useFormatter();
   const startDrill = useCardDrill();
   const catalog = useCatalog();
   const hasFigures = (group: KeyFigureGroup): boolean =>
     catalog.keyFigures.some((keyFigure) => keyFigure.group === group);
-  const [openFigure, setOpenFigure] = useState(
-    route.params && findKeyFigure(catalog, route.params.keyFigureId),
-  );
+  const [openFigure, setOpenFigure] = useState<KeyFigure>();
   const [selectedGroup, setSelectedGroup] = useState(
-    openFigure?.group ?? KEY_FIGURE_GROUPS.find(hasFigures) ?? KEY_FIGURE_GROUPS[0],
+    KEY_FIGURE_GROUPS.find(hasFigures) ?? KEY_FIGURE_GROUPS[0],
   );
 
   const keyFigures = catalog.keyFigures.filter(({ group }) => group === selectedGroup);

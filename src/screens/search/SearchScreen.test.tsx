@@ -26,6 +26,13 @@ test.each([
   expect(screen.getByText(expectedText)).toBeOnTheScreen();
 });
 
+test('closing a key figure shows the results again', async () => {
+  await searchFor('§ 20 BBiG');
+  await openFirstResult(/^Key figure, /);
+  await pressControl('Close');
+  expect(screen.getByLabelText('Search')).toHaveDisplayValue('§ 20 BBiG');
+});
+
 test('a corrected typo is stated', async () => {
   await searchFor('probezeti');
   expect(screen.getByText('Results for “Probezeit”')).toBeOnTheScreen();

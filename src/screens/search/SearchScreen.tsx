@@ -19,14 +19,15 @@ import { isSearchable, MAX_QUERY_LENGTH, searchDocuments } from '../../domain/se
 import { usePracticeLauncher } from '../../hooks/usePracticeLauncher';
 import { useCatalog } from '../../hooks/useStores';
 import { useColors } from '../../hooks/useTheme';
+import type { ScreenProps } from '../../navigation/types';
 
-export function SearchScreen(): ReactNode {
+export function SearchScreen({ route }: ScreenProps<'Search'>): ReactNode {
   const { t } = useTranslation();
   const colors = useColors();
   const catalog = useCatalog();
   const { startQuestions } = usePracticeLauncher();
   const index = useSearchIndex();
-  const [typedQuery, setTypedQuery] = useState('');
+  const [typedQuery, setTypedQuery] = useState(route.params?.query ?? '');
   const query = useDeferredValue(typedQuery);
   const outcome = useMemo(
     () => (index && isSearchable(query) ? searchDocuments(index, query) : null),
