@@ -3,7 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { MIN_TOUCH_SIZE, SPACING } from '../../constants/theme';
-import { findTopic, getFieldQuestions } from '../../domain/content/catalog';
+import {
+  countLockedQuestions,
+  findTopic,
+  getFieldQuestions,
+  getFieldTopics,
+} from '../../domain/content/catalog';
 import { TREND_LENGTH } from '../../domain/progress/progressSummary';
 import { ACCURACY_GOAL } from '../../domain/progress/readiness';
 import { findWeakTopics, calculateAnswerStatistics } from '../../domain/progress/statistics';
@@ -57,13 +62,17 @@ export function FieldTrendCard({ field }: { field: Field }): ReactNode {
   const title = t(`fields.${field}.title`);
   const subtitle = t('common.answeredOf', { answeredCount, totalCount });
   const ratio = formatPercent(correctRatio);
+  const ratioLabel = correctRatio !== null && t('common.correctRatio', { ratio });
+  const lockedCount = countLockedQuestions(catalog, getFieldTopics(catalog, field));
+  const lockLabel = lockedCount > 0 ? t('common.locked', { count: lockedCount }) : undefined;
 
   return (
     <Card style={[styles.card, ratios.length > 0 && styles.cardWithChart]}>
       <ListRow
         title={title}
         subtitle={subtitle}
-        label={`${title}, ${subtitle}, ${t('common.correctRatio', { ratio })}`}
+        lockLabel={lockLabel}
+        label={[title, subtitle, ratioLabel, lockLabel].filter(Boolean).join(', ')}
         leading={<FieldTile field={field} />}
         trailing={
           <Text variant="heading" allowFontScaling={false}>

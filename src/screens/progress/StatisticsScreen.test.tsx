@@ -19,6 +19,10 @@ test('a field has one bar per session that contained it', () => {
   expect(screen.getByLabelText('Share correct per session: 0%, 100%')).toBeOnTheScreen();
 });
 
+test('each field of the free tier counts its locked questions', () => {
+  expect(screen.getAllByText(/^\d+ locked$/)).toHaveLength(5);
+});
+
 test('the chart holds the kind and score of each simulation', () => {
   expect(screen.getByLabelText('Scores of the latest simulations: Short 100.0')).toBeOnTheScreen();
 });
