@@ -70,6 +70,32 @@ test('the next lesson starts on its first page', async () => {
   expect(screen.getByText('1 of 3')).toBeOnTheScreen();
 });
 
+describe('a lesson that is looked up from a question', () => {
+  let services;
+
+  beforeEach(async () => {
+    services = await renderApp(undefined, ({ practice }) =>
+      practice.startSet([{ questionId: 'HF1-0' }]),
+    );
+    await pressControl(/^Resume practice/);
+    await pressControl(/^I don.t know/);
+    await pressControl('Lesson: Lektion primer-lesson-0');
+    await pressControl('Next');
+  });
+
+  test('stores no page', async () => {
+    expect((await readStoredProgress(services)).readingPositions).toEqual([]);
+  });
+
+  test('is finished when it is read to its end', async () => {
+    await pressControl('Next');
+    await pressControl('Done');
+    expect((await readStoredProgress(services)).finishedLessons).toHaveProperty([
+      'primer-lesson-0',
+    ]);
+  });
+});
+
 test('a locked term in an explanation leads to Unlock', async () => {
   const explanationMarks = [{ start: 0, end: 9, termId: 'term-HF1-topic-0-lesson-0' }];
   await renderPracticeSet([createQuestion({ explanationMarks })]);

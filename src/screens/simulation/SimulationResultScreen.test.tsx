@@ -36,10 +36,14 @@ describe('a result', () => {
     services = await renderResult();
   });
 
-  test('shows the score, the grade, the total row and the difficulty note', () => {
-    for (const text of ['66.7', 'Grade 4', 'passed', '4 / 6', /harder than the real exam/]) {
-      expect(screen.getByText(text)).toBeOnTheScreen();
-    }
+  test.each([
+    ['score', '66.7'],
+    ['grade', 'Grade 4'],
+    ['pass', 'passed'],
+    ['total row', '4 / 6'],
+    ['difficulty note', /harder than the real exam/],
+  ])('shows the %s', (_, text) => {
+    expect(screen.getByText(text)).toBeOnTheScreen();
   });
 
   test('does not round the total of 66.7 up to the line of grade 3', () => {
