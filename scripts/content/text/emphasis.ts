@@ -1,6 +1,6 @@
 import type { Mark, RichText } from '../../../src/schemas/richText';
 
-export const EMPHASIS_DELIMITER = '**';
+const EMPHASIS_DELIMITER = '**';
 
 export function stripEmphasis(source: string): string {
   return source.replaceAll(EMPHASIS_DELIMITER, '');

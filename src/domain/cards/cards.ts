@@ -23,7 +23,7 @@ export function getCardId(kind: CourseCard['kind'] | 'examiner', contentId: stri
   return `${kind}:${contentId}`;
 }
 
-export function createTermCard(term: GlossaryTerm): CourseCard {
+function createTermCard(term: GlossaryTerm): CourseCard {
   return { kind: 'term', id: getCardId('term', term.id), lessonId: term.lessonId, term };
 }
 

@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { FieldTile } from '../../components/content/FieldTile';
 import { LockedContentNotice } from '../../components/content/LockedContentNotice';
-import { StatisticsCard } from '../../components/content/StatisticsCard';
+import { StatisticsRow } from '../../components/content/StatisticsRow';
 import { TopicRow } from '../../components/content/TopicRow';
 import { Button } from '../../components/ui/Button';
 import { ListCard } from '../../components/ui/Card';
@@ -34,7 +35,14 @@ export function FieldScreen({ route }: ScreenProps<'Field'>): ReactNode {
       }
     >
       <ScrollArea>
-        <StatisticsCard field={field} questions={questions} />
+        <ListCard>
+          <StatisticsRow
+            title={t('topics.progress')}
+            field={field}
+            questions={questions}
+            leading={<FieldTile field={field} />}
+          />
+        </ListCard>
         <Section title={t('topics.title')}>
           <ListCard>
             {topics.map((topic) => (
