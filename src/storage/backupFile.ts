@@ -42,9 +42,12 @@ function parseField<T>(name: string, schema: z.ZodMiniType<T>, json: unknown): T
   return schema.parse(json);
 }
 
-function parseEntries<T>(name: string, entrySchema: z.ZodMiniType<T>, json: unknown): T[] {
+/** The schema's input type is its output type, so the entries need no second pass with `parse`. */
+function validateEntries<T>(name: string, entrySchema: z.ZodMiniType<T, T>, json: unknown): T[] {
   if (!Array.isArray(json)) throw new Error(`The backup field ${name} is not an array`);
-  return json.map((entry) => parseField(name, entrySchema, entry));
+  const isValid = json.every((entry) => z.validate(entrySchema, entry));
+  if (!isValid) throw new Error(`The backup field ${name} is invalid`);
+  return json;
 }
 
 /** Throws at the first error. A value or log that was declared after the export is left empty. */
@@ -55,9 +58,9 @@ function parseProgress(raw: RawProgress): ProgressData {
       return name in raw ? parseField(name, schema, raw[name]) : defaultValue;
     }),
     ...createLogEntries((name) =>
-      name in raw ? parseEntries(name, getLogDeclaration(name).entrySchema, raw[name]) : [],
+      name in raw ? validateEntries(name, getLogDeclaration(name).entrySchema, raw[name]) : [],
     ),
-    simulations: parseEntries('simulations', simulationSchema, raw.simulations),
+    simulations: validateEntries('simulations', simulationSchema, raw.simulations),
   };
   for (const name of [...LOG_NAMES, 'simulations' as const]) {
     if (new Set(data[name].map(({ id }) => id)).size < data[name].length) {

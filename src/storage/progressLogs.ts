@@ -5,7 +5,7 @@ import { attemptSchema } from '../schemas/progress';
 import type * as z from '../schemas/zod';
 
 interface LogDeclaration<Entry, State, StateName = string> {
-  entrySchema: z.ZodMiniType<Entry>;
+  entrySchema: z.ZodMiniType<Entry, Entry>;
   /** Returns the ISO timestamp by which a merge interleaves two logs. */
   getTimestamp(entry: Entry): string;
   /** The field of the progress store that holds the fold over the log. */

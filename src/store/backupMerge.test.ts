@@ -203,3 +203,13 @@ describe.each([':1:bookmarks', ':1:attempts:1', ':1:committed', ':1:snapshot'])(
     });
   },
 );
+
+test("an imported attempt's unknown field does not reach the next backup", async () => {
+  const app = await launchStores();
+  const attempt = createTestAttempt();
+  const data = { ...(await exportBackup(app)), attempts: [{ ...attempt, note: 'unknown' }] };
+
+  await app.progress.importProgress(parseBackup(serializeBackup(data, new Date(0))).backup);
+
+  expect((await exportBackup(app)).attempts).toEqual([attempt]);
+});
