@@ -8,7 +8,7 @@ import {
 } from '../../test/courseFixture';
 import { createPack, createQuestion } from '../../test/packFixture';
 import { listStrings } from '../content/text/listStrings';
-import { type Bundle, findBundleProblems } from './bundleChecks';
+import { type Bundle, findBundleProblems, MAX_EXPORT_BYTE_COUNT } from './bundleChecks';
 
 const FREE_TEXT = 'Die Probezeit dauert mindestens einen Monat.';
 const PAID_TEXT = 'Der Betrieb stellt die Ausbildungsmittel kostenlos.';
@@ -26,6 +26,7 @@ function createBundle({
 } = {}): Bundle {
   return {
     bytecode: Buffer.concat([...texts, extraText].map(encodeLikeHermes)),
+    assetByteCount: 0,
     modulePaths: ['index.ts', extraModulePath],
   };
 }
@@ -98,4 +99,10 @@ test('reports a module list without the entry point', () => {
   const bundle = { ...createBundle(), modulePaths: [] };
 
   expect(findBundleProblems(bundle, packs)).toEqual(['lacks the module index.ts']);
+});
+
+test('counts the bytecode and the assets toward the size limit', () => {
+  const bundle = { ...createBundle(), assetByteCount: MAX_EXPORT_BYTE_COUNT };
+
+  expect(findBundleProblems(bundle, packs)).toEqual([expect.stringContaining('above the limit')]);
 });

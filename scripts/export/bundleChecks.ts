@@ -3,6 +3,7 @@ import type { Packs } from '../content/pack/createPacks';
 import { listStrings } from '../content/text/listStrings';
 import { countWords } from '../content/text/words';
 
+export const MAX_EXPORT_BYTE_COUNT = 5_160_000;
 /** A shorter text, such as a term or a label, can also be one of the app's own strings. */
 const MIN_DISTINCTIVE_WORD_COUNT = 6;
 /** The app imports zod through `src/schemas/zod`. */
@@ -10,6 +11,7 @@ const FORBIDDEN_MODULE_PATTERN = /^(dev|test|node_modules\/zod)\//;
 
 export interface Bundle {
   bytecode: Buffer;
+  assetByteCount: number;
   /** Relative to the project root, with forward slashes. */
   modulePaths: string[];
 }
@@ -30,6 +32,12 @@ function findForbiddenModules({ modulePaths }: Bundle): string[] {
   return modulePaths
     .filter((modulePath) => FORBIDDEN_MODULE_PATTERN.test(modulePath))
     .map((modulePath) => `contains the module ${modulePath}`);
+}
+
+function findExcessSize({ bytecode, assetByteCount }: Bundle): string[] {
+  const byteCount = bytecode.length + assetByteCount;
+  if (byteCount <= MAX_EXPORT_BYTE_COUNT) return [];
+  return [`has ${byteCount} bytes with its assets, above the limit of ${MAX_EXPORT_BYTE_COUNT}`];
 }
 
 /** Covers every list of the pack, so that a new kind of content needs no change here. */
@@ -65,6 +73,7 @@ function findMissingContent({ bytecode, modulePaths }: Bundle, { free }: Packs):
 export function findBundleProblems(bundle: Bundle, packs: Packs): string[] {
   return [
     ...findForbiddenModules(bundle),
+    ...findExcessSize(bundle),
     ...findPaidContent(bundle, packs),
     ...findMissingContent(bundle, packs),
   ];

@@ -5,8 +5,8 @@ import path from 'node:path';
 import { EXAMPLE_BUILD_VARIABLES } from '../../config/exampleBuildVariables';
 import { type Pack, packSchema } from '../../src/schemas/pack';
 import { EXPO_CLI_PATH, EXPO_OFFLINE_VARIABLES } from '../expoCli';
-import { findBundleProblems } from './bundleChecks';
-import { PLATFORMS, type PlatformExport, readPlatformExport } from './platformExport';
+import { type Bundle, findBundleProblems } from './bundleChecks';
+import { PLATFORMS, readPlatformExport } from './platformExport';
 
 const PROJECT_ROOT = path.resolve(__dirname, '../..');
 const OUTPUT_DIRECTORY = path.join(PROJECT_ROOT, 'dist');
@@ -30,7 +30,7 @@ function formatMegabytes(byteCount: number): string {
   return `${(byteCount / 1_000_000).toFixed(2)} MB`;
 }
 
-function formatExportSize({ bytecode, assetByteCount }: PlatformExport): string {
+function formatExportSize({ bytecode, assetByteCount }: Bundle): string {
   const total = formatMegabytes(bytecode.length + assetByteCount);
   return `${total} (bytecode ${formatMegabytes(bytecode.length)}, assets ${formatMegabytes(assetByteCount)})`;
 }

@@ -7,10 +7,6 @@ import type { Bundle } from './bundleChecks';
 
 export const PLATFORMS = ['ios', 'android'] as const;
 
-export interface PlatformExport extends Bundle {
-  assetByteCount: number;
-}
-
 const metadataSchema = z.object({
   fileMetadata: z.record(
     z.enum(PLATFORMS),
@@ -28,7 +24,7 @@ function readJson(filePath: string): unknown {
 export function readPlatformExport(
   outputDirectory: string,
   platform: (typeof PLATFORMS)[number],
-): PlatformExport {
+): Bundle {
   const metadata = metadataSchema.parse(readJson(path.join(outputDirectory, 'metadata.json')));
   const { bundle, assets } = metadata.fileMetadata[platform];
   const bundlePath = path.join(outputDirectory, bundle);
