@@ -40,8 +40,15 @@ export function findCourseCard(catalog: Catalog, cardId: string): CourseCard | u
   return keyFigure ? createFigureCard(keyFigure) : undefined;
 }
 
+const cardsByCatalog = new WeakMap<Catalog, CourseCard[]>();
+
 export function getCourseCards(catalog: Catalog): CourseCard[] {
-  return [...catalog.glossary.map(createTermCard), ...catalog.keyFigures.map(createFigureCard)];
+  const cachedCards = cardsByCatalog.get(catalog);
+  if (cachedCards) return cachedCards;
+  const { glossary, keyFigures } = catalog;
+  const cards = [...glossary.map(createTermCard), ...keyFigures.map(createFigureCard)];
+  cardsByCatalog.set(catalog, cards);
+  return cards;
 }
 
 export function getGroupCards(catalog: Catalog, group: KeyFigureGroup): CourseCard[] {
@@ -108,7 +115,7 @@ export function countCompletedCards(
   today: LocalDate,
 ): number {
   const day = toDayNumber(today);
-  return Object.entries(cardStates).filter(
-    ([id, { lastDay, dueDay }]) => lastDay === day && dueDay > day && findCourseCard(catalog, id),
+  return getCourseCards(catalog).filter(
+    ({ id }) => cardStates[id]?.lastDay === day && cardStates[id].dueDay > day,
   ).length;
 }

@@ -9,6 +9,7 @@ import { parseLegalReference } from './legalReference';
 /** A pack with lookup tables. */
 export interface Catalog extends Pack {
   questionsById: Map<string, Question>;
+  questionsByField: Record<string, Question[]>;
   questionsByTopic: Record<string, Question[]>;
   questionsByLesson: Record<string, Question[]>;
   /** Includes locked lessons and those of the practical exam. */
@@ -26,15 +27,17 @@ function indexById<Item extends { id: string }>(items: Item[]): Map<string, Item
 
 function groupQuestions(
   questions: Question[],
-): Pick<Catalog, 'questionsByTopic' | 'questionsByLesson'> {
+): Pick<Catalog, 'questionsByField' | 'questionsByTopic' | 'questionsByLesson'> {
+  const questionsByField: Record<string, Question[]> = {};
   const questionsByTopic: Record<string, Question[]> = {};
   const questionsByLesson: Record<string, Question[]> = {};
   for (const question of questions) {
-    const { topic, lessonIds } = question;
+    const { field, topic, lessonIds } = question;
+    (questionsByField[field] ??= []).push(question);
     (questionsByTopic[topic] ??= []).push(question);
     for (const lessonId of lessonIds) (questionsByLesson[lessonId] ??= []).push(question);
   }
-  return { questionsByTopic, questionsByLesson };
+  return { questionsByField, questionsByTopic, questionsByLesson };
 }
 
 export function createCatalog(pack: Pack): Catalog {
@@ -71,7 +74,7 @@ export function getTopicQuestions(catalog: Catalog, topicId: string): Question[]
 }
 
 export function getFieldQuestions(catalog: Catalog, field: Field): Question[] {
-  return catalog.questions.filter((question) => question.field === field);
+  return catalog.questionsByField[field] ?? [];
 }
 
 export function countFullQuestions(topics: Topic[]): number {

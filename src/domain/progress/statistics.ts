@@ -39,12 +39,19 @@ export function calculateAnswerStatistics(
   questions: Question[],
   results: QuestionResults,
 ): AnswerStatistics {
-  const answered = questions.map(({ id }) => results[id]).filter((result) => result !== undefined);
-  const attemptCount = sumBy(answered, (result) => result.timesSeen);
-  const correctCount = sumBy(answered, (result) => result.timesCorrect);
+  let answeredCount = 0;
+  let attemptCount = 0;
+  let correctCount = 0;
+  for (const { id } of questions) {
+    const result = results[id];
+    if (!result) continue;
+    answeredCount += 1;
+    attemptCount += result.timesSeen;
+    correctCount += result.timesCorrect;
+  }
   return {
     totalCount: questions.length,
-    answeredCount: answered.length,
+    answeredCount,
     correctRatio: attemptCount === 0 ? null : correctCount / attemptCount,
   };
 }
