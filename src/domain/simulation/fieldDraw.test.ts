@@ -103,6 +103,35 @@ describe.each([
       expect(seenCount).toBeLessThanOrEqual(20);
     }
   });
+
+  /** Returns by how many tasks the users' draws miss the pack's ratio of `isOfKind`, at most. */
+  function getMaxDeviation(isSeen, isOfKind) {
+    const { questions } = catalog;
+    const questionStates = Object.fromEntries(questions.filter(isSeen).map(({ id }) => [id, {}]));
+    const expectedCount = (80 * questions.filter(isOfKind).length) / questions.length;
+    const deviations = users.map(({ seed }) => {
+      const history = { questionStates, recentDraws: [] };
+      const { questionIds } = createSimulation(request, questions, seed, new Date(0), history);
+      return Math.abs(findQuestions(catalog, questionIds).filter(isOfKind).length - expectedCount);
+    });
+    return Math.max(...deviations);
+  }
+
+  test.each(['NORMAL', 'HARD'])(
+    "keeps the pack's ratio of hard tasks once all %s questions were seen",
+    (seenDifficulty) => {
+      const isSeen = ({ difficulty }) => difficulty === seenDifficulty;
+      const isHard = ({ difficulty }) => difficulty === 'HARD';
+      expect(getMaxDeviation(isSeen, isHard)).toBeLessThanOrEqual(4);
+    },
+  );
+
+  test('does not avoid the lessons that were studied', () => {
+    const studiedIds = pack.lessons.filter((_, index) => index % 2 === 0).map(({ id }) => id);
+    const isStudied = ({ lessonIds }) => studiedIds.includes(lessonIds[0]);
+    const isSeen = (question) => isStudied(question) && question.difficulty === 'NORMAL';
+    expect(getMaxDeviation(isSeen, isStudied)).toBeLessThanOrEqual(6);
+  });
 });
 
 describe.each([

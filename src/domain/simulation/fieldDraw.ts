@@ -5,11 +5,20 @@ import { sortBy } from 'es-toolkit/array/sortBy';
 import type { Question } from '../../schemas/question';
 import { shuffleItems, type Random } from '../../utils/random';
 import type { QuestionStates } from '../progress/progressSummary';
+import {
+  addMixes,
+  createExcessCounter,
+  getExcessCost,
+  type ExcessCounter,
+  type Mix,
+} from './drawMix';
 
 /** A case has one topic, so one task in five stays single: Standard then has 30 topics or more. */
 const TASKS_PER_SINGLE_TASK = 5;
 /** Limits Standard to 20 whole cases, however short they are. */
 const TASKS_PER_CASE = 4;
+/** Spreading over topics comes before the mix, which comes before unseen tasks. */
+const REPEATED_TOPIC_COST = 100;
 
 export interface DrawContext {
   questionStates: QuestionStates;
@@ -24,6 +33,7 @@ interface Candidate {
   topic: string;
   /** The ratio of `tasks` with an attempt, plus a random tie-breaker. */
   cost: number;
+  excess: Mix;
 }
 
 type Pool = Record<'cases' | 'singleTasks' | 'partialCases', Candidate[]>;
@@ -32,20 +42,26 @@ function getCaseId({ id, scenarioId }: Question): string {
   return scenarioId ?? id;
 }
 
-function createCandidate(tasks: Question[], { questionStates, random }: DrawContext): Candidate {
+function createCandidate(
+  tasks: Question[],
+  excess: Mix,
+  { questionStates, random }: DrawContext,
+): Candidate {
   const seenCount = tasks.filter(({ id }) => questionStates[id]).length;
-  return { tasks, topic: tasks[0]?.topic ?? '', cost: seenCount / tasks.length + random() / 100 };
+  const cost = seenCount / tasks.length + random() / 100;
+  return { tasks, topic: tasks[0]?.topic ?? '', cost, excess };
 }
 
 /** A case is partial if `questions` hold fewer of its tasks than `caseSizes` names. */
 function createPool(
   questions: Question[],
   caseSizes: Record<string, number>,
+  countExcess: ExcessCounter,
   context: DrawContext,
 ): Pool {
   const pool: Pool = { cases: [], singleTasks: [], partialCases: [] };
   for (const [caseId, tasks] of Object.entries(groupBy(questions, getCaseId))) {
-    const candidate = createCandidate(tasks, context);
+    const candidate = createCandidate(tasks, countExcess(tasks), context);
     if (tasks.length !== caseSizes[caseId]) pool.partialCases.push(candidate);
     else if (tasks.length === 1) pool.singleTasks.push(candidate);
     else pool.cases.push(candidate);
@@ -53,19 +69,20 @@ function createPool(
   return pool;
 }
 
-/**
- * Removes and returns the cheapest candidate of at most `maxSize` tasks, among those whose topic was
- * drawn least often.
- */
+/** Removes and returns the cheapest candidate of at most `maxSize` tasks. */
 function takeCandidate(
   candidates: Candidate[],
   maxSize: number,
   drawCountsByTopic: Record<string, number>,
+  drawnExcess: Mix,
 ): Candidate | undefined {
   let best: Candidate | undefined;
   let bestCost = Infinity;
   for (const candidate of candidates) {
-    const cost = 2 * (drawCountsByTopic[candidate.topic] ?? 0) + candidate.cost;
+    const cost =
+      REPEATED_TOPIC_COST * (drawCountsByTopic[candidate.topic] ?? 0) +
+      getExcessCost(addMixes(drawnExcess, candidate.excess)) +
+      candidate.cost;
     if (cost < bestCost && candidate.tasks.length <= maxSize) {
       best = candidate;
       bestCost = cost;
@@ -86,18 +103,22 @@ export function drawFieldTasks(
 ): Question[] {
   const drawnTasks = new Set<Question>();
   const drawCountsByTopic: Record<string, number> = {};
+  // The random start rounds a fractional task count up or down without bias.
+  const offset = context.random() - 0.5;
+  let drawnExcess: Mix = { hard: offset, easy: offset, studied: offset };
 
-  function addCandidate({ tasks, topic }: Candidate): void {
+  function addCandidate({ tasks, topic, excess }: Candidate): void {
     const unseenFirst = sortBy(tasks, [({ id }) => Number(id in context.questionStates)]);
     for (const task of unseenFirst.slice(0, taskCount - drawnTasks.size)) drawnTasks.add(task);
     drawCountsByTopic[topic] = (drawCountsByTopic[topic] ?? 0) + 1;
+    drawnExcess = addMixes(drawnExcess, excess);
   }
 
   function addWholeCases({ cases, singleTasks }: Pool): void {
     const singleCount = Math.min(Math.floor(taskCount / TASKS_PER_SINGLE_TASK), singleTasks.length);
     for (let caseCount = 0; caseCount < taskCount / TASKS_PER_CASE; caseCount += 1) {
       const maxSize = taskCount - singleCount - drawnTasks.size;
-      const candidate = takeCandidate(cases, maxSize, drawCountsByTopic);
+      const candidate = takeCandidate(cases, maxSize, drawCountsByTopic, drawnExcess);
       if (!candidate) return;
       addCandidate(candidate);
     }
@@ -105,18 +126,19 @@ export function drawFieldTasks(
 
   function fillFromCandidates(candidates: Candidate[]): void {
     while (drawnTasks.size < taskCount) {
-      const candidate = takeCandidate(candidates, Infinity, drawCountsByTopic);
+      const candidate = takeCandidate(candidates, Infinity, drawCountsByTopic, drawnExcess);
       if (!candidate) return;
       addCandidate(candidate);
     }
   }
 
   const caseSizes = countBy(questions, getCaseId);
+  const countExcess = createExcessCounter(questions, context.questionStates);
   // Integer keys enumerate in ascending order, so the least recent questions come first.
   const questionsByRecency = groupBy(questions, ({ id }) => context.recencyById.get(id) ?? 0);
   for (const poolQuestions of Object.values(questionsByRecency)) {
     if (drawnTasks.size === taskCount) break;
-    const pool = createPool(poolQuestions, caseSizes, context);
+    const pool = createPool(poolQuestions, caseSizes, countExcess, context);
     addWholeCases(pool);
     fillFromCandidates(pool.singleTasks);
     fillFromCandidates([...pool.partialCases, ...pool.cases]);
