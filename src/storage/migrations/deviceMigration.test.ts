@@ -81,6 +81,55 @@ test('a failed read postpones the migration', async () => {
   expect(Object.fromEntries(services.keyValueStorage.values)).toEqual(version1Storage);
 });
 
+describe('after the user continues without an unreadable value of version 1', () => {
+  /** Calls `runSession` in a launch that skips the keys of `keyPattern`, then launches again. */
+  async function launchAfterFailure(services, keyPattern, runSession = () => undefined) {
+    const restoreReads = failReads(services, keyPattern);
+    const degradedApp = await launchStores(services, { skipsFailedReads: true });
+    runSession(degradedApp.progress);
+    await degradedApp.flushWrites();
+    restoreReads();
+    const healthyApp = await launchStores(services);
+    await healthyApp.flushWrites();
+    return healthyApp.progress.getState();
+  }
+
+  test.each([...Object.keys(version1Storage), '.*'])('%s comes back migrated', async (key) => {
+    const { progress } = await launchStores(createVersion1Services());
+    const state = await launchAfterFailure(createVersion1Services(), new RegExp(`^${key}$`));
+    expect(state).toEqual(progress.getState());
+  });
+
+  test('the readable values are migrated at once', async () => {
+    const services = createVersion1Services();
+    failReads(services, /:practiceMarks$/);
+    const { progress } = await launchStores(services, { skipsFailedReads: true });
+    expect(progress.getState().studyGoal.examDate).toBe('2027-03-02');
+  });
+
+  test('a question that was skipped meanwhile joins the older marks', async () => {
+    const state = await launchAfterFailure(
+      createVersion1Services(),
+      /:practiceMarks$/,
+      (progress) => progress.saveValue('skippedIds', ['HF1-4']),
+    );
+    expect(state.skippedIds).toEqual(['HF1-4', 'HF1-0']);
+  });
+
+  test('daily minutes that were chosen meanwhile join the older exam date', async () => {
+    const state = await launchAfterFailure(createVersion1Services(), /:studyGoal$/, (progress) =>
+      progress.saveValue('studyGoal', { ...progress.getState().studyGoal, dailyMinutes: 15 }),
+    );
+    expect(state.studyGoal).toMatchObject({ examDate: '2027-03-02', dailyMinutes: 15 });
+  });
+
+  test('the new version is stored once the value is migrated', async () => {
+    const services = createVersion1Services();
+    await launchAfterFailure(services, /:studyGoal$/);
+    expect(services.keyValueStorage.values.get(VERSION_KEY)).toBe('2');
+  });
+});
+
 test('version 1 opens on a full disk', async () => {
   const services = createVersion1Services();
   services.keyValueStorage.isFull = true;

@@ -1,4 +1,5 @@
 import { union } from 'es-toolkit/array/union';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 
 import * as z from '../../schemas/zod';
 import { parseJson } from '../../utils/json';
@@ -60,10 +61,12 @@ async function createJournal(
   const migrated = migrateProgress(progress, version);
   const journal: Journal = {};
   for (const name of union(Object.keys(progress), Object.keys(migrated))) {
-    if (migrated[name] === progress[name]) continue;
+    if (isEqual(migrated[name], progress[name])) continue;
     journal[`${keys.prefix}${name}`] = JSON.stringify(migrated[name]) ?? null;
   }
-  return { ...journal, [VERSION_KEY]: String(FORMAT_VERSION) };
+  // The version stays while a value is unreadable, so that a later launch migrates that value.
+  if (storage.findReadError(keys.prefix) ?? storage.findReadError(VERSION.key)) return journal;
+  return { ...journal, [VERSION.key]: String(FORMAT_VERSION) };
 }
 
 function applyJournal(storage: DeviceStorage, journal: Journal): void {
@@ -73,21 +76,23 @@ function applyJournal(storage: DeviceStorage, journal: Journal): void {
 
 /**
  * Brings the stored data to the current version. All changes are first stored as one value, the
- * journal, so the launch after a kill completes them and no migration runs on its own output.
- * Rejects with `NewerStorageVersionError`, without writing, if a newer app wrote the data.
+ * journal, so the launch after a kill completes them. Rejects with `NewerStorageVersionError`,
+ * without writing, if a newer app wrote the data.
  */
 export async function migrateDeviceStorage(
   storage: DeviceStorage,
   storedKeys: readonly string[],
 ): Promise<void> {
-  const version = await storage.readValue(VERSION);
+  const storedVersion = await storage.readValue(VERSION);
+  // An unreadable version may be the first one, and a migration leaves newer values unchanged.
+  const version = storage.findReadError(VERSION.key) ? 1 : storedVersion;
   if (version !== null && version > FORMAT_VERSION) {
     throw new NewerStorageVersionError(`Storage version ${version} exceeds ${FORMAT_VERSION}`);
   }
   const interruptedJournal = await storage.readValue(JOURNAL);
   await storage.assertNoFailedRead();
-  // Without both values the state of the data is unknown, so a later launch migrates it.
-  if (storage.findReadError(VERSION.key) ?? storage.findReadError(JOURNAL.key)) return;
+  // A later launch completes an unreadable journal.
+  if (storage.findReadError(JOURNAL.key)) return;
 
   if (interruptedJournal) {
     applyJournal(storage, interruptedJournal);

@@ -3,7 +3,8 @@ import { migrateToVersion2 } from './version2';
 
 /**
  * The entry at index `n` converts version `n + 1` to the next. A migration is pure, passes on what
- * it cannot interpret, and reads `attempts` without changing them.
+ * it cannot interpret, and reads `attempts` without changing them. It is also idempotent, because
+ * it runs again on newer values when an unreadable older one has become readable.
  */
 const MIGRATIONS: ((progress: RawProgress) => RawProgress)[] = [migrateToVersion2];
 

@@ -22,3 +22,13 @@ test.each([
 test('the default limit becomes the default minutes', () => {
   expect(migrateLimit(60)).toBe(30);
 });
+
+test('the migration leaves its own output unchanged', () => {
+  const migrated = migrateToVersion2({
+    attempts: [{ sessionId: 'set', questionId: 'HF1-0', answer: ['a'], correct: true }],
+    practiceMarks: { skippedIds: ['HF1-1'], sequentialCursor: 'HF1-0' },
+    practiceSet: { id: 'set', items: [{ questionId: 'HF1-0' }] },
+    studyGoal: { examDate: null, dailyLimit: 20 },
+  });
+  expect(migrateToVersion2(migrated)).toEqual(migrated);
+});

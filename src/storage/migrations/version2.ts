@@ -1,3 +1,5 @@
+import { union } from 'es-toolkit/array/union';
+
 import * as z from '../../schemas/zod';
 import type { RawProgress } from './rawProgress';
 
@@ -24,12 +26,21 @@ const DAILY_MINUTES_OPTIONS = [15, 30, 45, 60, 90, 120, 180] as const;
 /** The estimate that version 1 showed to the user. */
 const MINUTES_PER_QUESTION = 1.5;
 
+/** `newerIds` is the version 2 value, if it was written while the older one was unreadable. */
+function appendIds(newerIds: unknown, olderIds: string[]): unknown[] {
+  return union(Array.isArray(newerIds) ? newerIds : [], olderIds);
+}
+
 function splitPracticeMarks(progress: RawProgress): RawProgress {
   const { practiceMarks, ...otherValues } = progress;
   if (!z.validate(practiceMarksSchema, practiceMarks)) return progress;
   const { skippedIds, sequentialCursor } = practiceMarks;
-  const sequentialCursorIds = sequentialCursor ? [sequentialCursor] : [];
-  return { ...otherValues, skippedIds, sequentialCursorIds };
+  const cursorIds = sequentialCursor ? [sequentialCursor] : [];
+  return {
+    ...otherValues,
+    skippedIds: appendIds(progress.skippedIds, skippedIds),
+    sequentialCursorIds: appendIds(progress.sequentialCursorIds, cursorIds),
+  };
 }
 
 function copyAnswersToPracticeSet(progress: RawProgress): RawProgress {
