@@ -3,7 +3,12 @@ import { freePack } from '../test/realPacks';
 import { answerCurrentQuestion } from './support/answering';
 import type { AppDriver } from './support/AppDriver';
 import { expect, test } from './support/fixtures';
-import { openSubmitDialog, readDeviceStorage, startShortSimulation } from './support/flows';
+import {
+  openStudyGoal,
+  openSubmitDialog,
+  readDeviceStorage,
+  startShortSimulation,
+} from './support/flows';
 import { findFreeQuestion, openPracticeSet } from './support/questions';
 
 const singleChoice = findFreeQuestion('MC_SINGLE');
@@ -102,11 +107,12 @@ test('a double tap on Undo removes no other bookmark', async ({ app }) => {
   await expect(app.getButton('Start · 12 questions')).toBeVisible();
 });
 
-test("a double tap on the date sheet's Save stays on Home", async ({ app, page }) => {
+test("a double tap on the date sheet's Save does not reach Done", async ({ app }) => {
   await app.launchApp();
-  await app.tapRow(app.t('plan.examDate'));
+  await openStudyGoal(app);
+  await app.tapRow(app.t('examDates.written.set'));
   await app.doubleTap(app.getButton('Save'));
-  await expect(page.getByRole('tab', { selected: true })).toHaveAccessibleName(app.t('home.title'));
+  await expect(app.getButton(app.t('examDates.written.remove'))).toBeVisible();
 });
 
 test('a second tap does not reach an input that the first one revealed', async ({ app, page }) => {
