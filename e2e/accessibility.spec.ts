@@ -1,20 +1,38 @@
-import { AxeBuilder } from '@axe-core/playwright';
+import type { Page } from '@playwright/test';
+import type { AxeResults, RunOptions } from 'axe-core';
 
 import { expect, test } from './support/fixtures';
 import { runTour, TOURS } from './tours';
 
-for (const theme of ['dark', 'light'] as const) {
+/** The global that the init script defines in the browser. */
+declare const axe: { run(options: RunOptions): Promise<AxeResults> };
+
+/** Both themes render the same elements, so the second one needs only the colour rules. */
+const THEME_CASES = [
+  { theme: 'dark' as const, locale: 'de-DE' },
+  { theme: 'light' as const, locale: 'en-GB', ruleIds: ['color-contrast', 'link-in-text-block'] },
+];
+
+async function findSeriousViolations(page: Page, ruleIds?: string[]) {
+  const violations = await page.evaluate(
+    async (runOnly) => (await axe.run({ runOnly, resultTypes: ['violations'] })).violations,
+    ruleIds,
+  );
+  return violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .map(({ id, nodes }) => `${id}: ${nodes[0]?.html} ${nodes[0]?.failureSummary}`);
+}
+
+test.beforeEach(({ page }) => page.addInitScript({ path: require.resolve('axe-core/axe.min.js') }));
+
+for (const { theme, locale, ruleIds } of THEME_CASES) {
   test.describe(`${theme} theme`, () => {
-    test.use({ theme, locale: theme === 'dark' ? 'de-DE' : 'en-GB' });
+    test.use({ theme, locale });
 
     for (const [tourName, tour] of Object.entries(TOURS)) {
       test(`axe finds no serious violation in the ${tourName} screens`, async ({ app, page }) => {
         await runTour(app, tour, async (stateName) => {
-          const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
-          const findings = violations
-            .filter(({ impact }) => impact === 'serious' || impact === 'critical')
-            .map(({ id, nodes }) => `${id}: ${nodes[0]?.html} ${nodes[0]?.failureSummary}`);
-          expect.soft(findings, stateName).toEqual([]);
+          expect.soft(await findSeriousViolations(page, ruleIds), stateName).toEqual([]);
         });
       });
     }
