@@ -6,6 +6,8 @@ export default defineConfig({
   outputDir: '../test-results',
   testMatch: '*.spec.ts',
   fullyParallel: true,
+  // The default is one worker on two cores, although a test mostly waits for animations.
+  workers: 2,
   forbidOnly: Boolean(process.env.CI),
   timeout: 300_000,
   expect: { timeout: 15_000 },
