@@ -19,6 +19,7 @@ export interface Configuration {
 }
 
 const textSchema = z.string().check(z.minLength(1, 'must not be empty'));
+const codedErrorSchema = z.object({ code: z.string() });
 const proxySchema = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]);
 const serviceAccountSchema = z.object({ client_email: textSchema, private_key: textSchema });
 
@@ -32,8 +33,10 @@ function createParsedSchema<Output>(
     z.transform((value, context) => {
       try {
         return parse(value);
-      } catch {
-        context.issues.push({ code: 'custom', message, input: value });
+      } catch (error) {
+        // Only the code, such as ENOENT, is reported, because the error's text can quote a secret.
+        const cause = z.validate(codedErrorSchema, error) ? ` (${error.code})` : '';
+        context.issues.push({ code: 'custom', message: `${message}${cause}`, input: value });
         return z.NEVER;
       }
     }),

@@ -60,6 +60,13 @@ test.each([
   expect(() => readConfiguration({ ...variables, [name]: value })).toThrow(`${name} must`);
 });
 
+test('names the cause of an unreadable file', () => {
+  const missingFile = `${variables.GOOGLE_SERVICE_ACCOUNT_FILE}.missing`;
+  expect(() =>
+    readConfiguration({ ...variables, GOOGLE_SERVICE_ACCOUNT_FILE: missingFile }),
+  ).toThrow('(ENOENT)');
+});
+
 describe('with a malformed private key in the service account file', () => {
   const environment = createProductionEnvironment(DATABASE_URL, 'malformed');
 

@@ -127,7 +127,9 @@ export function createBackendClient(baseUrl: string, timeoutMs = 15_000): Backen
       })
       .catch((error: unknown) => {
         throw abortController.signal.aborted
-          ? new BackendError('server', `${path} returned more than ${byteSize} bytes`)
+          ? new BackendError('server', `${path} returned more than ${byteSize} bytes`, {
+              cause: error,
+            })
           : createRequestError(path, error);
       });
 

@@ -64,7 +64,7 @@ export async function openEntitlementStore(
     saveEntitlement(null);
   }
 
-  /** Resolves to null if the marketplace has no token that the backend accepts. */
+  /** Resolves to null if the marketplace gives no answer, or no token that the backend accepts. */
   async function verifyOwnedPurchase(): Promise<PurchaseReply | null> {
     const purchase = await billing.getOwnedPurchase().catch(() => null);
     if (purchase?.state !== 'purchased') return null;

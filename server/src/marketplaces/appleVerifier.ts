@@ -66,6 +66,7 @@ export function createAppleVerifier(
   async function decodeSignedData<Payload>(
     decode: (verifier: SignedDataVerifier) => Promise<Payload>,
   ): Promise<Payload> {
+    let cause: VerificationException | undefined;
     for (const verifier of [productionVerifier, sandboxVerifier]) {
       try {
         return await decode(verifier);
@@ -78,9 +79,10 @@ export function createAppleVerifier(
             cause: error,
           });
         }
+        cause = error;
       }
     }
-    throw new InvalidCredentialError('The JWS belongs to another app or environment');
+    throw new InvalidCredentialError('The JWS belongs to another app or environment', { cause });
   }
 
   /** Returns null for a genuine transaction of another product. */
