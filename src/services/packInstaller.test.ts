@@ -244,12 +244,33 @@ describe('downloadPack on a full disk', () => {
   });
 });
 
+test('downloadPack replaces an earlier file that cannot be read', async () => {
+  await storeBytes(servedBytes);
+  jest.spyOn(packFileStorage, 'readBytes').mockRejectedValueOnce(new Error('I/O error'));
+
+  expect(await runDownload()).toEqual(fullPack);
+});
+
 describe('readInstalledPack', () => {
   test('returns an intact pack', async () => {
     await storeBytes(servedBytes);
 
     expect(await readInstalledPack(createServices(), metadata)).toEqual(fullPack);
   });
+
+  test.each(['getByteSize', 'readBytes', 'readText'])(
+    'keeps the cause of a failed %s',
+    async (name) => {
+      const cause = new Error('I/O error');
+      await storeBytes(servedBytes);
+      jest.spyOn(packFileStorage, name).mockRejectedValue(cause);
+
+      await expect(readInstalledPack(createServices(), metadata)).rejects.toHaveProperty(
+        'cause',
+        cause,
+      );
+    },
+  );
 
   test('returns null for a missing file', async () => {
     expect(await readInstalledPack(createServices(), metadata)).toBeNull();

@@ -59,7 +59,10 @@ async function downloadFromOffset(
     await packFileStorage.appendBytes(fileName, reply.bytes).catch(throwStorageError);
     offset += reply.bytes.length;
   }
-  return matchesChecksum(services, metadata).catch(throwStorageError);
+  // An earlier file that cannot be read counts as damaged, so that the caller replaces it.
+  return matchesChecksum(services, metadata).catch((error: unknown) =>
+    startOffset > 0 ? false : throwStorageError(error),
+  );
 }
 
 /** Returns null unless `text` is the full pack that `metadata` describes. */
@@ -116,19 +119,19 @@ export async function downloadPack(
   return pack;
 }
 
-/** Returns null if the file is missing, unreadable or damaged. */
+/** Returns null if the file is missing or damaged. Rejects with a `PackError` if the read fails. */
 export async function readInstalledPack(
   services: PackServices,
   metadata: PackMetadata,
 ): Promise<Pack | null> {
-  try {
-    if (!(await matchesChecksum(services, metadata))) return null;
-    // The checksum proves that `downloadPack` validated these bytes, so launch skips the schema.
-    const text = await services.packFileStorage.readText(getPackFileName(metadata));
-    return upgradePack(JSON.parse(text) as PackFile);
-  } catch {
-    return null;
-  }
+  const { packFileStorage } = services;
+  const fileName = getPackFileName(metadata);
+  const byteSize = await packFileStorage.getByteSize(fileName).catch(throwStorageError);
+  if (byteSize !== metadata.byteSize) return null;
+  if (!(await matchesChecksum(services, metadata).catch(throwStorageError))) return null;
+  // The checksum proves that `downloadPack` validated these bytes, so launch skips the schema.
+  const text = await packFileStorage.readText(fileName).catch(throwStorageError);
+  return upgradePack(JSON.parse(text) as PackFile);
 }
 
 /** Deletes every pack file, partial downloads included, except the one that `metadata` names. */

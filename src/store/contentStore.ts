@@ -3,6 +3,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { createCatalog, type Catalog } from '../domain/content/catalog';
 import type { DownloadFailure, DownloadState } from '../domain/purchase/packStatus';
 import type { PackMetadata } from '../schemas/api';
+import type { Pack } from '../schemas/pack';
 import type { InstalledPack } from '../schemas/purchase';
 import { getRequestFailure, isBackendError } from '../services/backendClient';
 import {
@@ -20,8 +21,10 @@ type InstallResult = DownloadFailure | 'installed' | 'deferred';
 interface ContentState {
   /** The full pack if it is installed and intact, otherwise the free one. */
   catalog: Catalog;
-  /** Non-null with a free `catalog` means that the pack file is missing or damaged. */
+  /** Non-null with a free `catalog` means that the pack file is missing, damaged or unreadable. */
   installedPack: InstalledPack | null;
+  /** The last read of the pack file failed, so the file may still be intact. */
+  readFailure: { cause: unknown } | null;
   download: DownloadState;
 }
 
@@ -38,6 +41,20 @@ export interface ContentStore extends StoreApi<ContentState> {
   /** Resolves to `deferred` during another download, or if `canInstall` returns false. */
   installFullPack(options: InstallOptions): Promise<InstallResult>;
   uninstallFullPack(): Promise<void>;
+  /** Reads the pack file again if there is a `readFailure`. Resolves to whether that loaded it. */
+  retryFailedRead(): Promise<boolean>;
+}
+
+async function readFullPack(
+  services: Services,
+  installedPack: InstalledPack | null,
+): Promise<{ pack: Pack | null } & Pick<ContentState, 'readFailure'>> {
+  try {
+    const pack = installedPack && (await readInstalledPack(services, installedPack));
+    return { pack, readFailure: null };
+  } catch (cause) {
+    return { pack: null, readFailure: { cause } };
+  }
 }
 
 export async function openContentStore(
@@ -45,12 +62,23 @@ export async function openContentStore(
   storage: DeviceStorage,
 ): Promise<ContentStore> {
   const storedPack = await storage.readValue(DEVICE_VALUES.installedPack);
-  const fullPack = storedPack && (await readInstalledPack(services, storedPack));
+  const firstRead = await readFullPack(services, storedPack);
   const store = createStore<ContentState>(() => ({
-    catalog: createCatalog(fullPack ?? services.freePack),
+    catalog: createCatalog(firstRead.pack ?? services.freePack),
     installedPack: storedPack,
+    readFailure: firstRead.readFailure,
     download: { status: 'idle' },
   }));
+
+  async function retryFailedRead(): Promise<boolean> {
+    const { installedPack, readFailure: previousFailure } = store.getState();
+    if (!previousFailure) return false;
+    const { pack, readFailure } = await readFullPack(services, installedPack);
+    // A download or a refund may have replaced the pack during the read.
+    if (store.getState().installedPack !== installedPack) return false;
+    store.setState(pack ? { catalog: createCatalog(pack), readFailure } : { readFailure });
+    return pack !== null;
+  }
 
   /** A file that cannot be deleted only occupies space until the next installation. */
   function deleteUnusedFiles(): Promise<void> {
@@ -73,7 +101,7 @@ export async function openContentStore(
     const downloadedAt = services.clock.getDate().toISOString();
     const installedPack: InstalledPack = { ...metadata, tier: 'FULL', downloadedAt };
     storage.writeValue(DEVICE_VALUES.installedPack, installedPack);
-    store.setState({ catalog: createCatalog(pack), installedPack });
+    store.setState({ catalog: createCatalog(pack), installedPack, readFailure: null });
     // The previous file must outlive the stored pointer to it.
     if (await storage.flushWrites()) await deleteUnusedFiles();
     return 'installed';
@@ -92,11 +120,14 @@ export async function openContentStore(
 
   return {
     ...store,
+    retryFailedRead,
     async installFullPack(options) {
       if (store.getState().download.status === 'running') return 'deferred';
       store.setState({ download: { status: 'running', fraction: 0 } });
       try {
-        const result = await installLatestVersion(options);
+        const result = (await retryFailedRead())
+          ? 'installed'
+          : await installLatestVersion(options);
         store.setState({ download: { status: 'idle' } });
         return result;
       } catch (cause) {
@@ -107,7 +138,11 @@ export async function openContentStore(
     },
     async uninstallFullPack() {
       storage.writeValue(DEVICE_VALUES.installedPack, null);
-      store.setState({ catalog: createCatalog(services.freePack), installedPack: null });
+      store.setState({
+        catalog: createCatalog(services.freePack),
+        installedPack: null,
+        readFailure: null,
+      });
       await deleteUnusedFiles();
     },
   };

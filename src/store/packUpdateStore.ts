@@ -19,7 +19,7 @@ interface PackUpdateState {
 export interface PackUpdateStore extends StoreApi<PackUpdateState> {
   /** Installs the latest pack now. Without `purchaseToken`, the restore code is the credential. */
   downloadFullPack(purchaseToken?: string): Promise<void>;
-  /** Resumes a first download, or runs a due check and installs a waiting update. */
+  /** Retries a failed read. Resumes a first download, or runs a due check and installs an update. */
   synchronizePack(): Promise<void>;
 }
 
@@ -90,6 +90,7 @@ export async function openPackUpdateStore(
     ...store,
     downloadFullPack,
     async synchronizePack() {
+      await content.retryFailedRead();
       const { entitlement } = entitlements.getState();
       const { installedPack } = content.getState();
       const { lastCheck, check } = store.getState();

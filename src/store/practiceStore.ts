@@ -184,7 +184,8 @@ export function createPracticeStore(
     },
     removeWithdrawnQuestions() {
       const { practiceSet } = progress.getState();
-      if (practiceSet && hasWithdrawnItems(practiceSet, content.getState().catalog)) {
+      const { catalog, readFailure } = content.getState();
+      if (practiceSet && !readFailure && hasWithdrawnItems(practiceSet, catalog)) {
         removeMissingQuestions(practiceSet.id);
       }
     },

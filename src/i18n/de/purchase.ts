@@ -149,7 +149,8 @@ export const purchaseTexts = {
     installedNote: 'Ab jetzt brauchst du zum Lernen keine Verbindung mehr.',
     downloadNeeded: {
       title: 'Inhalte müssen geladen werden',
-      message: 'Sie fehlen auf diesem Gerät oder sind beschädigt. Dein Lernstand bleibt erhalten.',
+      message:
+        'Sie fehlen auf diesem Gerät oder sind nicht lesbar. Dein Lernstand bleibt erhalten.',
     },
     updateNeeded: {
       title: 'Kostenloses Update verfügbar',

@@ -150,7 +150,7 @@ export const purchaseTexts: typeof germanTexts = {
     installedNote: 'You no longer need a connection to study.',
     downloadNeeded: {
       title: 'The content needs downloading',
-      message: 'It is missing on this device, or damaged. Your progress is kept.',
+      message: 'It is missing on this device, or unreadable. Your progress is kept.',
     },
     updateNeeded: {
       title: 'Free update available',
