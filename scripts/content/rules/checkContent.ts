@@ -135,6 +135,7 @@ const PACK_RULES = [
   checkMissingTopics,
   checkMissingChapters,
   checkPackQuotas,
+  checkCaseSizes,
   checkNormalQuestions,
   checkExternalLessonLinks,
   checkLessonQuestionCounts,
@@ -165,7 +166,7 @@ export function checkSelection(content: Content): Finding[] {
     content.topics.some(({ topic }) => topic === chapter),
   );
   return [
-    ...content.topics.flatMap(checkCaseSizes),
+    ...checkCaseSizes(content),
     ...checkNormalQuestions(content),
     ...checkLessonQuestionCounts({ ...content, chapters: topicChapters }),
   ].map(convertToWarning);

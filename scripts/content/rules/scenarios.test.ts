@@ -7,7 +7,7 @@ import {
   createContent,
   createTopic,
 } from '../testing/factories';
-import { listTopicViolations, listViolations } from '../testing/violatedRules';
+import { listPackViolations, listTopicViolations, listViolations } from '../testing/violatedRules';
 import { checkSelection } from './checkContent';
 
 test.each([
@@ -68,4 +68,8 @@ test('a case of one question is a warning for selected topics', () => {
   const content = createContent({ topics: [createCaseTopic(20)] });
 
   expect(checkSelection(content)).toMatchObject([{ rule: 'case-size', severity: 'warning' }]);
+});
+
+test('a case of one question fails the check of the whole pack', () => {
+  expect(listPackViolations({ topics: [createCaseTopic(20)] })).toContain('case-size');
 });

@@ -54,8 +54,8 @@ export function checkScenarioAdjacency(topic: LoadedTopic): Finding[] {
   );
 }
 
-export function checkCaseSizes(topic: LoadedTopic): Finding[] {
-  return listScenarios(topic).flatMap(({ questions, location }) =>
+export function checkCaseSizes({ topics }: Content): Finding[] {
+  return topics.flatMap(listScenarios).flatMap(({ questions, location }) =>
     checkRange({
       rule: 'case-size',
       location,
