@@ -129,6 +129,16 @@ test('a timeout rejects with reason network', async () => {
   });
 });
 
+test('the error for an oversized range does not contain the credential', async () => {
+  sendResponse = (response) => response.writeHead(200).write('x'.repeat(2 * metadata.byteSize));
+
+  const error = await createClient()
+    .getPackRange(metadata, 'CODE-1', { offset: 0, byteCount: 5 })
+    .catch((rejection: unknown) => rejection);
+
+  expect(inspect(error, { depth: null })).not.toContain('CODE-1');
+});
+
 test('an error does not contain the token', async () => {
   setResponse(500, {});
 

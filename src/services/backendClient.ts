@@ -127,9 +127,7 @@ export function createBackendClient(baseUrl: string, timeoutMs = 15_000): Backen
       })
       .catch((error: unknown) => {
         throw abortController.signal.aborted
-          ? new BackendError('server', `${path} returned more than ${byteSize} bytes`, {
-              cause: error,
-            })
+          ? new BackendError('server', `${path} returned more than ${byteSize} bytes`)
           : createRequestError(path, error);
       });
 

@@ -160,6 +160,8 @@ describe('downloadPack with a faulty response', () => {
   });
 
   test('times out when the response body stalls', async () => {
+    // The stalled request is the only one, so no healthy request has to beat the timeout.
+    await storeBytes(servedBytes.subarray(0, FAULT_OFFSET));
     sendFault = (response, rangeBytes) =>
       response.writeHead(206).write(rangeBytes.subarray(0, 100));
 
