@@ -5,14 +5,11 @@ import type { Question } from '../../schemas/question';
 import { findLesson, getCourseLessons, getLessonQuestions, type Catalog } from '../content/catalog';
 import type { QuestionState } from '../progress/progressSummary';
 
-const MIN_CLOSING_QUESTIONS = 3;
-const MAX_CLOSING_QUESTIONS = 5;
+/** The lesson's other questions are left for later days, when they are a test of recall. */
+const CLOSING_QUESTION_COUNT = 3;
 const FAILURES_BEFORE_LESSON_OFFER = 3;
 
-/**
- * Returns the easiest questions of a lesson. A HARD question, or one that also needs a later lesson,
- * is used only to reach the minimum.
- */
+/** Returns the easiest questions of a lesson. One that also needs a later lesson comes last. */
 export function selectClosingQuestions(catalog: Catalog, lessonId: string): Question[] {
   const courseIds = getCourseLessons(catalog).map(({ id }) => id);
   const laterIds = new Set(courseIds.slice(courseIds.indexOf(lessonId) + 1));
@@ -23,13 +20,7 @@ export function selectClosingQuestions(catalog: Catalog, lessonId: string): Ques
     (question) => Number(needsLaterLesson(question)),
     (question) => question.points,
     (question) => question.lessonIds.indexOf(lessonId),
-  ])
-    .slice(0, MAX_CLOSING_QUESTIONS)
-    .filter(
-      (question, index) =>
-        index < MIN_CLOSING_QUESTIONS ||
-        (question.difficulty !== 'HARD' && !needsLaterLesson(question)),
-    );
+  ]).slice(0, CLOSING_QUESTION_COUNT);
 }
 
 /** Returns the installed lesson to read before a question that was failed three times and is still wrong. */

@@ -7,6 +7,7 @@ import { toDayNumber } from '../../utils/localDate';
 import { findLesson, getCourseLessons, getTopicQuestions, type Catalog } from '../content/catalog';
 import { weightTopics } from '../forecast/examWeights';
 import { ACCURACY_GOAL } from '../progress/readiness';
+import { calculateLessonPoints } from './lessonPoints';
 import type { PlanInput } from './planInput';
 
 /** The assumed worth of a lesson without questions of its own: the primer and exam technique. */
@@ -20,28 +21,13 @@ export function findUnreadLessons({ catalog, finishedLessons, today }: PlanInput
     .flatMap(({ id }) => findLesson(catalog, id) ?? []);
 }
 
-/** Divides each topic's exam points among its exam-level questions, and sums them by main lesson. */
-function calculateLessonPoints(catalog: Catalog): Record<string, number> {
-  const points: Record<string, number> = {};
-  for (const { topic, examPoints } of weightTopics(catalog.topics)) {
-    const questions = getTopicQuestions(catalog, topic.id).filter(
-      ({ difficulty }) => difficulty === 'NORMAL',
-    );
-    for (const { lessonIds } of questions) {
-      const lessonId = lessonIds[0];
-      if (lessonId) points[lessonId] = (points[lessonId] ?? 0) + examPoints / questions.length;
-    }
-  }
-  return points;
-}
-
 /**
  * Puts first, in their order, the `capacity` lessons that stand for the most exam points. The others
  * follow by their points.
  */
 export function prioritizeLessons(catalog: Catalog, lessons: Lesson[], capacity: number): Lesson[] {
   if (lessons.length <= capacity) return lessons;
-  const points = calculateLessonPoints(catalog);
+  const points = calculateLessonPoints(catalog, weightTopics(catalog.topics));
   const getPoints = ({ id }: Lesson): number => points[id] ?? GENERAL_LESSON_POINTS;
   const omitted = [...lessons]
     .sort((left, right) => getPoints(right) - getPoints(left))

@@ -3,8 +3,12 @@ import { QUESTION_MINUTES } from './durations';
 import type { DayFocus } from './schedule';
 
 /** A beginner's day has room for one lesson per this many minutes, beside the reserved part. */
-const DAILY_MINUTES_PER_LESSON = 15;
-const GRADUATE_QUESTION_RATIO = 0.5;
+const DAILY_MINUTES_PER_LESSON = 10;
+/** With its closing questions. */
+const TYPICAL_LESSON_MINUTES = 7;
+/** About what mistakes, reviews and cards leave of a day. */
+const NEW_MATERIAL_RATIO = 0.72;
+const GRADUATE_LESSON_RATIO = 0.2;
 
 /** The part of every day that no new material can take. */
 const RESERVED_ROUNDS: Round[] = [
@@ -13,27 +17,16 @@ const RESERVED_ROUNDS: Round[] = [
 ];
 
 const BEGINNER_ROUNDS: Round[] = [
-  { activity: 'cards', maxRatio: 0.05 },
-  { activity: 'lessons', maxRatio: 0.69 },
-  { activity: 'mistakes' },
-  { activity: 'cards', maxRatio: 0.15 },
-  { activity: 'reviews', maxRatio: 0.3 },
-  { activity: 'lessons' },
+  { activity: 'lessons', maxRatio: NEW_MATERIAL_RATIO },
+  { activity: 'cards', maxRatio: 0.1 },
+  { activity: 'mistakes', maxRatio: 0.25 },
   { activity: 'newQuestions' },
-  { activity: 'reviews' },
-  { activity: 'cards' },
 ];
 
 const GRADUATE_ROUNDS: Round[] = [
   { activity: 'cards', maxRatio: 0.05 },
-  { activity: 'lessons', maxRatio: 0.35 },
-  { activity: 'newQuestions', maxRatio: GRADUATE_QUESTION_RATIO },
-  { activity: 'mistakes' },
-  { activity: 'reviews', maxRatio: 0.2 },
+  { activity: 'lessons', maxRatio: GRADUATE_LESSON_RATIO },
   { activity: 'newQuestions' },
-  { activity: 'lessons' },
-  { activity: 'reviews' },
-  { activity: 'cards' },
 ];
 
 const FINAL_ROUNDS: Round[] = [
@@ -44,7 +37,7 @@ const FINAL_ROUNDS: Round[] = [
 const FINAL_WEAK_LESSON_ROUND: Round = { activity: 'lessons', maxRatio: 0.17 };
 
 /** Lessons come late: they fill the day of someone who has read too little to practise. */
-const FINAL_REMAINDER_ROUNDS: Round[] = [
+const REMAINDER_ROUNDS: Round[] = [
   { activity: 'mistakes' },
   { activity: 'newQuestions' },
   { activity: 'reviews' },
@@ -58,13 +51,17 @@ export function getRounds(focus: DayFocus, hasCourse: boolean | null): Round[] {
     case 'simulation':
       return RESERVED_ROUNDS;
     case 'learning':
-      return [...RESERVED_ROUNDS, ...(hasCourse ? GRADUATE_ROUNDS : BEGINNER_ROUNDS)];
+      return [
+        ...RESERVED_ROUNDS,
+        ...(hasCourse ? GRADUATE_ROUNDS : BEGINNER_ROUNDS),
+        ...REMAINDER_ROUNDS,
+      ];
     case 'final':
       return [
         ...RESERVED_ROUNDS,
         ...FINAL_ROUNDS,
         ...(hasCourse ? [FINAL_WEAK_LESSON_ROUND] : []),
-        ...FINAL_REMAINDER_ROUNDS,
+        ...REMAINDER_ROUNDS,
       ];
   }
 }
@@ -73,6 +70,8 @@ export function countDailyLessons(dailyMinutes: number): number {
   return Math.floor(dailyMinutes / DAILY_MINUTES_PER_LESSON);
 }
 
+/** Estimates the new questions of a graduate's day. */
 export function countDailyQuestions(dailyMinutes: number): number {
-  return Math.floor((GRADUATE_QUESTION_RATIO * dailyMinutes) / QUESTION_MINUTES);
+  const lessonMinutes = Math.max(TYPICAL_LESSON_MINUTES, GRADUATE_LESSON_RATIO * dailyMinutes);
+  return Math.floor((NEW_MATERIAL_RATIO * dailyMinutes - lessonMinutes) / QUESTION_MINUTES);
 }

@@ -1,22 +1,23 @@
+import { countBy } from 'es-toolkit/array/countBy';
 import { groupBy } from 'es-toolkit/array/groupBy';
-import { maxBy } from 'es-toolkit/array/maxBy';
 import { partition } from 'es-toolkit/array/partition';
 
 import type { PracticeItem } from '../../schemas/progress';
 import type { Question } from '../../schemas/question';
-import type { Random } from '../../utils/random';
-import { getTopicQuestions } from '../content/catalog';
+import { shuffleItems, type Random } from '../../utils/random';
 import { calculateForecast } from '../forecast/forecast';
 import { getStudyReason, type QuestionState } from '../progress/progressSummary';
 import type { QuestionStep } from './agenda';
+import { calculateLessonPoints, getMainLessonId } from './lessonPoints';
 import type { PlanInput } from './planInput';
 
 /** A review of a question that was once wrong ranks as if it had been due this much earlier. */
 const LAPSE_PRIORITY_DAYS = 30;
 
 /**
- * Apportions `count` questions to the topics by the points that each can gain (D'Hondt's method).
- * With `countsAnswered`, earlier answers count toward a topic's part, so untouched topics come first.
+ * Apportions `count` questions to the lessons by the points that each can gain (Sainte-Laguë's
+ * method). With `countsAnswered`, earlier answers count toward a lesson's part, so untouched lessons
+ * come first.
  */
 function drawByGain(
   input: PlanInput,
@@ -24,28 +25,25 @@ function drawByGain(
   { count, countsAnswered, random }: { count: number; countsAnswered: boolean; random: Random },
 ): Question[] {
   const { catalog, summary, today } = input;
-  const candidatesByTopic = groupBy(candidates, ({ topic }) => topic);
-  const countAnswered = (topicId: string): number =>
-    getTopicQuestions(catalog, topicId).filter(({ id }) => summary.questionStates[id]).length;
-  const queues = calculateForecast(catalog, summary.observations, today).topicGains.map(
-    ({ topic, gainPoints }) => ({
-      gainPoints,
-      questions: candidatesByTopic[topic.id] ?? [],
-      divisor: 1 + (countsAnswered ? countAnswered(topic.id) : 0),
-    }),
+  const { topicGains } = calculateForecast(catalog, summary.observations, today);
+  const lessonGains = calculateLessonPoints(
+    catalog,
+    topicGains.map(({ topic, gainPoints }) => ({ topic, examPoints: gainPoints })),
   );
-
-  const drawn: Question[] = [];
-  while (drawn.length < count) {
-    const queue = maxBy(
-      queues.filter(({ questions }) => questions.length > 0),
-      ({ gainPoints, divisor }) => gainPoints / divisor,
-    );
-    if (!queue) break;
-    drawn.push(...queue.questions.splice(Math.floor(random() * queue.questions.length), 1));
-    queue.divisor += 1;
-  }
-  return drawn;
+  const answeredCounts = countBy(
+    countsAnswered ? catalog.questions.filter(({ id }) => summary.questionStates[id]) : [],
+    getMainLessonId,
+  );
+  return Object.entries(groupBy(candidates, getMainLessonId))
+    .flatMap(([lessonId, questions]) =>
+      shuffleItems(questions, random).map((question, index) => ({
+        question,
+        quotient: (lessonGains[lessonId] ?? 0) / ((answeredCounts[lessonId] ?? 0) + index + 0.5),
+      })),
+    )
+    .sort((left, right) => right.quotient - left.quotient)
+    .slice(0, count)
+    .map(({ question }) => question);
 }
 
 /** The lowest rank comes first: the oldest mistake, or the review that is most overdue. */
