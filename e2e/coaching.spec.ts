@@ -63,7 +63,7 @@ test("the agenda starts with yesterday's mistake and ends in the finished state"
   for (let index = 0; index < 11; index += 1) await completeQuestion(app);
   await app.tapButton('Home');
   await expect(app.getText('Done for today')).toBeVisible();
-  await expect(app.getButton('Extra round')).toBeVisible();
+  await expect(app.getButton('Extra set')).toBeVisible();
 });
 
 test('a field opens its topics, and a topic its summary', async ({ app }) => {
@@ -133,6 +133,6 @@ test('a report hands the question ID and pack version to the mail app', async ({
   await expect
     .poll(() => openedUrls[0])
     .toContain(
-      `mailto:support@vierfeld.example?subject=Vierfeld: question ${id} (pack ${packVersion})`,
+      `mailto:support@vierfeld.example?subject=Vierfeld: question ${id} (content version ${packVersion})`,
     );
 });

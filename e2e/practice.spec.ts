@@ -160,7 +160,7 @@ test('a swipe removes a bookmark, and Undo brings it back', async ({ app }) => {
   const stem = getStemPreview(await getCurrentQuestion(app));
   await app.tapButton('Bookmark');
   await app.restartApp();
-  await app.tapRow('1 saved');
+  await app.tapRow('1 bookmarked');
 
   await app.dragElement(app.getText(stem), { x: -140, y: 0 });
   await expect(app.getText('No bookmarks yet')).toBeVisible();

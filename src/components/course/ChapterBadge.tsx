@@ -20,7 +20,7 @@ export function getChapterColor(chapter: Pick<Chapter, 'field'> | undefined): Co
 
 export function useChapterTitle(chapter: Chapter | undefined): string {
   const { t } = useTranslation();
-  return chapter?.title ?? t('course.practicalExam');
+  return chapter?.title ?? t('practicalExam.title');
 }
 
 /** Names the field and the chapter of a lesson. */

@@ -37,7 +37,7 @@ function getCaption(t: TFunction, catalog: Catalog, result: SearchDocument): str
   const { kind, id, page } = result;
   if (kind === 'section') return id;
   if (!page) return t(`search.kinds.${kind}`);
-  if (page.isAdvancedOpen) return t('search.advancedSection');
+  if (page.isAdvancedOpen) return t('lesson.advanced.title');
   return t('search.lessonPage', {
     lesson: findLessonOutline(catalog, id)?.title,
     number: page.pageIndex + 1,

@@ -23,7 +23,7 @@ export const commonTexts = {
     questions_other: '{{count, number}} Fragen',
     unavailable: {
       title: 'Inhalt nicht verfügbar',
-      message: 'Dieser Inhalt gehört nicht zum installierten Fragenkatalog.',
+      message: 'Er gehört nicht zu den Inhalten auf diesem Gerät.',
     },
   },
   fields: {

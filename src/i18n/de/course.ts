@@ -2,7 +2,6 @@ export const courseTexts = {
   course: {
     title: 'Lernen',
     done: 'Fertig',
-    practicalExam: 'Praxisteil',
     missing: 'Der Kurs zur Prüfung',
     progress: 'Dein Kurs · {{finishedCount}} von {{totalCount}} Lektionen',
     lessonsTitle: 'Lektionen',
@@ -148,8 +147,8 @@ export const courseTexts = {
     topic: '{{lessonCount}} Lektionen und {{questionCount}} Fragen',
     questions_one: '{{count}} Frage gesperrt',
     questions_other: '{{count}} Fragen gesperrt',
-    moreSections_one: '{{count}} weitere Vorschrift',
-    moreSections_other: '{{count}} weitere Vorschriften',
+    moreSections_one: '{{count}} weiterer Paragraf',
+    moreSections_other: '{{count}} weitere Paragrafen',
     locked: 'Dieser Inhalt gehört zur Vollversion.',
     downloadNeeded: 'Dieser Inhalt gehört zu deiner Vollversion. Sie ist noch nicht geladen.',
     updateNeeded: 'Dieser Inhalt kommt mit dem Update, das für dich kostenlos ist.',

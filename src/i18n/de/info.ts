@@ -28,7 +28,7 @@ export const infoTexts = {
         ],
       },
       practicalPart: {
-        title: 'Der praktische Teil',
+        title: 'Die praktische Prüfung',
         subtitle: '§ 4 Abs. 3 und 4 AEVO',
         points: [
           'Deine Wahl: Du suchst eine typische Ausbildungssituation deines Berufs aus und präsentierst sie oder führst sie praktisch durch.',
@@ -80,6 +80,16 @@ export const infoTexts = {
           'Lückentext: Du ergänzt Zahlen und Begriffe oder ordnest sie zu.',
         ],
       },
+      studying: {
+        title: 'Dein Weg zur Prüfung',
+        subtitle: 'Der Lernplan verteilt alles auf deine Tage',
+        points: [
+          'Lernen: Kurze Lektionen erklären den Stoff. Karten halten Begriffe und Zahlen frisch.',
+          'Üben: Nach jeder Frage siehst du die Lösung mit Erklärung. Fehler kommen wieder dran.',
+          'Prognose: Sie schätzt deine Punkte im schriftlichen Teil. Eine Garantie ist sie nicht.',
+          'Praxisteil: Du schreibst dein Konzept, probst mit der Uhr und übst das Fachgespräch.',
+        ],
+      },
       readiness: {
         title: 'Prüfungsreife',
         subtitle: 'Drei Ziele bis „Bereit“',
@@ -94,7 +104,7 @@ export const infoTexts = {
     disclaimer: {
       title: 'Unabhängig von den Kammern',
       message:
-        'Vierfeld ist kein Angebot einer IHK oder Handwerkskammer und enthält keine Originalaufgaben. Fragen und Zusammenfassungen wurden von KI-Modellen geschrieben und geprüft, nicht von Juristen oder Prüfern. Sie sind keine Rechtsberatung.',
+        'Vierfeld ist kein Angebot einer IHK oder Handwerkskammer und enthält keine Originalaufgaben. Fragen, Lektionen und alle weiteren Lerninhalte wurden von KI-Modellen geschrieben und geprüft, nicht von Juristen oder Prüfern. Sie sind keine Rechtsberatung.',
     },
   },
 };

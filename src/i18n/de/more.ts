@@ -2,11 +2,11 @@ export const moreTexts = {
   more: {
     title: 'Mehr',
     sections: {
-      learning: 'Lernen',
+      learning: 'Deine Vorbereitung',
       app: 'App',
       legal: 'Rechtliches',
     },
-    version: 'Vierfeld {{appVersion}} · Fragenkatalog {{packVersion}}',
+    version: 'Vierfeld {{appVersion}} · Inhaltsversion {{packVersion}}',
   },
   settings: {
     title: 'Einstellungen',
@@ -37,7 +37,7 @@ export const moreTexts = {
       subtitle: 'Er liegt sonst nur auf diesem Gerät',
       points: [
         'Enthalten: Antworten, Lektionen, Karten, Simulationen, Merkliste, Lernplan, Probeläufe und deine Konzepte.',
-        'Nicht enthalten: dein Kauf und die Fragen selbst.',
+        'Nicht enthalten: Dein Kauf, die Lerninhalte und deine Einstellungen.',
       ],
     },
     importTitle: 'Sicherung importieren',
@@ -104,7 +104,7 @@ export const moreTexts = {
         title: 'Auf deinem Gerät',
         subtitle: 'Kein Konto, keine Werbung, keine Analyse',
         points: [
-          'Lernstand: Antworten, Simulationen, Merkliste, eigene Texte und Einstellungen speichert die App nur auf deinem Gerät. Wir erhalten sie nicht.',
+          'Lernstand: Antworten, Simulationen, Merkliste, Lernplan, Konzepte und Einstellungen speichert die App nur auf deinem Gerät. Wir erhalten sie nicht.',
           'Erinnerungen: Sie entstehen auf dem Gerät, ohne Push-Dienst.',
           'Gratisversion: Beim Öffnen fragt die App den Store deines Geräts nach einem Kauf. Mit unserem Server verbindet sie sich erst, wenn es einen gibt oder du die Kaufseite öffnest.',
         ],

@@ -140,7 +140,7 @@ export const planTexts = {
     writtenExamOver: {
       title: 'Die schriftliche Prüfung liegt hinter dir',
       message:
-        'Trage den Termin für den Praxisteil ein, dann führt dein Plan dorthin. Bis dahin ruhen Plan und Erinnerung.',
+        'Trage den Termin der praktischen Prüfung ein, dann führt dein Plan dorthin. Bis dahin ruhen Plan und Erinnerung.',
       action: 'Termin eintragen',
     },
     examsOver: {
@@ -189,7 +189,7 @@ export const planTexts = {
     },
     notification: {
       channelName: 'Lernerinnerung',
-      title: 'Zeit für deine AEVO-Fragen',
+      title: 'Zeit für deine AEVO-Vorbereitung',
       body: 'Heute ist einer deiner Lerntage.',
     },
   },

@@ -1,9 +1,9 @@
 export const practicalExamTexts = {
   practicalExam: {
-    title: 'Praktische Prüfung',
+    title: 'Praxisteil',
     shortTitle: 'Praxisteil',
-    description: 'Planen, proben, begründen',
-    open: 'Praxisteil vorbereiten',
+    description: 'Fit für die praktische Prüfung',
+    open: 'Zum Praxisteil',
     daysLeft_one: 'Noch {{count}} Tag',
     daysLeft_other: 'Noch {{count}} Tage',
     examToday: 'Heute',
@@ -100,7 +100,7 @@ export const practicalExamTexts = {
     history: 'Deine Probeläufe',
     pause: 'Pause',
     paused: 'Pausiert',
-    resume: 'Start',
+    resume: 'Weiter',
     nextPhase: 'Nächste Phase',
     finish: 'Beenden',
     ofLimit: 'von {{time}}',
@@ -165,7 +165,7 @@ export const practicalExamTexts = {
       size: '{{questionCount}} Fragen · etwa {{minutes}} Minuten',
       points: [
         'Antworten: Sprich laut, als säße der Ausschuss vor dir.',
-        'Aufdecken: Vergleiche mit den Punkten einer guten Antwort.',
+        'Vergleichen: Sieh dir die Punkte einer guten Antwort an.',
         'Bewerten: Was noch nicht sitzt, kommt früher wieder.',
       ],
       general:
@@ -177,7 +177,7 @@ export const practicalExamTexts = {
     position: 'Frage {{number}} von {{totalCount}}',
     examinerAsks: 'Der Ausschuss fragt',
     answerAloud: 'Antworte laut und mit einem Beispiel aus deinem Konzept.',
-    reveal: 'Antwort aufdecken',
+    reveal: 'Antwort zeigen',
     answerPoints: 'Eine gute Antwort',
     followUp: 'Nachfrage',
     revealFollowUp: 'Antwort auf die Nachfrage',

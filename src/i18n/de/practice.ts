@@ -97,8 +97,8 @@ export const practiceTexts = {
   },
   report: {
     action: 'Frage melden',
-    subject: 'Vierfeld: Frage {{questionId}} (Katalog {{packVersion}})',
-    body: 'Frage: {{questionId}}\nKatalogversion: {{packVersion}}\n\nDas ist mir aufgefallen:\n',
+    subject: 'Vierfeld: Frage {{questionId}} (Inhaltsversion {{packVersion}})',
+    body: 'Frage: {{questionId}}\nInhaltsversion: {{packVersion}}\n\nDas ist mir aufgefallen:\n',
     noMailApp: 'Keine Mail-App gefunden. Schreib an {{email}}.',
   },
   summary: {
@@ -123,11 +123,11 @@ export const practiceTexts = {
     },
     downloadNeeded: {
       message: 'Hier sind nur die Gratisfragen installiert. Nach dem Download ist alles wieder da.',
-      action: 'Vollversion laden',
+      action: 'Inhalte laden',
     },
     updateNeeded: {
-      message: 'Hier ist ein älterer Fragenkatalog installiert. Das Update ist kostenlos.',
-      action: 'Katalog aktualisieren',
+      message: 'Hier sind ältere Inhalte installiert. Das Update ist kostenlos.',
+      action: 'Update laden',
     },
   },
   mistakes: {
@@ -157,8 +157,8 @@ export const practiceTexts = {
     withdrawn: {
       FREE_one: 'Eine gemerkte Frage gehört nicht mehr zu den Gratisfragen.',
       FREE_other: '{{count}} gemerkte Fragen gehören nicht mehr zu den Gratisfragen.',
-      FULL_one: 'Eine gemerkte Frage wurde aus dem Katalog zurückgezogen.',
-      FULL_other: '{{count}} gemerkte Fragen wurden aus dem Katalog zurückgezogen.',
+      FULL_one: 'Eine gemerkte Frage wurde zurückgezogen.',
+      FULL_other: '{{count}} gemerkte Fragen wurden zurückgezogen.',
     },
     removeWithdrawn_one: 'Eintrag entfernen',
     removeWithdrawn_other: 'Einträge entfernen',
@@ -184,8 +184,8 @@ export const practiceTexts = {
     title: 'Gesetze',
     description: 'Die Paragrafen kurz erklärt',
     date: 'Rechtsstand {{date}}',
-    sections_one: '{{count}} Vorschrift',
-    sections_other: '{{count}} Vorschriften',
+    sections_one: '{{count}} Paragraf',
+    sections_other: '{{count}} Paragrafen',
     citingQuestions: 'Fragen dazu',
     summaryNote: 'Zusammenfassung, nicht der Gesetzestext. Rechtsstand {{date}}.',
   },

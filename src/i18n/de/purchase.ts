@@ -1,6 +1,5 @@
 export const purchaseTexts = {
   unlock: {
-    action: 'Vollversion freischalten',
     fullVersion: 'Vollversion',
     moreQuestions_one: 'Eine weitere Frage',
     moreQuestions_other: '{{count}} weitere Fragen',
@@ -22,13 +21,13 @@ export const purchaseTexts = {
         subtitle: '80 Aufgaben in 180 Minuten oder nach deiner Wahl',
       },
       cards: {
-        title: 'Lernkarten und Glossar',
+        title: 'Karten zum Einprägen',
         subtitle: '{{glossaryTerms}} Begriffe, {{keyFigures}} Zahlen und Fristen',
       },
       practicalExam: {
-        title: 'Praktische Prüfung',
+        title: 'Praxisteil mit Konzept und Probelauf',
         subtitle:
-          '{{practicalExamLessons}} Lektionen, {{exampleConcepts}} Beispielkonzepte und {{examinerQuestions}} Fragen fürs Fachgespräch',
+          '{{practicalExamLessons}} Lektionen, {{exampleConcepts}} Beispielkonzepte und {{examinerQuestions}} Prüferfragen',
       },
       law: { title: '{{legalSummaries}} Paragrafen', subtitle: 'Verständlich zusammengefasst' },
       offline: {
@@ -65,7 +64,8 @@ export const purchaseTexts = {
     verificationPending: {
       title: 'Bestätigung ausstehend',
       reasons: {
-        network: 'Für die Prüfung fehlt die Verbindung. Die App versucht es von selbst erneut.',
+        network:
+          'Ohne Verbindung lässt sich dein Kauf nicht prüfen. Die App versucht es von selbst erneut.',
         server:
           'Unser Server kann deinen Kauf gerade nicht prüfen. Die App versucht es von selbst erneut.',
         rateLimited:
@@ -123,7 +123,7 @@ export const purchaseTexts = {
   ownership: {
     locked: {
       title: 'Gratisversion · {{availableCount}} Fragen',
-      subtitle: 'Alle {{fullCount, number}} Fragen freischalten',
+      subtitle: '{{fullCount, number}} Fragen, Kurs und Praxisteil freischalten',
     },
     pending: { title: 'Kauf wird bestätigt', subtitle: 'Die App prüft ihn automatisch erneut' },
     downloading: { title: 'Vollversion freigeschaltet', subtitle: 'Inhalte werden geladen …' },
@@ -146,7 +146,7 @@ export const purchaseTexts = {
     openSimulation: 'Zur Simulation',
     running: 'Inhalte werden geladen',
     installed: '{{fullCount, number}} Fragen sind bereit',
-    installedNote: 'Ab jetzt brauchst du zum Lernen keine Verbindung mehr.',
+    installedNote: 'Kurs und Praxisteil auch. Zum Lernen brauchst du keine Verbindung mehr.',
     downloadNeeded: {
       title: 'Inhalte müssen geladen werden',
       message:

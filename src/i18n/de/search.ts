@@ -9,18 +9,17 @@ export const searchTexts = {
     results_other: '{{count, number}} Treffer',
     prompt: {
       title: 'Wonach suchst du?',
-      message: 'Durchsuche Glossar, Zahlen und Fristen, Lektionen, Gesetze und Fragen.',
+      message: 'Durchsuche Begriffe, Zahlen und Fristen, Lektionen, Gesetze und Fragen.',
     },
     suggestions: { terms: 'Ein Begriff', sections: 'Ein Paragraf', questions: 'Eine ganze Frage' },
     kinds: {
-      term: 'Glossar',
+      term: 'Begriff',
       keyFigure: 'Zahlen und Fristen',
       lesson: 'Lektion',
       topic: 'Kurz erklärt',
       question: 'Frage',
     },
     lessonPage: '{{lesson}} · Seite\u00a0{{number}}',
-    advancedSection: 'Für Fortgeschrittene',
     locked: 'Gesperrt',
     corrected: {
       title: 'Treffer für „{{query}}“',

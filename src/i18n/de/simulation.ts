@@ -99,7 +99,7 @@ export const simulationTexts = {
     withdrawn_other: '{{count}} Aufgaben wurden zurückgezogen',
     withdrawnNote: {
       FREE: 'Die Gratisfragen wurden neu ausgewählt. Deine Punkte und deine Note bleiben.',
-      FULL: 'Der Fragenkatalog wurde überarbeitet. Deine Punkte und deine Note bleiben.',
+      FULL: 'Die Fragen wurden überarbeitet. Deine Punkte und deine Note bleiben.',
     },
     reviewed: 'Durchgesehen',
     reviewProgress: '{{reviewedCount}} von {{totalCount}} durchgesehen',
@@ -157,12 +157,12 @@ export const simulationTexts = {
       message: 'Nach deiner ersten Antwort siehst du hier deinen Stand in jedem Handlungsfeld.',
     },
     reset: {
-      action: 'Gesamten Fortschritt zurücksetzen',
-      title: 'Alles zurücksetzen?',
+      action: 'Lernstand zurücksetzen',
+      title: 'Lernstand zurücksetzen?',
       message:
-        'Antworten, Merkliste, Simulationen, Probeläufe und dein Stand bei Lektionen und Karten werden endgültig gelöscht. Deine Konzepte und dein Kauf bleiben erhalten.',
+        'Antworten, Merkliste, Simulationen, Probeläufe und dein Stand bei Lektionen und Karten werden endgültig gelöscht. Deine Konzepte, dein Lernplan und dein Kauf bleiben erhalten.',
       confirm: 'Zurücksetzen',
-      done: 'Fortschritt zurückgesetzt',
+      done: 'Lernstand zurückgesetzt',
       failed: 'Zurücksetzen fehlgeschlagen. Prüfe den freien Speicher.',
     },
   },

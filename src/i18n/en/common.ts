@@ -25,7 +25,7 @@ export const commonTexts: typeof germanTexts = {
     questions_other: '{{count, number}} questions',
     unavailable: {
       title: 'Content unavailable',
-      message: 'This content is not part of the installed questions.',
+      message: 'It is not part of the content on this device.',
     },
   },
   fields: {

@@ -30,7 +30,7 @@ export const infoTexts: typeof germanTexts = {
         ],
       },
       practicalPart: {
-        title: 'The practical (oral) part',
+        title: 'The practical (oral) exam',
         subtitle: '§ 4 (3) and (4) AEVO',
         points: [
           'Your choice: you pick a training situation typical of your occupation, and present it or carry it out.',
@@ -82,6 +82,16 @@ export const infoTexts: typeof germanTexts = {
           'Cloze: you fill in or match numbers and terms.',
         ],
       },
+      studying: {
+        title: 'Your way to the exam',
+        subtitle: 'The study plan spreads it over your days',
+        points: [
+          'Learn: short lessons explain the material. Cards keep terms and key figures fresh.',
+          'Practice: each question ends with its solution and an explanation. Mistakes come back.',
+          'Forecast: it estimates your points in the written exam. It is no guarantee.',
+          'Practical exam: you write your Konzept, rehearse against the clock and practise the Fachgespräch.',
+        ],
+      },
       readiness: {
         title: 'Readiness',
         subtitle: 'Three goals on the way to “Ready”',
@@ -96,7 +106,7 @@ export const infoTexts: typeof germanTexts = {
     disclaimer: {
       title: 'Independent of the chambers',
       message:
-        'Vierfeld is not offered by a chamber of commerce or crafts and holds no original exam items. Questions and summaries were written and checked by AI models, not by lawyers or examiners. They are not legal advice.',
+        'Vierfeld is not offered by a chamber of commerce or crafts and holds no original exam items. Questions, lessons and all other study content were written and checked by AI models, not by lawyers or examiners. They are not legal advice.',
     },
   },
 };

@@ -4,11 +4,11 @@ export const moreTexts: typeof germanTexts = {
   more: {
     title: 'More',
     sections: {
-      learning: 'Study',
+      learning: 'Your preparation',
       app: 'App',
       legal: 'Legal',
     },
-    version: 'Vierfeld {{appVersion}} · question pack {{packVersion}}',
+    version: 'Vierfeld {{appVersion}} · content version {{packVersion}}',
   },
   settings: {
     title: 'Settings',
@@ -39,7 +39,7 @@ export const moreTexts: typeof germanTexts = {
       subtitle: 'It otherwise exists only on this device',
       points: [
         'Included: answers, lessons, cards, simulations, bookmarks, study plan, rehearsals and your Konzepte.',
-        'Not included: your purchase and the questions themselves.',
+        'Not included: your purchase, the study content and your settings.',
       ],
     },
     importTitle: 'Import a backup',
@@ -105,7 +105,7 @@ export const moreTexts: typeof germanTexts = {
         title: 'On your device',
         subtitle: 'No account, no ads, no analytics',
         points: [
-          'Progress: the app stores answers, simulations, bookmarks, your own texts and settings only on your device. We do not receive them.',
+          'Progress: the app stores answers, simulations, bookmarks, your study plan, your Konzepte and settings only on your device. We do not receive them.',
           'Reminders: they are created on the device, without a push service.',
           'Free version: when opened, the app asks the store on your device for a purchase. It contacts our server only if there is one, or once you open the purchase page.',
         ],

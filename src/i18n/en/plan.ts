@@ -20,7 +20,7 @@ export const planTexts: typeof germanTexts = {
       simulation: { title: 'Standard simulation', subtitle: 'Keep three hours free' },
       final: { title: 'Final stretch', subtitle: 'Mistakes, weak core topics and key figures' },
       rest: { title: 'Day off' },
-      practical: { title: 'Prepare the practical part' },
+      practical: { title: 'Prepare for the practical exam' },
       writtenExam: { title: 'Written exam' },
       practicalExam: { title: 'Practical exam' },
     },
@@ -35,9 +35,9 @@ export const planTexts: typeof germanTexts = {
     minutesLeft_one: 'about one minute left',
     minutesLeft_other: 'about {{count}} minutes left',
     start: 'Keep studying',
-    startExtraStep: 'Extra round',
+    startExtraStep: 'Extra set',
     practiseFreely: 'Practise on your own',
-    openPracticalExam: 'Go to the practical part',
+    openPracticalExam: 'Prepare for the practical exam',
     stepDone: 'Done',
     lesson: 'Lesson',
     openLessons_one: 'Lesson with questions',
@@ -143,7 +143,7 @@ export const planTexts: typeof germanTexts = {
     writtenExamOver: {
       title: 'The written exam is behind you',
       message:
-        'Set the date of the practical part, and your plan will lead there. Until then, the plan and the reminder rest.',
+        'Set the date of the practical exam, and your plan will lead there. Until then, the plan and the reminder rest.',
       action: 'Set a date',
     },
     examsOver: {
@@ -174,7 +174,7 @@ export const planTexts: typeof germanTexts = {
     },
     practical: {
       title: 'Practical exam',
-      set: 'Set the date of the practical part',
+      set: 'Set the date of the practical exam',
       benefit: 'After the written exam, your plan leads there',
       remove: 'Remove the date of the practical exam',
     },
@@ -192,7 +192,7 @@ export const planTexts: typeof germanTexts = {
     },
     notification: {
       channelName: 'Study reminder',
-      title: 'Time for your AEVO questions',
+      title: 'Time to study for the AEVO',
       body: 'Today is one of your study days.',
     },
   },

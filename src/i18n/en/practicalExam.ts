@@ -5,7 +5,7 @@ export const practicalExamTexts: typeof germanTexts = {
     title: 'Practical exam',
     shortTitle: 'Practical',
     description: 'Plan, rehearse, justify',
-    open: 'Prepare the practical part',
+    open: 'Prepare for the practical exam',
     daysLeft_one: '{{count}} day left',
     daysLeft_other: '{{count}} days left',
     examToday: 'Today',
@@ -40,7 +40,7 @@ export const practicalExamTexts: typeof germanTexts = {
         'The examples are for reading. Write your own Konzept: in the Fachgespräch you have to justify every decision.',
     },
     tasks: {
-      lesson: 'Lesson on the practical part',
+      lesson: 'Lesson on the practical exam',
       concept: 'Work on your Konzept',
       rehearsal: 'Rehearsal',
       conversation: 'Practise the Fachgespräch',
@@ -164,7 +164,7 @@ export const practicalExamTexts: typeof germanTexts = {
       size: '{{questionCount}} questions · about {{minutes}} minutes',
       points: [
         'Answer: Speak aloud, as if the board sat in front of you.',
-        'Reveal: Compare with the points of a good answer.',
+        'Compare: Look at the points of a good answer.',
         'Rate: What you don’t know yet comes back sooner.',
       ],
       general:
@@ -176,7 +176,7 @@ export const practicalExamTexts: typeof germanTexts = {
     position: 'Question {{number}} of {{totalCount}}',
     examinerAsks: 'The board asks',
     answerAloud: 'Answer aloud, with an example from your Konzept.',
-    reveal: 'Reveal the answer',
+    reveal: 'Show answer',
     answerPoints: 'A good answer',
     followUp: 'Follow-up',
     revealFollowUp: 'Answer to the follow-up',

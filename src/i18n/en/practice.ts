@@ -98,8 +98,8 @@ export const practiceTexts: typeof germanTexts = {
   },
   report: {
     action: 'Report this question',
-    subject: 'Vierfeld: question {{questionId}} (pack {{packVersion}})',
-    body: 'Question: {{questionId}}\nPack version: {{packVersion}}\n\nWhat I noticed:\n',
+    subject: 'Vierfeld: question {{questionId}} (content version {{packVersion}})',
+    body: 'Question: {{questionId}}\nContent version: {{packVersion}}\n\nWhat I noticed:\n',
     noMailApp: 'No mail app found. Write to {{email}}.',
   },
   summary: {
@@ -125,11 +125,11 @@ export const practiceTexts: typeof germanTexts = {
     },
     downloadNeeded: {
       message: 'Only the free questions are installed here. The download brings everything back.',
-      action: 'Get the full version',
+      action: 'Download the content',
     },
     updateNeeded: {
-      message: 'An older question pack is installed here. The update is free of charge.',
-      action: 'Update the questions',
+      message: 'Older content is installed here. The update is free of charge.',
+      action: 'Download the update',
     },
   },
   mistakes: {
@@ -149,7 +149,7 @@ export const practiceTexts: typeof germanTexts = {
   },
   bookmarks: {
     title: 'Bookmarks',
-    description: 'Questions you have saved',
+    description: 'Questions you have bookmarked',
     swipeHint: 'Swipe left to remove',
     add: 'Bookmark',
     remove: 'Remove bookmark',
@@ -159,8 +159,8 @@ export const practiceTexts: typeof germanTexts = {
     withdrawn: {
       FREE_one: 'One bookmarked question is no longer among the free questions.',
       FREE_other: '{{count}} bookmarked questions are no longer among the free questions.',
-      FULL_one: 'One bookmarked question was withdrawn from the pack.',
-      FULL_other: '{{count}} bookmarked questions were withdrawn from the pack.',
+      FULL_one: 'One bookmarked question was withdrawn.',
+      FULL_other: '{{count}} bookmarked questions were withdrawn.',
     },
     removeWithdrawn_one: 'Remove the entry',
     removeWithdrawn_other: 'Remove the entries',

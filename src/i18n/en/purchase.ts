@@ -2,7 +2,6 @@ import type { purchaseTexts as germanTexts } from '../de/purchase';
 
 export const purchaseTexts: typeof germanTexts = {
   unlock: {
-    action: 'Unlock the full version',
     fullVersion: 'Full version',
     moreQuestions_one: 'One more question',
     moreQuestions_other: '{{count}} more questions',
@@ -28,9 +27,9 @@ export const purchaseTexts: typeof germanTexts = {
         subtitle: '{{glossaryTerms}} terms and {{keyFigures}} key figures',
       },
       practicalExam: {
-        title: 'Practical exam',
+        title: 'Practical exam: Konzept and rehearsal',
         subtitle:
-          '{{practicalExamLessons}} lessons, {{exampleConcepts}} example concepts and {{examinerQuestions}} examiner questions',
+          '{{practicalExamLessons}} lessons, {{exampleConcepts}} example Konzepte and {{examinerQuestions}} examiner questions',
       },
       law: { title: '{{legalSummaries}} sections of law', subtitle: 'Summarised in plain words' },
       offline: {
@@ -124,7 +123,7 @@ export const purchaseTexts: typeof germanTexts = {
   ownership: {
     locked: {
       title: 'Free version · {{availableCount}} questions',
-      subtitle: 'Unlock all {{fullCount, number}} questions',
+      subtitle: 'Unlock all {{fullCount, number}} questions, the course and the practical exam',
     },
     pending: { title: 'Purchase pending', subtitle: 'The app checks it again automatically' },
     downloading: { title: 'Full version unlocked', subtitle: 'Downloading the content …' },
@@ -147,7 +146,8 @@ export const purchaseTexts: typeof germanTexts = {
     openSimulation: 'Go to the simulation',
     running: 'Downloading the content',
     installed: '{{fullCount, number}} questions are ready',
-    installedNote: 'You no longer need a connection to study.',
+    installedNote:
+      'So are the course and the practical exam. You no longer need a connection to study.',
     downloadNeeded: {
       title: 'The content needs downloading',
       message: 'It is missing on this device, or unreadable. Your progress is kept.',

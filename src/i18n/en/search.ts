@@ -22,7 +22,6 @@ export const searchTexts: typeof germanTexts = {
       question: 'Question',
     },
     lessonPage: '{{lesson}} · page\u00a0{{number}}',
-    advancedSection: 'Advanced',
     locked: 'Locked',
     corrected: {
       title: 'Results for “{{query}}”',

@@ -12,10 +12,10 @@ export const simulationTexts: typeof germanTexts = {
     shortKinds: {
       STANDARD: 'Standard',
       SHORT: 'Short',
-      FREE: 'Free',
+      FREE: 'Custom',
     },
     presetSize: '{{taskCount}} tasks · {{minutes}} minutes',
-    freeDescription: 'Choose fields, tasks and time',
+    freeDescription: 'Custom: you choose fields, tasks and time',
     allFields: 'HF 1–4',
     taskCount: 'Tasks',
     minutes: 'Minutes',
@@ -127,7 +127,7 @@ export const simulationTexts: typeof germanTexts = {
   },
   history: {
     scores: 'Scores of the latest simulations: {{values}}',
-    series: { standard: 'Standard', other: 'Short or free' },
+    series: { standard: 'Standard', other: 'Short or custom' },
     scoreLegend: '{{passScore}} points pass. Your goal is {{goalScore}} in a standard simulation.',
     delete: 'Delete simulation',
     deleteTitle: 'Delete this simulation?',
@@ -155,9 +155,9 @@ export const simulationTexts: typeof germanTexts = {
     },
     reset: {
       action: 'Reset all progress',
-      title: 'Reset everything?',
+      title: 'Reset all progress?',
       message:
-        'Answers, bookmarks, simulations, rehearsals and your progress in lessons and cards are deleted for good. Your Konzepte and your purchase are kept.',
+        'Answers, bookmarks, simulations, rehearsals and your progress in lessons and cards are deleted for good. Your Konzepte, your study plan and your purchase are kept.',
       confirm: 'Reset',
       done: 'Progress reset',
       failed: 'The reset failed. Check your free storage.',

@@ -41,7 +41,7 @@ export function CardsScreen(): ReactNode {
   };
   const chapters = [
     ...catalog.chapters,
-    { id: 'practical-exam', title: t('course.practicalExam'), field: null },
+    { id: 'practical-exam', title: t('practicalExam.title'), field: null },
   ];
   const chapterSections = [null, ...FIELDS].map((field) => ({
     title: t(field ? `fields.${field}.title` : 'cards.generalChapters'),

@@ -76,7 +76,7 @@ test.each([
   [{ examDate: '2027-01-08' }, 'Good luck today!'],
   [{ examDate: '2027-01-09' }, 'Pack for tomorrow'],
   [{ weekdays: [1] }, 'Today is your day off'],
-  [{ examDate: '2027-01-07', practicalExamDate: '2027-01-18' }, '10 days until the practical part'],
+  [{ examDate: '2027-01-07', practicalExamDate: '2027-01-18' }, '10 days until the practical exam'],
 ])('with the goal %j it says "%s"', async (goal, expectedText) => {
   await renderWithGoal(goal);
   expect(screen.getByText(expectedText)).toBeOnTheScreen();

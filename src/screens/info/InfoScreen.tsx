@@ -47,6 +47,7 @@ export function InfoScreen(): ReactNode {
           </PointSection>
         </Section>
         <Section title={t('info.thisApp')}>
+          <PointSection icon="calendar-outline" {...cards.studying} />
           <PointSection icon="stopwatch-outline" {...cards.weighting}>
             <WeightingBar taskCounts={PRESET_SIMULATIONS.STANDARD.taskCounts} />
           </PointSection>

@@ -26,7 +26,7 @@ test('the close button keeps the set', async () => {
   await pressControl(/^Resume practice/);
   await pressControl('Close');
   expect(
-    screen.getByRole('button', { name: 'Resume practice, Question 2 of 3' }),
+    screen.getByRole('button', { name: 'Resume practice set, Question 2 of 3' }),
   ).toBeOnTheScreen();
 });
 
