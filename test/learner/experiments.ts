@@ -5,6 +5,7 @@ import type { Catalog } from '../../src/domain/content/catalog';
 import { getVerdict } from '../../src/domain/forecast/forecast';
 import { selectPlacementQuestions } from '../../src/domain/forecast/placement';
 import { shuffleItems } from '../../src/utils/random';
+import { addDays } from '../planInput';
 import type { Background } from './learner';
 import { SimulatedUser } from './SimulatedUser';
 
@@ -43,6 +44,16 @@ export function studyOneField(user: SimulatedUser) {
   for (const dayCount of [0, 1, 1]) {
     user.advanceDays(dayCount);
     user.answerQuestions(shuffleItems(questions, user.random));
+  }
+}
+
+/** Sets the exam `dayCount` days ahead, and follows the plan until that day begins. */
+export function followPlan(user: SimulatedUser, dayCount: number) {
+  const examDate = addDays(user.input.today, dayCount);
+  user.updateGoal({ examDate });
+  while (user.input.today < examDate) {
+    user.followAgenda();
+    user.advanceDays(1);
   }
 }
 

@@ -3,6 +3,7 @@ import { chunk } from 'es-toolkit/array/chunk';
 import {
   createUsers,
   drawQuestions,
+  followPlan,
   measureForecasts,
   memorizeQuestions,
   studyOneField,
@@ -35,6 +36,14 @@ describe('after 100 first attempts across all fields', () => {
     expect(result.coverage).toBeLessThanOrEqual(0.95);
   });
 });
+
+test.each(['beginner', 'graduate'])(
+  'after five weeks of the plan, the bias for a %s is at most 3 points',
+  (background) => {
+    const { bias } = measureAfter((user) => followPlan(user, 35), 10, background);
+    expect(Math.abs(bias)).toBeLessThanOrEqual(3);
+  },
+);
 
 test('memorising 100 questions gives no beginner a pass forecast', () => {
   expect(measureAfter(memorizeQuestions, 20, 'beginner').passRatio).toBe(0);

@@ -2,6 +2,7 @@ import * as fc from 'fast-check';
 
 import { createFullPack } from '../../../test/packFixture';
 import { addDays, createAttempts, START_DATE } from '../../../test/planInput';
+import { createSeededRandom, shuffleItems } from '../../utils/random';
 import { createCatalog, findQuestions, getTopicQuestions } from '../content/catalog';
 import { applyAttempts, EMPTY_SUMMARY } from '../progress/progressSummary';
 import { calculateForecast, calculateForecastHistory, findTopGains, getVerdict } from './forecast';
@@ -75,6 +76,36 @@ test("a lesson's closing questions do not speak for the other lessons of its top
   const firstLessons = questions.filter(({ lessonIds }) => lessonIds[0].endsWith('lesson-0'));
   const { range } = getForecast(createAttempts(firstLessons, { isAfterLesson: true }));
   expect(range.expected).toBeLessThan(75);
+});
+
+test('every question of the largest field right is no pass', () => {
+  const { range } = getForecast(createAttempts(questions.filter(({ field }) => field === 'HF3')));
+  expect(getVerdict(range)).toBe('uncertain');
+});
+
+describe('after all questions were answered on one day', () => {
+  function getExpectedScore(correctRatio, elapsedDays) {
+    const random = createSeededRandom('test');
+    const attempts = createAttempts(questions).map((attempt) => ({
+      ...attempt,
+      correct: random() < correctRatio,
+    }));
+    const observations = observeAttempts(shuffleItems(attempts, random));
+    return calculateForecast(catalog, observations, addDays(START_DATE, elapsedDays)).range
+      .expected;
+  }
+
+  test('what the explanations taught is added', () => {
+    expect(getExpectedScore(0.6, 0)).toBeGreaterThan(70);
+  });
+
+  test('the addition fades without study', () => {
+    expect(getExpectedScore(0.6, 120)).toBeLessThan(66);
+  });
+
+  test('guessing adds next to nothing', () => {
+    expect(getExpectedScore(0.2, 0)).toBeLessThan(30);
+  });
 });
 
 test('a field without an answer has no range', () => {

@@ -12,10 +12,10 @@ import type { Observation } from './observations';
 
 export const MIN_FORECAST_OBSERVATIONS = 15;
 const MIN_SETTLED_OBSERVATIONS = 50;
-/** The half-width of a 90 % interval in standard deviations. */
-const RANGE_Z_SCORE = 1.645;
+/** The half-width of an 85 % interval in standard deviations. */
+const RANGE_Z_SCORE = 1.44;
 /** The standard deviation, in points, allowed for the model's own assumptions. */
-const MODEL_ERROR = 2;
+const MODEL_ERROR = 3;
 /** What study can realistically reach in a topic. */
 const ATTAINABLE_SUCCESS_RATE = 0.9;
 const MIN_GAIN_POINTS = 0.1;

@@ -5,6 +5,7 @@ import { FIELDS, type Field } from '../../schemas/question';
 import type { Catalog } from '../content/catalog';
 import type { WeightedTopic } from './examWeights';
 import type { Observation } from './observations';
+import { addRecentLearning } from './recentLearning';
 import { LEVEL_ODDS_RATIO, REFERENCE_LEVEL, sumCounts, type Odds } from './weightedCounts';
 import { splitTopics, type TopicPart } from './topicParts';
 
@@ -42,27 +43,30 @@ function calculateSuccessRate({ correct, wrong }: Odds): number {
   );
 }
 
+function estimatePart({ topic, examPoints, counts }: TopicPart, groupOdds: Odds): PartEstimate {
+  const priorScale = GROUP_PRIOR_WEIGHT / (groupOdds.correct + groupOdds.wrong);
+  const observedRate = calculateSuccessRate({
+    correct: counts.correct + priorScale * groupOdds.correct,
+    wrong: counts.wrong + priorScale * groupOdds.wrong,
+  });
+  const successRate = addRecentLearning(observedRate, counts.recentCount / examPoints);
+  return { topic, examPoints, successRate };
+}
+
 function estimateGroup(field: Field, members: TopicPart[]): GroupEstimate {
   const total = sumCounts(members.map(({ counts }) => counts));
   const correct = SMOOTHING_WEIGHT + total.correct;
   const wrong = SMOOTHING_WEIGHT + total.wrong;
-  const successRate = calculateSuccessRate({ correct, wrong });
-  const priorScale = GROUP_PRIOR_WEIGHT / (correct + wrong);
+  const observedRate = calculateSuccessRate({ correct, wrong });
+  const examPoints = sumBy(members, (member) => member.examPoints);
   return {
     field,
-    examPoints: sumBy(members, ({ examPoints }) => examPoints),
-    successRate,
+    examPoints,
+    successRate: addRecentLearning(observedRate, total.recentCount / examPoints),
     // As for a beta distribution.
-    variance: (successRate * (1 - successRate)) / (correct + wrong + 1),
+    variance: (observedRate * (1 - observedRate)) / (correct + wrong + 1),
     observationCount: total.observationCount,
-    parts: members.map(({ topic, examPoints, counts }) => ({
-      topic,
-      examPoints,
-      successRate: calculateSuccessRate({
-        correct: counts.correct + priorScale * correct,
-        wrong: counts.wrong + priorScale * wrong,
-      }),
-    })),
+    parts: members.map((member) => estimatePart(member, { correct, wrong })),
   };
 }
 

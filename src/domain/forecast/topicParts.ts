@@ -1,12 +1,12 @@
 import { findChapter, type Catalog } from '../content/catalog';
 import { weightTopics, type WeightedTopic } from './examWeights';
 import type { Observation } from './observations';
+import { BEGINNER_SUCCESS_RATE } from './recentLearning';
 import { EMPTY_COUNTS, sumCounts, weightObservations, type WeightedCounts } from './weightedCounts';
 
-const MIN_OBSERVATIONS_OF_STUDY = 3;
+const MIN_OBSERVATIONS_OF_STUDY = 2;
 /** A whole topic without an observation counts as this part of a beginner's answer. */
-const UNSEEN_TOPIC_WEIGHT = 0.25;
-const BEGINNER_SUCCESS_RATE = 0.3;
+const UNSEEN_TOPIC_WEIGHT = 0.15;
 
 /** A topic's lessons whose closing questions were answered (`read`), or the rest of the topic. */
 export interface TopicPart extends WeightedTopic {

@@ -7,10 +7,10 @@ export const LEVEL_ODDS_RATIO = 2;
 export const REFERENCE_LEVEL = 2;
 const HALF_LIFE_DAYS = 45;
 const HALF_LIFE_OBSERVATIONS = 200;
+const RECENT_COUNT_HALF_LIFE_DAYS = 20;
 /** A question is this much easier right after its lesson. */
 const AFTER_LESSON_LEVELS = 0.5;
-/** An answer shows what was known before its explanation, so this part of a miss counts as learnt. */
-const LEARNT_RATIO_OF_MISS = 0.08;
+const UNREAD_KEY = '';
 
 /** Weighted counts of answers. */
 export interface Odds {
@@ -22,6 +22,8 @@ export interface WeightedCounts extends Odds {
   observationCount: number;
   /** The observations that were a lesson's closing questions. */
   closingCount: number;
+  /** Measures recent study: unlike the odds, it does not fade with newer observations. */
+  recentCount: number;
 }
 
 export const EMPTY_COUNTS: WeightedCounts = {
@@ -29,6 +31,7 @@ export const EMPTY_COUNTS: WeightedCounts = {
   wrong: 0,
   observationCount: 0,
   closingCount: 0,
+  recentCount: 0,
 };
 
 export function sumCounts(countsList: WeightedCounts[]): WeightedCounts {
@@ -38,14 +41,15 @@ export function sumCounts(countsList: WeightedCounts[]): WeightedCounts {
       wrong: sum.wrong + counts.wrong,
       observationCount: sum.observationCount + counts.observationCount,
       closingCount: sum.closingCount + counts.closingCount,
+      recentCount: sum.recentCount + counts.recentCount,
     }),
     EMPTY_COUNTS,
   );
 }
 
 /**
- * Sums the weighted observations by topic ID and main lesson ID. The starter questions are left out,
- * because they were chosen for being easy.
+ * Sums the weighted observations by topic ID and, from a lesson's closing questions on, by main
+ * lesson ID. The starter questions are left out, because they were chosen for being easy.
  */
 export function weightObservations(
   catalog: Catalog,
@@ -57,22 +61,24 @@ export function weightObservations(
     const question = catalog.questionsById.get(observation.questionId);
     if (!question || catalog.starterQuestionIds.includes(question.id)) return;
 
-    const halfLives =
-      Math.max(0, day - observation.day) / HALF_LIFE_DAYS +
-      (observations.length - 1 - index) / HALF_LIFE_OBSERVATIONS +
-      (observation.attemptNumber - 1);
-    const weight = 0.5 ** halfLives;
+    const ageDays = Math.max(0, day - observation.day);
+    const newerCount = observations.length - 1 - index;
+    const repeatCount = observation.attemptNumber - 1;
+    const weight =
+      0.5 ** (ageDays / HALF_LIFE_DAYS + newerCount / HALF_LIFE_OBSERVATIONS + repeatCount);
     const level = question.points - (observation.isAfterLesson ? AFTER_LESSON_LEVELS : 0);
     // The Mantel-Haenszel weighting: half of the odds ratio goes to each side of the counts.
     const levelFactor = LEVEL_ODDS_RATIO ** ((level - REFERENCE_LEVEL) / 2);
 
     const countsByLesson = (countsByTopic[question.topic] ??= {});
-    const counts = (countsByLesson[question.lessonIds[0] ?? ''] ??= { ...EMPTY_COUNTS });
+    const lessonId = question.lessonIds[0] ?? UNREAD_KEY;
+    const isRead = observation.isAfterLesson || lessonId in countsByLesson;
+    const counts = (countsByLesson[isRead ? lessonId : UNREAD_KEY] ??= { ...EMPTY_COUNTS });
     if (observation.isAfterLesson) counts.closingCount += 1;
     counts.observationCount += 1;
-    const correctRatio = observation.correct ? 1 : LEARNT_RATIO_OF_MISS;
-    counts.correct += correctRatio * weight * levelFactor;
-    counts.wrong += ((1 - correctRatio) * weight) / levelFactor;
+    counts.recentCount += 0.5 ** (ageDays / RECENT_COUNT_HALF_LIFE_DAYS + repeatCount);
+    if (observation.correct) counts.correct += weight * levelFactor;
+    else counts.wrong += weight / levelFactor;
   });
   return countsByTopic;
 }

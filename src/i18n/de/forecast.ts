@@ -41,8 +41,9 @@ export const forecastTexts = {
       points: [
         'Was zählt: Dein erster Versuch bei jeder Frage und Wiederholungen nach mindestens drei Wochen. Neuere Antworten wiegen mehr. Die leichten Einstiegsfragen zählen nicht.',
         'Gewichtung: Handlungsfelder und Schwierigkeit wie in der Prüfung. Darum kann die Prognose von deiner Trefferquote und deinen Simulationen abweichen.',
+        'Dazugelernt: Eine Antwort zeigt, was du vor der Erklärung wusstest. Wo du zuletzt viel und mit Erfolg geübt hast, rechnet die Prognose etwas hinzu.',
         'Ungeübte Themen: Sie werden vorsichtig geschätzt und erben nichts von deinen geübten.',
-        'Die Spanne: In ihr liegt wahrscheinlich dein heutiger Stand. Lernst du gerade viel dazu, schätzt sie dich eher zu niedrig ein. Eine einzelne Prüfung kann je nach Aufgaben und Tagesform darüber oder darunter liegen.',
+        'Die Spanne: In ihr liegt wahrscheinlich dein heutiger Stand. Eine einzelne Prüfung kann je nach Aufgaben und Tagesform darüber oder darunter liegen.',
       ],
     },
   },

@@ -43,8 +43,9 @@ export const forecastTexts: typeof germanTexts = {
       points: [
         'What counts: Your first attempt at each question, and repeats after at least three weeks. Recent answers weigh more. The easy opening questions do not count.',
         'Weighting: Fields of action and difficulty as in the exam. So the forecast can differ from your accuracy and your simulations.',
+        'Recent learning: An answer shows what you knew before its explanation. Where you have lately practised a lot and with success, the forecast adds a little.',
         'Unstudied topics: They are estimated cautiously, and inherit nothing from those you have studied.',
-        'The range: Your level today probably lies within it. While you are learning fast, it tends to be too low. A single exam can turn out higher or lower, depending on its tasks and your form.',
+        'The range: Your level today probably lies within it. A single exam can turn out higher or lower, depending on its tasks and your form.',
       ],
     },
   },
