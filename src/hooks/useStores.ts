@@ -1,5 +1,5 @@
-import { useIsFocused } from '@react-navigation/native';
-import { createContext, useContext, useSyncExternalStore } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { createContext, useCallback, useContext, useSyncExternalStore } from 'react';
 import { useStore } from 'zustand';
 
 import type { Catalog } from '../domain/content/catalog';
@@ -32,13 +32,22 @@ export function useCatalog(): Catalog {
   return useStore(useStores().content, (state) => state.catalog);
 }
 
-function skipSubscription(): () => void {
-  return () => undefined;
-}
-
-/** Subscribes only while the screen has focus, so that an answer re-renders no covered screen. */
+/** Re-renders only while the screen has focus, so that an answer re-renders no covered screen. */
 export function useProgress<T>(selectValue: (progress: Progress) => T): T {
   const { progress } = useStores();
-  const subscribe = useIsFocused() ? progress.subscribe : skipSubscription;
+  const navigation = useNavigation();
+  const subscribe = useCallback(
+    (onChange: () => void) => {
+      const removeFocusListener = navigation.addListener('focus', onChange);
+      const unsubscribe = progress.subscribe(() => {
+        if (navigation.isFocused()) onChange();
+      });
+      return () => {
+        removeFocusListener();
+        unsubscribe();
+      };
+    },
+    [navigation, progress],
+  );
   return useSyncExternalStore(subscribe, () => selectValue(progress.getState()));
 }

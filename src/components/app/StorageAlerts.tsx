@@ -9,7 +9,8 @@ import { Notice } from '../ui/Notice';
 export function StorageAlerts(): ReactNode {
   const { t } = useTranslation();
   const { storageStatus, flushWrites } = useStores();
-  const { writeError, hasInvalidValue } = useStore(storageStatus);
+  const writeError = useStore(storageStatus, (status) => status.writeError);
+  const hasInvalidValue = useStore(storageStatus, (status) => status.hasInvalidValue);
   if (writeError) {
     const action = { label: t('common.retry'), onPress: flushWrites };
     return (

@@ -14,7 +14,7 @@ export function ReplaceSetDialog(): ReactNode {
   const navigation = useNavigation();
   const { practice, progress } = useStores();
   const pendingStart = useStore(practice, (state) => state.pendingStart);
-  const set = useStore(progress, (state) => state.practiceSet);
+  const set = useStore(progress, (state) => pendingStart && state.practiceSet);
   if (!pendingStart || !set) return null;
 
   function openSet(setId: string): void {
