@@ -9,12 +9,14 @@ export function useAppNavigation(): NativeStackNavigationProp<StackParams> {
 
 /** Returns a function that closes every covering screen and shows a tab. */
 export function useOpenTab(): (tab: keyof TabParams) => void {
+  'use memo';
   const navigation = useAppNavigation();
   return (tab) => navigation.popTo('Tabs', { screen: tab });
 }
 
 /** Returns a function that closes the calling screen. */
 export function useCloseScreen(): () => void {
+  'use memo';
   const navigation = useAppNavigation();
   return () => navigation.goBack();
 }

@@ -1,5 +1,5 @@
 import { NotificationFeedbackType, notificationAsync } from 'expo-haptics';
-import { useMemo, useState, type ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { useStore } from 'zustand';
@@ -7,6 +7,7 @@ import { useStore } from 'zustand';
 import { getAnswerStatus, getVisibleOrder } from '../../domain/question/answerInput';
 import { shuffleQuestion } from '../../domain/question/presentation';
 import { isAnswerCorrect } from '../../domain/question/scoring';
+import { useKeyedState } from '../../hooks/useKeyedState';
 import { useStores } from '../../hooks/useStores';
 import type { Answer, PracticeItem } from '../../schemas/progress';
 import type { Question } from '../../schemas/question';
@@ -26,17 +27,19 @@ interface PracticeQuestionProps {
   onAdvance(): void;
 }
 
-/** One question of a practice set, from input to verdict. Give it the question's ID as `key`. */
+/** One question of a practice set, from input to verdict. */
 export function PracticeQuestion(props: PracticeQuestionProps): ReactNode {
-  const { question, item, setId, header, onAdvance, ...viewProps } = props;
+  'use memo';
+  const { question, item, setId, header, onAdvance, badges, isScenarioRepeated } = props;
   const { t } = useTranslation();
   const { practice, settings } = useStores();
   const shuffledQuestion = useMemo(() => shuffleQuestion(question, setId), [question, setId]);
-  const [input, setInput] = useState<Answer>([]);
+  const [input, setInput] = useKeyedState<Answer>(question.id, []);
   const answer = question.type === 'ORDER' ? getVisibleOrder(shuffledQuestion, input) : input;
 
   const isSavingAnswer = useStore(practice, (state) => state.savingSetId === setId);
   const checkedAnswer = isSavingAnswer ? undefined : item.answer;
+  const isCorrect = !isSavingAnswer && item.correct === true;
 
   function checkAnswer(givenAnswer: Answer): void {
     Keyboard.dismiss();
@@ -49,25 +52,30 @@ export function PracticeQuestion(props: PracticeQuestionProps): ReactNode {
     );
   }
 
-  const footer = checkedAnswer ? (
+  const skipButton = <Button label={t('question.skip')} variant="secondary" onPress={onAdvance} />;
+  const nextButton = <Button label={t('common.next')} onPress={onAdvance} />;
+  const checkButton = (
+    <Button
+      label={t('question.check')}
+      isDisabled={getAnswerStatus(question, answer) === 'empty'}
+      onPress={() => checkAnswer(answer)}
+    />
+  );
+  const footer = (
     <>
-      <Verdict
-        question={question}
-        answer={checkedAnswer}
-        isCorrect={item.correct === true}
-        emptyTitle={t('question.notKnown')}
-      />
-      <Button label={t('common.next')} onPress={onAdvance} />
+      {checkedAnswer && (
+        <Verdict
+          question={question}
+          answer={checkedAnswer}
+          isCorrect={isCorrect}
+          emptyTitle={t('question.notKnown')}
+        />
+      )}
+      <ButtonRow>
+        {!checkedAnswer && skipButton}
+        {checkedAnswer ? nextButton : checkButton}
+      </ButtonRow>
     </>
-  ) : (
-    <ButtonRow>
-      <Button label={t('question.skip')} variant="secondary" onPress={onAdvance} />
-      <Button
-        label={t('question.check')}
-        isDisabled={getAnswerStatus(question, answer) === 'empty'}
-        onPress={() => checkAnswer(answer)}
-      />
-    </ButtonRow>
   );
   const dontKnowButton = (
     <Button
@@ -77,16 +85,22 @@ export function PracticeQuestion(props: PracticeQuestionProps): ReactNode {
       onPress={() => checkAnswer([])}
     />
   );
-  const verdictColor = item.correct ? 'successBackground' : 'errorBackground';
+  const verdictColor = isCorrect ? 'successBackground' : 'errorBackground';
 
   return (
-    <Screen header={header} footer={footer} footerColor={checkedAnswer ? verdictColor : undefined}>
+    <Screen
+      isWide
+      header={header}
+      footer={footer}
+      footerColor={checkedAnswer ? verdictColor : undefined}
+    >
       <QuestionView
-        {...viewProps}
+        badges={badges}
+        isScenarioRepeated={isScenarioRepeated}
         question={shuffledQuestion}
         answer={checkedAnswer ?? answer}
         onAnswerChange={checkedAnswer ? undefined : setInput}
-        notice={<LessonOffer question={question} />}
+        notice={<LessonOffer key={question.id} question={question} />}
         action={!checkedAnswer && dontKnowButton}
       />
     </Screen>

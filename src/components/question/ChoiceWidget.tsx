@@ -1,47 +1,46 @@
-import type { ReactNode } from 'react';
+import type { ComponentProps, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { toggleDigit, toggleOption } from '../../domain/question/answerInput';
 import { useStableCallback } from '../../hooks/useStableCallback';
 import { Column } from '../ui/Layout';
-import { RevealedOption } from './RevealedOption';
-import { SelectableOption } from './SelectableOption';
+import { ChoiceOption } from './ChoiceOption';
 import type { SolutionWidgetProps } from './widgetProps';
 
 /** The options of MC_SINGLE and MC_MULTI, and the statements of NUMBERS. */
 export function ChoiceWidget(props: SolutionWidgetProps): ReactNode {
   const { question, answer, onAnswerChange, firstMistake } = props;
+  const { t } = useTranslation();
   const isNumbered = question.type === 'NUMBERS';
-  const shape = question.type === 'MC_SINGLE' ? 'radio' : 'checkbox';
   const toggleKey = useStableCallback((key: string) =>
     onAnswerChange?.(isNumbered ? toggleDigit(answer, key) : toggleOption(question, answer, key)),
   );
+
+  function getVerdict(key: string): ComponentProps<typeof ChoiceOption>['verdict'] {
+    const isChosen = answer.includes(key);
+    if (question.correct.includes(key)) {
+      return {
+        tone: 'success',
+        label: t(isChosen ? 'question.chosenCorrectly' : 'question.missed'),
+      };
+    }
+    return isChosen ? { tone: 'error', label: t('question.chosenWrongly') } : undefined;
+  }
+
   return (
     <Column gap="sm">
-      {question.options.map((option, index) => {
-        const { key } = option;
-        const mark = {
-          shape,
-          digit: isNumbered ? key : undefined,
-          isChosen: answer.includes(key),
-        } as const;
-        return onAnswerChange ? (
-          <SelectableOption
-            key={key}
-            {...mark}
-            value={key}
-            text={option.text}
-            onSelect={toggleKey}
-          />
-        ) : (
-          <RevealedOption
-            key={key}
-            {...mark}
-            ref={index === firstMistake?.index ? firstMistake.ref : undefined}
-            option={option}
-            isCorrect={question.correct.includes(key)}
-          />
-        );
-      })}
+      {question.options.map((option, index) => (
+        <ChoiceOption
+          key={index}
+          ref={index === firstMistake?.index ? firstMistake.ref : undefined}
+          option={option}
+          shape={question.type === 'MC_SINGLE' ? 'radio' : 'checkbox'}
+          digit={isNumbered ? option.key : undefined}
+          isChosen={answer.includes(option.key)}
+          onSelect={onAnswerChange && toggleKey}
+          verdict={onAnswerChange ? undefined : getVerdict(option.key)}
+        />
+      ))}
     </Column>
   );
 }

@@ -14,7 +14,7 @@ import { Sheet } from '../ui/Sheet';
 import { COMPACT_FONT_SCALE, Text } from '../ui/Text';
 import { TextBox } from '../ui/TextBox';
 import { Touchable } from '../ui/Touchable';
-import { SelectableOption } from './SelectableOption';
+import { ChoiceOption } from './ChoiceOption';
 import type { WidgetProps } from './widgetProps';
 
 const MAX_GAP_LENGTH = 60;
@@ -53,10 +53,9 @@ function DropdownGap({ label, value, choices, context, onChange }: DropdownGapPr
           <Text color="textSubdued">{context}</Text>
           <Column gap="sm">
             {choices.map((choice) => (
-              <SelectableOption
+              <ChoiceOption
                 key={choice}
-                value={choice}
-                text={choice}
+                option={{ key: choice, text: choice, rationale: null }}
                 shape="radio"
                 isChosen={choice === value}
                 onSelect={() => {

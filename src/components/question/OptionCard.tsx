@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { RADIUS, SPACING, type Tone } from '../../constants/theme';
 import { useSurfaceStyle } from '../ui/Card';
-import { Column } from '../ui/Layout';
 import { Touchable, type TouchableProps } from '../ui/Touchable';
 
 interface OptionCardProps {
@@ -31,9 +30,7 @@ export function OptionCard({
   const content = (
     <>
       {leading}
-      <Column isFlexible style={styles.content}>
-        {children}
-      </Column>
+      <View style={styles.content}>{children}</View>
       {trailing}
     </>
   );
@@ -56,6 +53,6 @@ const styles = StyleSheet.create({
     padding: 13,
     borderRadius: RADIUS.option,
   },
-  content: { gap: 2 },
+  content: { flex: 1, gap: 2 },
   dashed: { borderStyle: 'dashed' },
 });

@@ -1,4 +1,4 @@
-import { useRef, useState, type ReactNode } from 'react';
+import { useContext, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import DraggableFlatList from 'react-native-draggable-flatlist';
@@ -9,7 +9,7 @@ import { moveItem } from '../../utils/moveItem';
 import { layout } from '../ui/Layout';
 import { DRAG_HANDLE_WIDTH, OrderItem } from './OrderItem';
 import { useHandleDrag } from './useHandleDrag';
-import type { TaskProps } from './widgetProps';
+import { AnswerContext, type TaskProps } from './widgetProps';
 
 /** Settles a drop in about 100 ms. */
 const DROP_SPRING = {
@@ -30,12 +30,12 @@ interface OrderRow {
 
 /** The drag list must be the screen's scroller, so it also renders `header` and `footer`. */
 export function OrderWidget(props: Required<TaskProps>): ReactNode {
-  const { question, answer, onAnswerChange, header, footer, onScrollOffsetChange } = props;
+  const { question, onAnswerChange, header, footer, onScrollOffsetChange } = props;
   const { t } = useTranslation();
   const [selectedKey, setSelectedKey] = useState<string | null>(null);
   const [revision, setRevision] = useState(0);
   const heightsByKey = useRef(new Map<string, number>());
-  const keys = getVisibleOrder(question, answer);
+  const keys = getVisibleOrder(question, useContext(AnswerContext));
 
   // The list clears its drag state only when the keys in `data` change, and a row holds its last
   // translation until it is laid out again. So every drag ends with new keys, even without a move.

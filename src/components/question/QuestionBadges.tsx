@@ -15,6 +15,7 @@ interface QuestionBadgesProps {
 }
 
 export function QuestionBadges({ question, isExamMode, children }: QuestionBadgesProps): ReactNode {
+  'use memo';
   const { t } = useTranslation();
   const topic = findTopic(useCatalog(), question.topic);
   const isCrossField = question.field === 'CROSS';

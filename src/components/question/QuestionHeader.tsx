@@ -21,6 +21,7 @@ export function QuestionHeader({
   fraction,
   closeButton,
 }: QuestionHeaderProps): ReactNode {
+  'use memo';
   const { t } = useTranslation();
   const { progress } = useStores();
   const isBookmarked = useProgress(({ bookmarks }) => bookmarks.includes(questionId));

@@ -1,17 +1,24 @@
-import type { ReactNode } from 'react';
+import { useContext, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getPrompt } from '../../domain/question/presentation';
 import { countGivenParts } from '../../domain/question/scoring';
+import type { Question } from '../../schemas/question';
 import { Column } from '../ui/Layout';
 import { Text } from '../ui/Text';
-import type { WidgetProps } from './widgetProps';
+import { AnswerContext } from './widgetProps';
+
+interface QuestionPromptProps {
+  question: Question;
+  isEditable: boolean;
+}
 
 /** The stem and, while the answer is open, how to answer with a live count. */
-export function QuestionPrompt({ question, answer, onAnswerChange }: WidgetProps): ReactNode {
+export function QuestionPrompt({ question, isEditable }: QuestionPromptProps): ReactNode {
+  'use memo';
   const { t } = useTranslation();
   const count = question.correct.length;
-  const givenCount = countGivenParts(question, answer);
+  const givenCount = countGivenParts(question, useContext(AnswerContext));
   return (
     <Column gap="xs">
       <Text
@@ -22,7 +29,7 @@ export function QuestionPrompt({ question, answer, onAnswerChange }: WidgetProps
       >
         {getPrompt(question)}
       </Text>
-      {onAnswerChange && (
+      {isEditable && (
         <Text variant="smallStrong" color={givenCount > count ? 'warning' : 'primaryText'}>
           {t(`question.instruction.${question.type}`, { count, givenCount })}
         </Text>

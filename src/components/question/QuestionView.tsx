@@ -1,11 +1,12 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
+import { useKeyedState } from '../../hooks/useKeyedState';
 import { OrderWidget } from './OrderWidget';
 import { QuestionPrompt } from './QuestionPrompt';
 import { ReportQuestionButton } from './ReportQuestionButton';
 import { ScenarioLayout, type TaskScrollProps } from './ScenarioLayout';
 import { ScrollingTask } from './ScrollingTask';
-import type { WidgetProps } from './widgetProps';
+import { AnswerContext, type WidgetProps } from './widgetProps';
 
 interface QuestionViewProps extends WidgetProps {
   /** Shown above the scenario. */
@@ -19,11 +20,20 @@ interface QuestionViewProps extends WidgetProps {
   action?: ReactNode;
 }
 
-/** Shared by practice, the runner and review. Give it the question's ID as `key`. */
+/** Shared by practice, the runner and review. A new `question` resets it and reuses its views. */
 export function QuestionView(props: QuestionViewProps): ReactNode {
-  const { action, badges, caseLabel, isScenarioRepeated, notice, ...widgetProps } = props;
-  const { question, onAnswerChange } = widgetProps;
-  const [wasEditableOnMount] = useState(onAnswerChange !== undefined);
+  'use memo';
+  const { question, answer, onAnswerChange } = props;
+  const { action, badges, caseLabel, isScenarioRepeated, notice } = props;
+  const isEditable = onAnswerChange !== undefined;
+  const [wasInitiallyEditable] = useKeyedState(question.id, isEditable);
+  const prompt = <QuestionPrompt question={question} isEditable={isEditable} />;
+  const footer = (
+    <>
+      {action}
+      <ReportQuestionButton question={question} />
+    </>
+  );
 
   function renderTask({ scenarioCard, onScrollOffsetChange }: TaskScrollProps): ReactNode {
     const header = (
@@ -31,29 +41,25 @@ export function QuestionView(props: QuestionViewProps): ReactNode {
         {notice}
         {scenarioCard}
         {badges}
-        <QuestionPrompt {...widgetProps} />
+        {prompt}
       </>
     );
-    const footer = (
-      <>
-        {action}
-        <ReportQuestionButton question={question} />
-      </>
-    );
-    const taskProps = { ...widgetProps, header, footer, onScrollOffsetChange };
+    const taskProps = { question, onAnswerChange, header, footer, onScrollOffsetChange };
     return question.type === 'ORDER' && onAnswerChange ? (
-      <OrderWidget {...taskProps} onAnswerChange={onAnswerChange} />
+      <OrderWidget key={question.id} {...taskProps} onAnswerChange={onAnswerChange} />
     ) : (
-      <ScrollingTask {...taskProps} scrollsToFeedback={wasEditableOnMount} />
+      <ScrollingTask {...taskProps} scrollsToFeedback={wasInitiallyEditable} />
     );
   }
 
   return (
-    <ScenarioLayout
-      question={question}
-      caseLabel={caseLabel}
-      isRepeated={isScenarioRepeated}
-      renderTask={renderTask}
-    />
+    <AnswerContext value={answer}>
+      <ScenarioLayout
+        question={question}
+        caseLabel={caseLabel}
+        isRepeated={isScenarioRepeated}
+        renderTask={renderTask}
+      />
+    </AnswerContext>
   );
 }

@@ -1,24 +1,25 @@
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useOperatorMail } from '../../hooks/useOperatorMail';
+import { useStableCallback } from '../../hooks/useStableCallback';
 import type { Question } from '../../schemas/question';
 import { Button } from '../ui/Button';
 
-export const ReportQuestionButton = memo(function ReportQuestionButton({
-  question,
-}: {
-  question: Question;
-}): ReactNode {
+export function ReportQuestionButton({ question }: { question: Question }): ReactNode {
+  'use memo';
   const { t } = useTranslation();
   const composeMail = useOperatorMail();
-  const details = { questionId: question.id, packVersion: question.packVersion };
+  const reportQuestion = useStableCallback<void>(() => {
+    const details = { questionId: question.id, packVersion: question.packVersion };
+    composeMail(t('report.subject', details), t('report.body', details));
+  });
   return (
     <Button
       variant="plain"
       icon="mail-outline"
       label={t('report.action')}
-      onPress={() => composeMail(t('report.subject', details), t('report.body', details))}
+      onPress={reportQuestion}
     />
   );
-});
+}

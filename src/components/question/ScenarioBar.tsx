@@ -1,4 +1,4 @@
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { MIN_TOUCH_SIZE, RADIUS, SPACING, type ColorName } from '../../constants/theme';
@@ -16,7 +16,8 @@ interface ScenarioBarProps {
   onPress(): void;
 }
 
-export const ScenarioBar = memo(function ScenarioBar(props: ScenarioBarProps): ReactNode {
+export function ScenarioBar(props: ScenarioBarProps): ReactNode {
+  'use memo';
   const { caseLabel, color, isRepeated, isExpanded, onPress } = props;
   const { t } = useTranslation();
   const styles = useStyles();
@@ -44,7 +45,7 @@ export const ScenarioBar = memo(function ScenarioBar(props: ScenarioBarProps): R
       <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} color="primaryText" size={18} />
     </Touchable>
   );
-});
+}
 
 const useStyles = createStylesHook((colors) => ({
   bar: {

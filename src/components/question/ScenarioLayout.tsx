@@ -1,12 +1,12 @@
-import { memo, useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { MAX_CONTENT_WIDTH, SPACING } from '../../constants/theme';
-import { useStableCallback } from '../../hooks/useStableCallback';
+import { SPACING } from '../../constants/theme';
+import { useKeyedState } from '../../hooks/useKeyedState';
 import type { Question } from '../../schemas/question';
 import { Card } from '../ui/Card';
-import { layout } from '../ui/Layout';
+import { layout, MAX_TWO_COLUMN_WIDTH } from '../ui/Layout';
 import { Sheet } from '../ui/Sheet';
 import { SlideIn } from '../ui/SlideIn';
 import { Text } from '../ui/Text';
@@ -29,38 +29,41 @@ interface ScenarioLayoutProps {
   renderTask(props: TaskScrollProps): ReactNode;
 }
 
-const ScenarioText = memo(function ScenarioText({ text }: { text: string }): ReactNode {
-  return <Text accessibilityLanguage="de">{text}</Text>;
-});
-
 /**
  * Shows the scenario beside the task on a tablet. On a phone, a fixed bar expands it above the task,
  * or opens it in a sheet once the task is scrolled, which keeps the scroll position.
  */
 export function ScenarioLayout(props: ScenarioLayoutProps): ReactNode {
+  'use memo';
   const {
-    question: { scenario, field },
+    question: { id, scenario, field },
     caseLabel,
     isRepeated,
     renderTask,
   } = props;
   const { t } = useTranslation();
   const isWide = useWindowDimensions().width >= MIN_TWO_COLUMN_WIDTH;
-  const [isExpanded, setIsExpanded] = useState(!isRepeated);
-  const [isScrolled, setIsScrolled] = useState(false);
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const text = scenario !== null && <ScenarioText text={scenario} />;
+  const [isExpanded, setIsExpanded] = useKeyedState(id, !isRepeated);
+  const [isScrolled, setIsScrolled] = useKeyedState(id, false);
+  const [isSheetOpen, setIsSheetOpen] = useKeyedState(id, false);
+  const text = scenario !== null && <Text accessibilityLanguage="de">{scenario}</Text>;
+  const scenarioCard = text && !isWide && isExpanded && <Card>{text}</Card>;
 
-  const toggleScenario = useStableCallback<void>(() => {
+  function toggleScenario(): void {
     Keyboard.dismiss();
     if (isScrolled) setIsSheetOpen(true);
     else setIsExpanded(!isExpanded);
-  });
+  }
 
   return (
-    <SlideIn distance={0} style={styles.columns}>
+    <SlideIn animationKey={id} distance={0} style={styles.columns}>
       {text && isWide && (
-        <ScrollView tabIndex={0} style={layout.flexible} contentContainerStyle={styles.sideColumn}>
+        <ScrollView
+          key={scenario}
+          tabIndex={0}
+          style={layout.flexible}
+          contentContainerStyle={styles.sideColumn}
+        >
           <Card>
             <Text variant="label" color={field}>
               {caseLabel ?? t('question.scenario')}
@@ -82,7 +85,7 @@ export function ScenarioLayout(props: ScenarioLayoutProps): ReactNode {
           </View>
         )}
         {renderTask({
-          scenarioCard: text && !isWide && isExpanded && <Card>{text}</Card>,
+          scenarioCard,
           onScrollOffsetChange: (offset) => setIsScrolled(offset > SCROLLED_OFFSET),
         })}
       </View>
@@ -100,7 +103,7 @@ const styles = StyleSheet.create({
     flex: 1,
     flexDirection: 'row',
     width: '100%',
-    maxWidth: 1.8 * MAX_CONTENT_WIDTH,
+    maxWidth: MAX_TWO_COLUMN_WIDTH,
     alignSelf: 'center',
   },
   sideColumn: { paddingLeft: SPACING.lg, paddingTop: SPACING.xs, paddingBottom: SPACING.xl },

@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
+import { SPACING } from '../../constants/theme';
 import { countSurplusChoices } from '../../domain/question/feedback';
 import { countCorrectParts, countGivenParts } from '../../domain/question/scoring';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
@@ -42,20 +44,30 @@ export function Verdict({ question, answer, isCorrect, emptyTitle }: VerdictProp
     });
   }
 
-  useAnnouncement(`${getTitle()}. ${getDetail()}`);
+  const title = getTitle();
+  const detail = getDetail();
+  useAnnouncement(`${title}. ${detail}`);
   return (
-    <SlideIn>
-      <Row isSpread isWrapping>
-        <Row>
-          <Icon name={isCorrect ? 'checkmark-circle' : 'close-circle'} color={color} size={26} />
-          <Text variant="stem" color={color} maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
-            {getTitle()}
-          </Text>
-        </Row>
-        <Text variant="small" color="textSubdued" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
-          {getDetail()}
+    <SlideIn style={styles.verdict}>
+      <Row>
+        <Icon name={isCorrect ? 'checkmark-circle' : 'close-circle'} color={color} size={26} />
+        <Text variant="stem" color={color} maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
+          {title}
         </Text>
       </Row>
+      <Text variant="small" color="textSubdued" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
+        {detail}
+      </Text>
     </SlideIn>
   );
 }
+
+const styles = StyleSheet.create({
+  verdict: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: SPACING.sm,
+  },
+});

@@ -1,8 +1,11 @@
-import type { ReactNode, Ref } from 'react';
+import { createContext, type ReactNode, type Ref } from 'react';
 import type { View } from 'react-native';
 
 import type { Answer } from '../../schemas/progress';
 import type { Question } from '../../schemas/question';
+
+/** Passes the answer around the layout and the scroller, so that an input re-renders neither. */
+export const AnswerContext = createContext<Answer>([]);
 
 export interface WidgetProps {
   /** With options and choices in display order. */
@@ -18,7 +21,7 @@ export interface SolutionWidgetProps extends WidgetProps {
 }
 
 /** A widget with the content that scrolls above and below it. */
-export interface TaskProps extends WidgetProps {
+export interface TaskProps extends Omit<WidgetProps, 'answer'> {
   header: ReactNode;
   footer: ReactNode;
   onScrollOffsetChange(offset: number): void;

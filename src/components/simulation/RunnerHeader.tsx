@@ -16,6 +16,7 @@ interface RunnerHeaderProps {
 }
 
 export function RunnerHeader({ session, questionId, onPause }: RunnerHeaderProps): ReactNode {
+  'use memo';
   const { t } = useTranslation();
   const { simulation } = useStores();
   const isFlagged = session.flagged.includes(questionId);

@@ -1,18 +1,15 @@
-import { useMemo, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
 import { findQuestions } from '../../domain/content/catalog';
-import { hasSameScenario, shuffleQuestion } from '../../domain/question/presentation';
 import { useCatalog, useStores } from '../../hooks/useStores';
 import type { OpenSimulation } from '../../schemas/progress';
-import { QuestionBadges } from '../question/QuestionBadges';
-import { QuestionView } from '../question/QuestionView';
 import { Button, ButtonRow } from '../ui/Button';
 import { Screen } from '../ui/Screen';
-import { formatCaseLabel } from './formatCaseLabel';
 import { RunnerHeader } from './RunnerHeader';
 import { RunnerOverlay, type RunnerPanel } from './RunnerOverlay';
+import { RunnerTask } from './RunnerTask';
 import { useSimulationTimer } from './useSimulationTimer';
 
 export function RunningSimulation({
@@ -22,17 +19,17 @@ export function RunningSimulation({
   session: OpenSimulation;
   onPause(): void;
 }): ReactNode {
+  'use memo';
   const { t } = useTranslation();
   const { simulation } = useStores();
   const catalog = useCatalog();
   const [panel, setPanel] = useState<RunnerPanel | null>(null);
-  const { questionIds, taskIndex } = session;
-  const tasks = useMemo(() => findQuestions(catalog, questionIds), [catalog, questionIds]);
   useSimulationTimer();
 
+  const { questionIds, taskIndex } = session;
+  const tasks = findQuestions(catalog, questionIds);
   const task = tasks[taskIndex];
-  const shuffledTask = useMemo(() => task && shuffleQuestion(task, session.id), [task, session.id]);
-  if (!task || !shuffledTask) return null;
+  if (!task) return null;
 
   function openPanel(nextPanel: RunnerPanel): void {
     Keyboard.dismiss();
@@ -65,18 +62,11 @@ export function RunningSimulation({
 
   return (
     <Screen
+      isWide
       header={<RunnerHeader session={session} questionId={task.id} onPause={onPause} />}
       footer={footer}
     >
-      <QuestionView
-        key={task.id}
-        question={shuffledTask}
-        answer={session.answers[task.id] ?? []}
-        onAnswerChange={(answer) => simulation.setAnswer(task.id, answer)}
-        badges={<QuestionBadges question={task} isExamMode />}
-        caseLabel={formatCaseLabel(t, tasks, task)}
-        isScenarioRepeated={hasSameScenario(task, tasks[taskIndex - 1])}
-      />
+      <RunnerTask session={session} tasks={tasks} task={task} />
       {panel && (
         <RunnerOverlay
           session={session}

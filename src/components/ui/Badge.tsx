@@ -1,10 +1,9 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { RADIUS, SPACING, TONES, type ColorName, type Tone } from '../../constants/theme';
 import { useColors } from '../../hooks/useTheme';
 import { Icon, type IconName } from './Icon';
-import { Row } from './Layout';
 import { Text } from './Text';
 
 interface BadgeProps {
@@ -23,17 +22,20 @@ export function Badge({
 }: BadgeProps): ReactNode {
   const backgroundColor = useColors()[TONES[tone].background];
   return (
-    <Row gap="xs" style={[styles.badge, { backgroundColor }]}>
+    <View style={[styles.badge, { backgroundColor }]}>
       {icon && <Icon name={icon} color={color} size={14} />}
       <Text variant="caption" color={color}>
         {label}
       </Text>
-    </Row>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   badge: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.xs,
     maxWidth: '100%',
     minHeight: 26,
     paddingHorizontal: 10,

@@ -32,6 +32,7 @@ interface ButtonProps {
 }
 
 export function Button(props: ButtonProps): ReactNode {
+  'use memo';
   const { label, onPress, variant = 'primary', icon, isIconOnly, isDisabled, isBusy } = props;
   const colors = useColors();
   const isGrowing = useContext(IsInRowContext) && !isIconOnly;

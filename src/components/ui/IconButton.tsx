@@ -23,6 +23,7 @@ export function IconButton({
   isDisabled,
   isRepeatable,
 }: IconButtonProps): ReactNode {
+  'use memo';
   const styles = useStyles();
   return (
     <Touchable

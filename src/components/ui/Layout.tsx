@@ -4,6 +4,8 @@ import { StyleSheet, View, type ViewProps } from 'react-native';
 import { MAX_CONTENT_WIDTH, SPACING } from '../../constants/theme';
 import { useColors } from '../../hooks/useTheme';
 
+export const MAX_TWO_COLUMN_WIDTH = 1.8 * MAX_CONTENT_WIDTH;
+
 const GAP_STYLES = StyleSheet.create(
   Object.fromEntries(Object.entries(SPACING).map(([name, gap]) => [name, { gap }])),
 );
@@ -27,6 +29,7 @@ export function Column({ gap, isFlexible, style, ...props }: ColumnProps): React
 
 export function Row({
   gap = 'sm',
+  isFlexible,
   isWrapping,
   isSpread,
   isTopAligned,
@@ -34,10 +37,11 @@ export function Row({
   ...props
 }: RowProps): ReactNode {
   return (
-    <Column
+    <View
       {...props}
-      gap={gap}
       style={[
+        GAP_STYLES[gap],
+        isFlexible && layout.flexible,
         styles.row,
         isWrapping && styles.wrapping,
         isSpread && styles.spread,

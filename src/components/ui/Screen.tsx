@@ -8,7 +8,7 @@ import { BUTTON_HEIGHT, SPACING, type ColorName } from '../../constants/theme';
 import { createStylesHook, useColors } from '../../hooks/useTheme';
 import { StorageAlerts } from '../app/StorageAlerts';
 import { ToastHost } from '../app/ToastHost';
-import { layout } from './Layout';
+import { layout, MAX_TWO_COLUMN_WIDTH } from './Layout';
 
 /** Room for the raised centre tab. */
 const RAISED_TAB_MARGIN = SPACING.xxl;
@@ -25,6 +25,8 @@ interface ScreenProps {
   /** The main action, fixed above the safe area and the keyboard. */
   footer?: ReactNode;
   footerColor?: ColorName;
+  /** On a tablet, the header and the footer span two columns. */
+  isWide?: boolean;
 }
 
 /** Owns the safe areas, the keyboard and the toast for every screen. */
@@ -33,7 +35,9 @@ export function Screen({
   children,
   footer,
   footerColor = 'background',
+  isWide,
 }: ScreenProps): ReactNode {
+  'use memo';
   const styles = useStyles();
   const colors = useColors();
   const insets = useSafeAreaInsets();
@@ -50,7 +54,7 @@ export function Screen({
         { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right },
       ]}
     >
-      <View style={[layout.contentColumn, styles.header]}>
+      <View style={[layout.contentColumn, isWide && styles.wide, styles.header]}>
         <StorageAlerts />
         {header}
       </View>
@@ -65,7 +69,9 @@ export function Screen({
               onLayout={({ nativeEvent }) => setFooterHeight(Math.round(nativeEvent.layout.height))}
               style={[styles.footer, isAboveTabBar && styles.footerAboveTabBar]}
             >
-              <View style={[layout.contentColumn, styles.footerContent]}>{footer}</View>
+              <View style={[layout.contentColumn, isWide && styles.wide, styles.footerContent]}>
+                {footer}
+              </View>
             </View>
           )}
         </View>
@@ -76,6 +82,7 @@ export function Screen({
 
 const useStyles = createStylesHook((colors) => ({
   screen: { flex: 1, backgroundColor: colors.background },
+  wide: { maxWidth: MAX_TWO_COLUMN_WIDTH },
   header: { gap: SPACING.sm, paddingVertical: SPACING.sm },
   footer: { paddingVertical: SPACING.md, borderTopWidth: 1, borderTopColor: colors.border },
   footerAboveTabBar: { paddingBottom: RAISED_TAB_MARGIN },

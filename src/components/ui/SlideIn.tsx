@@ -1,4 +1,4 @@
-import { useEffect, type ReactNode } from 'react';
+import { useLayoutEffect, type ReactNode } from 'react';
 import type { ViewProps } from 'react-native';
 import Animated, {
   Easing,
@@ -12,14 +12,17 @@ import { DURATION_MS } from '../../constants/theme';
 interface SlideInProps extends ViewProps {
   /** How far below its position the view starts; 0 only fades it in. */
   distance?: number;
+  /** A change repeats the animation. */
+  animationKey?: string;
 }
 
 /** Animates in on mount. Reanimated skips the animation when the system asks for reduced motion. */
-export function SlideIn({ distance = 16, style, ...props }: SlideInProps): ReactNode {
+export function SlideIn({ distance = 16, animationKey, style, ...props }: SlideInProps): ReactNode {
   const progress = useSharedValue(0);
-  useEffect(() => {
+  useLayoutEffect(() => {
+    progress.set(0);
     progress.set(withTiming(1, { duration: DURATION_MS.short, easing: Easing.out(Easing.cubic) }));
-  }, [progress]);
+  }, [progress, animationKey]);
   const animatedStyle = useAnimatedStyle(() => ({
     opacity: progress.get(),
     transform: [{ translateY: distance * (1 - progress.get()) }],

@@ -30,6 +30,8 @@ export function Text({
 }: TextProps): ReactNode {
   const colors = useColors();
   const hyphenateText = useContext(HyphenatorContext);
+  const hyphenateChild = (child: ReactNode): ReactNode =>
+    typeof child === 'string' ? hyphenateText(child) : child;
   return (
     <NativeText
       android_hyphenationFrequency="normal"
@@ -45,9 +47,7 @@ export function Text({
         style,
       ]}
     >
-      {Children.map(children, (child) =>
-        typeof child === 'string' ? hyphenateText(child) : child,
-      )}
+      {Array.isArray(children) ? Children.map(children, hyphenateChild) : hyphenateChild(children)}
     </NativeText>
   );
 }

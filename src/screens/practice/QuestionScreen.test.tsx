@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { notificationAsync } from 'expo-haptics';
-import { AccessibilityInfo, Linking } from 'react-native';
+import { AccessibilityInfo, Linking, ScrollView } from 'react-native';
 
 import { createQuestion } from '../../../test/packFixture';
 import {
@@ -11,6 +11,7 @@ import {
   readStoredProgress,
   renderPracticeSet,
 } from '../../../test/renderApp';
+import { DOUBLE_TAP_INTERVAL_MS } from '../../components/ui/DoubleTapShield';
 
 const createQuestions = (...overrides) =>
   overrides.map((fields, index) => createQuestion({ id: `q${index}`, ...fields }));
@@ -50,7 +51,7 @@ test('a tap just after Check does not skip the explanation', async () => {
   await pressControl('Option A', 'radio');
   const tapEvent = { nativeEvent: { pageX: 300, pageY: 800 } };
   fireEvent.press(screen.getByRole('button', { name: 'Check' }), tapEvent);
-  await advanceTimers(150);
+  await advanceTimers(DOUBLE_TAP_INTERVAL_MS - 1);
   fireEvent.press(screen.getByRole('button', { name: 'Next' }), tapEvent);
   await advanceTimers();
   expect(screen.getByText('Erklärung zu q0')).toBeOnTheScreen();
@@ -64,6 +65,29 @@ test.each([
   await checkOption('Option A');
   await pressControl(chip);
   expect(screen.getByText(summary)).toBeOnTheScreen();
+});
+
+describe('the next question', () => {
+  beforeEach(async () => {
+    await renderPracticeSet(createQuestions({}, {}));
+    await checkOption('Option A');
+    await pressControl('Option B');
+    ScrollView.prototype.scrollTo.mockClear();
+    await pressControl('Next');
+  });
+
+  test('has no chosen option', () => {
+    expect(screen.queryByRole('radio', { checked: true })).toBeNull();
+  });
+
+  test('starts at the top', () => {
+    expect(ScrollView.prototype.scrollTo).toHaveBeenCalledWith({ y: 0, animated: false });
+  });
+
+  test('has no expanded rationale after Check', async () => {
+    await checkOption('Option A');
+    expect(screen.queryByRole('button', { expanded: true })).toBeNull();
+  });
 });
 
 test('a new scenario is open', async () => {

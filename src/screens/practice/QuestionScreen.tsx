@@ -18,6 +18,7 @@ import type { ScreenProps } from '../../navigation/types';
 import type { PracticeSet } from '../../schemas/progress';
 
 export function QuestionScreen({ navigation, route }: ScreenProps<'Question'>): ReactNode {
+  'use memo';
   const { t } = useTranslation();
   const isFocused = useIsFocused();
   const closeScreen = useCloseScreen();
@@ -25,12 +26,11 @@ export function QuestionScreen({ navigation, route }: ScreenProps<'Question'>): 
   const { questionsById } = useCatalog();
   const { setId } = route.params;
   const activeSet = usePracticeSet(setId);
+  const isActive = activeSet !== null;
   const set = useRetainedValue(activeSet);
   const [endedSet, setEndedSet] = useState<PracticeSet | null>(null);
 
-  useBackOverride(activeSet !== null && !isKeptOnLeave(activeSet), () =>
-    setEndedSet(practice.endSet(setId)),
-  );
+  useBackOverride(isActive && !isKeptOnLeave(activeSet), () => setEndedSet(practice.endSet(setId)));
   useEffect(() => {
     if (activeSet || !isFocused) return;
     const hasSummary = endedSet && !isTemporarySet(endedSet) && endedSet.outcomes.length > 0;
@@ -56,7 +56,7 @@ export function QuestionScreen({ navigation, route }: ScreenProps<'Question'>): 
 
   return (
     <PracticeQuestion
-      key={`${set.id}:${question.id}`}
+      key={set.id}
       question={question}
       item={item}
       setId={set.id}
@@ -73,7 +73,7 @@ export function QuestionScreen({ navigation, route }: ScreenProps<'Question'>): 
         question,
         previousItem && questionsById.get(previousItem.questionId),
       )}
-      onAdvance={() => activeSet && setEndedSet(practice.advanceSet(setId))}
+      onAdvance={() => isActive && setEndedSet(practice.advanceSet(setId))}
     />
   );
 }

@@ -13,6 +13,7 @@ import {
   readStoredProgress,
   renderApp,
 } from '../../../test/renderApp';
+import { collectRenderedTexts } from '../../../test/renderedTexts';
 import { COLOR_SCHEMES } from '../../constants/theme';
 
 const freePack = createPack([
@@ -43,17 +44,8 @@ test('the screen is kept awake', () => {
 });
 
 test('a tick re-renders only the clock', async () => {
-  // An element gets a new props object whenever its parent renders.
-  const getTextProps = () =>
-    screen.UNSAFE_root.findAll(({ type }) => type === 'Text').map(({ props }) => props);
   await advanceTimers(1000);
-  const previousProps = new Set(getTextProps());
-  await advanceClock(5);
-  expect(
-    getTextProps()
-      .filter((props) => !previousProps.has(props))
-      .flatMap(({ children }) => children),
-  ).toEqual(['24:55']);
+  expect(await collectRenderedTexts(() => advanceClock(5))).toEqual(['24:55']);
 });
 
 test('the clock has the warning colour for the last 10 %', async () => {

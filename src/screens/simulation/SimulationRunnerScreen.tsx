@@ -15,6 +15,7 @@ import { useProgress, useStores } from '../../hooks/useStores';
 import type { ScreenProps } from '../../navigation/types';
 
 export function SimulationRunnerScreen({ navigation }: ScreenProps<'SimulationRunner'>): ReactNode {
+  'use memo';
   const { t } = useTranslation();
   const openTab = useOpenTab();
   const { simulation } = useStores();

@@ -74,6 +74,7 @@ export function TaskReviewScreen({ route, navigation }: ScreenProps<'TaskReview'
 
   return (
     <Screen
+      isWide
       header={header}
       footer={footer}
       footerColor={isCorrect ? 'successBackground' : 'errorBackground'}

@@ -1,0 +1,37 @@
+import { useContext, type ReactNode, type Ref } from 'react';
+import type { View } from 'react-native';
+
+import { findFirstMistakeIndex } from '../../domain/question/feedback';
+import { ChoiceWidget } from './ChoiceWidget';
+import { ClozeWidget } from './ClozeWidget';
+import { NumbersWidget } from './NumbersWidget';
+import { OrderSolution } from './OrderSolution';
+import { AnswerContext, type WidgetProps } from './widgetProps';
+
+interface AnswerWidgetProps extends Omit<WidgetProps, 'answer'> {
+  /** Attached to the solution's first mistake. */
+  mistakeRef: Ref<View>;
+}
+
+export function AnswerWidget({
+  question,
+  onAnswerChange,
+  mistakeRef,
+}: AnswerWidgetProps): ReactNode {
+  const answer = useContext(AnswerContext);
+  const firstMistake = onAnswerChange
+    ? undefined
+    : { index: findFirstMistakeIndex(question, answer), ref: mistakeRef };
+  const props = { question, answer, onAnswerChange, firstMistake };
+  switch (question.type) {
+    case 'MC_SINGLE':
+    case 'MC_MULTI':
+      return <ChoiceWidget {...props} />;
+    case 'NUMBERS':
+      return <NumbersWidget key={question.id} {...props} />;
+    case 'CLOZE':
+      return <ClozeWidget key={question.id} {...props} />;
+    case 'ORDER':
+      return <OrderSolution {...props} />;
+  }
+}

@@ -1,0 +1,85 @@
+import { memo, useState, type ReactNode, type Ref } from 'react';
+import type { View } from 'react-native';
+
+import type { Option } from '../../schemas/question';
+import { Icon } from '../ui/Icon';
+import { SelectionMark } from '../ui/SelectionMark';
+import { Text } from '../ui/Text';
+import { OptionCard } from './OptionCard';
+
+interface ChoiceOptionProps {
+  option: Option;
+  shape: 'checkbox' | 'radio';
+  digit?: string;
+  isChosen: boolean;
+  /** Omitted in the solution. */
+  onSelect?(key: string): void;
+  /** The solution's comment on an option that is chosen or correct. */
+  verdict?: { tone: 'success' | 'error'; label: string };
+  /** Attached only to an option with `verdict`. */
+  ref?: Ref<View>;
+}
+
+/** One component for the input and the solution, so that Check and Next reuse its views. */
+export const ChoiceOption = memo(function ChoiceOption({
+  ref,
+  ...props
+}: ChoiceOptionProps): ReactNode {
+  'use memo';
+  const { option, shape, digit, isChosen, onSelect, verdict } = props;
+  const { key, text, rationale } = option;
+  const [expandedOption, setExpandedOption] = useState<Option | null>(null);
+  const mark = (
+    <SelectionMark shape={shape} isChecked={isChosen} verdict={verdict?.tone} digit={digit} />
+  );
+
+  if (onSelect) {
+    return (
+      <OptionCard
+        tone={isChosen ? 'primary' : 'neutral'}
+        leading={mark}
+        control={{
+          role: shape,
+          label: digit ? `${digit}. ${text}` : text,
+          accessibilityLanguage: 'de',
+          'aria-checked': isChosen,
+          onPress: () => onSelect(key),
+        }}
+      >
+        <Text>{text}</Text>
+      </OptionCard>
+    );
+  }
+
+  if (verdict) {
+    return (
+      <OptionCard ref={ref} tone={verdict.tone} isDashed={!isChosen} leading={mark}>
+        <Text>{text}</Text>
+        <Text variant="small" color="textSubdued">
+          <Text variant="smallStrong" color={verdict.tone}>
+            {verdict.label}
+          </Text>
+          {rationale !== null && ` · ${rationale}`}
+        </Text>
+      </OptionCard>
+    );
+  }
+
+  // A wrong option that was not chosen; a tap shows why it is wrong.
+  const isExpanded = expandedOption === option;
+  return (
+    <OptionCard
+      tone="neutral"
+      leading={mark}
+      trailing={<Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} color="textHint" />}
+      control={{
+        label: isExpanded ? `${text} ${rationale}` : text,
+        'aria-expanded': isExpanded,
+        onPress: () => setExpandedOption(isExpanded ? null : option),
+      }}
+    >
+      <Text color="textSubdued">{text}</Text>
+      {isExpanded && <Text variant="small">{rationale}</Text>}
+    </OptionCard>
+  );
+});

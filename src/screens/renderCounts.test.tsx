@@ -1,0 +1,48 @@
+import { fireEvent, screen, within } from '@testing-library/react-native';
+
+import { createFakeServices } from '../../test/fakeServices';
+import { createPack, createQuestion } from '../../test/packFixture';
+import { createUserConcept } from '../../test/practicalExamFixture';
+import { advanceTimers, pressControl, renderApp, renderPracticeSet } from '../../test/renderApp';
+import { collectRenderedTexts } from '../../test/renderedTexts';
+import { renderPracticalExam } from '../../test/renderPracticalExam';
+import { createPausedSimulation } from '../../test/simulations';
+import { StepForm } from '../components/practicalExam/editor/StepForm';
+
+const question = createQuestion({ type: 'MC_MULTI', scenario: 'Lage' });
+
+async function renderRunner() {
+  await renderApp(createFakeServices({ freePack: createPack([question]) }), ({ progress }) =>
+    progress.saveOpenSimulation(createPausedSimulation([question], 0)),
+  );
+  await pressControl(/^Continue, /);
+}
+
+test.each([
+  ['practice', () => renderPracticeSet([question])],
+  ['a simulation', renderRunner],
+])('choosing an option in %s re-renders no text but the count', async (_name, renderScreen) => {
+  await renderScreen();
+  await pressControl('Option A', 'checkbox');
+
+  const texts = await collectRenderedTexts(() => pressControl('Option B', 'checkbox'));
+
+  expect(texts).toEqual([expect.stringMatching(/2\schosen$/)]);
+});
+
+test('a keystroke in the Konzept re-renders only its own step', async () => {
+  await renderPracticalExam({ concepts: [createUserConcept()] });
+  await pressControl('View');
+  await pressControl('Edit Trainee and setting');
+
+  const texts = await collectRenderedTexts(() => {
+    fireEvent.changeText(screen.getAllByLabelText('Trainee').at(-1), 'M');
+    return advanceTimers();
+  });
+
+  const step = within(screen.UNSAFE_getByType(StepForm));
+  expect(texts).toContain('Trainee');
+  expect(
+    texts.filter((text) => step.queryAllByText(text, { includeHiddenElements: true }).length === 0),
+  ).toEqual([]);
+});
