@@ -26,3 +26,9 @@ export function useStudyDate(): LocalDate {
   const { clock } = useServices();
   return useSyncExternalStore(subscribeToDateChanges, () => toStudyDate(clock.getDate()));
 }
+
+/** Returns the local hour from 0 to 23, and re-renders when it changes. */
+export function useHour(): number {
+  const { clock } = useServices();
+  return useSyncExternalStore(subscribeToDateChanges, () => clock.getDate().getHours());
+}

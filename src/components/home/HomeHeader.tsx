@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { findUpcomingExam } from '../../domain/plan/studyGoal';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useProgress, useServices } from '../../hooks/useStores';
-import { useToday } from '../../hooks/useToday';
+import { useProgress } from '../../hooks/useStores';
+import { useHour, useToday } from '../../hooks/useToday';
 import { IconButton } from '../ui/IconButton';
 import { Column, Row } from '../ui/Layout';
 import { Logo } from '../ui/Logo';
@@ -35,7 +35,7 @@ export function HomeHeader(): ReactNode {
   const { t } = useTranslation();
   const isFirstUse = useProgress(({ summary }) => summary.attemptCount === 0);
   const navigation = useAppNavigation();
-  const dayPeriod = getDayPeriod(useServices().clock.getDate().getHours());
+  const dayPeriod = getDayPeriod(useHour());
   return (
     <Row gap="md">
       <Logo size={34} />
