@@ -6,6 +6,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
+import interfaceWords from './assets/generated/interfaceWords.json';
 import { AppearanceProvider } from './src/components/app/AppearanceProvider';
 import { RecoveryView } from './src/components/app/RecoveryView';
 import { RenderErrorBoundary } from './src/components/app/RenderErrorBoundary';
@@ -35,7 +36,10 @@ function LoadedApp({ services, stores }: AppDependencies): ReactNode {
   const theme = useStore(stores.settings, (settings) => settings.theme);
   const language = useStore(stores.settings, (settings) => settings.language);
   const hyphenatedWords = useStore(stores.content, ({ catalog }) => catalog.hyphenatedWords);
-  const hyphenateText = useMemo(() => createHyphenator(hyphenatedWords), [hyphenatedWords]);
+  const hyphenateText = useMemo(
+    () => createHyphenator(hyphenatedWords, interfaceWords),
+    [hyphenatedWords],
+  );
   return (
     <DependencyContext value={dependencies}>
       <AppearanceProvider theme={theme} language={language}>

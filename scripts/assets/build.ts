@@ -3,6 +3,7 @@ import path from 'node:path';
 
 import { FONT_SOURCES, createLatinSubset } from './fonts';
 import { createIconFont, readSourceText, selectUsedGlyphs } from './iconFont';
+import { listHyphenatedInterfaceWords } from './interfaceWords';
 import { collectLicenses } from './licenses';
 
 const PROJECT_ROOT = path.resolve(__dirname, '../..');
@@ -20,6 +21,7 @@ async function buildAssets(): Promise<void> {
   const glyphMap = selectUsedGlyphs(readSourceText(path.join(PROJECT_ROOT, 'src')));
   await writeAsset('Ionicons-Subset.ttf', await createIconFont(glyphMap));
   await writeAsset('glyphMap.json', JSON.stringify(glyphMap));
+  await writeAsset('interfaceWords.json', JSON.stringify(listHyphenatedInterfaceWords()));
   const licenses = collectLicenses(PROJECT_ROOT);
   await writeAsset('licenses.json', JSON.stringify(licenses));
   console.log(

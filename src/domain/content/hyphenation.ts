@@ -7,7 +7,7 @@ export const SOFT_HYPHEN = '\u00ad';
 export type Hyphenator = (text: string) => string;
 
 /** Uses a binary search, because indexing the thousands of words would delay the launch. */
-function findHyphenation(hyphenatedWords: string[], word: string): string {
+function findHyphenation(hyphenatedWords: string[], word: string): string | undefined {
   let start = 0;
   let end = hyphenatedWords.length;
   while (start < end) {
@@ -18,14 +18,16 @@ function findHyphenation(hyphenatedWords: string[], word: string): string {
     if (candidateWord < word) start = index + 1;
     else end = index;
   }
-  return word;
+  return undefined;
 }
 
 /**
- * Returns a function that gives each long word the soft hyphens that it has in `hyphenatedWords`.
- * That list must be sorted by code unit, ignoring the soft hyphens.
+ * Returns a function that gives each long word the soft hyphens that it has in the first of
+ * `wordLists` that holds it. Each list must be sorted by code unit, ignoring the soft hyphens.
  */
-export function createHyphenator(hyphenatedWords: string[]): Hyphenator {
-  const hyphenateWord = memoize((word: string) => findHyphenation(hyphenatedWords, word));
+export function createHyphenator(...wordLists: string[][]): Hyphenator {
+  const hyphenateWord = memoize(
+    (word: string) => wordLists.map((words) => findHyphenation(words, word)).find(Boolean) ?? word,
+  );
   return (text) => text.replace(LONG_WORD_PATTERN, (word) => hyphenateWord(word));
 }

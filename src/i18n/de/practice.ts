@@ -93,7 +93,7 @@ export const practiceTexts = {
     position: 'Platz {{number}}',
     correctOrder: 'Richtige Reihenfolge',
     placedCorrectly: 'Richtig eingeordnet',
-    placedAt: 'Bei dir auf Platz {{number}}',
+    placedAt: 'Bei dir auf Platz\u00a0{{number}}',
   },
   report: {
     action: 'Frage melden',

@@ -179,7 +179,7 @@ export const purchaseTexts = {
     formTitle: 'Oder mit Code',
     formExplanation: 'Beide Angaben stehen auf deinem bisherigen Gerät unter Mehr › Vollversion.',
     orderId: 'Bestellnummer',
-    code: 'Wieder\u00adherstellungs\u00adcode',
+    code: 'Wiederherstellungscode',
     orderIdMissing: 'Gib deine Bestellnummer ein.',
     codeMissing: 'Gib deinen Code ein.',
     withCode: 'Mit Code wiederherstellen',

@@ -78,7 +78,7 @@ export const simulationTexts = {
   },
   result: {
     title: 'Ergebnis',
-    subtitle: '{{kind}} · {{day}} · {{minutes}} Min.',
+    subtitle: '{{kind}} · {{day}} · {{minutes}}\u00a0Min.',
     score: '{{score}} Punkte',
     outOf: 'von {{totalCount}}',
     grade: 'Note {{grade}}',
@@ -90,7 +90,7 @@ export const simulationTexts = {
     total: 'Gesamt',
     correctCount: '{{correctCount}} von {{totalCount}} richtig',
     examLevel: {
-      title: 'Aufgaben auf Prüfungs\u00adniveau',
+      title: 'Aufgaben auf Prüfungsniveau',
       empty: 'Alle Aufgaben waren schwerer',
     },
     unseen: { title: 'Neue Aufgaben', empty: 'Alle Aufgaben kanntest du schon' },
