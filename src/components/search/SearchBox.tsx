@@ -10,13 +10,16 @@ import { COMPACT_FONT_SCALE } from '../ui/Text';
 import { TextBox } from '../ui/TextBox';
 import { Touchable } from '../ui/Touchable';
 
-export function SearchBox({
-  query,
-  onChange,
-}: {
+interface SearchBoxProps {
+  label: string;
+  placeholder: string;
   query: string;
+  autoFocus?: boolean;
   onChange(query: string): void;
-}): ReactNode {
+}
+
+/** Fills the rest of a row. */
+export function SearchBox({ query, onChange, ...props }: SearchBoxProps): ReactNode {
   const { t } = useTranslation();
   const inputRef = useRef<TextInput>(null);
 
@@ -29,13 +32,11 @@ export function SearchBox({
     <Column isFlexible>
       <TextBox
         ref={inputRef}
-        label={t('search.title')}
-        placeholder={t('search.placeholder')}
+        {...props}
         value={query}
         onChangeText={onChange}
         maxLength={MAX_QUERY_LENGTH}
         maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-        autoFocus
         enterKeyHint="search"
         style={[styles.input, query !== '' && styles.clearableInput]}
       />

@@ -5,18 +5,17 @@ import { Keyboard } from 'react-native';
 import { TermRow } from '../../components/course/TermRow';
 import { TermSheet } from '../../components/course/TermSheet';
 import { MissingContentNotice } from '../../components/purchase/MissingContentNotice';
+import { SearchBox } from '../../components/search/SearchBox';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { ItemList } from '../../components/ui/ItemList';
+import { Row } from '../../components/ui/Layout';
 import { Screen } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
 import { Section } from '../../components/ui/Section';
-import { TextBox } from '../../components/ui/TextBox';
 import { createGlossaryFilter, getInitial } from '../../domain/course/glossary';
 import { useCatalog } from '../../hooks/useStores';
 import type { ScreenProps } from '../../navigation/types';
 import type { GlossaryTerm } from '../../schemas/course';
-
-const MAX_FILTER_LENGTH = 60;
 
 export function GlossaryScreen({ navigation }: ScreenProps<'Glossary'>): ReactNode {
   const { t } = useTranslation();
@@ -47,14 +46,14 @@ export function GlossaryScreen({ navigation }: ScreenProps<'Glossary'>): ReactNo
   const header = (
     <>
       <ScreenHeader title={t('glossary.title')} />
-      <TextBox
-        label={t('glossary.filter')}
-        placeholder={t('glossary.filter')}
-        value={typedQuery}
-        onChangeText={setTypedQuery}
-        maxLength={MAX_FILTER_LENGTH}
-        clearButtonMode="while-editing"
-      />
+      <Row>
+        <SearchBox
+          label={t('glossary.filter')}
+          placeholder={t('glossary.filter')}
+          query={typedQuery}
+          onChange={setTypedQuery}
+        />
+      </Row>
     </>
   );
   const emptyState = (

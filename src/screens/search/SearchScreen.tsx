@@ -57,7 +57,13 @@ export function SearchScreen({ route }: ScreenProps<'Search'>): ReactNode {
     <>
       <Row gap="md">
         <BackButton />
-        <SearchBox query={typedQuery} onChange={setTypedQuery} />
+        <SearchBox
+          label={t('search.title')}
+          placeholder={t('search.placeholder')}
+          autoFocus
+          query={typedQuery}
+          onChange={setTypedQuery}
+        />
       </Row>
       {typedQuery.length >= MAX_QUERY_LENGTH && (
         <Notice
