@@ -2,12 +2,17 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { RADIUS, SPACING, type ColorName } from '../../constants/theme';
+import { useFontScale } from '../../hooks/useFontScale';
 import { Badge } from '../ui/Badge';
 import { useSurfaceStyle } from '../ui/Card';
 import { Icon, type IconName } from '../ui/Icon';
-import { Column, Row } from '../ui/Layout';
+import { Row } from '../ui/Layout';
+import { RowContent } from '../ui/RowContent';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
+
+/** At the normal font size. */
+const LINE_COUNT = 3;
 
 interface PreviewCardProps {
   caption: string;
@@ -27,15 +32,16 @@ export function PreviewCard(props: PreviewCardProps): ReactNode {
   const { caption, captionColor = 'primaryText', text, leading, action, onPress } = props;
   const { detail, badge } = props;
   const label = [caption, text, detail, badge?.label].filter(Boolean).join(', ');
+  const lineCount = Math.ceil(LINE_COUNT * useFontScale());
+  const chevron = !action && <Icon name="chevron-forward" color="textHint" size={18} />;
   return (
     <Row style={[useSurfaceStyle(), styles.card]}>
       <Touchable label={label} onPress={onPress} style={styles.body}>
-        {leading}
-        <Column gap="xs" isFlexible>
+        <RowContent leading={leading} trailing={chevron} style={styles.texts}>
           <Text variant="caption" color={captionColor}>
             {caption}
           </Text>
-          <Text numberOfLines={3}>{text}</Text>
+          <Text numberOfLines={lineCount}>{text}</Text>
           {(detail ?? badge) && (
             <Row isWrapping style={styles.details}>
               <Text variant="small" color="textSubdued">
@@ -44,8 +50,7 @@ export function PreviewCard(props: PreviewCardProps): ReactNode {
               {badge && <Badge tone="primary" {...badge} />}
             </Row>
           )}
-        </Column>
-        {!action && <Icon name="chevron-forward" color="textHint" size={18} />}
+        </RowContent>
       </Touchable>
       {action}
     </Row>
@@ -54,6 +59,7 @@ export function PreviewCard(props: PreviewCardProps): ReactNode {
 
 const styles = StyleSheet.create({
   card: { paddingRight: SPACING.md, borderRadius: RADIUS.card },
+  texts: { gap: SPACING.xs },
   details: { rowGap: SPACING.xs },
   body: {
     flex: 1,

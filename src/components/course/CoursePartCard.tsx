@@ -1,6 +1,6 @@
 import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
 import { getTopicQuestions } from '../../domain/content/catalog';
@@ -25,9 +25,6 @@ import { getChapterColor } from './ChapterBadge';
 import { ChapterRow } from './ChapterRow';
 import { LessonPath } from './LessonList';
 
-/** Below this window width at normal text size, the title needs the tile's room. */
-const MIN_WIDTH_WITH_TILE = 180;
-
 interface CoursePartCardProps {
   part: CoursePart;
   nextLesson: LessonOutline | undefined;
@@ -37,8 +34,6 @@ interface CoursePartCardProps {
 export function CoursePartCard({ part, nextLesson }: CoursePartCardProps): ReactNode {
   const { id, field, chapters, lessons } = part;
   const { t } = useTranslation();
-  const { width, fontScale } = useWindowDimensions();
-  const hasTile = width / fontScale >= MIN_WIDTH_WITH_TILE;
   const colors = useColors();
   const catalog = useCatalog();
   const finishedLessons = useProgress((progress) => progress.finishedLessons);
@@ -75,12 +70,11 @@ export function CoursePartCard({ part, nextLesson }: CoursePartCardProps): React
         label={[title, subtitle, lockLabel, warning].filter(Boolean).join(', ')}
         aria-expanded={isExpanded}
         leading={
-          hasTile &&
-          (field ? (
+          field ? (
             <FieldTile field={field} />
           ) : (
             <IconTile icon={id === 'primer' ? 'compass-outline' : 'ribbon-outline'} />
-          ))
+          )
         }
         trailing={
           status === 'finished' && !isExpanded ? (

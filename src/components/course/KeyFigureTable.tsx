@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { MIN_TOUCH_SIZE, SPACING, TINT_ALPHA } from '../../constants/theme';
+import { useEffectiveWidth } from '../../hooks/useFontScale';
 import { createStylesHook, useColors } from '../../hooks/useTheme';
 import type { KeyFigure } from '../../schemas/course';
 import { Card } from '../ui/Card';
@@ -9,7 +10,7 @@ import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 import { getChapterColor, useChapterTitle, useLessonChapter } from './ChapterBadge';
 
-/** Below this window width at normal text size, an answer stands under its label. */
+/** Below this effective width, an answer stands under its label. */
 const TWO_COLUMN_WIDTH = 290;
 
 function joinNumbersWithUnits(text: string): string {
@@ -28,8 +29,7 @@ export function KeyFigureTable({ keyFigures, onSelect }: KeyFigureTableProps): R
   const title = useChapterTitle(chapter);
   const color = getChapterColor(chapter);
   const backgroundColor = `${useColors()[color]}${TINT_ALPHA}`;
-  const { width, fontScale } = useWindowDimensions();
-  const hasColumns = width / fontScale >= TWO_COLUMN_WIDTH;
+  const hasColumns = useEffectiveWidth() >= TWO_COLUMN_WIDTH;
   return (
     <Card style={styles.table}>
       <Text

@@ -6,11 +6,14 @@ import { SPACING } from '../../constants/theme';
 import { parseClozeLines } from '../../domain/question/cloze';
 import { hasInvalidNumber } from '../../domain/question/numberGap';
 import { isGapCorrect } from '../../domain/question/scoring';
+import { useFontScale } from '../../hooks/useFontScale';
 import { Card } from '../ui/Card';
 import { Text } from '../ui/Text';
 import { ClozeGap, RevealedGap } from './ClozeGap';
 import { InputHint } from './InputHint';
 import type { SolutionWidgetProps } from './widgetProps';
+
+const WORD_SPACING = 5;
 
 /** One view per word, so that lines wrap around the gaps. The screen reader gets one sentence. */
 const Words = memo(function Words({ text }: { text: string }): ReactNode {
@@ -70,10 +73,11 @@ function GapWithAffixes({ segment, firstMistake, ...props }: GapWithAffixesProps
 export function ClozeWidget(props: SolutionWidgetProps): ReactNode {
   const { t } = useTranslation();
   const { question, answer, onAnswerChange } = props;
+  const columnGap = WORD_SPACING * useFontScale();
   return (
     <Card>
       {parseClozeLines(question).map((segments, lineIndex) => (
-        <View key={lineIndex} style={styles.line}>
+        <View key={lineIndex} style={[styles.line, { columnGap }]}>
           {segments.map((segment, index) =>
             segment.kind === 'text' ? (
               <Words key={index} text={segment.text} />
@@ -100,7 +104,7 @@ export function ClozeWidget(props: SolutionWidgetProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 5 },
+  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
   gapWithAffixes: {
     maxWidth: '100%',
     flexDirection: 'row',

@@ -8,6 +8,7 @@ import { useSurfaceStyle } from '../ui/Card';
 import { Icon } from '../ui/Icon';
 import { IconTile } from '../ui/IconTile';
 import { layout } from '../ui/Layout';
+import { RowContent } from '../ui/RowContent';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
@@ -45,8 +46,9 @@ export function OrderItem(props: OrderItemProps): ReactNode {
           onPress={props.onPress}
           style={styles.body}
         >
-          <IconTile text={String(index + 1)} size={36} />
-          <Text style={layout.flexible}>{text}</Text>
+          <RowContent leading={<IconTile text={String(index + 1)} size={36} />}>
+            <Text>{text}</Text>
+          </RowContent>
         </Touchable>
         <View
           aria-hidden

@@ -9,6 +9,7 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useFormatter } from '../../hooks/useFormatter';
 import { Badge } from '../ui/Badge';
 import { ListRow } from '../ui/ListRow';
+import { useIsRowStacked } from '../ui/RowContent';
 
 function getScoreTone(score: number): Tone {
   if (score >= SIMULATION_GOAL) return 'success';
@@ -23,12 +24,15 @@ export function HistoryRow({ entry }: { entry: HistoryEntry }): ReactNode {
   const title = `${t(`simulation.shortKinds.${kind}`)} · ${t('result.score', { score: formatScore(score) })}`;
   const subtitle = `${formatDay(localDate)} · ${t(isPassingScore(score) ? 'result.passed' : 'result.failed')}`;
   const gradeLabel = t('result.grade', { grade });
+  const badge = <Badge tone={getScoreTone(score)} label={gradeLabel} />;
+  const isStacked = useIsRowStacked();
   return (
     <ListRow
       title={title}
       subtitle={subtitle}
       label={`${title}, ${subtitle}, ${gradeLabel}`}
-      trailing={<Badge tone={getScoreTone(score)} label={gradeLabel} />}
+      leading={isStacked && badge}
+      trailing={!isStacked && badge}
       onPress={() => navigation.navigate('SimulationResult', { simulationId: id })}
     />
   );

@@ -31,7 +31,11 @@ export function DialogPanel(props: DialogProps): ReactNode {
   return (
     <View style={[styles.frame, { paddingBottom: insets.bottom + SPACING.xl }]}>
       <SlideIn style={styles.panel}>
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          tabIndex={0}
+          contentContainerStyle={styles.content}
+        >
           <Column gap="sm">
             <Text role="heading" variant="heading">
               {props.title}
@@ -39,21 +43,21 @@ export function DialogPanel(props: DialogProps): ReactNode {
             <Text color="textSubdued">{props.message}</Text>
           </Column>
           {props.children}
-          <Column gap="sm">
-            <Button
-              label={props.confirmLabel}
-              variant={props.isDestructive ? 'destructive' : 'primary'}
-              isBusy={props.isBusy}
-              onPress={props.onConfirm}
-            />
-            <Button
-              label={props.cancelLabel ?? t('common.cancel')}
-              variant="secondary"
-              isDisabled={props.isBusy}
-              onPress={props.onCancel}
-            />
-          </Column>
         </ScrollView>
+        <Column gap="sm" style={styles.buttons}>
+          <Button
+            label={props.confirmLabel}
+            variant={props.isDestructive ? 'destructive' : 'primary'}
+            isBusy={props.isBusy}
+            onPress={props.onConfirm}
+          />
+          <Button
+            label={props.cancelLabel ?? t('common.cancel')}
+            variant="secondary"
+            isDisabled={props.isBusy}
+            onPress={props.onCancel}
+          />
+        </Column>
       </SlideIn>
     </View>
   );
@@ -86,5 +90,6 @@ const useStyles = createStylesHook((colors) => ({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
-  content: { gap: SPACING.lg, padding: SPACING.xl },
+  content: { gap: SPACING.lg, padding: SPACING.xl, paddingBottom: 0 },
+  buttons: { padding: SPACING.xl, paddingTop: SPACING.lg },
 }));

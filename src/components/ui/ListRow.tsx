@@ -3,7 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
 import { Icon } from './Icon';
-import { Column, Row } from './Layout';
+import { Row } from './Layout';
+import { RowContent } from './RowContent';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
 
@@ -29,29 +30,25 @@ export function ListRow({
 }: ListRowProps): ReactNode {
   const chevron = props.onPress && <Icon name="chevron-forward" color="textHint" size={18} />;
   const content = (
-    <>
-      {leading}
-      <Column isFlexible>
-        <Text variant="bodyStrong">{title}</Text>
-        <View style={styles.details}>
-          {subtitle !== undefined && (
-            <Text variant="small" color="textSubdued">
-              {subtitle}
+    <RowContent leading={leading} trailing={trailing === undefined ? chevron : trailing}>
+      <Text variant="bodyStrong">{title}</Text>
+      <View style={styles.details}>
+        {subtitle !== undefined && (
+          <Text variant="small" color="textSubdued">
+            {subtitle}
+          </Text>
+        )}
+        {lockLabel !== undefined && (
+          <Row gap="xs" style={styles.lock}>
+            <Icon name="lock-closed" color="textHint" size={12} />
+            <Text variant="small" color="textHint">
+              {lockLabel}
             </Text>
-          )}
-          {lockLabel !== undefined && (
-            <Row gap="xs" style={styles.lock}>
-              <Icon name="lock-closed" color="textHint" size={12} />
-              <Text variant="small" color="textHint">
-                {lockLabel}
-              </Text>
-            </Row>
-          )}
-        </View>
-        {children}
-      </Column>
-      {trailing === undefined ? chevron : trailing}
-    </>
+          </Row>
+        )}
+      </View>
+      {children}
+    </RowContent>
   );
   if (!props.onPress) return <View style={[styles.row, style]}>{content}</View>;
   return (

@@ -1,11 +1,13 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { RADIUS, type ColorName } from '../../constants/theme';
+import { RADIUS, TYPOGRAPHY, type ColorName } from '../../constants/theme';
+import { useFontScale } from '../../hooks/useFontScale';
 import { useColors } from '../../hooks/useTheme';
 import { Column, layout, Row } from './Layout';
 import { Text } from './Text';
 
+const BULLET_SIZE = 6;
 const LEAD_IN = /^[^:]{1,60}:(?= )/;
 
 /** A bullet list. A point's lead-in term, up to its colon, is emphasised. */
@@ -17,13 +19,14 @@ export function PointList({
   color?: ColorName;
 }): ReactNode {
   const backgroundColor = useColors()[color];
+  const marginTop = (TYPOGRAPHY.body.lineHeight * useFontScale() - BULLET_SIZE) / 2;
   return (
     <Column gap="md">
       {points.map((point) => {
         const leadIn = LEAD_IN.exec(point)?.[0] ?? '';
         return (
           <Row key={point} gap="md" isTopAligned>
-            <View style={[styles.bullet, { backgroundColor }]} />
+            <View style={[styles.bullet, { backgroundColor, marginTop }]} />
             <Text color="textSubdued" style={layout.flexible}>
               <Text variant="bodyStrong">{leadIn}</Text>
               {point.slice(leadIn.length)}
@@ -36,5 +39,5 @@ export function PointList({
 }
 
 const styles = StyleSheet.create({
-  bullet: { width: 6, height: 6, marginTop: 8, borderRadius: RADIUS.full },
+  bullet: { width: BULLET_SIZE, height: BULLET_SIZE, borderRadius: RADIUS.full },
 });

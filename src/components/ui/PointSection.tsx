@@ -3,8 +3,9 @@ import type { ReactNode } from 'react';
 import { Card } from './Card';
 import type { IconName } from './Icon';
 import { IconTile } from './IconTile';
-import { Column, Row } from './Layout';
+import { Row } from './Layout';
 import { PointList } from './PointList';
+import { RowContent } from './RowContent';
 import { Text } from './Text';
 
 interface PointSectionProps {
@@ -29,15 +30,14 @@ export function PointSection({
   return (
     <Card>
       <Row gap="md">
-        <IconTile icon={icon} />
-        <Column isFlexible>
+        <RowContent leading={<IconTile icon={icon} />}>
           <Text role="heading" variant="stem">
             {title}
           </Text>
           <Text variant="small" color="textSubdued">
             {subtitle}
           </Text>
-        </Column>
+        </RowContent>
       </Row>
       {children}
       <PointList points={points} />

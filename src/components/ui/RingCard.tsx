@@ -3,7 +3,8 @@ import { StyleSheet } from 'react-native';
 
 import { RADIUS } from '../../constants/theme';
 import { Card } from './Card';
-import { Column, Row } from './Layout';
+import { Row } from './Layout';
+import { RowContent } from './RowContent';
 
 interface RingCardProps {
   /** A `ProgressRing`. */
@@ -13,15 +14,14 @@ interface RingCardProps {
   children?: ReactNode;
 }
 
-/** The leading card of Home, the set summary and the simulation result. */
+/** The leading card of a summary or a result. */
 export function RingCard({ ring, headline, children }: RingCardProps): ReactNode {
   return (
     <Card style={styles.card}>
       <Row gap="lg">
-        {ring}
-        <Column isFlexible style={styles.headline}>
+        <RowContent leading={ring} style={styles.headline}>
           {headline}
-        </Column>
+        </RowContent>
       </Row>
       {children}
     </Card>

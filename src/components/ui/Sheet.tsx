@@ -9,12 +9,12 @@ import { IconButton } from './IconButton';
 import { layout, Row } from './Layout';
 import { Overlay } from './Overlay';
 import { SlideIn } from './SlideIn';
-import { Text } from './Text';
+import { COMPACT_FONT_SCALE, Text } from './Text';
 
 interface SheetProps {
   title: string;
   onClose(): void;
-  /** Shown between the title and the close button. */
+  /** Shown between the title and the close button. The title then keeps its normal size. */
   accessory?: ReactNode;
   children: ReactNode;
   footer?: ReactNode;
@@ -29,7 +29,12 @@ export function SheetPanel(props: SheetProps): ReactNode {
   return (
     <SlideIn distance={160} style={[styles.panel, { paddingBottom: insets.bottom }]}>
       <Row gap="md" style={styles.header}>
-        <Text role="heading" variant="heading" style={layout.flexible}>
+        <Text
+          role="heading"
+          variant="heading"
+          maxFontSizeMultiplier={accessory ? 1 : COMPACT_FONT_SCALE}
+          style={layout.flexible}
+        >
           {title}
         </Text>
         {accessory}

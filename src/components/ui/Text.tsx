@@ -3,11 +3,20 @@ import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } fro
 
 import { TYPOGRAPHY, type ColorName } from '../../constants/theme';
 import type { Hyphenator } from '../../domain/content/hyphenation';
+import { MAX_FONT_SCALE } from '../../hooks/useFontScale';
 import { useColors } from '../../hooks/useTheme';
 import { ignoreSecondTap } from './DoubleTapShield';
 
 /** The font scale limit for text that cannot scroll or grow, as in a header, footer or tile. */
 export const COMPACT_FONT_SCALE = 1.3;
+
+/** Large variants scale less than body text. So do buttons, which are often in a fixed footer. */
+const FONT_SCALE_LIMITS: Partial<Record<keyof typeof TYPOGRAPHY, number>> = {
+  title: 1.4,
+  heading: 1.4,
+  metric: 1.7,
+  button: 1.5,
+};
 
 export const HyphenatorContext = createContext<Hyphenator>((text) => text);
 
@@ -35,7 +44,7 @@ export function Text({
   return (
     <NativeText
       android_hyphenationFrequency="normal"
-      maxFontSizeMultiplier={variant === 'title' || variant === 'heading' ? 1.4 : 2}
+      maxFontSizeMultiplier={FONT_SCALE_LIMITS[variant] ?? MAX_FONT_SCALE}
       {...props}
       onPress={onPress && ignoreSecondTap(onPress)}
       style={[

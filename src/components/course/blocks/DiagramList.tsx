@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { RADIUS, SPACING, TYPOGRAPHY, type ColorName } from '../../../constants/theme';
+import { useFontScale } from '../../../hooks/useFontScale';
 import { useColors } from '../../../hooks/useTheme';
 import type { DiagramItem } from '../../../schemas/course';
 import { Column, layout } from '../../ui/Layout';
@@ -34,8 +35,7 @@ interface DiagramListProps<Item> {
 export function DiagramList<Item extends DiagramItem>(props: DiagramListProps<Item>): ReactNode {
   const { items, color, renderMarker, isSequence } = props;
   const backgroundColor = useColors()[color];
-  const labelHeight =
-    TYPOGRAPHY.bodyStrong.lineHeight * Math.min(2, useWindowDimensions().fontScale);
+  const labelHeight = TYPOGRAPHY.bodyStrong.lineHeight * useFontScale();
   const markerHeight = Math.max(MARKER_SIZE, labelHeight);
   return (
     <View role="list">
