@@ -79,11 +79,11 @@ function takeCandidate(
   let best: Candidate | undefined;
   let bestCost = Infinity;
   for (const candidate of candidates) {
-    const cost =
-      REPEATED_TOPIC_COST * (drawCountsByTopic[candidate.topic] ?? 0) +
-      getExcessCost(addMixes(drawnExcess, candidate.excess)) +
-      candidate.cost;
-    if (cost < bestCost && candidate.tasks.length <= maxSize) {
+    const minCost =
+      REPEATED_TOPIC_COST * (drawCountsByTopic[candidate.topic] ?? 0) + candidate.cost;
+    if (minCost >= bestCost || candidate.tasks.length > maxSize) continue;
+    const cost = minCost + getExcessCost(addMixes(drawnExcess, candidate.excess));
+    if (cost < bestCost) {
       best = candidate;
       bestCost = cost;
     }
