@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getLessonCards } from '../../domain/cards/cards';
-import { findFollowingLesson } from '../../domain/course/lessonProgress';
+import { findFollowingLesson, getExamPartLessons } from '../../domain/course/lessonProgress';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useAppNavigation, useCloseScreen } from '../../hooks/useAppNavigation';
 import { useCatalog, useProgress } from '../../hooks/useStores';
@@ -88,7 +88,7 @@ export function LessonEnd({ lesson }: { lesson: Lesson }): ReactNode {
             )}
           </ListCard>
         )}
-        {!nextLesson && <LockedLessonsNotice />}
+        {!nextLesson && <LockedLessonsNotice lessons={getExamPartLessons(catalog, lesson.id)} />}
       </ScrollArea>
     </Screen>
   );

@@ -1,14 +1,13 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getCourseLessons } from '../../domain/content/catalog';
 import { countLockedLessons } from '../../domain/course/lessonProgress';
 import { useCatalog } from '../../hooks/useStores';
+import type { LessonOutline } from '../../schemas/course';
 import { MissingContentNotice } from '../purchase/MissingContentNotice';
 
-export function LockedLessonsNotice(): ReactNode {
+export function LockedLessonsNotice({ lessons }: { lessons: LessonOutline[] }): ReactNode {
   const { t } = useTranslation();
-  const catalog = useCatalog();
-  const count = countLockedLessons(catalog, getCourseLessons(catalog));
+  const count = countLockedLessons(useCatalog(), lessons);
   return count > 0 && <MissingContentNotice title={t('course.moreLessons', { count })} />;
 }

@@ -55,14 +55,19 @@ export function findNextLesson(
   return position ? findLesson(catalog, position.id) : lessons[0];
 }
 
+/** Returns the lessons for the part of the exam, written or practical, that has `lessonId`. */
+export function getExamPartLessons(catalog: Catalog, lessonId: string): LessonOutline[] {
+  const isPractical = catalog.practicalExamLessons.some(({ id }) => id === lessonId);
+  return isPractical ? catalog.practicalExamLessons : getCourseLessons(catalog);
+}
+
 /** Returns the first installed, unfinished lesson after `lessonId` in the same part of the exam. */
 export function findFollowingLesson(
   catalog: Catalog,
   finishedLessons: FinishedLessons,
   lessonId: string,
 ): LessonOutline | undefined {
-  const isPractical = catalog.practicalExamLessons.some(({ id }) => id === lessonId);
-  const lessons = isPractical ? catalog.practicalExamLessons : getCourseLessons(catalog);
+  const lessons = getExamPartLessons(catalog, lessonId);
   return lessons
     .slice(lessons.findIndex(({ id }) => id === lessonId) + 1)
     .find(({ id }) => !finishedLessons[id] && findLesson(catalog, id));

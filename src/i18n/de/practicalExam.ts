@@ -17,8 +17,6 @@ export const practicalExamTexts = {
       description: 'Vom Thema bis zum Fachgespräch',
       progress: '{{finishedCount}} von {{totalCount}} Lektionen',
       firstIsFree: 'Die erste von {{totalCount}} Lektionen ist gratis',
-      more_one: '{{count}} weitere Lektion',
-      more_other: '{{count}} weitere Lektionen',
       sources:
         'Die Lektionen trennen, was die AEVO festlegt, was deine Kammer regelt und was unser Rat ist. Verbindlich ist deine Einladung.',
     },

@@ -19,8 +19,6 @@ export const practicalExamTexts: typeof germanTexts = {
       description: 'From the topic to the Fachgespräch',
       progress: '{{finishedCount}} of {{totalCount}} lessons',
       firstIsFree: 'The first of {{totalCount}} lessons is free',
-      more_one: '{{count}} more lesson',
-      more_other: '{{count}} more lessons',
       sources:
         'The lessons keep apart what the AEVO fixes, what your chamber decides and what we advise. Your invitation is binding.',
     },

@@ -49,7 +49,11 @@ export function CourseScreen(): ReactNode {
     <Screen header={header}>
       <ScrollArea>
         <CourseTiles />
-        {nextLesson ? <NextLessonCard lesson={nextLesson} /> : <LockedLessonsNotice />}
+        {nextLesson ? (
+          <NextLessonCard lesson={nextLesson} />
+        ) : (
+          <LockedLessonsNotice lessons={lessons} />
+        )}
         {finishedCount === lessons.length && (
           <Notice tone="success" {...t('course.complete', { returnObjects: true })} />
         )}
@@ -58,7 +62,7 @@ export function CourseScreen(): ReactNode {
             <CoursePartCard key={part.id} part={part} nextLesson={nextLesson} />
           ))}
         </Section>
-        {nextLesson && <LockedLessonsNotice />}
+        {nextLesson && <LockedLessonsNotice lessons={lessons} />}
       </ScrollArea>
     </Screen>
   );

@@ -8,6 +8,7 @@ import { Screen } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
 import { ScrollArea } from '../../components/ui/ScrollArea';
 import { findLesson } from '../../domain/content/catalog';
+import { countLockedLessons } from '../../domain/course/lessonProgress';
 import { useCatalog, useProgress } from '../../hooks/useStores';
 
 export function PracticalExamLessonsScreen(): ReactNode {
@@ -15,9 +16,8 @@ export function PracticalExamLessonsScreen(): ReactNode {
   const catalog = useCatalog();
   const finishedLessons = useProgress((progress) => progress.finishedLessons);
   const lessons = catalog.practicalExamLessons;
-  const installedLessons = lessons.filter(({ id }) => findLesson(catalog, id));
-  const nextLesson = installedLessons.find(({ id }) => !finishedLessons[id]);
-  const missingCount = lessons.length - installedLessons.length;
+  const nextLesson = lessons.find(({ id }) => !finishedLessons[id] && findLesson(catalog, id));
+  const missingCount = countLockedLessons(catalog, lessons);
   return (
     <Screen
       header={
@@ -30,9 +30,7 @@ export function PracticalExamLessonsScreen(): ReactNode {
       <ScrollArea>
         <LessonList lessons={lessons} nextLessonId={nextLesson?.id} />
         <MissingContentNotice
-          title={
-            missingCount > 0 ? t('practicalExam.lessons.more', { count: missingCount }) : undefined
-          }
+          title={missingCount > 0 ? t('course.moreLessons', { count: missingCount }) : undefined}
         />
         <Notice message={t('practicalExam.lessons.sources')} />
       </ScrollArea>

@@ -93,3 +93,14 @@ describe('in the free version', () => {
     expect(screen.getByRole('button', { name: /^Unlock/ })).toBeOnTheScreen();
   });
 });
+
+test('the free lesson ends with the count of the locked practical lessons', async () => {
+  await renderPracticalExam({}, { tier: 'FREE' });
+  await pressControl(/first of 2 lessons/);
+  await pressControl(/^Lektion practical-exam-lesson-0/);
+  await pressControl('Next');
+  await pressControl('Next');
+  await pressControl(/^Finish/);
+
+  expect(screen.getByRole('button', { name: /^1 more lesson/ })).toBeOnTheScreen();
+});
