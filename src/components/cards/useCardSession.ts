@@ -5,7 +5,7 @@ import { getCardQueue } from '../../domain/cards/cardSession';
 import { useServices, useStores } from '../../hooks/useStores';
 import type { CardRating, CardReview } from '../../schemas/courseProgress';
 
-export interface CardSessionState {
+interface CardSessionState {
   /** Undefined once every card is completed. */
   cardId: string | undefined;
   completedCount: number;

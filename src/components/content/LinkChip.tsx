@@ -9,12 +9,19 @@ import { Touchable } from '../ui/Touchable';
 interface LinkChipProps {
   icon?: IconName;
   label: string;
+  /** What the screen reader says; defaults to `label`. */
+  accessibilityLabel?: string;
   onPress(): void;
 }
 
-export function LinkChip({ icon, label, onPress }: LinkChipProps): ReactNode {
+export function LinkChip({
+  icon,
+  label,
+  accessibilityLabel = label,
+  onPress,
+}: LinkChipProps): ReactNode {
   return (
-    <Touchable label={label} onPress={onPress} style={styles.chip}>
+    <Touchable label={accessibilityLabel} onPress={onPress} style={styles.chip}>
       <Badge tone="primary" icon={icon} label={label} />
     </Touchable>
   );

@@ -1,44 +1,14 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
-import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useContentAccess } from '../../hooks/useContentAccess';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
-import type { IconName } from '../ui/Icon';
 import { IconTile } from '../ui/IconTile';
 import { layout, Row } from '../ui/Layout';
 import { Screen } from '../ui/Screen';
 import { ScrollArea } from '../ui/ScrollArea';
 import { Sheet } from '../ui/Sheet';
 import { Text } from '../ui/Text';
-
-interface LockReason {
-  icon: IconName;
-  message: string;
-  action?: { label: string; onPress(): void };
-}
-
-/** Says why content is not in the installed pack, and how to get it. */
-function useLockReason(onLeave?: () => void): LockReason {
-  const { t } = useTranslation();
-  const navigation = useAppNavigation();
-  const access = useContentAccess();
-  if (access === 'complete') {
-    return { icon: 'document-outline', message: t('common.unavailable.message') };
-  }
-  return {
-    icon: access === 'locked' ? 'lock-closed-outline' : 'cloud-download-outline',
-    message: t(`lockedContent.${access}`),
-    action: {
-      label: t(`missingContent.${access}.action`),
-      onPress() {
-        onLeave?.();
-        navigation.navigate('Unlock');
-      },
-    },
-  };
-}
+import { useLockReason } from './useLockReason';
 
 /** Replaces the screen of content that is not installed. */
 export function LockedScreen({ header, title }: { header: ReactNode; title: string }): ReactNode {

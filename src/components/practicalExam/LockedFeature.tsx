@@ -1,11 +1,9 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { SPACING, type ColorName } from '../../constants/theme';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useContentAccess } from '../../hooks/useContentAccess';
 import { UnavailableContent } from '../content/UnavailableContent';
+import { useLockReason } from '../content/useLockReason';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import type { IconName } from '../ui/Icon';
@@ -35,20 +33,10 @@ export function LockedFeature({
   icon,
   color,
 }: LockedFeatureProps): ReactNode {
-  const { t } = useTranslation();
-  const navigation = useAppNavigation();
-  const access = useContentAccess();
-  if (access === 'complete') return <UnavailableContent />;
+  const { action, ...notice } = useLockReason();
+  if (!action) return <UnavailableContent />;
   return (
-    <Screen
-      header={<ScreenHeader title={title} />}
-      footer={
-        <Button
-          label={t(`missingContent.${access}.action`)}
-          onPress={() => navigation.navigate('Unlock')}
-        />
-      }
-    >
+    <Screen header={<ScreenHeader title={title} />} footer={<Button {...action} />}>
       <ScrollArea>
         <Column gap="md" style={[layout.centered, styles.hero]}>
           <IconTile icon={icon} color={color} size={96} />
@@ -59,10 +47,7 @@ export function LockedFeature({
         <Card>
           <PointList points={points} color={color} />
         </Card>
-        <Notice
-          icon={access === 'locked' ? 'lock-closed-outline' : 'cloud-download-outline'}
-          message={t(`lockedContent.${access}`)}
-        />
+        <Notice {...notice} />
       </ScrollArea>
     </Screen>
   );

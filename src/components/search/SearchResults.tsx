@@ -29,7 +29,7 @@ export function SearchResults({
   const { openQuestion } = usePracticeLauncher();
   const catalog = useCatalog();
   const [openTermId, setOpenTermId] = useState<string | null>(null);
-  const [openFigure, setOpenFigure] = useState<KeyFigure>();
+  const [openKeyFigure, setOpenKeyFigure] = useState<KeyFigure>();
   const { results, correctedQuery } = outcome;
 
   function openResult({ kind, id, page }: SearchDocument): void {
@@ -38,7 +38,7 @@ export function SearchResults({
       case 'term':
         return setOpenTermId(id);
       case 'keyFigure':
-        return setOpenFigure(findKeyFigure(catalog, id));
+        return setOpenKeyFigure(findKeyFigure(catalog, id));
       case 'lesson':
         return navigation.push('Lesson', { lessonId: id, isLookup: true, ...page });
       case 'topic':
@@ -76,8 +76,8 @@ export function SearchResults({
         )}
       />
       {openTermId !== null && <TermSheet termId={openTermId} onClose={() => setOpenTermId(null)} />}
-      {openFigure && (
-        <KeyFigureSheet keyFigure={openFigure} onClose={() => setOpenFigure(undefined)} />
+      {openKeyFigure && (
+        <KeyFigureSheet keyFigure={openKeyFigure} onClose={() => setOpenKeyFigure(undefined)} />
       )}
     </>
   );

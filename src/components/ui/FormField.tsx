@@ -14,17 +14,11 @@ const LENGTH_WARNING_RATIO = 0.8;
 interface FormFieldProps extends TextBoxProps {
   /** Shown opposite the label. */
   labelAccessory?: ReactNode;
-  hint?: string;
   error?: string | null;
 }
 
-/** An input with its label and hint above, and its error and length limit below. */
-export function FormField({
-  labelAccessory,
-  hint,
-  error = null,
-  ...props
-}: FormFieldProps): ReactNode {
+/** An input with its label above, and its error and length limit below. */
+export function FormField({ labelAccessory, error = null, ...props }: FormFieldProps): ReactNode {
   const { t } = useTranslation();
   const { value = '', maxLength = Infinity } = props;
   useAnnouncement(error);
@@ -36,11 +30,6 @@ export function FormField({
         </Text>
         {labelAccessory}
       </Row>
-      {hint !== undefined && (
-        <Text variant="small" color="textHint">
-          {hint}
-        </Text>
-      )}
       <TextBox
         {...props}
         tone={error ? 'error' : 'neutral'}

@@ -1,3 +1,4 @@
+import { clamp } from 'es-toolkit/math/clamp';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -30,7 +31,7 @@ export function NumberStepper({
 
   function changeValue(nextValue: number, text: string | null = null): void {
     setTypedText(text);
-    onChange(Math.min(range.max, Math.max(range.min, nextValue)));
+    onChange(clamp(nextValue, range.min, range.max));
   }
 
   function changeText(text: string): void {

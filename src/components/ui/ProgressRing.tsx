@@ -1,11 +1,12 @@
-import { useEffect, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedProps, useSharedValue, withTiming } from 'react-native-reanimated';
+import Animated from 'react-native-reanimated';
 import Svg, { Circle } from 'react-native-svg';
 
-import { DURATION_MS, type ColorName } from '../../constants/theme';
+import type { ColorName } from '../../constants/theme';
 import { useColors } from '../../hooks/useTheme';
 import { layout } from './Layout';
+import { useStrokeAnimation } from './useStrokeAnimation';
 
 const STROKE_WIDTH = 10;
 const AnimatedCircle = Animated.createAnimatedComponent(Circle);
@@ -23,14 +24,7 @@ export function ProgressRing({ fraction, size, color, children }: ProgressRingPr
   const radius = (size - STROKE_WIDTH) / 2;
   const circumference = 2 * Math.PI * radius;
   const circle = { cx: size / 2, cy: size / 2, r: radius, strokeWidth: STROKE_WIDTH, fill: 'none' };
-
-  const drawnFraction = useSharedValue(0);
-  useEffect(() => {
-    drawnFraction.set(withTiming(fraction, { duration: DURATION_MS.long }));
-  }, [drawnFraction, fraction]);
-  const arcProps = useAnimatedProps(() => ({
-    strokeDashoffset: circumference * (1 - drawnFraction.get()),
-  }));
+  const arcProps = useStrokeAnimation(circumference, fraction);
 
   return (
     <View accessible style={[layout.centered, { width: size, height: size }]}>

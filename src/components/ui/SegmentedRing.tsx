@@ -1,12 +1,13 @@
 import { sumBy } from 'es-toolkit/math/sumBy';
-import { useEffect, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedProps, useSharedValue, withTiming } from 'react-native-reanimated';
+import Animated from 'react-native-reanimated';
 import Svg, { Path } from 'react-native-svg';
 
-import { DURATION_MS, type ColorName } from '../../constants/theme';
+import type { ColorName } from '../../constants/theme';
 import { useColors } from '../../hooks/useTheme';
 import { layout } from './Layout';
+import { useStrokeAnimation } from './useStrokeAnimation';
 
 /** Between the round caps of two arcs. */
 const CAP_SPACING = 5;
@@ -41,13 +42,7 @@ function createArcPath({ size, strokeWidth, offset, length }: ArcProps): string 
 function Arc(props: ArcProps): ReactNode {
   const { strokeWidth, length, fraction, color } = props;
   const colors = useColors();
-  const drawnFraction = useSharedValue(0);
-  useEffect(() => {
-    drawnFraction.set(withTiming(fraction, { duration: DURATION_MS.long }));
-  }, [drawnFraction, fraction]);
-  const fillProps = useAnimatedProps(() => ({
-    strokeDashoffset: length * (1 - drawnFraction.get()),
-  }));
+  const fillProps = useStrokeAnimation(length, fraction);
 
   const path = {
     d: createArcPath(props),

@@ -10,17 +10,17 @@ export interface TextBoxProps extends TextInputProps {
   /** What the screen reader says. */
   label: string;
   tone?: 'neutral' | 'primary' | 'warning' | 'error';
-  /** Turns on autocorrection and sentence case. Defaults to `multiline`. */
-  isProse?: boolean;
   ref?: Ref<TextInput>;
 }
 
-/** A themed input. With `multiline` it grows with its text, and the screen does the scrolling. */
+/**
+ * A themed input. With `multiline` it takes prose: it uses autocorrection and grows with its text,
+ * and the screen does the scrolling.
+ */
 export function TextBox({
   label,
   tone = 'neutral',
   multiline = false,
-  isProse = multiline,
   style,
   onFocus,
   onBlur,
@@ -34,10 +34,10 @@ export function TextBox({
       aria-label={label}
       multiline={multiline}
       scrollEnabled={!multiline}
-      autoCorrect={isProse}
+      autoCorrect={multiline}
       autoComplete="off"
-      autoCapitalize={isProse ? 'sentences' : 'none'}
-      spellCheck={isProse}
+      autoCapitalize={multiline ? 'sentences' : 'none'}
+      spellCheck={multiline}
       enterKeyHint={multiline ? 'enter' : 'done'}
       // The button above iOS's number pad, which React Native otherwise labels in English.
       inputAccessoryViewButtonLabel={t('input.done')}

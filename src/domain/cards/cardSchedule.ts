@@ -1,11 +1,9 @@
-import { fsrs, Rating } from 'ts-fsrs';
+import { Rating } from 'ts-fsrs';
 
 import type { CardRating } from '../../schemas/courseProgress';
-import type { Memory } from '../progress/reviewSchedule';
+import { scheduler, type Memory } from '../progress/reviewSchedule';
 
 const FSRS_GRADES = { again: Rating.Again, hard: Rating.Hard, good: Rating.Good } as const;
-
-const scheduler = fsrs({ enable_fuzz: false });
 
 /** The `…Day` values are day numbers (see `toDayNumber`). */
 export interface CardSchedule {

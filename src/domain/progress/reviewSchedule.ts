@@ -5,7 +5,8 @@ export interface Memory {
   difficulty: number;
 }
 
-const scheduler = fsrs({ enable_fuzz: false });
+/** Schedules both questions and cards. */
+export const scheduler = fsrs({ enable_fuzz: false });
 
 /** Applies one answer to the FSRS memory state; `memory` is null for a first answer. */
 export function scheduleReview(

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { FieldTile } from '../../components/content/FieldTile';
-import { LockedContentNotice } from '../../components/content/LockedContentNotice';
+import { LockedQuestionsNotice } from '../../components/content/LockedQuestionsNotice';
 import { StatisticsRow } from '../../components/content/StatisticsRow';
 import { TopicRow } from '../../components/content/TopicRow';
 import { Button } from '../../components/ui/Button';
@@ -50,7 +50,7 @@ export function FieldScreen({ route }: ScreenProps<'Field'>): ReactNode {
             ))}
           </ListCard>
         </Section>
-        <LockedContentNotice topics={topics} />
+        <LockedQuestionsNotice topics={topics} />
       </ScrollArea>
     </Screen>
   );

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useCardDrill } from '../../components/cards/useCardLauncher';
-import { LockedContentNotice } from '../../components/content/LockedContentNotice';
+import { LockedQuestionsNotice } from '../../components/content/LockedQuestionsNotice';
 import { StatisticsRow } from '../../components/content/StatisticsRow';
 import { FieldTile } from '../../components/content/FieldTile';
 import { UnavailableContent } from '../../components/content/UnavailableContent';
@@ -89,7 +89,7 @@ export function TopicScreen({ navigation, route }: ScreenProps<'Topic'>): ReactN
           </ListCard>
         )}
         {questions.length > 0 ? (
-          <LockedContentNotice topics={[topic]} />
+          <LockedQuestionsNotice topics={[topic]} />
         ) : (
           <MissingContentNotice
             title={t('lockedContent.topic', {

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { LockedContentNotice } from '../../components/content/LockedContentNotice';
+import { LockedQuestionsNotice } from '../../components/content/LockedQuestionsNotice';
 import { ContinuePracticeCard } from '../../components/practice/ContinuePracticeCard';
 import { FilterOptions } from '../../components/practice/FilterOptions';
 import { Button } from '../../components/ui/Button';
@@ -54,7 +54,7 @@ export function PracticeSetupScreen(): ReactNode {
           matchesByMode={matchesByMode}
           onChange={(changes) => progress.saveValue('practiceFilter', { ...filter, ...changes })}
         />
-        <LockedContentNotice />
+        <LockedQuestionsNotice />
       </ScrollArea>
     </Screen>
   );

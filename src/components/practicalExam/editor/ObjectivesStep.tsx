@@ -1,13 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../../constants/theme';
 import { proposeVerbs, replaceUnobservableVerb } from '../../../domain/practicalExam/objective';
-import { createStylesHook } from '../../../hooks/useTheme';
 import { CONCEPT_LIMITS, LEARNING_DOMAINS, type Concept } from '../../../schemas/practicalExam';
-import { layout, Row } from '../../ui/Layout';
-import { Text } from '../../ui/Text';
-import { Touchable } from '../../ui/Touchable';
+import { LinkChip } from '../../content/LinkChip';
+import { Row } from '../../ui/Layout';
 import { ConceptField } from './ConceptField';
 import { FieldWarning } from './FieldWarning';
 import { ObjectivePreview } from './ObjectivePreview';
@@ -17,33 +14,6 @@ import type { ConceptEditing } from './useConceptEditing';
 type ObjectivePart = keyof Concept['objective'];
 
 const PARENT_OBJECTIVES = ['intermediateObjective', 'broadObjective'] as const;
-
-function VerbChips({
-  verbs,
-  onSelect,
-}: {
-  verbs: string[];
-  onSelect(verb: string): void;
-}): ReactNode {
-  const { t } = useTranslation();
-  const styles = useStyles();
-  return (
-    <Row gap="xs" isWrapping>
-      {verbs.map((verb) => (
-        <Touchable
-          key={verb}
-          label={t('concept.useVerb', { verb })}
-          onPress={() => onSelect(verb)}
-          style={[layout.centered, styles.chip]}
-        >
-          <Text variant="smallStrong" color="primaryText">
-            {verb}
-          </Text>
-        </Touchable>
-      ))}
-    </Row>
-  );
-}
 
 export function ObjectivesStep({ concept, updateConcept }: ConceptEditing): ReactNode {
   const { t } = useTranslation();
@@ -70,12 +40,18 @@ export function ObjectivesStep({ concept, updateConcept }: ConceptEditing): Reac
     <>
       {renderPartField('behavior')}
       <FieldWarning concept={concept} kind="unobservableVerb">
-        <VerbChips
-          verbs={proposeVerbs(objective.behavior, learningDomain)}
-          onSelect={(verb) =>
-            updatePart('behavior', replaceUnobservableVerb(objective.behavior, verb))
-          }
-        />
+        <Row isWrapping>
+          {proposeVerbs(objective.behavior, learningDomain).map((verb) => (
+            <LinkChip
+              key={verb}
+              label={verb}
+              accessibilityLabel={t('concept.useVerb', { verb })}
+              onPress={() =>
+                updatePart('behavior', replaceUnobservableVerb(objective.behavior, verb))
+              }
+            />
+          ))}
+        </Row>
       </FieldWarning>
       {renderPartField('condition')}
       {renderPartField('standard')}
@@ -100,12 +76,3 @@ export function ObjectivesStep({ concept, updateConcept }: ConceptEditing): Reac
     </>
   );
 }
-
-const useStyles = createStylesHook((colors) => ({
-  chip: {
-    minHeight: MIN_TOUCH_SIZE,
-    paddingHorizontal: SPACING.md,
-    borderRadius: RADIUS.full,
-    backgroundColor: colors.primaryBackground,
-  },
-}));

@@ -7,7 +7,7 @@ import type { Topic } from '../../schemas/pack';
 import { MissingContentNotice } from '../purchase/MissingContentNotice';
 
 /** Leads to Unlock if `topics` (by default all) have questions that are not on the device. */
-export function LockedContentNotice({ topics }: { topics?: Topic[] }): ReactNode {
+export function LockedQuestionsNotice({ topics }: { topics?: Topic[] }): ReactNode {
   const { t } = useTranslation();
   const catalog = useCatalog();
   const lockedCount = countLockedQuestions(catalog, topics ?? catalog.topics);
