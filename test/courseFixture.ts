@@ -13,7 +13,7 @@ import {
 import type { RichText } from '../src/schemas/richText';
 
 /** The term that every lesson of the fixture links. It is free. */
-export const LINKED_TERM_ID = 'term-primer-lesson-0';
+const LINKED_TERM_ID = 'term-primer-lesson-0';
 
 export function createRichText(text: string, marks: RichText['marks'] = []): RichText {
   return { text, marks };
@@ -27,7 +27,7 @@ function createDiagramItems(label: string, length: number) {
 }
 
 /** One block of each kind. */
-export const BLOCKS: { [Kind in Block['kind']]: Extract<Block, { kind: Kind }> } = {
+const BLOCKS: { [Kind in Block['kind']]: Extract<Block, { kind: Kind }> } = {
   paragraph: {
     kind: 'paragraph',
     text: createRichText('Ein Fachwort gilt vier Monate lang.', [

@@ -8,7 +8,7 @@ import {
   listRuntimePackages,
 } from './runtimePackages';
 
-export interface Licenses {
+interface Licenses {
   packages: { name: string; license: string; copyright: string }[];
   /** License text by SPDX identifier. */
   texts: Record<string, string>;

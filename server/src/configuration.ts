@@ -5,7 +5,7 @@ import * as z from 'zod/mini';
 
 import { LOG_LEVELS, type LogOptions } from './http/logging';
 
-export interface Configuration {
+interface Configuration {
   databaseUrl: string;
   restoreCodeSecret: string;
   productId: string;

@@ -12,7 +12,7 @@ import { useStores } from './useStores';
  * Each `start…` function starts a practice set and opens its first question. If that would replace
  * a set with an answer, `ReplaceSetDialog` asks first.
  */
-export interface PracticeLauncher {
+interface PracticeLauncher {
   /** Starts a set from the daily plan. */
   startItems(items: PracticeItem[]): void;
   startFiltered(matches: Question[], filter: PracticeFilter): void;

@@ -97,6 +97,5 @@ export const packFileSchema = z.union([packSchema, format1PackSchema]);
 export type Pack = z.infer<typeof packSchema>;
 export type PackFile = z.infer<typeof packFileSchema>;
 export type LawOutline = z.infer<typeof lawOutlineSchema>;
-export type ContentCounts = z.infer<typeof contentCountsSchema>;
 export type Topic = z.infer<typeof topicSchema>;
 export type LegalSummary = z.infer<typeof legalSummarySchema>;

@@ -18,7 +18,7 @@ export interface Backup extends ProgressData {
 }
 
 export type BackupProblem = 'tooLarge' | 'truncated' | 'unknownFormat' | 'newer' | 'damaged';
-export type BackupParseResult = { backup: Backup } | { problem: BackupProblem; cause?: unknown };
+type BackupParseResult = { backup: Backup } | { problem: BackupProblem; cause?: unknown };
 
 export function serializeBackup(data: ProgressData, exportDate: Date): string {
   return JSON.stringify({

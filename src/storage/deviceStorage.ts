@@ -15,7 +15,7 @@ export class StorageReadError extends Error {
 
 export type StorageServices = Pick<Services, 'keyValueStorage' | 'cryptography'>;
 
-export interface StorageOptions {
+interface StorageOptions {
   /** The user has chosen to continue without the values that cannot be read. */
   skipsFailedReads?: boolean;
   /** `error` is null if all writes are stored. */

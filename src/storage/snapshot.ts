@@ -3,7 +3,7 @@ import type { DeviceStorage, StorageServices } from './deviceStorage';
 const CHECKSUM_LENGTH = 64;
 
 /** A checksummed cache of something that the launch could also compute from the stored data. */
-export interface Snapshot<T> {
+interface Snapshot<T> {
   /** Returns null if the snapshot is missing, unreadable, damaged or of another revision. */
   readContent(): Promise<T | null>;
   /** Does nothing if an earlier write is not stored, because `content` may describe it. */

@@ -10,7 +10,7 @@ interface Write {
  * Applies writes strictly in order. A failed write stays at the head and blocks the later ones, so
  * the stored data is always a state that the app has been in.
  */
-export interface WriteQueue {
+interface WriteQueue {
   enqueueWrite(key: string, value: string | null): void;
   /** Retries a failed write, and resolves to whether all writes are stored. */
   flushWrites(): Promise<boolean>;

@@ -1,6 +1,6 @@
 import { hyphenateSync } from 'hyphen/de';
 
-export interface SyllableBreak {
+interface SyllableBreak {
   offset: number;
   /**
    * False next to a stray letter, which the patterns yield at the boundary of a compound that they

@@ -3,7 +3,7 @@ import type { ChoiceQuestion, SourceQuestion } from '../source/schemas';
 import { ABSOLUTE_WORD } from './wordingMarkers';
 
 /** Guessing without knowledge: picks the highest-scoring options and breaks ties at random. */
-export interface CueStrategy {
+interface CueStrategy {
   name: string;
   scoreOption: (text: string) => number;
 }

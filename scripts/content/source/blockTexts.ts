@@ -1,6 +1,6 @@
 import type { SourceBlock, SourceDiagram } from './courseSchemas';
 
-export interface BlockText {
+interface BlockText {
   text: string;
   /** Relative to the block. */
   path: PropertyKey[];

@@ -55,7 +55,7 @@ export function isCoreQuestion({ question, topic }: QuestionContext): boolean {
   return topic.corePoints.some(({ questions }) => questions.includes(question.id));
 }
 
-export interface Scenario {
+interface Scenario {
   key: string;
   text: string;
   questions: SourceQuestion[];

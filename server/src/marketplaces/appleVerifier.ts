@@ -33,7 +33,7 @@ const SANDBOX_FALLBACK_STATUSES = [
   VerificationStatus.INVALID_APP_IDENTIFIER,
 ];
 
-export interface AppleVerifierOptions {
+interface AppleVerifierOptions {
   rootCertificates: Buffer[];
   bundleId: string;
   appAppleId: number;

@@ -11,7 +11,7 @@ const PURCHASE_STATE = { purchased: 0, cancelled: 1, pending: 2 };
 const PURCHASE_TYPE_TEST = 0;
 const ACKNOWLEDGED = 1;
 
-export interface GoogleVerifierOptions {
+interface GoogleVerifierOptions {
   purchasesApi: GooglePurchasesApi;
   packageName: string;
   productId: string;

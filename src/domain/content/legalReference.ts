@@ -1,4 +1,4 @@
-export interface LegalReference {
+interface LegalReference {
   /** For example `§ 22` or `Art. 12`. */
   section: string;
   /** The number of the Absatz, for example `1a`. */

@@ -1,7 +1,7 @@
 import type { Catalog } from './catalog';
 
 /** At most one of the counts is positive. */
-export interface MissingQuestionCounts {
+interface MissingQuestionCounts {
   /** Questions that left the catalog's tier. They say nothing about a purchase. */
   withdrawnCount: number;
   /** Questions of another pack, which a restore, a download or an update installs. */

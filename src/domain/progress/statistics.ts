@@ -19,9 +19,9 @@ type QuestionResult = Pick<
 >;
 
 /** Keyed by question ID; an unanswered question has no entry. */
-export type QuestionResults = Record<string, QuestionResult>;
+type QuestionResults = Record<string, QuestionResult>;
 
-export interface AnswerStatistics {
+interface AnswerStatistics {
   totalCount: number;
   answeredCount: number;
   /** Correct attempts divided by all attempts; null if there are none. */
@@ -57,7 +57,7 @@ export function calculateAnswerStatistics(
 }
 
 /** Returns the correct ratio of the first attempt, which counts double, and the reviews. */
-export function calculateMastery(result: QuestionResult): number {
+function calculateMastery(result: QuestionResult): number {
   const correctCount =
     FIRST_ATTEMPT_WEIGHT * Number(result.firstCorrect) + result.correctReviewCount;
   return correctCount / (FIRST_ATTEMPT_WEIGHT + result.reviewCount);

@@ -1,6 +1,6 @@
 import { toDayNumber, type LocalDate } from '../../utils/localDate';
 
-export interface StudyRecords {
+interface StudyRecords {
   summary: { studyDays: number[] };
   cardSummary: { studyDays: number[] };
   unloggedStudyDays: number[];

@@ -37,7 +37,7 @@ export type RestoreResult =
   | { status: 'failed'; reason: RequestFailure; cause: unknown };
 
 /** What the main button of the offer does, or what it waits for. */
-export type OfferAction =
+type OfferAction =
   | { kind: 'verifying' | 'checkAgain' | 'loadingPrice' | 'reloadOffer' | 'openMarketplace' }
   | { kind: 'buy'; price: string; isBusy: boolean };
 

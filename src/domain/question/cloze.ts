@@ -1,6 +1,6 @@
 import type { Question } from '../../schemas/question';
 
-export type ClozeSegment =
+type ClozeSegment =
   | { kind: 'text'; text: string }
   /** `prefix` and `suffix` are the adjacent characters, which must not wrap away from the gap. */
   | { kind: 'gap'; gapIndex: number; prefix: string; suffix: string };

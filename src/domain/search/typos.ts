@@ -8,7 +8,7 @@ const MIN_STEM_LENGTHS = [5, 11];
 const SUFFIX_LENGTH = 4;
 
 /** An edit inserts, deletes or replaces a letter, or swaps two adjacent ones. */
-export function isWithinEditDistance(left: string, right: string, maxDistance: number): boolean {
+function isWithinEditDistance(left: string, right: string, maxDistance: number): boolean {
   if (left === right) return true;
   if (maxDistance === 0 || Math.abs(left.length - right.length) > maxDistance) return false;
   let start = 0;

@@ -1,5 +1,5 @@
 const LETTERS = 'A-Za-zÀ-ÖØ-öø-ÿẞ';
-export const WORD_PATTERN = new RegExp(`[${LETTERS}]+|\\d+`, 'g');
+const WORD_PATTERN = new RegExp(`[${LETTERS}]+|\\d+`, 'g');
 /** Words that hyphens join, or a single word. */
 export const HYPHENATED_WORDS_PATTERN = new RegExp(`[${LETTERS}\\d][${LETTERS}\\d-]*`, 'g');
 

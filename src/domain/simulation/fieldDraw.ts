@@ -20,7 +20,7 @@ const TASKS_PER_CASE = 4;
 /** Spreading over topics comes before the mix, which comes before unseen tasks. */
 const REPEATED_TOPIC_COST = 100;
 
-export interface DrawContext {
+interface DrawContext {
   questionStates: QuestionStates;
   /** Positive for the questions of recent simulations; the later the simulation, the higher. */
   recencyById: Map<string, number>;

@@ -44,7 +44,7 @@ export function countAnsweredTasks(session: SimulationSession): number {
 }
 
 /** All numbers start at 1. */
-export interface CasePosition {
+interface CasePosition {
   caseNumber: number;
   taskNumber: number;
   taskCount: number;
