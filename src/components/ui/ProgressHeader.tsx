@@ -11,15 +11,21 @@ interface ProgressHeaderProps {
   title: string;
   /** From 0 to 1. */
   fraction: number;
-  /** Shown opposite the close button. */
+  kind?: 'back' | 'close';
+  /** Shown opposite the back or close button. */
   accessory?: ReactNode;
 }
 
-/** The header of a sequence of pages or cards. */
-export function ProgressHeader({ title, fraction, accessory }: ProgressHeaderProps): ReactNode {
+/** The header of a sequence of pages, cards or questions. */
+export function ProgressHeader({
+  title,
+  fraction,
+  kind = 'close',
+  accessory,
+}: ProgressHeaderProps): ReactNode {
   return (
     <Row gap="md">
-      <BackButton kind="close" />
+      <BackButton kind={kind} />
       <Column gap="xs" isFlexible>
         <Text
           variant="smallStrong"

@@ -5,7 +5,6 @@ import { UnavailableContent } from '../../components/content/UnavailableContent'
 import { PracticeQuestion } from '../../components/practice/PracticeQuestion';
 import { QuestionBadges } from '../../components/question/QuestionBadges';
 import { QuestionHeader } from '../../components/question/QuestionHeader';
-import { BackButton } from '../../components/ui/ScreenHeader';
 import { findQuestions } from '../../domain/content/catalog';
 import { getQuestionIdsByOutcome } from '../../domain/practice/setSummary';
 import { useCatalog } from '../../hooks/useStores';
@@ -38,7 +37,7 @@ export function AnswerReviewScreen({ navigation, route }: ScreenProps<'AnswerRev
           questionId={questionId}
           title={t('summary.mistakeProgress', { number: index + 1, totalCount: questions.length })}
           fraction={(index + 1) / questions.length}
-          closeButton={<BackButton />}
+          kind="back"
         />
       }
       badges={<QuestionBadges question={question} />}

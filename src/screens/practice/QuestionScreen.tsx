@@ -8,10 +8,9 @@ import { PracticeBadges } from '../../components/practice/PracticeBadges';
 import { PracticeQuestion } from '../../components/practice/PracticeQuestion';
 import { usePracticeSet } from '../../components/practice/usePracticeSet';
 import { QuestionHeader } from '../../components/question/QuestionHeader';
-import { IconButton } from '../../components/ui/IconButton';
 import { getCurrentItem, isKeptOnLeave, isTemporarySet } from '../../domain/practice/practice';
 import { hasSameScenario } from '../../domain/question/presentation';
-import { useBackOverride, useCloseScreen } from '../../hooks/useAppNavigation';
+import { useBackOverride } from '../../hooks/useAppNavigation';
 import { useRetainedValue } from '../../hooks/useRetainedValue';
 import { useCatalog, useStores } from '../../hooks/useStores';
 import type { ScreenProps } from '../../navigation/types';
@@ -21,7 +20,6 @@ export function QuestionScreen({ navigation, route }: ScreenProps<'Question'>): 
   'use memo';
   const { t } = useTranslation();
   const isFocused = useIsFocused();
-  const closeScreen = useCloseScreen();
   const { practice } = useStores();
   const { questionsById } = useCatalog();
   const { setId } = route.params;
@@ -65,7 +63,7 @@ export function QuestionScreen({ navigation, route }: ScreenProps<'Question'>): 
           questionId={question.id}
           title={title}
           fraction={(index + 1) / set.items.length}
-          closeButton={<IconButton icon="close" label={t('common.close')} onPress={closeScreen} />}
+          kind="close"
         />
       }
       badges={<PracticeBadges question={question} reason={item.reason} />}

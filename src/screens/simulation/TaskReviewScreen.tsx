@@ -9,7 +9,6 @@ import { Verdict } from '../../components/question/Verdict';
 import { formatCaseLabel } from '../../components/simulation/formatCaseLabel';
 import { Button, ButtonRow } from '../../components/ui/Button';
 import { Screen } from '../../components/ui/Screen';
-import { BackButton } from '../../components/ui/ScreenHeader';
 import { findQuestions } from '../../domain/content/catalog';
 import { hasSameScenario, shuffleQuestion } from '../../domain/question/presentation';
 import { filterTaskIds } from '../../domain/simulation/simulationResult';
@@ -45,7 +44,7 @@ export function TaskReviewScreen({ route, navigation }: ScreenProps<'TaskReview'
       questionId={questionId}
       title={t('runner.progress', position)}
       fraction={position.number / position.totalCount}
-      closeButton={<BackButton />}
+      kind="back"
     />
   );
   const footer = (
