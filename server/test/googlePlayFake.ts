@@ -81,6 +81,10 @@ export async function startGooglePlayFake() {
     };
   });
 
+  /** Applies the client's timeout only if a test asks for it, since a busy machine can exceed it. */
+  const sendRequest: typeof fetch = (url, options) =>
+    fetch(url, state.failure === 'timeout' ? options : { ...options, signal: null });
+
   const rootUrl = await app.listen({ host: '127.0.0.1', port: 0 });
   // An access token without an expiry date is never refreshed, so no request leaves loopback.
   const authClient = new auth.OAuth2();
@@ -90,7 +94,7 @@ export async function startGooglePlayFake() {
     rootUrl,
     noProxy: ['127.0.0.1'],
     // The default client is loaded with a dynamic import, which Jest does not support.
-    fetchImplementation: fetch,
+    fetchImplementation: sendRequest,
   });
   return { state, purchasesApi, close: () => app.close() };
 }

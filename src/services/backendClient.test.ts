@@ -12,7 +12,8 @@ const unlockedReply = { fullUnlocked: true, orderId: 'ORDER-1', restoreCode: 'CO
 let lastRequest: { method?: string; url?: string; headers: IncomingHttpHeaders; body: string };
 let sendResponse: (response: ServerResponse) => void;
 
-const server = createServer(async (request, response) => {
+// Without an idle timeout, a slow test cannot reuse a connection that the server is closing.
+const server = createServer({ keepAliveTimeout: 0 }, async (request, response) => {
   const { method, url, headers } = request;
   lastRequest = { method, url, headers, body: await readText(request) };
   sendResponse(response);

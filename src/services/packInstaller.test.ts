@@ -30,7 +30,8 @@ let requestedOffsets: number[];
 /** Replaces the response to the next request that starts at `FAULT_OFFSET`. */
 let sendFault: ((response: ServerResponse, rangeBytes: Buffer) => void) | null;
 
-const server = createServer((request, response) => {
+// Without an idle timeout, a slow test cannot reuse a connection that the server is closing.
+const server = createServer({ keepAliveTimeout: 0 }, (request, response) => {
   const [start = 0, end = 0] = request.headers.range?.match(/\d+/g)?.map(Number) ?? [];
   const rangeBytes = servedBytes.subarray(start, end + 1);
   requestedOffsets.push(start);

@@ -7,7 +7,12 @@ import {
   restartStores,
   startAnsweredSimulation,
 } from '../../test/storeActions';
-import { BackupSizeError, MAX_BACKUP_BYTES } from '../storage/backupFile';
+import {
+  BackupSizeError,
+  MAX_BACKUP_BYTES,
+  parseBackup,
+  serializeBackup,
+} from '../storage/backupFile';
 
 const { questions } = createFreePack();
 const [first, second] = questions;

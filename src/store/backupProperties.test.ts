@@ -107,7 +107,8 @@ function listRecords(backup) {
   const results = backup.simulations.filter(({ submittedAt }) => submittedAt);
   const entries = [...backup.attempts, ...backup.cardReviews, ...backup.rehearsals];
   return [
-    ...entries.map((entry) => JSON.stringify(entry)),
+    // A stored entry is read back with its fields in the schema's order.
+    ...entries.map((entry) => JSON.stringify(Object.entries(entry).sort())),
     ...results.map(({ id }) => `result ${id}`),
     ...backup.bookmarks.map((id) => `bookmark ${id}`),
     ...backup.concepts.map(({ title }) => `concept ${title}`),
