@@ -11,6 +11,7 @@ export default defineConfig<AppOptions>({
   ...baseConfig,
   testMatch: 'lessonOverflow.ts',
   timeout: 900_000,
+  use: { ...baseConfig.use, contextOptions: { reducedMotion: 'reduce' } },
   projects: WIDTHS.flatMap((width) =>
     FONT_SCALE_PERCENTAGES.map((percentage) => ({
       name: `${width}-${percentage}`,
