@@ -29,6 +29,14 @@ for (const { theme, locale, ruleIds } of THEME_CASES) {
   test.describe(`${theme} theme`, () => {
     test.use({ theme, locale });
 
+    test('axe reports a text with too little contrast', async ({ app, page }) => {
+      await app.launchApp();
+      await page.addStyleTag({ content: '* { color: gray !important }' });
+      expect(await findSeriousViolations(page, ruleIds)).toEqual([
+        expect.stringMatching(/^color-contrast: /),
+      ]);
+    });
+
     for (const [tourName, tour] of Object.entries(TOURS)) {
       test(`axe finds no serious violation in the ${tourName} screens`, async ({ app, page }) => {
         await runTour(app, tour, async (stateName) => {
