@@ -2,7 +2,7 @@ import { sumBy } from 'es-toolkit/math/sumBy';
 
 import type { Chapter, GlossaryTerm, KeyFigure, Lesson, LessonOutline } from '../../schemas/course';
 import type { LegalSummary, Pack, Topic } from '../../schemas/pack';
-import type { ExaminerQuestion, ExampleConcept } from '../../schemas/practicalExam';
+import type { ExampleConcept } from '../../schemas/practicalExam';
 import type { Field, Question } from '../../schemas/question';
 import { parseLegalReference } from './legalReference';
 
