@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { splitSummaryParagraphs } from '../../domain/content/summaryParagraphs';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useCatalog } from '../../hooks/useStores';
 import type { LegalSummary } from '../../schemas/pack';
@@ -15,7 +16,7 @@ export function LegalSummaryText({ legalSummary }: { legalSummary: LegalSummary 
   const { t } = useTranslation();
   const { formatFullDate } = useFormatter();
   const { legalReferenceDate } = useCatalog();
-  const [rule, trap] = legalSummary.summary.split(` ${TRAP_LABEL}: `);
+  const [rule = '', trap] = legalSummary.summary.split(` ${TRAP_LABEL}: `);
   return (
     <Column gap="md">
       <Column>
@@ -24,7 +25,11 @@ export function LegalSummaryText({ legalSummary }: { legalSummary: LegalSummary 
           {legalSummary.lawTitle}
         </Text>
       </Column>
-      <Text accessibilityLanguage="de">{rule}</Text>
+      {splitSummaryParagraphs(rule).map((paragraph) => (
+        <Text key={paragraph} accessibilityLanguage="de">
+          {paragraph}
+        </Text>
+      ))}
       {trap !== undefined && <Notice tone="warning" title={TRAP_LABEL} message={trap} />}
       <Divider />
       <Text variant="small" color="textHint">
