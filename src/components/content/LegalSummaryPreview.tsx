@@ -13,7 +13,7 @@ export function LegalSummaryPreview({ legalSummary }: { legalSummary: LegalSumma
     <PreviewCard
       caption={citation}
       text={legalSummary.title}
-      leading={<IconTile icon="book-outline" />}
+      leading={<IconTile text="§" />}
       onPress={() => navigation.navigate('LegalSection', { citation })}
     />
   );

@@ -33,7 +33,7 @@ export function ForecastSummary({ title, range, onPress }: ForecastSummaryProps)
   const summary = (
     <Column gap="sm">
       <Row isSpread isWrapping>
-        <Column>
+        <Column style={styles.headline}>
           <Row gap="xs">
             <Text variant="label" color="textHint">
               {title}
@@ -67,6 +67,7 @@ export function ForecastSummary({ title, range, onPress }: ForecastSummaryProps)
 }
 
 const styles = StyleSheet.create({
+  headline: { maxWidth: '100%' },
   scaleStart: { width: 36 },
   scaleEnd: { width: 36, textAlign: 'right' },
 });

@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { GRADE_SCALE, isPassingScore } from '../../domain/question/scoring';
 import { Badge } from '../ui/Badge';
 import { Column, Row } from '../ui/Layout';
+import { RowContent } from '../ui/RowContent';
 import { Text } from '../ui/Text';
 
 export function GradeTable(): ReactNode {
@@ -15,18 +16,23 @@ export function GradeTable(): ReactNode {
         const limit = GRADE_SCALE[index - 1]?.minScore;
         return (
           <Row key={grade} accessible gap="md">
-            <Badge
-              tone={isPassingScore(minScore) ? 'success' : 'error'}
-              label={t('result.grade', { grade })}
-            />
-            <Row isFlexible isWrapping isSpread style={styles.texts}>
-              <Text>{t(`grades.${grade}`)}</Text>
-              <Text variant="small" color="textSubdued">
-                {limit === undefined
-                  ? t('info.topRange', { minScore })
-                  : t('info.range', { minScore, limit })}
-              </Text>
-            </Row>
+            <RowContent
+              leading={
+                <Badge
+                  tone={isPassingScore(minScore) ? 'success' : 'error'}
+                  label={t('result.grade', { grade })}
+                />
+              }
+            >
+              <Row isWrapping isSpread style={styles.texts}>
+                <Text>{t(`grades.${grade}`)}</Text>
+                <Text variant="small" color="textSubdued">
+                  {limit === undefined
+                    ? t('info.topRange', { minScore })
+                    : t('info.range', { minScore, limit })}
+                </Text>
+              </Row>
+            </RowContent>
           </Row>
         );
       })}

@@ -21,8 +21,8 @@ export function CoursePicker({ label, hasCourse, onChange }: CoursePickerProps):
           {...t(value ? 'studyGoal.graduate' : 'studyGoal.beginner', { returnObjects: true })}
           role="radio"
           aria-checked={value === hasCourse}
-          leading={<SelectionMark shape="radio" isChecked={value === hasCourse} />}
-          trailing={null}
+          trailing={<SelectionMark shape="radio" isChecked={value === hasCourse} />}
+
           onPress={() => onChange(value)}
         />
       ))}

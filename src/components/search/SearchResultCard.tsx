@@ -1,7 +1,7 @@
 import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { RADIUS, SPACING } from '../../constants/theme';
 import { findKeyFigure, findLessonOutline, type Catalog } from '../../domain/content/catalog';
@@ -12,11 +12,13 @@ import {
   highlightMatches,
 } from '../../domain/search/highlight';
 import type { SearchOutcome } from '../../domain/search/search';
+import { useFontScale } from '../../hooks/useFontScale';
 import { useCatalog } from '../../hooks/useStores';
 import { Badge } from '../ui/Badge';
 import { useSurfaceStyle } from '../ui/Card';
 import { Icon, type IconName } from '../ui/Icon';
 import { layout, Row } from '../ui/Layout';
+import { useIsRowStacked } from '../ui/RowContent';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 import { HighlightedText } from './HighlightedText';
@@ -53,7 +55,8 @@ interface SearchResultCardProps {
 export function SearchResultCard({ result, outcome, onPress }: SearchResultCardProps): ReactNode {
   const { t } = useTranslation();
   const catalog = useCatalog();
-  const lineCount = Math.ceil(LINE_COUNT * useWindowDimensions().fontScale);
+  const lineCount = Math.ceil(LINE_COUNT * useFontScale());
+  const isStacked = useIsRowStacked();
   const { kind, id, title, body, field, isLocked } = result;
   const { isMatch } = outcome;
   const caption = getCaption(t, catalog, result);
@@ -82,10 +85,10 @@ export function SearchResultCard({ result, outcome, onPress }: SearchResultCardP
         <Text variant="caption" color={color} style={layout.flexible}>
           {caption}
         </Text>
-        {isLocked ? (
+        {isLocked && !isStacked ? (
           <Badge icon="lock-closed" label={t('search.locked')} />
         ) : (
-          <Icon name="chevron-forward" color="textHint" size={16} />
+          <Icon name={isLocked ? 'lock-closed' : 'chevron-forward'} color="textHint" size={16} />
         )}
       </Row>
       <HighlightedText

@@ -38,5 +38,5 @@ export function EmptyState({ icon, color, title, message, action }: EmptyStatePr
 const styles = StyleSheet.create({
   container: { flexGrow: 1, paddingVertical: SPACING.xl },
   message: { paddingHorizontal: SPACING.xl },
-  action: { maxWidth: '100%', paddingTop: SPACING.sm },
+  action: { minWidth: 180, maxWidth: '100%', paddingTop: SPACING.sm },
 });

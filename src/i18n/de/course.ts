@@ -139,12 +139,12 @@ export const courseTexts = {
     end: {
       title_one: '{{count}} Karte geschafft',
       title_other: '{{count}} Karten geschafft',
-      message: 'Was dir schwerfiel, kommt früher wieder dran.',
+      message: 'Was dir schwerfiel, kommt früher wieder.',
       firstRatings: 'Beim ersten Versuch',
     },
   },
   lockedContent: {
-    topic: '{{lessonCount}} Lektionen und {{questionCount}} Fragen',
+    topic: '{{lessonCount}} Lektionen und {{questionCount}}\u00a0Fragen',
     questions_one: '{{count}} Frage gesperrt',
     questions_other: '{{count}} Fragen gesperrt',
     moreSections_one: '{{count}} weiterer Paragraf',

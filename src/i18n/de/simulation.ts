@@ -12,7 +12,7 @@ export const simulationTexts = {
       SHORT: 'Kurz',
       FREE: 'Eigene',
     },
-    presetSize: '{{taskCount}} Aufgaben · {{minutes}} Minuten',
+    presetSize: '{{taskCount}} Aufgaben · {{minutes}}\u00a0Minuten',
     freeDescription: 'Felder, Anzahl und Zeit selbst wählen',
     allFields: 'HF 1–4',
     taskCount: 'Aufgaben',

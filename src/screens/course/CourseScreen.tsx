@@ -34,7 +34,7 @@ export function CourseScreen(): ReactNode {
         <TabHeader title={t('course.title')} />
       </Column>
       <IconButton
-        icon="search"
+        icon="search-outline"
         label={t('search.title')}
         onPress={() => navigation.navigate('Search')}
       />

@@ -65,7 +65,7 @@ export function RehearsalResultScreen({
         <Button
           label={t('rehearsal.result.delete')}
           icon="trash-outline"
-          variant="plain"
+          variant="destructive"
           onPress={() => deleteRehearsal(rehearsal)}
         />
       </ScrollArea>

@@ -22,7 +22,7 @@ const MENU_SECTIONS = [
       { route: 'Statistics', textGroup: 'statistics', icon: 'bar-chart-outline', color: 'success' },
       { route: 'Mistakes', textGroup: 'mistakes', icon: 'refresh', color: 'error' },
       { route: 'Bookmarks', textGroup: 'bookmarks', icon: 'bookmark-outline', color: 'warning' },
-      { route: 'LegalReference', textGroup: 'legal', icon: 'book-outline', color: 'HF2' },
+      { route: 'LegalReference', textGroup: 'legal', icon: 'library-outline', color: 'HF2' },
       { route: 'Info', textGroup: 'info', icon: 'school-outline', color: 'HF1' },
     ],
   },

@@ -60,7 +60,7 @@ export function SimulationSetupScreen(): ReactNode {
           />
         ))}
         {kind === 'FREE' && <FreeSimulationForm options={freeOptions} onChange={setFreeOptions} />}
-        <Notice icon="book-outline" {...t('simulation.statuteBook', { returnObjects: true })} />
+        <Notice icon="library-outline" {...t('simulation.statuteBook', { returnObjects: true })} />
         {history.length > 0 && (
           <Section title={t('simulation.recent')}>
             <ListCard>

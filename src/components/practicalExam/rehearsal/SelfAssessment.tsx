@@ -36,8 +36,8 @@ export function SelfAssessment({ rehearsal }: { rehearsal: Rehearsal }): ReactNo
               role="checkbox"
               aria-checked={isMet}
               title={t(`rehearsal.criteria.${criterion}`)}
-              leading={<SelectionMark shape="checkbox" isChecked={isMet} />}
-              trailing={null}
+              trailing={<SelectionMark shape="checkbox" isChecked={isMet} />}
+
               onPress={() => toggleCriterion(criterion)}
             />
           );
