@@ -13,6 +13,7 @@ import type { Answer, PracticeItem } from '../../schemas/progress';
 import type { Question } from '../../schemas/question';
 import { LessonOffer } from '../course/LessonOffer';
 import { QuestionView } from '../question/QuestionView';
+import { useIsScenarioRepeated } from '../question/useIsScenarioRepeated';
 import { Verdict } from '../question/Verdict';
 import { Button, ButtonRow } from '../ui/Button';
 import { Screen } from '../ui/Screen';
@@ -23,14 +24,14 @@ interface PracticeQuestionProps {
   setId: string;
   header: ReactNode;
   badges: ReactNode;
-  isScenarioRepeated: boolean;
   onAdvance(): void;
 }
 
 /** One question of a practice set, from input to verdict. */
 export function PracticeQuestion(props: PracticeQuestionProps): ReactNode {
   'use memo';
-  const { question, item, setId, header, onAdvance, badges, isScenarioRepeated } = props;
+  const { question, item, setId, header, onAdvance, badges } = props;
+  const isScenarioRepeated = useIsScenarioRepeated(question);
   const { t } = useTranslation();
   const { practice, settings } = useStores();
   const shuffledQuestion = useMemo(() => shuffleQuestion(question, setId), [question, setId]);

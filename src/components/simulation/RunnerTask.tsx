@@ -1,12 +1,13 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { hasSameScenario, shuffleQuestion } from '../../domain/question/presentation';
+import { shuffleQuestion } from '../../domain/question/presentation';
 import { useStores } from '../../hooks/useStores';
 import type { OpenSimulation } from '../../schemas/progress';
 import type { Question } from '../../schemas/question';
 import { QuestionBadges } from '../question/QuestionBadges';
 import { QuestionView } from '../question/QuestionView';
+import { useIsScenarioRepeated } from '../question/useIsScenarioRepeated';
 import { formatCaseLabel } from './formatCaseLabel';
 
 interface RunnerTaskProps {
@@ -19,6 +20,7 @@ export function RunnerTask({ session, tasks, task }: RunnerTaskProps): ReactNode
   'use memo';
   const { t } = useTranslation();
   const { simulation } = useStores();
+  const isScenarioRepeated = useIsScenarioRepeated(task);
   return (
     <QuestionView
       question={shuffleQuestion(task, session.id)}
@@ -26,7 +28,7 @@ export function RunnerTask({ session, tasks, task }: RunnerTaskProps): ReactNode
       onAnswerChange={(answer) => simulation.setAnswer(task.id, answer)}
       badges={<QuestionBadges question={task} isExamMode />}
       caseLabel={formatCaseLabel(t, tasks, task)}
-      isScenarioRepeated={hasSameScenario(task, tasks[session.taskIndex - 1])}
+      isScenarioRepeated={isScenarioRepeated}
     />
   );
 }

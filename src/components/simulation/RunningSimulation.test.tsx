@@ -14,6 +14,17 @@ test('the runner names the case and the position in it', async () => {
   expect(screen.getByText('Case 2 · Task 2 of 4')).toBeOnTheScreen();
 });
 
+test.each([
+  [[], true],
+  [['Next'], false],
+  [['Previous'], false],
+  [['Overview', /^Task 2,/], true],
+])('after a resume within a case and %p, the scenario is expanded: %s', async (names, expanded) => {
+  await renderApp(await createUnlockedServices(), saveSession);
+  for (const name of [/^Continue, /, ...names]) await pressControl(name);
+  expect(screen.getByRole('button', { name: /^Case \d/, expanded })).toBeOnTheScreen();
+});
+
 test('without the full version, Continue offers the restore in place of the runner', async () => {
   await renderApp(undefined, saveSession);
   await pressControl(/^Continue, /);

@@ -41,7 +41,6 @@ export function AnswerReviewScreen({ navigation, route }: ScreenProps<'AnswerRev
         />
       }
       badges={<QuestionBadges question={question} />}
-      isScenarioRepeated={false}
       onAdvance={showNextAnswer}
     />
   );

@@ -97,6 +97,14 @@ test('a new scenario is open', async () => {
   expect(screen.getByText('Zweite Lage')).toBeOnTheScreen();
 });
 
+test('a set that is resumed within a case shows its scenario', async () => {
+  await renderPracticeSet(createQuestions({ scenario: 'Lage' }, { scenario: 'Lage' }));
+  await pressControl('Skip');
+  await pressControl('Close');
+  await pressControl(/^Resume practice/);
+  expect(screen.getByText('Lage')).toBeOnTheScreen();
+});
+
 test('a repeated scenario is collapsed and marked as the same', async () => {
   await renderPracticeSet(createQuestions({ scenario: 'Lage' }, { scenario: 'Lage' }));
   await pressControl('Skip');

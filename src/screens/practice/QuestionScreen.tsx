@@ -9,7 +9,6 @@ import { PracticeQuestion } from '../../components/practice/PracticeQuestion';
 import { usePracticeSet } from '../../components/practice/usePracticeSet';
 import { QuestionHeader } from '../../components/question/QuestionHeader';
 import { getCurrentItem, isKeptOnLeave, isTemporarySet } from '../../domain/practice/practice';
-import { hasSameScenario } from '../../domain/question/presentation';
 import { useBackOverride } from '../../hooks/useAppNavigation';
 import { useRetainedValue } from '../../hooks/useRetainedValue';
 import { useCatalog, useStores } from '../../hooks/useStores';
@@ -50,7 +49,6 @@ export function QuestionScreen({ navigation, route }: ScreenProps<'Question'>): 
       />
     );
   }
-  const previousItem = set.items[index - 1];
 
   return (
     <PracticeQuestion
@@ -67,10 +65,6 @@ export function QuestionScreen({ navigation, route }: ScreenProps<'Question'>): 
         />
       }
       badges={<PracticeBadges question={question} reason={item.reason} />}
-      isScenarioRepeated={hasSameScenario(
-        question,
-        previousItem && questionsById.get(previousItem.questionId),
-      )}
       onAdvance={() => isActive && setEndedSet(practice.advanceSet(setId))}
     />
   );

@@ -5,12 +5,13 @@ import { UnavailableContent } from '../../components/content/UnavailableContent'
 import { QuestionBadges } from '../../components/question/QuestionBadges';
 import { QuestionHeader } from '../../components/question/QuestionHeader';
 import { QuestionView } from '../../components/question/QuestionView';
+import { useIsScenarioRepeated } from '../../components/question/useIsScenarioRepeated';
 import { Verdict } from '../../components/question/Verdict';
 import { formatCaseLabel } from '../../components/simulation/formatCaseLabel';
 import { Button, ButtonRow } from '../../components/ui/Button';
 import { Screen } from '../../components/ui/Screen';
 import { findQuestions } from '../../domain/content/catalog';
-import { hasSameScenario, shuffleQuestion } from '../../domain/question/presentation';
+import { shuffleQuestion } from '../../domain/question/presentation';
 import { filterTaskIds } from '../../domain/simulation/simulationResult';
 import { useCloseScreen } from '../../hooks/useAppNavigation';
 import { useCatalog, useStores } from '../../hooks/useStores';
@@ -27,6 +28,7 @@ export function TaskReviewScreen({ route, navigation }: ScreenProps<'TaskReview'
   const task = tasks[index];
   const previousTask = tasks[index - 1];
   const nextTask = tasks[index + 1];
+  const isScenarioRepeated = useIsScenarioRepeated(task);
   const taskIndex = session.questionIds.indexOf(questionId);
   const shuffledTask = useMemo(() => task && shuffleQuestion(task, session.id), [task, session.id]);
   useEffect(
@@ -84,7 +86,7 @@ export function TaskReviewScreen({ route, navigation }: ScreenProps<'TaskReview'
         answer={answer}
         badges={<QuestionBadges question={task} />}
         caseLabel={formatCaseLabel(t, findQuestions(catalog, session.questionIds), task)}
-        isScenarioRepeated={hasSameScenario(task, previousTask)}
+        isScenarioRepeated={isScenarioRepeated}
       />
     </Screen>
   );
