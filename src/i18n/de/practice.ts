@@ -187,6 +187,7 @@ export const practiceTexts = {
     sections_one: '{{count}} Paragraf',
     sections_other: '{{count}} Paragrafen',
     citingQuestions: 'Fragen dazu',
+    onlyFreeQuestions: 'Hier erscheinen nur Gratisfragen',
     summaryNote: 'Zusammenfassung, nicht der Gesetzestext. Rechtsstand {{date}}.',
   },
 };

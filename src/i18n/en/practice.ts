@@ -189,6 +189,7 @@ export const practiceTexts: typeof germanTexts = {
     sections_one: '{{count}} section',
     sections_other: '{{count}} sections',
     citingQuestions: 'Related questions',
+    onlyFreeQuestions: 'Only free questions appear here',
     summaryNote: 'A summary, not the statute’s text. Law as of {{date}}.',
   },
 };

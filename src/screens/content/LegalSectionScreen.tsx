@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { LegalSummaryText } from '../../components/content/LegalSummaryText';
 import { LockedScreen } from '../../components/content/LockedContent';
 import { QuestionPreview } from '../../components/content/QuestionPreview';
+import { MissingContentNotice } from '../../components/purchase/MissingContentNotice';
 import { Button } from '../../components/ui/Button';
 import { Card } from '../../components/ui/Card';
 import { ItemList } from '../../components/ui/ItemList';
@@ -12,6 +13,8 @@ import { BackButton, ScreenHeader } from '../../components/ui/ScreenHeader';
 import { Section } from '../../components/ui/Section';
 import { findCitingQuestions, findLegalSummary } from '../../domain/content/catalog';
 import { formatSectionCitation } from '../../domain/content/legalReference';
+import { hasFullPack } from '../../domain/purchase/contentAccess';
+import { useContentAccess } from '../../hooks/useContentAccess';
 import { usePracticeLauncher } from '../../hooks/usePracticeLauncher';
 import { useCatalog } from '../../hooks/useStores';
 import type { ScreenProps } from '../../navigation/types';
@@ -20,6 +23,7 @@ export function LegalSectionScreen({ route }: ScreenProps<'LegalSection'>): Reac
   const { t } = useTranslation();
   const { startUnsolvedFirst } = usePracticeLauncher();
   const catalog = useCatalog();
+  const hasLockedQuestions = !hasFullPack(useContentAccess());
   const { citation } = route.params;
   const legalSummary = findLegalSummary(catalog, citation);
   if (!legalSummary) return <LockedScreen header={<BackButton />} title={citation} />;
@@ -30,7 +34,10 @@ export function LegalSectionScreen({ route }: ScreenProps<'LegalSection'>): Reac
       <Card>
         <LegalSummaryText legalSummary={legalSummary} />
       </Card>
-      {questions.length > 0 && <Section title={t('legal.citingQuestions')} />}
+      {(questions.length > 0 || hasLockedQuestions) && (
+        <Section title={t('legal.citingQuestions')} />
+      )}
+      {hasLockedQuestions && <MissingContentNotice title={t('legal.onlyFreeQuestions')} />}
     </>
   );
   return (

@@ -30,6 +30,14 @@ test('a locked legal section says that it is part of the full version', async ()
   expect(screen.getByText('This is part of the full version.')).toBeOnTheScreen();
 });
 
+test('a free legal section says that it lists only free questions', async () => {
+  await renderApp();
+  await openFromMore(/^Legal reference/);
+  await pressControl(/^BBiG/);
+  await pressControl(/^§ 20 BBiG/);
+  expect(screen.getByText('Only free questions appear here')).toBeOnTheScreen();
+});
+
 test('a buyer whose pack has no course is offered the update', async () => {
   const services = createFakeServices({ freePack: createFreePack(2) });
   await renderApp(await createUnlockedServices({ ...createFullPack(1), chapters: [] }, services));
