@@ -6,13 +6,11 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
-import interfaceWords from './assets/generated/interfaceWords.json';
 import { AppearanceProvider } from './src/components/app/AppearanceProvider';
+import { HyphenationProvider } from './src/components/app/HyphenationProvider';
 import { RecoveryView } from './src/components/app/RecoveryView';
 import { RenderErrorBoundary } from './src/components/app/RenderErrorBoundary';
 import { DoubleTapShield } from './src/components/ui/DoubleTapShield';
-import { HyphenatorContext } from './src/components/ui/Text';
-import { createHyphenator } from './src/domain/content/hyphenation';
 import { useAppLifecycle } from './src/components/app/useAppLifecycle';
 import { useAppStartup } from './src/components/app/useAppStartup';
 import { useToastTimeout } from './src/components/app/useToastTimeout';
@@ -35,20 +33,15 @@ function LoadedApp({ services, stores }: AppDependencies): ReactNode {
   const dependencies = useMemo(() => ({ services, stores }), [services, stores]);
   const theme = useStore(stores.settings, (settings) => settings.theme);
   const language = useStore(stores.settings, (settings) => settings.language);
-  const hyphenatedWords = useStore(stores.content, ({ catalog }) => catalog.hyphenatedWords);
-  const hyphenateText = useMemo(
-    () => createHyphenator(hyphenatedWords, interfaceWords),
-    [hyphenatedWords],
-  );
   return (
     <DependencyContext value={dependencies}>
       <AppearanceProvider theme={theme} language={language}>
         <RenderErrorBoundary onError={stores.simulation.pauseSimulation}>
-          <HyphenatorContext value={hyphenateText}>
+          <HyphenationProvider>
             <KeyboardProvider>
               <AppNavigation />
             </KeyboardProvider>
-          </HyphenatorContext>
+          </HyphenationProvider>
           <BackgroundEffects />
         </RenderErrorBoundary>
       </AppearanceProvider>
