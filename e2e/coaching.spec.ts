@@ -115,7 +115,7 @@ test('an exported backup restores the progress on an empty device', async ({ app
 test('the reminder is scheduled for each day before the exam', async ({ app, page }) => {
   await app.launchApp();
   await pickExamDate(app, '2027-01-11');
-  await app.tapRow('Daily reminder', 'switch');
+  await app.tapRow('Study reminder', 'switch');
   await expect
     .poll(() => page.evaluate(() => JSON.parse(localStorage.getItem('dev:reminders')!)))
     .toEqual(['2027-01-09T17:00:00.000Z', '2027-01-10T17:00:00.000Z']);

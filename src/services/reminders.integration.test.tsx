@@ -9,7 +9,7 @@ jest.mock('expo-notifications', () => jest.requireActual('../../test/native/noti
 
 const FIRST_REMINDER = new Date(`${TEST_TODAY}T18:00:00`);
 
-const toggleReminder = () => pressControl(/^Daily reminder/, 'switch');
+const toggleReminder = () => pressControl(/^Study reminder/, 'switch');
 
 beforeEach(async () => {
   resetNotificationCenter();

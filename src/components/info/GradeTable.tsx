@@ -25,7 +25,7 @@ export function GradeTable(): ReactNode {
               }
             >
               <Row isWrapping isSpread style={styles.texts}>
-                <Text>{t(`grades.${grade}`)}</Text>
+                <Text variant="smallStrong">{t(`grades.${grade}`)}</Text>
                 <Text variant="small" color="textSubdued">
                   {limit === undefined
                     ? t('info.topRange', { minScore })

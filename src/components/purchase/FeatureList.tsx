@@ -8,10 +8,10 @@ import { ListRow } from '../ui/ListRow';
 
 /** A feature is listed if the full pack holds any of its `content`. */
 const FEATURES = [
-  { name: 'questions', content: 'questions', icon: 'checkbox-outline', color: 'HF1' },
+  { name: 'questions', content: 'questions', icon: 'albums-outline', color: 'HF1' },
   { name: 'course', content: 'lessons', icon: 'book-outline', color: 'HF2' },
   { name: 'simulations', content: 'questions', icon: 'stopwatch-outline', color: 'HF3' },
-  { name: 'cards', content: 'glossaryTerms', icon: 'albums-outline', color: 'HF4' },
+  { name: 'cards', content: 'glossaryTerms', icon: 'copy-outline', color: 'HF4' },
   { name: 'practicalExam', content: 'examinerQuestions', icon: 'easel-outline', color: 'CROSS' },
   { name: 'law', content: 'legalSummaries', icon: 'library-outline', color: 'HF1' },
   { name: 'offline', content: 'questions', icon: 'cloud-offline-outline', color: 'HF2' },

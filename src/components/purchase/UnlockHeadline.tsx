@@ -20,4 +20,4 @@ export function UnlockHeadline({ title, message }: { title: string; message: str
   );
 }
 
-const styles = StyleSheet.create({ headline: { paddingBottom: SPACING.md } });
+const styles = StyleSheet.create({ headline: { paddingVertical: SPACING.sm } });

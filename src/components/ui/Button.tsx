@@ -46,6 +46,7 @@ export function Button(props: ButtonProps): ReactNode {
       style={[
         styles.button,
         fill && { backgroundColor: colors[fill] },
+        isGrowing && styles.buttonInRow,
         isGrowing && { flexGrow: variant === 'primary' ? 6 : 1 },
       ]}
     >
@@ -81,5 +82,6 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.sm,
     borderRadius: RADIUS.button,
   },
+  buttonInRow: { paddingHorizontal: 10 },
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
 });

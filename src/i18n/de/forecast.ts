@@ -48,6 +48,7 @@ export const forecastTexts = {
     },
   },
   placement: {
+    title: 'Einstufungstest',
     question: 'Wo stehst du?',
     summary: 'Einstufungstest · {{questionCount}}\u00a0Fragen · {{minutes}}\u00a0Min.',
     description:

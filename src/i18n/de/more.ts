@@ -23,7 +23,8 @@ export const moreTexts = {
       de: 'Deutsch',
       en: 'English',
     },
-    languageNote: 'Die Fragen bleiben deutsch, wie in der Prüfung.',
+    languageNote: 'Fragen und Lektionen bleiben deutsch, wie in der Prüfung.',
+    studying: 'Beim Lernen',
     haptics: 'Vibration',
     hapticsDescription: 'Kurze Rückmeldung beim Prüfen',
   },
@@ -114,7 +115,7 @@ export const moreTexts = {
         subtitle: 'Zur Vertragserfüllung, Art. 6 Abs. 1 lit. b DSGVO',
         points: [
           'Zahlung: Sie läuft über Apple oder Google nach deren Bedingungen. Namen und Zahlungsdaten sehen wir nicht.',
-          'Prüfung: Unser Server erhält Bestellnummer und Kaufbeleg und prüft sie, bei Google Play durch eine Anfrage an Google. Für Wiederherstellung, Downloads und den Kaufstatus erhält er deinen Code.',
+          'Kaufprüfung: Unser Server erhält Bestellnummer und Kaufbeleg und prüft sie, bei Google Play durch eine Anfrage an Google. Für Wiederherstellung, Downloads und den Kaufstatus erhält er deinen Code.',
           'Speicherung: Bestellnummer, Store, Kaufstatus und die zugehörigen Zeitpunkte speichern wir im Klartext, Kaufbeleg und Code nur als Hashwert. Der Eintrag bleibt ohne feste Frist bestehen, auch nach einer Erstattung.',
           'IP-Adresse: Sie dient der Übertragung und wird nicht protokolliert. Gegen Missbrauch hält der Server nur einen Hashwert davon im Arbeitsspeicher.',
           'Danach: Die Vollversion fragt einmal pro Woche nach neuen Inhalten und dem Kaufstatus. Steht diese Abfrage, ein Download oder ein Update aus, versucht sie es bei jedem Öffnen der App.',

@@ -1,7 +1,7 @@
 export const planTexts = {
   plan: {
     title: 'Lernplan',
-    description: 'Termine, Lernzeit und die Tage bis zur Prüfung',
+    description: 'Deine Tage bis zur Prüfung',
     adjust: 'Lernplan anpassen',
     openSimulation: 'Zur Simulation',
     minutes: '{{minutes}}\u00a0Min.',
@@ -130,11 +130,11 @@ export const planTexts = {
       written: {
         title: 'Viel Erfolg heute!',
         message:
-          'Heute gibt es kein Lernziel. Denk an Ausweis und Einladung, und lass keine Aufgabe leer.',
+          'Heute gibt es kein Tagesziel. Denk an Ausweis und Einladung, und lass keine Aufgabe leer.',
       },
       practical: {
         title: 'Viel Erfolg heute!',
-        message: 'Heute gibt es kein Lernziel. Denk an Ausweis, Einladung, Konzept und Material.',
+        message: 'Heute gibt es kein Tagesziel. Denk an Ausweis, Einladung, Konzept und Material.',
       },
     },
     writtenExamOver: {
@@ -150,9 +150,9 @@ export const planTexts = {
     },
   },
   studyGoal: {
-    title: 'Dein Lernplan',
+    title: 'Lernplan anpassen',
     dates: 'Wann ist deine Prüfung?',
-    course: 'Hast du einen Kurs besucht?',
+    course: 'Hast du einen Lehrgang besucht?',
     beginner: { title: 'Nein, ich fange neu an', subtitle: 'Erst die Lektion, dann Fragen dazu' },
     graduate: {
       title: 'Ja, ich kenne den Stoff',
@@ -177,7 +177,7 @@ export const planTexts = {
     },
   },
   reminder: {
-    title: 'Tägliche Erinnerung',
+    title: 'Lernerinnerung',
     description: 'An deinen Lerntagen, solange das Tagesziel offen ist',
     paused: 'Ruht, bis du einen neuen Prüfungstermin einträgst',
     time: 'Uhrzeit',

@@ -18,14 +18,14 @@ export const purchaseTexts = {
       },
       simulations: {
         title: 'Alle Simulationen',
-        subtitle: '80 Aufgaben in 180 Minuten oder nach deiner Wahl',
+        subtitle: 'Standard mit 80 Aufgaben und eigene',
       },
       cards: {
         title: 'Karten zum Einprägen',
         subtitle: '{{glossaryTerms}} Begriffe, {{keyFigures}} Zahlen und Fristen',
       },
       practicalExam: {
-        title: 'Praxisteil mit Konzept und Probelauf',
+        title: 'Praxisteil: Konzept und Probelauf',
         subtitle:
           '{{practicalExamLessons}} Lektionen, {{exampleConcepts}} Beispielkonzepte und {{examinerQuestions}} Prüferfragen',
       },
@@ -122,8 +122,8 @@ export const purchaseTexts = {
   },
   ownership: {
     locked: {
-      title: 'Gratisversion · {{availableCount}} Fragen',
-      subtitle: '{{fullCount, number}} Fragen, Kurs und Praxisteil freischalten',
+      title: 'Gratisversion · {{availableCount}}\u00a0Fragen',
+      subtitle: 'Kurs und {{fullCount, number}} Fragen freischalten',
     },
     pending: { title: 'Kauf wird bestätigt', subtitle: 'Die App prüft ihn automatisch erneut' },
     downloading: { title: 'Vollversion freigeschaltet', subtitle: 'Inhalte werden geladen …' },

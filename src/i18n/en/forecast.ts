@@ -50,6 +50,7 @@ export const forecastTexts: typeof germanTexts = {
     },
   },
   placement: {
+    title: 'Placement test',
     question: 'Where do you stand?',
     summary: 'Placement test · {{questionCount}}\u00a0questions · {{minutes}}\u00a0min',
     description:

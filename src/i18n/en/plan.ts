@@ -3,7 +3,7 @@ import type { planTexts as germanTexts } from '../de/plan';
 export const planTexts: typeof germanTexts = {
   plan: {
     title: 'Study plan',
-    description: 'Dates, study time and the days to your exam',
+    description: 'Your days until the exam',
     adjust: 'Adjust the plan',
     openSimulation: 'Go to simulations',
     minutes: '{{minutes}}\u00a0min',
@@ -153,9 +153,9 @@ export const planTexts: typeof germanTexts = {
     },
   },
   studyGoal: {
-    title: 'Your study plan',
+    title: 'Adjust the plan',
     dates: 'When is your exam?',
-    course: 'Have you had a course?',
+    course: 'Have you attended a class?',
     beginner: { title: 'No, I am new to this', subtitle: 'First the lesson, then its questions' },
     graduate: {
       title: 'Yes, I know the material',
@@ -180,7 +180,7 @@ export const planTexts: typeof germanTexts = {
     },
   },
   reminder: {
-    title: 'Daily reminder',
+    title: 'Study reminder',
     description: 'On your study days, while the day’s goal is open',
     paused: 'Paused until you set a new exam date',
     time: 'Time',

@@ -20,7 +20,7 @@ export const purchaseTexts: typeof germanTexts = {
       },
       simulations: {
         title: 'All simulations',
-        subtitle: '80 tasks in 180 minutes, or as you choose',
+        subtitle: 'Standard with 80 tasks, and custom',
       },
       cards: {
         title: 'Cards and glossary',
@@ -123,7 +123,7 @@ export const purchaseTexts: typeof germanTexts = {
   ownership: {
     locked: {
       title: 'Free version · {{availableCount}} questions',
-      subtitle: 'Unlock all {{fullCount, number}} questions, the course and the practical exam',
+      subtitle: 'Unlock the course and {{fullCount, number}} questions',
     },
     pending: { title: 'Purchase pending', subtitle: 'The app checks it again automatically' },
     downloading: { title: 'Full version unlocked', subtitle: 'Downloading the content …' },

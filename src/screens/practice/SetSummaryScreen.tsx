@@ -21,6 +21,7 @@ export function SetSummaryScreen({ navigation, route }: ScreenProps<'SetSummary'
   const { t } = useTranslation();
   const catalog = useCatalog();
   const { set } = route.params;
+  const isPlacement = set.kind === 'placement';
   const correctIds = getQuestionIdsByOutcome(set, 'correct');
   const wrongIds = getQuestionIdsByOutcome(set, 'wrong');
   const skippedIds = getQuestionIdsByOutcome(set, 'skipped');
@@ -31,7 +32,7 @@ export function SetSummaryScreen({ navigation, route }: ScreenProps<'SetSummary'
     <>
       <SetScoreCard summary={summarizeSet(set)} />
       <SkippedQuestionsCard questions={findQuestions(catalog, skippedIds)} />
-      {set.kind === 'placement' ? (
+      {isPlacement ? (
         <PlacementResult />
       ) : (
         <WeakTopicList weakTopics={findSessionWeakTopics(answeredQuestions, correctIds)} />
@@ -42,7 +43,9 @@ export function SetSummaryScreen({ navigation, route }: ScreenProps<'SetSummary'
 
   return (
     <Screen
-      header={<ScreenHeader kind="close" title={t('summary.title')} />}
+      header={
+        <ScreenHeader kind="close" title={t(isPlacement ? 'placement.title' : 'summary.title')} />
+      }
       footer={<RepeatFooter wrongQuestions={wrongQuestions} />}
     >
       <ItemList

@@ -8,11 +8,10 @@ import { SearchResults } from '../../components/search/SearchResults';
 import { SearchSuggestions } from '../../components/search/SearchSuggestions';
 import { useSearchIndex } from '../../components/search/useSearchIndex';
 import { Button } from '../../components/ui/Button';
-import { Row } from '../../components/ui/Layout';
+import { Column, layout, Row } from '../../components/ui/Layout';
 import { Notice } from '../../components/ui/Notice';
 import { Screen } from '../../components/ui/Screen';
 import { BackButton } from '../../components/ui/ScreenHeader';
-import { ScrollArea } from '../../components/ui/ScrollArea';
 import { Text } from '../../components/ui/Text';
 import { findQuestions } from '../../domain/content/catalog';
 import { isSearchable, MAX_QUERY_LENGTH, searchDocuments } from '../../domain/search/search';
@@ -41,12 +40,12 @@ export function SearchScreen({ route }: ScreenProps<'Search'>): ReactNode {
     if (!isSearchable(query)) return <SearchSuggestions onSelect={setTypedQuery} />;
     if (!outcome) {
       return (
-        <ScrollArea>
+        <Column gap="md" isFlexible style={layout.centered}>
           <ActivityIndicator aria-hidden color={colors.primaryText} />
           <Text color="textSubdued" isCentered>
             {t('search.indexing')}
           </Text>
-        </ScrollArea>
+        </Column>
       );
     }
     if (outcome.results.length === 0) return <NoSearchResults />;

@@ -32,8 +32,8 @@ test('no reminder is scheduled by default', async () => {
 test('a denied permission leaves the reminder off and says why', async () => {
   const { reminderScheduler } = await openSettings();
   reminderScheduler.isPermitted = false;
-  await pressControl(/^Daily reminder/, 'switch');
-  expect(screen.getByRole('switch', { name: /^Daily reminder/ })).not.toBeChecked();
+  await pressControl(/^Study reminder/, 'switch');
+  expect(screen.getByRole('switch', { name: /^Study reminder/ })).not.toBeChecked();
   expect(screen.getByText('Notifications are not allowed')).toBeOnTheScreen();
 });
 
@@ -41,14 +41,14 @@ test('on a day that is done, the first reminder is tomorrow', async () => {
   const { reminderScheduler } = await openSettings((stores) =>
     practiseQuestions(stores, createFreePack().questions.slice(0, 20)),
   );
-  await pressControl(/^Daily reminder/, 'switch');
+  await pressControl(/^Study reminder/, 'switch');
   expect(reminderScheduler.dates[0]).toEqual(new Date('2027-01-09T18:00:00'));
 });
 
 test('the denial notice ends when the permission is granted in the system settings', async () => {
   const { reminderScheduler } = await openSettings();
   reminderScheduler.isPermitted = false;
-  await pressControl(/^Daily reminder/, 'switch');
+  await pressControl(/^Study reminder/, 'switch');
   reminderScheduler.isPermitted = true;
   await changeAppState('active');
   expect(screen.queryByText('Notifications are not allowed')).toBeNull();

@@ -49,7 +49,7 @@ export function SettingsScreen(): ReactNode {
             {t('settings.languageNote')}
           </Text>
         </Section>
-        <Section title={t('more.sections.learning')}>
+        <Section title={t('settings.studying')}>
           <ListCard>
             <SwitchRow
               icon="pulse-outline"
