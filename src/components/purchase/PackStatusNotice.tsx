@@ -51,6 +51,9 @@ export function PackStatusNotice({ packStatus, orderId }: PackStatusNoticeProps)
         </Card>
       );
     case 'failed':
+      if (packStatus.reason === 'noNewerPack') {
+        return <Notice isAnnounced {...t('download.noNewerPack', { returnObjects: true })} />;
+      }
       return (
         <Notice
           tone="error"

@@ -43,7 +43,7 @@ function DropdownGap({ label, value, choices, context, onChange }: DropdownGapPr
         }}
         style={[useSurfaceStyle('primary'), styles.gap, !value && styles.emptyDropdown]}
       >
-        <Text variant="button" color={value ? 'text' : 'primaryText'}>
+        <Text variant="proseStrong" color={value ? 'text' : 'primaryText'}>
           {text}
         </Text>
         <Icon name="chevron-down" color="primaryText" size={16} />

@@ -160,12 +160,15 @@ export const purchaseTexts = {
       title: 'Das Update wartet auf deine Simulation',
       message: 'Gib sie ab oder verwirf sie. So ändert sich keine Aufgabe mittendrin.',
     },
+    noNewerPack: {
+      title: 'Das Update steht noch nicht bereit',
+      message: 'Die App lädt es später von selbst.',
+    },
     failed: 'Download fehlgeschlagen, versuche es erneut',
     reasons: {
       network: 'Die Verbindung wurde unterbrochen. Es geht an derselben Stelle weiter.',
       refused: 'Der Server erkennt deinen Kauf nicht. Bitte schreib uns.',
       rateLimited: 'Aus deinem Netz kamen zu viele Anfragen. Warte einige Minuten.',
-      noNewerPack: 'Das Update steht noch nicht bereit. Die App lädt es später von selbst.',
       server: 'Der Server liefert die Inhalte gerade nicht aus.',
       corrupt: 'Die Datei kam beschädigt an und wurde verworfen.',
       storage: 'Die Datei ließ sich nicht speichern. Gib etwas Speicher frei.',

@@ -55,7 +55,7 @@ export const simulationTexts = {
     task: 'Aufgabe {{number}}',
     taskLabel: 'Aufgabe',
     case: 'Fall {{caseNumber}}',
-    casePosition: 'Fall {{caseNumber}} · Aufgabe {{taskNumber}} von {{taskCount}}',
+    casePosition: 'Fall {{caseNumber}} · Aufgabe {{taskNumber}}\u00a0von\u00a0{{taskCount}}',
     pause: 'Pausieren',
     flag: 'Markieren',
     unflag: 'Markierung entfernen',

@@ -160,12 +160,15 @@ export const purchaseTexts: typeof germanTexts = {
       title: 'The update waits for your simulation',
       message: 'Submit or discard it first, so that no task changes halfway.',
     },
+    noNewerPack: {
+      title: 'The update is not ready yet',
+      message: 'The app fetches it later by itself.',
+    },
     failed: 'Download failed, try again',
     reasons: {
       network: 'The connection was interrupted. The download resumes where it stopped.',
       refused: 'The server does not recognise your purchase. Please write to us.',
       rateLimited: 'Too many requests came from your network. Wait a few minutes.',
-      noNewerPack: 'The update is not ready yet. The app fetches it later by itself.',
       server: 'The server is not delivering the content right now.',
       corrupt: 'The file arrived damaged and was discarded.',
       storage: 'The file could not be saved. Free up some storage.',
