@@ -23,10 +23,10 @@ export const CATALOGS = { FREE: createCatalog(freePack), FULL: createCatalog(ful
 
 const WORDS_PER_MINUTE = 150;
 const THINKING_MINUTES = 0.4;
-const CARD_VIEW_MINUTES = 0.2;
+export const CARD_VIEW_MINUTES = 0.2;
 
 /** The learner's own speed, which the plan does not know. */
-function getAnswerMinutes({ scenario, stem, options, explanation }: Question) {
+export function getAnswerMinutes({ scenario, stem, options, explanation }: Question) {
   const text = [scenario, stem, ...options.map((option) => option.text), explanation].join(' ');
   return THINKING_MINUTES + text.split(' ').length / WORDS_PER_MINUTE;
 }
@@ -43,7 +43,7 @@ export class SimulatedUser {
   input: TodayInput;
   studiedMinutes = 0;
   readonly random;
-  private readonly learner;
+  readonly learner;
 
   constructor({ seed, background, catalog = CATALOGS.FULL, goal }: UserOptions) {
     this.random = createSeededRandom(`${seed}:choices`);
@@ -78,6 +78,10 @@ export class SimulatedUser {
     return this.learner.getTrueScore(this.day);
   }
 
+  getMissingPoints() {
+    return this.learner.getMissingPoints(this.day);
+  }
+
   getForecast() {
     return calculateForecast(this.input.catalog, this.input.summary.observations, this.input.today);
   }
@@ -94,7 +98,7 @@ export class SimulatedUser {
     return attempts.filter(({ correct }) => correct).length;
   }
 
-  private readLesson({ id, readingMinutes }: Lesson) {
+  readLesson({ id, readingMinutes }: Lesson) {
     const { catalog, finishedLessons, today } = this.input;
     this.learner.readLesson(id, this.day);
     this.studiedMinutes += readingMinutes;
@@ -103,7 +107,7 @@ export class SimulatedUser {
   }
 
   /** Repeats each card until it is known, as a card session does. */
-  private reviewCards(cardIds: string[]) {
+  reviewCards(cardIds: string[]) {
     const { catalog, cardSummary, today } = this.input;
     const reviews = [];
     for (const cardId of cardIds) {

@@ -1,6 +1,7 @@
 import { groupBy } from 'es-toolkit/array/groupBy';
 import { clamp } from 'es-toolkit/math/clamp';
 import { meanBy } from 'es-toolkit/math/meanBy';
+import { range } from 'es-toolkit/math/range';
 import { sumBy } from 'es-toolkit/math/sumBy';
 
 import type { Catalog } from '../../src/domain/content/catalog';
@@ -20,7 +21,7 @@ const GUESS_FACTORS: Record<number, number> = { 1: 1.5, 2: 1, 3: 0.7, 4: 0.5 };
 const EXAM_FIELD_RATIOS = { HF1: 0.2, HF2: 0.25, HF3: 0.4, HF4: 0.1, CROSS: 0.05 };
 const EXAM_LEVEL_RATIOS = { 1: 0.25, 2: 0.6, 3: 0.15 };
 /** A card shows a bare term or figure, so it teaches this part of what an explanation does. */
-const CARD_EFFECT = 0.3;
+export const CARD_EFFECT = 0.3;
 
 export type Background = keyof typeof PRIOR_KNOWLEDGE;
 
@@ -105,6 +106,25 @@ export function createLearner(catalog: Catalog, seed: string, background: Backgr
       learnTrace(factId, day, CARD_EFFECT * learningRate);
       learnTrace(id, day, 0.7, 3);
       return isKnown || random() < baseKnowledge;
+    },
+    getFactId,
+    listFactIds: (lessonId: string) =>
+      range(FACTS_PER_LESSON).map((index) => `${lessonId}:${index}`),
+    /** Returns, by fact ID, the points that knowing the fact would add to the true score. */
+    getMissingPoints(day: number) {
+      const points = new Map<string, number>();
+      for (const field of FIELDS) {
+        for (const [level, ratio] of Object.entries(EXAM_LEVEL_RATIOS)) {
+          const questions = strata[`${field}:${level}`] ?? [];
+          const weight = (100 * EXAM_FIELD_RATIOS[field] * ratio) / questions.length;
+          for (const question of questions) {
+            const { factId } = items.get(question.id)!;
+            const gap = APPLICATION_RATES[question.points]! - getTransferRate(question, day);
+            points.set(factId, (points.get(factId) ?? 0) + weight * gap);
+          }
+        }
+      }
+      return points;
     },
     /** The expected score in an exam of unseen tasks on `day`. */
     getTrueScore(day: number) {
