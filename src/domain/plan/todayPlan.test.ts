@@ -1,5 +1,6 @@
 import { createFullPack } from '../../../test/packFixture';
 import { addDays, createAttempts, createPlanInput, START_DATE } from '../../../test/planInput';
+import { createTestRehearsal, createUserConcept } from '../../../test/practicalExamFixture';
 import { createSeededRandom } from '../../utils/random';
 import { createCatalog } from '../content/catalog';
 import { findExtraStep } from './agenda';
@@ -13,6 +14,10 @@ const attempts = createAttempts(catalog.questions.slice(0, 23), {
   correct: false,
   localDate: YESTERDAY,
 });
+
+const practicalLessonsRead = Object.fromEntries(
+  catalog.practicalExamLessons.map(({ id }) => [id, YESTERDAY]),
+);
 
 const createInput = (options) => createPlanInput(catalog, { attempts, ...options });
 const getPlan = (options) => createTodayPlan(createInput(options));
@@ -68,6 +73,33 @@ test('the practical tasks keep to the daily minutes', () => {
   const plan = getPlan({ goal: { practicalExamDate: NEXT_WEEK, dailyMinutes: 15 } });
   expect(countOpenMinutes(plan)).toBeLessThanOrEqual(15);
 });
+
+test('a rehearsal that is longer than the daily minutes is not asked for', () => {
+  const concept = createUserConcept();
+  const phases = concept.phases.map((phase) => ({ ...phase, minutes: 10 }));
+  const plan = getPlan({
+    goal: { practicalExamDate: NEXT_WEEK, dailyMinutes: 15 },
+    finishedLessons: practicalLessonsRead,
+    concepts: [{ ...concept, phases }],
+  });
+  expect(countOpenMinutes(plan)).toBe(15);
+});
+
+test.each([
+  [[], 'rehearsal'],
+  [[createTestRehearsal()], 'conversation'],
+])(
+  'with time for one practical task, rehearsal and conversation alternate (%#)',
+  (rehearsals, expected) => {
+    const { tasks } = getPlan({
+      goal: { practicalExamDate: NEXT_WEEK, dailyMinutes: 15 },
+      finishedLessons: practicalLessonsRead,
+      concepts: [createUserConcept()],
+      rehearsals,
+    });
+    expect(tasks).toMatchObject([{ kind: expected }]);
+  },
+);
 
 test('a beginner whose pack has no course gets questions', () => {
   const catalogWithoutCourse = createCatalog({ ...createFullPack(), chapters: [], lessons: [] });
