@@ -35,7 +35,7 @@ function describeMissingGoals(readiness: Readiness, canSimulate: boolean, t: TFu
 
 interface ReadinessCardProps {
   readiness: Readiness;
-  /** From the day of the written exam on, the card asks for nothing more. */
+  /** From the last days before the written exam on, the card asks for nothing more. */
   isFinal?: boolean;
   /** Shown below the gauge. */
   children?: ReactNode;

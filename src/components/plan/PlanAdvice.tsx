@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import type { Advice } from '../../domain/plan/advice';
 import { useAppNavigation, useOpenTab } from '../../hooks/useAppNavigation';
 import { useContentAccess } from '../../hooks/useContentAccess';
+import { useFormatter } from '../../hooks/useFormatter';
 import { useStores } from '../../hooks/useStores';
 import { useStudyDate } from '../../hooks/useToday';
 import { FullVersionProgressNotice } from '../progress/FullVersionProgressNotice';
@@ -49,6 +50,7 @@ export function PlanAdvice({ advice }: { advice: Advice }): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const openTab = useOpenTab();
+  const { formatScore } = useFormatter();
 
   switch (advice.kind) {
     case 'fullPackMissing':
@@ -67,7 +69,14 @@ export function PlanAdvice({ advice }: { advice: Advice }): ReactNode {
         />
       );
     case 'simulationBelowForecast':
-      return <Notice {...t('advice.simulationBelowForecast', { returnObjects: true })} />;
+      return (
+        <Notice
+          title={t('advice.simulationBelowForecast.title')}
+          message={t('advice.simulationBelowForecast.message', {
+            score: formatScore(advice.score),
+          })}
+        />
+      );
     case 'simulationDue':
       return (
         <Notice

@@ -26,13 +26,22 @@ const STATUS_TILES = {
   rest: { icon: 'cafe-outline' },
 } as const;
 
-function StatusRow({ status }: { status: keyof typeof STATUS_TILES }): ReactNode {
+interface StatusCardProps {
+  status: keyof typeof STATUS_TILES;
+  /** A button for studying all the same. */
+  children: ReactNode;
+}
+
+function StatusCard({ status, children }: StatusCardProps): ReactNode {
   const { t } = useTranslation();
   return (
-    <ListRow
-      {...t(`agenda.${status}`, { returnObjects: true })}
-      leading={<IconTile {...STATUS_TILES[status]} />}
-    />
+    <ListCard>
+      <ListRow
+        {...t(`agenda.${status}`, { returnObjects: true })}
+        leading={<IconTile {...STATUS_TILES[status]} />}
+      />
+      <View style={styles.action}>{children}</View>
+    </ListCard>
   );
 }
 
@@ -65,27 +74,19 @@ function PracticalExamButton(): ReactNode {
 }
 
 function WrittenAgenda({ input, steps }: { input: PlanInput; steps: AgendaStep[] }): ReactNode {
-  const { t } = useTranslation();
   const startStep = useStepLauncher(input);
-  const nextStep = findNextStep(steps);
+  if (!findNextStep(steps)) {
+    return (
+      <StatusCard status={steps.length > 0 ? 'finished' : 'nothingDue'}>
+        <ExtraStudyButton input={input} />
+      </StatusCard>
+    );
+  }
   return (
     <ListCard>
-      {nextStep ? (
-        steps.map((step) => <StepRow key={step.kind} step={step} onPress={() => startStep(step)} />)
-      ) : (
-        <StatusRow status={steps.length > 0 ? 'finished' : 'nothingDue'} />
-      )}
-      <View style={styles.action}>
-        {nextStep ? (
-          <Button
-            icon="play"
-            label={t(nextStep.kind === 'starter' ? 'home.startFirstQuestion' : 'agenda.start')}
-            onPress={() => startStep(nextStep)}
-          />
-        ) : (
-          <ExtraStudyButton input={input} />
-        )}
-      </View>
+      {steps.map((step) => (
+        <StepRow key={step.kind} step={step} onPress={() => startStep(step)} />
+      ))}
     </ListCard>
   );
 }
@@ -93,33 +94,26 @@ function WrittenAgenda({ input, steps }: { input: PlanInput; steps: AgendaStep[]
 function PracticalAgenda({ tasks }: { tasks: PracticalExamTask[] }): ReactNode {
   const { t } = useTranslation();
   const startTask = usePracticalExamLauncher();
-  const nextTask = tasks.find(({ isDone }) => !isDone);
+  if (tasks.every(({ isDone }) => isDone)) {
+    return (
+      <StatusCard status={tasks.length > 0 ? 'finished' : 'nothingDue'}>
+        <PracticalExamButton />
+      </StatusCard>
+    );
+  }
   return (
     <ListCard>
-      {nextTask ? (
-        tasks.map((task) => (
-          <AgendaRow
-            key={task.kind}
-            tile={TASK_TILES[task.kind]}
-            title={
-              task.kind === 'lesson' ? task.lesson.title : t(`practicalExam.tasks.${task.kind}`)
-            }
-            detail={task.kind === 'lesson' ? t('agenda.lesson') : undefined}
-            minutes={task.minutes}
-            isDone={task.isDone}
-            onPress={() => startTask(task)}
-          />
-        ))
-      ) : (
-        <StatusRow status={tasks.length > 0 ? 'finished' : 'nothingDue'} />
-      )}
-      <View style={styles.action}>
-        {nextTask ? (
-          <Button icon="play" label={t('agenda.start')} onPress={() => startTask(nextTask)} />
-        ) : (
-          <PracticalExamButton />
-        )}
-      </View>
+      {tasks.map((task) => (
+        <AgendaRow
+          key={task.kind}
+          tile={TASK_TILES[task.kind]}
+          title={task.kind === 'lesson' ? task.lesson.title : t(`practicalExam.tasks.${task.kind}`)}
+          detail={task.kind === 'lesson' ? t('agenda.lesson') : undefined}
+          minutes={task.minutes}
+          isDone={task.isDone}
+          onPress={() => startTask(task)}
+        />
+      ))}
     </ListCard>
   );
 }
@@ -127,16 +121,12 @@ function PracticalAgenda({ tasks }: { tasks: PracticalExamTask[] }): ReactNode {
 function RestDayCard({ input }: { input: PlanInput }): ReactNode {
   const exam = findUpcomingExam(input.studyGoal, input.calendarDate);
   return (
-    <ListCard>
-      <StatusRow status="rest" />
-      <View style={styles.action}>
-        {exam?.part === 'practical' ? <PracticalExamButton /> : <ExtraStudyButton input={input} />}
-      </View>
-    </ListCard>
+    <StatusCard status="rest">
+      {exam?.part === 'practical' ? <PracticalExamButton /> : <ExtraStudyButton input={input} />}
+    </StatusCard>
   );
 }
 
-/** Today's steps, and one button for the next. */
 export function TodayCard({ input, plan }: { input: PlanInput; plan: TodayPlan }): ReactNode {
   if (plan.kind === 'written') return <WrittenAgenda input={input} steps={plan.steps} />;
   if (plan.kind === 'practical') return <PracticalAgenda tasks={plan.tasks} />;

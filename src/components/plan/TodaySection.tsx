@@ -8,6 +8,9 @@ import { SectionLabel } from '../ui/Section';
 import { Text } from '../ui/Text';
 import { TodayCard } from './TodayCard';
 
+/** From here on, the time is rounded to half hours. */
+const MIN_MINUTES_AS_HOURS = 110;
+
 export function TodaySection({ input, plan }: { input: PlanInput; plan: TodayPlan }): ReactNode {
   const { t } = useTranslation();
   if (plan.kind === 'exam' || plan.kind === 'afterExams') return null;
@@ -18,7 +21,9 @@ export function TodaySection({ input, plan }: { input: PlanInput; plan: TodayPla
         <SectionLabel>{t('agenda.title')}</SectionLabel>
         {openMinutes > 0 && (
           <Text variant="small" color="textSubdued">
-            {t('agenda.minutesLeft', { count: openMinutes })}
+            {openMinutes < MIN_MINUTES_AS_HOURS
+              ? t('agenda.minutesLeft', { count: openMinutes })
+              : t('agenda.hoursLeft', { hours: Math.round(openMinutes / 30) / 2 })}
           </Text>
         )}
       </Row>

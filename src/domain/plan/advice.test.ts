@@ -49,9 +49,19 @@ test.each([
 });
 
 test('the suggested minutes remove the omission', () => {
-  const goal = { examDate: addDays(START_DATE, 30), hasCourse: true };
+  const goal = { examDate: addDays(START_DATE, 20), hasCourse: false };
   const dailyMinutes = getAdvice({ goal }).omission.sufficientMinutes;
   expect(getAdvice({ goal: { ...goal, dailyMinutes } })).toBeNull();
+});
+
+test.each([
+  ['a graduate', { examDate: addDays(START_DATE, 40), hasCourse: true }],
+  [
+    'a beginner who would need over twice their minutes',
+    { examDate: IN_TEN_DAYS, hasCourse: false },
+  ],
+])('%s is not asked for more minutes', (_name, goal) => {
+  expect(getAdvice({ goal }).omission.sufficientMinutes).toBeUndefined();
 });
 
 test('the free tier says when its questions are used up', () => {

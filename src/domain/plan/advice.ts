@@ -11,6 +11,7 @@ import { findUpcomingExam, haveExamDatesPassed, type ExamPart } from './studyGoa
 export type Advice =
   | { kind: 'examDay' | 'eve'; part: ExamPart }
   | { kind: 'omission'; omission: Omission; examDate: LocalDate }
+  | { kind: 'simulationBelowForecast'; score: number }
   | {
       kind:
         | 'fullPackMissing'
@@ -18,8 +19,7 @@ export type Advice =
         | 'examsOver'
         | 'freeContentUsed'
         | 'setup'
-        | 'simulationDue'
-        | 'simulationBelowForecast';
+        | 'simulationDue';
     };
 
 function isFreeContentUsed({ catalog, summary, finishedLessons, studyGoal }: PlanInput): boolean {
@@ -35,11 +35,11 @@ function hasRecentSimulation(input: PlanInput): boolean {
   return listTakenSimulationDays(input).some((day) => today - day < MIN_DAYS_BETWEEN_SIMULATIONS);
 }
 
-function isSimulationBelowForecast(input: PlanInput, { lastSimulationScore }: Readiness): boolean {
+function isSimulationBelowForecast(input: PlanInput, score: number): boolean {
   const { catalog, summary, today } = input;
   if (!listTakenSimulationDays(input).includes(toDayNumber(today))) return false;
   const { range } = calculateForecast(catalog, summary.observations, today);
-  return range !== null && lastSimulationScore !== null && lastSimulationScore < range.low;
+  return range !== null && score < range.low;
 }
 
 /** Returns the advice for the eve of an exam, its day, and the time after the last one. */
@@ -66,7 +66,10 @@ export function findAdvice(
   if (exam?.part === 'practical' || summary.attemptCount === 0) return null;
   if (isFreeContentUsed(input)) return { kind: 'freeContentUsed' };
   if (studyGoal.hasCourse === null) return { kind: 'setup' };
-  if (isSimulationBelowForecast(input, readiness)) return { kind: 'simulationBelowForecast' };
+  const score = readiness.lastSimulationScore;
+  if (score !== null && isSimulationBelowForecast(input, score)) {
+    return { kind: 'simulationBelowForecast', score };
+  }
 
   if (!exam) {
     const isDue = lacksOnlySimulation(readiness) && !hasRecentSimulation(input);

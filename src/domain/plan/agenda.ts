@@ -12,7 +12,13 @@ import { allocateMinutes, type Activity } from './allocation';
 import { QUESTION_MINUTES } from './durations';
 import type { PlanInput } from './planInput';
 import { getRounds } from './priorities';
-import { createSchedule, getDayFocus, listTakenSimulationDays, type DayFocus } from './schedule';
+import {
+  createSchedule,
+  getDayFocus,
+  haveFinalDaysBegun,
+  listTakenSimulationDays,
+  type DayFocus,
+} from './schedule';
 import { collectWorkload, createDemands, type Workload } from './workload';
 
 const STARTER_SET_SIZE = 5;
@@ -123,8 +129,8 @@ export function findNextStep(steps: AgendaStep[]): AgendaStep | undefined {
 
 /** Returns the longest step that `EXTRA_MINUTES` beyond today's study would add. */
 export function findExtraStep(input: PlanInput): AgendaStep | undefined {
-  const { learningDayCount, firstFinalDay } = createSchedule(input);
-  const focus = toDayNumber(input.today) >= firstFinalDay ? 'final' : 'learning';
+  const { learningDayCount } = createSchedule(input);
+  const focus = haveFinalDaysBegun(input) ? 'final' : 'learning';
   const workload = collectWorkload(input, focus, learningDayCount);
   const demands = Object.values(createDemands(input.catalog, workload));
   const minutes = sumBy(demands, ({ spentMinutes }) => spentMinutes) + EXTRA_MINUTES;

@@ -6,6 +6,8 @@ import { countExamLevelQuestions } from './questionPools';
 import { createSchedule } from './schedule';
 import { findUpcomingExam } from './studyGoal';
 
+const MAX_MINUTES_FACTOR = 2;
+
 export interface Omission {
   /** `finalDays`: no day is left for new material. */
   kind: 'lessons' | 'questions' | 'finalDays';
@@ -13,8 +15,8 @@ export interface Omission {
   openCount: number;
   /** About how many of them the plan will reach. */
   plannedCount: number;
-  /** The least daily minutes that would reach all; undefined if none of the options does. */
-  sufficientMinutes: number | undefined;
+  /** The least daily minutes that would reach all lessons, if that is a reasonable increase. */
+  sufficientMinutes?: number;
 }
 
 /** Returns what does not fit into the time before the written exam, if anything. */
@@ -30,11 +32,14 @@ export function findOmission(input: PlanInput): Omission | null {
   const countPerDay = studyGoal.hasCourse ? countDailyQuestions : countDailyLessons;
   const plannedCount = learningDayCount * countPerDay(studyGoal.dailyMinutes);
   if (plannedCount >= openCount) return null;
+  if (learningDayCount === 0) return { kind: 'finalDays', openCount, plannedCount };
+  // Nobody needs every question, so a graduate is not asked for more time.
+  if (studyGoal.hasCourse) return { kind: 'questions', openCount, plannedCount };
 
   const sufficientMinutes = DAILY_MINUTES_OPTIONS.find(
-    (minutes) => learningDayCount * countPerDay(minutes) >= openCount,
+    (minutes) =>
+      minutes <= MAX_MINUTES_FACTOR * studyGoal.dailyMinutes &&
+      learningDayCount * countDailyLessons(minutes) >= openCount,
   );
-  const material = studyGoal.hasCourse ? 'questions' : 'lessons';
-  const kind = learningDayCount === 0 ? 'finalDays' : material;
-  return { kind, openCount, plannedCount, sufficientMinutes };
+  return { kind: 'lessons', openCount, plannedCount, sufficientMinutes };
 }

@@ -48,7 +48,12 @@ function listDays({ studyGoal, today, calendarDate }: PlanInput, schedule: Sched
     exam.part === 'written'
       ? [...schedule.simulationDays, ...range(schedule.firstFinalDay, examDay)]
       : [];
-  return [...new Set([...detailedDays, ...milestones, examDay])]
+  const days = new Set([...detailedDays, ...milestones, examDay]);
+  // A single skipped day would take a row all the same.
+  const singleGaps = [...days]
+    .map((day) => day + 1)
+    .filter((day) => !days.has(day) && days.has(day + 1));
+  return [...days, ...singleGaps]
     .filter((day) => day >= tomorrow && day <= examDay)
     .sort((left, right) => left - right);
 }

@@ -82,6 +82,10 @@ export function createSchedule(input: PlanInput): Schedule {
   return { firstFinalDay, simulationDays, learningDayCount };
 }
 
+export function haveFinalDaysBegun({ studyGoal: { examDate }, today }: PlanInput): boolean {
+  return examDate !== null && toDayNumber(examDate) - toDayNumber(today) <= FINAL_DAY_COUNT;
+}
+
 export function getDayFocus({ simulationDays, firstFinalDay }: Schedule, day: number): DayFocus {
   if (simulationDays.includes(day)) return 'simulation';
   return day >= firstFinalDay ? 'final' : 'learning';

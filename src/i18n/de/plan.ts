@@ -10,8 +10,7 @@ export const planTexts = {
     daysToExam: 'Bis zur Prüfung',
     nextDays: 'Die nächsten Tage',
     installedContentOnly: 'Dein Plan umfasst noch nicht alle Inhalte',
-    skippedDays_one: 'Ein weiterer Tag',
-    skippedDays_other: '{{count}} weitere Tage',
+    skippedDays: '{{count}} weitere Tage',
     days: {
       learning: { title: 'Neue Fragen und Wiederholung' },
       repetition: { title: 'Wiederholen, was fällig ist' },
@@ -32,6 +31,7 @@ export const planTexts = {
     title: 'Heute',
     minutesLeft_one: 'noch etwa eine Minute',
     minutesLeft_other: 'noch etwa {{count}} Minuten',
+    hoursLeft: 'noch etwa {{hours, number}} Stunden',
     start: 'Weiterlernen',
     startExtraStep: 'Extra-Runde',
     practiseFreely: 'Frei üben',
@@ -112,7 +112,7 @@ export const planTexts = {
     simulationBelowForecast: {
       title: 'Warum die Prognose höher liegt',
       message:
-        'Die Simulation zieht vor allem Aufgaben, die du nicht kennst, und schwere zählen mehr. Deine Antworten stecken schon in der Prognose.',
+        'Deine Simulation ({{score}} Punkte) hatte doppelt so viele schwere Aufgaben, wie die Prognose für die Prüfung annimmt, und sie zählten mehr. Die Prognose rechnet außerdem damit, dass du die Erklärungen liest.',
     },
     eve: {
       written: {

@@ -12,8 +12,7 @@ export const planTexts: typeof germanTexts = {
     daysToExam: 'Until the exam',
     nextDays: 'The next days',
     installedContentOnly: 'Your plan does not cover all content yet',
-    skippedDays_one: 'One more day',
-    skippedDays_other: '{{count}} more days',
+    skippedDays: '{{count}} more days',
     days: {
       learning: { title: 'New questions and reviews' },
       repetition: { title: 'Review what is due' },
@@ -34,6 +33,7 @@ export const planTexts: typeof germanTexts = {
     title: 'Today',
     minutesLeft_one: 'about one minute left',
     minutesLeft_other: 'about {{count}} minutes left',
+    hoursLeft: 'about {{hours, number}} hours left',
     start: 'Keep studying',
     startExtraStep: 'Extra set',
     practiseFreely: 'Practise on your own',
@@ -114,7 +114,7 @@ export const planTexts: typeof germanTexts = {
     simulationBelowForecast: {
       title: 'Why the forecast is higher',
       message:
-        'The simulation mostly draws tasks that you have not seen, and hard ones count more. The forecast already includes your answers.',
+        'Your simulation ({{score}} points) had twice as many hard tasks as the forecast assumes for the exam, and they counted more. The forecast also expects you to read the explanations.',
     },
     eve: {
       written: {

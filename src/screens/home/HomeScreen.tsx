@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { FieldTile } from '../../components/content/FieldTile';
@@ -6,7 +6,9 @@ import { StatisticsRow } from '../../components/content/StatisticsRow';
 import { HomeHeader } from '../../components/home/HomeHeader';
 import { HomeOverview } from '../../components/home/HomeOverview';
 import { Shortcuts } from '../../components/home/Shortcuts';
+import { NextStepButton } from '../../components/plan/NextStepButton';
 import { StudyGoalRow } from '../../components/plan/StudyGoalRow';
+import { usePlanInput } from '../../components/plan/usePlanInput';
 import { PurchaseStatusCard } from '../../components/purchase/PurchaseStatusCard';
 import { ListCard } from '../../components/ui/Card';
 import { IconTile } from '../../components/ui/IconTile';
@@ -16,6 +18,7 @@ import { ScrollArea } from '../../components/ui/ScrollArea';
 import { Section } from '../../components/ui/Section';
 import { RevocationNotice } from '../../components/purchase/RevocationNotice';
 import { findQuestions, getFieldQuestions } from '../../domain/content/catalog';
+import { countOpenMinutes, createTodayPlan } from '../../domain/plan/todayPlan';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useContentAccess } from '../../hooks/useContentAccess';
 import { useCatalog, useProgress } from '../../hooks/useStores';
@@ -28,13 +31,18 @@ export function HomeScreen(): ReactNode {
   const access = useContentAccess();
   const bookmarks = useProgress((progress) => progress.bookmarks);
   const openSimulationId = useProgress(({ openSimulation }) => openSimulation?.id);
+  const input = usePlanInput();
+  const plan = useMemo(() => createTodayPlan(input), [input]);
 
   return (
-    <Screen header={<HomeHeader />}>
+    <Screen
+      header={<HomeHeader />}
+      footer={countOpenMinutes(plan) > 0 && <NextStepButton input={input} plan={plan} />}
+    >
       {/* The key scrolls back to the top, where a new simulation's Continue card appears. */}
       <ScrollArea key={openSimulationId}>
         <RevocationNotice />
-        <HomeOverview />
+        <HomeOverview input={input} plan={plan} />
         <Shortcuts />
         {access !== 'complete' && <PurchaseStatusCard />}
         <ListCard>

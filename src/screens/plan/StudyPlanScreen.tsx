@@ -1,6 +1,7 @@
 import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { NextStepButton } from '../../components/plan/NextStepButton';
 import { OmissionNotice } from '../../components/plan/OmissionNotice';
 import { Outlook } from '../../components/plan/Outlook';
 import { PlanAdvice } from '../../components/plan/PlanAdvice';
@@ -17,7 +18,7 @@ import { findDateAdvice } from '../../domain/plan/advice';
 import { findOmission } from '../../domain/plan/omission';
 import { createOutlook } from '../../domain/plan/outlook';
 import { findUpcomingExam } from '../../domain/plan/studyGoal';
-import { createTodayPlan } from '../../domain/plan/todayPlan';
+import { countOpenMinutes, createTodayPlan } from '../../domain/plan/todayPlan';
 import type { ScreenProps } from '../../navigation/types';
 
 export function StudyPlanScreen({ navigation }: ScreenProps<'StudyPlan'>): ReactNode {
@@ -34,7 +35,10 @@ export function StudyPlanScreen({ navigation }: ScreenProps<'StudyPlan'>): React
       : undefined;
 
   return (
-    <Screen header={<ScreenHeader title={t('plan.title')} subtitle={countdown} />}>
+    <Screen
+      header={<ScreenHeader title={t('plan.title')} subtitle={countdown} />}
+      footer={countOpenMinutes(plan) > 0 && <NextStepButton input={input} plan={plan} />}
+    >
       <ScrollArea>
         <ListCard>
           <StudyGoalRow title={t('plan.adjust')} onPress={() => navigation.navigate('StudyGoal')} />
