@@ -25,17 +25,18 @@ export function createExcessCounter(
   questions: Question[],
   questionStates: QuestionStates,
 ): ExcessCounter {
-  const studiedLessonIds = new Set(
-    questions.filter(({ id }) => questionStates[id]).map(({ lessonIds }) => lessonIds[0]),
-  );
+  const studiedLessonIds = new Set<string | undefined>();
+  questions.forEach(({ id, lessonIds }) => {
+    if (questionStates[id]) studiedLessonIds.add(lessonIds[0]);
+  });
 
   function countMix(tasks: Question[]): Mix {
     const counts = { hard: 0, easy: 0, studied: 0 };
-    for (const { difficulty, points, lessonIds } of tasks) {
+    tasks.forEach(({ difficulty, points, lessonIds }) => {
       if (difficulty === 'HARD') counts.hard += 1;
       if (points === 1) counts.easy += 1;
       if (studiedLessonIds.has(lessonIds[0])) counts.studied += 1;
-    }
+    });
     return counts;
   }
 
@@ -59,10 +60,11 @@ export function addMixes(left: Mix, right: Mix): Mix {
   };
 }
 
+/** Returns 0 if every excess is within `ROUNDING_EXCESS`. */
 export function getExcessCost({ hard, easy, studied }: Mix): number {
   return (
-    EXCESS_COSTS.hard * Math.max(ROUNDING_EXCESS, hard, -hard) +
-    EXCESS_COSTS.easy * Math.max(ROUNDING_EXCESS, easy, -easy) +
-    EXCESS_COSTS.studied * Math.max(ROUNDING_EXCESS, studied, -studied)
+    EXCESS_COSTS.hard * Math.max(0, Math.abs(hard) - ROUNDING_EXCESS) +
+    EXCESS_COSTS.easy * Math.max(0, Math.abs(easy) - ROUNDING_EXCESS) +
+    EXCESS_COSTS.studied * Math.max(0, Math.abs(studied) - ROUNDING_EXCESS)
   );
 }

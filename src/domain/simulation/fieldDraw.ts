@@ -1,4 +1,3 @@
-import { countBy } from 'es-toolkit/array/countBy';
 import { groupBy } from 'es-toolkit/array/groupBy';
 import { sortBy } from 'es-toolkit/array/sortBy';
 
@@ -38,8 +37,16 @@ interface Candidate {
 
 type Pool = Record<'cases' | 'singleTasks' | 'partialCases', Candidate[]>;
 
-function getCaseId({ id, scenarioId }: Question): string {
-  return scenarioId ?? id;
+/** A single task is a group of its own. */
+function groupByCase(questions: Question[]): Map<string, Question[]> {
+  const tasksByCase = new Map<string, Question[]>();
+  questions.forEach((question) => {
+    const caseId = question.scenarioId ?? question.id;
+    const tasks = tasksByCase.get(caseId);
+    if (tasks) tasks.push(question);
+    else tasksByCase.set(caseId, [question]);
+  });
+  return tasksByCase;
 }
 
 function createCandidate(
@@ -52,20 +59,20 @@ function createCandidate(
   return { tasks, topic: tasks[0]?.topic ?? '', cost, excess };
 }
 
-/** A case is partial if `questions` hold fewer of its tasks than `caseSizes` names. */
+/** A case is partial if `questions` hold fewer of its tasks than `wholeCases` does. */
 function createPool(
   questions: Question[],
-  caseSizes: Record<string, number>,
+  wholeCases: Map<string, Question[]>,
   countExcess: ExcessCounter,
   context: DrawContext,
 ): Pool {
   const pool: Pool = { cases: [], singleTasks: [], partialCases: [] };
-  for (const [caseId, tasks] of Object.entries(groupBy(questions, getCaseId))) {
+  groupByCase(questions).forEach((tasks, caseId) => {
     const candidate = createCandidate(tasks, countExcess(tasks), context);
-    if (tasks.length !== caseSizes[caseId]) pool.partialCases.push(candidate);
+    if (tasks.length !== wholeCases.get(caseId)?.length) pool.partialCases.push(candidate);
     else if (tasks.length === 1) pool.singleTasks.push(candidate);
     else pool.cases.push(candidate);
-  }
+  });
   return pool;
 }
 
@@ -132,17 +139,17 @@ export function drawFieldTasks(
     }
   }
 
-  const caseSizes = countBy(questions, getCaseId);
+  const wholeCases = groupByCase(questions);
   const countExcess = createExcessCounter(questions, context.questionStates);
   // Integer keys enumerate in ascending order, so the least recent questions come first.
   const questionsByRecency = groupBy(questions, ({ id }) => context.recencyById.get(id) ?? 0);
   for (const poolQuestions of Object.values(questionsByRecency)) {
     if (drawnTasks.size === taskCount) break;
-    const pool = createPool(poolQuestions, caseSizes, countExcess, context);
+    const pool = createPool(poolQuestions, wholeCases, countExcess, context);
     addWholeCases(pool);
     fillFromCandidates(pool.singleTasks);
     fillFromCandidates([...pool.partialCases, ...pool.cases]);
   }
   const orderedTasks = questions.filter((question) => drawnTasks.has(question));
-  return shuffleItems(Object.values(groupBy(orderedTasks, getCaseId)), context.random).flat();
+  return shuffleItems([...groupByCase(orderedTasks).values()], context.random).flat();
 }
