@@ -3,8 +3,10 @@ import * as z from './zod';
 
 const countSchema = z.int().check(z.nonnegative());
 const answerSchema = z.array(z.string());
-// `abort` ends the validation of a damaged backup at the first empty ID.
-export const questionIdsSchema = z.array(z.string().check(z.minLength(1, { abort: true })));
+// One check per list is faster than one per ID. `abort` ends the validation of a damaged backup.
+export const questionIdsSchema = z
+  .array(z.string())
+  .check(z.refine((ids) => !ids.includes(''), { abort: true }));
 
 export const attemptSchema = z.object({
   id: textSchema,

@@ -41,8 +41,10 @@ export function createSimulationRepository(
   keyPrefix: string,
   attemptLog: FoldedLog<Attempt>,
 ): SimulationRepository {
+  const sessionDeclaration = declareNullableValue(keyPrefix, simulationSchema);
+
   function declareSession(id: string): StoredValue<SimulationSession | null> {
-    return declareNullableValue(`${keyPrefix}${id}`, simulationSchema);
+    return { ...sessionDeclaration, key: `${keyPrefix}${id}` };
   }
 
   function saveSession(session: SimulationSession): void {
