@@ -1,6 +1,10 @@
 import { createPack, createQuestion } from '../../../test/packFixture';
 import { createCatalog } from '../content/catalog';
-import { findLessonToOffer, selectClosingQuestions } from './lessonQuestions';
+import {
+  countClosingQuestions,
+  findLessonToOffer,
+  selectClosingQuestions,
+} from './lessonQuestions';
 
 const LESSON_ID = 'primer-lesson-0';
 
@@ -29,6 +33,15 @@ test.each([
 ])('of the levels %j, a lesson ends with %j', (levels, expected) => {
   expect(selectFrom(levels.map(createLevelQuestion)).map(({ points }) => points)).toEqual(expected);
 });
+
+test.each([[[]], [[1, 2]], [[1, 2, 3, 4]]])(
+  'with the levels %j, the count equals the length of the selection',
+  (levels) => {
+    const questions = levels.map(createLevelQuestion);
+    const catalog = createCatalog(createPack(questions));
+    expect(countClosingQuestions(catalog, LESSON_ID)).toBe(selectFrom(questions).length);
+  },
+);
 
 test('a question that needs a later lesson is left out', () => {
   const questions = [2, 2, 2].map(createLevelQuestion);

@@ -23,6 +23,10 @@ export function selectClosingQuestions(catalog: Catalog, lessonId: string): Ques
   ]).slice(0, CLOSING_QUESTION_COUNT);
 }
 
+export function countClosingQuestions(catalog: Catalog, lessonId: string): number {
+  return Math.min(CLOSING_QUESTION_COUNT, getLessonQuestions(catalog, lessonId).length);
+}
+
 /** Returns the installed lesson to read before a question that was failed three times and is still wrong. */
 export function findLessonToOffer(
   catalog: Catalog,

@@ -1,6 +1,6 @@
 import type { LessonOutline } from '../../schemas/course';
 import type { Catalog } from '../content/catalog';
-import { selectClosingQuestions } from '../course/lessonQuestions';
+import { countClosingQuestions } from '../course/lessonQuestions';
 
 /** Includes reading the explanation. */
 export const QUESTION_MINUTES = 1.25;
@@ -8,7 +8,7 @@ export const CARD_MINUTES = 0.25;
 
 /** Includes the closing questions. */
 export function calculateLessonMinutes(catalog: Catalog, lesson: LessonOutline): number {
-  const questionCount = selectClosingQuestions(catalog, lesson.id).length;
+  const questionCount = countClosingQuestions(catalog, lesson.id);
   return lesson.readingMinutes + questionCount * QUESTION_MINUTES;
 }
 
