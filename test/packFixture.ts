@@ -71,6 +71,8 @@ export function createQuestion(overrides: Partial<Question> = {}): Question {
     scenario: null,
     stem: `Fragetext ${id}${type === 'CLOZE' ? gapText : ''}`,
     ...ANSWER_FIELDS[type],
+    // As in a parsed pack, no two questions share an option object.
+    options: ANSWER_FIELDS[type].options.map((option) => ({ ...option })),
     points: 2,
     takeaway: null,
     explanation: `Erklärung zu ${id}`,
