@@ -22,6 +22,7 @@ export function ScenarioBar(props: ScenarioBarProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const title = t(isRepeated ? 'question.sameScenario' : 'question.scenario');
+  const hasCaseLabel = caseLabel !== undefined;
   return (
     <Touchable
       label={caseLabel ? `${caseLabel}, ${title}` : title}
@@ -37,7 +38,7 @@ export function ScenarioBar(props: ScenarioBarProps): ReactNode {
       >
         {caseLabel ?? title}
       </Text>
-      {caseLabel !== undefined && (
+      {hasCaseLabel && (
         <Text variant="smallStrong" color="primaryText" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
           {t('question.scenarioShort')}
         </Text>

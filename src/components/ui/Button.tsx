@@ -2,6 +2,7 @@ import { createContext, useContext, type ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { BUTTON_HEIGHT, RADIUS, SPACING, type ColorName } from '../../constants/theme';
+import { useStableCallback } from '../../hooks/useStableCallback';
 import { useColors } from '../../hooks/useTheme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -35,6 +36,7 @@ export function Button(props: ButtonProps): ReactNode {
   'use memo';
   const { label, onPress, variant = 'primary', icon, isIconOnly, isDisabled, isBusy } = props;
   const colors = useColors();
+  const handlePress = useStableCallback(() => onPress());
   const isGrowing = useContext(IsInRowContext) && !isIconOnly;
   const { text, fill } = PALETTES[isDisabled ? 'disabled' : variant];
   return (
@@ -42,7 +44,7 @@ export function Button(props: ButtonProps): ReactNode {
       label={label}
       aria-busy={isBusy}
       disabled={isDisabled || isBusy}
-      onPress={() => onPress()}
+      onPress={handlePress}
       style={[
         styles.button,
         fill && { backgroundColor: colors[fill] },

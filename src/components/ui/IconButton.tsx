@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { MIN_TOUCH_SIZE, RADIUS, type ColorName } from '../../constants/theme';
+import { useStableCallback } from '../../hooks/useStableCallback';
 import { createStylesHook } from '../../hooks/useTheme';
 import { Icon, type IconName } from './Icon';
 import { layout } from './Layout';
@@ -25,12 +26,13 @@ export function IconButton({
 }: IconButtonProps): ReactNode {
   'use memo';
   const styles = useStyles();
+  const handlePress = useStableCallback(() => onPress());
   return (
     <Touchable
       label={label}
       disabled={isDisabled}
       isRepeatable={isRepeatable}
-      onPress={() => onPress()}
+      onPress={handlePress}
       style={[layout.centered, styles.button]}
     >
       <Icon name={icon} color={isDisabled ? 'controlBorder' : color} />

@@ -23,6 +23,7 @@ export function ProgressHeader({
   kind = 'close',
   accessory,
 }: ProgressHeaderProps): ReactNode {
+  'use memo';
   return (
     <Row gap="md">
       <BackButton kind={kind} />
