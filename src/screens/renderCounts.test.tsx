@@ -8,6 +8,7 @@ import { collectRenderedTexts } from '../../test/renderedTexts';
 import { renderPracticalExam } from '../../test/renderPracticalExam';
 import { createPausedSimulation } from '../../test/simulations';
 import { StepForm } from '../components/practicalExam/editor/StepForm';
+import { ScrollingTask } from '../components/question/ScrollingTask';
 
 const question = createQuestion({ type: 'MC_MULTI', scenario: 'Lage' });
 
@@ -28,6 +29,16 @@ test.each([
   const texts = await collectRenderedTexts(() => pressControl('Option B', 'checkbox'));
 
   expect(texts).toEqual([expect.stringMatching(/2\schosen$/)]);
+});
+
+test('Check does not re-render the scroller', async () => {
+  await renderPracticeSet([question]);
+  await pressControl('Option A', 'checkbox');
+  const { props } = screen.UNSAFE_getByType(ScrollingTask);
+
+  await pressControl('Check');
+
+  expect(screen.UNSAFE_getByType(ScrollingTask).props === props).toBe(true);
 });
 
 test('a keystroke in the Konzept re-renders only its own step', async () => {

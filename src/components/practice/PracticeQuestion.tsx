@@ -102,7 +102,7 @@ export function PracticeQuestion(props: PracticeQuestionProps): ReactNode {
         answer={checkedAnswer ?? answer}
         onAnswerChange={checkedAnswer ? undefined : setInput}
         notice={<LessonOffer key={question.id} question={question} />}
-        action={!checkedAnswer && dontKnowButton}
+        action={dontKnowButton}
       />
     </Screen>
   );

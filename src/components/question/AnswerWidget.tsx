@@ -6,19 +6,16 @@ import { ChoiceWidget } from './ChoiceWidget';
 import { ClozeWidget } from './ClozeWidget';
 import { NumbersWidget } from './NumbersWidget';
 import { OrderSolution } from './OrderSolution';
-import { AnswerContext, type WidgetProps } from './widgetProps';
+import { AnswerChangeContext, AnswerContext, type WidgetProps } from './widgetProps';
 
-interface AnswerWidgetProps extends Omit<WidgetProps, 'answer'> {
+interface AnswerWidgetProps extends Pick<WidgetProps, 'question'> {
   /** Attached to the solution's first mistake. */
   mistakeRef: Ref<View>;
 }
 
-export function AnswerWidget({
-  question,
-  onAnswerChange,
-  mistakeRef,
-}: AnswerWidgetProps): ReactNode {
+export function AnswerWidget({ question, mistakeRef }: AnswerWidgetProps): ReactNode {
   const answer = useContext(AnswerContext);
+  const onAnswerChange = useContext(AnswerChangeContext);
   const firstMistake = onAnswerChange
     ? undefined
     : { index: findFirstMistakeIndex(question, answer), ref: mistakeRef };

@@ -5,6 +5,7 @@ import DraggableFlatList from 'react-native-draggable-flatlist';
 
 import { MAX_CONTENT_WIDTH, SPACING } from '../../constants/theme';
 import { getVisibleOrder } from '../../domain/question/answerInput';
+import type { Answer } from '../../schemas/progress';
 import { moveItem } from '../../utils/moveItem';
 import { layout } from '../ui/Layout';
 import { DRAG_HANDLE_WIDTH, OrderItem } from './OrderItem';
@@ -23,13 +24,17 @@ const DROP_SPRING = {
 const SCROLL_GESTURE_PROPS = { enabled: false };
 const DRAG_AREA = { right: 0, width: DRAG_HANDLE_WIDTH + SPACING.lg };
 
+interface OrderWidgetProps extends TaskProps {
+  onAnswerChange(answer: Answer): void;
+}
+
 interface OrderRow {
   key: string;
   revision: number;
 }
 
 /** The drag list must be the screen's scroller, so it also renders `header` and `footer`. */
-export function OrderWidget(props: Required<TaskProps>): ReactNode {
+export function OrderWidget(props: OrderWidgetProps): ReactNode {
   const { question, onAnswerChange, header, footer, onScrollOffsetChange } = props;
   const { t } = useTranslation();
   const [selectedKey, setSelectedKey] = useState<string | null>(null);

@@ -6,17 +6,13 @@ import { countGivenParts } from '../../domain/question/scoring';
 import type { Question } from '../../schemas/question';
 import { Column } from '../ui/Layout';
 import { Text } from '../ui/Text';
-import { AnswerContext } from './widgetProps';
-
-interface QuestionPromptProps {
-  question: Question;
-  isEditable: boolean;
-}
+import { AnswerChangeContext, AnswerContext } from './widgetProps';
 
 /** The stem and, while the answer is open, how to answer with a live count. */
-export function QuestionPrompt({ question, isEditable }: QuestionPromptProps): ReactNode {
+export function QuestionPrompt({ question }: { question: Question }): ReactNode {
   'use memo';
   const { t } = useTranslation();
+  const isEditable = useContext(AnswerChangeContext) !== undefined;
   const count = question.correct.length;
   const givenCount = countGivenParts(question, useContext(AnswerContext));
   return (

@@ -1,4 +1,5 @@
-import type { ReactNode } from 'react';
+import { useContext, type ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { useKeyedState } from '../../hooks/useKeyedState';
 import { OrderWidget } from './OrderWidget';
@@ -6,7 +7,7 @@ import { QuestionPrompt } from './QuestionPrompt';
 import { ReportQuestionButton } from './ReportQuestionButton';
 import { ScenarioLayout, type TaskScrollProps } from './ScenarioLayout';
 import { ScrollingTask } from './ScrollingTask';
-import { AnswerContext, type WidgetProps } from './widgetProps';
+import { AnswerChangeContext, AnswerContext, type WidgetProps } from './widgetProps';
 
 interface QuestionViewProps extends WidgetProps {
   /** Shown above the scenario. */
@@ -16,8 +17,14 @@ interface QuestionViewProps extends WidgetProps {
   caseLabel?: string;
   /** The user has just seen the scenario, so it starts collapsed. */
   isScenarioRepeated: boolean;
-  /** Follows the answer widget and scrolls with it. */
+  /** Follows the answer widget and scrolls with it, while the answer is editable. */
   action?: ReactNode;
+}
+
+/** Hides `children` in the solution and keeps them mounted for the next question. */
+function InputAction({ children }: { children: ReactNode }): ReactNode {
+  const isEditable = useContext(AnswerChangeContext) !== undefined;
+  return <View style={{ display: isEditable ? 'flex' : 'none' }}>{children}</View>;
 }
 
 /** Shared by practice, the runner and review. A new `question` resets it and reuses its views. */
@@ -27,10 +34,12 @@ export function QuestionView(props: QuestionViewProps): ReactNode {
   const { action, badges, caseLabel, isScenarioRepeated, notice } = props;
   const isEditable = onAnswerChange !== undefined;
   const [wasInitiallyEditable] = useKeyedState(question.id, isEditable);
-  const prompt = <QuestionPrompt question={question} isEditable={isEditable} />;
+  // Undefined for the other types, so that Check does not change their `renderTask`.
+  const onOrderChange = question.type === 'ORDER' ? onAnswerChange : undefined;
+  const prompt = <QuestionPrompt question={question} />;
   const footer = (
     <>
-      {action}
+      {action && <InputAction>{action}</InputAction>}
       <ReportQuestionButton question={question} />
     </>
   );
@@ -44,9 +53,9 @@ export function QuestionView(props: QuestionViewProps): ReactNode {
         {prompt}
       </>
     );
-    const taskProps = { question, onAnswerChange, header, footer, onScrollOffsetChange };
-    return question.type === 'ORDER' && onAnswerChange ? (
-      <OrderWidget key={question.id} {...taskProps} onAnswerChange={onAnswerChange} />
+    const taskProps = { question, header, footer, onScrollOffsetChange };
+    return onOrderChange ? (
+      <OrderWidget key={question.id} {...taskProps} onAnswerChange={onOrderChange} />
     ) : (
       <ScrollingTask {...taskProps} scrollsToFeedback={wasInitiallyEditable} />
     );
@@ -54,12 +63,14 @@ export function QuestionView(props: QuestionViewProps): ReactNode {
 
   return (
     <AnswerContext value={answer}>
-      <ScenarioLayout
-        question={question}
-        caseLabel={caseLabel}
-        isRepeated={isScenarioRepeated}
-        renderTask={renderTask}
-      />
+      <AnswerChangeContext value={onAnswerChange}>
+        <ScenarioLayout
+          question={question}
+          caseLabel={caseLabel}
+          isRepeated={isScenarioRepeated}
+          renderTask={renderTask}
+        />
+      </AnswerChangeContext>
     </AnswerContext>
   );
 }

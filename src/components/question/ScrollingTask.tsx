@@ -1,4 +1,4 @@
-import { useLayoutEffect, useRef, type ReactNode } from 'react';
+import { useContext, useLayoutEffect, useRef, type ReactNode, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
@@ -6,10 +6,25 @@ import { SPACING } from '../../constants/theme';
 import { ScrollArea, type ScrollAreaRef } from '../ui/ScrollArea';
 import { AnswerWidget } from './AnswerWidget';
 import { ExplanationCard } from './ExplanationCard';
-import type { TaskProps } from './widgetProps';
+import { AnswerChangeContext, type TaskProps } from './widgetProps';
 
 /** How much stays visible above the part that Check scrolls to. */
 const FEEDBACK_TOP_MARGIN = 96;
+
+interface SolutionExplanationProps extends Pick<TaskProps, 'question'> {
+  ref: Ref<View>;
+  onLayout(): void;
+}
+
+function SolutionExplanation({ ref, question, onLayout }: SolutionExplanationProps): ReactNode {
+  const isEditable = useContext(AnswerChangeContext) !== undefined;
+  if (isEditable) return null;
+  return (
+    <View ref={ref} onLayout={onLayout}>
+      <ExplanationCard question={question} />
+    </View>
+  );
+}
 
 interface ScrollingTaskProps extends TaskProps {
   /** Scrolls to the first mistake, or else to the explanation, when the solution appears. */
@@ -19,8 +34,7 @@ interface ScrollingTaskProps extends TaskProps {
 /** Every task and solution except an open ORDER task, whose drag list does the scrolling. */
 export function ScrollingTask(props: ScrollingTaskProps): ReactNode {
   'use memo';
-  const { question, onAnswerChange, header, footer, onScrollOffsetChange, scrollsToFeedback } =
-    props;
+  const { question, header, footer, onScrollOffsetChange, scrollsToFeedback } = props;
   const isReducedMotion = useReducedMotion();
   const scrollRef = useRef<ScrollAreaRef>(null);
   const contentRef = useRef<View>(null);
@@ -50,12 +64,8 @@ export function ScrollingTask(props: ScrollingTaskProps): ReactNode {
     >
       <View ref={contentRef} collapsable={false} style={styles.content}>
         {header}
-        <AnswerWidget question={question} onAnswerChange={onAnswerChange} mistakeRef={mistakeRef} />
-        {!onAnswerChange && (
-          <View ref={explanationRef} onLayout={scrollToFeedback}>
-            <ExplanationCard question={question} />
-          </View>
-        )}
+        <AnswerWidget question={question} mistakeRef={mistakeRef} />
+        <SolutionExplanation ref={explanationRef} question={question} onLayout={scrollToFeedback} />
         {footer}
       </View>
     </ScrollArea>

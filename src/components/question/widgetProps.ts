@@ -7,6 +7,9 @@ import type { Question } from '../../schemas/question';
 /** Passes the answer around the layout and the scroller, so that an input re-renders neither. */
 export const AnswerContext = createContext<Answer>([]);
 
+/** Passes `onAnswerChange` the same way, so that Check re-renders neither. */
+export const AnswerChangeContext = createContext<WidgetProps['onAnswerChange']>(undefined);
+
 export interface WidgetProps {
   /** With options and choices in display order. */
   question: Question;
@@ -21,7 +24,8 @@ export interface SolutionWidgetProps extends WidgetProps {
 }
 
 /** A widget with the content that scrolls above and below it. */
-export interface TaskProps extends Omit<WidgetProps, 'answer'> {
+export interface TaskProps {
+  question: Question;
   header: ReactNode;
   footer: ReactNode;
   onScrollOffsetChange(offset: number): void;

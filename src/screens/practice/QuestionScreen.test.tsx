@@ -133,10 +133,22 @@ describe.each(['MC_SINGLE', 'ORDER'])('"I don’t know" on a question of type %s
     expect(screen.getByText('Erklärung zu q0')).toBeOnTheScreen();
   });
 
+  test('hides its button', () => {
+    expect(screen.queryByRole('button', { name: 'I don’t know' })).toBeNull();
+  });
+
   test('records a wrong attempt', async () => {
     const { questionStates } = (await readStoredProgress(services)).summary;
     expect(questionStates.q0).toMatchObject({ timesSeen: 1, lastCorrect: false });
   });
+});
+
+test('the next question offers "I don’t know" again', async () => {
+  await renderPracticeSet(createQuestions({}, {}));
+  await pressControl('I don’t know');
+  await pressControl('Next');
+  await pressControl('I don’t know');
+  expect(screen.getByText('Erklärung zu q1')).toBeOnTheScreen();
 });
 
 test('a failed write is shown until a retry stores it', async () => {
