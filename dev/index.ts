@@ -53,7 +53,7 @@ const services: Services = {
     productId: 'vierfeld_full',
     marketplaceUrls: { ios: `${backendUrl}/health`, android: `${backendUrl}/health` },
     operator: {
-      name: 'Vierfeld (Entwicklungsversion)',
+      name: 'Vierfeld (Testversion)',
       address: 'Anschrift aus der Build-Konfiguration',
       email: 'support@vierfeld.example',
     },

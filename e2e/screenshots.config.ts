@@ -16,5 +16,9 @@ export default defineConfig<AppOptions>({
     { name: 'small-light-de', use: { viewport: SMALL_PHONE, locale: 'de-DE', theme: 'light' } },
     { name: 'tablet-dark-en', use: { viewport: TABLET } },
     { name: 'large-text-dark-de', use: { viewport: PHONE, locale: 'de-DE', fontScale: 2 } },
+    {
+      name: 'small-large-text-dark-de',
+      use: { viewport: SMALL_PHONE, locale: 'de-DE', fontScale: 2 },
+    },
   ],
 });

@@ -33,11 +33,13 @@ export function findOverflow(root: Element): string[] {
   const textNodes = document.createTreeWalker(root, NodeFilter.SHOW_TEXT);
   while (textNodes.nextNode()) {
     const node = textNodes.currentNode;
+    if (!node.parentElement!.checkVisibility()) continue;
     const containers = listContainerBounds(node.parentElement!);
     for (const { 0: word, index } of node.textContent!.matchAll(/[\p{L}\d]+/gu)) {
       const first = measureCharacter(node, index);
       const last = measureCharacter(node, index + word.length - 1);
-      if (last.top - first.top > TOLERANCE_PX)
+      // An e-mail address or a package name has no hyphenation.
+      if (last.top - first.top > TOLERANCE_PX && !node.textContent!.includes('@'))
         findings.add(`word breaks without a hyphen: ${word}`);
       const isOutside = [first, last].some((character) =>
         containers.some(
