@@ -10,6 +10,10 @@ test('a new paragraph starts after a long subsection', () => {
   ]);
 });
 
+test('a sentence that refers back stays with its subsection', () => {
+  expect(splitSummaryParagraphs(`${LONG_SUBSECTION} Dazu gehört mehr.`)).toHaveLength(1);
+});
+
 test('short subsections share a paragraph', () => {
   expect(splitSummaryParagraphs('Erstens (Abs. 1). Zweitens (Abs. 2).')).toHaveLength(1);
 });

@@ -1,6 +1,6 @@
 const MIN_PARAGRAPH_LENGTH = 160;
-/** Matches the space after a sentence that ends with its subsection: "… (Abs. 2). " */
-const SUBSECTION_END = /(?<=\(Abs\.[^()]*\)\.) /;
+/** Matches the space after "… (Abs. 2).", unless the next sentence refers back. */
+const SUBSECTION_END = /(?<=\(Abs\.[^()]*\)\.) (?!Dazu|Dabei|Dafür)/;
 
 /** Splits a legal summary between its subsections. Short ones share a paragraph. */
 export function splitSummaryParagraphs(summary: string): string[] {
