@@ -55,6 +55,7 @@ export function ShortcutTile({ icon, color, label, badge, onPress }: ShortcutTil
 const useStyles = createStylesHook((colors) => ({
   tile: {
     flexGrow: 1,
+    alignSelf: 'stretch',
     alignItems: 'center',
     gap: 6,
     paddingHorizontal: 2,

@@ -7,7 +7,7 @@ export const conceptTexts: typeof germanTexts = {
     count_other: '{{count}} Konzepte',
     untitled: 'No topic yet',
     introduction: {
-      title: 'Your Konzept in eight steps',
+      title: 'Write it in eight steps',
       message:
         'From the topic and the objective to the schedule, with hints and examples. You end up with a German PDF for the board.',
     },

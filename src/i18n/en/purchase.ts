@@ -27,7 +27,7 @@ export const purchaseTexts: typeof germanTexts = {
         subtitle: '{{glossaryTerms}} terms and {{keyFigures}} key figures',
       },
       practicalExam: {
-        title: 'Practical exam: Konzept and rehearsal',
+        title: 'Practical exam trainer',
         subtitle:
           '{{practicalExamLessons}} lessons, {{exampleConcepts}} example Konzepte and {{examinerQuestions}} examiner questions',
       },

@@ -15,7 +15,7 @@ export const simulationTexts: typeof germanTexts = {
       FREE: 'Custom',
     },
     presetSize: '{{taskCount}} tasks · {{minutes}} minutes',
-    freeDescription: 'Custom: you choose fields, tasks and time',
+    freeDescription: 'Custom fields, tasks and time',
     allFields: 'HF 1–4',
     taskCount: 'Tasks',
     minutes: 'Minutes',
