@@ -25,7 +25,9 @@ function Providers({ children }) {
 }
 
 function collectText(node) {
-  return typeof node === 'string' ? node : (node.children ?? []).map(collectText).join(' ');
+  if (typeof node === 'string') return node;
+  // A glossary link splits a sentence into several children of one Text.
+  return (node.children ?? []).map(collectText).join(node.type === 'Text' ? '' : ' ');
 }
 
 function renderText(question, props) {

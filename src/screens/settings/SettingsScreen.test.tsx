@@ -14,7 +14,8 @@ async function openSettings(prepareDevice) {
 test('the language can be overridden', async () => {
   await openSettings();
   await pressControl('Deutsch', 'radio');
-  expect(screen.getByRole('heading', { name: 'Einstellungen' })).toBeOnTheScreen();
+  const removeSoftHyphens = (text) => text.replaceAll('\u00ad', '');
+  expect(screen.getByText('Einstellungen', { normalizer: removeSoftHyphens })).toBeOnTheScreen();
 });
 
 test('the theme changes from dark to light', async () => {
