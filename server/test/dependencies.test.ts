@@ -1,9 +1,14 @@
-import { readFileSync } from 'node:fs';
+import { existsSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { preProcessFile } from 'typescript';
 
 import { dependencies } from '../package.json';
+
+/** A generated module, such as `schemas/zod.js`, is built from its declaration file. */
+function resolveSourcePath(modulePath: string): string {
+  return existsSync(`${modulePath}.ts`) ? `${modulePath}.ts` : `${modulePath}.d.ts`;
+}
 
 /** Returns the packages that `entryPath` imports, directly or through other source files. */
 function listImportedPackages(entryPath: string): string[] {
@@ -11,7 +16,8 @@ function listImportedPackages(entryPath: string): string[] {
   const packageNames = new Set<string>();
   for (const filePath of filePaths) {
     for (const { fileName } of preProcessFile(readFileSync(filePath, 'utf8')).importedFiles) {
-      if (fileName.startsWith('.')) filePaths.add(path.join(filePath, '..', `${fileName}.ts`));
+      if (fileName.startsWith('.'))
+        filePaths.add(resolveSourcePath(path.join(filePath, '..', fileName)));
       else if (!fileName.startsWith('node:')) packageNames.add(/^(@.+?\/)?[^/]+/.exec(fileName)[0]);
     }
   }
