@@ -9,7 +9,7 @@ import { apportionByExamWeight, countByField } from '../content/fieldCounts';
 import type { QuestionStates } from '../progress/progressSummary';
 import { isPreliminary } from './forecast';
 
-export const PLACEMENT_QUESTION_COUNT = 20;
+const PLACEMENT_QUESTION_COUNT = 20;
 
 /** Returns the exam-level questions whose answer the forecast would count as a first attempt. */
 function findCandidates(catalog: Catalog, questionStates: QuestionStates): Question[] {

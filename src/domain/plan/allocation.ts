@@ -17,7 +17,7 @@ export interface Round {
   maxRatio?: number;
 }
 
-export interface Allotment {
+interface Allotment {
   count: number;
   minutes: number;
 }

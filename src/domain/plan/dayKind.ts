@@ -3,7 +3,7 @@ import { toDayNumber, type LocalDate } from '../../utils/localDate';
 import { findUpcomingExam, haveExamDatesPassed, isStudyDay, type ExamPart } from './studyGoal';
 
 /** An `ExamPart` stands for a study day toward that part. The other days have no goal. */
-export type DayKind = ExamPart | 'rest' | 'exam' | 'afterExams';
+type DayKind = ExamPart | 'rest' | 'exam' | 'afterExams';
 
 /** An exam day begins at midnight, although the study day of its eve runs until 04:00. */
 export function getDayKind(

@@ -15,7 +15,7 @@ export const EXAM_DATE_FIELDS = { written: 'examDate', practical: 'practicalExam
 
 export type ExamPart = keyof typeof EXAM_DATE_FIELDS;
 
-export interface UpcomingExam {
+interface UpcomingExam {
   part: ExamPart;
   date: LocalDate;
   /** 0 on the day itself. */
