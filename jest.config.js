@@ -20,6 +20,8 @@ function createPlatformProject(platform) {
 module.exports = {
   // The first run transforms React Native, which takes over a minute on two cores.
   testTimeout: 120_000,
+  // A worker grows by every screen suite, and a large one misses Jest's 500 ms exit deadline.
+  workerIdleMemoryLimit: '800MB',
   projects: [
     {
       displayName: 'node',
