@@ -19,10 +19,14 @@ export async function getCurrentQuestion({ page }: AppDriver) {
 
 /** Covers the gap between rows and the list's activation distance. */
 const EXTRA_DRAG_PX = 48;
+/** react-native-web sends its last scroll event 100 ms after a scroll. */
+const SCROLL_END_DELAY_MS = 150;
 
 async function dragOnePositionUp(app: AppDriver, text: string, index: number) {
   const handle = app.page.getByTestId(`drag-handle-${index}`);
   await handle.evaluate((element) => element.scrollIntoView({ block: 'end' }));
+  // A scroll event that arrives after the touch would count as part of the drag.
+  await app.page.waitForTimeout(SCROLL_END_DELAY_MS);
   const previousBox = await app.page.getByTestId(`drag-handle-${index - 1}`).boundingBox();
   await app.dragElement(handle, { x: 0, y: -previousBox!.height / 2 - EXTRA_DRAG_PX });
   await expect(app.getButton(`${index}. ${text}`)).toBeVisible();
