@@ -10,6 +10,7 @@ import { Screen } from '../ui/Screen';
 import { BackButton } from '../ui/ScreenHeader';
 import { ScrollArea } from '../ui/ScrollArea';
 import { FeatureList } from './FeatureList';
+import { OfferDisclosure } from './OfferDisclosure';
 import { PurchaseActions } from './PurchaseActions';
 import { PurchaseStatusNotice } from './PurchaseStatusNotice';
 import { UnlockHeadline } from './UnlockHeadline';
@@ -45,6 +46,7 @@ export function OfferView(): ReactNode {
         )}
         <UnlockHeadline {...t('unlock.offer', { returnObjects: true })} />
         <FeatureList />
+        <OfferDisclosure />
       </ScrollArea>
     </Screen>
   );

@@ -6,7 +6,7 @@ import { useStore } from 'zustand';
 
 import { getOfferAction } from '../../domain/purchase/purchaseState';
 import { useServices, useStores } from '../../hooks/useStores';
-import { Button } from '../ui/Button';
+import { Button, ButtonRow } from '../ui/Button';
 import { Row } from '../ui/Layout';
 import { COMPACT_FONT_SCALE, Text } from '../ui/Text';
 
@@ -17,6 +17,11 @@ export function PurchaseActions(): ReactNode {
   const { offer, purchase } = useStores();
   const action = getOfferAction(useStore(offer), useStore(purchase));
   const marketplaceUrl = Platform.OS === 'ios' ? marketplaceUrls.ios : marketplaceUrls.android;
+
+  function reloadOffer(): void {
+    purchase.dismissOutcome();
+    void offer.loadOffer();
+  }
 
   switch (action.kind) {
     case 'verifying':
@@ -34,14 +39,23 @@ export function PurchaseActions(): ReactNode {
         <Button label={t('unlock.loadingPrice')} isBusy isDisabled onPress={offer.loadOffer} />
       );
     case 'reloadOffer':
-      return <Button icon="refresh" label={t('common.retry')} onPress={offer.loadOffer} />;
+      return <Button icon="refresh" label={t('common.retry')} onPress={reloadOffer} />;
     case 'openMarketplace':
       return (
-        <Button
-          icon="open-outline"
-          label={t('unlock.openMarketplace')}
-          onPress={() => openBrowserAsync(marketplaceUrl)}
-        />
+        <ButtonRow>
+          <Button
+            icon="refresh"
+            isIconOnly
+            variant="secondary"
+            label={t('common.retry')}
+            onPress={reloadOffer}
+          />
+          <Button
+            icon="open-outline"
+            label={t('unlock.openMarketplace')}
+            onPress={() => openBrowserAsync(marketplaceUrl)}
+          />
+        </ButtonRow>
       );
     case 'buy':
       return (

@@ -18,7 +18,7 @@ export const purchaseTexts = {
       },
       simulations: {
         title: 'Alle Simulationen',
-        subtitle: 'Standard mit 80 Aufgaben und eigene',
+        subtitle: '80 Aufgaben in 3 Stunden oder frei wählbar',
       },
       cards: {
         title: 'Karten zum Einprägen',
@@ -100,11 +100,12 @@ export const purchaseTexts = {
       paymentPending: {
         title: 'Zahlung ausstehend',
         message:
-          'Öffne die App spätestens drei Tage nach der Zahlung, während du online bist. Dann schaltet sich die Vollversion frei. Sonst erstattet Google Play den Betrag.',
+          'Öffne die App spätestens drei Tage nach der Zahlung, während du online bist. Dann schaltet sich die Vollversion frei. Sonst erstattet der Store den Betrag.',
       },
       nothingToRestore: {
         title: 'Kein Kauf gefunden',
-        message: 'Mit diesem Store-Konto wurde die Vollversion nicht gekauft.',
+        message:
+          'Mit diesem Store-Konto wurde die Vollversion nicht gekauft. Wechsle das Konto oder nutze deinen Code.',
       },
       refunded: {
         title: 'Kauf nicht mehr gültig',

@@ -11,23 +11,23 @@ export const purchaseTexts: typeof germanTexts = {
     },
     features: {
       questions: {
-        title: '{{questions, number}} questions',
+        title: '{{questions, number}} questions in German',
         subtitle: 'With explanations and legal references',
       },
       course: {
         title: 'A course of {{lessons}} lessons',
-        subtitle: 'All four fields of action, from the start',
+        subtitle: 'In German, for all four fields of action',
       },
       simulations: {
         title: 'All simulations',
-        subtitle: 'Standard with 80 tasks, and custom',
+        subtitle: '80 tasks in 3 hours, or as you choose',
       },
       cards: {
         title: 'Cards and glossary',
         subtitle: '{{glossaryTerms}} terms and {{keyFigures}} key figures',
       },
       practicalExam: {
-        title: 'Practical exam trainer',
+        title: 'Practical exam: Konzept, rehearsal',
         subtitle:
           '{{practicalExamLessons}} lessons, {{exampleConcepts}} example Konzepte and {{examinerQuestions}} examiner questions',
       },
@@ -50,7 +50,7 @@ export const purchaseTexts: typeof germanTexts = {
         message: 'Practice keeps working offline.',
       },
       server: {
-        title: 'Purchases are paused',
+        title: 'Buying is not possible right now',
         message: 'Our server is not answering properly. Try again in a few minutes.',
       },
       marketplace: {
@@ -100,11 +100,12 @@ export const purchaseTexts: typeof germanTexts = {
       paymentPending: {
         title: 'Payment pending',
         message:
-          'Open the app while online within three days of paying, and the full version unlocks. Otherwise Google Play refunds the payment.',
+          'Open the app while online within three days of paying, and the full version unlocks. Otherwise the store refunds the payment.',
       },
       nothingToRestore: {
         title: 'No purchase found',
-        message: 'This store account has not bought the full version.',
+        message:
+          'This store account has not bought the full version. Switch accounts, or use your code.',
       },
       refunded: {
         title: 'Purchase no longer valid',

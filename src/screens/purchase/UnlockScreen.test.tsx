@@ -35,12 +35,33 @@ test("the offer shows the marketplace's price", async () => {
 
 test.each([
   ['network', 'Connection needed for purchase'],
-  ['server', 'Purchases are paused'],
+  ['server', 'Buying is not possible right now'],
 ])('after a %s error, "%s" replaces the offer', async (reason, expectedText) => {
   failRequests('getPackCatalog', reason);
   await openUnlock();
   expect(screen.getByText(expectedText)).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Buy' })).toBeNull();
+});
+
+test('the offer says that AI models wrote the content', async () => {
+  await openUnlock();
+  expect(screen.getByText(/written and checked by AI models/)).toBeOnTheScreen();
+});
+
+test.each(['Privacy', 'Imprint'])('the offer leads to %s', async (title) => {
+  await openUnlock();
+  await pressControl(title);
+  expect(screen.getByRole('heading', { name: title })).toBeOnTheScreen();
+});
+
+test('Buy returns after a retry once in-app billing is available', async () => {
+  jest
+    .spyOn(services.billing, 'buy')
+    .mockRejectedValueOnce(new BillingError('unavailable', 'restricted'));
+  await openUnlock();
+  await pressControl('Buy');
+  await pressControl('Try again');
+  expect(screen.getByRole('button', { name: 'Buy' })).toBeEnabled();
 });
 
 test("without in-app billing, the platform's marketplace page is offered", async () => {
