@@ -13,6 +13,10 @@ test('both languages have the same keys and placeholders', () => {
   expect(extractPlaceholders(englishTexts)).toEqual(extractPlaceholders(germanTexts));
 });
 
+test('no text names another platform, which App Review guideline 2.3.10 forbids', () => {
+  expect(JSON.stringify([germanTexts, englishTexts]).match(/Android|Google/g)).toBeNull();
+});
+
 test.each([
   ['system', 'de', 'de'],
   ['system', 'tr', 'en'],

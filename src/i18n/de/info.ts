@@ -104,7 +104,7 @@ export const infoTexts = {
     disclaimer: {
       title: 'Unabhängig von den Kammern',
       message:
-        'Vierfeld ist kein Angebot einer IHK oder Handwerkskammer und enthält keine Originalaufgaben. Fragen, Lektionen und alle weiteren Lerninhalte wurden von KI-Modellen geschrieben und geprüft, nicht von Juristen oder Prüfern. Sie sind keine Rechtsberatung.',
+        'Vierfeld ist kein Angebot einer IHK, Handwerkskammer oder Behörde und enthält keine Originalaufgaben. Fragen, Lektionen und alle weiteren Lerninhalte wurden von KI-Modellen geschrieben und geprüft, nicht von Juristen oder Prüfern. Sie sind keine Rechtsberatung.',
     },
   },
 };

@@ -114,8 +114,8 @@ export const moreTexts = {
         title: 'Beim Kauf',
         subtitle: 'Zur Vertragserfüllung, Art. 6 Abs. 1 lit. b DSGVO',
         points: [
-          'Zahlung: Sie läuft über Apple oder Google nach deren Bedingungen. Namen und Zahlungsdaten sehen wir nicht.',
-          'Kaufprüfung: Unser Server erhält Bestellnummer und Kaufbeleg und prüft sie, bei Google Play durch eine Anfrage an Google. Für Wiederherstellung, Downloads und den Kaufstatus erhält er deinen Code.',
+          'Zahlung: Sie läuft über den Store deines Geräts nach dessen Bedingungen. Namen und Zahlungsdaten sehen wir nicht.',
+          'Kaufprüfung: Unser Server erhält Bestellnummer und Kaufbeleg und prüft sie, je nach Store durch eine Anfrage an dessen Betreiber. Für Wiederherstellung, Downloads und den Kaufstatus erhält er deinen Code.',
           'Speicherung: Bestellnummer, Store, Kaufstatus und die zugehörigen Zeitpunkte speichern wir im Klartext, Kaufbeleg und Code nur als Hashwert. Der Eintrag bleibt ohne feste Frist bestehen, auch nach einer Erstattung.',
           'IP-Adresse: Sie dient der Übertragung und wird nicht protokolliert. Gegen Missbrauch hält der Server nur einen Hashwert davon im Arbeitsspeicher.',
           'Danach: Die Vollversion fragt einmal pro Woche nach neuen Inhalten und dem Kaufstatus. Steht diese Abfrage, ein Download oder ein Update aus, versucht sie es bei jedem Öffnen der App.',

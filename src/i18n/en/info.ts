@@ -106,7 +106,7 @@ export const infoTexts: typeof germanTexts = {
     disclaimer: {
       title: 'Independent of the chambers',
       message:
-        'Vierfeld is not offered by a chamber of commerce or crafts and holds no original exam items. Questions, lessons and all other study content were written and checked by AI models, not by lawyers or examiners. They are not legal advice.',
+        'Vierfeld is not offered by a chamber of commerce or crafts or a public authority, and holds no original exam items. Questions, lessons and all other study content were written and checked by AI models, not by lawyers or examiners. They are not legal advice.',
     },
   },
 };

@@ -115,8 +115,8 @@ export const moreTexts: typeof germanTexts = {
         title: 'When you buy',
         subtitle: 'To perform the contract, Art. 6(1)(b) GDPR',
         points: [
-          'Payment: Apple or Google handles it under their terms. We see neither your name nor your payment details.',
-          'Verification: our server receives the order ID and the receipt and verifies them, for Google Play by asking Google. For restores, downloads and the purchase status, it receives your restore code.',
+          'Payment: your device’s store handles it under its terms. We see neither your name nor your payment details.',
+          'Verification: our server receives the order ID and the receipt and verifies them, for some stores by asking their operator. For restores, downloads and the purchase status, it receives your restore code.',
           'Retention: we keep the order ID, the store, the purchase status and their dates in plain text, and the receipt and the restore code only as hashes. The record has no fixed time limit, and stays after a refund.',
           'IP address: it serves the transfer and is not logged. To prevent abuse, the server holds only a hash of it in memory.',
           'Afterwards: the full version asks for new content and the purchase status once a week. While that check, a download or an update is outstanding, it tries each time you open the app.',
