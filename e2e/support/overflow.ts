@@ -34,6 +34,8 @@ export function findOverflow(root: Element): string[] {
   while (textNodes.nextNode()) {
     const node = textNodes.currentNode;
     if (!node.parentElement!.checkVisibility()) continue;
+    // The text node of a textarea is its default value, and has no rectangles.
+    if (node.parentElement instanceof HTMLTextAreaElement) continue;
     const containers = listContainerBounds(node.parentElement!);
     for (const { 0: word, index } of node.textContent!.matchAll(/[\p{L}\d]+/gu)) {
       const first = measureCharacter(node, index);
