@@ -34,6 +34,12 @@ test.each([
   expect(getAdvice({ goal }).kind).toBe(expected);
 });
 
+test('the eve of two exams on one day has advice for both', () => {
+  const tomorrow = addDays(START_DATE, 1);
+  const goal = { examDate: tomorrow, practicalExamDate: tomorrow };
+  expect(getAdvice({ goal })).toEqual({ kind: 'eve', part: 'both' });
+});
+
 test('a plan with time for everything needs no advice', () => {
   expect(getAdvice({ goal: { examDate: addDays(START_DATE, 200), hasCourse: true } })).toBeNull();
 });

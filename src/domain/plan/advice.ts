@@ -9,7 +9,7 @@ import { listTakenSimulationDays, MIN_DAYS_BETWEEN_SIMULATIONS } from './schedul
 import { findUpcomingExam, haveExamDatesPassed, type ExamPart } from './studyGoal';
 
 export type Advice =
-  | { kind: 'examDay' | 'eve'; part: ExamPart }
+  | { kind: 'examDay' | 'eve'; part: ExamPart | 'both' }
   | { kind: 'omission'; omission: Omission; examDate: LocalDate }
   | { kind: 'simulationBelowForecast'; score: number }
   | {
@@ -45,8 +45,10 @@ function isSimulationBelowForecast(input: PlanInput, score: number): boolean {
 /** Returns the advice for the eve of an exam, its day, and the time after the last one. */
 export function findDateAdvice({ studyGoal, calendarDate }: PlanInput): Advice | null {
   const exam = findUpcomingExam(studyGoal, calendarDate);
-  if (exam?.daysLeft === 0) return { kind: 'examDay', part: exam.part };
-  if (exam?.daysLeft === 1) return { kind: 'eve', part: exam.part };
+  if (exam && exam.daysLeft <= 1) {
+    const part = studyGoal.examDate === studyGoal.practicalExamDate ? 'both' : exam.part;
+    return { kind: exam.daysLeft === 0 ? 'examDay' : 'eve', part };
+  }
   if (!haveExamDatesPassed(studyGoal, calendarDate)) return null;
   return { kind: studyGoal.practicalExamDate ? 'examsOver' : 'writtenExamOver' };
 }

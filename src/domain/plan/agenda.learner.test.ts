@@ -6,10 +6,13 @@ import { CATALOGS, SimulatedUser } from '../../../test/learner/SimulatedUser';
 import { addDays, START_DATE } from '../../../test/planInput';
 import { getCourseLessons } from '../content/catalog';
 import { findUnfinishedLessons } from '../course/lessonProgress';
+import { countClosingQuestions } from '../course/lessonQuestions';
 import { findWrongQuestions } from '../practice/practice';
 import { calculateLessonMinutes, QUESTION_MINUTES } from './durations';
 import { findOmission } from './omission';
+import { createOutlook } from './outlook';
 import { collectQuestionPools } from './questionPools';
+import { createTodayPlan } from './todayPlan';
 
 const COURSE_IDS = getCourseLessons(CATALOGS.FULL).map(({ id }) => id);
 
@@ -192,6 +195,32 @@ describe('a beginner with too little time for the course', () => {
       expect(new Set(totals.at(-1))).toEqual(new Set(totals[0]));
     }
   });
+});
+
+test.each([15, 30, 60])(
+  'a graduate with %i minutes gets about as many questions as the plan announced',
+  (dailyMinutes) => {
+    const days = followPlan({ dayCount: 20, background: 'graduate', dailyMinutes });
+    const learningDays = days.filter(({ daysLeft }) => daysLeft > 3);
+    const questionCount = sumBy(listPresses(learningDays, 'newQuestions', 'lessons'), ({ step }) =>
+      step.kind === 'lessons'
+        ? countClosingQuestions(CATALOGS.FULL, step.currentLesson.id)
+        : step.openCount,
+    );
+    const { plannedCount } = findOmission(days[0].input);
+    expect(Math.abs(questionCount / plannedCount - 1)).toBeLessThan(0.15);
+  },
+);
+
+test.each([
+  ['beginner', ['lessons', 'newQuestions']],
+  ['graduate', ['newQuestions']],
+])('the outlook of a free %s has as many learning days as will have %j', (background, kinds) => {
+  const [, { input }, ...laterDays] = followPlan({ dayCount: 10, background, tier: 'FREE' });
+  const outlook = createOutlook(input, createTodayPlan(input));
+  expect(outlook.filter(({ kind }) => kind === 'learning').length).toBe(
+    laterDays.filter((day) => listPresses([day], ...kinds).length > 0).length,
+  );
 });
 
 describe('a graduate', () => {

@@ -2,7 +2,6 @@ import { DAILY_MINUTES_OPTIONS } from '../../schemas/studyGoal';
 import { findUnreadLessons } from './lessonQueue';
 import type { PlanInput } from './planInput';
 import { countDailyLessons, countDailyQuestions } from './priorities';
-import { countExamLevelQuestions } from './questionPools';
 import { createSchedule } from './schedule';
 import { findUpcomingExam } from './studyGoal';
 
@@ -19,15 +18,21 @@ export interface Omission {
   sufficientMinutes?: number;
 }
 
+function countOpenQuestions({ catalog, summary }: PlanInput): number {
+  return catalog.questions.filter(
+    ({ id, difficulty }) => difficulty === 'NORMAL' && !summary.questionStates[id],
+  ).length;
+}
+
 /** Returns what does not fit into the time before the written exam, if anything. */
 export function findOmission(input: PlanInput): Omission | null {
-  const { catalog, studyGoal, summary, calendarDate } = input;
+  const { catalog, studyGoal, calendarDate } = input;
   const exam = findUpcomingExam(studyGoal, calendarDate);
   if (exam?.part !== 'written' || exam.daysLeft === 0 || catalog.tier === 'FREE') return null;
 
   const { learningDayCount } = createSchedule(input);
   const openCount = studyGoal.hasCourse
-    ? countExamLevelQuestions(catalog.questions.filter(({ id }) => !summary.questionStates[id]))
+    ? countOpenQuestions(input)
     : findUnreadLessons(input).length;
   const countPerDay = studyGoal.hasCourse ? countDailyQuestions : countDailyLessons;
   const plannedCount = learningDayCount * countPerDay(studyGoal.dailyMinutes);

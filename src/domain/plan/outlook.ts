@@ -1,7 +1,10 @@
 import { range } from 'es-toolkit/math/range';
+import { sumBy } from 'es-toolkit/math/sumBy';
 
 import type { Lesson } from '../../schemas/course';
 import { fromDayNumber, toDayNumber, type LocalDate } from '../../utils/localDate';
+import type { Catalog } from '../content/catalog';
+import { countClosingQuestions } from '../course/lessonQuestions';
 import { getDayKind } from './dayKind';
 import { findUnreadLessons, prioritizeLessons } from './lessonQueue';
 import type { PlanInput } from './planInput';
@@ -59,13 +62,9 @@ function listDays({ studyGoal, today, calendarDate }: PlanInput, schedule: Sched
 }
 
 /** Returns the lessons that a beginner reads after today, in the order of the plan. */
-function listLaterLessons(input: PlanInput, schedule: Schedule, todayPlan: TodayPlan): Lesson[] {
+function listLaterLessons(input: PlanInput, schedule: Schedule, todayLessons: Lesson[]): Lesson[] {
   const { catalog, studyGoal, finishedLessons } = input;
   if (studyGoal.hasCourse) return [];
-  const todaySteps = todayPlan.kind === 'written' ? todayPlan.steps : [];
-  const todayLessons = todaySteps.flatMap((step) =>
-    step.kind === 'lessons' ? step.openLessons : [],
-  );
   const lessons = findUnreadLessons(input).filter(
     (lesson) => !finishedLessons[lesson.id] && !todayLessons.includes(lesson),
   );
@@ -74,17 +73,31 @@ function listLaterLessons(input: PlanInput, schedule: Schedule, todayPlan: Today
   return prioritizeLessons(catalog, lessons, dayCount * countDailyLessons(studyGoal.dailyMinutes));
 }
 
+function sumClosingQuestions(catalog: Catalog, lessons: Lesson[]): number {
+  return sumBy(lessons, ({ id }) => countClosingQuestions(catalog, id));
+}
+
 /** Returns the days from tomorrow to the upcoming exam, given that `todayPlan` gets done. */
 export function createOutlook(input: PlanInput, todayPlan: TodayPlan): PlanDay[] {
   const { catalog, studyGoal, summary, today } = input;
   const schedule = createSchedule(input);
-  const lessonQueue = listLaterLessons(input, schedule, todayPlan);
-  let unseenCount = catalog.questions.filter(({ id }) => !summary.questionStates[id]).length;
+  const todaySteps = todayPlan.kind === 'written' ? todayPlan.steps : [];
+  const todayLessons = todaySteps.flatMap((step) =>
+    step.kind === 'lessons' ? step.openLessons : [],
+  );
+  const lessonQueue = listLaterLessons(input, schedule, todayLessons);
+  let unseenCount =
+    catalog.questions.filter(({ id }) => !summary.questionStates[id]).length -
+    sumBy(todaySteps, ({ kind, openCount }) => (kind === 'newQuestions' ? openCount : 0)) -
+    sumClosingQuestions(catalog, todayLessons);
 
   function takeMaterial(): Pick<PlanDay, 'kind' | 'lessons'> {
     const lessons = lessonQueue.splice(0, countDailyLessons(studyGoal.dailyMinutes));
     const kind = lessons.length > 0 || unseenCount > 0 ? 'learning' : 'repetition';
-    if (lessons.length === 0) unseenCount -= countDailyQuestions(studyGoal.dailyMinutes);
+    unseenCount -=
+      lessons.length > 0
+        ? sumClosingQuestions(catalog, lessons)
+        : countDailyQuestions(studyGoal.dailyMinutes);
     return { kind, lessons };
   }
 

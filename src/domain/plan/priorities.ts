@@ -1,14 +1,12 @@
 import type { Round } from './allocation';
-import { QUESTION_MINUTES } from './durations';
 import type { DayFocus } from './schedule';
 
 /** A beginner's day has room for one lesson per this many minutes, beside the reserved part. */
 const DAILY_MINUTES_PER_LESSON = 10;
-/** With its closing questions. */
-const TYPICAL_LESSON_MINUTES = 7;
+/** Likewise for a graduate's new questions, the closing questions of lessons included. */
+const DAILY_MINUTES_PER_QUESTION = 2;
 /** About what mistakes, reviews and cards leave of a day. */
 const NEW_MATERIAL_RATIO = 0.72;
-const GRADUATE_LESSON_RATIO = 0.2;
 
 /** The part of every day that no new material can take. */
 const RESERVED_ROUNDS: Round[] = [
@@ -25,7 +23,7 @@ const BEGINNER_ROUNDS: Round[] = [
 
 const GRADUATE_ROUNDS: Round[] = [
   { activity: 'cards', maxRatio: 0.05 },
-  { activity: 'lessons', maxRatio: GRADUATE_LESSON_RATIO },
+  { activity: 'lessons', maxRatio: 0.2 },
   { activity: 'newQuestions' },
 ];
 
@@ -70,8 +68,6 @@ export function countDailyLessons(dailyMinutes: number): number {
   return Math.floor(dailyMinutes / DAILY_MINUTES_PER_LESSON);
 }
 
-/** Estimates the new questions of a graduate's day. */
 export function countDailyQuestions(dailyMinutes: number): number {
-  const lessonMinutes = Math.max(TYPICAL_LESSON_MINUTES, GRADUATE_LESSON_RATIO * dailyMinutes);
-  return Math.floor((NEW_MATERIAL_RATIO * dailyMinutes - lessonMinutes) / QUESTION_MINUTES);
+  return Math.floor(dailyMinutes / DAILY_MINUTES_PER_QUESTION);
 }

@@ -58,7 +58,3 @@ export function collectQuestionPools(
   });
   return pools;
 }
-
-export function countExamLevelQuestions(questions: Question[]): number {
-  return questions.filter(({ difficulty }) => difficulty === 'NORMAL').length;
-}

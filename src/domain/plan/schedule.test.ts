@@ -1,3 +1,4 @@
+import { countBy } from 'es-toolkit/array/countBy';
 import * as fc from 'fast-check';
 
 import { createFullPack } from '../../../test/packFixture';
@@ -52,6 +53,21 @@ test('every simulation is on a study day, at least two days before the exam', ()
       const input = createInput({ goal: { examDate, weekdays, hasCourse: true } });
       const isValid = (day) => isStudyDay(input.studyGoal, day) && day <= toDayNumber(examDate) - 2;
       expect(createSchedule(input).simulationDays.every(isValid)).toBe(true);
+    }),
+  );
+});
+
+test('for any practical date, the schedule has the learning and simulation days of the outlook', () => {
+  const dayOffsets = fc.integer({ min: 5, max: 28 });
+  // Without Mondays, today is a day off, so the outlook holds every study day.
+  const weekdayLists = fc.subarray(WEEKDAYS.slice(1), { minLength: 1 });
+  fc.assert(
+    fc.property(dayOffsets, dayOffsets, weekdayLists, (written, practical, weekdays) => {
+      const examDate = addDays(START_DATE, written);
+      const goal = { examDate, practicalExamDate: addDays(START_DATE, practical), weekdays };
+      const { learningDayCount, simulationDays } = createSchedule(createInput({ goal }));
+      const { learning = 0, simulation = 0 } = countBy(getOutlook({ goal }), ({ kind }) => kind);
+      expect([learning, simulation]).toEqual([learningDayCount, simulationDays.length]);
     }),
   );
 });

@@ -1,12 +1,12 @@
 import { range } from 'es-toolkit/math/range';
 
 import type { StudyGoal, Weekday } from '../../schemas/studyGoal';
-import { toDayNumber } from '../../utils/localDate';
+import { fromDayNumber, toDayNumber } from '../../utils/localDate';
 import { getCourseLessons } from '../content/catalog';
+import { getDayKind } from './dayKind';
 import type { PlanInput } from './planInput';
-import { countStudyDays, getWeekday, isStudyDay } from './studyGoal';
+import { countStudyDays, FINAL_DAY_COUNT, getWeekday } from './studyGoal';
 
-const FINAL_DAY_COUNT = 3;
 /** The weeks with an earlier simulation end this many days before the last one's week does. */
 const EARLIER_SIMULATION_OFFSETS = [28, 14];
 export const MIN_DAYS_BETWEEN_SIMULATIONS = 10;
@@ -24,17 +24,17 @@ export interface Schedule {
   learningDayCount: number;
 }
 
-/** Returns the study days of the week that ends on `lastDay`, latest first. */
+/** Returns the written exam's study days in the week that ends on `lastDay`, latest first. */
 function listWeekStudyDays(goal: StudyGoal, lastDay: number): number[] {
   return range(7)
     .map((offset) => lastDay - offset)
-    .filter((day) => isStudyDay(goal, day));
+    .filter((day) => getDayKind(goal, fromDayNumber(day)) === 'written');
 }
 
 /** Three hours fit best into a weekend. */
-function chooseSimulationDay(goal: StudyGoal, lastDay: number): number {
+function chooseSimulationDay(goal: StudyGoal, lastDay: number): number | undefined {
   const days = listWeekStudyDays(goal, lastDay);
-  return days.find((day) => WEEKEND.includes(getWeekday(day))) ?? days[0] ?? lastDay;
+  return days.find((day) => WEEKEND.includes(getWeekday(day))) ?? days[0];
 }
 
 export function listTakenSimulationDays({ history }: PlanInput): number[] {
@@ -59,13 +59,22 @@ function scheduleSimulations(input: PlanInput, examDay: number): number[] {
     studyGoal.hasCourse ||
     getCourseLessons(catalog).every(({ id }) => (finishedLessons[id] ?? today) < today);
   const earlierDays = (knowsWholeCourse ? EARLIER_SIMULATION_OFFSETS : [])
-    .map((offset) => chooseSimulationDay(studyGoal, lastLearningDay - offset))
+    .flatMap((offset) => chooseSimulationDay(studyGoal, lastLearningDay - offset) ?? [])
     .filter(isSuitable);
 
   const lastDay = chooseSimulationDay(studyGoal, lastLearningDay);
-  if (isSuitable(lastDay)) return [...earlierDays, lastDay];
+  if (lastDay !== undefined && isSuitable(lastDay)) return [...earlierDays, lastDay];
   const lastChance = listWeekStudyDays(studyGoal, examDay - MIN_DAYS_AFTER_SIMULATION).slice(0, 1);
   return [...earlierDays, ...lastChance.filter(isNeeded)];
+}
+
+/** Like `countStudyDays`, without the days that an earlier practical exam takes. */
+function countWrittenStudyDays(goal: StudyGoal, firstDay: number, endDay: number): number {
+  const dayCount = countStudyDays(goal, firstDay, endDay);
+  if (goal.practicalExamDate === null) return dayCount;
+  const practicalDay = toDayNumber(goal.practicalExamDate);
+  const firstPracticalDay = Math.max(firstDay, practicalDay - FINAL_DAY_COUNT);
+  return dayCount - countStudyDays(goal, firstPracticalDay, Math.min(endDay, practicalDay + 1));
 }
 
 export function createSchedule(input: PlanInput): Schedule {
@@ -77,7 +86,7 @@ export function createSchedule(input: PlanInput): Schedule {
   const firstFinalDay = examDay - FINAL_DAY_COUNT;
   const simulationDays = catalog.tier === 'FULL' ? scheduleSimulations(input, examDay) : [];
   const learningDayCount =
-    countStudyDays(studyGoal, toDayNumber(input.today), firstFinalDay) -
+    countWrittenStudyDays(studyGoal, toDayNumber(input.today), firstFinalDay) -
     simulationDays.filter((day) => day < firstFinalDay).length;
   return { firstFinalDay, simulationDays, learningDayCount };
 }

@@ -11,6 +11,7 @@ export const DEFAULT_STUDY_GOAL: StudyGoal = {
   weekdays: [...WEEKDAYS],
 };
 
+export const FINAL_DAY_COUNT = 3;
 export const EXAM_DATE_FIELDS = { written: 'examDate', practical: 'practicalExamDate' } as const;
 
 export type ExamPart = keyof typeof EXAM_DATE_FIELDS;
@@ -22,15 +23,27 @@ interface UpcomingExam {
   daysLeft: number;
 }
 
-/** Returns the written exam until its date has passed, and then the practical one. */
+function findUpcomingPart(
+  goal: StudyGoal,
+  part: ExamPart,
+  calendarDate: LocalDate,
+): UpcomingExam | null {
+  const date = goal[EXAM_DATE_FIELDS[part]];
+  if (date === null || date < calendarDate) return null;
+  return { part, date, daysLeft: toDayNumber(date) - toDayNumber(calendarDate) };
+}
+
+/**
+ * Returns the written exam until its date has passed, and then the practical one. A practical exam
+ * that comes first takes over `FINAL_DAY_COUNT` days before its date.
+ */
 export function findUpcomingExam(goal: StudyGoal, calendarDate: LocalDate): UpcomingExam | null {
-  for (const part of ['written', 'practical'] as const) {
-    const date = goal[EXAM_DATE_FIELDS[part]];
-    if (date !== null && date >= calendarDate) {
-      return { part, date, daysLeft: toDayNumber(date) - toDayNumber(calendarDate) };
-    }
-  }
-  return null;
+  const written = findUpcomingPart(goal, 'written', calendarDate);
+  const practical = findUpcomingPart(goal, 'practical', calendarDate);
+  if (!written || !practical) return written ?? practical;
+  return practical.date < written.date && practical.daysLeft <= FINAL_DAY_COUNT
+    ? practical
+    : written;
 }
 
 export function haveExamDatesPassed(goal: StudyGoal, calendarDate: LocalDate): boolean {

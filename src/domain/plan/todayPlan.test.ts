@@ -56,6 +56,10 @@ test.each([
   [{ examDate: YESTERDAY, practicalExamDate: NEXT_WEEK }, 'practical'],
   [{ practicalExamDate: NEXT_WEEK }, 'practical'],
   [{ examDate: YESTERDAY, practicalExamDate: START_DATE }, 'exam'],
+  [{ examDate: NEXT_WEEK, practicalExamDate: addDays(START_DATE, 4) }, 'written'],
+  [{ examDate: NEXT_WEEK, practicalExamDate: addDays(START_DATE, 3) }, 'practical'],
+  [{ examDate: NEXT_WEEK, practicalExamDate: START_DATE }, 'exam'],
+  [{ examDate: NEXT_WEEK, practicalExamDate: YESTERDAY }, 'written'],
 ])('with the goal %j, the day is of the kind %s', (goal, expected) => {
   expect(getPlan({ goal }).kind).toBe(expected);
 });

@@ -96,9 +96,9 @@ export const planTexts = {
       lessons:
         'In deine Zeit passen etwa {{plannedCount}} von {{openCount}} offenen Lektionen. Der Plan lässt die weg, die am wenigsten Punkte bringen.',
       questions:
-        'In deine Zeit passen etwa {{plannedCount}} von {{openCount}} offenen Fragen auf Prüfungsniveau. Schwere Fragen lässt der Plan weg.',
+        'In deine Zeit passen etwa {{plannedCount}} von {{openCount}} offenen Fragen auf Prüfungsniveau. Der Plan wählt die, die am meisten Punkte bringen.',
       finalDays:
-        'Für den ganzen Stoff reicht die Zeit nicht mehr. Der Plan bleibt bei deinen Fehlern, den Kernthemen und den Zahlen.',
+        'In die letzten Tage passt nicht mehr alles. Vorrang haben deine Fehler, die Kernthemen und die Zahlen.',
       sufficientMinutes: 'Mit {{minutes}} Minuten am Tag schaffst du alle.',
     },
     freeContentUsed: {
@@ -112,7 +112,7 @@ export const planTexts = {
     simulationBelowForecast: {
       title: 'Warum die Prognose höher liegt',
       message:
-        'Deine Simulation ({{score}} Punkte) hatte doppelt so viele schwere Aufgaben, wie die Prognose für die Prüfung annimmt, und sie zählten mehr. Die Prognose rechnet außerdem damit, dass du die Erklärungen liest.',
+        'Deine Simulation ({{score}} Punkte) hatte mehr schwere Aufgaben, als die Prognose für die Prüfung annimmt. Die Prognose lässt außerdem leere Aufgaben weg und rechnet damit, dass du die Erklärungen liest.',
     },
     eve: {
       written: {
@@ -125,6 +125,11 @@ export const planTexts = {
         message:
           'Ausweis, Einladung, dein Material und dein Konzept, so oft ausgedruckt, wie deine Kammer es verlangt.',
       },
+      both: {
+        title: 'Für morgen einpacken',
+        message:
+          'Ausweis, Einladung und die Hilfsmittel, die sie erlaubt. Für die praktische Prüfung dein Material und dein ausgedrucktes Konzept.',
+      },
     },
     examDay: {
       written: {
@@ -135,6 +140,11 @@ export const planTexts = {
       practical: {
         title: 'Viel Erfolg heute!',
         message: 'Heute gibt es kein Tagesziel. Denk an Ausweis, Einladung, Konzept und Material.',
+      },
+      both: {
+        title: 'Viel Erfolg heute!',
+        message:
+          'Heute gibt es kein Tagesziel. Denk an Ausweis, Einladung, Konzept und Material, und lass keine Aufgabe leer.',
       },
     },
     writtenExamOver: {
@@ -166,7 +176,7 @@ export const planTexts = {
     written: {
       title: 'Schriftliche Prüfung',
       set: 'Prüfungstermin eintragen',
-      benefit: 'Der Tag der schriftlichen Prüfung',
+      benefit: 'Dein Plan richtet sich nach der schriftlichen Prüfung',
       remove: 'Termin der schriftlichen Prüfung entfernen',
     },
     practical: {

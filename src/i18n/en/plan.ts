@@ -98,9 +98,9 @@ export const planTexts: typeof germanTexts = {
       lessons:
         'About {{plannedCount}} of {{openCount}} remaining lessons fit into your time. The plan leaves out those that bring the fewest points.',
       questions:
-        'About {{plannedCount}} of {{openCount}} remaining exam-level questions fit into your time. The plan leaves out the hard ones.',
+        'About {{plannedCount}} of {{openCount}} remaining exam-level questions fit into your time. The plan picks those that bring the most points.',
       finalDays:
-        'There is no time left for everything. The plan keeps to your mistakes, the core topics and the key figures.',
+        'Not everything fits into the last days. Your mistakes, the core topics and the key figures have priority.',
       sufficientMinutes: '{{minutes}} minutes a day would cover all.',
     },
     freeContentUsed: {
@@ -114,7 +114,7 @@ export const planTexts: typeof germanTexts = {
     simulationBelowForecast: {
       title: 'Why the forecast is higher',
       message:
-        'Your simulation ({{score}} points) had twice as many hard tasks as the forecast assumes for the exam, and they counted more. The forecast also expects you to read the explanations.',
+        'Your simulation ({{score}} points) had more hard tasks than the forecast assumes for the exam. The forecast also leaves out empty tasks, and expects you to read the explanations.',
     },
     eve: {
       written: {
@@ -126,6 +126,11 @@ export const planTexts: typeof germanTexts = {
         title: 'Pack for tomorrow',
         message:
           'Your ID, your invitation, your materials, and as many copies of your Konzept as your chamber asks for.',
+      },
+      both: {
+        title: 'Pack for tomorrow',
+        message:
+          'Your ID, your invitation and the aids that it allows. For the practical exam, your materials and your printed Konzept.',
       },
     },
     examDay: {
@@ -139,16 +144,21 @@ export const planTexts: typeof germanTexts = {
         message:
           'There is no study goal today. Remember your ID, invitation, Konzept and materials.',
       },
+      both: {
+        title: 'Good luck today!',
+        message:
+          'There is no study goal today. Remember your ID, invitation, Konzept and materials, and leave no task empty.',
+      },
     },
     writtenExamOver: {
       title: 'The written exam is behind you',
       message:
-        'Set the date of the practical exam, and your plan will lead there. Until then, the plan and the reminder rest.',
+        'Set the date of the practical exam, and your plan will lead there. Until then, the plan and the reminder are paused.',
       action: 'Set a date',
     },
     examsOver: {
       title: 'Your exam is behind you',
-      message: 'The plan and the reminder rest. A new date starts them again.',
+      message: 'The plan and the reminder are paused. A new date starts them again.',
       action: 'Change dates',
     },
   },
