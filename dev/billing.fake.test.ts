@@ -110,6 +110,21 @@ test.each([
   );
 });
 
+test.each(['android', 'web'])(
+  'on %s outside Expo Go, the page does not redirect',
+  async (platform) => {
+    jest.replaceProperty(Platform, 'OS', platform);
+
+    await createBilling().buy();
+
+    expect(openAuthSessionAsync).toHaveBeenLastCalledWith(
+      expect.stringMatching(/\/page$/),
+      null,
+      expect.anything(),
+    );
+  },
+);
+
 test('the next launch finds a payment that was made after a kill', async () => {
   const pageUrl = await new Promise<string>((resolve) => {
     jest.mocked(openAuthSessionAsync).mockImplementationOnce((url) => {

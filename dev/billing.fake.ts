@@ -29,12 +29,13 @@ function throwBillingError(error: unknown): never {
   throw new BillingError(reason, 'The sandbox request failed', { cause: error });
 }
 
-/** Null in the browser preview, where the popup closes itself instead of redirecting. */
+/** Null where no URL opens the app. The page then shows the outcome instead of redirecting. */
 function getReturnUrl(): string | null {
-  if (Platform.OS === 'web') return null;
-  return Constants.executionEnvironment === ExecutionEnvironment.StoreClient
-    ? `exp://${Constants.expoConfig?.hostUri}/--/checkout`
-    : 'vierfeld-dev://checkout';
+  if (Constants.executionEnvironment === ExecutionEnvironment.StoreClient) {
+    return `exp://${Constants.expoConfig?.hostUri}/--/checkout`;
+  }
+  // The native project registers no URL scheme on Android. An auth session on iOS needs none.
+  return Platform.OS === 'ios' ? 'vierfeld-dev://checkout' : null;
 }
 
 /** Resolves once the page has redirected to the app, or the browser has closed. */

@@ -26,7 +26,7 @@ const CHECKOUT_FORM = `
   </section>
   <section class="card">
     <strong>Vierfeld Vollversion</strong>
-    <p>1.000 Fragen und alle Simulationen</p>
+    <p>Kurs, 1.000 Fragen, alle Simulationen und Praxisteil</p>
     <p class="total">Einmalig, kein Abo <span class="price">${SANDBOX_PRICE}</span></p>
   </section>
   <form method="post">
