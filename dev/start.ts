@@ -3,6 +3,7 @@ import { once } from 'node:events';
 import { parseArgs } from 'node:util';
 
 import { EXPO_CLI_PATH, EXPO_OFFLINE_VARIABLES } from '../scripts/expoCli';
+import { runCommand } from '../server/src/runCommand';
 import { startDevServer } from './server/startDevServer';
 
 function startMetro(metroPort: string, backendPort: number): ChildProcess {
@@ -34,7 +35,4 @@ async function runDevEnvironment(): Promise<void> {
   }
 }
 
-runDevEnvironment().catch((error: unknown) => {
-  console.error(`The dev environment failed to start. ${String(error)}`);
-  process.exit(1);
-});
+runCommand(runDevEnvironment);

@@ -111,7 +111,7 @@ export function createKeyFigure(lessonId: string, index: number): KeyFigure {
   };
 }
 
-/** Every fifth question fits only the four-step method; as many only cognitive objectives or presentations. */
+/** A fifth each of the questions fit only one method, one learning domain and one format. */
 export function createExaminerQuestion(index: number): ExaminerQuestion {
   return {
     id: `examiner-${index}`,

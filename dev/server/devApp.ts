@@ -8,7 +8,7 @@ import { createSandboxVerifier } from './sandboxVerifier';
 
 type DevAppOptions = Pick<AppOptions, 'repository' | 'packDirectory' | 'getCurrentTime'>;
 
-/** Returns the production routes with a sandbox in place of the marketplaces, and CORS for the preview. */
+/** Returns the production routes with CORS, and with a sandbox in place of the marketplaces. */
 export async function createDevApp(options: DevAppOptions): Promise<FastifyInstance> {
   const { getCurrentTime = () => new Date() } = options;
   const app = await createApp({

@@ -33,12 +33,13 @@ export class AppDriver {
 
   /** Starts on an empty device, or with what `prepareDevice` stores through the app's own stores. */
   async launchApp(prepareDevice?: PrepareDevice) {
+    // Only `prepareDevice` sees the full pack, so that it can store progress on paid questions.
     await this.launchWithServices(createFakeServices({ freePack: fullPack }), prepareDevice);
   }
 
   /** Like `launchApp`, with the full pack installed. */
   async launchAsBuyer(prepareDevice?: PrepareDevice) {
-    // The backend does not know the prepared order, and would count its check as a failed attempt.
+    // The backend does not know the prepared order, and would refuse its check.
     await this.page.route(`${BACKEND_URL}/**`, (route) => route.abort());
     await this.launchWithServices(await createUnlockedServices(fullPack), prepareDevice);
   }

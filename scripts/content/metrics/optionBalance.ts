@@ -1,4 +1,4 @@
-import { type Content, listQuestions } from '../source/content';
+import { type Content, findScenarioText, listQuestions } from '../source/content';
 import type { SourceOption } from '../source/schemas';
 import { tokenizeText } from '../text/words';
 import { listMultipleChoiceQuestions } from './cueStrategies';
@@ -22,9 +22,10 @@ function formatCorrectRatiosByIndex(optionLists: SourceOption[][]): string {
 }
 
 function listEchoingOptions(content: Content): SourceOption[] {
-  return listQuestions(content).flatMap(({ question, topic }) => {
+  return listQuestions(content).flatMap((context) => {
+    const { question } = context;
     if (!('options' in question)) return [];
-    const scenario = question.scenario === undefined ? '' : topic.scenarios[question.scenario];
+    const scenario = findScenarioText(context) ?? '';
     const promptWords = new Set(tokenizeText(`${scenario} ${question.stem}`));
     return question.options.filter(({ text }) =>
       tokenizeText(text).some(

@@ -9,7 +9,7 @@ export interface VerifiedPurchase {
   /** True for a free test purchase, whose restore code is valid for a limited time. */
   isSandbox: boolean;
   isRevoked: boolean;
-  /** When the marketplace granted or revoked the purchase. Orders events that arrive out of sequence. */
+  /** When the purchase was granted or revoked. Sorts events that arrive out of sequence. */
   stateChangedAt: Date;
   /** Confirms delivery. Present only while the marketplace waits for that confirmation. */
   acknowledgeDelivery?: () => Promise<void>;
