@@ -1,4 +1,3 @@
-import { toDayNumber } from '../src/utils/localDate';
 import type { Attempt } from '../src/schemas/progress';
 import type { Question } from '../src/schemas/question';
 
@@ -28,8 +27,4 @@ export function createTestAttempt(overrides: Partial<Attempt> = {}): Attempt {
     source: 'PRACTICE',
     ...overrides,
   };
-}
-
-export function addDays(localDate: string, dayCount: number) {
-  return new Date((toDayNumber(localDate) + dayCount) * 86_400_000).toISOString().slice(0, 10);
 }

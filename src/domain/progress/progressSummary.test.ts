@@ -1,6 +1,7 @@
 import * as fc from 'fast-check';
 
-import { addDays, createTestAttempt } from '../../../test/answers';
+import { createTestAttempt } from '../../../test/answers';
+import { addDays } from '../../../test/planInput';
 import { toDayNumber } from '../../utils/localDate';
 import { applyAttempts, EMPTY_SUMMARY } from './progressSummary';
 

@@ -1,5 +1,6 @@
-import { addDays, createTestAttempt } from '../../../test/answers';
+import { createTestAttempt } from '../../../test/answers';
 import { createFreePack, createFullPack, createQuestion } from '../../../test/packFixture';
+import { addDays } from '../../../test/planInput';
 import { createCatalog } from '../content/catalog';
 import { applyAttempts, EMPTY_SUMMARY } from './progressSummary';
 import {
