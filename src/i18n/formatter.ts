@@ -1,5 +1,6 @@
 import type { Weekday } from '../schemas/studyGoal';
 import type { LocalDate } from '../utils/localDate';
+import { toWholePercentage } from '../utils/percentage';
 
 /** A null ratio or score is shown as a dash. */
 export interface Formatter {
@@ -16,12 +17,9 @@ export interface Formatter {
 
 const NO_VALUE = '–';
 
-/** Keeps floating-point error from pushing a whole percentage below its integer. */
-const ROUNDING_TOLERANCE = 1e-9;
-
 // `Intl` gets rounded values only, because its rounding mode differs between platforms on Hermes.
 function roundRatio(ratio: number): number {
-  return Math.floor(ratio * 100 + ROUNDING_TOLERANCE) / 100;
+  return toWholePercentage(ratio) / 100;
 }
 
 function roundScore(score: number): number {

@@ -1,14 +1,16 @@
 import type { TFunction } from 'i18next';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { RADIUS } from '../../constants/theme';
 import { READINESS_GOALS, type Readiness } from '../../domain/progress/readiness';
 import { isSimulationAvailable } from '../../domain/purchase/contentAccess';
 import { useContentAccess } from '../../hooks/useContentAccess';
+import { useFontScale } from '../../hooks/useFontScale';
 import { useFormatter } from '../../hooks/useFormatter';
 import { Card } from '../ui/Card';
+import { Icon } from '../ui/Icon';
 import { Column, Divider, Row } from '../ui/Layout';
 import { SegmentedRing, type RingSegment } from '../ui/SegmentedRing';
 import { Text } from '../ui/Text';
@@ -23,12 +25,12 @@ function describeMissingGoals(readiness: Readiness, canSimulate: boolean, t: TFu
   if (level === 'ready') return t('readiness.allGoalsMet');
   if (level === 'notEnoughData')
     return t('readiness.answersNeeded', { count: missingAttemptCount });
+  if (readiness.isFullPackMissing) return t('readiness.fullPackNeeded');
   const parts = [
     missingQuestionCount > 0 && t('readiness.missingQuestions', { count: missingQuestionCount }),
     goalFractions.accuracy < 1 && t('readiness.missingAccuracy'),
     goalFractions.simulation < 1 &&
       t(canSimulate ? 'readiness.missingSimulation' : 'readiness.missingLockedSimulation'),
-    readiness.isFullPackMissing && t('readiness.missingFullPack'),
   ];
   return t('readiness.missing', { list: parts.filter(Boolean).join(', ') });
 }
@@ -44,13 +46,14 @@ interface ReadinessCardProps {
 export function ReadinessCard({ readiness, isFinal, children }: ReadinessCardProps): ReactNode {
   const { t } = useTranslation();
   const { formatPercent } = useFormatter();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const segments = READINESS_GOALS.map((goal): RingSegment => {
     const fraction = readiness.goalFractions[goal];
     return { weight: 1, fraction, color: fraction === 1 ? 'success' : 'primaryText' };
   });
   const percentage = formatPercent(readiness.percentage / 100);
+  const ringCaption = t('readiness.ringCaption');
   const level = t(`readiness.levels.${readiness.level}`);
   const canSimulate = isSimulationAvailable('STANDARD', useContentAccess());
   const status = isFinal
@@ -60,7 +63,7 @@ export function ReadinessCard({ readiness, isFinal, children }: ReadinessCardPro
   return (
     <Card style={styles.card}>
       <Touchable
-        label={`${t('readiness.question')} ${percentage}, ${level}. ${status}`}
+        label={`${t('readiness.question')} ${level}, ${percentage} ${ringCaption}. ${status}`}
         onPress={() => setIsSheetOpen(true)}
       >
         <Row gap="lg" isWrapping>
@@ -68,11 +71,17 @@ export function ReadinessCard({ readiness, isFinal, children }: ReadinessCardPro
             <Text variant="heading" allowFontScaling={false}>
               {percentage}
             </Text>
-          </SegmentedRing>
-          <Column isFlexible style={{ minWidth: MIN_HEADLINE_WIDTH * Math.min(2, fontScale) }}>
-            <Text variant="label" color="textHint">
-              {t('readiness.question')}
+            <Text variant="tab" color="textSubdued" allowFontScaling={false}>
+              {ringCaption}
             </Text>
+          </SegmentedRing>
+          <Column isFlexible style={{ minWidth: MIN_HEADLINE_WIDTH * fontScale }}>
+            <Row gap="xs">
+              <Text variant="label" color="textHint">
+                {t('readiness.question')}
+              </Text>
+              <Icon name="chevron-forward" color="textHint" size={12} />
+            </Row>
             <Text variant="heading">{level}</Text>
             <Text variant="small" color="textSubdued">
               {status}

@@ -18,10 +18,18 @@ interface ReadinessSheetProps {
 export function ReadinessSheet({ readiness, onClose }: ReadinessSheetProps): ReactNode {
   const { t } = useTranslation();
   const { formatPercent, formatScore } = useFormatter();
+  const { availableCount, missingAttemptCount } = readiness;
   const values = {
     coverage: formatPercent(readiness.coverage),
     accuracy: formatPercent(readiness.accuracy),
     simulation: formatScore(readiness.lastSimulationScore),
+  };
+  const descriptions = {
+    coverage: t('readiness.goals.coverage', { availableCount }),
+    accuracy: t(
+      missingAttemptCount > 0 ? 'readiness.goals.earlyAccuracy' : 'readiness.goals.accuracy',
+    ),
+    simulation: t('readiness.goals.simulation'),
   };
   return (
     <Sheet title={t('readiness.goalsTitle')} onClose={onClose}>
@@ -39,7 +47,7 @@ export function ReadinessSheet({ readiness, onClose }: ReadinessSheetProps): Rea
               </Row>
               <ProgressBar fraction={fraction} color={fraction === 1 ? 'success' : 'primaryText'} />
               <Text variant="small" color="textSubdued">
-                {t(`readiness.goals.${goal}`)}
+                {descriptions[goal]}
               </Text>
             </Column>
           );

@@ -77,3 +77,7 @@ test.each([
 ])('with %j, only a simulation is lacking: %s', (overrides, expected) => {
   expect(lacksOnlySimulation(createReadiness(overrides))).toBe(expected);
 });
+
+test('there is no accuracy before the first attempt', () => {
+  expect(createReadiness({ attemptCount: 0, recentResults: [] }).accuracy).toBeNull();
+});

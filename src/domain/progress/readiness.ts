@@ -1,16 +1,15 @@
 import { meanBy } from 'es-toolkit/math/meanBy';
 
+import { toWholePercentage } from '../../utils/percentage';
+
 /** In the order of the gauge's arcs. */
 export const READINESS_GOALS = ['coverage', 'accuracy', 'simulation'] as const;
-export const MIN_ATTEMPTS_FOR_READINESS = 50;
-export const COVERAGE_GOAL = 0.6;
+const MIN_ATTEMPTS_FOR_READINESS = 50;
+const COVERAGE_GOAL = 0.6;
 export const ACCURACY_GOAL = 0.7;
 export const SIMULATION_GOAL = 67;
 
-/** Keeps floating-point error from pushing a whole percentage below its integer. */
-const ROUNDING_TOLERANCE = 1e-9;
-
-export interface ReadinessInput {
+interface ReadinessInput {
   attemptCount: number;
   answeredCount: number;
   availableCount: number;
@@ -28,7 +27,10 @@ export interface Readiness {
   /** The progress toward each goal; 1 once it is met. */
   goalFractions: Record<(typeof READINESS_GOALS)[number], number>;
   coverage: number;
-  accuracy: number;
+  /** The questions that `coverage` refers to. */
+  availableCount: number;
+  /** Null before the first attempt. */
+  accuracy: number | null;
   lastSimulationScore: number | null;
   /** How many more questions must be answered to meet the coverage goal. */
   missingQuestionCount: number;
@@ -59,14 +61,15 @@ export function calculateReadiness(input: ReadinessInput): Readiness {
   };
   const meanFraction = meanBy(READINESS_GOALS, (goal) => goalFractions[goal]);
   const { isFullPackMissing } = input;
-  const percentage = Math.floor(100 * meanFraction + ROUNDING_TOLERANCE);
+  const percentage = toWholePercentage(meanFraction);
   return {
     level: getLevel(attemptCount, accuracy, meanFraction === 1 && !isFullPackMissing),
     // 100 % means ready.
     percentage: isFullPackMissing ? Math.min(99, percentage) : percentage,
     goalFractions,
     coverage,
-    accuracy,
+    availableCount,
+    accuracy: recentResults.length > 0 ? accuracy : null,
     lastSimulationScore,
     missingQuestionCount: Math.max(0, Math.ceil(availableCount * COVERAGE_GOAL) - answeredCount),
     missingAttemptCount: Math.max(0, MIN_ATTEMPTS_FOR_READINESS - attemptCount),

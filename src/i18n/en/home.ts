@@ -24,14 +24,15 @@ export const homeTexts: typeof germanTexts = {
   },
   readiness: {
     question: 'Are you exam-ready?',
+    ringCaption: 'of goals',
     levels: {
       notEnoughData: 'Not enough data',
       notYet: 'Not yet',
       almost: 'Almost',
       ready: 'Ready',
     },
-    answersNeeded_one: 'One more answer and you will see how ready you are.',
-    answersNeeded_other: '{{count}} more answers and you will see how ready you are.',
+    answersNeeded_one: 'One more answer, and your progress gets a rating.',
+    answersNeeded_other: '{{count}} more answers, and your progress gets a rating.',
     allGoalsMet: 'You have met all three goals. Keep it up until the exam.',
     missing: 'Still missing: {{list}}.',
     missingQuestions_one: 'one new question',
@@ -40,15 +41,16 @@ export const homeTexts: typeof germanTexts = {
     missingSimulation: 'standard simulation with 67 points',
     missingLockedSimulation: 'standard simulation (full version)',
     finalStatus: 'Your progress for the written part',
-    missingFullPack: 'the full version’s questions',
+    fullPackNeeded: '“Ready” needs the full version on this device.',
     goalsTitle: 'Three goals to “Ready”',
     coverage: 'Covered',
     accuracy: 'Accuracy',
     simulation: 'Latest standard simulation',
     goals: {
-      coverage: 'Goal: 60% of the questions answered at least once.',
-      accuracy:
-        'Goal: 70% of your last 200 answers, with at least 50. Unlike in the forecast, every repeat counts here.',
+      coverage:
+        'Goal: 60% of the {{availableCount, number}} available questions answered at least once.',
+      accuracy: 'Goal: 70% of your last 200 answers. Unlike in the forecast, every repeat counts.',
+      earlyAccuracy: 'Goal: 70% correct in at least 50 answers.',
       simulation: 'Goal: 67 points. That leaves a margin, as 50 passes.',
     },
   },
