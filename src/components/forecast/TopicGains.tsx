@@ -6,7 +6,6 @@ import { SPACING } from '../../constants/theme';
 import { getTopicQuestions } from '../../domain/content/catalog';
 import { findTopicLesson, type TopicGain } from '../../domain/forecast/forecast';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useFormatter } from '../../hooks/useFormatter';
 import { usePracticeLauncher } from '../../hooks/usePracticeLauncher';
 import { useCatalog, useProgress } from '../../hooks/useStores';
 import { FieldTile } from '../content/FieldTile';
@@ -16,20 +15,29 @@ import { Column } from '../ui/Layout';
 import { ListRow } from '../ui/ListRow';
 import { Section } from '../ui/Section';
 
-function TopicGainRow({ topic, gainPoints }: TopicGain): ReactNode {
+/** Shows the two causes of the gain, which is itself often less than one point. */
+function TopicGainRow({ topic, examPoints }: TopicGain): ReactNode {
   const { t } = useTranslation();
-  const { formatScore } = useFormatter();
   const navigation = useAppNavigation();
   const { startUnsolvedFirst } = usePracticeLauncher();
   const catalog = useCatalog();
   const finishedLessons = useProgress((progress) => progress.finishedLessons);
+  const questionStates = useProgress(({ summary }) => summary.questionStates);
   const lesson = findTopicLesson(catalog, topic.id, finishedLessons);
   const questions = getTopicQuestions(catalog, topic.id);
+  const answeredStates = questions.flatMap(({ id }) => questionStates[id] ?? []);
+  const details = [
+    t('forecast.gains.weight', { count: Math.round(examPoints) }),
+    t('forecast.gains.firstAttempts', {
+      count: answeredStates.length,
+      correctCount: answeredStates.filter(({ firstCorrect }) => firstCorrect).length,
+    }),
+  ];
   return (
     <Column>
       <ListRow
         title={topic.title}
-        subtitle={t('forecast.gains.points', { points: formatScore(gainPoints) })}
+        subtitle={details.join('\n')}
         lockLabel={catalog.tier === 'FREE' && !lesson ? t('forecast.gains.locked') : undefined}
         leading={<FieldTile field={topic.field} />}
         onPress={() => navigation.navigate('Topic', { topicId: topic.id })}

@@ -7,6 +7,7 @@ import { FIELDS, type Field } from '../../schemas/question';
 import { fromDayNumber, toDayNumber, type LocalDate } from '../../utils/localDate';
 import { findChapter, findLesson, type Catalog } from '../content/catalog';
 import { isPassingScore } from '../question/scoring';
+import { weightTopics, type WeightedTopic } from './examWeights';
 import { estimateGroups, type GroupEstimate } from './groupEstimates';
 import type { Observation } from './observations';
 
@@ -29,8 +30,7 @@ export interface ScoreRange {
   high: number;
 }
 
-export interface TopicGain {
-  topic: Topic;
+export interface TopicGain extends WeightedTopic {
   /** The exam points that study of the topic can still add. */
   gainPoints: number;
 }
@@ -74,8 +74,8 @@ function calculateTopicGains(topics: Topic[], groups: GroupEstimate[]): TopicGai
     const gainPoints = examPoints * Math.max(0, ATTAINABLE_SUCCESS_RATE - successRate);
     gains[topic.id] = (gains[topic.id] ?? 0) + gainPoints;
   }
-  return topics
-    .map((topic) => ({ topic, gainPoints: gains[topic.id] ?? 0 }))
+  return weightTopics(topics)
+    .map(({ topic, examPoints }) => ({ topic, examPoints, gainPoints: gains[topic.id] ?? 0 }))
     .sort((left, right) => right.gainPoints - left.gainPoints);
 }
 

@@ -10,7 +10,7 @@ export const forecastTexts = {
         explanation: 'Wäre die Prüfung heute, würdest du sie voraussichtlich bestehen.',
       },
       uncertain: {
-        label: 'noch offen',
+        label: 'Ausgang offen',
         explanation: 'Wäre die Prüfung heute, könnte es reichen oder auch nicht.',
       },
       fail: {
@@ -24,8 +24,12 @@ export const forecastTexts = {
     answersNeeded_other: 'Für eine Prognose fehlen noch Antworten auf {{count}} neue Fragen.',
     needsNewQuestions: 'Mit mehr neuen Fragen wird die Prognose genauer',
     gains: {
-      title: 'Hier holst du am meisten',
-      points: 'bis zu {{points}} Punkte mehr',
+      title: 'Hier lohnt sich Lernen am meisten',
+      weight_one: 'Zählt in der Prüfung etwa einen Punkt',
+      weight_other: 'Zählt in der Prüfung etwa {{count}}\u00a0Punkte',
+      firstAttempts_zero: 'Noch nicht geübt',
+      firstAttempts_one: 'Erst eine Frage beantwortet',
+      firstAttempts_other: '{{correctCount}} von {{count}} auf Anhieb richtig',
       locked: 'Lektionen in der Vollversion',
       practise: 'Üben',
     },

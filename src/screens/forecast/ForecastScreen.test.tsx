@@ -14,8 +14,14 @@ test('it says that the estimate is not validated', () => {
   expect(screen.getByText(/has not been compared with real exam results/)).toBeOnTheScreen();
 });
 
+test('each named topic has its weight and its first attempts', () => {
+  expect(
+    screen.getAllByText(/^Worth about \d+ points in the exam\sNot practised yet$/),
+  ).toHaveLength(3);
+});
+
 test('a named topic opens its screen', async () => {
-  await pressControl(/more points$/);
+  await pressControl(/points in the exam/);
   expect(screen.getAllByText(/^Lektion /)).toHaveLength(2);
 });
 

@@ -28,12 +28,11 @@ export function ForecastScreen(): ReactNode {
   const forecast = useForecast();
   const { questionCount, minutes, startTest } = usePlacementTest();
   const { range, observationCount, fields } = forecast;
-  const header = <ScreenHeader title={t('forecast.title')} />;
 
   if (!range) {
     return (
       <Screen
-        header={header}
+        header={<ScreenHeader title={t('placement.title')} />}
         footer={<Button icon="play" label={t('placement.start')} onPress={startTest} />}
       >
         <ScrollArea>
@@ -48,7 +47,7 @@ export function ForecastScreen(): ReactNode {
   }
 
   return (
-    <Screen header={header}>
+    <Screen header={<ScreenHeader title={t('forecast.title')} />}>
       <ScrollArea>
         <ForecastCard
           title={t('examDates.written.title')}
