@@ -2,7 +2,7 @@ import { DURATION_MS } from '../../src/constants/theme';
 import type { AppDriver } from '../support/AppDriver';
 import { visitBlocks, visitCards, visitCourse, visitFreeCourse } from './courseTours';
 import { visitMore, visitReference, visitStorageFaults } from './moreTours';
-import { visitPlanSetup, visitPlanStates } from './planTours';
+import { visitGraduatePlan, visitPlanSetup, visitPlanStates } from './planTours';
 import {
   visitConceptEditor,
   visitConversation,
@@ -44,6 +44,7 @@ export const TOURS: Record<string, Tour> = {
   progress: visitProgress,
   'plan-setup': visitPlanSetup,
   plan: visitPlanStates,
+  'plan-graduate': visitGraduatePlan,
   purchase: visitPurchase,
   restore: visitRestore,
   update: visitPackUpdate,

@@ -5,7 +5,7 @@ import { createTestAttempt } from '../../test/answers';
 import { fullPack } from '../../test/realPacks';
 import { createSampleProgress } from '../../test/sampleProgress';
 import { pickBackupFile } from '../support/flows';
-import { scrollScreen, TOUR_DATE, type Tour } from './tour';
+import { scrollScreen, scrollToEnd, TOUR_DATE, type Tour } from './tour';
 
 export const visitReference: Tour = async (app, captureState) => {
   const { t } = app;
@@ -28,11 +28,19 @@ export const visitMore: Tour = async (app, captureState) => {
   await app.launchApp();
   await app.openTab('more');
   await captureState('menu');
-  for (const name of ['privacy', 'imprint', 'licenses'] as const) {
+  for (const name of ['privacy', 'imprint'] as const) {
     await app.tapRow(t(`${name}.title`));
     await captureState(name);
     await app.goBack();
   }
+  await app.tapRow(t('licenses.title'));
+  await captureState('licenses');
+  await app.tapRow('@babel/runtime');
+  await captureState('license-text');
+  await app.closeScreen();
+  await app.goBack();
+  await scrollToEnd(app);
+  await captureState('menu-end');
   await app.tapRow(t('settings.title'));
   await app.tapRow(t('reminder.title'), 'switch');
   await captureState('settings');

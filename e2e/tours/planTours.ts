@@ -1,7 +1,8 @@
 import { DEFAULT_STUDY_GOAL } from '../../src/domain/plan/studyGoal';
+import type { AppStores } from '../../src/store/appStores';
 import { freePack, fullPack } from '../../test/realPacks';
 import { createSampleProgress } from '../../test/sampleProgress';
-import { practiseQuestions } from '../../test/storeActions';
+import { practiseQuestions, startAnsweredSimulation } from '../../test/storeActions';
 import { scrollScreen, scrollToEnd, TOUR_DATE, type Tour } from './tour';
 
 const starters = freePack.questions.filter(({ id }) => freePack.starterQuestionIds.includes(id));
@@ -18,6 +19,9 @@ export const visitPlanSetup: Tour = async (app, captureState) => {
   await app.restartApp();
   await app.tapRow(t('placement.question'));
   await captureState('placement-offer');
+  await app.goBack();
+  await app.openFromMore(t('plan.title'));
+  await captureState('plan-without-date');
 
   await app.launchApp(async ({ practice }) => {
     const questions = otherFreeQuestions.slice(0, 20);
@@ -32,14 +36,25 @@ export const visitPlanSetup: Tour = async (app, captureState) => {
   });
   await app.tapButton(t('openSet.end'));
   await captureState('placement-result');
+  await scrollScreen(app, 560);
+  await captureState('placement-topics');
 
   await app.launchApp((stores) => {
     stores.progress.saveValue('studyGoal', { ...DEFAULT_STUDY_GOAL, hasCourse: true });
     return practiseQuestions(stores, freePack.questions);
   });
   await captureState('free-content-used');
+  await app.tapRow(t('readiness.question'));
+  await captureState('early-readiness-goals');
+  await app.closeScreen();
   await app.tapRow(t('forecast.firstTitle'));
   await captureState('forecast-free');
+  await scrollToEnd(app);
+  await captureState('forecast-method');
+  await app.goBack();
+  await app.openFromMore(t('statistics.title'));
+  await scrollToEnd(app);
+  await captureState('statistics-without-simulation');
 };
 
 export const visitPlanStates: Tour = async (app, captureState) => {
@@ -74,6 +89,8 @@ export const visitPlanStates: Tour = async (app, captureState) => {
   await captureState('plan');
   await scrollToEnd(app);
   await captureState('plan-last-days');
+  await app.tapRow(t('plan.adjust'));
+  await captureState('study-goal-with-dates');
 
   for (const [name, date] of [
     ['rest-day', '2027-01-10'],
@@ -82,10 +99,56 @@ export const visitPlanStates: Tour = async (app, captureState) => {
     ['eve', '2027-01-27'],
     ['exam-day', '2027-01-28'],
     ['toward-practical-exam', '2027-01-29'],
+    ['practical-eve', '2027-02-09'],
     ['exams-over', '2027-02-11'],
   ] as const) {
     await app.page.clock.setSystemTime(`${date}T19:00:00+01:00`);
     await app.restartApp();
     await captureState(name);
   }
+};
+
+function saveGraduateGoal({ progress }: AppStores, examDate: string | null = null) {
+  progress.saveValue('studyGoal', { ...DEFAULT_STUDY_GOAL, hasCourse: true, examDate });
+}
+
+export const visitGraduatePlan: Tour = async (app, captureState) => {
+  const { t, page } = app;
+  const missedQuestions = fullPack.questions.filter((_, index) => index % 16 === 0);
+  await app.launchAsBuyer((stores) => {
+    saveGraduateGoal(stores, '2027-02-26');
+    return practiseQuestions(stores, missedQuestions, false);
+  });
+  await captureState('not-ready');
+  await app.openFromMore(t('plan.title'));
+  await scrollToEnd(app);
+  await captureState('distant-exam');
+  await page.clock.setSystemTime('2027-02-27T19:00:00+01:00');
+  await app.restartApp();
+  await captureState('written-exam-over');
+
+  // On the day of the prepared progress, its simulation is today's.
+  await page.clock.setSystemTime('2027-01-08T19:00:00+01:00');
+  const sample = createSampleProgress({
+    questions: fullPack.questions,
+    attemptCount: 1200,
+    simulationCount: 0,
+    now: TOUR_DATE,
+  });
+  for (const [name, correctCount] of [
+    ['simulation-due', null],
+    ['simulation-below-forecast', 45],
+    ['ready', 78],
+  ] as const) {
+    await app.launchAsBuyer(async (stores) => {
+      await stores.progress.importProgress(sample);
+      saveGraduateGoal(stores);
+      if (correctCount === null) return;
+      startAnsweredSimulation(stores, correctCount, { kind: 'STANDARD' });
+      await stores.simulation.submitSimulation();
+    });
+    await captureState(name);
+  }
+  await app.openFromMore(t('plan.title'));
+  await captureState('day-finished');
 };
