@@ -63,7 +63,7 @@ test("the agenda starts with yesterday's mistake and ends in the finished state"
   for (let index = 0; index < 11; index += 1) await completeQuestion(app);
   await app.tapButton('Home');
   await expect(app.getText('Done for today')).toBeVisible();
-  await expect(app.getButton('Extra set')).toBeVisible();
+  await expect(app.getButton('Study more')).toBeVisible();
 });
 
 test('a field opens its topics, and a topic its summary', async ({ app }) => {

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { toLocalDate } from '../../utils/localDate';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useProgress } from '../../hooks/useStores';
 import type { Backup } from '../../storage/backupFile';
+import { toLocalDate } from '../../utils/localDate';
 import { Badge } from '../ui/Badge';
 import { Dialog } from '../ui/Dialog';
 import { Row } from '../ui/Layout';
@@ -22,8 +22,13 @@ export function ImportPreviewDialog({ backup, ...handlers }: ImportPreviewDialog
   const { formatFullDate } = useFormatter();
   const currentAttemptCount = useProgress(({ summary }) => summary.attemptCount);
   const date = formatFullDate(toLocalDate(new Date(backup.exportedAt)));
-  const lessonCount = Object.keys(backup.finishedLessons).length;
-  const cardCount = new Set(backup.cardReviews.map(({ cardId }) => cardId)).size;
+  const otherCounts = [
+    ['backup.preview.simulations', backup.simulations.length],
+    ['backup.preview.bookmarks', backup.bookmarks.length],
+    ['course.lessons', Object.keys(backup.finishedLessons).length],
+    ['cards.count', new Set(backup.cardReviews.map(({ cardId }) => cardId)).size],
+    ['concept.count', backup.concepts.length],
+  ] as const;
   return (
     <Dialog
       {...handlers}
@@ -36,20 +41,9 @@ export function ImportPreviewDialog({ backup, ...handlers }: ImportPreviewDialog
           tone="primary"
           label={t('backup.preview.answers', { count: backup.attempts.length })}
         />
-        <Badge
-          tone="primary"
-          label={t('backup.preview.simulations', { count: backup.simulations.length })}
-        />
-        <Badge
-          tone="primary"
-          label={t('backup.preview.bookmarks', { count: backup.bookmarks.length })}
-        />
-        {lessonCount > 0 && (
-          <Badge tone="primary" label={t('course.lessons', { count: lessonCount })} />
-        )}
-        {cardCount > 0 && <Badge tone="primary" label={t('cards.count', { count: cardCount })} />}
-        {backup.concepts.length > 0 && (
-          <Badge tone="primary" label={t('concept.count', { count: backup.concepts.length })} />
+        {otherCounts.map(
+          ([key, count]) =>
+            count > 0 && <Badge key={key} tone="primary" label={t(key, { count })} />,
         )}
       </Row>
       {currentAttemptCount > 0 && (

@@ -2,7 +2,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { GRADE_SCALE, isPassingScore } from '../../domain/question/scoring';
+import { GRADE_SCALE } from '../../domain/question/scoring';
+import { getScoreTone } from '../simulation/scoreTone';
 import { Badge } from '../ui/Badge';
 import { Column, Row } from '../ui/Layout';
 import { RowContent } from '../ui/RowContent';
@@ -17,12 +18,7 @@ export function GradeTable(): ReactNode {
         return (
           <Row key={grade} accessible gap="md">
             <RowContent
-              leading={
-                <Badge
-                  tone={isPassingScore(minScore) ? 'success' : 'error'}
-                  label={t('result.grade', { grade })}
-                />
-              }
+              leading={<Badge tone={getScoreTone(minScore)} label={t('result.grade', { grade })} />}
             >
               <Row isWrapping isSpread style={styles.texts}>
                 <Text variant="smallStrong">{t(`grades.${grade}`)}</Text>

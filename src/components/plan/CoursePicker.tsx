@@ -22,7 +22,6 @@ export function CoursePicker({ label, hasCourse, onChange }: CoursePickerProps):
           role="radio"
           aria-checked={value === hasCourse}
           trailing={<SelectionMark shape="radio" isChecked={value === hasCourse} />}
-
           onPress={() => onChange(value)}
         />
       ))}

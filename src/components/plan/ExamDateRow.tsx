@@ -31,8 +31,8 @@ export function ExamDateRow({ part }: { part: ExamPart }): ReactNode {
     <Row>
       <Column isFlexible>
         <ListRow
-          title={t(`examDates.${part}.${date ? 'title' : 'set'}`)}
-          subtitle={date ? formatFullDate(date) : t(`examDates.${part}.benefit`)}
+          title={t(`examDates.${part}.title`)}
+          subtitle={date ? formatFullDate(date) : t(`examDates.${part}.set`)}
           leading={<IconTile icon="calendar-outline" />}
           onPress={() => setIsPickerOpen(true)}
         />

@@ -10,7 +10,7 @@ import { useFormatter } from '../../hooks/useFormatter';
 import { toDayNumber } from '../../utils/localDate';
 import { ListCard } from '../ui/Card';
 import { IconTile } from '../ui/IconTile';
-import { Column } from '../ui/Layout';
+import { Column, layout, Row } from '../ui/Layout';
 import { ListRow } from '../ui/ListRow';
 import { COMPACT_FONT_SCALE, Text } from '../ui/Text';
 import type { AgendaTile } from './AgendaRow';
@@ -18,7 +18,7 @@ import type { AgendaTile } from './AgendaRow';
 /** Only the days that differ from the routine have a tile. */
 const TILES: Partial<Record<PlanDay['kind'], AgendaTile>> = {
   simulation: { icon: 'stopwatch-outline' },
-  final: { icon: 'locate-outline', color: 'HF3' },
+  final: { icon: 'locate-outline', color: 'warning' },
   writtenExam: { icon: 'flag', color: 'success' },
   practicalExam: { icon: 'flag', color: 'success' },
 };
@@ -27,10 +27,7 @@ function describeDay(
   { kind, lessons }: PlanDay,
   t: TFunction,
 ): { title: string; subtitle?: string } {
-  if (lessons.length > 0) {
-    const subtitle = lessons.map(({ title }) => title).join(' · ');
-    return { title: t('agenda.openLessons', { count: lessons.length }), subtitle };
-  }
+  if (lessons.length > 0) return { title: t('agenda.openLessons', { count: lessons.length }) };
   return t(`plan.days.${kind}`, { returnObjects: true });
 }
 
@@ -57,7 +54,18 @@ function DayRow({ day }: { day: PlanDay }): ReactNode {
         </Column>
       }
       trailing={tile ? <IconTile {...tile} size={32} /> : null}
-    />
+    >
+      {day.lessons.map(({ id, title }) => (
+        <Row key={id} gap="xs" isTopAligned>
+          <Text aria-hidden variant="smallStrong" color="primaryText">
+            ·
+          </Text>
+          <Text variant="small" color="textSubdued" style={layout.flexible}>
+            {title}
+          </Text>
+        </Row>
+      ))}
+    </ListRow>
   );
 }
 

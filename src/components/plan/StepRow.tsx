@@ -9,9 +9,9 @@ import { AgendaRow, type AgendaTile } from './AgendaRow';
 const TILES: Record<Exclude<AgendaStep['kind'], 'lessons'>, AgendaTile> = {
   starter: { icon: 'sparkles-outline' },
   mistakes: { icon: 'refresh', color: 'error' },
-  newQuestions: { icon: 'sparkles-outline', color: 'HF3' },
-  weakTopics: { icon: 'locate-outline', color: 'HF3' },
-  reviews: { icon: 'repeat', color: 'HF2' },
+  newQuestions: { icon: 'sparkles-outline' },
+  weakTopics: { icon: 'locate-outline', color: 'warning' },
+  reviews: { icon: 'repeat' },
   cards: { icon: 'copy-outline' },
   keyFigures: { icon: 'calculator-outline' },
   simulation: { icon: 'stopwatch-outline' },

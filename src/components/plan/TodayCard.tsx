@@ -54,8 +54,8 @@ function ExtraStudyButton({ input }: { input: PlanInput }): ReactNode {
   return (
     <Button
       variant="secondary"
-      icon="add"
-      label={t(step ? 'agenda.startExtraStep' : 'agenda.practiseFreely')}
+      icon={step ? 'add' : 'albums-outline'}
+      label={t(step ? 'agenda.startExtraStep' : 'practice.open')}
       onPress={step ? () => startStep(step) : openSetup}
     />
   );

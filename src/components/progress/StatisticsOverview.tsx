@@ -10,6 +10,7 @@ import { FIELDS } from '../../schemas/question';
 import { MetricCard } from '../ui/MetricCard';
 import { Notice } from '../ui/Notice';
 import { Section } from '../ui/Section';
+import { Text } from '../ui/Text';
 import { FieldTrendCard } from './FieldTrendCard';
 import { FullVersionProgressNotice } from './FullVersionProgressNotice';
 import { ScoreChart } from './ScoreChart';
@@ -37,7 +38,10 @@ export function StatisticsOverview(): ReactNode {
           { label: t('statistics.streak'), value: t('statistics.days', { count: streak }) },
         ]}
       />
-      <Section title={t('statistics.recentSessions', { sessionCount: TREND_LENGTH })}>
+      <Section title={t('fields.title')}>
+        <Text variant="small" color="textSubdued">
+          {t('statistics.fieldLegend', { sessionCount: TREND_LENGTH })}
+        </Text>
         {FIELDS.map((field) => (
           <FieldTrendCard key={field} field={field} />
         ))}

@@ -1,8 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { Tone } from '../../constants/theme';
-import { SIMULATION_GOAL } from '../../domain/progress/readiness';
 import { isPassingScore } from '../../domain/question/scoring';
 import type { HistoryEntry } from '../../domain/simulation/simulationResult';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
@@ -10,11 +8,7 @@ import { useFormatter } from '../../hooks/useFormatter';
 import { Badge } from '../ui/Badge';
 import { ListRow } from '../ui/ListRow';
 import { useIsRowStacked } from '../ui/RowContent';
-
-function getScoreTone(score: number): Tone {
-  if (score >= SIMULATION_GOAL) return 'success';
-  return isPassingScore(score) ? 'warning' : 'error';
-}
+import { getScoreTone } from './scoreTone';
 
 export function HistoryRow({ entry }: { entry: HistoryEntry }): ReactNode {
   const { t } = useTranslation();

@@ -74,7 +74,7 @@ export const infoTexts = {
         subtitle: 'Beim Üben und in der Simulation',
         points: [
           'Einfachauswahl: Genau eine Antwort stimmt.',
-          'Mehrfachauswahl: Zwei bis vier Antworten stimmen.',
+          'Mehrfachauswahl: Mehrere Antworten stimmen. Wie viele, steht dabei.',
           'Reihenfolge: Du sortierst Schritte oder Stufen.',
           'Ziffern: Du trägst die Nummern der richtigen Aussagen ein.',
           'Lückentext: Du ergänzt Zahlen und Begriffe oder ordnest sie zu.',

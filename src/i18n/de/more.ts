@@ -19,7 +19,7 @@ export const moreTexts = {
     },
     language: 'Sprache',
     languages: {
-      system: 'Wie das Gerät',
+      system: 'System',
       de: 'Deutsch',
       en: 'English',
     },
@@ -66,7 +66,7 @@ export const moreTexts = {
     },
     imported: {
       title: 'Sicherung importiert',
-      message: 'Du kannst weitermachen, wo du aufgehört hast.',
+      message: 'Sie gehört jetzt zu deinem Lernstand.',
     },
     unreadable: {
       title: 'Ein Teil deines Lernstands ließ sich nicht lesen',

@@ -33,8 +33,7 @@ export const planTexts = {
     minutesLeft_other: 'noch etwa {{count}} Minuten',
     hoursLeft: 'noch etwa {{hours, number}} Stunden',
     start: 'Weiterlernen',
-    startExtraStep: 'Extra-Runde',
-    practiseFreely: 'Frei üben',
+    startExtraStep: 'Zusätzlich lernen',
     openPracticalExam: 'Zum Praxisteil',
     stepDone: 'Erledigt',
     lesson: 'Lektion',
@@ -160,7 +159,6 @@ export const planTexts = {
     },
   },
   studyGoal: {
-    title: 'Lernplan anpassen',
     dates: 'Wann ist deine Prüfung?',
     course: 'Hast du einen Lehrgang besucht?',
     beginner: { title: 'Nein, ich fange neu an', subtitle: 'Erst die Lektion, dann Fragen dazu' },
@@ -175,14 +173,12 @@ export const planTexts = {
   examDates: {
     written: {
       title: 'Schriftliche Prüfung',
-      set: 'Prüfungstermin eintragen',
-      benefit: 'Dein Plan richtet sich nach der schriftlichen Prüfung',
+      set: 'Termin eintragen',
       remove: 'Termin der schriftlichen Prüfung entfernen',
     },
     practical: {
       title: 'Praktische Prüfung',
-      set: 'Praxistermin eintragen',
-      benefit: 'Nach der schriftlichen Prüfung führt dein Plan dorthin',
+      set: 'Termin eintragen, wenn er feststeht',
       remove: 'Termin der praktischen Prüfung entfernen',
     },
   },

@@ -147,8 +147,9 @@ export const simulationTexts = {
     streak: 'In Folge',
     days_one: '{{count}} Tag',
     days_other: '{{count}} Tage',
-    recentSessions: 'Letzte {{sessionCount}} Lernrunden',
-    trend: 'Anteil richtiger Antworten je Lernrunde: {{values}}',
+    fieldLegend:
+      'So viel war richtig: insgesamt und, als Balken, in den letzten {{sessionCount}} Runden oder Simulationen.',
+    trend: 'Anteil richtiger Antworten je Runde: {{values}}',
     weakestTopic: 'Am schwächsten: {{title}}',
     simulations: 'Simulationen',
     noSimulations: 'Du hast noch keine Simulation abgegeben.',

@@ -76,7 +76,7 @@ export const infoTexts: typeof germanTexts = {
         subtitle: 'In practice and in simulations',
         points: [
           'Single choice: exactly one answer is right.',
-          'Multiple choice: two to four answers are right.',
+          'Multiple choice: several answers are right, and the task says how many.',
           'Ordering: you sort steps or levels.',
           'Numbers: you enter the numbers of the correct statements.',
           'Cloze: you fill in or match numbers and terms.',

@@ -21,7 +21,7 @@ export const moreTexts: typeof germanTexts = {
     },
     language: 'Language',
     languages: {
-      system: 'Same as device',
+      system: 'System',
       de: 'Deutsch',
       en: 'English',
     },
@@ -67,7 +67,7 @@ export const moreTexts: typeof germanTexts = {
     },
     imported: {
       title: 'Backup imported',
-      message: 'You can pick up where you left off.',
+      message: 'It is now part of your progress.',
     },
     unreadable: {
       title: 'Part of your progress could not be read',

@@ -35,8 +35,7 @@ export const planTexts: typeof germanTexts = {
     minutesLeft_other: 'about {{count}} minutes left',
     hoursLeft: 'about {{hours, number}} hours left',
     start: 'Keep studying',
-    startExtraStep: 'Extra set',
-    practiseFreely: 'Practise on your own',
+    startExtraStep: 'Study more',
     openPracticalExam: 'Prepare for the practical exam',
     stepDone: 'Done',
     lesson: 'Lesson',
@@ -163,7 +162,6 @@ export const planTexts: typeof germanTexts = {
     },
   },
   studyGoal: {
-    title: 'Adjust the plan',
     dates: 'When is your exam?',
     course: 'Have you attended a class?',
     beginner: { title: 'No, I am new to this', subtitle: 'First the lesson, then its questions' },
@@ -179,13 +177,11 @@ export const planTexts: typeof germanTexts = {
     written: {
       title: 'Written exam',
       set: 'Set your exam date',
-      benefit: 'Your plan is built around the written exam',
       remove: 'Remove the date of the written exam',
     },
     practical: {
       title: 'Practical exam',
-      set: 'Set the date of the practical exam',
-      benefit: 'After the written exam, your plan leads there',
+      set: 'Set the date once you know it',
       remove: 'Remove the date of the practical exam',
     },
   },

@@ -144,7 +144,8 @@ export const simulationTexts: typeof germanTexts = {
     streak: 'Streak',
     days_one: '{{count}} day',
     days_other: '{{count}} days',
-    recentSessions: 'Last {{sessionCount}} sessions',
+    fieldLegend:
+      'Your share correct: overall and, as bars, in the last {{sessionCount}} sets or simulations.',
     trend: 'Share correct per session: {{values}}',
     weakestTopic: 'Weakest: {{title}}',
     simulations: 'Simulations',

@@ -2,6 +2,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ImportPreviewDialog } from '../../components/backup/ImportPreviewDialog';
+import { useBackup } from '../../components/backup/useBackup';
+import { FullVersionProgressNotice } from '../../components/progress/FullVersionProgressNotice';
 import { Button } from '../../components/ui/Button';
 import { Card } from '../../components/ui/Card';
 import { IconTile } from '../../components/ui/IconTile';
@@ -13,7 +15,6 @@ import { ScreenHeader } from '../../components/ui/ScreenHeader';
 import { ScrollArea } from '../../components/ui/ScrollArea';
 import { Text } from '../../components/ui/Text';
 import { useBackOverride } from '../../hooks/useAppNavigation';
-import { useBackup } from '../../components/backup/useBackup';
 import { useStores } from '../../hooks/useStores';
 
 export function BackupScreen(): ReactNode {
@@ -59,7 +60,10 @@ export function BackupScreen(): ReactNode {
           />
         )}
         {state.status === 'imported' && (
-          <Notice tone="success" isAnnounced {...t('backup.imported', { returnObjects: true })} />
+          <>
+            <Notice tone="success" isAnnounced {...t('backup.imported', { returnObjects: true })} />
+            <FullVersionProgressNotice />
+          </>
         )}
         <PointSection icon="share-outline" {...t('backup.exportCard', { returnObjects: true })} />
         <Card>

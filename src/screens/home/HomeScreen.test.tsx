@@ -50,6 +50,28 @@ test('the gauge says what is still missing', async () => {
   ).toBeOnTheScreen();
 });
 
+test('with too little data, the gauge presents its percentage as progress', async () => {
+  await renderApp(undefined, (stores) => practiseQuestions(stores, questions));
+  expect(
+    screen.getByLabelText(/Not enough data, 53% of goals\. 20 more answers/),
+  ).toBeOnTheScreen();
+});
+
+test("the gauge's goals say what the coverage refers to", async () => {
+  await renderApp();
+  await pressControl(/^Are you exam-ready/);
+  expect(screen.getByText(/60% of the 30 available questions/)).toBeOnTheScreen();
+});
+
+test('without the full pack of its progress, the gauge asks only for that pack', async () => {
+  const services = await createUnlockedServices();
+  await renderApp(services, async (stores) => {
+    await practiseQuestions(stores, createFullPack().questions.slice(0, 60));
+    services.packFileStorage.files.clear();
+  });
+  expect(screen.getByText('“Ready” needs the full version on this device.')).toBeOnTheScreen();
+});
+
 test('the first step is a set of five questions', async () => {
   await renderApp();
   await pressControl('Start your first question');
@@ -100,7 +122,7 @@ test('an exhausted free tier still offers practice', async () => {
     stores.progress.saveValue('studyGoal', { ...DEFAULT_STUDY_GOAL, hasCourse: true });
     return practiseQuestions(stores, questions);
   });
-  await pressControl('Practise on your own');
+  await pressControl('Practise questions');
   expect(screen.getByText('Set size')).toBeOnTheScreen();
 });
 

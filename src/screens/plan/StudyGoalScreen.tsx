@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CoursePicker } from '../../components/plan/CoursePicker';
@@ -23,6 +23,7 @@ import { DAILY_MINUTES_OPTIONS } from '../../schemas/studyGoal';
 export function StudyGoalScreen({ navigation }: ScreenProps<'StudyGoal'>): ReactNode {
   const { t } = useTranslation();
   const [{ hasCourse, dailyMinutes, weekdays }, updateGoal] = useStudyGoal();
+  const [isFirstSetup] = useState(hasCourse === null);
   const omission = findOmission(usePlanInput());
 
   function finishSetup(): void {
@@ -32,7 +33,7 @@ export function StudyGoalScreen({ navigation }: ScreenProps<'StudyGoal'>): React
 
   return (
     <Screen
-      header={<ScreenHeader title={t('studyGoal.title')} />}
+      header={<ScreenHeader title={t(isFirstSetup ? 'advice.setup.action' : 'plan.adjust')} />}
       footer={<Button label={t('studyGoal.finish')} onPress={finishSetup} />}
     >
       <ScrollArea>

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { PurchaseStatusCard } from '../../components/purchase/PurchaseStatusCard';
 import { ListCard } from '../../components/ui/Card';
 import { IconTile } from '../../components/ui/IconTile';
 import { ListRow } from '../../components/ui/ListRow';
@@ -9,7 +10,6 @@ import { TabHeader } from '../../components/ui/ScreenHeader';
 import { ScrollArea } from '../../components/ui/ScrollArea';
 import { Section } from '../../components/ui/Section';
 import { Text } from '../../components/ui/Text';
-import { PurchaseStatusCard } from '../../components/purchase/PurchaseStatusCard';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useCatalog, useServices } from '../../hooks/useStores';
 
@@ -19,18 +19,28 @@ const MENU_SECTIONS = [
     name: 'learning',
     entries: [
       { route: 'StudyPlan', textGroup: 'plan', icon: 'calendar-outline', color: 'primaryText' },
-      { route: 'Statistics', textGroup: 'statistics', icon: 'bar-chart-outline', color: 'success' },
+      {
+        route: 'Statistics',
+        textGroup: 'statistics',
+        icon: 'bar-chart-outline',
+        color: 'primaryText',
+      },
       { route: 'Mistakes', textGroup: 'mistakes', icon: 'refresh', color: 'error' },
       { route: 'Bookmarks', textGroup: 'bookmarks', icon: 'bookmark-outline', color: 'warning' },
-      { route: 'LegalReference', textGroup: 'legal', icon: 'library-outline', color: 'HF2' },
-      { route: 'Info', textGroup: 'info', icon: 'school-outline', color: 'HF1' },
+      {
+        route: 'LegalReference',
+        textGroup: 'legal',
+        icon: 'library-outline',
+        color: 'primaryText',
+      },
+      { route: 'Info', textGroup: 'info', icon: 'school-outline', color: 'primaryText' },
     ],
   },
   {
     name: 'app',
     entries: [
       { route: 'Settings', textGroup: 'settings', icon: 'settings-outline', color: 'primaryText' },
-      { route: 'Backup', textGroup: 'backup', icon: 'archive-outline', color: 'success' },
+      { route: 'Backup', textGroup: 'backup', icon: 'archive-outline', color: 'primaryText' },
     ],
   },
   {
