@@ -35,7 +35,7 @@ export function TermSheet({ termId, linkText, onClose }: TermSheetProps): ReactN
       <Text accessibilityLanguage="de">{definition}</Text>
       {aliases.length > 0 && (
         <Text variant="small" color="textSubdued">
-          {t('glossary.aliases', { aliases: aliases.join(', ') })}
+          {`${t('glossary.aliases')} ${aliases.join(', ')}`}
         </Text>
       )}
       <Row>

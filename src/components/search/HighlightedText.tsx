@@ -13,13 +13,15 @@ const MATCH_VARIANTS = {
 
 interface HighlightedTextProps extends Omit<ComponentProps<typeof Text>, 'children'> {
   richText: RichText;
+  prefix?: string;
   variant: keyof typeof MATCH_VARIANTS;
 }
 
-export function HighlightedText({ richText, ...props }: HighlightedTextProps): ReactNode {
+export function HighlightedText({ richText, prefix, ...props }: HighlightedTextProps): ReactNode {
   const backgroundColor = useColors().primaryBackground;
   return (
     <Text accessibilityLanguage="de" {...props}>
+      {prefix}
       {splitSegments(richText).map(({ text, mark }) =>
         mark ? (
           <Text

@@ -20,6 +20,7 @@ interface SearchBoxProps {
 
 /** Fills the rest of a row. */
 export function SearchBox({ query, onChange, ...props }: SearchBoxProps): ReactNode {
+  'use memo';
   const { t } = useTranslation();
   const inputRef = useRef<TextInput>(null);
 

@@ -1,17 +1,13 @@
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import type { TFunction } from 'i18next';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { RADIUS, SPACING } from '../../constants/theme';
 import { findKeyFigure, findLessonOutline, type Catalog } from '../../domain/content/catalog';
 import type { SearchDocument } from '../../domain/search/documents';
-import {
-  createExcerpt,
-  findMatchingCitation,
-  highlightMatches,
-} from '../../domain/search/highlight';
-import type { SearchOutcome } from '../../domain/search/search';
+import type { Highlights } from '../../domain/search/highlight';
 import { useFontScale } from '../../hooks/useFontScale';
 import { useCatalog } from '../../hooks/useStores';
 import { Badge } from '../ui/Badge';
@@ -48,28 +44,29 @@ function getCaption(t: TFunction, catalog: Catalog, result: SearchDocument): str
 
 interface SearchResultCardProps {
   result: SearchDocument;
-  outcome: SearchOutcome;
-  onPress(): void;
+  highlights: Highlights;
+  onOpen(result: SearchDocument): void;
 }
 
-export function SearchResultCard({ result, outcome, onPress }: SearchResultCardProps): ReactNode {
+/** Compares `highlights` by value, because most keystrokes leave them as they are. */
+export const SearchResultCard = memo(function SearchResultCard({
+  result,
+  highlights,
+  onOpen,
+}: SearchResultCardProps): ReactNode {
   const { t } = useTranslation();
   const catalog = useCatalog();
   const lineCount = Math.ceil(LINE_COUNT * useFontScale());
   const isStacked = useIsRowStacked();
-  const { kind, id, title, body, field, isLocked } = result;
-  const { isMatch } = outcome;
+  const { kind, id, field, isLocked } = result;
+  const { title, excerpt, aliases, citation } = highlights;
   const caption = getCaption(t, catalog, result);
-  const citation = findMatchingCitation(result, outcome.citations);
   const isCitedSection = citation === caption;
   const color = isCitedSection ? 'primaryText' : (field ?? 'textSubdued');
   const answer = kind === 'keyFigure' ? findKeyFigure(catalog, id)?.answer : undefined;
-  // A definition is the answer itself, so it is shown whole.
-  const excerpt =
-    kind === 'term' ? highlightMatches(body.join(' '), isMatch) : createExcerpt(body, isMatch);
   const label = [
     caption,
-    title,
+    title.text,
     isLocked && t('search.locked'),
     answer,
     kind === 'term' && excerpt?.text,
@@ -77,7 +74,7 @@ export function SearchResultCard({ result, outcome, onPress }: SearchResultCardP
   return (
     <Touchable
       label={label.filter(Boolean).join(', ')}
-      onPress={onPress}
+      onPress={() => onOpen(result)}
       style={[useSurfaceStyle(), styles.card]}
     >
       <Row>
@@ -92,7 +89,7 @@ export function SearchResultCard({ result, outcome, onPress }: SearchResultCardP
         )}
       </Row>
       <HighlightedText
-        richText={highlightMatches(title, isMatch)}
+        richText={title}
         variant={kind === 'question' ? 'body' : 'bodyStrong'}
         numberOfLines={lineCount}
       />
@@ -105,7 +102,14 @@ export function SearchResultCard({ result, outcome, onPress }: SearchResultCardP
           numberOfLines={kind === 'term' ? undefined : lineCount}
         />
       )}
-      {kind === 'term' && <MatchingAliases aliases={result.names.slice(1)} isMatch={isMatch} />}
+      {aliases && (
+        <HighlightedText
+          prefix={`${t('glossary.aliases')} `}
+          richText={aliases}
+          variant="small"
+          color="textSubdued"
+        />
+      )}
       {citation !== undefined && !isCitedSection && (
         <Row>
           <Badge tone="primary" label={citation} />
@@ -113,28 +117,12 @@ export function SearchResultCard({ result, outcome, onPress }: SearchResultCardP
       )}
     </Touchable>
   );
-}
-
-/** Shows why a term was found by another name. */
-function MatchingAliases({
-  aliases,
-  isMatch,
-}: {
-  aliases: string[];
-  isMatch: SearchOutcome['isMatch'];
-}): ReactNode {
-  const { t } = useTranslation();
-  const richText = highlightMatches(
-    t('glossary.aliases', { aliases: aliases.join(', ') }),
-    isMatch,
-  );
-  if (richText.marks.length === 0) return null;
-  return <HighlightedText richText={richText} variant="small" color="textSubdued" />;
-}
+}, isEqual);
 
 const styles = StyleSheet.create({
   card: {
     gap: SPACING.xs,
+    marginVertical: SPACING.xs,
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.md,
     borderRadius: RADIUS.card,

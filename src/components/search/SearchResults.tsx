@@ -1,5 +1,4 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
 import { findKeyFigure } from '../../domain/content/catalog';
@@ -7,16 +6,14 @@ import type { SearchDocument } from '../../domain/search/documents';
 import type { SearchOutcome } from '../../domain/search/search';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { usePracticeLauncher } from '../../hooks/usePracticeLauncher';
+import { useStableCallback } from '../../hooks/useStableCallback';
 import { useCatalog } from '../../hooks/useStores';
 import type { KeyFigure } from '../../schemas/course';
 import { KeyFigureSheet } from '../course/KeyFigureSheet';
 import { TermSheet } from '../course/TermSheet';
-import { MissingContentNotice } from '../purchase/MissingContentNotice';
-import { ItemList } from '../ui/ItemList';
-import { Notice } from '../ui/Notice';
-import { SectionLabel } from '../ui/Section';
-import { SearchResultCard } from './SearchResultCard';
+import { SearchResultList } from './SearchResultList';
 
+/** Lists the results, and opens each in a sheet or on its own screen. */
 export function SearchResults({
   query,
   outcome,
@@ -24,15 +21,13 @@ export function SearchResults({
   query: string;
   outcome: SearchOutcome;
 }): ReactNode {
-  const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { openQuestion } = usePracticeLauncher();
   const catalog = useCatalog();
   const [openTermId, setOpenTermId] = useState<string | null>(null);
   const [openKeyFigure, setOpenKeyFigure] = useState<KeyFigure>();
-  const { results, correctedQuery } = outcome;
 
-  function openResult({ kind, id, page }: SearchDocument): void {
+  const openResult = useStableCallback(({ kind, id, page }: SearchDocument) => {
     Keyboard.dismiss();
     switch (kind) {
       case 'term':
@@ -48,33 +43,11 @@ export function SearchResults({
       case 'question':
         return openQuestion(id);
     }
-  }
+  });
 
-  const header = (
-    <>
-      {correctedQuery !== null && (
-        <Notice
-          title={t('search.corrected.title', { query: correctedQuery })}
-          message={t('search.corrected.message', { query: query.trim() })}
-          isAnnounced
-        />
-      )}
-      <SectionLabel>{t('search.results', { count: results.length })}</SectionLabel>
-    </>
-  );
   return (
     <>
-      <ItemList
-        key={query}
-        items={results}
-        getKey={({ kind, id }) => `${kind}:${id}`}
-        getItemType={({ kind }) => kind}
-        header={header}
-        footer={<MissingContentNotice />}
-        renderItem={(result) => (
-          <SearchResultCard result={result} outcome={outcome} onPress={() => openResult(result)} />
-        )}
-      />
+      <SearchResultList query={query} outcome={outcome} onOpen={openResult} />
       {openTermId !== null && <TermSheet termId={openTermId} onClose={() => setOpenTermId(null)} />}
       {openKeyFigure && (
         <KeyFigureSheet keyFigure={openKeyFigure} onClose={() => setOpenKeyFigure(undefined)} />

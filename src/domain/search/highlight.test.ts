@@ -1,6 +1,11 @@
 import { fullPack } from '../../../test/realPacks';
 import { buildSearchIndex } from '../../../test/searchIndex';
-import { createExcerpt, findMatchingCitation, highlightMatches } from './highlight';
+import {
+  createExcerpt,
+  createHighlights,
+  findMatchingCitation,
+  highlightMatches,
+} from './highlight';
 import { searchDocuments } from './search';
 
 const index = buildSearchIndex(fullPack);
@@ -31,4 +36,12 @@ test('an excerpt starts at a word shortly before a late match', () => {
 test.each(['§ 2', '§ 2 BBiG'])('"%s" matches the citation of an Absatz', (queriedCitation) => {
   const document = { ...index.documents[0], citations: ['§ 22 BBiG', '§ 2 Abs. 3 BBiG'] };
   expect(findMatchingCitation(document, [queriedCitation])).toBe('§ 2 Abs. 3 BBiG');
+});
+
+test.each([
+  ['Berichtsheft', 'Berichtsheft'],
+  ['Ausbildungsnachweis', undefined],
+])('a term that "%s" finds shows the aliases %s', (query, expected) => {
+  const outcome = searchDocuments(index, query);
+  expect(createHighlights(outcome.results[0], outcome).aliases?.text).toBe(expected);
 });

@@ -8,6 +8,15 @@ import { HYPHENATED_WORDS_PATTERN } from './words';
 
 type MatchPredicate = SearchOutcome['isMatch'];
 
+/** What the query changes in the display of a result. */
+export interface Highlights {
+  title: RichText;
+  excerpt: RichText | undefined;
+  /** A term's other names, if one of them matches. */
+  aliases: RichText | undefined;
+  citation: string | undefined;
+}
+
 /** The most characters before an excerpt's first match, which must show in its first two lines. */
 const MAX_LEAD_LENGTH = 40;
 
@@ -47,4 +56,20 @@ export function findMatchingCitation(
         queriedCitations.includes(formatSectionCitation(reference)))
     );
   });
+}
+
+export function createHighlights(
+  result: SearchDocument,
+  { isMatch, citations }: SearchOutcome,
+): Highlights {
+  const { kind, title, names, body } = result;
+  const aliases = highlightMatches(kind === 'term' ? names.slice(1).join(', ') : '', isMatch);
+  return {
+    title: highlightMatches(title, isMatch),
+    // A definition is the answer itself, so it is shown whole.
+    excerpt:
+      kind === 'term' ? highlightMatches(body.join(' '), isMatch) : createExcerpt(body, isMatch),
+    aliases: aliases.marks.length > 0 ? aliases : undefined,
+    citation: findMatchingCitation(result, citations),
+  };
 }

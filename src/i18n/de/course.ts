@@ -71,7 +71,7 @@ export const courseTexts = {
   glossary: {
     title: 'Begriffe',
     filter: 'Begriff finden',
-    aliases: 'Auch: {{aliases}}',
+    aliases: 'Auch:',
     more_one: '{{count}} weiterer Begriff',
     more_other: '{{count}} weitere Begriffe',
     noMatch: {

@@ -73,7 +73,7 @@ export const courseTexts: typeof germanTexts = {
   glossary: {
     title: 'Glossary',
     filter: 'Find a term',
-    aliases: 'Also: {{aliases}}',
+    aliases: 'Also:',
     more_one: '{{count}} more term',
     more_other: '{{count}} more terms',
     noMatch: {

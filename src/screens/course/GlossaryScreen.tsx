@@ -18,6 +18,7 @@ import type { ScreenProps } from '../../navigation/types';
 import type { GlossaryTerm } from '../../schemas/course';
 
 export function GlossaryScreen({ navigation }: ScreenProps<'Glossary'>): ReactNode {
+  'use memo';
   const { t } = useTranslation();
   const { glossary, fullCounts } = useCatalog();
   const filterTerms = useMemo(() => createGlossaryFilter(glossary), [glossary]);
@@ -70,6 +71,7 @@ export function GlossaryScreen({ navigation }: ScreenProps<'Glossary'>): ReactNo
   return (
     <Screen header={header}>
       <ItemList
+        // A new list starts at the top, and FlashList can crash if it shrinks in a deferred render.
         key={query}
         items={terms}
         getKey={({ id }) => id}

@@ -1,12 +1,18 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { ScrollView } from 'react-native';
 
 import { advanceTimers, pressControl, renderApp } from '../../../test/renderApp';
+import { collectRenderedTexts } from '../../../test/renderedTexts';
+
+async function enterQuery(query) {
+  fireEvent.changeText(screen.getByLabelText('Search'), query);
+  await advanceTimers();
+}
 
 async function searchFor(query) {
   await renderApp();
   await pressControl('Search');
-  fireEvent.changeText(screen.getByLabelText('Search'), query);
-  await advanceTimers();
+  await enterQuery(query);
 }
 
 async function openFirstResult(name) {
@@ -52,4 +58,22 @@ test('clearing the query brings back the suggestions', async () => {
   await searchFor('xyz');
   await pressControl('Clear the text');
   expect(screen.getByText('What are you looking for?')).toBeOnTheScreen();
+});
+
+test('a keystroke re-renders no result whose matches stay the same', async () => {
+  await searchFor('probeze');
+
+  const texts = await collectRenderedTexts(() => enterQuery('probezei'));
+
+  expect(screen.getByText('§ 20 BBiG')).toBeOnTheScreen();
+  expect(texts).not.toContainEqual(expect.stringContaining('BBiG'));
+});
+
+test('a keystroke scrolls back to the first result', async () => {
+  await searchFor('probeze');
+  jest.mocked(ScrollView.prototype.scrollTo).mockClear();
+
+  await enterQuery('probezei');
+
+  expect(ScrollView.prototype.scrollTo).toHaveBeenCalledWith({ y: 0, animated: false });
 });

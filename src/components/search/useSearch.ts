@@ -1,7 +1,8 @@
 import { delay } from 'es-toolkit/promise/delay';
-import { useEffect, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 
 import type { Catalog } from '../../domain/content/catalog';
+import { isSearchable, searchDocuments, type SearchOutcome } from '../../domain/search/search';
 import { buildIndexInSteps, type SearchIndex } from '../../domain/search/searchIndex';
 import { useCatalog } from '../../hooks/useStores';
 
@@ -28,7 +29,7 @@ function loadIndex(catalog: Catalog): Promise<SearchIndex> {
 }
 
 /** Returns null until the index is ready. A catalog is indexed once, when it is first searched. */
-export function useSearchIndex(): SearchIndex | null {
+function useSearchIndex(): SearchIndex | null {
   const catalog = useCatalog();
   const [loaded, setLoaded] = useState<{ catalog: Catalog; index: SearchIndex } | null>(null);
 
@@ -43,4 +44,13 @@ export function useSearchIndex(): SearchIndex | null {
   }, [catalog]);
 
   return loaded?.catalog === catalog ? loaded.index : null;
+}
+
+/** Returns null while `query` is too short or the index is not ready. */
+export function useSearch(query: string): SearchOutcome | null {
+  const index = useSearchIndex();
+  return useMemo(
+    () => (index && isSearchable(query) ? searchDocuments(index, query) : null),
+    [index, query],
+  );
 }
