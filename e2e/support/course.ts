@@ -16,11 +16,13 @@ export function storeFinishedLessons({ progress }: AppStores, lessons: Lesson[])
   progress.saveValue('finishedLessons', Object.fromEntries(entries));
 }
 
+/** Shows all topics or lessons of a part. One that starts expanded shows only some. */
 export async function expandPart(app: AppDriver, title: string) {
   const row = app.page
     .getByRole('button', { name: `${title},` })
     .and(app.page.locator('[aria-expanded]'));
-  if ((await row.getAttribute('aria-expanded')) === 'false') await row.tap();
+  if ((await row.getAttribute('aria-expanded')) === 'true') await row.tap();
+  await row.tap();
 }
 
 /** Opens a lesson for the written exam through the course tab. */

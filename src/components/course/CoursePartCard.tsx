@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
 import { getTopicQuestions } from '../../domain/content/catalog';
-import type { CoursePart } from '../../domain/course/courseParts';
+import { selectNearbyChapters, type CoursePart } from '../../domain/course/courseParts';
 import {
   countFinishedLessons,
   countLockedLessons,
@@ -13,11 +13,13 @@ import {
 import { findWeakTopics } from '../../domain/progress/statistics';
 import { useCatalog, useProgress } from '../../hooks/useStores';
 import { useColors } from '../../hooks/useTheme';
-import type { LessonOutline } from '../../schemas/course';
+import type { Chapter, LessonOutline } from '../../schemas/course';
 import { FieldTile } from '../content/FieldTile';
+import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
 import { IconTile } from '../ui/IconTile';
+import { Divider } from '../ui/Layout';
 import { ListRow } from '../ui/ListRow';
 import { ProgressBar } from '../ui/ProgressBar';
 import { Text } from '../ui/Text';
@@ -30,7 +32,10 @@ interface CoursePartCardProps {
   nextLesson: LessonOutline | undefined;
 }
 
-/** Expands to a field's topics or a chapter's lessons. The part with `nextLesson` starts expanded. */
+/**
+ * Expands to a field's topics or a chapter's lessons. The part with `nextLesson` starts expanded,
+ * but with only the topics around that lesson.
+ */
 export function CoursePartCard({ part, nextLesson }: CoursePartCardProps): ReactNode {
   const { id, field, chapters, lessons } = part;
   const { t } = useTranslation();
@@ -49,7 +54,16 @@ export function CoursePartCard({ part, nextLesson }: CoursePartCardProps): React
   const [isExpandedByUser, setIsExpandedByUser] = useState<boolean | null>(null);
 
   const status = getPathStatus(catalog, lessons, finishedLessons, nextLesson?.id);
-  const isExpanded = isExpandedByUser ?? status === 'current';
+
+  function getVisibleChapters(): Chapter[] {
+    if (isExpandedByUser !== null) return isExpandedByUser ? chapters : [];
+    return nextLesson && status === 'current'
+      ? selectNearbyChapters(chapters, nextLesson.chapterId)
+      : [];
+  }
+
+  const visibleChapters = getVisibleChapters();
+  const isExpanded = visibleChapters.length > 0;
   const color = getChapterColor(part);
   const finishedCount = countFinishedLessons(lessons, finishedLessons);
   const lockedCount = countLockedLessons(catalog, lessons);
@@ -57,8 +71,7 @@ export function CoursePartCard({ part, nextLesson }: CoursePartCardProps): React
   const subtitle = t('course.finishedOf', { finishedCount, count: lessons.length });
   const lockLabel = lockedCount > 0 ? t('common.locked', { count: lockedCount }) : undefined;
   const warning =
-    !isExpanded &&
-    weakChapters.length > 0 &&
+    weakChapters.some((chapter) => !visibleChapters.includes(chapter)) &&
     t('course.weakTopics', { count: weakChapters.length });
 
   return (
@@ -97,17 +110,26 @@ export function CoursePartCard({ part, nextLesson }: CoursePartCardProps): React
         )}
       </ListRow>
       {isExpanded && !field && <LessonPath lessons={lessons} nextLessonId={nextLesson?.id} />}
-      {isExpanded &&
-        field &&
-        chapters.map((chapter, index) => (
+      {field &&
+        visibleChapters.map((chapter, index) => (
           <ChapterRow
             key={chapter.id}
             chapter={chapter}
             nextLesson={nextLesson}
             isWeak={weakChapters.includes(chapter)}
-            isLast={index === chapters.length - 1}
+            isLast={index === visibleChapters.length - 1}
           />
         ))}
+      {isExpanded && visibleChapters.length < chapters.length && (
+        <>
+          <Divider />
+          <Button
+            variant="plain"
+            label={t('course.showAllTopics', { count: chapters.length })}
+            onPress={() => setIsExpandedByUser(true)}
+          />
+        </>
+      )}
     </Card>
   );
 }

@@ -16,8 +16,8 @@ const ICONS = {
   open: 'book-outline',
   locked: 'lock-closed',
 } as const;
-const HALO_SIZE = 40;
 const NODE_SIZE = 30;
+const HALO_WIDTH = 5;
 
 function PathNode({ status, color }: { status: PathStatus; color: ColorName }): ReactNode {
   const colors = useColors();
@@ -28,18 +28,16 @@ function PathNode({ status, color }: { status: PathStatus; color: ColorName }): 
     locked: { fill: 'surfaceRaised', border: 'surfaceRaised', icon: 'textHint' },
   };
   const { fill, border, icon } = palettes[status];
-  const haloFill = status === 'current' && { backgroundColor: `${colors[color]}${TINT_ALPHA}` };
   return (
-    <View style={[layout.centered, styles.halo, haloFill]}>
-      <View
-        style={[
-          layout.centered,
-          styles.node,
-          { backgroundColor: colors[fill], borderColor: colors[border] },
-        ]}
-      >
-        <Icon name={ICONS[status]} color={icon} size={status === 'finished' ? 18 : 14} />
-      </View>
+    <View
+      style={[
+        layout.centered,
+        styles.node,
+        { backgroundColor: colors[fill], borderColor: colors[border] },
+        status === 'current' && [styles.halo, { outlineColor: `${colors[color]}${TINT_ALPHA}` }],
+      ]}
+    >
+      <Icon name={ICONS[status]} color={icon} size={status === 'finished' ? 18 : 14} />
     </View>
   );
 }
@@ -75,26 +73,32 @@ export function PathRow(props: PathRowProps): ReactNode {
         </Text>
         <Text variant="small" color="textSubdued">
           {warning === undefined ? subtitle : `${subtitle} · `}
-          <Text variant="small" color="warning">
-            {warning}
-          </Text>
+          {warning !== undefined && (
+            <Text variant="small" color="warning">
+              {warning}
+            </Text>
+          )}
         </Text>
       </Column>
     </Touchable>
   );
 }
 
-const NODE_INSET = (HALO_SIZE - NODE_SIZE) / 2;
-
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: SPACING.md, paddingBottom: SPACING.lg },
-  halo: { width: HALO_SIZE, height: HALO_SIZE, borderRadius: RADIUS.full },
-  node: { width: NODE_SIZE, height: NODE_SIZE, borderWidth: 2, borderRadius: RADIUS.full },
+  node: {
+    width: NODE_SIZE,
+    height: NODE_SIZE,
+    margin: HALO_WIDTH,
+    borderWidth: 2,
+    borderRadius: RADIUS.full,
+  },
+  halo: { outlineWidth: HALO_WIDTH, outlineStyle: 'solid' },
   line: {
     position: 'absolute',
-    left: HALO_SIZE / 2 - 1,
-    top: HALO_SIZE - NODE_INSET,
-    bottom: -NODE_INSET,
+    left: HALO_WIDTH + NODE_SIZE / 2 - 1,
+    top: HALO_WIDTH + NODE_SIZE,
+    bottom: -HALO_WIDTH,
     width: 2,
   },
 });

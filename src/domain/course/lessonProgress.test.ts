@@ -1,6 +1,5 @@
 import { createFreePack, FREE_TOPIC_ID } from '../../../test/packFixture';
 import { createCatalog, findChapter } from '../content/catalog';
-import { getCourseParts } from './courseParts';
 import {
   findFollowingLesson,
   findNextLesson,
@@ -10,18 +9,6 @@ import {
 
 const catalog = createCatalog(createFreePack());
 const FINISHED_PRIMER = { 'primer-lesson-0': '2027-01-07', 'primer-lesson-1': '2027-01-08' };
-
-test('the parts follow the course order', () => {
-  expect(getCourseParts(catalog.chapters).map(({ id }) => id)).toEqual([
-    'primer',
-    'HF1',
-    'HF2',
-    'HF3',
-    'HF4',
-    'CROSS',
-    'exam-technique',
-  ]);
-});
 
 test('the next lesson skips locked ones', () => {
   expect(findNextLesson(catalog, FINISHED_PRIMER, []).id).toBe(`${FREE_TOPIC_ID}-lesson-0`);

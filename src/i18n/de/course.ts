@@ -21,6 +21,7 @@ export const courseTexts = {
     weakRatio: '{{ratio}} richtig, noch unsicher',
     weakTopics_one: '{{count}} Thema unsicher',
     weakTopics_other: '{{count}} Themen unsicher',
+    showAllTopics: 'Alle {{count}} Themen zeigen',
     statuses: {
       finished: 'abgeschlossen',
       current: 'als Nächstes dran',

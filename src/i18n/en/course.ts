@@ -23,6 +23,7 @@ export const courseTexts: typeof germanTexts = {
     weakRatio: '{{ratio}} correct, still weak',
     weakTopics_one: '{{count}} weak topic',
     weakTopics_other: '{{count}} weak topics',
+    showAllTopics: 'Show all {{count}} topics',
     statuses: {
       finished: 'finished',
       current: 'up next',

@@ -14,6 +14,36 @@ test('a weak topic is marked on the path', async () => {
   expect(screen.getByLabelText('Thema HF1 0, 2 lessons, 0% correct, still weak')).toBeOnTheScreen();
 });
 
+describe('the field with the next lesson', () => {
+  async function renderFirstField(prepareDevice) {
+    await renderApp(await createUnlockedServices(), async (stores) => {
+      stores.progress.saveValue('finishedLessons', {
+        'primer-lesson-0': '2027-01-07',
+        'primer-lesson-1': '2027-01-07',
+      });
+      await prepareDevice?.(stores);
+    });
+    await openTab('Learn');
+  }
+
+  test('starts with five topics', async () => {
+    await renderFirstField();
+    expect(screen.getAllByLabelText(/^Thema HF1 \d,/)).toHaveLength(5);
+  });
+
+  test('shows all topics on request', async () => {
+    await renderFirstField();
+    await pressControl('Show all 8 topics');
+    expect(screen.getAllByLabelText(/^Thema HF1 \d,/)).toHaveLength(8);
+  });
+
+  test('counts a weak topic that it hides', async () => {
+    const questions = createFullPack().questions.filter(({ topic }) => topic === 'HF1-topic-7');
+    await renderFirstField((stores) => practiseQuestions(stores, questions.slice(0, 3), false));
+    expect(screen.getByText('1 weak topic')).toBeOnTheScreen();
+  });
+});
+
 test('a locked topic lists its lessons as locked', async () => {
   await renderApp();
   await openTab('Learn');
