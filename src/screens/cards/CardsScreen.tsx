@@ -1,14 +1,13 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { DrillRow } from '../../components/cards/DrillRow';
+import { DrillList } from '../../components/cards/DrillList';
 import { DueCardsSummary } from '../../components/cards/DueCardsSummary';
 import { useCardLauncher } from '../../components/cards/useCardLauncher';
 import { useDueCards } from '../../components/cards/useDueCards';
 import { getChapterColor } from '../../components/course/ChapterBadge';
 import { MissingContentNotice } from '../../components/purchase/MissingContentNotice';
 import { Button } from '../../components/ui/Button';
-import { ListCard } from '../../components/ui/Card';
 import { ItemList } from '../../components/ui/ItemList';
 import { Screen } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
@@ -78,11 +77,7 @@ export function CardsScreen(): ReactNode {
         }
         renderItem={({ title, color, drills }) => (
           <Section title={title}>
-            <ListCard>
-              {drills.map((drill) => (
-                <DrillRow key={drill.title} {...drill} color={color} />
-              ))}
-            </ListCard>
+            <DrillList drills={drills} color={color} />
           </Section>
         )}
       />
