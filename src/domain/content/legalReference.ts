@@ -1,3 +1,5 @@
+import type { LawOutline } from '../../schemas/pack';
+
 interface LegalReference {
   /** For example `§ 22` or `Art. 12`. */
   section: string;
@@ -21,4 +23,11 @@ export function formatSectionCitation({
   law,
 }: Pick<LegalReference, 'section' | 'law'>): string {
   return `${section} ${law}`;
+}
+
+/** Also finds the title of a locked section. */
+export function findSectionTitle(laws: LawOutline[], citation: string): string | undefined {
+  const reference = parseLegalReference(citation);
+  const outline = laws.find(({ law }) => law === reference?.law);
+  return outline?.sections.find(({ section }) => section === reference?.section)?.title;
 }

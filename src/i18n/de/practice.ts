@@ -186,6 +186,8 @@ export const practiceTexts = {
     date: 'Rechtsstand {{date}}',
     sections_one: '{{count}} Paragraf',
     sections_other: '{{count}} Paragrafen',
+    articles_one: '{{count}} Artikel',
+    articles_other: '{{count}} Artikel',
     citingQuestions: 'Fragen dazu',
     onlyFreeQuestions: 'Hier erscheinen nur Gratisfragen',
     summaryNote: 'Zusammenfassung, nicht der Gesetzestext. Rechtsstand {{date}}.',

@@ -188,6 +188,8 @@ export const practiceTexts: typeof germanTexts = {
     date: 'Law as of {{date}}',
     sections_one: '{{count}} section',
     sections_other: '{{count}} sections',
+    articles_one: '{{count}} article',
+    articles_other: '{{count}} articles',
     citingQuestions: 'Related questions',
     onlyFreeQuestions: 'Only free questions appear here',
     summaryNote: 'A summary, not the statute’s text. Law as of {{date}}.',

@@ -26,10 +26,11 @@ export function LegalReferenceScreen({ navigation }: ScreenProps<'LegalReference
         <ListCard>
           {laws.map(({ law, title, sections }) => {
             const count = sections.length - (installedCounts[law] ?? 0);
+            const unit = sections[0]?.section.startsWith('Art.') ? 'articles' : 'sections';
             return (
               <ListRow
                 key={law}
-                title={`${law} · ${t('legal.sections', { count: sections.length })}`}
+                title={`${law} · ${t(`legal.${unit}`, { count: sections.length })}`}
                 subtitle={title}
                 lockLabel={count > 0 ? t('common.locked', { count }) : undefined}
                 leading={<IconTile text="§" />}

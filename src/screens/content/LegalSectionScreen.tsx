@@ -9,10 +9,10 @@ import { Button } from '../../components/ui/Button';
 import { Card } from '../../components/ui/Card';
 import { ItemList } from '../../components/ui/ItemList';
 import { Screen } from '../../components/ui/Screen';
-import { BackButton, ScreenHeader } from '../../components/ui/ScreenHeader';
+import { ScreenHeader } from '../../components/ui/ScreenHeader';
 import { Section } from '../../components/ui/Section';
 import { findCitingQuestions, findLegalSummary } from '../../domain/content/catalog';
-import { formatSectionCitation } from '../../domain/content/legalReference';
+import { findSectionTitle, formatSectionCitation } from '../../domain/content/legalReference';
 import { hasFullPack } from '../../domain/purchase/contentAccess';
 import { useContentAccess } from '../../hooks/useContentAccess';
 import { usePracticeLauncher } from '../../hooks/usePracticeLauncher';
@@ -26,7 +26,10 @@ export function LegalSectionScreen({ route }: ScreenProps<'LegalSection'>): Reac
   const hasLockedQuestions = !hasFullPack(useContentAccess());
   const { citation } = route.params;
   const legalSummary = findLegalSummary(catalog, citation);
-  if (!legalSummary) return <LockedScreen header={<BackButton />} title={citation} />;
+  if (!legalSummary) {
+    const title = findSectionTitle(catalog.laws, citation) ?? t('common.unavailable.title');
+    return <LockedScreen header={<ScreenHeader title={citation} />} title={title} />;
+  }
   const questions = findCitingQuestions(catalog, legalSummary);
 
   const listHeader = (

@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useCardDrill } from '../../components/cards/useCardLauncher';
+import { FieldTile } from '../../components/content/FieldTile';
 import { LockedQuestionsNotice } from '../../components/content/LockedQuestionsNotice';
 import { StatisticsRow } from '../../components/content/StatisticsRow';
-import { FieldTile } from '../../components/content/FieldTile';
 import { UnavailableContent } from '../../components/content/UnavailableContent';
 import { LessonList } from '../../components/course/LessonList';
 import { MissingContentNotice } from '../../components/purchase/MissingContentNotice';

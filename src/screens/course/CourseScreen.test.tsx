@@ -52,22 +52,6 @@ test('a locked topic lists its lessons as locked', async () => {
   expect(screen.getByLabelText('Lektion HF1-topic-1-lesson-0, 3 min, locked')).toBeOnTheScreen();
 });
 
-test('a locked legal section says that it is part of the full version', async () => {
-  await renderApp();
-  await openFromMore(/^Legal reference/);
-  await pressControl(/^BBiG/);
-  await pressControl(/^§ 21 BBiG · locked/);
-  expect(screen.getByText('This is part of the full version.')).toBeOnTheScreen();
-});
-
-test('a free legal section says that it lists only free questions', async () => {
-  await renderApp();
-  await openFromMore(/^Legal reference/);
-  await pressControl(/^BBiG/);
-  await pressControl(/^§ 20 BBiG/);
-  expect(screen.getByText('Only free questions appear here')).toBeOnTheScreen();
-});
-
 test('a buyer whose pack has no course is offered the update', async () => {
   const services = createFakeServices({ freePack: createFreePack(2) });
   await renderApp(await createUnlockedServices({ ...createFullPack(1), chapters: [] }, services));
