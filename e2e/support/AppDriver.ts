@@ -38,10 +38,10 @@ export class AppDriver {
   }
 
   /** Like `launchApp`, with the full pack installed. */
-  async launchAsBuyer(prepareDevice?: PrepareDevice) {
+  async launchAsBuyer(prepareDevice?: PrepareDevice, pack = fullPack) {
     // The backend does not know the prepared order, and would refuse its check.
     await this.page.route(`${BACKEND_URL}/**`, (route) => route.abort());
-    await this.launchWithServices(await createUnlockedServices(fullPack), prepareDevice);
+    await this.launchWithServices(await createUnlockedServices(pack), prepareDevice);
   }
 
   private async launchWithServices(services: FakeServices, prepareDevice?: PrepareDevice) {

@@ -4,7 +4,9 @@ import {
   getLessonQuestions,
   getTopicQuestions,
 } from '../../src/domain/content/catalog';
+import { countClosingQuestions } from '../../src/domain/course/lessonQuestions';
 import type { Block } from '../../src/schemas/course';
+import { fullPack } from '../../test/realPacks';
 import { practiseQuestions } from '../../test/storeActions';
 import {
   expandPart,
@@ -17,7 +19,7 @@ import {
   turnToPage,
 } from '../support/course';
 import { openQuestion } from '../support/flows';
-import { scrollScreen, type Tour } from './tour';
+import { scrollScreen, scrollToEnd, type Tour } from './tour';
 
 /** The other kinds of block appear on the same pages. */
 const BLOCK_SAMPLES: Record<string, (block: Block) => boolean> = {
@@ -61,11 +63,26 @@ export const visitFreeCourse: Tour = async (app, captureState) => {
   await app.tapRow(t('course.nextLesson'));
   await captureState('first-page');
   await turnToPage(app, firstLesson);
+  await app.tapButton(firstLesson.pages.at(-1)!.legalRefs[0]!);
+  await captureState('section-sheet');
+  await app.closeScreen();
   await app.tapButton(t('lesson.finish'));
   await captureState('lesson-end');
+  const questionCount = countClosingQuestions(freeCatalog, firstLesson.id);
+  await app.tapButton(t('lesson.end.startQuestions', { count: questionCount }));
+  for (let index = 0; index < questionCount; index += 1) {
+    await app.tapButton(t('question.dontKnow'));
+    await app.tapButton(t('common.next'));
+  }
+  await captureState('lesson-result');
   await app.closeScreen();
+  await app.tapButton(t('glossary.title'));
+  await captureState('glossary');
+  await app.goBack();
   await app.tapButton(t('keyFigures.shortTitle'));
   await captureState('key-figures');
+  await app.tapRow(t('keyFigures.groups.leave'), 'radio');
+  await captureState('locked-key-figures');
   await app.goBack();
   await expandPart(app, t('fields.HF1.title'));
   await scrollScreen(app, 400);
@@ -79,14 +96,24 @@ export const visitFreeCourse: Tour = async (app, captureState) => {
   await captureState('locked-topic');
   await app.goBack();
   await app.openFromMore(t('legal.title'));
+  await captureState('locked-laws');
   await app.tapRow('BBiG ·');
   await captureState('locked-sections');
+  await app.tapRow('§ 1 BBiG');
+  await captureState('locked-section');
+  await app.goBack();
+  await app.tapRow('§ 2 BBiG');
+  await app.getText(t('legal.onlyFreeQuestions')).scrollIntoViewIfNeeded();
+  await captureState('free-section');
   await app.restartApp();
   await openQuestion(app, question);
   await captureState('lesson-offer');
   await app.tapButton(t('question.dontKnow'));
   await app.page.getByRole('button', { name: t('topics.summary') }).tap({ trial: true });
   await captureState('explanation-links');
+  await app.launchApp((stores) => storeFinishedLessons(stores, freeCatalog.lessons));
+  await app.openTab('course');
+  await captureState('finished');
 };
 
 export const visitCourse: Tour = async (app, captureState) => {
@@ -124,6 +151,12 @@ export const visitCourse: Tour = async (app, captureState) => {
   await captureState('key-figures');
   await app.tapRow(fullCatalog.keyFigures.find(({ group }) => group === 'working-time')!.label);
   await captureState('key-figure');
+  await app.launchAsBuyer((stores) => storeFinishedLessons(stores, fullCatalog.lessons));
+  await app.openTab('course');
+  await captureState('finished');
+  await app.launchAsBuyer(undefined, { ...fullPack, version: 1, chapters: [] });
+  await app.openTab('course');
+  await captureState('update-needed');
 };
 
 export const visitCards: Tour = async (app, captureState) => {
@@ -132,6 +165,9 @@ export const visitCards: Tour = async (app, captureState) => {
   await app.openTab('course');
   await app.tapButton(t('cards.title'));
   await captureState('first-use');
+  await scrollToEnd(app);
+  await captureState('locked-topics');
+  await scrollScreen(app, 0);
   await app.tapRow(`${t('keyFigures.groups.deadlines')},`);
   await captureState('figure-front');
   await app.tapButton(t('cards.reveal'));
@@ -143,6 +179,7 @@ export const visitCards: Tour = async (app, captureState) => {
   await app.tapButton(t('cards.due', { count }));
   await captureState('due');
   await app.tapButton(t('cards.review', { count }));
+  await captureState('term-front');
   for (let index = 1; index < count; index += 1) await rateCard(app, 'good');
   await app.tapButton(t('cards.reveal'));
   await captureState('back-with-undo');

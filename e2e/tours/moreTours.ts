@@ -14,8 +14,8 @@ export const visitReference: Tour = async (app, captureState) => {
   await captureState('info');
   await scrollScreen(app, 1700);
   await captureState('info-grades');
-  await app.goBack();
-  await app.tapRow(t('legal.title'));
+  await app.launchAsBuyer();
+  await app.openFromMore(t('legal.title'));
   await captureState('laws');
   await app.tapRow('BBiG');
   await captureState('law');

@@ -1,3 +1,4 @@
+import type { AppDriver } from '../support/AppDriver';
 import type { Tour } from './tour';
 
 const FREE_QUERIES = {
@@ -14,12 +15,21 @@ const FULL_QUERIES = {
   questions: 'Fahrtkosten Eltern',
 };
 
+/** Until the next launch, each time slice of the indexing ends before it has done any work. */
+async function stallIndexing({ page }: AppDriver) {
+  await page.evaluate(() => {
+    let timeMs = performance.now();
+    performance.now = () => (timeMs += 100);
+  });
+}
+
 export const visitSearch: Tour = async (app, captureState) => {
   const title = app.t('search.title');
+  const searchBox = app.page.getByRole('textbox', { name: title });
 
   async function captureQueries(queries: Record<string, string>) {
     for (const [name, query] of Object.entries(queries)) {
-      await app.typeText(title, query);
+      await searchBox.fill(query);
       await app.getText(app.t('search.indexing')).waitFor({ state: 'hidden' });
       await captureState(name);
     }
@@ -32,4 +42,10 @@ export const visitSearch: Tour = async (app, captureState) => {
   await app.launchAsBuyer();
   await app.tapButton(title);
   await captureQueries(FULL_QUERIES);
+  await app.restartApp();
+  await stallIndexing(app);
+  await app.tapButton(title);
+  await searchBox.fill('Probezeit');
+  await captureState('indexing');
+  await app.getText(app.t('search.indexing')).waitFor();
 };
