@@ -24,20 +24,23 @@ export interface ChunkedLog<Entry> {
   /** Returns null if the log lacks `position`, or if a chunk that it skipped is readable again. */
   readEntriesAfter(position: LogPosition): Promise<Entry[] | null>;
   getLastEntry(): Entry | undefined;
+  serializeLastChunk(): string;
   /** Returns null while the last chunk is empty. */
   getEndPosition(): LogPosition | null;
 }
 
-interface LogLocation<Entry> {
+interface LogOptions<Entry> {
   keyPrefix: string;
   /** The number of chunks that have been written. A gap among them counts as a failed read. */
   chunkCount: number;
   entrySchema: z.ZodMiniType<Entry>;
+  /** An earlier result of `serializeLastChunk`, which needs no second validation. */
+  validText?: string;
 }
 
 export async function openChunkedLog<Entry extends { id: string }>(
   storage: DeviceStorage,
-  { keyPrefix, chunkCount, entrySchema }: LogLocation<Entry>,
+  { keyPrefix, chunkCount, entrySchema, validText }: LogOptions<Entry>,
 ): Promise<ChunkedLog<Entry>> {
   const chunkSchema = z.array(entrySchema);
   const skippedIndexes = new Set<number>();
@@ -49,6 +52,7 @@ export async function openChunkedLog<Entry extends { id: string }>(
       defaultValue: [],
       merge: (laterEntries, earlierEntries) => mergeById(earlierEntries, laterEntries),
       salvage: salvageItems(entrySchema),
+      validText,
       isRequired: index < chunkCount,
     };
   }
@@ -100,6 +104,7 @@ export async function openChunkedLog<Entry extends { id: string }>(
       return index === -1 ? null : entries.slice(index + 1);
     },
     getLastEntry,
+    serializeLastChunk: () => JSON.stringify(lastChunk),
     getEndPosition() {
       const lastEntry = getLastEntry();
       if (!lastEntry) return null;

@@ -87,6 +87,7 @@ export function createDeviceStorage(
 
   function parseValue<T>(declaration: StoredValue<T>, text: string): T {
     const json = parseJson(text);
+    if (text === declaration.validText) return json as T;
     const result = declaration.schema.safeParse(json);
     if (result.success) return result.data;
     const value = declaration.salvage?.(json) ?? declaration.defaultValue;

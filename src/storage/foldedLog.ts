@@ -20,14 +20,24 @@ export interface FoldedLog<Entry> extends ChunkedLog<Entry> {
 interface SnapshotContent<State> {
   /** The part of the log that `state` includes. */
   position: LogPosition;
+  /** Absent in a snapshot that release 2.0.0 stored. */
+  lastChunkText?: string;
   state: State;
+}
+
+interface FoldedLogOptions<Name extends LogName> {
+  name: Name;
+  keys: ProgressKeys;
+  storedKeys: readonly string[];
+  /** All entries of a log that the caller has just written, which saves reading them. */
+  writtenEntries?: LogEntry<Name>[];
 }
 
 /** Folds the entries after the snapshot, or all entries if the snapshot does not match the log. */
 export async function openFoldedLog<Name extends LogName>(
   services: StorageServices,
   storage: DeviceStorage,
-  { name, keys, storedKeys }: { name: Name; keys: ProgressKeys; storedKeys: readonly string[] },
+  { name, keys, storedKeys, writtenEntries }: FoldedLogOptions<Name>,
 ): Promise<FoldedLog<LogEntry<Name>>> {
   const { entrySchema, stateName, emptyState, applyEntries, snapshotRevision } =
     getLogDeclaration(name);
@@ -40,12 +50,13 @@ export async function openFoldedLog<Name extends LogName>(
   const keyPrefix = `${keys.prefix}${name}:`;
   const storedIndexes = listKeySuffixes(storedKeys, keyPrefix).map(Number);
   const chunkCount = Math.max(cached?.position.chunkIndex ?? -1, ...storedIndexes) + 1;
-  const log = await openChunkedLog(storage, { keyPrefix, chunkCount, entrySchema });
+  const validText = cached?.lastChunkText;
+  const log = await openChunkedLog(storage, { keyPrefix, chunkCount, entrySchema, validText });
 
   const newEntries = cached && (await log.readEntriesAfter(cached.position));
   let state = newEntries
     ? applyEntries(cached.state, newEntries)
-    : applyEntries(emptyState, await log.readAllEntries());
+    : applyEntries(emptyState, writtenEntries ?? (await log.readAllEntries()));
 
   return {
     ...log,
@@ -56,7 +67,8 @@ export async function openFoldedLog<Name extends LogName>(
     getState: () => ({ [stateName]: state }),
     async saveSnapshot() {
       const position = log.getEndPosition();
-      if (position) await snapshot.saveContent({ position, state });
+      if (!position) return;
+      await snapshot.saveContent({ position, lastChunkText: log.serializeLastChunk(), state });
     },
   };
 }

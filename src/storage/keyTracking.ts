@@ -3,13 +3,13 @@ import { DROP_MARKER_PREFIX } from './keys';
 
 /**
  * Makes a null from `getItem` reliably mean "missing". After a failed read, AsyncStorage on iOS
- * drops the key from its index and returns null for it, so the wrapper remembers each key in
- * `knownKeys` until the app deletes it. Any later write can store that index, so a marker that
- * names the key for later launches is written first.
+ * drops the key from its index and returns null for it, so the wrapper adds each stored key to
+ * `knownKeys`, where it stays until the app deletes it. Any later write can store that index, so a
+ * marker that names the key for later launches is written first.
  */
 export async function trackStoredKeys(
   storage: KeyValueStorage,
-  knownKeys = new Set<string>(),
+  knownKeys: Set<string>,
 ): Promise<KeyValueStorage> {
   /** Their markers wait for the next write, because until then a restart brings the keys back. */
   const droppedKeys = new Set<string>();

@@ -3,6 +3,7 @@ export const MIGRATION_JOURNAL_KEY = 'vierfeld:migrationJournal';
 export const UNREADABLE_KEY_PREFIX = 'vierfeld:unreadable:';
 /** Precedes a key that AsyncStorage has dropped from its index; see `trackStoredKeys`. */
 export const DROP_MARKER_PREFIX = 'vierfeld:dropped:';
+export const COMMIT_MARKER_NAME = 'committed';
 const PROGRESS_KEY_PREFIX = 'vierfeld:progress:';
 
 /** The keys of one generation of progress. Reset and import each start a new generation. */
@@ -22,7 +23,7 @@ export function getProgressKeys(generation: number): ProgressKeys {
     simulationPrefix: `${prefix}simulation:`,
     historySnapshot: `${prefix}snapshot`,
     logSnapshotPrefix: `${prefix}snapshot:`,
-    commitMarker: `${prefix}committed`,
+    commitMarker: `${prefix}${COMMIT_MARKER_NAME}`,
   };
 }
 
@@ -42,10 +43,15 @@ export function getSkipMarkerKey(key: string): string {
   return `${key}:skipped`;
 }
 
+/** A launch calls it for each stored key, so the common case avoids the regular expression. */
+function removeMarkerSuffixes(name: string): string {
+  return name.includes(':') ? name.replace(/(:fallback|:skipped)+$/, '') : name;
+}
+
 /** Lists what follows `prefix` in `keys`. A fallback key or skip marker counts as its value's key. */
 export function listKeySuffixes(keys: readonly string[], prefix: string): string[] {
   const suffixes = keys
     .filter((key) => key.startsWith(prefix))
-    .map((key) => key.slice(prefix.length).replace(/(:fallback|:skipped)+$/, ''));
+    .map((key) => removeMarkerSuffixes(key.slice(prefix.length)));
   return [...new Set(suffixes)];
 }

@@ -57,6 +57,13 @@ interface OpenedProgress {
   repository: ProgressRepository;
 }
 
+interface GenerationOptions {
+  generation: number;
+  storedKeys: readonly string[];
+  /** The logs of a generation that the caller has just written. */
+  writtenLogs?: LogEntries;
+}
+
 /** Resolves to an object with the result of `loadField` for each of `names`. */
 async function loadFields<Result>(
   names: (keyof Result)[],
@@ -69,12 +76,16 @@ async function loadFields<Result>(
 async function openGeneration(
   services: StorageServices,
   storage: DeviceStorage,
-  generation: number,
+  { generation, storedKeys, writtenLogs }: GenerationOptions,
 ): Promise<OpenedProgress> {
-  const storedKeys = await services.keyValueStorage.getAllKeys();
   const keys = getProgressKeys(generation);
   const logs = await loadFields<Logs>(LOG_NAMES, (name) =>
-    openFoldedLog(services, storage, { name, keys, storedKeys }),
+    openFoldedLog(services, storage, {
+      name,
+      keys,
+      storedKeys,
+      writtenEntries: writtenLogs?.[name],
+    }),
   );
   const simulations = createSimulationRepository(storage, keys.simulationPrefix, logs.attempts);
   const historySnapshot = createSnapshot<HistoryEntry[]>(services, storage, {
@@ -139,8 +150,14 @@ function completeInterruptedCheck(
 }
 
 /** A failure only occupies space until the next launch repeats the deletion. */
-function cleanUpGenerations(services: StorageServices, activeGeneration: number): Promise<void> {
-  return deleteOtherGenerations(services.keyValueStorage, activeGeneration).catch(() => undefined);
+function cleanUpGenerations(
+  { keyValueStorage }: StorageServices,
+  activeGeneration: number,
+  storedKeys?: readonly string[],
+): Promise<void> {
+  return deleteOtherGenerations(keyValueStorage, activeGeneration, storedKeys).catch(
+    () => undefined,
+  );
 }
 
 async function stageSuccessor(
@@ -153,7 +170,11 @@ async function stageSuccessor(
   await deleteOtherGenerations(services.keyValueStorage, generation);
   try {
     await writeGeneration(services.keyValueStorage, generation + 1, data);
-    const successor = await openGeneration(services, storage, generation + 1);
+    const successor = await openGeneration(services, storage, {
+      generation: generation + 1,
+      storedKeys: await services.keyValueStorage.getAllKeys(),
+      writtenLogs: data,
+    });
     const readError = successor.repository.findReadError();
     if (!readError) return successor;
     // Deleting through `storage` clears the failures, which would otherwise block the next import.
@@ -168,8 +189,9 @@ async function stageSuccessor(
 export async function openProgress(
   services: StorageServices,
   storage: DeviceStorage,
+  storedKeys: readonly string[],
 ): Promise<OpenedProgress> {
-  const generation = findActiveGeneration(await services.keyValueStorage.getAllKeys());
-  await cleanUpGenerations(services, generation);
-  return openGeneration(services, storage, generation);
+  const generation = findActiveGeneration(storedKeys);
+  await cleanUpGenerations(services, generation, storedKeys);
+  return openGeneration(services, storage, { generation, storedKeys });
 }

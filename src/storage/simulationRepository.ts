@@ -42,13 +42,16 @@ export function createSimulationRepository(
   attemptLog: FoldedLog<Attempt>,
 ): SimulationRepository {
   const sessionDeclaration = declareNullableValue(keyPrefix, simulationSchema);
+  /** The result screen reads a session right after its submit. */
+  let lastSavedText: string | undefined;
 
   function declareSession(id: string): StoredValue<SimulationSession | null> {
-    return { ...sessionDeclaration, key: `${keyPrefix}${id}` };
+    return { ...sessionDeclaration, key: `${keyPrefix}${id}`, validText: lastSavedText };
   }
 
   function saveSession(session: SimulationSession): void {
-    storage.writeValue(declareSession(session.id), session);
+    lastSavedText = JSON.stringify(session);
+    storage.writeText(declareSession(session.id).key, lastSavedText);
   }
 
   function completeSubmit(session: FinishedSimulation, unloggedAttempts: Attempt[]): void {

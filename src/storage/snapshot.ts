@@ -1,3 +1,5 @@
+import { isEqual } from 'es-toolkit/predicate/isEqual';
+
 import type { DeviceStorage, StorageServices } from './deviceStorage';
 
 const CHECKSUM_LENGTH = 64;
@@ -15,6 +17,9 @@ export function createSnapshot<T>(
   storage: DeviceStorage,
   { key, revision }: { key: string; revision: number },
 ): Snapshot<T> {
+  /** The app saves after each launch, when the content is mostly unchanged. */
+  let storedContent: T | null = null;
+
   // A native checksum is several times faster than validating 1,000 question states with a schema.
   function calculateChecksum(json: string): Promise<string> {
     return cryptography.calculateSha256(new TextEncoder().encode(`${revision}${json}`));
@@ -25,16 +30,22 @@ export function createSnapshot<T>(
       const text = await keyValueStorage.getItem(key).catch(() => null);
       if (text === null) return null;
       const json = text.slice(CHECKSUM_LENGTH);
-      return text.startsWith(await calculateChecksum(json)) ? (JSON.parse(json) as T) : null;
+      if (!text.startsWith(await calculateChecksum(json))) return null;
+      storedContent = JSON.parse(json) as T;
+      return storedContent;
     },
     async saveContent(content) {
-      if (!(await storage.flushWrites())) return;
+      if (!(await storage.flushWrites()) || isEqual(content, storedContent)) return;
       // On iOS, a write after a failed read keeps a restart from bringing the value back.
       if ((await storage.listFailedKeys()).length > 0) return;
       const json = JSON.stringify(content);
       const checksum = await calculateChecksum(json);
-      // Bypasses the write queue: a failure only slows the next launch and must not block answers.
-      await keyValueStorage.setItem(key, `${checksum}${json}`).catch(() => undefined);
+      try {
+        await keyValueStorage.setItem(key, `${checksum}${json}`);
+        storedContent = content;
+      } catch {
+        // This only slows the next launch. In the write queue, it would block the answers.
+      }
     },
   };
 }

@@ -43,7 +43,7 @@ export interface LaunchOptions extends ReadOptions {
  */
 export async function openAppStores(
   services: Services,
-  { knownKeys, skipsFailedReads }: LaunchOptions = {},
+  { knownKeys = new Set(), skipsFailedReads }: LaunchOptions = {},
 ): Promise<AppStores> {
   const storageStatus = createStorageStatusStore();
   const storageServices = {
@@ -55,10 +55,11 @@ export async function openAppStores(
     onFlushResult: (writeError) => storageStatus.setState({ writeError }),
     onInvalidValue: () => storageStatus.setState({ hasInvalidValue: true }),
   });
-  await migrateDeviceStorage(storage, await storageServices.keyValueStorage.getAllKeys());
+  const storedKeys = [...knownKeys];
+  await migrateDeviceStorage(storage, storedKeys);
   const [settings, progress, content] = await Promise.all([
     openSettingsStore(storage),
-    openProgressStore(storageServices, storage),
+    openProgressStore(storageServices, storage, storedKeys),
     openContentStore(services, storage),
   ]);
   const entitlements = await openEntitlementStore(services, storage, content);

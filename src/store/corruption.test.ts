@@ -47,6 +47,13 @@ test('one invalid attempt does not cost the others in its chunk', async () => {
   expect(JSON.parse(values.get(key))).toEqual(otherAttempts);
 });
 
+test('a launch validates a last chunk that has changed since its snapshot', async () => {
+  const key = 'vierfeld:progress:1:attempts:2';
+  const damagedChunk = intactValues.get(key).replace('"correct":true', '"correct":null');
+  const { exported } = await launchCorrupted(key, damagedChunk);
+  expect(exported.attempts).toHaveLength(124);
+});
+
 function countOtherAttempts(key) {
   return 125 - (key.includes(':attempts:') ? JSON.parse(intactValues.get(key)).length : 0);
 }

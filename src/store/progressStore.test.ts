@@ -46,6 +46,30 @@ describe.each([1, 49, 50, 5049])('with %i attempts', (attemptCount) => {
   });
 });
 
+test('a launch lists the keys once', async () => {
+  const app = await launchWithHistory(100);
+  const getAllKeys = jest.spyOn(app.services.keyValueStorage, 'getAllKeys');
+  await restartStores(app);
+  expect(getAllKeys).toHaveBeenCalledTimes(1);
+});
+
+test('unchanged snapshots are not written again', async () => {
+  const app = await restartStores(await launchWithHistory(45));
+  const setItem = jest.spyOn(app.services.keyValueStorage, 'setItem');
+  await app.progress.saveSnapshot();
+  expect(setItem).not.toHaveBeenCalled();
+});
+
+test('a snapshot whose write has failed is written at the next save', async () => {
+  const app = await launchWithHistory(45);
+  await practiseQuestions(app, [questions[0]]);
+  const setItem = jest.spyOn(app.services.keyValueStorage, 'setItem');
+  setItem.mockRejectedValueOnce(new Error('full'));
+  await app.progress.saveSnapshot();
+  await app.progress.saveSnapshot();
+  expect(setItem.mock.calls.filter(([key]) => key.endsWith(':snapshot:attempts'))).toHaveLength(2);
+});
+
 test('a launch replays the attempts after the snapshot', async () => {
   const app = await launchWithHistory(45);
   await practiseQuestions(app, questions);
@@ -130,6 +154,17 @@ test('a failed import changes nothing', async () => {
   keyValueStorage.setItem = (key, value) =>
     key.endsWith(':attempts:2') ? Promise.reject(new Error('full')) : setItem(key, value);
   await expect(app.progress.importProgress(createProgressData(200))).rejects.toThrow('full');
+  expect(keyValueStorage.values).toEqual(storedValues);
+});
+
+test('an import whose data is stored altered changes nothing', async () => {
+  const app = await launchWithHistory(10);
+  const { keyValueStorage } = app.services;
+  const storedValues = new Map(keyValueStorage.values);
+  const { setItem } = keyValueStorage;
+  keyValueStorage.setItem = (key, value) =>
+    setItem(key, key.endsWith(':attempts:2') ? value.slice(0, -1) : value);
+  await expect(app.progress.importProgress(createProgressData(200))).rejects.toThrow('attempts:2');
   expect(keyValueStorage.values).toEqual(storedValues);
 });
 

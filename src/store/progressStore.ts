@@ -65,8 +65,9 @@ type Change = (repository: ProgressRepository, progress: Progress) => Partial<Pr
 export async function openProgressStore(
   services: StorageServices,
   storage: DeviceStorage,
+  storedKeys: readonly string[],
 ): Promise<ProgressStore> {
-  const opened = await openProgress(services, storage);
+  const opened = await openProgress(services, storage, storedKeys);
   let { repository } = opened;
   const store = createStore<Progress>(() => opened.progress);
   const { getState, setState } = store;
