@@ -33,12 +33,12 @@ export function createCardReview(
   { id, date }: { id: string; date: Date },
 ): CardReview {
   const reviewedAt = date.toISOString();
-  return { kind: 'review', id, cardId, rating, reviewedAt, localDate: toStudyDate(date) };
+  return { id, cardId, reviewedAt, kind: 'review', localDate: toStudyDate(date), rating };
 }
 
 /** The undo has its review's timestamp, so that a merge inserts no entry between the two. */
 export function createCardUndo({ id, cardId, reviewedAt }: CardReview): CardUndo {
-  return { kind: 'undo', id: `undo:${id}`, cardId, reviewedAt, reviewId: id };
+  return { id: `undo:${id}`, cardId, reviewedAt, kind: 'undo', reviewId: id };
 }
 
 function applyReview(state: CardState | undefined, review: CardReview): CardState {
