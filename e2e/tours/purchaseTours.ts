@@ -42,6 +42,9 @@ export const visitPurchase: Tour = async (app, captureState) => {
   await captureState('offer');
   await scrollToEnd(app);
   await captureState('offer-end');
+  await app.page.route('**/sandbox/checkouts', (route) => route.abort(), { times: 1 });
+  await app.tapButton(t('unlock.buy'));
+  await captureState('marketplace-failed');
   await completeCheckout(app, 'Abbrechen');
   await app.getText(t('unlock.status.cancelled.title')).waitFor();
   await captureState('cancelled');
@@ -62,6 +65,12 @@ export const visitPurchase: Tour = async (app, captureState) => {
   await app.tapButton(t('common.retry'));
   await waitForInstallation(app);
   await captureState('unlocked');
+  await app.closeScreen();
+  await app.page.route('**/pack/free/meta', (route) => route.abort());
+  await app.openFromMore(t('ownership.complete.subtitle'));
+  await captureState('unlocked-offline');
+  await app.tapRow(t('restore.code'));
+  await captureState('code-copied');
 };
 
 export const visitRestore: Tour = async (app, captureState) => {

@@ -2,9 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
-import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useStores } from '../../hooks/useStores';
-import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
 import { Screen } from '../ui/Screen';
 import { BackButton } from '../ui/ScreenHeader';
@@ -17,22 +15,11 @@ import { UnlockHeadline } from './UnlockHeadline';
 
 export function OfferView(): ReactNode {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
   const stores = useStores();
   const offer = useStore(stores.offer);
   const status = useStore(stores.purchase, (state) => state.status);
-  const footer = (
-    <>
-      <PurchaseActions />
-      <Button
-        variant="plain"
-        label={t('restore.title')}
-        onPress={() => navigation.navigate('Restore')}
-      />
-    </>
-  );
   return (
-    <Screen header={<BackButton kind="close" />} footer={footer}>
+    <Screen header={<BackButton kind="close" />} footer={<PurchaseActions />}>
       {/* The key scrolls back to the top, where the notice of a new status appears. */}
       <ScrollArea key={status}>
         <PurchaseStatusNotice />

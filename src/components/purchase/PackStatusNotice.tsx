@@ -11,10 +11,11 @@ import { ProgressBar } from '../ui/ProgressBar';
 import { Text } from '../ui/Text';
 import { useContactAction } from './useContactAction';
 
-const NOTICE_STYLES = {
+const NOTICE_PROPS = {
   downloadNeeded: { tone: 'warning', icon: 'cloud-download-outline' },
   updateNeeded: { tone: 'primary', icon: 'cloud-download-outline' },
   updateBlocked: { tone: 'primary', icon: 'pause-circle-outline' },
+  noNewerPack: { tone: 'neutral', icon: 'time-outline', isAnnounced: true },
 } as const;
 
 interface PackStatusNoticeProps {
@@ -51,9 +52,6 @@ export function PackStatusNotice({ packStatus, orderId }: PackStatusNoticeProps)
         </Card>
       );
     case 'failed':
-      if (packStatus.reason === 'noNewerPack') {
-        return <Notice isAnnounced {...t('download.noNewerPack', { returnObjects: true })} />;
-      }
       return (
         <Notice
           tone="error"
@@ -66,7 +64,7 @@ export function PackStatusNotice({ packStatus, orderId }: PackStatusNoticeProps)
     default:
       return (
         <Notice
-          {...NOTICE_STYLES[packStatus.status]}
+          {...NOTICE_PROPS[packStatus.status]}
           {...t(`download.${packStatus.status}`, { returnObjects: true })}
         />
       );

@@ -5,13 +5,14 @@ import { Platform, StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
 import { getOfferAction } from '../../domain/purchase/purchaseState';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useServices, useStores } from '../../hooks/useStores';
-import { Button, ButtonRow } from '../ui/Button';
-import { Row } from '../ui/Layout';
+import { Button } from '../ui/Button';
+import { Column, Row } from '../ui/Layout';
 import { COMPACT_FONT_SCALE, Text } from '../ui/Text';
 
 /** The price and the main button of the offer, in each of its states. */
-export function PurchaseActions(): ReactNode {
+function MainAction(): ReactNode {
   const { t } = useTranslation();
   const { marketplaceUrls } = useServices().configuration;
   const { offer, purchase } = useStores();
@@ -42,7 +43,7 @@ export function PurchaseActions(): ReactNode {
       return <Button icon="refresh" label={t('common.retry')} onPress={reloadOffer} />;
     case 'openMarketplace':
       return (
-        <ButtonRow>
+        <Row>
           <Button
             icon="refresh"
             isIconOnly
@@ -50,12 +51,13 @@ export function PurchaseActions(): ReactNode {
             label={t('common.retry')}
             onPress={reloadOffer}
           />
-          <Button
-            icon="open-outline"
-            label={t('unlock.openMarketplace')}
-            onPress={() => openBrowserAsync(marketplaceUrl)}
-          />
-        </ButtonRow>
+          <Column isFlexible>
+            <Button
+              label={t('unlock.openMarketplace')}
+              onPress={() => openBrowserAsync(marketplaceUrl)}
+            />
+          </Column>
+        </Row>
       );
     case 'buy':
       return (
@@ -74,6 +76,21 @@ export function PurchaseActions(): ReactNode {
         </>
       );
   }
+}
+
+export function PurchaseActions(): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  return (
+    <>
+      <MainAction />
+      <Button
+        variant="plain"
+        label={t('restore.title')}
+        onPress={() => navigation.navigate('Restore')}
+      />
+    </>
+  );
 }
 
 const styles = StyleSheet.create({ price: { alignItems: 'baseline', justifyContent: 'center' } });

@@ -20,7 +20,7 @@ import { UnlockHeadline } from './UnlockHeadline';
 const DOWNLOAD_LABELS = {
   downloadNeeded: 'download.start',
   updateNeeded: 'download.startUpdate',
-  running: 'download.start',
+  running: 'download.busy',
   failed: 'common.retry',
 } as const;
 
@@ -28,7 +28,7 @@ function PackButton({ status }: Pick<PackStatus, 'status'>): ReactNode {
   const { t } = useTranslation();
   const openTab = useOpenTab();
   const { packUpdates } = useStores();
-  if (status === 'complete') {
+  if (status === 'complete' || status === 'noNewerPack') {
     return <Button label={t('unlock.startLearning')} onPress={() => openTab('Home')} />;
   }
   if (status === 'updateBlocked') {

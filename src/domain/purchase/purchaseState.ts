@@ -52,6 +52,11 @@ export function hasListedPurchase({ status }: PurchaseState): boolean {
   return status === 'paymentPending' || status === 'verificationPending';
 }
 
+/** Whether the checkout is over, and the backend has yet to confirm the purchase. */
+export function isAwaitingConfirmation(state: PurchaseState): boolean {
+  return hasListedPurchase(state) || state.status === 'verifying';
+}
+
 function isPurchasePending(state: PurchaseState): boolean {
   return hasListedPurchase(state) || state.status === 'approvalPending';
 }

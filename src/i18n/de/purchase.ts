@@ -27,7 +27,7 @@ export const purchaseTexts = {
       practicalExam: {
         title: 'Praxisteil: Konzept und Probelauf',
         subtitle:
-          '{{practicalExamLessons}} Lektionen, {{exampleConcepts}} Beispielkonzepte und {{examinerQuestions}} Prüferfragen',
+          '{{practicalExamLessons}} Lektionen, {{exampleConcepts}} Beispielkonzepte und {{examinerQuestions}}\u00a0Prüferfragen',
       },
       law: { title: '{{legalSummaries}} Paragrafen', subtitle: 'Verständlich zusammengefasst' },
       offline: {
@@ -37,8 +37,8 @@ export const purchaseTexts = {
     },
     oneTime: 'einmalig',
     buy: 'Vollversion kaufen',
-    loadingPrice: 'Preis wird geladen …',
-    verifying: 'Kauf wird geprüft …',
+    loadingPrice: 'Preis wird geladen',
+    verifying: 'Kauf wird geprüft',
     checkAgain: 'Jetzt erneut prüfen',
     openMarketplace: 'Store-Seite öffnen',
     startLearning: 'Jetzt lernen',
@@ -61,6 +61,7 @@ export const purchaseTexts = {
       },
     },
     offlineWhenUnlocked: 'Das betrifft auch Updates. Deine Vollversion funktioniert offline.',
+    pendingNote: 'Du musst nicht noch einmal kaufen.',
     verificationPending: {
       title: 'Bestätigung ausstehend',
       reasons: {
@@ -70,8 +71,7 @@ export const purchaseTexts = {
           'Unser Server kann deinen Kauf gerade nicht prüfen. Die App versucht es von selbst erneut.',
         rateLimited:
           'Aus deinem Netz kamen zu viele Anfragen. Die App versucht es von selbst erneut. In einem anderen Netz geht es schneller.',
-        refused:
-          'Unser Server erkennt den Kaufbeleg nicht an. Kaufe nicht noch einmal, sondern schreib uns.',
+        refused: 'Unser Server erkennt den Kaufbeleg nicht an. Bitte schreib uns.',
       },
     },
     revoked: {
@@ -126,7 +126,7 @@ export const purchaseTexts = {
       title: 'Gratisversion · {{availableCount}}\u00a0Fragen',
       subtitle: 'Kurs und {{fullCount, number}} Fragen freischalten',
     },
-    pending: { title: 'Kauf wird bestätigt', subtitle: 'Die App prüft ihn automatisch erneut' },
+    pending: { title: 'Kauf in Bearbeitung', subtitle: 'Die App prüft ihn automatisch erneut' },
     downloading: { title: 'Vollversion freigeschaltet', subtitle: 'Inhalte werden geladen …' },
     downloadNeeded: {
       title: 'Vollversion freigeschaltet',
@@ -146,6 +146,7 @@ export const purchaseTexts = {
     startUpdate: 'Update laden',
     openSimulation: 'Zur Simulation',
     running: 'Inhalte werden geladen',
+    busy: 'Wird geladen',
     installed: '{{fullCount, number}} Fragen sind bereit',
     installedNote: 'Kurs und Praxisteil auch. Zum Lernen brauchst du keine Verbindung mehr.',
     downloadNeeded: {
@@ -181,7 +182,8 @@ export const purchaseTexts = {
     marketplaceExplanation: 'Am schnellsten geht es mit dem Store-Konto, mit dem du gekauft hast.',
     withMarketplace: 'Mit Store-Konto wiederherstellen',
     formTitle: 'Oder mit Code',
-    formExplanation: 'Beide Angaben stehen auf deinem bisherigen Gerät unter Mehr › Vollversion.',
+    formExplanation:
+      'Beide Angaben stehen auf deinem bisherigen Gerät unter Mehr\u00a0› Vollversion.',
     orderId: 'Bestellnummer',
     code: 'Wiederherstellungscode',
     orderIdMissing: 'Gib deine Bestellnummer ein.',

@@ -29,7 +29,7 @@ export const purchaseTexts: typeof germanTexts = {
       practicalExam: {
         title: 'Practical exam: Konzept, rehearsal',
         subtitle:
-          '{{practicalExamLessons}} lessons, {{exampleConcepts}} example Konzepte and {{examinerQuestions}} examiner questions',
+          '{{practicalExamLessons}} lessons, {{exampleConcepts}} example Konzepte and {{examinerQuestions}}\u00a0examiner questions',
       },
       law: { title: '{{legalSummaries}} sections of law', subtitle: 'Summarised in plain words' },
       offline: {
@@ -39,8 +39,8 @@ export const purchaseTexts: typeof germanTexts = {
     },
     oneTime: 'one-time',
     buy: 'Buy',
-    loadingPrice: 'Loading the price …',
-    verifying: 'Verifying your purchase …',
+    loadingPrice: 'Loading the price',
+    verifying: 'Verifying your purchase',
     checkAgain: 'Check again now',
     openMarketplace: 'Open the store page',
     startLearning: 'Start studying',
@@ -64,6 +64,7 @@ export const purchaseTexts: typeof germanTexts = {
       },
     },
     offlineWhenUnlocked: 'Updates need one too. Your full version works offline.',
+    pendingNote: 'You do not need to buy again.',
     verificationPending: {
       title: 'Verification pending',
       reasons: {
@@ -71,7 +72,7 @@ export const purchaseTexts: typeof germanTexts = {
         server: 'Our server cannot verify your purchase right now. The app tries again by itself.',
         rateLimited:
           'Too many requests came from your network. The app tries again by itself. Another network is quicker.',
-        refused: 'Our server does not accept the receipt. Do not buy again; write to us instead.',
+        refused: 'Our server does not accept the receipt. Please write to us.',
       },
     },
     revoked: {
@@ -146,6 +147,7 @@ export const purchaseTexts: typeof germanTexts = {
     startUpdate: 'Download the update',
     openSimulation: 'Go to the simulation',
     running: 'Downloading the content',
+    busy: 'Downloading',
     installed: '{{fullCount, number}} questions are ready',
     installedNote:
       'So are the course and the practical exam. You no longer need a connection to study.',
@@ -181,7 +183,7 @@ export const purchaseTexts: typeof germanTexts = {
     marketplaceExplanation: 'The quickest way is the store account that you bought with.',
     withMarketplace: 'Restore with store account',
     formTitle: 'Or with a code',
-    formExplanation: 'You find both on your previous device under More › Full version.',
+    formExplanation: 'You find both on your previous device under More\u00a0› Full version.',
     orderId: 'Order ID',
     code: 'Restore code',
     orderIdMissing: 'Enter your order ID.',

@@ -67,6 +67,7 @@ export function RestoreScreen({ navigation }: ScreenProps<'Restore'>): ReactNode
   return (
     <Screen header={<ScreenHeader title={t('restore.title')} />} footer={footer}>
       <ScrollArea>
+        <PurchaseStatusNotice />
         <Card>
           <Text color="textSubdued">{t('restore.marketplaceExplanation')}</Text>
           <Button
@@ -76,7 +77,6 @@ export function RestoreScreen({ navigation }: ScreenProps<'Restore'>): ReactNode
             onPress={purchase.restoreFromMarketplace}
           />
         </Card>
-        <PurchaseStatusNotice />
         <Section title={t('restore.formTitle')}>
           <Card>
             <Text variant="small" color="textSubdued">

@@ -73,6 +73,13 @@ test("without in-app billing, the platform's marketplace page is offered", async
   expect(openBrowserAsync).toHaveBeenCalledWith(`https://store.example/${Platform.OS}`);
 });
 
+test('a paid purchase that awaits its verification replaces the offer', async () => {
+  failRequests('verifyPurchase', 'network');
+  await openUnlock();
+  await pressControl('Buy');
+  expect(screen.getByRole('heading')).toHaveTextContent('Purchase pending');
+});
+
 test('Home shows a purchase whose verification failed as pending', async () => {
   failRequests('verifyPurchase', 'network');
   await openUnlock();
@@ -133,6 +140,14 @@ describe('after a refund', () => {
     await pressControl('Got it');
     expect(screen.queryByText(/was refunded or revoked/)).toBeNull();
   });
+});
+
+test('an update that is not published yet leads on to studying', async () => {
+  services.freePack = createFreePack(3);
+  await createUnlockedServices(createFullPack(2), services);
+  await openUnlock();
+  await pressControl('Download the update');
+  expect(screen.getByRole('button', { name: 'Start studying' })).toBeOnTheScreen();
 });
 
 describe('with an outdated pack whose automatic update failed', () => {
