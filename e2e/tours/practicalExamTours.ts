@@ -6,6 +6,7 @@ import {
   getConceptField,
   launchPracticalExam,
   openConceptStep,
+  openPracticalExam,
   rateExaminerQuestions,
 } from '../support/practicalExam';
 import { scrollScreen, scrollToEnd, type Tour } from './tour';
@@ -31,12 +32,24 @@ export const visitLockedPracticalExam: Tour = async (app, captureState) => {
   );
   await launchPracticalExam(app, 'FREE', { concepts, rehearsals: [createTestRehearsal()] });
   await captureState('hub-with-concepts');
-  await scrollToEnd(app);
-  await captureState('concept-limit');
+  await app.tapRow(t('rehearsal.title'));
+  await captureState('own-rehearsals');
+  await app.goBack();
   await app.tapButton(t('concept.view'));
   await captureState('own-concept');
   await app.tapButton(t('concept.delete.action'));
   await captureState('delete');
+
+  await app.launchAsBuyer(async ({ content, progress }) => {
+    await content.uninstallFullPack();
+    await progress.importProgress({ concepts });
+  });
+  await openPracticalExam(app);
+  await captureState('hub-not-downloaded');
+  await scrollToEnd(app);
+  await captureState('concept-limit');
+  await app.tapRow(t('conversation.title'));
+  await captureState('conversation-not-downloaded');
 };
 
 export const visitConceptEditor: Tour = async (app, captureState) => {
@@ -44,6 +57,9 @@ export const visitConceptEditor: Tour = async (app, captureState) => {
   const openNextStep = () => app.tapButton(t('common.next'));
   await launchPracticalExam(app, 'FULL');
   await captureState('empty-hub');
+  await app.tapRow(t('conversation.title'));
+  await captureState('general-conversation');
+  await app.goBack();
   await app.tapRow(t('rehearsal.title'));
   await captureState('no-phases');
   await app.tapButton(t('rehearsal.openConcept'));
@@ -96,6 +112,8 @@ export const visitConceptEditor: Tour = async (app, captureState) => {
   await app.closeScreen();
   await app.tapButton(t('concept.done'));
   await captureState('draft');
+  await scrollToEnd(app);
+  await captureState('draft-end');
 };
 
 export const visitRehearsal: Tour = async (app, captureState) => {
@@ -111,6 +129,9 @@ export const visitRehearsal: Tour = async (app, captureState) => {
   await captureState('hub');
   await scrollToEnd(app);
   await captureState('hub-end');
+  await app.tapRow('Ein Werkstück entgraten');
+  await captureState('other-concept');
+  await app.goBack();
   await app.tapRow(t('rehearsal.title'));
   await app.tapButton(t('rehearsal.start'));
   for (const duration of ['02:40', '04:20']) {
@@ -136,6 +157,14 @@ export const visitRehearsal: Tour = async (app, captureState) => {
   await captureState('history');
   await app.tapRow('16:10');
   await captureState('result-overtime');
+  await app.tapButton(t('rehearsal.result.delete'));
+  await captureState('deleted');
+  await app.tapButton(t('common.undo'));
+  await app.tapButton(t('rehearsal.start'));
+  for (const label of ['nextPhase', 'nextPhase', 'nextPhase', 'finish'] as const) {
+    await app.tapButton(t(`rehearsal.${label}`));
+  }
+  await captureState('result-short');
 };
 
 export const visitConversation: Tour = async (app, captureState) => {

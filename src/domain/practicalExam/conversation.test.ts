@@ -4,12 +4,7 @@ import { createUserConcept, rateExaminerCards } from '../../../test/practicalExa
 import { fullPack } from '../../../test/realPacks';
 import { EXAM_FORMATS, LEARNING_DOMAINS, TRAINING_METHODS } from '../../schemas/practicalExam';
 import { createSeededRandom } from '../../utils/random';
-import {
-  drawConversation,
-  fitsConcept,
-  sortExaminerQuestions,
-  type DrawContext,
-} from './conversation';
+import { drawConversation, sortExaminerQuestions, type DrawContext } from './conversation';
 
 const { examinerQuestions } = fullPack;
 
@@ -61,10 +56,17 @@ test("one of the first four questions is on the Konzept's Lernbereich", () => {
   );
 });
 
-test('no question assumes another method, Lernbereich or format', () => {
+test.each([
+  ['method', 'methods'],
+  ['learningDomain', 'learningDomains'],
+  ['format', 'formats'],
+])('no question assumes another %s', (fieldName, listName) => {
   fc.assert(
     fc.property(drawArbitrary, ({ concept, questions }) => {
-      expect(questions.filter((question) => !fitsConcept(question, concept))).toEqual([]);
+      const restrictedQuestions = questions.filter((question) => question[listName].length > 0);
+      expect(
+        restrictedQuestions.filter((question) => !question[listName].includes(concept[fieldName])),
+      ).toEqual([]);
     }),
   );
 });

@@ -29,10 +29,7 @@ function allowsValue<T>(allowedValues: T[], value: T | null | undefined): boolea
   return allowedValues.length === 0 || allowedValues.some((allowed) => allowed === value);
 }
 
-export function fitsConcept(
-  question: ExaminerQuestion,
-  concept: ConceptDraft | undefined,
-): boolean {
+function fitsConcept(question: ExaminerQuestion, concept: ConceptDraft | undefined): boolean {
   return (
     allowsValue(question.methods, concept?.method) &&
     allowsValue(question.learningDomains, concept?.learningDomain) &&

@@ -41,14 +41,19 @@ test('a verb that would exceed the length limit is not proposed', () => {
   expect(proposeVerbs(' kennen'.padStart(200, 'x'), 'psychomotor')).toEqual(['messen', 'prüfen']);
 });
 
-test.each(['drei Maße messen', ' drei  Maße\nmessen. ', 'Der Azubi kann drei Maße messen.'])(
-  'the behaviour %j gives the clean sentence',
-  (behavior) => {
-    expect(formatObjective({ condition: 'ohne Hilfe ', standard: 'in 2 Min.', behavior })).toBe(
-      'Die oder der Auszubildende kann ohne Hilfe in 2 Min. drei Maße messen.',
-    );
-  },
-);
+test.each([
+  'drei Maße messen',
+  ' drei  Maße\nmessen. ',
+  'Der Azubi kann drei Maße messen.',
+  'Der/die Auszubildende soll drei Maße messen',
+  'Sie kann drei Maße messen',
+  'kann drei Maße messen',
+  'drei Maße messen können.',
+])('the behaviour %j gives the clean sentence', (behavior) => {
+  expect(formatObjective({ condition: 'ohne Hilfe ', standard: 'in 2 Min.', behavior })).toBe(
+    'Die oder der Auszubildende kann ohne Hilfe in 2 Min. drei Maße messen.',
+  );
+});
 
 test('a sentence without a behaviour stays open', () => {
   expect(formatObjective({ condition: 'ohne Hilfe', standard: '', behavior: '' })).toBe(

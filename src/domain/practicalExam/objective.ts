@@ -29,7 +29,10 @@ const OBSERVABLE_VERBS: Record<LearningDomain | 'any', string[]> = {
 };
 
 const SENTENCE_START = 'Die oder der Auszubildende kann';
-const TYPED_SENTENCE_START = /^(?:die oder der|die|der) (?:auszubildende|azubi) (?:kann|soll) /i;
+/** Such as "Der/die Auszubildende kann", "Sie soll" or only "kann". */
+const TYPED_SENTENCE_START =
+  /^(?:(?:der|die|oder|er|sie|auszubildender?|azubi)[ /]+)*(?:kann|soll) /i;
+const TYPED_SENTENCE_END = /(?: können)?[ .!]*$/;
 
 /** Returns the verb as `behavior` spells it. */
 export function findUnobservableVerb(behavior: string): string | undefined {
@@ -54,7 +57,7 @@ function normalizePart(part: string): string {
 
 /** Joins the parts of the Feinlernziel. The sentence ends in an ellipsis while `behavior` is empty. */
 export function formatObjective({ condition, standard, behavior }: Concept['objective']): string {
-  const action = normalizePart(behavior).replace(/[ .!]+$/, '');
+  const action = normalizePart(behavior).replace(TYPED_SENTENCE_END, '');
   const parts = [normalizePart(condition), normalizePart(standard), action ? `${action}.` : '…'];
   return [SENTENCE_START, ...parts].filter(Boolean).join(' ');
 }

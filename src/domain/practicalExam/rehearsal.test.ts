@@ -1,5 +1,5 @@
 import { PHASE_PLANS } from './phasePlans';
-import { calculateOvertimeSec, calculatePhaseTimes } from './rehearsal';
+import { calculateOvertimeSec, calculatePhaseTimes, getRehearsalVerdict } from './rehearsal';
 
 const phases = PHASE_PLANS['four-step'];
 
@@ -17,4 +17,17 @@ test.each([
   expect(calculateOvertimeSec(calculatePhaseTimes(phases, [100, 200, 300, totalSec]))).toBe(
     expectedSec,
   );
+});
+
+test.each([
+  [419, 'tooShort'],
+  [420, 'inTime'],
+  [900, 'inTime'],
+  [901, 'tooLong'],
+])('%i seconds for a plan of 14 minutes are %s', (actualSec, expectedVerdict) => {
+  expect(getRehearsalVerdict([{ title: '', plannedSec: 840, actualSec }])).toBe(expectedVerdict);
+});
+
+test('a run that fills the time limit is not too short for an overlong plan', () => {
+  expect(getRehearsalVerdict([{ title: '', plannedSec: 3600, actualSec: 900 }])).toBe('inTime');
 });

@@ -11,6 +11,10 @@ import { mergeChronologically } from '../backup/mergeRules';
 import { TIME_LIMIT_MINUTES } from './phases';
 
 export const TIME_LIMIT_SEC = TIME_LIMIT_MINUTES * 60;
+/** A run below this fraction of its planned time has skipped much of the Konzept. */
+const MIN_PLANNED_FRACTION = 0.5;
+
+export type RehearsalVerdict = 'tooShort' | 'inTime' | 'tooLong';
 
 /** Typical items of a chamber's Bewertungsbogen, in the order of a run. */
 export const CRITERIA_BY_FORMAT: Record<ExamFormat, RehearsalCriterion[]> = {
@@ -74,6 +78,13 @@ export function sumPlannedSec(phases: PhaseTime[]): number {
 /** Returns the seconds beyond the exam's time limit, or 0. */
 export function calculateOvertimeSec(phases: PhaseTime[]): number {
   return Math.max(0, sumActualSec(phases) - TIME_LIMIT_SEC);
+}
+
+export function getRehearsalVerdict(phases: PhaseTime[]): RehearsalVerdict {
+  if (calculateOvertimeSec(phases) > 0) return 'tooLong';
+  const targetSec = Math.min(sumPlannedSec(phases), TIME_LIMIT_SEC);
+  const isTooShort = sumActualSec(phases) < MIN_PLANNED_FRACTION * targetSec;
+  return isTooShort ? 'tooShort' : 'inTime';
 }
 
 export function isPhaseOverrun({ plannedSec, actualSec }: PhaseTime): boolean {

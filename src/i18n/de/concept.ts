@@ -172,8 +172,7 @@ export const conceptTexts = {
       applyProposal: 'Vorschlag übernehmen',
       replace: {
         title: 'Phasen ersetzen?',
-        message:
-          'Du hast deine Phasen bearbeitet. Der Vorschlag würde sie samt Minuten und Stichworten ersetzen.',
+        message: 'Der Vorschlag ersetzt auch deine Minuten und Stichworte.',
         confirmLabel: 'Phasen ersetzen',
         cancelLabel: 'Meine Phasen behalten',
       },

@@ -36,7 +36,6 @@ export const practicalExamTexts = {
         'Die Beispiele sind zum Lesen da. Dein Konzept schreibst du selbst: Im Fachgespräch musst du jede Entscheidung begründen.',
     },
     tasks: {
-      lesson: 'Lektion zum Praxisteil',
       concept: 'Am Konzept schreiben',
       rehearsal: 'Probelauf',
       conversation: 'Fachgespräch üben',
@@ -98,23 +97,24 @@ export const practicalExamTexts = {
     history: 'Deine Probeläufe',
     pause: 'Pause',
     paused: 'Pausiert',
-    resume: 'Weiter',
+    resume: 'Fortsetzen',
     nextPhase: 'Nächste Phase',
     finish: 'Beenden',
     ofLimit: 'von {{time}}',
     phase: 'Phase {{number}}',
     remaining: 'Phase {{number}} · noch {{time}}',
-    overrun: 'Phase {{number}} · {{time}} drüber',
+    overrun: 'Phase {{number}} · {{time}}\u00a0drüber',
     phaseTimeUp: 'Die Zeit für diese Phase ist um',
     actualOfPlanned: '{{actual}} von {{planned}}',
+    tooShort: 'sehr kurz',
     inTime: 'in der Zeit',
     secondsOver_one: '{{count}} Sekunde zu lang',
     secondsOver_other: '{{count}} Sekunden zu lang',
     minutesOver: '{{time}} Minuten zu lang',
     discard: {
-      title: 'Probelauf abbrechen?',
+      title: 'Probelauf verwerfen?',
       message: 'Die Zeiten dieses Laufs werden nicht gespeichert.',
-      confirmLabel: 'Lauf verwerfen',
+      confirmLabel: 'Verwerfen',
       cancelLabel: 'Im Probelauf bleiben',
     },
     result: {
@@ -123,6 +123,7 @@ export const practicalExamTexts = {
       phases: 'Gebraucht und geplant',
       selfAssessment: 'Was ist dir gelungen?',
       criteriaCount: '{{metCount}} von {{totalCount}} Kriterien',
+      notAssessed: 'nicht eingeschätzt',
       criteriaSource:
         'Das sind typische Kriterien. Die AEVO legt keine fest, jede Kammer hat ihren eigenen Bewertungsbogen.',
       done: 'Fertig',
@@ -160,7 +161,7 @@ export const practicalExamTexts = {
     },
     mock: {
       title: 'Probegespräch',
-      size: '{{questionCount}} Fragen · etwa {{minutes}} Minuten',
+      size: '{{questionCount}} Fragen · etwa {{minutes}}\u00a0Minuten',
       points: [
         'Antworten: Sprich laut, als säße der Ausschuss vor dir.',
         'Vergleichen: Sieh dir die Punkte einer guten Antwort an.',

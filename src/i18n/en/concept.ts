@@ -120,7 +120,7 @@ export const conceptTexts: typeof germanTexts = {
         'Not inserted: the text would have {{length, number}} characters, and this field holds {{lengthLimit}}.',
       shorten: 'Shorten the text',
       apply: 'Apply',
-      excess: '{{count, number}} too many',
+      excess: '{{count, number}} over the limit',
     },
     objectivePreview: 'Your Feinlernziel in the Konzept',
     useVerb: 'Replace with “{{verb}}”',
@@ -129,7 +129,7 @@ export const conceptTexts: typeof germanTexts = {
       missingStandard: 'The objective still lacks a standard: how exactly, how fast or how often?',
       unsuitableMethod: 'This method rarely suits your learning domain. The usual one: {{method}}.',
       overTimeLimit:
-        'You plan {{minutes}} minutes. Under the AEVO, a presentation should not exceed 15. Most chambers apply the same to a performance.',
+        'You plan {{minutes}} minutes. Under the AEVO, a Präsentation should not exceed 15. Most chambers apply the same to a Durchführung.',
     },
     items: {
       workStep: 'Work step {{number}}',
@@ -148,8 +148,7 @@ export const conceptTexts: typeof germanTexts = {
       applyProposal: 'Use the proposal',
       replace: {
         title: 'Replace the phases?',
-        message:
-          'You have edited your phases. The proposal would replace them, with their minutes and notes.',
+        message: 'The proposal also replaces your minutes and notes.',
         confirmLabel: 'Replace the phases',
         cancelLabel: 'Keep my phases',
       },

@@ -30,7 +30,7 @@ export const practicalExamTexts: typeof germanTexts = {
         headline: 'Six finished Konzepte',
         points: [
           'Trades: Metalwork, office, retail, IT, kitchen and logistics.',
-          'Both formats: See how a performance and a presentation differ.',
+          'Both formats: See how a role play (Durchführung) and a Präsentation differ.',
           'Complete: Each runs from the objective to the check of the result.',
         ],
       },
@@ -38,14 +38,13 @@ export const practicalExamTexts: typeof germanTexts = {
         'The examples are for reading. Write your own Konzept: in the Fachgespräch you have to justify every decision.',
     },
     tasks: {
-      lesson: 'Lesson on the practical exam',
       concept: 'Work on your Konzept',
       rehearsal: 'Rehearsal',
       conversation: 'Practise the Fachgespräch',
     },
     formats: {
-      performance: { title: 'Performance', description: 'You instruct a trainee in a role play' },
-      presentation: { title: 'Presentation', description: 'You explain your plan to the board' },
+      performance: { title: 'Durchführung', description: 'You instruct a trainee in a role play' },
+      presentation: { title: 'Präsentation', description: 'You explain your plan to the board' },
     },
     learningDomains: {
       cognitive: { title: 'Cognitive', description: 'Head: thinking and deciding' },
@@ -106,14 +105,15 @@ export const practicalExamTexts: typeof germanTexts = {
     overrun: 'Phase {{number}} · {{time}} over',
     phaseTimeUp: 'The time for this phase is up',
     actualOfPlanned: '{{actual}} of {{planned}}',
+    tooShort: 'very short',
     inTime: 'in time',
     secondsOver_one: '{{count}} second too long',
     secondsOver_other: '{{count}} seconds too long',
     minutesOver: '{{time}} minutes too long',
     discard: {
-      title: 'Stop the rehearsal?',
+      title: 'Discard the rehearsal?',
       message: 'The times of this run will not be saved.',
-      confirmLabel: 'Discard the run',
+      confirmLabel: 'Discard',
       cancelLabel: 'Stay in the rehearsal',
     },
     result: {
@@ -122,6 +122,7 @@ export const practicalExamTexts: typeof germanTexts = {
       phases: 'Actual and planned',
       selfAssessment: 'What went well?',
       criteriaCount: '{{metCount}} of {{totalCount}} criteria',
+      notAssessed: 'not assessed',
       criteriaSource:
         'These are typical criteria. The AEVO fixes none, and each chamber has its own marking sheet.',
       done: 'Done',

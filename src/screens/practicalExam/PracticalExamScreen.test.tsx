@@ -7,6 +7,9 @@ import { MAX_CONCEPT_COUNT } from '../../domain/practicalExam/concepts';
 import { EMPTY_PROGRESS_DATA } from '../../storage/progressData';
 
 const concepts = [createUserConcept()];
+const conceptsAtLimit = Array.from({ length: MAX_CONCEPT_COUNT }, (_, index) =>
+  createUserConcept({ id: `concept-${index}` }),
+);
 
 test('the header counts the days to the practical exam', async () => {
   await renderPracticalExam({
@@ -57,11 +60,7 @@ test('another Konzept can become the current one', async () => {
 });
 
 test('no Konzept can be added at the limit', async () => {
-  await renderPracticalExam({
-    concepts: Array.from({ length: MAX_CONCEPT_COUNT }, (_, index) =>
-      createUserConcept({ id: `concept-${index}` }),
-    ),
-  });
+  await renderPracticalExam({ concepts: conceptsAtLimit });
 
   expect(screen.queryByRole('button', { name: 'New Konzept' })).toBeNull();
   expect(screen.getByText(/up to 10 Konzepte/)).toBeOnTheScreen();
@@ -84,6 +83,12 @@ describe('in the free version', () => {
 
     expect(screen.getByText('Ein Bolzen passt nicht in seine Bohrung.')).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: /^Edit/ })).toBeNull();
+  });
+
+  test('the limit does not suggest deleting a Konzept, since no new one could follow', async () => {
+    await renderPracticalExam({ concepts: conceptsAtLimit }, { tier: 'FREE' });
+
+    expect(screen.queryByText(/Delete one/)).toBeNull();
   });
 
   test.each([/^Rehearsal/, /^Fachgespräch/, /^Example Konzepte/])('%s is locked', async (name) => {

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getConceptTitle } from '../../components/practicalExam/concept/conceptEntries';
 import { PhaseTimeList } from '../../components/practicalExam/rehearsal/PhaseTimeList';
 import { RehearsalSummaryCard } from '../../components/practicalExam/rehearsal/RehearsalSummaryCard';
 import { SelfAssessment } from '../../components/practicalExam/rehearsal/SelfAssessment';
@@ -11,16 +10,19 @@ import { ScreenHeader } from '../../components/ui/ScreenHeader';
 import { ScrollArea } from '../../components/ui/ScrollArea';
 import { Section } from '../../components/ui/Section';
 import { mergeRehearsals } from '../../domain/practicalExam/rehearsal';
+import { useFormatter } from '../../hooks/useFormatter';
 import { useRetainedValue } from '../../hooks/useRetainedValue';
 import { useProgress, useStores } from '../../hooks/useStores';
 import type { ScreenProps } from '../../navigation/types';
 import type { Rehearsal } from '../../schemas/practicalExamProgress';
+import { toLocalDate } from '../../utils/localDate';
 
 export function RehearsalResultScreen({
   navigation,
   route,
 }: ScreenProps<'RehearsalResult'>): ReactNode {
   const { t } = useTranslation();
+  const { formatFullDate } = useFormatter();
   const { progress, toasts } = useStores();
   const { rehearsalId } = route.params;
   const rehearsals = useProgress((state) => state.rehearsals);
@@ -51,13 +53,13 @@ export function RehearsalResultScreen({
       header={
         <ScreenHeader
           title={t('rehearsal.result.title')}
-          subtitle={getConceptTitle(rehearsal.conceptTitle, t)}
+          subtitle={formatFullDate(toLocalDate(new Date(rehearsal.finishedAt)))}
         />
       }
       footer={<Button label={t('rehearsal.result.done')} onPress={navigation.goBack} />}
     >
       <ScrollArea>
-        <RehearsalSummaryCard phases={rehearsal.phases} />
+        <RehearsalSummaryCard rehearsal={rehearsal} />
         <Section title={t('rehearsal.result.phases')}>
           <PhaseTimeList phases={rehearsal.phases} />
         </Section>

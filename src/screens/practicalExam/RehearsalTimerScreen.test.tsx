@@ -95,10 +95,19 @@ test('stores the planned and the actual time of each phase', async () => {
   ]);
 });
 
+test('a run that was only tapped through is listed as very short and not assessed', async () => {
+  await startRehearsal();
+  await pressControl('Next phase');
+  await pressControl('Finish');
+  await pressControl('Done');
+
+  expect(screen.getByRole('button', { name: /very short, .* not assessed$/ })).toBeOnTheScreen();
+});
+
 test('the back gesture asks before it discards the run', async () => {
   const services = await startRehearsal();
   await performBackGesture();
-  await pressControl('Discard the run');
+  await pressControl('Discard');
 
   expect(screen.getByRole('button', { name: 'Start a rehearsal' })).toBeOnTheScreen();
   expect((await readStoredProgress(services)).rehearsals).toEqual([]);

@@ -63,7 +63,7 @@ export function RehearsalsScreen({ navigation }: ScreenProps<'Rehearsals'>): Rea
   const listHeader = (
     <>
       <RehearsalIntroduction concept={concept} />
-      {!hasPhases && (
+      {!isLocked && !hasPhases && (
         <Notice tone="primary" {...t('rehearsal.noPhases', { returnObjects: true })} />
       )}
       <Section title={t('rehearsal.history')}>

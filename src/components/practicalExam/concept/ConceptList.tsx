@@ -53,7 +53,9 @@ export function ConceptList({ concepts }: { concepts: UserConcept[] }): ReactNod
           />
         )}
       </ListCard>
-      {isAtLimit && <Notice message={t('concept.countLimit', { maxCount: MAX_CONCEPT_COUNT })} />}
+      {!isLocked && isAtLimit && (
+        <Notice message={t('concept.countLimit', { maxCount: MAX_CONCEPT_COUNT })} />
+      )}
     </Section>
   );
 }

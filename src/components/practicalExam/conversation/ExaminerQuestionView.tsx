@@ -15,16 +15,10 @@ import { Notice } from '../../ui/Notice';
 import { PointList } from '../../ui/PointList';
 import { SectionLabel } from '../../ui/Section';
 import { SlideIn } from '../../ui/SlideIn';
-import { Text } from '../../ui/Text';
+import { COMPACT_FONT_SCALE, Text } from '../../ui/Text';
 import { TASK_TILES } from '../taskTiles';
 
-function QuestionCard({
-  question,
-  isCompact,
-}: {
-  question: ExaminerQuestion;
-  isCompact: boolean;
-}): ReactNode {
+function QuestionCard({ question }: { question: ExaminerQuestion }): ReactNode {
   const { t } = useTranslation();
   const tags = [
     ...question.methods.map((method) => t(`practicalExam.methods.${method}.title`)),
@@ -36,13 +30,15 @@ function QuestionCard({
       <Row gap="md">
         <IconTile {...TASK_TILES.conversation} />
         <Column isFlexible>
-          <Text variant="label" color="textHint">
+          <Text variant="label" color="textHint" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
             {t('conversation.examinerAsks')}
           </Text>
-          <Text variant="bodyStrong">{t(`conversation.subjects.${question.subject}`)}</Text>
+          <Text variant="bodyStrong" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
+            {t(`conversation.subjects.${question.subject}`)}
+          </Text>
         </Column>
       </Row>
-      <Text role="heading" variant={isCompact ? 'stem' : 'heading'}>
+      <Text role="heading" variant="heading">
         {question.question}
       </Text>
       {tags.length > 0 && (
@@ -87,23 +83,29 @@ export function ExaminerQuestionView({
 }): ReactNode {
   const { t } = useTranslation();
   useAnnouncement(isRevealed ? question.answerPoints.join(' ') : question.question);
+  if (!isRevealed) {
+    return (
+      <>
+        <QuestionCard question={question} />
+        <Notice tone="primary" icon="megaphone-outline" message={t('conversation.answerAloud')} />
+      </>
+    );
+  }
   return (
     <>
-      <QuestionCard question={question} isCompact={isRevealed} />
-      {isRevealed ? (
-        <SlideIn>
-          <Column gap="md">
-            <Card>
-              <SectionLabel>{t('conversation.answerPoints')}</SectionLabel>
-              <PointList points={question.answerPoints} color="success" />
-              <CitationChips citations={question.legalRefs} />
-            </Card>
-            <FollowUpCard followUp={question.followUp} />
-          </Column>
-        </SlideIn>
-      ) : (
-        <Notice tone="primary" icon="megaphone-outline" message={t('conversation.answerAloud')} />
-      )}
+      <Text role="heading" variant="stem" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
+        {question.question}
+      </Text>
+      <SlideIn>
+        <Column gap="md">
+          <Card>
+            <SectionLabel>{t('conversation.answerPoints')}</SectionLabel>
+            <PointList points={question.answerPoints} color="success" />
+            <CitationChips citations={question.legalRefs} />
+          </Card>
+          <FollowUpCard followUp={question.followUp} />
+        </Column>
+      </SlideIn>
     </>
   );
 }

@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
-  calculateOvertimeSec,
   CRITERIA_BY_FORMAT,
+  getRehearsalVerdict,
   sumActualSec,
 } from '../../../domain/practicalExam/rehearsal';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
@@ -20,20 +20,21 @@ export function RehearsalRow({ rehearsal }: { rehearsal: Rehearsal }): ReactNode
   const navigation = useAppNavigation();
   const { formatDay } = useFormatter();
   const { id, finishedAt, format, phases, metCriteria } = rehearsal;
-  const criteriaCount = t('rehearsal.result.criteriaCount', {
-    metCount: metCriteria.length,
-    totalCount: CRITERIA_BY_FORMAT[format].length,
-  });
+  const counts = { metCount: metCriteria.length, totalCount: CRITERIA_BY_FORMAT[format].length };
+  const assessment =
+    counts.metCount > 0
+      ? t('rehearsal.result.criteriaCount', counts)
+      : t('rehearsal.result.notAssessed');
   return (
     <ListCard>
       <ListRow
         title={`${formatDuration(sumActualSec(phases))} · ${formatVerdict(phases, t)}`}
-        subtitle={`${formatDay(toLocalDate(new Date(finishedAt)))} · ${criteriaCount}`}
+        subtitle={`${formatDay(toLocalDate(new Date(finishedAt)))} · ${assessment}`}
         leading={
-          calculateOvertimeSec(phases) > 0 ? (
-            <IconTile icon="alarm-outline" color="warning" />
-          ) : (
+          getRehearsalVerdict(phases) === 'inTime' ? (
             <IconTile icon="checkmark" color="success" />
+          ) : (
+            <IconTile icon="alarm-outline" color="warning" />
           )
         }
         onPress={() => navigation.navigate('RehearsalResult', { rehearsalId: id })}

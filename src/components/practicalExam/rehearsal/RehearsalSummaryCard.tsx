@@ -3,19 +3,22 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
-  calculateOvertimeSec,
+  getRehearsalVerdict,
   sumActualSec,
   sumPlannedSec,
   TIME_LIMIT_SEC,
 } from '../../../domain/practicalExam/rehearsal';
-import type { PhaseTime } from '../../../schemas/practicalExamProgress';
+import type { Rehearsal } from '../../../schemas/practicalExamProgress';
+import { Divider } from '../../ui/Layout';
 import { RingCard } from '../../ui/RingCard';
 import { COMPACT_FONT_SCALE, Text } from '../../ui/Text';
+import { getConceptTitle } from '../concept/conceptEntries';
 import { PhaseRing } from './PhaseRing';
 import { formatDuration, formatVerdict } from './rehearsalTexts';
 
-export function RehearsalSummaryCard({ phases }: { phases: PhaseTime[] }): ReactNode {
+export function RehearsalSummaryCard({ rehearsal }: { rehearsal: Rehearsal }): ReactNode {
   const { t } = useTranslation();
+  const { conceptTitle, phases } = rehearsal;
   return (
     <RingCard
       ring={
@@ -29,7 +32,7 @@ export function RehearsalSummaryCard({ phases }: { phases: PhaseTime[] }): React
         <>
           <Text
             variant="metric"
-            color={calculateOvertimeSec(phases) > 0 ? 'warning' : 'success'}
+            color={getRehearsalVerdict(phases) === 'inTime' ? 'success' : 'warning'}
             maxFontSizeMultiplier={COMPACT_FONT_SCALE}
           >
             {upperFirst(formatVerdict(phases, t))}
@@ -42,6 +45,9 @@ export function RehearsalSummaryCard({ phases }: { phases: PhaseTime[] }): React
           </Text>
         </>
       }
-    />
+    >
+      <Divider />
+      <Text variant="bodyStrong">{getConceptTitle(conceptTitle, t)}</Text>
+    </RingCard>
   );
 }

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { calculatePhaseTimes } from '../../../domain/practicalExam/rehearsal';
 import { useBackOverride } from '../../../hooks/useAppNavigation';
+import { useEffectiveWidth } from '../../../hooks/useFontScale';
 import type { Phase } from '../../../schemas/practicalExam';
 import type { PhaseTime } from '../../../schemas/practicalExamProgress';
 import { Button, ButtonRow } from '../../ui/Button';
@@ -15,6 +16,9 @@ import { CurrentPhaseCard } from './CurrentPhaseCard';
 import { PhaseTimeList } from './PhaseTimeList';
 import { RehearsalClock } from './RehearsalClock';
 import { useStopwatch } from './useStopwatch';
+
+/** Below this effective width, two labelled buttons would take two rows. */
+const MIN_WIDTH_FOR_PAUSE_LABEL = 320;
 
 interface RunningRehearsalProps {
   phases: Phase[];
@@ -31,6 +35,7 @@ export function RunningRehearsal({
   const { elapsedSec, isPaused, pauseTimer, resumeTimer } = useStopwatch();
   const [endOffsetsSec, setEndOffsetsSec] = useState<number[]>([]);
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+  const isNarrow = useEffectiveWidth() < MIN_WIDTH_FOR_PAUSE_LABEL;
   const phaseIndex = endOffsetsSec.length;
   const phase = phases[phaseIndex];
   const phaseTimes = calculatePhaseTimes(phases, [...endOffsetsSec, elapsedSec]);
@@ -50,21 +55,13 @@ export function RunningRehearsal({
 
   const footer = (
     <ButtonRow>
-      {isPaused ? (
-        <Button
-          label={t('rehearsal.resume')}
-          icon="play"
-          variant="secondary"
-          onPress={resumeTimer}
-        />
-      ) : (
-        <Button
-          label={t('rehearsal.pause')}
-          icon="pause"
-          variant="secondary"
-          onPress={pauseTimer}
-        />
-      )}
+      <Button
+        label={t(isPaused ? 'rehearsal.resume' : 'rehearsal.pause')}
+        icon={isPaused ? 'play' : 'pause'}
+        isIconOnly={isNarrow}
+        variant="secondary"
+        onPress={isPaused ? resumeTimer : pauseTimer}
+      />
       {phaseIndex < phases.length - 1 ? (
         <Button label={t('rehearsal.nextPhase')} onPress={startNextPhase} />
       ) : (

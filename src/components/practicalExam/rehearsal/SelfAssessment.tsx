@@ -37,7 +37,6 @@ export function SelfAssessment({ rehearsal }: { rehearsal: Rehearsal }): ReactNo
               aria-checked={isMet}
               title={t(`rehearsal.criteria.${criterion}`)}
               trailing={<SelectionMark shape="checkbox" isChecked={isMet} />}
-
               onPress={() => toggleCriterion(criterion)}
             />
           );

@@ -1,6 +1,6 @@
 import type { TFunction } from 'i18next';
 
-import { calculateOvertimeSec } from '../../../domain/practicalExam/rehearsal';
+import { calculateOvertimeSec, getRehearsalVerdict } from '../../../domain/practicalExam/rehearsal';
 import { formatCountdown } from '../../../domain/simulation/simulationTimer';
 import type { PhaseTime } from '../../../schemas/practicalExamProgress';
 
@@ -13,8 +13,9 @@ export function formatDuration(durationSec: number): string {
 }
 
 export function formatVerdict(phases: PhaseTime[], t: TFunction): string {
+  const verdict = getRehearsalVerdict(phases);
+  if (verdict !== 'tooLong') return t(`rehearsal.${verdict}`);
   const overtimeSec = calculateOvertimeSec(phases);
-  if (overtimeSec === 0) return t('rehearsal.inTime');
   return overtimeSec <= MAX_OVERTIME_IN_SECONDS
     ? t('rehearsal.secondsOver', { count: overtimeSec })
     : t('rehearsal.minutesOver', { time: formatDuration(overtimeSec) });
