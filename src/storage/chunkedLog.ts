@@ -34,13 +34,13 @@ interface LogOptions<Entry> {
   /** The number of chunks that have been written. A gap among them counts as a failed read. */
   chunkCount: number;
   entrySchema: z.ZodMiniType<Entry>;
-  /** An earlier result of `serializeLastChunk`, which needs no second validation. */
-  validText?: string;
+  /** Applies to the last chunk, which is read on opening; see `StoredValue`. */
+  isKnownValid: StoredValue<Entry[]>['isKnownValid'];
 }
 
 export async function openChunkedLog<Entry extends { id: string }>(
   storage: DeviceStorage,
-  { keyPrefix, chunkCount, entrySchema, validText }: LogOptions<Entry>,
+  { keyPrefix, chunkCount, entrySchema, isKnownValid }: LogOptions<Entry>,
 ): Promise<ChunkedLog<Entry>> {
   const chunkSchema = z.array(entrySchema);
   const skippedIndexes = new Set<number>();
@@ -52,7 +52,7 @@ export async function openChunkedLog<Entry extends { id: string }>(
       defaultValue: [],
       merge: (laterEntries, earlierEntries) => mergeById(earlierEntries, laterEntries),
       salvage: salvageItems(entrySchema),
-      validText,
+      isKnownValid: index === chunkCount - 1 ? isKnownValid : undefined,
       isRequired: index < chunkCount,
     };
   }

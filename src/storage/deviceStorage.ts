@@ -85,9 +85,9 @@ export function createDeviceStorage(
     writeText(key, value === null ? null : JSON.stringify(value));
   }
 
-  function parseValue<T>(declaration: StoredValue<T>, text: string): T {
+  async function parseValue<T>(declaration: StoredValue<T>, text: string): Promise<T> {
     const json = parseJson(text);
-    if (text === declaration.validText) return json as T;
+    if (await declaration.isKnownValid?.(text)) return json as T;
     const result = declaration.schema.safeParse(json);
     if (result.success) return result.data;
     const value = declaration.salvage?.(json) ?? declaration.defaultValue;
@@ -103,7 +103,8 @@ export function createDeviceStorage(
     const result = await readText(key, isRequired);
     if (result.status === 'failed') return readValue(fallback);
 
-    const value = result.status === 'found' ? parseValue(declaration, result.text) : defaultValue;
+    const value =
+      result.status === 'found' ? await parseValue(declaration, result.text) : defaultValue;
     if (await hasSkipMarker(key)) writeText(getSkipMarkerKey(key), null);
     if ((await readText(fallback.key)).status === 'missing') return value;
     const mergedValue = declaration.merge(await readValue(fallback), value);

@@ -8,7 +8,7 @@ import {
   type LogState,
   type LogStates,
 } from './progressLogs';
-import { createSnapshot } from './snapshot';
+import { calculateChecksum, createSnapshot } from './snapshot';
 
 /** A declared log together with the fold over its entries. */
 export interface FoldedLog<Entry> extends ChunkedLog<Entry> {
@@ -20,8 +20,8 @@ export interface FoldedLog<Entry> extends ChunkedLog<Entry> {
 interface SnapshotContent<State> {
   /** The part of the log that `state` includes. */
   position: LogPosition;
-  /** Absent in a snapshot that release 2.0.0 stored. */
-  lastChunkText?: string;
+  /** Saves validating the last chunk again. Absent in a snapshot that release 2.0.0 stored. */
+  lastChunkChecksum?: string;
   state: State;
 }
 
@@ -50,8 +50,13 @@ export async function openFoldedLog<Name extends LogName>(
   const keyPrefix = `${keys.prefix}${name}:`;
   const storedIndexes = listKeySuffixes(storedKeys, keyPrefix).map(Number);
   const chunkCount = Math.max(cached?.position.chunkIndex ?? -1, ...storedIndexes) + 1;
-  const validText = cached?.lastChunkText;
-  const log = await openChunkedLog(storage, { keyPrefix, chunkCount, entrySchema, validText });
+  const log = await openChunkedLog(storage, {
+    keyPrefix,
+    chunkCount,
+    entrySchema,
+    isKnownValid: async (text) =>
+      (await calculateChecksum(services, text)) === cached?.lastChunkChecksum,
+  });
 
   const newEntries = cached && (await log.readEntriesAfter(cached.position));
   let state = newEntries
@@ -68,7 +73,10 @@ export async function openFoldedLog<Name extends LogName>(
     async saveSnapshot() {
       const position = log.getEndPosition();
       if (!position) return;
-      await snapshot.saveContent({ position, lastChunkText: log.serializeLastChunk(), state });
+      // `state` is read before the `await`, during which an entry can be appended.
+      const content = { position, state };
+      const lastChunkChecksum = await calculateChecksum(services, log.serializeLastChunk());
+      await snapshot.saveContent({ ...content, lastChunkChecksum });
     },
   };
 }

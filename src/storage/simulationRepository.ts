@@ -46,7 +46,11 @@ export function createSimulationRepository(
   let lastSavedText: string | undefined;
 
   function declareSession(id: string): StoredValue<SimulationSession | null> {
-    return { ...sessionDeclaration, key: `${keyPrefix}${id}`, validText: lastSavedText };
+    return {
+      ...sessionDeclaration,
+      key: `${keyPrefix}${id}`,
+      isKnownValid: (text) => text === lastSavedText,
+    };
   }
 
   function saveSession(session: SimulationSession): void {

@@ -12,25 +12,29 @@ interface Snapshot<T> {
   saveContent(content: T): Promise<void>;
 }
 
+/** A native checksum is several times faster than validating `text` with a schema. */
+export function calculateChecksum(
+  { cryptography }: StorageServices,
+  text: string,
+): Promise<string> {
+  return cryptography.calculateSha256(new TextEncoder().encode(text));
+}
+
 export function createSnapshot<T>(
-  { keyValueStorage, cryptography }: StorageServices,
+  services: StorageServices,
   storage: DeviceStorage,
   { key, revision }: { key: string; revision: number },
 ): Snapshot<T> {
+  const { keyValueStorage } = services;
   /** The app saves after each launch, when the content is mostly unchanged. */
   let storedContent: T | null = null;
-
-  // A native checksum is several times faster than validating 1,000 question states with a schema.
-  function calculateChecksum(json: string): Promise<string> {
-    return cryptography.calculateSha256(new TextEncoder().encode(`${revision}${json}`));
-  }
 
   return {
     async readContent() {
       const text = await keyValueStorage.getItem(key).catch(() => null);
       if (text === null) return null;
       const json = text.slice(CHECKSUM_LENGTH);
-      if (!text.startsWith(await calculateChecksum(json))) return null;
+      if (!text.startsWith(await calculateChecksum(services, `${revision}${json}`))) return null;
       storedContent = JSON.parse(json) as T;
       return storedContent;
     },
@@ -39,7 +43,7 @@ export function createSnapshot<T>(
       // On iOS, a write after a failed read keeps a restart from bringing the value back.
       if ((await storage.listFailedKeys()).length > 0) return;
       const json = JSON.stringify(content);
-      const checksum = await calculateChecksum(json);
+      const checksum = await calculateChecksum(services, `${revision}${json}`);
       try {
         await keyValueStorage.setItem(key, `${checksum}${json}`);
         storedContent = content;

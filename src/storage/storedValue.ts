@@ -10,8 +10,8 @@ export interface StoredValue<T> {
   merge: MergeRule<NoInfer<T>>;
   /** Returns the usable part of `json`, which fails `schema`. Without it, the default applies. */
   salvage?(json: unknown): NoInfer<T>;
-  /** The JSON of a valid value. If the stored text equals it, `schema` is not run. */
-  validText?: string;
+  /** Returns whether the stored `text` is known to be valid, so that `schema` need not run. */
+  isKnownValid?(text: string): boolean | Promise<boolean>;
   /** The key is known to have been written, so its absence counts as a failed read. */
   isRequired?: boolean;
 }

@@ -70,6 +70,17 @@ test('a snapshot whose write has failed is written at the next save', async () =
   expect(setItem.mock.calls.filter(([key]) => key.endsWith(':snapshot:attempts'))).toHaveLength(2);
 });
 
+test('an answer that is given while a snapshot is being saved counts once', async () => {
+  const app = await launchWithHistory(45);
+  const { calculateSha256 } = app.services.cryptography;
+  jest.spyOn(app.services.cryptography, 'calculateSha256').mockImplementationOnce((bytes) => {
+    app.progress.appendEntry('attempts', createTestAttempt());
+    return calculateSha256(bytes);
+  });
+  await app.progress.saveSnapshot();
+  expect((await restartStores(app)).progress.getState().summary.attemptCount).toBe(46);
+});
+
 test('a launch replays the attempts after the snapshot', async () => {
   const app = await launchWithHistory(45);
   await practiseQuestions(app, questions);
