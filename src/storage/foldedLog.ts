@@ -1,6 +1,6 @@
 import { openChunkedLog, type ChunkedLog, type LogPosition } from './chunkedLog';
 import type { DeviceStorage, StorageServices } from './deviceStorage';
-import { listKeySuffixes, type ProgressKeys } from './keys';
+import { listChunkIndexes, type ProgressKeys } from './keys';
 import {
   getLogDeclaration,
   type LogEntry,
@@ -8,7 +8,7 @@ import {
   type LogState,
   type LogStates,
 } from './progressLogs';
-import { calculateChecksum, createSnapshot } from './snapshot';
+import { calculateChecksum, createSnapshot, type SnapshotCodec } from './snapshot';
 
 /** A declared log together with the fold over its entries. */
 export interface FoldedLog<Entry> extends ChunkedLog<Entry> {
@@ -33,22 +33,32 @@ interface FoldedLogOptions<Name extends LogName> {
   writtenEntries?: LogEntry<Name>[];
 }
 
+function createContentCodec<State>(
+  stateCodec: SnapshotCodec<State>,
+): SnapshotCodec<SnapshotContent<State>, SnapshotContent<unknown>> {
+  return {
+    encode: (content) => ({ ...content, state: stateCodec.encode(content.state) }),
+    decode: (stored) => ({ ...stored, state: stateCodec.decode(stored.state) }),
+  };
+}
+
 /** Folds the entries after the snapshot, or all entries if the snapshot does not match the log. */
 export async function openFoldedLog<Name extends LogName>(
   services: StorageServices,
   storage: DeviceStorage,
   { name, keys, storedKeys, writtenEntries }: FoldedLogOptions<Name>,
 ): Promise<FoldedLog<LogEntry<Name>>> {
-  const { entrySchema, stateName, emptyState, applyEntries, snapshotRevision } =
+  const { entrySchema, stateName, emptyState, applyEntries, snapshotCodec, snapshotRevision } =
     getLogDeclaration(name);
   const snapshot = createSnapshot<SnapshotContent<LogState<Name>>>(services, storage, {
     key: `${keys.logSnapshotPrefix}${name}`,
     revision: snapshotRevision,
+    codec: createContentCodec(snapshotCodec),
   });
   const cached = await snapshot.readContent();
 
   const keyPrefix = `${keys.prefix}${name}:`;
-  const storedIndexes = listKeySuffixes(storedKeys, keyPrefix).map(Number);
+  const storedIndexes = listChunkIndexes(storedKeys, keyPrefix);
   const chunkCount = Math.max(cached?.position.chunkIndex ?? -1, ...storedIndexes) + 1;
   const log = await openChunkedLog(storage, {
     keyPrefix,

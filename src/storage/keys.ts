@@ -43,7 +43,7 @@ export function getSkipMarkerKey(key: string): string {
   return `${key}:skipped`;
 }
 
-/** A launch calls it for each stored key, so the common case avoids the regular expression. */
+/** A launch calls it for each simulation, so the common case avoids the regular expression. */
 function removeMarkerSuffixes(name: string): string {
   return name.includes(':') ? name.replace(/(:fallback|:skipped)+$/, '') : name;
 }
@@ -54,4 +54,11 @@ export function listKeySuffixes(keys: readonly string[], prefix: string): string
     .filter((key) => key.startsWith(prefix))
     .map((key) => removeMarkerSuffixes(key.slice(prefix.length)));
   return [...new Set(suffixes)];
+}
+
+/** Lists the chunk index of each of a log's keys, including its fallback keys and skip markers. */
+export function listChunkIndexes(keys: readonly string[], logPrefix: string): number[] {
+  return keys
+    .filter((key) => key.startsWith(logPrefix))
+    .map((key) => parseInt(key.slice(logPrefix.length), 10));
 }

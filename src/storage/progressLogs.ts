@@ -3,6 +3,8 @@ import { applyAttempts, EMPTY_SUMMARY } from '../domain/progress/progressSummary
 import { cardLogEntrySchema } from '../schemas/courseProgress';
 import { attemptSchema } from '../schemas/progress';
 import type * as z from '../schemas/zod';
+import type { SnapshotCodec } from './snapshot';
+import { cardSummaryCodec, summaryCodec } from './snapshotCodecs';
 
 interface LogDeclaration<Entry, State, StateName = string> {
   entrySchema: z.ZodMiniType<Entry, Entry>;
@@ -12,7 +14,8 @@ interface LogDeclaration<Entry, State, StateName = string> {
   stateName: StateName;
   emptyState: State;
   applyEntries(state: State, entries: Entry[]): State;
-  /** Increment it when the state or the fold changes; stored snapshots are then rebuilt. */
+  snapshotCodec: SnapshotCodec<State>;
+  /** Increment it when the state, the fold or the codec changes; snapshots are then rebuilt. */
   snapshotRevision: number;
 }
 
@@ -33,7 +36,8 @@ const PROGRESS_LOGS = {
     stateName: 'summary',
     emptyState: EMPTY_SUMMARY,
     applyEntries: applyAttempts,
-    snapshotRevision: 2,
+    snapshotCodec: summaryCodec,
+    snapshotRevision: 3,
   }),
   cardReviews: declareLog({
     entrySchema: cardLogEntrySchema,
@@ -41,7 +45,8 @@ const PROGRESS_LOGS = {
     stateName: 'cardSummary',
     emptyState: EMPTY_CARD_SUMMARY,
     applyEntries: applyCardEntries,
-    snapshotRevision: 1,
+    snapshotCodec: cardSummaryCodec,
+    snapshotRevision: 2,
   }),
 };
 

@@ -12,6 +12,19 @@ interface Snapshot<T> {
   saveContent(content: T): Promise<void>;
 }
 
+/** Converts a snapshot's content to the JSON value that is stored, and back. */
+export interface SnapshotCodec<T, Stored = unknown> {
+  encode(content: T): Stored;
+  decode(stored: Stored): T;
+}
+
+interface SnapshotOptions<T> {
+  key: string;
+  revision: number;
+  /** Without it, the content is stored as it is. */
+  codec?: SnapshotCodec<T>;
+}
+
 /** A native checksum is several times faster than validating `text` with a schema. */
 export function calculateChecksum(
   { cryptography }: StorageServices,
@@ -23,7 +36,7 @@ export function calculateChecksum(
 export function createSnapshot<T>(
   services: StorageServices,
   storage: DeviceStorage,
-  { key, revision }: { key: string; revision: number },
+  { key, revision, codec }: SnapshotOptions<T>,
 ): Snapshot<T> {
   const { keyValueStorage } = services;
   /** The app saves after each launch, when the content is mostly unchanged. */
@@ -35,14 +48,15 @@ export function createSnapshot<T>(
       if (text === null) return null;
       const json = text.slice(CHECKSUM_LENGTH);
       if (!text.startsWith(await calculateChecksum(services, `${revision}${json}`))) return null;
-      storedContent = JSON.parse(json) as T;
+      const stored: unknown = JSON.parse(json);
+      storedContent = codec ? codec.decode(stored) : (stored as T);
       return storedContent;
     },
     async saveContent(content) {
       if (!(await storage.flushWrites()) || isEqual(content, storedContent)) return;
       // On iOS, a write after a failed read keeps a restart from bringing the value back.
       if ((await storage.listFailedKeys()).length > 0) return;
-      const json = JSON.stringify(content);
+      const json = JSON.stringify(codec ? codec.encode(content) : content);
       const checksum = await calculateChecksum(services, `${revision}${json}`);
       try {
         await keyValueStorage.setItem(key, `${checksum}${json}`);
