@@ -70,6 +70,12 @@ export async function openAppStores(
   practice.removeWithdrawnQuestions();
   content.subscribe(practice.removeWithdrawnQuestions);
   content.subscribe((_, previous) => practice.resetSequenceAfterUnlock(previous.catalog));
+  practice.repairSequence();
+  content.subscribe((_, previous) => practice.repairSequence(previous.catalog));
+  // An import can bring the positions of an older pack.
+  progress.subscribe(({ sequentialCursorIds }, previous) => {
+    if (sequentialCursorIds !== previous.sequentialCursorIds) practice.repairSequence();
+  });
   const simulation = createSimulationStore(services, progress, content);
   content.subscribe(simulation.pauseIfQuestionsAreMissing);
 

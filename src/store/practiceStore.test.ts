@@ -150,6 +150,50 @@ describe('sequential order', () => {
   });
 });
 
+describe('sequential order at a withdrawn question', () => {
+  const fullPack = createFullPack();
+  const withdrawnId = 'HF1-topic-1-99';
+  const laterPack = { ...fullPack, withdrawnQuestionIds: [withdrawnId] };
+  const topicStartId = 'HF1-25';
+
+  function getNextQuestionId(stores) {
+    stores.practice.startFilteredSet(
+      stores.content.getState().catalog.questions,
+      SEQUENTIAL_FILTER,
+    );
+    return getStoredItem(stores).questionId;
+  }
+
+  test('continues at the next remaining question after a pack update', async () => {
+    app = await launchStores(await createUnlockedServices(fullPack));
+    app.progress.saveValue('sequentialCursorIds', ['HF1-30']);
+    const remaining = fullPack.questions.filter(({ id }) => id !== 'HF1-30');
+    const pack = { ...fullPack, questions: remaining, withdrawnQuestionIds: ['HF1-30'] };
+    app.content.setState({ catalog: createCatalog(pack) });
+    expect(getNextQuestionId(app)).toBe('HF1-31');
+  });
+
+  test('continues at its topic if the pack was updated before the launch', async () => {
+    app.progress.saveValue('sequentialCursorIds', [withdrawnId]);
+    await createUnlockedServices(laterPack, app.services);
+    expect(getNextQuestionId(await restartStores(app))).toBe(topicStartId);
+  });
+
+  test('continues at its topic after an import', async () => {
+    app = await launchStores(await createUnlockedServices(laterPack));
+    await app.progress.importProgress({ sequentialCursorIds: [withdrawnId] });
+    expect(getNextQuestionId(app)).toBe(topicStartId);
+  });
+
+  test('keeps its cursor while the full pack, which may hold the question, is missing', async () => {
+    await practiseQuestions(app, [fullPack.questions.find(({ free }) => !free)]);
+    app.progress.saveValue('sequentialCursorIds', [first.id]);
+    const freePack = createPack(questions.slice(1), { withdrawnQuestionIds: [first.id] });
+    app.content.setState({ catalog: createCatalog(freePack) });
+    expect(app.progress.getState().sequentialCursorIds).toEqual([first.id]);
+  });
+});
+
 test('a question that a new full pack withdraws leaves the open set', async () => {
   const pack = createPack(questions.slice(1), { tier: 'FULL', withdrawnQuestionIds: [first.id] });
   await createUnlockedServices(pack, app.services);

@@ -14,6 +14,7 @@ import {
 } from '../domain/practice/practice';
 import { moveCursor, removeCursors, usesCursors } from '../domain/practice/sequence';
 import { drawPracticeQuestions } from '../domain/practice/setOrder';
+import { hasWithdrawnCursor, moveWithdrawnCursors } from '../domain/practice/withdrawnCursors';
 import { createAttempt } from '../domain/progress/attempt';
 import { isFullPackMissing } from '../domain/progress/statistics';
 import type { PracticeFilter } from '../schemas/practiceFilter';
@@ -58,6 +59,8 @@ export interface PracticeStore extends StoreApi<PracticeState> {
   resetSequence(fields: readonly Field[]): void;
   /** Resets the positions reached among the free questions, which would skip the unlocked ones. */
   resetSequenceAfterUnlock(previousCatalog: Catalog): void;
+  /** Keeps the positions whose question the installed pack has withdrawn. */
+  repairSequence(previousCatalog?: Catalog): void;
   /** Removes the questions that the installed pack has withdrawn from the stored set. */
   removeWithdrawnQuestions(): void;
 }
@@ -181,6 +184,15 @@ export function createPracticeStore(
       if (previousCatalog.tier === 'FULL' || content.getState().catalog.tier === 'FREE') return;
       const { questionStates } = progress.getState().summary;
       if (!isFullPackMissing(previousCatalog, questionStates)) resetSequence(FIELDS);
+    },
+    repairSequence(previousCatalog) {
+      const { sequentialCursorIds: cursorIds, summary } = progress.getState();
+      const { catalog, readFailure } = content.getState();
+      if (!hasWithdrawnCursor(cursorIds, catalog)) return;
+      // The full pack may still hold a question that has left the free one.
+      if (readFailure || isFullPackMissing(catalog, summary.questionStates)) return;
+      const movedIds = moveWithdrawnCursors(cursorIds, catalog, previousCatalog ?? catalog);
+      progress.saveValue('sequentialCursorIds', movedIds);
     },
     removeWithdrawnQuestions() {
       const { practiceSet } = progress.getState();
