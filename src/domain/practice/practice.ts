@@ -48,8 +48,12 @@ export function removeMissingItems(set: PracticeSet, catalog: Catalog): Practice
 /** Copies the answers that `attempts` hold for `set` to its unanswered items. */
 export function applyAttemptsToSet(set: PracticeSet, attempts: Attempt[]): PracticeSet {
   const setAttempts = attempts.filter(({ sessionId }) => sessionId === set.id);
+  // Reversed, so that a question's first attempt stays in the map.
+  const attemptsByQuestion = new Map(
+    setAttempts.reverse().map((attempt) => [attempt.questionId, attempt]),
+  );
   const items = set.items.map((item) => {
-    const attempt = setAttempts.find(({ questionId }) => questionId === item.questionId);
+    const attempt = attemptsByQuestion.get(item.questionId);
     if (!attempt || item.answer) return item;
     return { ...item, answer: attempt.answer, correct: attempt.correct };
   });
