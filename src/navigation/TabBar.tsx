@@ -35,42 +35,55 @@ const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 const ICON_SIZE = 24;
 const RAISED_SIZE = 58;
 
-export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
+interface TabButtonProps {
+  tab: (typeof TABS)[number];
+  isSelected: boolean;
+  onSelect(name: keyof TabParams): void;
+}
+
+function TabButton({ tab, isSelected, onSelect }: TabButtonProps): ReactNode {
+  'use memo';
   const { t } = useTranslation();
   const styles = useStyles();
+  const iconName = isSelected ? tab.selectedIcon : tab.icon;
+  const color = isSelected ? 'primaryText' : 'textHint';
+  return (
+    <Touchable
+      role={TAB_ROLE}
+      label={t(tab.labelKey)}
+      aria-selected={isSelected}
+      onPress={() => onSelect(tab.name)}
+      style={styles.tab}
+    >
+      {tab.name === RAISED_TAB ? (
+        <View style={[layout.centered, styles.raised, isSelected && styles.raisedSelected]}>
+          <Icon name={iconName} color={isSelected ? 'onPrimary' : 'primaryText'} size={ICON_SIZE} />
+        </View>
+      ) : (
+        <Icon name={iconName} color={color} size={ICON_SIZE} />
+      )}
+      <Text variant="tab" color={color} allowFontScaling={false} style={styles.label}>
+        {t(tab.labelKey)}
+      </Text>
+    </Touchable>
+  );
+}
+
+export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
+  'use memo';
+  const styles = useStyles();
+  const selectedName = state.routeNames[state.index];
   return (
     <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
       <View role="tablist" testID="tab-bar" style={[layout.contentColumn, styles.tabs]}>
-        {TABS.map(({ name, icon, selectedIcon, labelKey }) => {
-          const isSelected = state.routeNames[state.index] === name;
-          const iconName = isSelected ? selectedIcon : icon;
-          const color = isSelected ? 'primaryText' : 'textHint';
-          return (
-            <Touchable
-              key={name}
-              role={TAB_ROLE}
-              label={t(labelKey)}
-              aria-selected={isSelected}
-              onPress={() => navigation.navigate(name)}
-              style={styles.tab}
-            >
-              {name === RAISED_TAB ? (
-                <View style={[layout.centered, styles.raised, isSelected && styles.raisedSelected]}>
-                  <Icon
-                    name={iconName}
-                    color={isSelected ? 'onPrimary' : 'primaryText'}
-                    size={ICON_SIZE}
-                  />
-                </View>
-              ) : (
-                <Icon name={iconName} color={color} size={ICON_SIZE} />
-              )}
-              <Text variant="tab" color={color} allowFontScaling={false} style={styles.label}>
-                {t(labelKey)}
-              </Text>
-            </Touchable>
-          );
-        })}
+        {TABS.map((tab) => (
+          <TabButton
+            key={tab.name}
+            tab={tab}
+            isSelected={tab.name === selectedName}
+            onSelect={navigation.navigate}
+          />
+        ))}
       </View>
     </View>
   );

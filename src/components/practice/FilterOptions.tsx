@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { resolveSetSize } from '../../domain/practice/practiceFilter';
 import { usesCursors } from '../../domain/practice/sequence';
+import { useStores } from '../../hooks/useStores';
 import {
   PRACTICE_LEVELS,
   PRACTICE_MODES,
@@ -21,15 +22,22 @@ import { SequencePositions } from './SequencePositions';
 interface FilterOptionsProps {
   filter: PracticeFilter;
   matchesByMode: Record<PracticeMode, Question[]>;
-  onChange(changes: Partial<PracticeFilter>): void;
 }
 
-export function FilterOptions({ filter, matchesByMode, onChange }: FilterOptionsProps): ReactNode {
+export function FilterOptions({ filter, matchesByMode }: FilterOptionsProps): ReactNode {
+  'use memo';
   const { t } = useTranslation();
+  const { progress } = useStores();
+
+  // It does not depend on `filter`, so that a change re-renders only the affected controls.
+  function updateFilter(changes: Partial<PracticeFilter>): void {
+    progress.saveValue('practiceFilter', { ...progress.getState().practiceFilter, ...changes });
+  }
+
   return (
     <>
       <SectionLabel>{t('fields.title')}</SectionLabel>
-      <FieldPicker selectedFields={filter.fields} onChange={(fields) => onChange({ fields })} />
+      <FieldPicker selectedFields={filter.fields} onChange={(fields) => updateFilter({ fields })} />
       <Section title={t('practice.mode')}>
         <ChipGroup
           label={t('practice.mode')}
@@ -38,7 +46,7 @@ export function FilterOptions({ filter, matchesByMode, onChange }: FilterOptions
           getLabel={(mode) =>
             t(`practice.modes.${mode}`, { matchCount: matchesByMode[mode].length })
           }
-          onSelect={(mode) => onChange({ mode })}
+          onSelect={(mode) => updateFilter({ mode })}
         />
       </Section>
       <Row isSpread isWrapping>
@@ -49,7 +57,7 @@ export function FilterOptions({ filter, matchesByMode, onChange }: FilterOptions
           values={PRACTICE_LEVELS}
           selectedValue={filter.level}
           getLabel={(level) => t(`practice.levels.${level}`)}
-          onSelect={(level) => onChange({ level })}
+          onSelect={(level) => updateFilter({ level })}
         />
       </Row>
       <Row isSpread isWrapping>
@@ -61,7 +69,7 @@ export function FilterOptions({ filter, matchesByMode, onChange }: FilterOptions
           selectedValue={filter.order}
           getLabel={(order) => t(`practice.orders.${order}`)}
           getIcon={(order) => (order === 'random' ? 'shuffle' : 'list')}
-          onSelect={(order) => onChange({ order })}
+          onSelect={(order) => updateFilter({ order })}
         />
       </Row>
       {usesCursors(filter) && <SequencePositions fields={filter.fields} />}
@@ -73,7 +81,7 @@ export function FilterOptions({ filter, matchesByMode, onChange }: FilterOptions
           values={SET_SIZES}
           selectedValue={resolveSetSize(filter.size, matchesByMode[filter.mode].length)}
           getLabel={(size) => (size === 'all' ? t('common.all') : String(size))}
-          onSelect={(size) => onChange({ size })}
+          onSelect={(size) => updateFilter({ size })}
         />
       </Row>
     </>

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { doubleTapButton, openTab, pressControl, renderApp } from '../../../test/renderApp';
+import { collectRenderedTexts } from '../../../test/renderedTexts';
 
 let services;
 
@@ -19,6 +20,12 @@ test('the set has the chosen size', async () => {
   await pressControl('10', 'radio');
   await pressControl(/^Start/);
   expect(screen.getByText('Question 1 of 10')).toBeOnTheScreen();
+});
+
+test('choosing a size does not re-render the fields', async () => {
+  const texts = await collectRenderedTexts(() => pressControl('10', 'radio'));
+  expect(texts).toContain('Start · 10 questions');
+  expect(texts).not.toContain('6 questions');
 });
 
 test('a double tap on Start creates one set', async () => {

@@ -11,12 +11,11 @@ import { TabHeader } from '../../components/ui/ScreenHeader';
 import { ScrollArea } from '../../components/ui/ScrollArea';
 import { countSetQuestions, matchQuestionsByMode } from '../../domain/practice/practiceFilter';
 import { usePracticeLauncher } from '../../hooks/usePracticeLauncher';
-import { useCatalog, useProgress, useStores } from '../../hooks/useStores';
+import { useCatalog, useProgress } from '../../hooks/useStores';
 
 export function PracticeSetupScreen(): ReactNode {
   const { t } = useTranslation();
   const { startFiltered } = usePracticeLauncher();
-  const { progress } = useStores();
   const { questions } = useCatalog();
   const filter = useProgress((state) => state.practiceFilter);
   const questionStates = useProgress(({ summary }) => summary.questionStates);
@@ -49,11 +48,7 @@ export function PracticeSetupScreen(): ReactNode {
     <Screen header={<TabHeader title={t('practice.title')} />} footer={footer}>
       <ScrollArea>
         <ContinuePracticeCard />
-        <FilterOptions
-          filter={filter}
-          matchesByMode={matchesByMode}
-          onChange={(changes) => progress.saveValue('practiceFilter', { ...filter, ...changes })}
-        />
+        <FilterOptions filter={filter} matchesByMode={matchesByMode} />
         <LockedQuestionsNotice />
       </ScrollArea>
     </Screen>

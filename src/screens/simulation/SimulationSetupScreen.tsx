@@ -29,6 +29,7 @@ const DEFAULT_FREE_OPTIONS: FreeSimulationOptions = {
 const RECENT_ENTRY_COUNT = 3;
 
 export function SimulationSetupScreen(): ReactNode {
+  'use memo';
   const { t } = useTranslation();
   const access = useContentAccess();
   const history = useProgress((progress) => progress.history);
@@ -60,7 +61,6 @@ export function SimulationSetupScreen(): ReactNode {
           />
         ))}
         {kind === 'FREE' && <FreeSimulationForm options={freeOptions} onChange={setFreeOptions} />}
-        <Notice icon="library-outline" {...t('simulation.statuteBook', { returnObjects: true })} />
         {history.length > 0 && (
           <Section title={t('simulation.recent')}>
             <ListCard>
@@ -70,6 +70,7 @@ export function SimulationSetupScreen(): ReactNode {
             </ListCard>
           </Section>
         )}
+        <Notice icon="library-outline" {...t('simulation.statuteBook', { returnObjects: true })} />
       </ScrollArea>
     </Screen>
   );
