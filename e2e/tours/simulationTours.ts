@@ -3,7 +3,7 @@ import { createPausedSimulation, submitPausedSimulation } from '../../test/simul
 import { startAnsweredSimulation } from '../../test/storeActions';
 import { answerCurrentQuestion } from '../support/answering';
 import { buyFullVersion } from '../support/flows';
-import { scrollScreen, scrollToEnd, type Tour } from './tour';
+import { scrollToEnd, type Tour } from './tour';
 
 export const visitSimulation: Tour = async (app, captureState) => {
   const { t, page } = app;
@@ -43,12 +43,12 @@ export const visitSimulation: Tour = async (app, captureState) => {
   await captureState('submit-dialog');
   await page.clock.fastForward('10:00');
   await captureState('result-expired');
-  await app.tapRow(t('result.filters.wrong'), 'radio');
+  await app.tapRow(t('taskList.title'));
+  await app.tapRow(t('taskList.filters.wrong', { taskCount: 78 }), 'radio');
   await app.tapRow(`${t('runner.task', { number: 1 })} ·`);
   await captureState('task-review');
   await app.tapButton(t('common.back'));
-  await scrollScreen(app, 650);
-  await captureState('result-tasks');
+  await captureState('task-list');
 };
 
 /** A buyer's results and paused simulation, before and after the full pack is installed. */
@@ -106,8 +106,12 @@ export const visitWithdrawnTasks: Tour = async (app, captureState) => {
   await app.openTab('simulation');
   await captureState('paused');
   await app.tapRow(`${t('simulation.shortKinds.SHORT')} · `);
-  await scrollScreen(app, 450);
   await captureState('result');
+  await app.tapRow(t('taskList.title'));
+  for (const filter of ['wrong', 'flagged'] as const) {
+    await app.tapRow(t(`taskList.filters.${filter}`, { taskCount: 0 }), 'radio');
+    await captureState(`no-${filter}-tasks`);
+  }
   await app.launchApp(({ progress }) =>
     progress.saveOpenSimulation(createPausedSimulation(formerTasks)),
   );

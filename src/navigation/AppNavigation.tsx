@@ -33,6 +33,7 @@ import { SimulationResultScreen } from '../screens/simulation/SimulationResultSc
 import { SimulationRunnerScreen } from '../screens/simulation/SimulationRunnerScreen';
 import { StudyGoalScreen } from '../screens/plan/StudyGoalScreen';
 import { StudyPlanScreen } from '../screens/plan/StudyPlanScreen';
+import { TaskListScreen } from '../screens/simulation/TaskListScreen';
 import { TaskReviewScreen } from '../screens/simulation/TaskReviewScreen';
 import { TopicScreen } from '../screens/content/TopicScreen';
 import { UnlockScreen } from '../screens/purchase/UnlockScreen';
@@ -77,6 +78,7 @@ export function AppNavigation(): ReactNode {
           <Stack.Screen name="RehearsalTimer" component={RehearsalTimerScreen} />
           <Stack.Screen name="Conversation" component={ConversationScreen} />
         </Stack.Group>
+        <Stack.Screen name="TaskList" component={TaskListScreen} />
         <Stack.Screen name="TaskReview" component={TaskReviewScreen} />
         <Stack.Screen name="AnswerReview" component={AnswerReviewScreen} />
         <Stack.Screen name="Mistakes" component={MistakesScreen} />

@@ -21,6 +21,7 @@ export type StackParams = {
   AnswerReview: { set: PracticeSet; questionId: string };
   SimulationRunner: undefined;
   SimulationResult: { simulationId: string };
+  TaskList: { session: FinishedSimulation };
   TaskReview: { session: FinishedSimulation; filter: TaskFilter; questionId: string };
   Mistakes: undefined;
   Bookmarks: undefined;

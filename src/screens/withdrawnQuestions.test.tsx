@@ -62,6 +62,7 @@ describe.each([
 
   test('reviews a remaining task of its result', async () => {
     await openResult();
+    await pressControl(/^Review tasks/);
     await pressControl(/^Task \d+ · /);
     expect(screen.getByText(/^Task \d+ of [18]0$/)).toBeOnTheScreen();
   });

@@ -40,7 +40,7 @@ export function SetScoreCard({ summary }: { summary: SetSummary }): ReactNode {
       <MetricCard
         metrics={[
           { label: t('question.correct'), value: String(correctCount), color: 'success' },
-          { label: t('result.filters.wrong'), value: String(wrongCount), color: 'error' },
+          { label: t('summary.wrong'), value: String(wrongCount), color: 'error' },
           { label: t('summary.skipped'), value: String(skippedCount) },
         ]}
       />

@@ -8,6 +8,7 @@ import {
 import { useFormatter } from '../../hooks/useFormatter';
 import type { FinishedSimulation } from '../../schemas/progress';
 import { ListCard } from '../ui/Card';
+import { Column } from '../ui/Layout';
 import { ListRow } from '../ui/ListRow';
 import { Text } from '../ui/Text';
 
@@ -37,10 +38,18 @@ export function TaskGroupRatios({ session }: { session: FinishedSimulation }): R
     );
   }
 
+  const hasHardTasks = session.examLevelIds?.length !== session.questionIds.length;
   return (
-    <ListCard>
-      {session.examLevelIds && renderRow('examLevel', session.examLevelIds)}
-      {renderRow('unseen', session.unseenIds)}
-    </ListCard>
+    <Column gap="sm">
+      <ListCard>
+        {renderRow('unseen', session.unseenIds)}
+        {session.examLevelIds && renderRow('examLevel', session.examLevelIds)}
+      </ListCard>
+      {hasHardTasks && (
+        <Text variant="small" color="textHint">
+          {t('result.difficultyNote')}
+        </Text>
+      )}
+    </Column>
   );
 }

@@ -33,7 +33,7 @@ export function TaskPreview({ session, task, onPress }: TaskPreviewProps): React
   const captionParts = [
     t('runner.task', { number: taskIndex + 1 }),
     t(`question.${outcome}`),
-    session.flagged.includes(task.id) && t('result.filters.flagged'),
+    session.flagged.includes(task.id) && t('taskList.flagged'),
   ];
   return (
     <PreviewCard
@@ -41,7 +41,7 @@ export function TaskPreview({ session, task, onPress }: TaskPreviewProps): React
       captionColor={TILES[outcome].color}
       text={getStemPreview(task)}
       detail={topic?.title}
-      badge={isReviewed ? { icon: 'eye-outline', label: t('result.reviewed') } : undefined}
+      badge={isReviewed ? { icon: 'eye-outline', label: t('taskList.reviewed') } : undefined}
       leading={<IconTile {...TILES[outcome]} />}
       onPress={onPress}
     />

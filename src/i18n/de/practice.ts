@@ -52,6 +52,7 @@ export const practiceTexts = {
     progress: 'Frage {{number}} von {{totalCount}}',
     check: 'Prüfen',
     skip: 'Überspringen',
+    endReview: 'Fertig',
     dontKnow: 'Weiß ich nicht',
     notKnown: 'Nicht gewusst',
     hard: 'Schwer',
@@ -104,6 +105,7 @@ export const practiceTexts = {
   summary: {
     title: 'Runde beendet',
     skipped: 'Übersprungen',
+    wrong: 'Falsch',
     wrongQuestions: 'Falsch beantwortet',
     answerSkipped: 'Übersprungene nachholen',
     mistakeProgress: 'Fehler {{number}} von {{totalCount}}',

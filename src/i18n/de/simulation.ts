@@ -101,18 +101,8 @@ export const simulationTexts = {
       FREE: 'Die Gratisfragen wurden neu ausgewählt. Deine Punkte und deine Note bleiben.',
       FULL: 'Die Fragen wurden überarbeitet. Deine Punkte und deine Note bleiben.',
     },
-    reviewed: 'Durchgesehen',
-    reviewProgress: '{{reviewedCount}} von {{totalCount}} durchgesehen',
     difficultyNote: 'Viele Fragen sind bewusst schwerer als in der echten Prüfung.',
-    review: 'Aufgaben durchsehen',
-    filters: {
-      all: 'Alle',
-      wrong: 'Falsch',
-      flagged: 'Markiert',
-    },
-    noTasks: 'Zu diesem Filter gibt es keine Aufgaben.',
     repeatWrong: 'Fehler wiederholen',
-    backToResult: 'Zum Ergebnis',
     expired: {
       title: 'Die Zeit ist abgelaufen',
       message: 'Deine bisherigen Antworten wurden gewertet.',
@@ -126,6 +116,27 @@ export const simulationTexts = {
       message:
         'Hilft ein neuer Versuch nicht, schließe die App ganz und öffne sie neu, bevor du weiterlernst.',
     },
+  },
+  taskList: {
+    title: 'Aufgaben durchsehen',
+    counts: '{{correctCount}}\u00a0richtig, {{wrongCount}}\u00a0falsch',
+    filters: {
+      all: 'Alle {{taskCount}}',
+      wrong: 'Falsch {{taskCount}}',
+      flagged: 'Markiert {{taskCount}}',
+    },
+    flagged: 'Markiert',
+    reviewed: 'Durchgesehen',
+    progress: '{{reviewedCount}} von {{totalCount}} durchgesehen',
+    nothingToReview: 'Nichts durchzusehen',
+    empty: {
+      wrong: { title: 'Kein Fehler', message: 'Du hast alle diese Aufgaben richtig gelöst.' },
+      flagged: {
+        title: 'Nichts markiert',
+        message: 'In dieser Simulation hast du keine Aufgabe markiert.',
+      },
+    },
+    showAll: 'Alle anzeigen',
   },
   history: {
     scores: 'Punkte der letzten Simulationen: {{values}}',

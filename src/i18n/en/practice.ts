@@ -54,6 +54,7 @@ export const practiceTexts: typeof germanTexts = {
     progress: 'Question {{number}} of {{totalCount}}',
     check: 'Check',
     skip: 'Skip',
+    endReview: 'Done',
     dontKnow: 'I don’t know',
     notKnown: 'Not known',
     hard: 'Hard',
@@ -105,6 +106,7 @@ export const practiceTexts: typeof germanTexts = {
   summary: {
     title: 'Set finished',
     skipped: 'Skipped',
+    wrong: 'Wrong',
     wrongQuestions: 'Answered wrongly',
     answerSkipped: 'Answer the skipped ones',
     mistakeProgress: 'Mistake {{number}} of {{totalCount}}',

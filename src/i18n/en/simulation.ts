@@ -99,18 +99,8 @@ export const simulationTexts: typeof germanTexts = {
       FREE: 'The free questions have changed. Your score and grade stay as they are.',
       FULL: 'The questions have been revised. Your score and grade stay as they are.',
     },
-    reviewed: 'Reviewed',
-    reviewProgress: '{{reviewedCount}} of {{totalCount}} reviewed',
     difficultyNote: 'Many questions are deliberately harder than the real exam.',
-    review: 'Review tasks',
-    filters: {
-      all: 'All',
-      wrong: 'Wrong',
-      flagged: 'Flagged',
-    },
-    noTasks: 'There are no tasks for this filter.',
     repeatWrong: 'Repeat wrong ones',
-    backToResult: 'Back to result',
     expired: {
       title: 'Time is up',
       message: 'The answers you had given were scored.',
@@ -124,6 +114,24 @@ export const simulationTexts: typeof germanTexts = {
       message:
         'If another try does not help, close the app completely and open it again before you study on.',
     },
+  },
+  taskList: {
+    title: 'Review tasks',
+    counts: '{{correctCount}} correct, {{wrongCount}} wrong',
+    filters: {
+      all: 'All {{taskCount}}',
+      wrong: 'Wrong {{taskCount}}',
+      flagged: 'Flagged {{taskCount}}',
+    },
+    flagged: 'Flagged',
+    reviewed: 'Reviewed',
+    progress: '{{reviewedCount}} of {{totalCount}} reviewed',
+    nothingToReview: 'Nothing to review',
+    empty: {
+      wrong: { title: 'No mistakes', message: 'You solved all of these tasks correctly.' },
+      flagged: { title: 'Nothing flagged', message: 'You flagged no task in this simulation.' },
+    },
+    showAll: 'Show all',
   },
   history: {
     scores: 'Scores of the latest simulations: {{values}}',

@@ -2,9 +2,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { UnavailableContent } from '../../components/content/UnavailableContent';
-import { PracticeQuestion } from '../../components/practice/PracticeQuestion';
-import { QuestionBadges } from '../../components/question/QuestionBadges';
-import { QuestionHeader } from '../../components/question/QuestionHeader';
+import { LessonOffer } from '../../components/course/LessonOffer';
+import { AnswerReview } from '../../components/practice/AnswerReview';
 import { findQuestions } from '../../domain/content/catalog';
 import { getQuestionIdsByOutcome } from '../../domain/practice/setSummary';
 import { useCatalog } from '../../hooks/useStores';
@@ -17,31 +16,20 @@ export function AnswerReviewScreen({ navigation, route }: ScreenProps<'AnswerRev
   const questions = findQuestions(useCatalog(), getQuestionIdsByOutcome(set, 'wrong'));
   const index = questions.findIndex(({ id }) => id === questionId);
   const question = questions[index];
-  const item = set.items.find((candidate) => candidate.questionId === questionId);
-  if (!question || !item) return <UnavailableContent />;
-
-  function showNextAnswer(): void {
-    const nextQuestion = questions[index + 1];
-    if (nextQuestion) navigation.setParams({ questionId: nextQuestion.id });
-    else navigation.goBack();
-  }
+  if (!question) return <UnavailableContent />;
 
   return (
-    <PracticeQuestion
-      key={questionId}
+    <AnswerReview
+      questions={questions}
       question={question}
-      item={item}
-      setId={set.id}
-      header={
-        <QuestionHeader
-          questionId={questionId}
-          title={t('summary.mistakeProgress', { number: index + 1, totalCount: questions.length })}
-          fraction={(index + 1) / questions.length}
-          kind="back"
-        />
-      }
-      badges={<QuestionBadges question={question} />}
-      onAdvance={showNextAnswer}
+      answer={set.items.find((item) => item.questionId === questionId)?.answer ?? []}
+      isCorrect={false}
+      sessionId={set.id}
+      title={t('summary.mistakeProgress', { number: index + 1, totalCount: questions.length })}
+      fraction={(index + 1) / questions.length}
+      notice={<LessonOffer question={question} />}
+      emptyTitle={t('question.notKnown')}
+      onQuestionChange={(id) => navigation.setParams({ questionId: id })}
     />
   );
 }

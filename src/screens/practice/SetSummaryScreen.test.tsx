@@ -38,6 +38,18 @@ test('Next leads to the explanation of the next wrong question', async () => {
   expect(screen.getByText('Erklärung zu q2')).toBeOnTheScreen();
 });
 
+test('Previous leads to the explanation of the previous wrong question', async () => {
+  await pressControl(/Fragetext q2/);
+  await pressControl('Previous');
+  expect(screen.getByText('Erklärung zu q1')).toBeOnTheScreen();
+});
+
+test('Done after the last wrong question returns to the summary', async () => {
+  await pressControl(/Fragetext q2/);
+  await pressControl('Done');
+  expect(screen.getByText('1 of 4 correct')).toBeOnTheScreen();
+});
+
 test('closing the repeat of the wrong questions returns to the summary', async () => {
   await pressControl('Repeat wrong ones');
   await pressControl('Close');

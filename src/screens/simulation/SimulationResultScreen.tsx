@@ -2,9 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { RepeatFooter } from '../../components/practice/RepeatFooter';
-import { FullPackNotice } from '../../components/progress/FullPackNotice';
 import { ResultReport } from '../../components/simulation/ResultReport';
-import { ResultSummary } from '../../components/simulation/ResultSummary';
 import { useFinishedSimulation } from '../../components/simulation/useFinishedSimulation';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { Screen } from '../../components/ui/Screen';
@@ -29,20 +27,24 @@ export function SimulationResultScreen({
   if (state.status !== 'loaded') {
     return (
       <Screen header={<ScreenHeader kind="close" title={t('result.title')} />}>
-        {state.status !== 'loading' && (
-          <EmptyState
-            icon="document-outline"
-            color="warning"
-            {...t(state.status === 'failed' ? 'result.readFailed' : 'result.unreadable', {
-              returnObjects: true,
-            })}
-            action={
-              state.status === 'failed'
-                ? { label: t('common.retry'), onPress: state.retryRead }
-                : { label: t('common.back'), onPress: navigation.goBack }
-            }
-          />
-        )}
+        <ScrollArea>
+          {state.status === 'failed' && (
+            <EmptyState
+              icon="document-outline"
+              color="warning"
+              {...t('result.readFailed', { returnObjects: true })}
+              action={{ label: t('common.retry'), onPress: state.retryRead }}
+            />
+          )}
+          {state.status === 'missing' && (
+            <EmptyState
+              icon="document-outline"
+              color="warning"
+              {...t('result.unreadable', { returnObjects: true })}
+              action={{ label: t('common.back'), onPress: navigation.goBack }}
+            />
+          )}
+        </ScrollArea>
       </Screen>
     );
   }
@@ -53,27 +55,16 @@ export function SimulationResultScreen({
     day: formatDay(session.localDate),
     minutes: Math.max(1, Math.round((session.durationSec - session.remainingSec) / 60)),
   });
-  const header = <ScreenHeader kind="close" title={t('result.title')} subtitle={subtitle} />;
-  const missingCounts = countMissingQuestionIds(catalog, session.questionIds);
-  if (missingCounts.notInstalledCount > 0) {
-    return (
-      <Screen header={header} footer={<RepeatFooter wrongQuestions={[]} />}>
-        <ScrollArea>
-          <FullPackNotice title={t('result.notInstalled')} />
-          <ResultSummary session={session} />
-        </ScrollArea>
-      </Screen>
-    );
-  }
-
+  const { notInstalledCount } = countMissingQuestionIds(catalog, session.questionIds);
+  const wrongIds = notInstalledCount > 0 ? [] : filterTaskIds(session, 'wrong');
   return (
     <Screen
-      header={header}
-      footer={
-        <RepeatFooter wrongQuestions={findQuestions(catalog, filterTaskIds(session, 'wrong'))} />
-      }
+      header={<ScreenHeader kind="close" title={t('result.title')} subtitle={subtitle} />}
+      footer={<RepeatFooter wrongQuestions={findQuestions(catalog, wrongIds)} />}
     >
-      <ResultReport session={session} withdrawnCount={missingCounts.withdrawnCount} />
+      <ScrollArea>
+        <ResultReport session={session} />
+      </ScrollArea>
     </Screen>
   );
 }

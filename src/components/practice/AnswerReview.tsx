@@ -1,0 +1,92 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { shuffleQuestion } from '../../domain/question/presentation';
+import { useCloseScreen } from '../../hooks/useAppNavigation';
+import type { Answer } from '../../schemas/progress';
+import type { Question } from '../../schemas/question';
+import { QuestionBadges } from '../question/QuestionBadges';
+import { QuestionHeader } from '../question/QuestionHeader';
+import { QuestionView } from '../question/QuestionView';
+import { useIsScenarioRepeated } from '../question/useIsScenarioRepeated';
+import { Verdict } from '../question/Verdict';
+import { Button, ButtonRow } from '../ui/Button';
+import { Screen } from '../ui/Screen';
+
+interface AnswerReviewProps {
+  /** The questions that Previous and Next move through. */
+  questions: Question[];
+  question: Question;
+  answer: Answer;
+  isCorrect: boolean;
+  /** The ID of the set or simulation, which seeded the order of the options. */
+  sessionId: string;
+  title: string;
+  fraction: number;
+  caseLabel?: string;
+  notice?: ReactNode;
+  /** See `Verdict`. */
+  emptyTitle?: string;
+  onQuestionChange(questionId: string): void;
+}
+
+/** A given answer with its solution, after a practice set or a simulation. */
+export function AnswerReview(props: AnswerReviewProps): ReactNode {
+  'use memo';
+  const { questions, question, answer, isCorrect, sessionId, onQuestionChange } = props;
+  const { title, fraction, caseLabel, notice, emptyTitle } = props;
+  const { t } = useTranslation();
+  const closeScreen = useCloseScreen();
+  const isScenarioRepeated = useIsScenarioRepeated(question);
+  const index = questions.indexOf(question);
+  const previousId = questions[index - 1]?.id;
+  const nextId = questions[index + 1]?.id;
+
+  const footer = (
+    <>
+      <Verdict
+        key={question.id}
+        question={question}
+        answer={answer}
+        isCorrect={isCorrect}
+        emptyTitle={emptyTitle}
+      />
+      <ButtonRow>
+        <Button
+          variant="secondary"
+          icon="chevron-back"
+          isIconOnly
+          label={t('common.previous')}
+          isDisabled={!previousId}
+          onPress={() => previousId && onQuestionChange(previousId)}
+        />
+        {nextId ? (
+          <Button label={t('common.next')} onPress={() => onQuestionChange(nextId)} />
+        ) : (
+          <Button label={t('question.endReview')} onPress={closeScreen} />
+        )}
+      </ButtonRow>
+    </>
+  );
+
+  return (
+    <Screen
+      isWide
+      header={
+        <QuestionHeader questionId={question.id} title={title} fraction={fraction} kind="back" />
+      }
+      footer={footer}
+      footerColor={isCorrect ? 'successBackground' : 'errorBackground'}
+    >
+      <QuestionView
+        key={question.id}
+        question={shuffleQuestion(question, sessionId)}
+        answer={answer}
+        badges={<QuestionBadges question={question} />}
+        caseLabel={caseLabel}
+        notice={notice}
+        isScenarioRepeated={isScenarioRepeated}
+      />
+    </Screen>
+  );
+}
