@@ -20,7 +20,12 @@ import { visitProgress } from './progressTours';
 import { visitPackUpdate, visitPurchase, visitRestore } from './purchaseTours';
 import { visitQuestionAids } from './questionTours';
 import { visitSearch } from './searchTours';
-import { visitSimulation, visitSimulationHistory, visitWithdrawnTasks } from './simulationTours';
+import {
+  visitResults,
+  visitSimulation,
+  visitSimulationHistory,
+  visitWithdrawnTasks,
+} from './simulationTours';
 import { TOUR_DATE, type Tour } from './tour';
 
 export const TOURS: Record<string, Tour> = {
@@ -40,6 +45,7 @@ export const TOURS: Record<string, Tour> = {
   'practical-conversation': visitConversation,
   simulation: visitSimulation,
   'simulation-history': visitSimulationHistory,
+  'simulation-results': visitResults,
   'simulation-withdrawn': visitWithdrawnTasks,
   progress: visitProgress,
   'plan-setup': visitPlanSetup,

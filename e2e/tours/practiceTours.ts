@@ -5,7 +5,7 @@ import { QUESTION_TYPES, type Question } from '../../src/schemas/question';
 import { freePack, fullPack } from '../../test/realPacks';
 import { practiseQuestions } from '../../test/storeActions';
 import { answerCurrentQuestion, completeQuestion } from '../support/answering';
-import { openQuestion, startSequentialPractice } from '../support/flows';
+import { startSequentialPractice } from '../support/flows';
 import { scrollToEnd, type Tour } from './tour';
 
 export const visitEmptyStates: Tour = async (app, captureState) => {
@@ -76,15 +76,18 @@ export const visitLongestContent: Tour = async (app, captureState) => {
     choice: ({ type, correct }) =>
       type === 'CLOZE' ? Math.max(...correct.map((text) => text.length)) : 0,
   };
-  await app.launchAsBuyer();
-  for (const [name, getLength] of Object.entries(lengthGetters)) {
-    await openQuestion(app, sortBy(fullPack.questions, [getLength]).at(-1)!);
+  const items = Object.values(lengthGetters).map((getLength) => ({
+    questionId: sortBy(fullPack.questions, [getLength]).at(-1)!.id,
+  }));
+  await app.launchAsBuyer(({ practice }) => practice.startSet(items));
+  await app.tapRow(app.t('home.continuePractice'));
+  for (const name of Object.keys(lengthGetters)) {
     await captureState(name);
     await answerCurrentQuestion(app, false);
     await captureState(`${name}-input`);
     await app.tapButton(app.t('question.check'));
     await captureState(`${name}-checked`);
-    await app.restartApp();
+    await app.tapButton(app.t('common.next'));
   }
 };
 
@@ -111,6 +114,10 @@ export const visitOpenSet: Tour = async (app, captureState) => {
   await captureState('ended-early');
   await app.tapRow(getStemPreview(mistake));
   await captureState('answer-review');
+  await app.tapButton(t('question.endReview'));
+  await app.tapButton(t('result.repeatWrong'));
+  await completeQuestion(app);
+  await captureState('summary-without-mistakes');
 };
 
 export const visitMissingQuestions: Tour = async (app, captureState) => {

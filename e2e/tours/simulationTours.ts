@@ -1,6 +1,8 @@
+import type { SimulationKind } from '../../src/schemas/progress';
+import { createWrongAnswer } from '../../test/answers';
 import { freePack, fullPack } from '../../test/realPacks';
 import { createPausedSimulation, submitPausedSimulation } from '../../test/simulations';
-import { startAnsweredSimulation } from '../../test/storeActions';
+import { getOpenTasks, startAnsweredSimulation } from '../../test/storeActions';
 import { answerCurrentQuestion } from '../support/answering';
 import { buyFullVersion } from '../support/flows';
 import { scrollToEnd, type Tour } from './tour';
@@ -14,6 +16,8 @@ export const visitSimulation: Tour = async (app, captureState) => {
   for (const field of ['HF1', 'HF2', 'HF3', 'HF4'] as const)
     await app.tapRow(t(`fields.${field}.title`), 'checkbox');
   await captureState('free-simulation-capped');
+  await app.tapRow(t('fields.CROSS.title'), 'checkbox');
+  await captureState('free-simulation-without-field');
   await app.tapRow(t('simulation.kinds.STANDARD'), 'radio');
   await captureState('setup');
   await app.tapButton(t('common.start'));
@@ -92,7 +96,44 @@ export const visitSimulationHistory: Tour = async (app, captureState) => {
   await captureState('delete-dialog');
 };
 
-/** A free user's result and paused simulation, with tasks that have left the free tier. */
+/** A buyer's recent results, also while one cannot be read and after it is damaged. */
+export const visitResults: Tour = async (app, captureState) => {
+  const { t, page } = app;
+  await app.launchAsBuyer((stores) => {
+    startAnsweredSimulation(stores, 20, {
+      kind: 'FREE',
+      fields: ['HF2'],
+      taskCount: 20,
+      minutes: 45,
+    });
+    stores.simulation.submitSimulation();
+    startAnsweredSimulation(stores, 80, { kind: 'STANDARD' });
+    for (const task of getOpenTasks(stores).filter((_, index) => index % 4 === 0))
+      stores.simulation.setAnswer(task.id, createWrongAnswer(task));
+    stores.simulation.submitSimulation();
+  });
+  const openResult = (kind: SimulationKind) =>
+    app.tapRow(`${t(`simulation.shortKinds.${kind}`)} · `);
+  await app.openTab('simulation');
+  await scrollToEnd(app);
+  await captureState('recent');
+  await openResult('STANDARD');
+  await captureState('passed');
+  await scrollToEnd(app);
+  await captureState('weak-topics');
+  await app.closeScreen();
+  await openResult('FREE');
+  await captureState('without-mistakes');
+  await app.closeScreen();
+  await page.evaluate('void (Storage.prototype.getItem = () => { throw new Error("I/O error"); })');
+  await openResult('STANDARD');
+  await captureState('failed-read');
+  await page.evaluate('void (Storage.prototype.getItem = () => "{")');
+  await app.tapButton(t('common.retry'));
+  await captureState('invalid');
+};
+
+/** A free user's result, bookmarks and paused simulation, with tasks that have left the free tier. */
 export const visitWithdrawnTasks: Tour = async (app, captureState) => {
   const { t } = app;
   const formerTasks = fullPack.questions
@@ -102,7 +143,11 @@ export const visitWithdrawnTasks: Tour = async (app, captureState) => {
   await app.launchApp((stores) => {
     submitPausedSimulation(stores, createPausedSimulation(tasks, 7, { id: 'result' }));
     stores.progress.saveOpenSimulation(createPausedSimulation(tasks, 2));
+    for (const { id } of tasks) stores.progress.addBookmark(id);
   });
+  await app.openFromMore(t('bookmarks.title'));
+  await captureState('bookmarks');
+  await app.goBack();
   await app.openTab('simulation');
   await captureState('paused');
   await app.tapRow(`${t('simulation.shortKinds.SHORT')} · `);
@@ -112,8 +157,11 @@ export const visitWithdrawnTasks: Tour = async (app, captureState) => {
     await app.tapRow(t(`taskList.filters.${filter}`, { taskCount: 0 }), 'radio');
     await captureState(`no-${filter}-tasks`);
   }
-  await app.launchApp(({ progress }) =>
-    progress.saveOpenSimulation(createPausedSimulation(formerTasks)),
-  );
+  await app.launchApp(({ progress }) => {
+    progress.saveOpenSimulation(createPausedSimulation(formerTasks));
+    progress.addBookmark(formerTasks[0]!.id);
+  });
   await captureState('paused-without-tasks');
+  await app.openFromMore(t('bookmarks.title'));
+  await captureState('only-withdrawn-bookmarks');
 };
