@@ -27,7 +27,7 @@ test('Acceptance 5: pause and resume', async ({ app, page }) => {
   }
   await page.clock.fastForward('10:00');
   await app.tapButton('Pause');
-  const status = await app.getText(/^4 of 10 tasks answered · 1\d:\d\d left$/).innerText();
+  const status = await app.getText(/^4 of 10 tasks answered, 1\d:\d\d\sleft$/).innerText();
   await page.clock.fastForward('05:00:00');
   await app.restartApp();
 

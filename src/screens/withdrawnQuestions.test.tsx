@@ -78,7 +78,7 @@ describe.each([
   });
 
   test('submits its paused simulation with the two answers to remaining tasks', async () => {
-    await pressControl(/^Continue, 2 of \d+ tasks answered .* withdrawn tasks are left out$/);
+    await pressControl(/^Continue, 2 of \d+ tasks answered, .* withdrawn tasks are left out$/);
     await openLastTask();
     await pressControl('Submit');
     await pressControl('Submit now');

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type TextStyle } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
 import { calculateDisplayedRatio, sumFieldScores } from '../../domain/simulation/simulationResult';
@@ -8,9 +8,15 @@ import { useFormatter } from '../../hooks/useFormatter';
 import type { FieldScore } from '../../schemas/progress';
 import type { Field } from '../../schemas/question';
 import { ListCard } from '../ui/Card';
-import { Column, Row } from '../ui/Layout';
+import { Column, layout, Row } from '../ui/Layout';
 import { ProgressBar } from '../ui/ProgressBar';
+import { useIsRowStacked } from '../ui/RowContent';
 import { Text } from '../ui/Text';
+
+/** With large text, the first cell of a row takes a line of its own. */
+function useTitleStyle(): TextStyle {
+  return useIsRowStacked() ? styles.stackedTitle : layout.flexible;
+}
 
 /** The total row has no `field`. */
 function ScoreRow({
@@ -24,18 +30,17 @@ function ScoreRow({
 }): ReactNode {
   const { t } = useTranslation();
   const { formatPercent } = useFormatter();
+  const titleStyle = useTitleStyle();
   return (
     <Column accessible gap="xs" style={styles.row}>
       <Row isWrapping style={styles.cells}>
-        <Text variant={field ? 'body' : 'bodyStrong'}>
+        <Text variant={field ? 'body' : 'bodyStrong'} style={titleStyle}>
           {field ? t(`fields.${field}.title`) : t('result.total')}
         </Text>
-        <Row style={styles.metrics}>
-          <Text variant="small" color="textSubdued" isTabular>{`${points} / ${max}`}</Text>
-          <Text variant="bodyStrong" style={styles.ratio}>
-            {formatPercent(calculateDisplayedRatio(points, max))}
-          </Text>
-        </Row>
+        <Text variant="small" color="textSubdued" isTabular>{`${points} / ${max}`}</Text>
+        <Text variant="bodyStrong" style={styles.ratio}>
+          {formatPercent(calculateDisplayedRatio(points, max))}
+        </Text>
       </Row>
       {field && <ProgressBar fraction={points / max} color={field} />}
     </Column>
@@ -44,20 +49,19 @@ function ScoreRow({
 
 export function FieldScoreTable({ fieldScores }: { fieldScores: FieldScore[] }): ReactNode {
   const { t } = useTranslation();
+  const titleStyle = useTitleStyle();
   return (
     <ListCard>
       <Row isWrapping style={[styles.row, styles.cells]}>
-        <Text variant="label" color="textHint">
+        <Text variant="label" color="textHint" style={titleStyle}>
           {t('result.fieldColumn')}
         </Text>
-        <Row style={styles.metrics}>
-          <Text variant="label" color="textHint">
-            {t('result.pointsColumn')}
-          </Text>
-          <Text variant="label" color="textHint" style={styles.ratio}>
-            %
-          </Text>
-        </Row>
+        <Text variant="label" color="textHint">
+          {t('result.pointsColumn')}
+        </Text>
+        <Text variant="label" color="textHint" style={styles.ratio}>
+          %
+        </Text>
       </Row>
       {fieldScores.map((fieldScore) => (
         <ScoreRow key={fieldScore.field} {...fieldScore} />
@@ -69,7 +73,7 @@ export function FieldScoreTable({ fieldScores }: { fieldScores: FieldScore[] }):
 
 const styles = StyleSheet.create({
   row: { paddingVertical: SPACING.md },
-  cells: { rowGap: 0 },
-  metrics: { marginLeft: 'auto' },
+  cells: { justifyContent: 'flex-end', rowGap: 0 },
+  stackedTitle: { width: '100%' },
   ratio: { minWidth: 48, textAlign: 'right' },
 });

@@ -6,11 +6,18 @@ import type { HistoryEntry } from '../../domain/simulation/simulationResult';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useFormatter } from '../../hooks/useFormatter';
 import { Badge } from '../ui/Badge';
+import { Icon } from '../ui/Icon';
 import { ListRow } from '../ui/ListRow';
 import { useIsRowStacked } from '../ui/RowContent';
 import { getScoreTone } from './scoreTone';
 
-export function HistoryRow({ entry }: { entry: HistoryEntry }): ReactNode {
+interface HistoryRowProps {
+  entry: HistoryEntry;
+  /** Set it unless another control follows the row. */
+  hasChevron?: boolean;
+}
+
+export function HistoryRow({ entry, hasChevron }: HistoryRowProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { formatDay, formatScore } = useFormatter();
@@ -26,7 +33,12 @@ export function HistoryRow({ entry }: { entry: HistoryEntry }): ReactNode {
       subtitle={subtitle}
       label={`${title}, ${subtitle}, ${gradeLabel}`}
       leading={isStacked && badge}
-      trailing={!isStacked && badge}
+      trailing={
+        <>
+          {!isStacked && badge}
+          {hasChevron && <Icon name="chevron-forward" color="textHint" size={18} />}
+        </>
+      }
       onPress={() => navigation.navigate('SimulationResult', { simulationId: id })}
     />
   );

@@ -35,7 +35,7 @@ export function ScoreCard({
         <>
           <Badge
             tone={tone}
-            icon={isPassed ? 'checkmark-circle' : 'close-circle'}
+            icon={isPassed ? 'checkmark-circle' : undefined}
             label={t(isPassed ? 'result.passed' : 'result.failed')}
           />
           <Text variant="title">{t('result.grade', { grade })}</Text>
@@ -44,7 +44,7 @@ export function ScoreCard({
           </Text>
           {nextGrade && (
             <Text variant="small" color="textSubdued">
-              {t('result.nextGrade', {
+              {t(isPassed ? 'result.nextGrade' : 'result.missingToPass', {
                 points: formatScore(nextGrade.missingPoints),
                 grade: nextGrade.grade,
               })}

@@ -55,7 +55,7 @@ export function usePausedSimulation(): PausedSimulation | null {
       });
       const withdrawnText = t('paused.withdrawn', { count: withdrawnCount });
       return {
-        statusText: withdrawnCount > 0 ? `${status} · ${withdrawnText}` : status,
+        statusText: withdrawnCount > 0 ? `${status}. ${withdrawnText}` : status,
         actionLabel: t('paused.resume'),
         continueSimulation() {
           simulation.resumeSimulation();

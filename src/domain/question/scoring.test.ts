@@ -120,8 +120,8 @@ test('the grade follows the rounded score', () => {
 
 test.each([
   [80.9, { grade: 2, missingPoints: 0.1 }],
-  [0, { grade: 5, missingPoints: 30 }],
+  [0, { grade: 4, missingPoints: 50 }],
   [92, null],
-])('the next grade above %d is %j', (score, expected) => {
+])('the next passing grade above %d is %j', (score, expected) => {
   expect(getNextGrade(score)).toEqual(expected);
 });

@@ -63,9 +63,11 @@ export function isPassingScore(score: number): boolean {
   return score >= PASS_SCORE;
 }
 
-/** Returns the next better grade and the points that `score` lacks for it; null for grade 1. */
+/** Returns the next passing grade above `score`, and the points missing for it; null for grade 1. */
 export function getNextGrade(score: number): { grade: Grade; missingPoints: number } | null {
-  const next = GRADE_SCALE.filter(({ minScore }) => minScore > score).pop();
+  const next = GRADE_SCALE.filter(
+    ({ minScore }) => minScore > score && isPassingScore(minScore),
+  ).pop();
   if (!next) return null;
   return { grade: next.grade, missingPoints: Math.round((next.minScore - score) * 10) / 10 };
 }

@@ -21,7 +21,7 @@ export const practiceTexts = {
       sequential: 'Der Reihe nach',
     },
     sequence: {
-      position: 'Weiter ab Frage {{number}} von {{totalCount}}',
+      position: 'Weiter ab Frage {{number}}\u00a0von\u00a0{{totalCount}}',
       finished: 'Ganz durchlaufen, beginnt von vorn',
       reset: '{{title}} von vorn beginnen',
     },
@@ -64,8 +64,7 @@ export const practiceTexts = {
     instruction: {
       MC_SINGLE: 'Wähle 1 Antwort · {{givenCount}}\u00a0gewählt',
       MC_MULTI: 'Wähle {{count}} Antworten · {{givenCount}}\u00a0gewählt',
-      NUMBERS:
-        'Trage die Ziffern der {{count}} richtigen Aussagen ein · {{givenCount}}\u00a0gewählt',
+      NUMBERS: 'Trage die {{count}} richtigen Ziffern ein · {{givenCount}}\u00a0gewählt',
       CLOZE: 'Fülle alle {{count}} Lücken · {{givenCount}}\u00a0ausgefüllt',
       ORDER: 'Ziehe die Einträge am Griff oder tippe sie zum Verschieben an.',
     },

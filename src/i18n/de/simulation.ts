@@ -1,7 +1,7 @@
 export const simulationTexts = {
   simulation: {
     title: 'Simulation',
-    subtitle: 'Auf Zeit und ohne Lösungen, wie am Prüfungstag.',
+    subtitle: 'Auf Zeit, mit Lösungen erst am Ende',
     kinds: {
       STANDARD: 'Standard',
       SHORT: 'Kurz',
@@ -12,15 +12,14 @@ export const simulationTexts = {
       SHORT: 'Kurz',
       FREE: 'Eigene',
     },
-    presetSize: '{{taskCount}} Aufgaben · {{minutes}}\u00a0Minuten',
+    presetSize: '{{taskCount}} Aufgaben · {{minutes}}\u00a0Min.',
     freeDescription: 'Felder, Anzahl und Zeit selbst wählen',
     allFields: 'HF 1–4',
     taskCount: 'Aufgaben',
     minutes: 'Minuten',
     recent: 'Zuletzt',
     noField: 'Wähle mindestens ein Handlungsfeld.',
-    capped:
-      'Deine Auswahl enthält nur {{availableCount}} Fragen. Die Simulation wird darauf begrenzt.',
+    capped: 'Begrenzt auf die {{availableCount}} Fragen deiner Auswahl.',
     statuteBook: {
       title: 'Leg deine Gesetzestexte bereit',
       message:
@@ -36,9 +35,9 @@ export const simulationTexts = {
   paused: {
     title: 'Simulation pausiert',
     resume: 'Simulation fortsetzen',
-    status: '{{answeredCount}} von {{totalCount}} beantwortet · noch\u00a0{{time}}',
-    withdrawn_one: '1 zurückgezogene Aufgabe entfällt',
-    withdrawn_other: '{{count}} zurückgezogene Aufgaben entfallen',
+    status: '{{answeredCount}} von {{totalCount}} beantwortet, noch\u00a0{{time}}',
+    withdrawn_one: '1\u00a0zurückgezogene Aufgabe entfällt',
+    withdrawn_other: '{{count}}\u00a0zurückgezogene Aufgaben entfallen',
     needsRestore: 'Stelle die Vollversion wieder her, um weiterzumachen.',
     needsDownload: 'Lade die Fragen der Vollversion, um weiterzumachen.',
     allWithdrawn: 'Die Aufgaben deiner pausierten Simulation wurden zurückgezogen.',
@@ -55,7 +54,7 @@ export const simulationTexts = {
     task: 'Aufgabe {{number}}',
     taskLabel: 'Aufgabe',
     case: 'Fall {{caseNumber}}',
-    casePosition: 'Fall {{caseNumber}} · Aufgabe {{taskNumber}}\u00a0von\u00a0{{taskCount}}',
+    casePosition: 'Fall {{caseNumber}} · Teil\u00a0{{taskNumber}}\u00a0von\u00a0{{taskCount}}',
     pause: 'Pausieren',
     flag: 'Markieren',
     unflag: 'Markierung entfernen',
@@ -79,12 +78,13 @@ export const simulationTexts = {
   result: {
     title: 'Ergebnis',
     subtitle: '{{kind}} · {{day}} · {{minutes}}\u00a0Min.',
-    score: '{{score}} Punkte',
+    score: '{{score}}\u00a0Punkte',
     outOf: 'von {{totalCount}}',
     grade: 'Note {{grade}}',
     passed: 'bestanden',
     failed: 'nicht bestanden',
     nextGrade: '{{points}} Punkte bis zur Note {{grade}}',
+    missingToPass: '{{points}} Punkte fehlen zum Bestehen',
     fieldColumn: 'Handlungsfeld',
     pointsColumn: 'Punkte',
     total: 'Gesamt',

@@ -66,7 +66,7 @@ export const practiceTexts: typeof germanTexts = {
     instruction: {
       MC_SINGLE: 'Choose 1 answer · {{givenCount}}\u00a0chosen',
       MC_MULTI: 'Choose {{count}} answers · {{givenCount}}\u00a0chosen',
-      NUMBERS: 'Enter the numbers of the {{count}} correct statements · {{givenCount}}\u00a0chosen',
+      NUMBERS: 'Enter the {{count}} correct numbers · {{givenCount}}\u00a0chosen',
       CLOZE: 'Fill all {{count}} gaps · {{givenCount}}\u00a0filled',
       ORDER: 'Drag the items by the handle, or tap one to move it.',
     },

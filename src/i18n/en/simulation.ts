@@ -3,7 +3,7 @@ import type { simulationTexts as germanTexts } from '../de/simulation';
 export const simulationTexts: typeof germanTexts = {
   simulation: {
     title: 'Simulation',
-    subtitle: 'Timed and without solutions, as on exam day.',
+    subtitle: 'Timed, with solutions only at the end',
     kinds: {
       STANDARD: 'Standard',
       SHORT: 'Short',
@@ -12,7 +12,7 @@ export const simulationTexts: typeof germanTexts = {
     shortKinds: {
       STANDARD: 'Standard',
       SHORT: 'Short',
-      FREE: 'Custom',
+      FREE: 'Free simulation',
     },
     presetSize: '{{taskCount}} tasks · {{minutes}} minutes',
     freeDescription: 'Custom fields, tasks and time',
@@ -21,8 +21,7 @@ export const simulationTexts: typeof germanTexts = {
     minutes: 'Minutes',
     recent: 'Recent',
     noField: 'Choose at least one field of action.',
-    capped:
-      'Your selection has only {{availableCount}} questions. The simulation is capped at that number.',
+    capped: 'Capped at the {{availableCount}} questions in your selection.',
     statuteBook: {
       title: 'Have your statute book at hand',
       message:
@@ -37,7 +36,7 @@ export const simulationTexts: typeof germanTexts = {
   paused: {
     title: 'Simulation paused',
     resume: 'Continue',
-    status: '{{answeredCount}} of {{totalCount}} tasks answered · {{time}} left',
+    status: '{{answeredCount}} of {{totalCount}} tasks answered, {{time}}\u00a0left',
     withdrawn_one: '1 withdrawn task is left out',
     withdrawn_other: '{{count}} withdrawn tasks are left out',
     needsRestore: 'Restore the full version to go on.',
@@ -56,7 +55,7 @@ export const simulationTexts: typeof germanTexts = {
     task: 'Task {{number}}',
     taskLabel: 'Task',
     case: 'Case {{caseNumber}}',
-    casePosition: 'Case {{caseNumber}} · Task {{taskNumber}} of {{taskCount}}',
+    casePosition: 'Case {{caseNumber}} · Part {{taskNumber}} of {{taskCount}}',
     pause: 'Pause',
     flag: 'Flag',
     unflag: 'Remove flag',
@@ -86,6 +85,7 @@ export const simulationTexts: typeof germanTexts = {
     passed: 'passed',
     failed: 'failed',
     nextGrade: '{{points}} points to grade {{grade}}',
+    missingToPass: '{{points}} points short of a pass',
     fieldColumn: 'Field of action',
     pointsColumn: 'Points',
     total: 'Total',
@@ -135,7 +135,7 @@ export const simulationTexts: typeof germanTexts = {
   },
   history: {
     scores: 'Scores of the latest simulations: {{values}}',
-    series: { standard: 'Standard', other: 'Short or custom' },
+    series: { standard: 'Standard', other: 'Short or free simulation' },
     scoreLegend: '{{passScore}} points pass. Your goal is {{goalScore}} in a standard simulation.',
     delete: 'Delete simulation',
     deleteTitle: 'Delete this simulation?',

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { createFakeServices } from '../../../test/fakeServices';
-import { createPack, createQuestion } from '../../../test/packFixture';
+import { createFreePack, createPack, createQuestion } from '../../../test/packFixture';
 import { openTab, pressControl, renderApp } from '../../../test/renderApp';
 import { createPausedSimulation, submitPausedSimulation } from '../../../test/simulations';
 import { launchStores } from '../../../test/storeActions';
@@ -109,6 +109,15 @@ describe('the task list of a result', () => {
     await pressControl('Done');
     expect(screen.getByText('1 of 1 reviewed')).toBeOnTheScreen();
   });
+});
+
+test('a failed result says how many points are missing for a pass', async () => {
+  await renderApp(undefined, (stores) =>
+    submitPausedSimulation(stores, createPausedSimulation(createFreePack().questions)),
+  );
+  await openTab('Simulation');
+  await pressControl(/^Short · /);
+  expect(screen.getByText('50.0 points short of a pass')).toBeOnTheScreen();
 });
 
 test('a filter without tasks leads back to all tasks', async () => {

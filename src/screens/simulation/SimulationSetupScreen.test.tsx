@@ -47,7 +47,7 @@ describe('with the full version', () => {
     fireEvent.changeText(screen.getByLabelText('Tasks'), '120');
     for (const field of screen.getAllByRole('checkbox', { name: /training/ }))
       fireEvent.press(field);
-    expect(screen.getByText(/only 50 questions/)).toBeOnTheScreen();
+    expect(screen.getByText(/^Capped at the 50 questions/)).toBeOnTheScreen();
   });
 
   test.each([

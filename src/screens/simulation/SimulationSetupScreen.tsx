@@ -65,7 +65,7 @@ export function SimulationSetupScreen(): ReactNode {
           <Section title={t('simulation.recent')}>
             <ListCard>
               {history.slice(0, RECENT_ENTRY_COUNT).map((entry) => (
-                <HistoryRow key={entry.id} entry={entry} />
+                <HistoryRow key={entry.id} entry={entry} hasChevron />
               ))}
             </ListCard>
           </Section>
