@@ -96,6 +96,16 @@ export const visitSimulationHistory: Tour = async (app, captureState) => {
   await captureState('delete-dialog');
 };
 
+/** Runs in the browser. Gives every read of a stored simulation the result `status`. */
+function replaceSimulationReads(status: 'failed' | 'invalid') {
+  const { getItem } = Storage.prototype;
+  Storage.prototype.getItem = function (key) {
+    if (!key.includes(':simulation:')) return getItem.call(this, key);
+    if (status === 'failed') throw new Error('I/O error');
+    return '{';
+  };
+}
+
 /** A buyer's recent results, also while one cannot be read and after it is damaged. */
 export const visitResults: Tour = async (app, captureState) => {
   const { t, page } = app;
@@ -125,10 +135,10 @@ export const visitResults: Tour = async (app, captureState) => {
   await openResult('FREE');
   await captureState('without-mistakes');
   await app.closeScreen();
-  await page.evaluate('void (Storage.prototype.getItem = () => { throw new Error("I/O error"); })');
+  await page.evaluate(replaceSimulationReads, 'failed' as const);
   await openResult('STANDARD');
   await captureState('failed-read');
-  await page.evaluate('void (Storage.prototype.getItem = () => "{")');
+  await page.evaluate(replaceSimulationReads, 'invalid' as const);
   await app.tapButton(t('common.retry'));
   await captureState('invalid');
 };
