@@ -159,7 +159,7 @@ export const simulationTexts = {
     days_one: '{{count}} Tag',
     days_other: '{{count}} Tage',
     fieldLegend:
-      'So viel war richtig: insgesamt und, als Balken, in den letzten {{sessionCount}} Runden oder Simulationen.',
+      'Die Balken zeigen, wie viel in den letzten {{sessionCount}} Runden oder Simulationen richtig war.',
     trend: 'Anteil richtiger Antworten je Runde: {{values}}',
     weakestTopic: 'Am schwächsten: {{title}}',
     simulations: 'Simulationen',

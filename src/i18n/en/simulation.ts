@@ -153,7 +153,7 @@ export const simulationTexts: typeof germanTexts = {
     days_one: '{{count}} day',
     days_other: '{{count}} days',
     fieldLegend:
-      'Your share correct: overall and, as bars, in the last {{sessionCount}} sets or simulations.',
+      'The bars show your share correct in the last {{sessionCount}} sets or simulations.',
     trend: 'Share correct per session: {{values}}',
     weakestTopic: 'Weakest: {{title}}',
     simulations: 'Simulations',
