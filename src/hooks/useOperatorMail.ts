@@ -1,8 +1,8 @@
 import { setStringAsync } from 'expo-clipboard';
-import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
 
 import { useServices, useStores } from './useStores';
+import { useTranslation } from './useTranslation';
 
 /** Returns a function that opens the user's mail app with a draft to the operator. */
 export function useOperatorMail(): (subject: string, body: string) => void {

@@ -8,6 +8,7 @@ import { Appearance, Platform, useColorScheme } from 'react-native';
 
 import { COLOR_SCHEMES } from '../../constants/theme';
 import { ColorSchemeContext } from '../../hooks/useTheme';
+import { I18nContext } from '../../hooks/useTranslation';
 import { createI18n, resolveLanguage } from '../../i18n/createI18n';
 import type { Settings } from '../../schemas/settings';
 
@@ -37,11 +38,13 @@ export function AppearanceProvider({
 
   return (
     <I18nextProvider i18n={i18n}>
-      <ColorSchemeContext value={scheme}>
-        <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
-        <NavigationBar style="auto" />
-        {children}
-      </ColorSchemeContext>
+      <I18nContext value={i18n}>
+        <ColorSchemeContext value={scheme}>
+          <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
+          <NavigationBar style="auto" />
+          {children}
+        </ColorSchemeContext>
+      </I18nContext>
     </I18nextProvider>
   );
 }

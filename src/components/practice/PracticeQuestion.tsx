@@ -1,6 +1,5 @@
 import { NotificationFeedbackType, notificationAsync } from 'expo-haptics';
 import { useMemo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { useStore } from 'zustand';
 
@@ -9,6 +8,7 @@ import { shuffleQuestion } from '../../domain/question/presentation';
 import { isAnswerCorrect } from '../../domain/question/scoring';
 import { useKeyedState } from '../../hooks/useKeyedState';
 import { useStores } from '../../hooks/useStores';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { Answer, PracticeItem } from '../../schemas/progress';
 import type { Question } from '../../schemas/question';
 import { LessonOffer } from '../course/LessonOffer';

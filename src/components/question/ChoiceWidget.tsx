@@ -1,8 +1,8 @@
 import type { ComponentProps, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { toggleDigit, toggleOption } from '../../domain/question/answerInput';
 import { useStableCallback } from '../../hooks/useStableCallback';
+import { useTranslation } from '../../hooks/useTranslation';
 import { Column } from '../ui/Layout';
 import { ChoiceOption } from './ChoiceOption';
 import type { SolutionWidgetProps } from './widgetProps';

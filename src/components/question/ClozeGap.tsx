@@ -1,5 +1,4 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../constants/theme';
@@ -7,6 +6,7 @@ import { setAnswerPart } from '../../domain/question/answerInput';
 import { getGapContext } from '../../domain/question/cloze';
 import { getExpectedNumber, hasInvalidNumber } from '../../domain/question/numberGap';
 import { isGapCorrect } from '../../domain/question/scoring';
+import { useTranslation } from '../../hooks/useTranslation';
 import { useSurfaceStyle } from '../ui/Card';
 import { Icon } from '../ui/Icon';
 import { Column } from '../ui/Layout';

@@ -1,5 +1,4 @@
 import { memo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
@@ -7,6 +6,7 @@ import { parseClozeLines } from '../../domain/question/cloze';
 import { hasInvalidNumber } from '../../domain/question/numberGap';
 import { isGapCorrect } from '../../domain/question/scoring';
 import { useFontScale } from '../../hooks/useFontScale';
+import { useTranslation } from '../../hooks/useTranslation';
 import { Card } from '../ui/Card';
 import { Text } from '../ui/Text';
 import { ClozeGap, RevealedGap } from './ClozeGap';

@@ -1,11 +1,11 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
 import { findTopic } from '../../domain/content/catalog';
 import { splitParagraphs } from '../../domain/course/richText';
 import { useCatalog } from '../../hooks/useStores';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { Question } from '../../schemas/question';
 import { CitationChips } from '../content/CitationChips';
 import { LinkChip } from '../content/LinkChip';

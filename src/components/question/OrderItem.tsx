@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { RADIUS, SPACING } from '../../constants/theme';
+import { useTranslation } from '../../hooks/useTranslation';
 import { Button, ButtonRow } from '../ui/Button';
 import { useSurfaceStyle } from '../ui/Card';
 import { Icon } from '../ui/Icon';

@@ -1,7 +1,7 @@
 import { sortBy } from 'es-toolkit/array/sortBy';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { useTranslation } from '../../hooks/useTranslation';
 import { IconTile } from '../ui/IconTile';
 import { Column } from '../ui/Layout';
 import { SectionLabel } from '../ui/Section';

@@ -1,10 +1,10 @@
 import { useContext, useRef, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import DraggableFlatList from 'react-native-draggable-flatlist';
 
 import { MAX_CONTENT_WIDTH, SPACING } from '../../constants/theme';
 import { getVisibleOrder } from '../../domain/question/answerInput';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { Answer } from '../../schemas/progress';
 import { moveItem } from '../../utils/moveItem';
 import { layout } from '../ui/Layout';

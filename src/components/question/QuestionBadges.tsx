@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { findTopic } from '../../domain/content/catalog';
 import { useCatalog } from '../../hooks/useStores';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { Question } from '../../schemas/question';
 import { Badge } from '../ui/Badge';
 import { Row } from '../ui/Layout';

@@ -1,8 +1,8 @@
 import { useContext, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { getPrompt } from '../../domain/question/presentation';
 import { countGivenParts } from '../../domain/question/scoring';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { Question } from '../../schemas/question';
 import { Column } from '../ui/Layout';
 import { Text } from '../ui/Text';

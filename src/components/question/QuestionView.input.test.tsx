@@ -8,6 +8,7 @@ import DraggableFlatList from 'react-native-draggable-flatlist';
 import { createFakeServices } from '../../../test/fakeServices';
 import { createQuestion } from '../../../test/packFixture';
 import { DependencyContext } from '../../hooks/useStores';
+import { I18nContext } from '../../hooks/useTranslation';
 import { createI18n } from '../../i18n/createI18n';
 import { openAppStores } from '../../store/appStores';
 import { QuestionView } from './QuestionView';
@@ -27,9 +28,11 @@ async function renderQuestion(overrides, { width = 390, ...props } = {}) {
   render(
     <DependencyContext value={{ services, stores: await openAppStores(services) }}>
       <I18nextProvider i18n={createI18n('en')}>
-        <NavigationContainer>
-          <StatefulQuestionView question={question} {...props} />
-        </NavigationContainer>
+        <I18nContext value={createI18n('en')}>
+          <NavigationContainer>
+            <StatefulQuestionView question={question} {...props} />
+          </NavigationContainer>
+        </I18nContext>
       </I18nextProvider>
     </DependencyContext>,
   );

@@ -7,6 +7,7 @@ import { createFakeServices } from '../../../test/fakeServices';
 import { fullPack } from '../../../test/realPacks';
 import { getPrompt, shuffleQuestion } from '../../domain/question/presentation';
 import { DependencyContext } from '../../hooks/useStores';
+import { I18nContext } from '../../hooks/useTranslation';
 import { createI18n } from '../../i18n/createI18n';
 import { openAppStores } from '../../store/appStores';
 import { QuestionView } from './QuestionView';
@@ -18,7 +19,9 @@ function Providers({ children }) {
   return (
     <DependencyContext value={dependencies}>
       <I18nextProvider i18n={i18n}>
-        <NavigationContainer>{children}</NavigationContainer>
+        <I18nContext value={i18n}>
+          <NavigationContainer>{children}</NavigationContainer>
+        </I18nContext>
       </I18nextProvider>
     </DependencyContext>
   );

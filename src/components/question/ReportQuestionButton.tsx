@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useOperatorMail } from '../../hooks/useOperatorMail';
 import { useStableCallback } from '../../hooks/useStableCallback';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { Question } from '../../schemas/question';
 import { Button } from '../ui/Button';
 

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { MIN_TOUCH_SIZE, RADIUS, SPACING, type ColorName } from '../../constants/theme';
 import { createStylesHook } from '../../hooks/useTheme';
+import { useTranslation } from '../../hooks/useTranslation';
 import { Icon } from '../ui/Icon';
 import { layout } from '../ui/Layout';
 import { COMPACT_FONT_SCALE, Text } from '../ui/Text';

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
 import { useKeyedState } from '../../hooks/useKeyedState';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { Question } from '../../schemas/question';
 import { Card } from '../ui/Card';
 import { layout, MAX_TWO_COLUMN_WIDTH } from '../ui/Layout';

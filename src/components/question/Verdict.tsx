@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
 import { countSurplusChoices } from '../../domain/question/feedback';
 import { countCorrectParts, countGivenParts } from '../../domain/question/scoring';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { Answer } from '../../schemas/progress';
 import type { Question } from '../../schemas/question';
 import { Icon } from '../ui/Icon';

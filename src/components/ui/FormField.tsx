@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { BUTTON_HEIGHT } from '../../constants/theme';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useTranslation } from '../../hooks/useTranslation';
 import { Column, Row } from './Layout';
 import { Text } from './Text';
 import { TextBox, type TextBoxProps } from './TextBox';

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
 import { useCloseScreen } from '../../hooks/useAppNavigation';
+import { useTranslation } from '../../hooks/useTranslation';
 import { IconButton } from './IconButton';
 import { Column, Row } from './Layout';
 import { COMPACT_FONT_SCALE, Text } from './Text';

@@ -1,10 +1,10 @@
 import type { ReactNode, Ref } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { MAX_CONTENT_WIDTH, RADIUS, SPACING } from '../../constants/theme';
 import { createStylesHook } from '../../hooks/useTheme';
+import { useTranslation } from '../../hooks/useTranslation';
 import { IconButton } from './IconButton';
 import { layout, Row } from './Layout';
 import { Overlay } from './Overlay';

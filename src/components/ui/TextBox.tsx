@@ -1,9 +1,9 @@
 import { useContext, useState, type ReactNode, type Ref } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
 import { FONTS, MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../constants/theme';
 import { ColorSchemeContext, useColors } from '../../hooks/useTheme';
+import { useTranslation } from '../../hooks/useTranslation';
 import { useSurfaceStyle } from './Card';
 
 export interface TextBoxProps extends TextInputProps {

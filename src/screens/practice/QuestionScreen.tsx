@@ -1,6 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { UnavailableContent } from '../../components/content/UnavailableContent';
 import { MissingQuestion } from '../../components/practice/MissingQuestion';
@@ -12,6 +11,7 @@ import { getCurrentItem, isKeptOnLeave, isTemporarySet } from '../../domain/prac
 import { useBackOverride } from '../../hooks/useAppNavigation';
 import { useRetainedValue } from '../../hooks/useRetainedValue';
 import { useCatalog, useStores } from '../../hooks/useStores';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { ScreenProps } from '../../navigation/types';
 import type { PracticeSet } from '../../schemas/progress';
 
