@@ -4,7 +4,7 @@ import type { View } from 'react-native';
 import { findFirstMistakeIndex } from '../../domain/question/feedback';
 import { ChoiceWidget } from './ChoiceWidget';
 import { ClozeWidget } from './ClozeWidget';
-import { NumbersWidget } from './NumbersWidget';
+import { DigitBoxes } from './DigitBoxes';
 import { OrderSolution } from './OrderSolution';
 import { AnswerChangeContext, AnswerContext, type WidgetProps } from './widgetProps';
 
@@ -23,9 +23,15 @@ export function AnswerWidget({ question, mistakeRef }: AnswerWidgetProps): React
   switch (question.type) {
     case 'MC_SINGLE':
     case 'MC_MULTI':
-      return <ChoiceWidget {...props} />;
     case 'NUMBERS':
-      return <NumbersWidget key={question.id} {...props} />;
+      return (
+        <>
+          <ChoiceWidget {...props} />
+          {question.type === 'NUMBERS' && onAnswerChange && (
+            <DigitBoxes key={question.id} {...props} onAnswerChange={onAnswerChange} />
+          )}
+        </>
+      );
     case 'CLOZE':
       return <ClozeWidget key={question.id} {...props} />;
     case 'ORDER':

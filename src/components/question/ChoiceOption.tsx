@@ -3,9 +3,11 @@ import type { View } from 'react-native';
 
 import type { Option } from '../../schemas/question';
 import { Icon } from '../ui/Icon';
+import { Column, layout } from '../ui/Layout';
 import { SelectionMark } from '../ui/SelectionMark';
 import { Text } from '../ui/Text';
-import { OptionCard } from './OptionCard';
+import { Touchable } from '../ui/Touchable';
+import { OptionCard, useOptionStyle } from './OptionCard';
 
 interface ChoiceOptionProps {
   option: Option;
@@ -29,25 +31,24 @@ export const ChoiceOption = memo(function ChoiceOption({
   const { option, shape, digit, isChosen, onSelect, verdict } = props;
   const { key, text, rationale } = option;
   const [expandedOption, setExpandedOption] = useState<Option | null>(null);
+  const style = useOptionStyle(isChosen ? 'primary' : 'neutral');
   const mark = (
     <SelectionMark shape={shape} isChecked={isChosen} verdict={verdict?.tone} digit={digit} />
   );
 
   if (onSelect) {
     return (
-      <OptionCard
-        tone={isChosen ? 'primary' : 'neutral'}
-        leading={mark}
-        control={{
-          role: shape,
-          label: digit ? `${digit}. ${text}` : text,
-          accessibilityLanguage: 'de',
-          'aria-checked': isChosen,
-          onPress: () => onSelect(key),
-        }}
+      <Touchable
+        role={shape}
+        label={digit ? `${digit}. ${text}` : text}
+        accessibilityLanguage="de"
+        aria-checked={isChosen}
+        onPress={() => onSelect(key)}
+        style={style}
       >
-        <Text>{text}</Text>
-      </OptionCard>
+        {mark}
+        <Text style={layout.flexible}>{text}</Text>
+      </Touchable>
     );
   }
 
@@ -68,18 +69,25 @@ export const ChoiceOption = memo(function ChoiceOption({
   // A wrong option that was not chosen; a tap shows why it is wrong.
   const isExpanded = expandedOption === option;
   return (
-    <OptionCard
-      tone="neutral"
-      leading={mark}
-      trailing={<Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} color="textHint" />}
-      control={{
-        label: isExpanded ? `${text} ${rationale}` : text,
-        'aria-expanded': isExpanded,
-        onPress: () => setExpandedOption(isExpanded ? null : option),
-      }}
+    <Touchable
+      label={isExpanded ? `${text} ${rationale}` : text}
+      accessibilityLanguage="de"
+      aria-expanded={isExpanded}
+      onPress={() => setExpandedOption(isExpanded ? null : option)}
+      style={style}
     >
-      <Text color="textSubdued">{text}</Text>
-      {isExpanded && <Text variant="small">{rationale}</Text>}
-    </OptionCard>
+      {mark}
+      {isExpanded ? (
+        <Column gap="xs" isFlexible>
+          <Text color="textSubdued">{text}</Text>
+          <Text variant="small">{rationale}</Text>
+        </Column>
+      ) : (
+        <Text color="textSubdued" style={layout.flexible}>
+          {text}
+        </Text>
+      )}
+      <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} color="textHint" />
+    </Touchable>
   );
 });

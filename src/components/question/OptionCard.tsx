@@ -1,46 +1,27 @@
 import type { ReactNode, Ref } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { RADIUS, SPACING, type Tone } from '../../constants/theme';
 import { useSurfaceStyle } from '../ui/Card';
-import { Touchable, type TouchableProps } from '../ui/Touchable';
+
+export function useOptionStyle(tone: Tone): StyleProp<ViewStyle> {
+  return [useSurfaceStyle(tone), styles.card];
+}
 
 interface OptionCardProps {
   tone: Tone;
   isDashed?: boolean;
   leading: ReactNode;
-  trailing?: ReactNode;
   children: ReactNode;
-  /** Makes the card a control. */
-  control?: TouchableProps;
-  /** Attached only to a card without `control`. */
   ref?: Ref<View>;
 }
 
-export function OptionCard({
-  tone,
-  isDashed,
-  leading,
-  trailing,
-  children,
-  control,
-  ref,
-}: OptionCardProps): ReactNode {
-  const style = [useSurfaceStyle(tone), styles.card, isDashed && styles.dashed];
-  const content = (
-    <>
+/** An option or item of a solution, with its verdict. */
+export function OptionCard({ tone, isDashed, leading, children, ref }: OptionCardProps): ReactNode {
+  return (
+    <View ref={ref} accessible style={[useOptionStyle(tone), isDashed && styles.dashed]}>
       {leading}
       <View style={styles.content}>{children}</View>
-      {trailing}
-    </>
-  );
-  return control ? (
-    <Touchable {...control} style={style}>
-      {content}
-    </Touchable>
-  ) : (
-    <View ref={ref} accessible style={style}>
-      {content}
     </View>
   );
 }

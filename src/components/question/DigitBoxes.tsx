@@ -1,18 +1,18 @@
 import { useRef, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, type TextInput } from 'react-native';
 
 import { FONTS } from '../../constants/theme';
 import { setAnswerPart } from '../../domain/question/answerInput';
 import { findRepeatedDigit } from '../../domain/question/feedback';
+import { useTranslation } from '../../hooks/useTranslation';
 import { Column, layout, Row } from '../ui/Layout';
 import { COMPACT_FONT_SCALE } from '../ui/Text';
 import { TextBox } from '../ui/TextBox';
-import { ChoiceWidget } from './ChoiceWidget';
 import { InputHint } from './InputHint';
-import type { SolutionWidgetProps, WidgetProps } from './widgetProps';
+import type { WidgetProps } from './widgetProps';
 
-function DigitBoxes({ question, answer, onAnswerChange }: Required<WidgetProps>): ReactNode {
+/** The inputs of a NUMBERS question, below its statements. */
+export function DigitBoxes({ question, answer, onAnswerChange }: Required<WidgetProps>): ReactNode {
   const { t } = useTranslation();
   const inputs = useRef<(TextInput | null)[]>([]);
   const [isRejected, setIsRejected] = useState(false);
@@ -57,15 +57,6 @@ function DigitBoxes({ question, answer, onAnswerChange }: Required<WidgetProps>)
       {repeatedDigit !== undefined && (
         <InputHint text={t('question.repeatedDigit', { digit: repeatedDigit })} />
       )}
-    </Column>
-  );
-}
-
-export function NumbersWidget(props: SolutionWidgetProps): ReactNode {
-  return (
-    <Column gap="md">
-      <ChoiceWidget {...props} />
-      {props.onAnswerChange && <DigitBoxes {...props} onAnswerChange={props.onAnswerChange} />}
     </Column>
   );
 }
