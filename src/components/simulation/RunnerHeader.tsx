@@ -1,44 +1,60 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useStores } from '../../hooks/useStores';
-import type { OpenSimulation } from '../../schemas/progress';
+import { useTranslation } from '../../hooks/useTranslation';
 import { IconButton } from '../ui/IconButton';
 import { Column, layout, Row } from '../ui/Layout';
 import { ProgressBar } from '../ui/ProgressBar';
 import { COMPACT_FONT_SCALE, Text } from '../ui/Text';
 import { CountdownClock } from './CountdownClock';
+import { useRunnerState } from './useRunnerState';
 
-interface RunnerHeaderProps {
-  session: OpenSimulation;
-  questionId: string;
-  onPause(): void;
+function TaskPosition(): ReactNode {
+  'use memo';
+  const { t } = useTranslation();
+  const { session, tasks } = useRunnerState();
+  return (
+    <Text variant="small" color="textSubdued" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
+      {t('runner.progress', { number: session.taskIndex + 1, totalCount: tasks.length })}
+    </Text>
+  );
 }
 
-export function RunnerHeader({ session, questionId, onPause }: RunnerHeaderProps): ReactNode {
+function TaskProgressBar(): ReactNode {
+  'use memo';
+  const { session, tasks } = useRunnerState();
+  return <ProgressBar fraction={(session.taskIndex + 1) / tasks.length} />;
+}
+
+function FlagButton(): ReactNode {
   'use memo';
   const { t } = useTranslation();
   const { simulation } = useStores();
-  const isFlagged = session.flagged.includes(questionId);
-  const position = { number: session.taskIndex + 1, totalCount: session.questionIds.length };
+  const { session, task } = useRunnerState();
+  const isFlagged = session.flagged.includes(task.id);
+  return (
+    <IconButton
+      icon={isFlagged ? 'flag' : 'flag-outline'}
+      color={isFlagged ? 'warning' : 'text'}
+      label={t(isFlagged ? 'runner.unflag' : 'runner.flag')}
+      onPress={() => simulation.toggleFlag(task.id)}
+    />
+  );
+}
+
+export function RunnerHeader({ onPause }: { onPause(): void }): ReactNode {
+  const { t } = useTranslation();
   return (
     <>
       <Row>
         <IconButton icon="pause" label={t('runner.pause')} onPress={onPause} />
         <Column isFlexible style={layout.centered}>
-          <CountdownClock durationSec={session.durationSec} />
-          <Text variant="small" color="textSubdued" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
-            {t('runner.progress', position)}
-          </Text>
+          <CountdownClock />
+          <TaskPosition />
         </Column>
-        <IconButton
-          icon={isFlagged ? 'flag' : 'flag-outline'}
-          color={isFlagged ? 'warning' : 'text'}
-          label={t(isFlagged ? 'runner.unflag' : 'runner.flag')}
-          onPress={() => simulation.toggleFlag(questionId)}
-        />
+        <FlagButton />
       </Row>
-      <ProgressBar fraction={position.number / position.totalCount} />
+      <TaskProgressBar />
     </>
   );
 }

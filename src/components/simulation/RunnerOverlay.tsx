@@ -1,5 +1,4 @@
 import { useRef, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
 
 import {
@@ -9,8 +8,7 @@ import {
   type TaskCounts,
 } from '../../domain/simulation/simulationTasks';
 import { useStores } from '../../hooks/useStores';
-import type { OpenSimulation } from '../../schemas/progress';
-import type { Question } from '../../schemas/question';
+import { useTranslation } from '../../hooks/useTranslation';
 import { Badge } from '../ui/Badge';
 import { Button, ButtonRow } from '../ui/Button';
 import { DialogPanel } from '../ui/Dialog';
@@ -19,6 +17,7 @@ import { Overlay } from '../ui/Overlay';
 import { SheetPanel } from '../ui/Sheet';
 import { CountdownClock } from './CountdownClock';
 import { TaskGrid } from './TaskGrid';
+import { useRunnerState } from './useRunnerState';
 
 export type RunnerPanel = 'grid' | 'submit';
 
@@ -40,21 +39,15 @@ function TaskCountBadges({ counts }: { counts: TaskCounts }): ReactNode {
 }
 
 interface RunnerOverlayProps {
-  session: OpenSimulation;
-  tasks: Question[];
   initialPanel: RunnerPanel;
   onClose(): void;
 }
 
 /** The task grid and the submit dialog, which share one modal. */
-export function RunnerOverlay({
-  session,
-  tasks,
-  initialPanel,
-  onClose,
-}: RunnerOverlayProps): ReactNode {
+export function RunnerOverlay({ initialPanel, onClose }: RunnerOverlayProps): ReactNode {
   const { t } = useTranslation();
   const { simulation } = useStores();
+  const { session, tasks } = useRunnerState();
   const [panel, setPanel] = useState(initialPanel);
   const scrollRef = useRef<ScrollView>(null);
   const overviews = getTaskOverviews(session, tasks);
@@ -85,7 +78,7 @@ export function RunnerOverlay({
       {panel === 'grid' ? (
         <SheetPanel
           title={title}
-          accessory={<CountdownClock durationSec={session.durationSec} isCompact />}
+          accessory={<CountdownClock isCompact />}
           footer={gridFooter}
           scrollRef={scrollRef}
           onClose={onClose}

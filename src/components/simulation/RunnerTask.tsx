@@ -1,25 +1,19 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { shuffleQuestion } from '../../domain/question/presentation';
 import { useStores } from '../../hooks/useStores';
-import type { OpenSimulation } from '../../schemas/progress';
-import type { Question } from '../../schemas/question';
+import { useTranslation } from '../../hooks/useTranslation';
 import { QuestionBadges } from '../question/QuestionBadges';
 import { QuestionView } from '../question/QuestionView';
 import { useIsScenarioRepeated } from '../question/useIsScenarioRepeated';
 import { formatCaseLabel } from './formatCaseLabel';
+import { useRunnerState } from './useRunnerState';
 
-interface RunnerTaskProps {
-  session: OpenSimulation;
-  tasks: Question[];
-  task: Question;
-}
-
-export function RunnerTask({ session, tasks, task }: RunnerTaskProps): ReactNode {
+export function RunnerTask(): ReactNode {
   'use memo';
   const { t } = useTranslation();
   const { simulation } = useStores();
+  const { session, tasks, task } = useRunnerState();
   const isScenarioRepeated = useIsScenarioRepeated(task);
   return (
     <QuestionView

@@ -1,5 +1,4 @@
 import { useEffect, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { DiscardSimulationButton } from '../../components/simulation/DiscardSimulationButton';
 import { RunningSimulation } from '../../components/simulation/RunningSimulation';
@@ -12,6 +11,7 @@ import { ScrollArea } from '../../components/ui/ScrollArea';
 import { useBackOverride, useOpenTab } from '../../hooks/useAppNavigation';
 import { useRetainedValue } from '../../hooks/useRetainedValue';
 import { useProgress, useStores } from '../../hooks/useStores';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { ScreenProps } from '../../navigation/types';
 
 export function SimulationRunnerScreen({ navigation }: ScreenProps<'SimulationRunner'>): ReactNode {
@@ -19,8 +19,8 @@ export function SimulationRunnerScreen({ navigation }: ScreenProps<'SimulationRu
   const { t } = useTranslation();
   const openTab = useOpenTab();
   const { simulation } = useStores();
-  const session = useProgress((progress) => progress.openSimulation);
-  const simulationId = useRetainedValue(session?.id ?? null);
+  const openId = useProgress(({ openSimulation }) => openSimulation?.id ?? null);
+  const simulationId = useRetainedValue(openId);
   const isFinished = useProgress(({ history }) => history[0]?.id === simulationId);
   const pausedSimulation = usePausedSimulation();
 
@@ -34,14 +34,12 @@ export function SimulationRunnerScreen({ navigation }: ScreenProps<'SimulationRu
     openTab('Home');
   }
 
-  useBackOverride(session !== null, pauseAndLeave);
+  useBackOverride(openId !== null, pauseAndLeave);
   useEffect(() => {
     if (isFinished && simulationId) navigation.replace('SimulationResult', { simulationId });
   }, [navigation, isFinished, simulationId]);
 
-  if (!pausedSimulation) {
-    return session && <RunningSimulation session={session} onPause={pauseAndLeave} />;
-  }
+  if (!pausedSimulation) return <RunningSimulation onPause={pauseAndLeave} />;
 
   const header = (
     <Row isSpread>
