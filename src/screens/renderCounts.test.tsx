@@ -1,4 +1,5 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
+import { ScrollView } from 'react-native';
 
 import { createFakeServices } from '../../test/fakeServices';
 import { createPack, createQuestion } from '../../test/packFixture';
@@ -12,16 +13,16 @@ import { ScrollingTask } from '../components/question/ScrollingTask';
 
 const question = createQuestion({ type: 'MC_MULTI', scenario: 'Lage' });
 
-async function renderRunner() {
-  await renderApp(createFakeServices({ freePack: createPack([question]) }), ({ progress }) =>
-    progress.saveOpenSimulation(createPausedSimulation([question], 0)),
+async function renderRunner(questions = [question]) {
+  await renderApp(createFakeServices({ freePack: createPack(questions) }), ({ progress }) =>
+    progress.saveOpenSimulation(createPausedSimulation(questions, 0)),
   );
   await pressControl(/^Continue, /);
 }
 
 test.each([
   ['practice', () => renderPracticeSet([question])],
-  ['a simulation', renderRunner],
+  ['a simulation', () => renderRunner()],
 ])('choosing an option in %s re-renders no text but the count', async (_name, renderScreen) => {
   await renderScreen();
   await pressControl('Option A', 'checkbox');
@@ -39,6 +40,19 @@ test('Check does not re-render the scroller', async () => {
   await pressControl('Check');
 
   expect(screen.UNSAFE_getByType(ScrollingTask).props === props).toBe(true);
+});
+
+test('Next in a simulation re-renders neither the footer nor the scroller', async () => {
+  const questions = ['a', 'b', 'c', 'd'].map((id) => createQuestion({ id }));
+  await renderRunner(questions);
+  await pressControl('Next');
+  const { props } = screen.UNSAFE_getAllByType(ScrollView).at(-1);
+
+  const texts = await collectRenderedTexts(() => pressControl('Next'));
+
+  expect(texts).toContain('Task 3 of 4');
+  expect(texts).not.toContain('Next');
+  expect(screen.UNSAFE_getAllByType(ScrollView).at(-1).props === props).toBe(true);
 });
 
 test('a keystroke in the Konzept re-renders only its own step', async () => {

@@ -1,4 +1,4 @@
-import { useContext, type ReactNode, type Ref } from 'react';
+import { createContext, useContext, type ReactNode, type Ref } from 'react';
 import { StyleSheet, type ScrollViewProps } from 'react-native';
 import {
   KeyboardAwareScrollView,
@@ -18,19 +18,38 @@ interface ScrollAreaProps extends Pick<ScrollViewProps, 'children' | 'onLayout' 
 /** Room below the caret for the input's border and its error. */
 const CARET_MARGIN = 48;
 
+/** Passes the content around the scroller, which would rebuild its worklets on each render. */
+const ContentContext = createContext<ReactNode>(null);
+
+function Content(): ReactNode {
+  return useContext(ContentContext);
+}
+
 /** The scrolling content column of a screen. It keeps the caret above the keyboard and the footer. */
-export function ScrollArea({ scrollRef, ...props }: ScrollAreaProps): ReactNode {
+export function ScrollArea({
+  scrollRef,
+  onLayout,
+  onScroll,
+  children,
+}: ScrollAreaProps): ReactNode {
+  'use memo';
+  const footerHeight = useContext(FooterHeightContext);
   return (
-    <KeyboardAwareScrollView
-      {...props}
-      ref={scrollRef}
-      tabIndex={0}
-      bottomOffset={useContext(FooterHeightContext) + CARET_MARGIN}
-      style={layout.flexible}
-      contentContainerStyle={[layout.contentColumn, styles.content]}
-      keyboardShouldPersistTaps="handled"
-      disableScrollOnKeyboardHide
-    />
+    <ContentContext value={children}>
+      <KeyboardAwareScrollView
+        ref={scrollRef}
+        onLayout={onLayout}
+        onScroll={onScroll}
+        tabIndex={0}
+        bottomOffset={footerHeight + CARET_MARGIN}
+        style={layout.flexible}
+        contentContainerStyle={[layout.contentColumn, styles.content]}
+        keyboardShouldPersistTaps="handled"
+        disableScrollOnKeyboardHide
+      >
+        <Content />
+      </KeyboardAwareScrollView>
+    </ContentContext>
   );
 }
 
