@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { MIN_TOUCH_SIZE } from '../../constants/theme';
+import { MIN_TOUCH_SIZE, SPACING } from '../../constants/theme';
 import { Badge } from '../ui/Badge';
 import type { IconName } from '../ui/Icon';
 import { Touchable } from '../ui/Touchable';
@@ -32,6 +32,6 @@ const styles = StyleSheet.create({
     maxWidth: '100%',
     minHeight: MIN_TOUCH_SIZE,
     justifyContent: 'center',
-    paddingVertical: 2,
+    paddingVertical: SPACING.sm,
   },
 });

@@ -24,7 +24,7 @@ export function OrderSolution({ question, answer, firstMistake }: SolutionWidget
           <OptionCard
             key={key}
             ref={index === firstMistake?.index ? firstMistake.ref : undefined}
-            tone={isAnswered ? verdict : 'neutral'}
+            tone={verdict === 'success' ? verdict : 'neutral'}
             leading={<IconTile text={String(index + 1)} color="text" size={36} />}
           >
             <Text>{text}</Text>

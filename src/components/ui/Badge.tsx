@@ -24,7 +24,7 @@ export function Badge({
   return (
     <View style={[styles.badge, { backgroundColor }]}>
       {icon && <Icon name={icon} color={color} size={14} />}
-      <Text variant="caption" color={color}>
+      <Text variant="caption" color={color} isTabular>
         {label}
       </Text>
     </View>

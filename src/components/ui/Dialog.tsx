@@ -33,6 +33,7 @@ export function DialogPanel(props: DialogProps): ReactNode {
       <SlideIn style={styles.panel}>
         <ScrollView
           keyboardShouldPersistTaps="handled"
+          persistentScrollbar
           tabIndex={0}
           contentContainerStyle={styles.content}
         >
@@ -90,6 +91,12 @@ const useStyles = createStylesHook((colors) => ({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
-  content: { gap: SPACING.lg, padding: SPACING.xl, paddingBottom: 0 },
-  buttons: { padding: SPACING.xl, paddingTop: SPACING.lg },
+  content: { gap: SPACING.lg, padding: SPACING.xl, paddingBottom: SPACING.lg },
+  // The border shows that a long message continues behind the buttons.
+  buttons: {
+    padding: SPACING.xl,
+    paddingTop: SPACING.lg,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+  },
 }));

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import type { ColorName } from '../../constants/theme';
 import { Card } from './Card';
 import type { IconName } from './Icon';
 import { IconTile } from './IconTile';
@@ -10,6 +11,7 @@ import { Text } from './Text';
 
 interface PointSectionProps {
   icon: IconName;
+  color?: ColorName;
   title: string;
   subtitle: string;
   points: readonly string[];
@@ -21,6 +23,7 @@ interface PointSectionProps {
 /** One titled card of a text page, such as Info or the privacy notice. */
 export function PointSection({
   icon,
+  color,
   title,
   subtitle,
   points,
@@ -30,7 +33,7 @@ export function PointSection({
   return (
     <Card>
       <Row gap="md">
-        <RowContent leading={<IconTile icon={icon} />}>
+        <RowContent leading={<IconTile icon={icon} color={color} />}>
           <Text role="heading" variant="stem">
             {title}
           </Text>
@@ -40,7 +43,7 @@ export function PointSection({
         </RowContent>
       </Row>
       {children}
-      <PointList points={points} />
+      <PointList points={points} color={color} />
       {footer}
     </Card>
   );

@@ -25,7 +25,7 @@ interface ScreenProps {
   /** The main action, fixed above the safe area and the keyboard. */
   footer?: ReactNode;
   footerColor?: ColorName;
-  /** On a tablet, the header and the footer span two columns. */
+  /** On a tablet, the header spans two columns. */
   isWide?: boolean;
 }
 
@@ -69,9 +69,7 @@ export function Screen({
               onLayout={({ nativeEvent }) => setFooterHeight(Math.round(nativeEvent.layout.height))}
               style={[styles.footer, isAboveTabBar && styles.footerAboveTabBar]}
             >
-              <View style={[layout.contentColumn, isWide && styles.wide, styles.footerContent]}>
-                {footer}
-              </View>
+              <View style={[layout.contentColumn, styles.footerContent]}>{footer}</View>
             </View>
           )}
         </View>

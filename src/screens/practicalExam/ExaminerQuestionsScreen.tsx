@@ -66,7 +66,7 @@ export function ExaminerQuestionsScreen({
     >
       <ScrollArea>
         <PointSection
-          icon={TASK_TILES.conversation.icon}
+          {...TASK_TILES.conversation}
           title={t('conversation.mock.title')}
           subtitle={t('conversation.mock.size', {
             questionCount: CONVERSATION_QUESTION_COUNT,
