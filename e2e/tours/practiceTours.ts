@@ -114,7 +114,7 @@ export const visitOpenSet: Tour = async (app, captureState) => {
   await captureState('ended-early');
   await app.tapRow(getStemPreview(mistake));
   await captureState('answer-review');
-  await app.tapButton(t('question.endReview'));
+  await app.tapButton(t('question.done'));
   await app.tapButton(t('result.repeatWrong'));
   await completeQuestion(app);
   await captureState('summary-without-mistakes');

@@ -63,7 +63,7 @@ export function AnswerReview(props: AnswerReviewProps): ReactNode {
         {nextId ? (
           <Button label={t('common.next')} onPress={() => onQuestionChange(nextId)} />
         ) : (
-          <Button label={t('question.endReview')} onPress={closeScreen} />
+          <Button label={t('question.done')} onPress={closeScreen} />
         )}
       </ButtonRow>
     </>

@@ -22,6 +22,8 @@ interface PracticeQuestionProps {
   question: Question;
   item: PracticeItem;
   setId: string;
+  /** A question that was opened alone, so none follows it. */
+  isLookup: boolean;
   header: ReactNode;
   badges: ReactNode;
   onAdvance(): void;
@@ -30,7 +32,7 @@ interface PracticeQuestionProps {
 /** One question of a practice set, from input to verdict. */
 export function PracticeQuestion(props: PracticeQuestionProps): ReactNode {
   'use memo';
-  const { question, item, setId, header, onAdvance, badges } = props;
+  const { question, item, setId, isLookup, header, onAdvance, badges } = props;
   const isScenarioRepeated = useIsScenarioRepeated(question);
   const { t } = useTranslation();
   const { practice, settings } = useStores();
@@ -54,7 +56,9 @@ export function PracticeQuestion(props: PracticeQuestionProps): ReactNode {
   }
 
   const skipButton = <Button label={t('question.skip')} variant="secondary" onPress={onAdvance} />;
-  const nextButton = <Button label={t('common.next')} onPress={onAdvance} />;
+  const nextButton = (
+    <Button label={t(isLookup ? 'question.done' : 'common.next')} onPress={onAdvance} />
+  );
   const checkButton = (
     <Button
       label={t('question.check')}
@@ -73,7 +77,7 @@ export function PracticeQuestion(props: PracticeQuestionProps): ReactNode {
         />
       )}
       <ButtonRow>
-        {!checkedAnswer && skipButton}
+        {!checkedAnswer && !isLookup && skipButton}
         {checkedAnswer ? nextButton : checkButton}
       </ButtonRow>
     </>

@@ -8,7 +8,7 @@ import { ProgressHeader } from '../ui/ProgressHeader';
 interface QuestionHeaderProps {
   questionId: string;
   title: string;
-  fraction: number;
+  fraction?: number;
   kind: 'back' | 'close';
 }
 

@@ -9,8 +9,8 @@ import { COMPACT_FONT_SCALE, Text } from './Text';
 
 interface ProgressHeaderProps {
   title: string;
-  /** From 0 to 1. */
-  fraction: number;
+  /** From 0 to 1. Omitted for a single item. */
+  fraction?: number;
   kind?: 'back' | 'close';
   /** Shown opposite the back or close button. */
   accessory?: ReactNode;
@@ -36,7 +36,7 @@ export function ProgressHeader({
         >
           {title}
         </Text>
-        <ProgressBar fraction={fraction} />
+        {fraction !== undefined && <ProgressBar fraction={fraction} />}
       </Column>
       <View style={styles.accessory}>{accessory}</View>
     </Row>

@@ -33,6 +33,17 @@ test('a tap opens the question', async () => {
   expect(screen.getByRole('heading', { name: 'Fragetext HF2-0' })).toBeOnTheScreen();
 });
 
+test('an opened bookmark has nothing to skip to, and Done returns to the list', async () => {
+  await renderBookmarks();
+  await pressControl(/Fragetext HF2-0/);
+  expect(screen.queryByRole('button', { name: 'Skip' })).toBeNull();
+
+  await pressControl('I don’t know');
+  await pressControl('Done');
+
+  expect(getListedStems()).toHaveLength(2);
+});
+
 test('a bookmark that needs the full version is counted', async () => {
   await renderBookmarks();
   expect(screen.getByText('One bookmarked question is not installed')).toBeOnTheScreen();

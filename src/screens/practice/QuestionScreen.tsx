@@ -39,7 +39,10 @@ export function QuestionScreen({ navigation, route }: ScreenProps<'Question'>): 
   const item = getCurrentItem(set);
   if (!set || !item) return <UnavailableContent />;
   const index = set.outcomes.length;
-  const title = t('question.progress', { number: index + 1, totalCount: set.items.length });
+  const isLookup = set.kind === 'single';
+  const title = isLookup
+    ? t('question.single')
+    : t('question.progress', { number: index + 1, totalCount: set.items.length });
   const question = questionsById.get(item.questionId);
   if (!question) {
     return (
@@ -56,11 +59,12 @@ export function QuestionScreen({ navigation, route }: ScreenProps<'Question'>): 
       question={question}
       item={item}
       setId={set.id}
+      isLookup={isLookup}
       header={
         <QuestionHeader
           questionId={question.id}
           title={title}
-          fraction={(index + 1) / set.items.length}
+          fraction={isLookup ? undefined : (index + 1) / set.items.length}
           kind="close"
         />
       }

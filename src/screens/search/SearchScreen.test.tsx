@@ -21,7 +21,7 @@ async function openFirstResult(name) {
 }
 
 test.each([
-  ['question', 'fragetext', /^Question, /, 'Question 1 of 1'],
+  ['question', 'fragetext', /^Question, /, 'Single question'],
   ['section', 'probezeit', /^§ 20 BBiG/, 'Related questions'],
   ['topic', 'Thema HF4 0', /^In brief/, 'Merksatz: Kern von Thema HF4 0'],
   ['advanced section', 'ausnahme', /^Advanced/, 'Abschluss'],
