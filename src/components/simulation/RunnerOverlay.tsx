@@ -94,14 +94,13 @@ export function RunnerOverlay({ initialPanel, onClose }: RunnerOverlayProps): Re
       ) : (
         <DialogPanel
           title={title}
+          summary={badges}
           message={t('runner.submitMessage')}
           confirmLabel={t('runner.confirmSubmit')}
           cancelLabel={t('runner.keepWorking')}
           onConfirm={simulation.submitSimulation}
           onCancel={onClose}
-        >
-          {badges}
-        </DialogPanel>
+        />
       )}
     </Overlay>
   );

@@ -13,6 +13,8 @@ import { Text } from './Text';
 
 interface DialogProps {
   title: string;
+  /** Shown above `message`, so that large text does not push it out of view. */
+  summary?: ReactNode;
   message: string;
   children?: ReactNode;
   confirmLabel: string;
@@ -41,6 +43,7 @@ export function DialogPanel(props: DialogProps): ReactNode {
             <Text role="heading" variant="heading">
               {props.title}
             </Text>
+            {props.summary}
             <Text color="textSubdued">{props.message}</Text>
           </Column>
           {props.children}

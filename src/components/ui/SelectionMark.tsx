@@ -1,11 +1,14 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { RADIUS } from '../../constants/theme';
+import { RADIUS, TYPOGRAPHY } from '../../constants/theme';
+import { useFontScale } from '../../hooks/useFontScale';
 import { useColors } from '../../hooks/useTheme';
 import { Icon } from './Icon';
 import { layout } from './Layout';
-import { Text } from './Text';
+import { COMPACT_FONT_SCALE, Text } from './Text';
+
+const LINE_HEIGHT = TYPOGRAPHY.body.lineHeight;
 
 interface SelectionMarkProps {
   shape: 'checkbox' | 'radio';
@@ -17,6 +20,11 @@ interface SelectionMarkProps {
 
 export function SelectionMark({ shape, isChecked, verdict, digit }: SelectionMarkProps): ReactNode {
   const colors = useColors();
+  const fontScale = useFontScale();
+  const markScale = Math.min(fontScale, COMPACT_FONT_SCALE);
+  const size = LINE_HEIGHT * markScale;
+  // Centres the mark on the first line of its label.
+  const marginVertical = (LINE_HEIGHT * fontScale - size) / 2;
   const borderColor = colors[verdict ?? (isChecked ? 'primary' : 'controlBorder')];
   const checkedColor = verdict ? 'surface' : 'onPrimary';
   return (
@@ -25,12 +33,16 @@ export function SelectionMark({ shape, isChecked, verdict, digit }: SelectionMar
         layout.centered,
         styles.mark,
         styles[shape],
-        { borderColor },
+        { width: size, height: size, marginVertical, borderColor },
         isChecked && { backgroundColor: borderColor },
       ]}
     >
       {digit ? (
-        <Text variant="caption" color={isChecked ? checkedColor : 'text'} allowFontScaling={false}>
+        <Text
+          variant="caption"
+          color={isChecked ? checkedColor : 'text'}
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+        >
           {digit}
         </Text>
       ) : (
@@ -38,7 +50,7 @@ export function SelectionMark({ shape, isChecked, verdict, digit }: SelectionMar
           <Icon
             name={verdict === 'error' ? 'close' : 'checkmark-sharp'}
             color={checkedColor}
-            size={16}
+            size={16 * markScale}
           />
         )
       )}
@@ -47,7 +59,7 @@ export function SelectionMark({ shape, isChecked, verdict, digit }: SelectionMar
 }
 
 const styles = StyleSheet.create({
-  mark: { width: 22, height: 22, borderWidth: 1.5 },
+  mark: { borderWidth: 1.5 },
   checkbox: { borderRadius: RADIUS.mark },
   radio: { borderRadius: RADIUS.full },
 });

@@ -47,7 +47,7 @@ describe('NUMBERS', () => {
 
   test('states the number of statements, with a live count', () => {
     typeText('Digit 1', '2');
-    expect(screen.getByText(/the 3 correct statements · 1 chosen/)).toBeOnTheScreen();
+    expect(screen.getByText(/the 3 correct numbers · 1 chosen/)).toBeOnTheScreen();
   });
 
   test.each(['6', '0', 'x'])('rejects %s at input', (text) => {
