@@ -14,7 +14,7 @@ export const TIME_LIMIT_SEC = TIME_LIMIT_MINUTES * 60;
 /** A run below this fraction of its planned time has skipped much of the Konzept. */
 const MIN_PLANNED_FRACTION = 0.5;
 
-export type RehearsalVerdict = 'tooShort' | 'inTime' | 'tooLong';
+type RehearsalVerdict = 'tooShort' | 'inTime' | 'tooLong';
 
 /** Typical items of a chamber's Bewertungsbogen, in the order of a run. */
 export const CRITERIA_BY_FORMAT: Record<ExamFormat, RehearsalCriterion[]> = {
