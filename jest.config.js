@@ -20,8 +20,9 @@ function createPlatformProject(platform) {
 module.exports = {
   // The first run transforms React Native, which takes over a minute on two cores.
   testTimeout: 120_000,
-  // A worker grows by every screen suite, and a large one misses Jest's 500 ms exit deadline.
-  workerIdleMemoryLimit: '800MB',
+  // Runs in one process. On a busy machine, a worker that has run screen tests takes longer to exit
+  // than the 500 ms after which Jest kills it and reports a leak.
+  maxWorkers: 1,
   projects: [
     {
       displayName: 'node',
