@@ -54,6 +54,13 @@ test.each([
   );
 });
 
+test('a graduate with time for nearly every question is told of no omission', () => {
+  const examLevel = fullCatalog.questions.filter(({ difficulty }) => difficulty === 'NORMAL');
+  // Six learning days hold about 90 of the 95 open questions.
+  const goal = { examDate: IN_TEN_DAYS, hasCourse: true };
+  expect(getAdvice({ goal, answered: examLevel.slice(95) })).toBeNull();
+});
+
 test('the suggested minutes remove the omission', () => {
   const goal = { examDate: addDays(START_DATE, 20), hasCourse: false };
   const dailyMinutes = getAdvice({ goal }).omission.sufficientMinutes;

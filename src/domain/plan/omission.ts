@@ -6,6 +6,8 @@ import { createSchedule } from './schedule';
 import { findUpcomingExam } from './studyGoal';
 
 const MAX_MINUTES_FACTOR = 2;
+/** A smaller shortfall is within the error of `countDailyQuestions`. */
+const SUFFICIENT_QUESTION_RATIO = 0.85;
 
 export interface Omission {
   /** `finalDays`: no day is left for new material. */
@@ -36,7 +38,8 @@ export function findOmission(input: PlanInput): Omission | null {
     : findUnreadLessons(input).length;
   const countPerDay = studyGoal.hasCourse ? countDailyQuestions : countDailyLessons;
   const plannedCount = learningDayCount * countPerDay(studyGoal.dailyMinutes);
-  if (plannedCount >= openCount) return null;
+  const sufficientCount = studyGoal.hasCourse ? SUFFICIENT_QUESTION_RATIO * openCount : openCount;
+  if (plannedCount >= sufficientCount) return null;
   if (learningDayCount === 0) return { kind: 'finalDays', openCount, plannedCount };
   // Nobody needs every question, so a graduate is not asked for more time.
   if (studyGoal.hasCourse) return { kind: 'questions', openCount, plannedCount };

@@ -10,12 +10,13 @@ import { findUnreadLessons, prioritizeLessons } from './lessonQueue';
 import type { PlanInput } from './planInput';
 import { countDailyLessons, countDailyQuestions } from './priorities';
 import { createSchedule, getDayFocus, type DayFocus, type Schedule } from './schedule';
-import { findUpcomingExam } from './studyGoal';
+import { countStudyDays, findUpcomingExam } from './studyGoal';
 import type { TodayPlan } from './todayPlan';
 
-/** Beyond these, the outlook lists only simulations, the last days and the exam. */
-const DETAILED_DAY_COUNT = 28;
-const DAY_COUNT_WITHOUT_EXAM = 7;
+/** Beyond these, the outlook lists only simulations, the last days and the exams. */
+const DETAILED_DAY_COUNT = 7;
+/** A beginner's days before the written exam differ by their lessons, so more are listed. */
+const DETAILED_LESSON_DAY_COUNT = 28;
 
 export interface PlanDay {
   date: LocalDate;
@@ -42,9 +43,13 @@ function getPlanDayKind(
 function listDays({ studyGoal, today, calendarDate }: PlanInput, schedule: Schedule): number[] {
   if (getDayKind(studyGoal, today, calendarDate) === 'afterExams') return [];
   const tomorrow = toDayNumber(today) + 1;
-  const detailedDays = range(tomorrow, tomorrow + DETAILED_DAY_COUNT);
   const exam = findUpcomingExam(studyGoal, calendarDate);
-  if (!exam) return detailedDays.slice(0, DAY_COUNT_WITHOUT_EXAM);
+  const dayCount =
+    exam?.part === 'written' && !studyGoal.hasCourse
+      ? DETAILED_LESSON_DAY_COUNT
+      : DETAILED_DAY_COUNT;
+  const detailedDays = range(tomorrow, tomorrow + dayCount);
+  if (!exam) return detailedDays;
 
   const examDay = toDayNumber(exam.date);
   const milestones =
@@ -52,6 +57,7 @@ function listDays({ studyGoal, today, calendarDate }: PlanInput, schedule: Sched
       ? [...schedule.simulationDays, ...range(schedule.firstFinalDay, examDay)]
       : [];
   const days = new Set([...detailedDays, ...milestones, examDay]);
+  if (studyGoal.practicalExamDate) days.add(toDayNumber(studyGoal.practicalExamDate));
   // A single skipped day would take a row all the same.
   const singleGaps = [...days]
     .map((day) => day + 1)
@@ -101,12 +107,20 @@ export function createOutlook(input: PlanInput, todayPlan: TodayPlan): PlanDay[]
     return { kind, lessons };
   }
 
+  function skipMaterial(dayCount: number): void {
+    for (let index = 0; index < dayCount; index += 1) {
+      if (takeMaterial().kind === 'repetition') return;
+    }
+  }
+
   return listDays(input, schedule).map((day, index, days) => {
+    const firstSkippedDay = (days[index - 1] ?? toDayNumber(today)) + 1;
+    skipMaterial(countStudyDays(studyGoal, firstSkippedDay, day));
     const kind = getPlanDayKind(input, schedule, day);
     return {
       ...(kind === 'learning' ? takeMaterial() : { kind, lessons: [] }),
       date: fromDayNumber(day),
-      skippedDayCount: day - (days[index - 1] ?? toDayNumber(today)) - 1,
+      skippedDayCount: day - firstSkippedDay,
     };
   });
 }

@@ -89,3 +89,12 @@ test('the outlook lists each day up to the exam', () => {
 test('the outlook to a distant exam has four weeks and the milestones', () => {
   expect(getOutlook({ goal: { examDate: '2099-01-01' } })).toHaveLength(28 + 5);
 });
+
+test("a graduate's outlook has one week and the milestones", () => {
+  expect(getOutlook({ goal: { examDate: '2099-01-01', hasCourse: true } })).toHaveLength(7 + 7);
+});
+
+test('a day after skipped ones does not list their lessons', () => {
+  // One day lies between the simulation and the three last days.
+  expect(getOutlook({ goal: { examDate: '2099-01-02' } }).at(-5).kind).toBe('repetition');
+});

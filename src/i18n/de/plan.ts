@@ -33,6 +33,7 @@ export const planTexts = {
     minutesLeft_other: 'noch etwa {{count}} Minuten',
     hoursLeft: 'noch etwa {{hours, number}} Stunden',
     start: 'Weiterlernen',
+    startStarterSet: 'Einstiegsfragen starten',
     startExtraStep: 'Zusätzlich lernen',
     openPracticalExam: 'Zum Praxisteil',
     stepDone: 'Erledigt',
@@ -105,8 +106,9 @@ export const planTexts = {
       message: 'Wiederholen hält sie frisch. Ob du besser wirst, zeigen aber nur neue Fragen.',
     },
     simulationDue: {
-      title: 'Zeit für eine Standard-Simulation',
-      message: 'Zur Prüfungsreife fehlt dir nur noch ein Ergebnis ab 67 Punkten.',
+      title: 'Plane eine Simulation ein',
+      message:
+        'Ohne Prüfungstermin setzt dein Plan keine an. Such dir einen Tag mit drei freien Stunden.',
     },
     simulationBelowForecast: {
       title: 'Warum die Prognose höher liegt',

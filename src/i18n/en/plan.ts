@@ -35,6 +35,7 @@ export const planTexts: typeof germanTexts = {
     minutesLeft_other: 'about {{count}} minutes left',
     hoursLeft: 'about {{hours, number}} hours left',
     start: 'Keep studying',
+    startStarterSet: 'Start the opening questions',
     startExtraStep: 'Study more',
     openPracticalExam: 'Prepare for the practical exam',
     stepDone: 'Done',
@@ -107,8 +108,8 @@ export const planTexts: typeof germanTexts = {
       message: 'Repeating keeps them fresh, but only new questions show whether you improve.',
     },
     simulationDue: {
-      title: 'Time for a standard simulation',
-      message: 'A result of 67 points or more is all that you still need to be ready.',
+      title: 'Make time for a simulation',
+      message: 'Without an exam date, your plan schedules none. Pick a day with three free hours.',
     },
     simulationBelowForecast: {
       title: 'Why the forecast is higher',
