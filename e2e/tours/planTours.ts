@@ -91,6 +91,9 @@ export const visitPlanStates: Tour = async (app, captureState) => {
   await captureState('plan-last-days');
   await app.tapRow(t('plan.adjust'));
   await captureState('study-goal-with-dates');
+  await app.page.getByRole('checkbox').first().tap();
+  await captureState('study-days');
+  await app.page.getByRole('checkbox').first().tap();
 
   for (const [name, date] of [
     ['rest-day', '2027-01-10'],
@@ -116,14 +119,14 @@ export const visitGraduatePlan: Tour = async (app, captureState) => {
   const { t, page } = app;
   const missedQuestions = fullPack.questions.filter((_, index) => index % 16 === 0);
   await app.launchAsBuyer((stores) => {
-    saveGraduateGoal(stores, '2027-02-26');
+    saveGraduateGoal(stores, '2027-02-12');
     return practiseQuestions(stores, missedQuestions, false);
   });
   await captureState('not-ready');
   await app.openFromMore(t('plan.title'));
   await scrollToEnd(app);
   await captureState('distant-exam');
-  await page.clock.setSystemTime('2027-02-27T19:00:00+01:00');
+  await page.clock.setSystemTime('2027-02-13T19:00:00+01:00');
   await app.restartApp();
   await captureState('written-exam-over');
 

@@ -8,7 +8,6 @@ import { toLocalDate } from '../../utils/localDate';
 import { Badge } from '../ui/Badge';
 import { Dialog } from '../ui/Dialog';
 import { Row } from '../ui/Layout';
-import { Notice } from '../ui/Notice';
 import { Text } from '../ui/Text';
 
 interface ImportPreviewDialogProps {
@@ -47,9 +46,13 @@ export function ImportPreviewDialog({ backup, ...handlers }: ImportPreviewDialog
         )}
       </Row>
       {currentAttemptCount > 0 && (
-        <Notice message={t('backup.preview.merge', { count: currentAttemptCount })} />
+        <Text variant="small" color="textSubdued">
+          {t('backup.preview.merge', { count: currentAttemptCount })}
+        </Text>
       )}
-      <Text color="textSubdued">{t('backup.preview.deletedItems')}</Text>
+      <Text variant="small" color="textSubdued">
+        {t('backup.preview.deletedItems')}
+      </Text>
     </Dialog>
   );
 }

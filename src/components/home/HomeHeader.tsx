@@ -8,6 +8,7 @@ import { useHour, useToday } from '../../hooks/useToday';
 import { IconButton } from '../ui/IconButton';
 import { Column, Row } from '../ui/Layout';
 import { Logo } from '../ui/Logo';
+import { useIsRowStacked } from '../ui/RowContent';
 import { COMPACT_FONT_SCALE, Text } from '../ui/Text';
 
 function getDayPeriod(hour: number): 'morning' | 'afternoon' | 'evening' {
@@ -35,10 +36,11 @@ export function HomeHeader(): ReactNode {
   const { t } = useTranslation();
   const isFirstUse = useProgress(({ summary }) => summary.attemptCount === 0);
   const navigation = useAppNavigation();
+  const isTextLarge = useIsRowStacked();
   const dayPeriod = getDayPeriod(useHour());
   return (
     <Row gap="md">
-      <Logo size={34} />
+      {!isTextLarge && <Logo size={34} />}
       <Column isFlexible>
         <Text role="heading" variant="heading">
           {isFirstUse ? 'Vierfeld' : t(`home.greeting.${dayPeriod}`)}

@@ -1,7 +1,7 @@
 import type { TFunction } from 'i18next';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { RADIUS } from '../../constants/theme';
 import { READINESS_GOALS, type Readiness } from '../../domain/progress/readiness';
@@ -19,6 +19,8 @@ import { ReadinessSheet } from './ReadinessSheet';
 
 /** With less room at normal text size, the headline moves below the ring. */
 const MIN_HEADLINE_WIDTH = 120;
+/** Below this window width, a smaller ring leaves the headline more room. */
+const LARGE_RING_WIDTH = 360;
 
 function describeMissingGoals(readiness: Readiness, canSimulate: boolean, t: TFunction): string {
   const { level, missingAttemptCount, missingQuestionCount, goalFractions } = readiness;
@@ -47,6 +49,7 @@ export function ReadinessCard({ readiness, isFinal, children }: ReadinessCardPro
   const { t } = useTranslation();
   const { formatPercent } = useFormatter();
   const fontScale = useFontScale();
+  const isRingLarge = useWindowDimensions().width >= LARGE_RING_WIDTH;
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const segments = READINESS_GOALS.map((goal): RingSegment => {
     const fraction = readiness.goalFractions[goal];
@@ -67,8 +70,12 @@ export function ReadinessCard({ readiness, isFinal, children }: ReadinessCardPro
         onPress={() => setIsSheetOpen(true)}
       >
         <Row gap="lg" isWrapping>
-          <SegmentedRing size={108} segments={segments}>
-            <Text variant="heading" allowFontScaling={false}>
+          <SegmentedRing
+            size={isRingLarge ? 108 : 88}
+            strokeWidth={isRingLarge ? 10 : 7}
+            segments={segments}
+          >
+            <Text variant={isRingLarge ? 'heading' : 'metric'} allowFontScaling={false}>
               {percentage}
             </Text>
             <Text variant="tab" color="textSubdued" allowFontScaling={false}>

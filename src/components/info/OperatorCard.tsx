@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useOperatorMail } from '../../hooks/useOperatorMail';
 import { useServices } from '../../hooks/useStores';
+import { insertBreakPoints } from '../../utils/breakPoints';
 import { ListCard } from '../ui/Card';
 import { IconTile } from '../ui/IconTile';
 import { ListRow } from '../ui/ListRow';
@@ -16,7 +17,7 @@ export function OperatorCard(): ReactNode {
       <ListRow title={name} subtitle={address} leading={<IconTile icon="business-outline" />} />
       <ListRow
         title={t('imprint.email')}
-        subtitle={email}
+        subtitle={insertBreakPoints(email)}
         leading={<IconTile icon="mail-outline" />}
         onPress={() => composeMail('Vierfeld', '')}
       />

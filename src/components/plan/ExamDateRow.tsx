@@ -34,12 +34,14 @@ export function ExamDateRow({ part }: { part: ExamPart }): ReactNode {
           title={t(`examDates.${part}.title`)}
           subtitle={date ? formatFullDate(date) : t(`examDates.${part}.set`)}
           leading={<IconTile icon="calendar-outline" />}
+          trailing={date ? null : undefined}
           onPress={() => setIsPickerOpen(true)}
         />
       </Column>
       {date && (
         <IconButton
           icon="trash-outline"
+          color="textSubdued"
           label={t(`examDates.${part}.remove`)}
           onPress={() => saveDate(null)}
         />

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { findNextStep } from '../../domain/plan/agenda';
 import type { PlanInput } from '../../domain/plan/planInput';
 import type { TodayPlan } from '../../domain/plan/todayPlan';
+import { useProgress } from '../../hooks/useStores';
 import { usePracticalExamLauncher } from '../practicalExam/usePracticalExamLauncher';
 import { Button } from '../ui/Button';
 import { useStepLauncher } from './useStepLauncher';
@@ -13,11 +14,13 @@ export function NextStepButton({ input, plan }: { input: PlanInput; plan: TodayP
   const { t } = useTranslation();
   const startStep = useStepLauncher(input);
   const startTask = usePracticalExamLauncher();
+  const hasOpenSession = useProgress((state) => Boolean(state.practiceSet ?? state.openSimulation));
 
   const task = plan.kind === 'practical' && plan.tasks.find(({ isDone }) => !isDone);
   if (task) return <Button icon="play" label={t('agenda.start')} onPress={() => startTask(task)} />;
   const step = plan.kind === 'written' && findNextStep(plan.steps);
   if (!step) return null;
-  const label = t(step.kind === 'starter' ? 'home.startFirstQuestion' : 'agenda.start');
+  const starterKey = hasOpenSession ? 'agenda.startStarterSet' : 'home.startFirstQuestion';
+  const label = t(step.kind === 'starter' ? starterKey : 'agenda.start');
   return <Button icon="play" label={label} onPress={() => startStep(step)} />;
 }

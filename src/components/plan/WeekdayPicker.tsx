@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../constants/theme';
 import { toggleWeekday } from '../../domain/plan/studyGoal';
+import { useEffectiveWidth } from '../../hooks/useFontScale';
 import { useFormatter } from '../../hooks/useFormatter';
 import { WEEKDAYS, type Weekday } from '../../schemas/studyGoal';
 import { useSurfaceStyle } from '../ui/Card';
@@ -10,6 +11,9 @@ import { Icon } from '../ui/Icon';
 import { layout, Row } from '../ui/Layout';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
+
+/** Below this effective width, the days form rows of four. */
+const SINGLE_ROW_WIDTH = 364;
 
 interface WeekdayPickerProps {
   label: string;
@@ -19,6 +23,7 @@ interface WeekdayPickerProps {
 
 export function WeekdayPicker({ label, weekdays, onChange }: WeekdayPickerProps): ReactNode {
   const { formatWeekday } = useFormatter();
+  const sizeStyle = useEffectiveWidth() >= SINGLE_ROW_WIDTH ? layout.flexible : styles.quarterWidth;
   const selectedSurface = useSurfaceStyle('primary');
   const unselectedSurface = useSurfaceStyle();
   return (
@@ -32,7 +37,12 @@ export function WeekdayPicker({ label, weekdays, onChange }: WeekdayPickerProps)
             label={formatWeekday(weekday, 'long')}
             aria-checked={isSelected}
             onPress={() => onChange(toggleWeekday(weekdays, weekday))}
-            style={[layout.centered, styles.day, isSelected ? selectedSurface : unselectedSurface]}
+            style={[
+              layout.centered,
+              styles.day,
+              sizeStyle,
+              isSelected ? selectedSurface : unselectedSurface,
+            ]}
           >
             <Text variant="smallStrong" color={isSelected ? 'text' : 'textSubdued'}>
               {formatWeekday(weekday, 'short')}
@@ -50,11 +60,6 @@ export function WeekdayPicker({ label, weekdays, onChange }: WeekdayPickerProps)
 }
 
 const styles = StyleSheet.create({
-  day: {
-    flexGrow: 1,
-    minWidth: MIN_TOUCH_SIZE,
-    maxWidth: 2 * MIN_TOUCH_SIZE,
-    padding: SPACING.sm,
-    borderRadius: RADIUS.option,
-  },
+  day: { minWidth: MIN_TOUCH_SIZE, paddingVertical: SPACING.sm, borderRadius: RADIUS.option },
+  quarterWidth: { width: '23.5%' },
 });

@@ -22,6 +22,7 @@ import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
 import { layout } from '../ui/Layout';
 import { ListRow } from '../ui/ListRow';
+import { useIsRowStacked } from '../ui/RowContent';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 import { BarChart } from './BarChart';
@@ -49,6 +50,7 @@ export function FieldTrendCard({ field }: { field: Field }): ReactNode {
   const navigation = useAppNavigation();
   const { formatPercent } = useFormatter();
   const catalog = useCatalog();
+  const isRowStacked = useIsRowStacked();
   const { questionStates, trends } = useProgress((progress) => progress.summary);
 
   const questions = getFieldQuestions(catalog, field);
@@ -75,7 +77,7 @@ export function FieldTrendCard({ field }: { field: Field }): ReactNode {
         label={[title, subtitle, ratioLabel, lockLabel].filter(Boolean).join(', ')}
         leading={<FieldTile field={field} />}
         trailing={
-          <Text variant="heading" allowFontScaling={false}>
+          <Text variant="heading" allowFontScaling={isRowStacked}>
             {ratio}
           </Text>
         }

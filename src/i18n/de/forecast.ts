@@ -36,7 +36,7 @@ export const forecastTexts = {
     fields: {
       title: 'Je Handlungsfeld',
       range_one: '{{low}} bis {{high}}\u00a0% · eine Antwort',
-      range_other: '{{low}} bis {{high}}\u00a0% · {{count}} Antworten',
+      range_other: '{{low}} bis {{high}}\u00a0% · {{count}}\u00a0Antworten',
       untested: 'Noch nicht getestet',
     },
     history: { title: 'Verlauf', legend: 'Die Linie markiert {{score}} Punkte.' },

@@ -62,7 +62,7 @@ export const moreTexts = {
       merge_other:
         'Deine bisherigen {{count, number}} Antworten bleiben erhalten. Nichts zählt doppelt.',
       deletedItems: 'Was du hier gelöscht hast, kommt zurück, wenn die Sicherung es enthält.',
-      confirm: 'Zusammenführen',
+      confirm: 'Importieren',
     },
     imported: {
       title: 'Sicherung importiert',

@@ -34,7 +34,7 @@ export const infoTexts: typeof germanTexts = {
         subtitle: '§ 4 (3) and (4) AEVO',
         points: [
           'Your choice: you pick a training situation typical of your occupation, and present it or carry it out.',
-          'Discussion: you then explain to the board why you chose and designed it that way.',
+          'Fachgespräch: you then explain to the board why you chose and designed it that way.',
           'Duration: both together take at most 30 minutes; the presentation should be done in 15.',
           'Agriculture and home economics: here you always carry the situation out, and agree it with the board. Up to 60 minutes are set aside.',
         ],

@@ -1,9 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
 import { failReads } from '../../../test/failingReads';
-import { createFreePack } from '../../../test/packFixture';
+import { createFreePack, createFullPack } from '../../../test/packFixture';
 import { openFromMore, pressControl, renderApp } from '../../../test/renderApp';
+import { createSampleProgress } from '../../../test/sampleProgress';
 import { practiseQuestions } from '../../../test/storeActions';
+import { serializeBackup } from '../../storage/backupFile';
 
 let services;
 let storedValues;
@@ -41,6 +43,16 @@ test('the preview says that deleted items come back', async () => {
   await pressControl('Export backup');
   await pressControl('Choose a file');
   expect(screen.getByText(/deleted here comes back/)).toBeOnTheScreen();
+});
+
+test('an import of progress from the full version offers the restore', async () => {
+  const now = services.clock.getDate();
+  const { questions } = createFullPack();
+  const sample = createSampleProgress({ questions, attemptCount: 10, simulationCount: 0, now });
+  services.backupFileStorage.content = serializeBackup(sample, now);
+  await pressControl('Choose a file');
+  await pressControl('Merge progress');
+  expect(screen.getByRole('button', { name: 'Restore purchase' })).toBeOnTheScreen();
 });
 
 test('an import that cannot be stored is reported', async () => {

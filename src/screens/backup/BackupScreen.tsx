@@ -10,6 +10,7 @@ import { IconTile } from '../../components/ui/IconTile';
 import { Row } from '../../components/ui/Layout';
 import { Notice } from '../../components/ui/Notice';
 import { PointSection } from '../../components/ui/PointSection';
+import { RowContent } from '../../components/ui/RowContent';
 import { Screen } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
 import { ScrollArea } from '../../components/ui/ScrollArea';
@@ -68,10 +69,11 @@ export function BackupScreen(): ReactNode {
         <PointSection icon="share-outline" {...t('backup.exportCard', { returnObjects: true })} />
         <Card>
           <Row gap="md">
-            <IconTile icon="download-outline" />
-            <Text role="heading" variant="stem">
-              {t('backup.importTitle')}
-            </Text>
+            <RowContent leading={<IconTile icon="download-outline" />}>
+              <Text role="heading" variant="stem">
+                {t('backup.importTitle')}
+              </Text>
+            </RowContent>
           </Row>
           <Text color="textSubdued">{t('backup.importExplanation')}</Text>
           <Button

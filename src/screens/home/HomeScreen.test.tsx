@@ -78,6 +78,11 @@ test('the first step is a set of five questions', async () => {
   expect(screen.getByText('Question 1 of 5')).toBeOnTheScreen();
 });
 
+test('a user with a paused simulation is not asked for their first question', async () => {
+  await renderApp(undefined, (stores) => startAnsweredSimulation(stores, 3));
+  expect(screen.getByRole('button', { name: 'Start the opening questions' })).toBeOnTheScreen();
+});
+
 test("a beginner's button opens the first lesson, even before the setup", async () => {
   await renderWithGoal({});
   await pressControl('Keep studying');

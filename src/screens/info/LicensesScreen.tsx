@@ -9,6 +9,7 @@ import { Screen } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
 import { Sheet } from '../../components/ui/Sheet';
 import { Text } from '../../components/ui/Text';
+import { insertBreakPoints } from '../../utils/breakPoints';
 
 type PackageNotice = (typeof licenseNotices.packages)[number];
 
@@ -27,7 +28,7 @@ export function LicensesScreen(): ReactNode {
         renderItem={(notice) => (
           <ListCard>
             <ListRow
-              title={notice.name}
+              title={insertBreakPoints(notice.name)}
               subtitle={notice.license}
               onPress={() => setOpenNotice(notice)}
             />
@@ -35,7 +36,7 @@ export function LicensesScreen(): ReactNode {
         )}
       />
       {openNotice && (
-        <Sheet title={openNotice.name} onClose={() => setOpenNotice(null)}>
+        <Sheet title={insertBreakPoints(openNotice.name)} onClose={() => setOpenNotice(null)}>
           <Text variant="bodyStrong">{openNotice.copyright}</Text>
           <Text variant="small" color="textSubdued">
             {LICENSE_TEXTS[openNotice.license]}

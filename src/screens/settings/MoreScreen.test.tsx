@@ -7,7 +7,7 @@ test.each([
   [/^Legal reference/, 'BBiG · 2 sections'],
   [/^Privacy/, 'Operator name'],
   [/^Imprint/, 'Operator address'],
-  [/^Licences/, '@babel/runtime'],
+  [/^Licences/, '@babel/\u200bruntime'],
 ])('%s shows "%s"', async (name, expectedText) => {
   await renderApp();
   await openFromMore(name);
