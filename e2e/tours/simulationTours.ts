@@ -47,7 +47,7 @@ export const visitSimulation: Tour = async (app, captureState) => {
   await captureState('submit-dialog');
   await page.clock.fastForward('10:00');
   await captureState('result-expired');
-  await app.tapRow(t('taskList.title'));
+  await app.tapRow(t('taskList.open'));
   await app.tapRow(t('taskList.filters.wrong', { taskCount: 78 }), 'radio');
   await app.tapRow(`${t('runner.task', { number: 1 })} ·`);
   await captureState('task-review');
@@ -124,11 +124,15 @@ export const visitResults: Tour = async (app, captureState) => {
   });
   const openResult = (kind: SimulationKind) =>
     app.tapRow(`${t(`simulation.shortKinds.${kind}`)} · `);
+  const scrollToText = (text: string) =>
+    app.getText(text).evaluate((element) => element.scrollIntoView());
   await app.openTab('simulation');
-  await scrollToEnd(app);
+  await scrollToText(t('simulation.recent'));
   await captureState('recent');
   await openResult('STANDARD');
   await captureState('passed');
+  await scrollToText(t('result.fieldColumn'));
+  await captureState('fields');
   await scrollToEnd(app);
   await captureState('weak-topics');
   await app.closeScreen();
@@ -162,7 +166,7 @@ export const visitWithdrawnTasks: Tour = async (app, captureState) => {
   await captureState('paused');
   await app.tapRow(`${t('simulation.shortKinds.SHORT')} · `);
   await captureState('result');
-  await app.tapRow(t('taskList.title'));
+  await app.tapRow(t('taskList.open'));
   for (const filter of ['wrong', 'flagged'] as const) {
     await app.tapRow(t(`taskList.filters.${filter}`, { taskCount: 0 }), 'radio');
     await captureState(`no-${filter}-tasks`);

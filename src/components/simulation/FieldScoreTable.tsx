@@ -33,7 +33,7 @@ function ScoreRow({
   const titleStyle = useTitleStyle();
   return (
     <Column accessible gap="xs" style={styles.row}>
-      <Row isWrapping style={styles.cells}>
+      <Row isWrapping isSpread style={styles.cells}>
         <Text variant={field ? 'body' : 'bodyStrong'} style={titleStyle}>
           {field ? t(`fields.${field}.title`) : t('result.total')}
         </Text>
@@ -52,7 +52,7 @@ export function FieldScoreTable({ fieldScores }: { fieldScores: FieldScore[] }):
   const titleStyle = useTitleStyle();
   return (
     <ListCard>
-      <Row isWrapping style={[styles.row, styles.cells]}>
+      <Row isWrapping isSpread style={[styles.row, styles.cells]}>
         <Text variant="label" color="textHint" style={titleStyle}>
           {t('result.fieldColumn')}
         </Text>
@@ -73,7 +73,7 @@ export function FieldScoreTable({ fieldScores }: { fieldScores: FieldScore[] }):
 
 const styles = StyleSheet.create({
   row: { paddingVertical: SPACING.md },
-  cells: { justifyContent: 'flex-end', rowGap: 0 },
+  cells: { rowGap: 0 },
   stackedTitle: { width: '100%' },
   ratio: { minWidth: 48, textAlign: 'right' },
 });

@@ -24,7 +24,7 @@ export function TaskListCard({ session }: { session: FinishedSimulation }): Reac
   return (
     <ListCard tone="primary">
       <ListRow
-        title={t('taskList.title')}
+        title={t('taskList.open')}
         subtitle={t('taskList.counts', { correctCount: taskCount - wrongCount, wrongCount })}
         leading={<IconTile icon="eye-outline" />}
         onPress={() => navigation.navigate('TaskList', { session })}

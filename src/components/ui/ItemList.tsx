@@ -1,11 +1,11 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import { FlashList } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
 import { layout } from './Layout';
 
-interface ItemListProps<Item> extends Pick<FlashListProps<Item>, 'getItemType'> {
+interface ItemListProps<Item> {
   items: Item[];
   getKey(item: Item): string;
   renderItem(item: Item, index: number): ReactNode;
@@ -15,12 +15,11 @@ interface ItemListProps<Item> extends Pick<FlashListProps<Item>, 'getItemType'> 
 
 /** The virtualised counterpart of `ScrollArea`, for lists that can be long. */
 export function ItemList<Item>(props: ItemListProps<Item>): ReactNode {
-  const { items, getKey, getItemType, renderItem, header, footer } = props;
+  const { items, getKey, renderItem, header, footer } = props;
   return (
     <FlashList
       data={items}
       keyExtractor={getKey}
-      getItemType={getItemType}
       renderItem={({ item, index }) => (
         <View style={[layout.contentColumn, styles.item]}>{renderItem(item, index)}</View>
       )}

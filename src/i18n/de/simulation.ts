@@ -1,7 +1,7 @@
 export const simulationTexts = {
   simulation: {
     title: 'Simulation',
-    subtitle: 'Auf Zeit, mit Lösungen erst am Ende',
+    subtitle: 'Auf Zeit, wie am Prüfungstag',
     kinds: {
       STANDARD: 'Standard',
       SHORT: 'Kurz',
@@ -27,8 +27,7 @@ export const simulationTexts = {
     },
     discard: {
       title: 'Pausierte Simulation verwerfen?',
-      message:
-        'Es kann nur eine Simulation offen sein. Deine bisherigen Antworten werden nicht gewertet.',
+      message: 'Deine Antworten werden nicht gewertet. Es kann nur eine Simulation offen sein.',
       confirmLabel: 'Verwerfen und neu starten',
     },
   },
@@ -60,7 +59,7 @@ export const simulationTexts = {
     unflag: 'Markierung entfernen',
     timeLow: 'Die Zeit wird knapp.',
     overview: 'Übersicht',
-    nextOpenTask: 'Nächste offene Aufgabe',
+    nextOpenTask: 'Nächste offene',
     submit: 'Abgeben',
     submitTitle: 'Simulation abgeben?',
     submitMessage:
@@ -84,7 +83,7 @@ export const simulationTexts = {
     passed: 'bestanden',
     failed: 'nicht bestanden',
     nextGrade: '{{points}} Punkte bis zur Note {{grade}}',
-    missingToPass: '{{points}} Punkte fehlen zum Bestehen',
+    missingToPass: '{{points}} Punkte bis zum Bestehen',
     fieldColumn: 'Handlungsfeld',
     pointsColumn: 'Punkte',
     total: 'Gesamt',
@@ -118,7 +117,8 @@ export const simulationTexts = {
     },
   },
   taskList: {
-    title: 'Aufgaben durchsehen',
+    title: 'Aufgaben',
+    open: 'Aufgaben durchsehen',
     counts: '{{correctCount}}\u00a0richtig, {{wrongCount}}\u00a0falsch',
     filters: {
       all: 'Alle {{taskCount}}',

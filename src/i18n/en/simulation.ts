@@ -3,7 +3,7 @@ import type { simulationTexts as germanTexts } from '../de/simulation';
 export const simulationTexts: typeof germanTexts = {
   simulation: {
     title: 'Simulation',
-    subtitle: 'Timed, with solutions only at the end',
+    subtitle: 'Timed, as on exam day',
     kinds: {
       STANDARD: 'Standard',
       SHORT: 'Short',
@@ -29,7 +29,7 @@ export const simulationTexts: typeof germanTexts = {
     },
     discard: {
       title: 'Discard the paused simulation?',
-      message: 'Only one simulation can be open. The answers you have given will not be scored.',
+      message: 'Your answers will not be scored. Only one simulation can be open.',
       confirmLabel: 'Discard and start anew',
     },
   },
@@ -116,7 +116,8 @@ export const simulationTexts: typeof germanTexts = {
     },
   },
   taskList: {
-    title: 'Review tasks',
+    title: 'Tasks',
+    open: 'Review tasks',
     counts: '{{correctCount}} correct, {{wrongCount}} wrong',
     filters: {
       all: 'All {{taskCount}}',

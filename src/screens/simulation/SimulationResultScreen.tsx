@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { RepeatFooter } from '../../components/practice/RepeatFooter';
 import { ResultReport } from '../../components/simulation/ResultReport';
 import { useFinishedSimulation } from '../../components/simulation/useFinishedSimulation';
+import { Button } from '../../components/ui/Button';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { Screen } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
@@ -25,25 +26,22 @@ export function SimulationResultScreen({
   const state = useFinishedSimulation(route.params.simulationId);
 
   if (state.status !== 'loaded') {
+    const header = <ScreenHeader kind="close" title={t('result.title')} />;
+    if (state.status === 'loading') return <Screen header={header}>{null}</Screen>;
+    const canRetry = state.status === 'failed';
+    const footer = canRetry ? (
+      <Button label={t('common.retry')} onPress={state.retryRead} />
+    ) : (
+      <Button label={t('common.back')} onPress={navigation.goBack} />
+    );
     return (
-      <Screen header={<ScreenHeader kind="close" title={t('result.title')} />}>
-        <ScrollArea>
-          {state.status === 'failed' && (
-            <EmptyState
-              icon="document-outline"
-              color="warning"
-              {...t('result.readFailed', { returnObjects: true })}
-              action={{ label: t('common.retry'), onPress: state.retryRead }}
-            />
-          )}
-          {state.status === 'missing' && (
-            <EmptyState
-              icon="document-outline"
-              color="warning"
-              {...t('result.unreadable', { returnObjects: true })}
-              action={{ label: t('common.back'), onPress: navigation.goBack }}
-            />
-          )}
+      <Screen header={header} footer={footer}>
+        <ScrollArea key={state.status}>
+          <EmptyState
+            icon="document-outline"
+            color="warning"
+            {...t(canRetry ? 'result.readFailed' : 'result.unreadable', { returnObjects: true })}
+          />
         </ScrollArea>
       </Screen>
     );
