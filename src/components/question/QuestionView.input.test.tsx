@@ -14,7 +14,7 @@ import { openAppStores } from '../../store/appStores';
 import { QuestionView } from './QuestionView';
 
 const SCENARIO = 'Sie bilden in einem Autohaus aus.';
-const CASE_LABEL = 'Case 11 · Part 2 of 4';
+const CASE_LABEL = 'Case 11 · Task 2 of 4';
 
 function StatefulQuestionView(props) {
   const [answer, setAnswer] = useState([]);

@@ -13,7 +13,7 @@ interface QuestionViewProps extends WidgetProps {
   /** Shown above the scenario. */
   notice?: ReactNode;
   badges: ReactNode;
-  /** Names the case and the task's position in it, such as "Fall 11 · Teil 2 von 4". */
+  /** Names the case and the task's position in it, such as "Fall 11 · Aufgabe 2 von 4". */
   caseLabel?: string;
   /** The user has just seen the scenario, so it starts collapsed. */
   isScenarioRepeated: boolean;

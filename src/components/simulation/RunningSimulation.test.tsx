@@ -11,7 +11,7 @@ const saveSession = ({ progress }) => progress.saveOpenSimulation(session);
 test('the runner names the case and the position in it', async () => {
   await renderApp(await createUnlockedServices(), saveSession);
   await pressControl(/^Continue, /);
-  expect(screen.getByText('Case 2 · Part 2 of 4')).toBeOnTheScreen();
+  expect(screen.getByText('Case 2 · Task 2 of 4')).toBeOnTheScreen();
 });
 
 test.each([

@@ -53,7 +53,7 @@ export const simulationTexts = {
     task: 'Aufgabe {{number}}',
     taskLabel: 'Aufgabe',
     case: 'Fall {{caseNumber}}',
-    casePosition: 'Fall {{caseNumber}} · Teil\u00a0{{taskNumber}}\u00a0von\u00a0{{taskCount}}',
+    casePosition: 'Fall {{caseNumber}} · Aufgabe {{taskNumber}}\u00a0von\u00a0{{taskCount}}',
     pause: 'Pausieren',
     flag: 'Markieren',
     unflag: 'Markierung entfernen',

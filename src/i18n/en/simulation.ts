@@ -55,7 +55,7 @@ export const simulationTexts: typeof germanTexts = {
     task: 'Task {{number}}',
     taskLabel: 'Task',
     case: 'Case {{caseNumber}}',
-    casePosition: 'Case {{caseNumber}} · Part {{taskNumber}} of {{taskCount}}',
+    casePosition: 'Case {{caseNumber}} · Task {{taskNumber}} of {{taskCount}}',
     pause: 'Pause',
     flag: 'Flag',
     unflag: 'Remove flag',
