@@ -6,17 +6,17 @@ import { useFormatter } from '../../hooks/useFormatter';
 import { useCatalog } from '../../hooks/useStores';
 import type { LegalSummary } from '../../schemas/pack';
 import { Column, Divider } from '../ui/Layout';
-import { Notice } from '../ui/Notice';
 import { Text } from '../ui/Text';
+import { Callout } from './Callout';
 
-/** Introduces the optional last part of a summary. It is content, and so stays German. */
-const TRAP_LABEL = 'Prüfungsfalle';
+/** Introduces the optional last part of a summary. */
+const TRAP_SEPARATOR = ' Prüfungsfalle: ';
 
 export function LegalSummaryText({ legalSummary }: { legalSummary: LegalSummary }): ReactNode {
   const { t } = useTranslation();
   const { formatFullDate } = useFormatter();
   const { legalReferenceDate } = useCatalog();
-  const [rule = '', trap] = legalSummary.summary.split(` ${TRAP_LABEL}: `);
+  const [rule = '', trap] = legalSummary.summary.split(TRAP_SEPARATOR);
   return (
     <Column gap="md">
       <Column>
@@ -30,7 +30,11 @@ export function LegalSummaryText({ legalSummary }: { legalSummary: LegalSummary 
           {paragraph}
         </Text>
       ))}
-      {trap !== undefined && <Notice tone="warning" title={TRAP_LABEL} message={trap} />}
+      {trap !== undefined && (
+        <Callout kind="trap">
+          <Text accessibilityLanguage="de">{trap}</Text>
+        </Callout>
+      )}
       <Divider />
       <Text variant="small" color="textHint">
         {t('legal.summaryNote', { date: formatFullDate(legalReferenceDate) })}

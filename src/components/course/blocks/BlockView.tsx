@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 
 import type { Block } from '../../../schemas/course';
+import { Callout } from '../../content/Callout';
 import { LinkedText } from '../LinkedText';
 import type { BlockProps } from './blockProps';
-import { CalloutBlock } from './CalloutBlock';
 import { CycleBlock } from './CycleBlock';
 import { ListBlock } from './ListBlock';
 import { MatrixBlock } from './MatrixBlock';
@@ -19,7 +19,11 @@ export function BlockView({ block, color }: BlockProps<Block['kind']>): ReactNod
     case 'list':
       return <ListBlock block={block} color={color} />;
     case 'callout':
-      return <CalloutBlock block={block} color={color} />;
+      return (
+        <Callout kind={block.tone} color={color}>
+          <LinkedText variant="prose" richText={block.text} />
+        </Callout>
+      );
     case 'table':
       return <TableBlock block={block} color={color} />;
     case 'steps':

@@ -1,14 +1,12 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { TINT_ALPHA, TONES } from '../../../constants/theme';
-import { useColors } from '../../../hooks/useTheme';
-import { Card } from '../../ui/Card';
-import { Icon } from '../../ui/Icon';
-import { Column, Row } from '../../ui/Layout';
-import { Text } from '../../ui/Text';
-import { LinkedText } from '../LinkedText';
-import type { BlockProps } from './blockProps';
+import { TINT_ALPHA, TONES, type ColorName } from '../../constants/theme';
+import { useColors } from '../../hooks/useTheme';
+import { Card } from '../ui/Card';
+import { Icon } from '../ui/Icon';
+import { Column, Row } from '../ui/Layout';
+import { Text } from '../ui/Text';
 
 const APPEARANCES = {
   remember: { tone: 'primary', icon: 'bulb-outline' },
@@ -16,9 +14,16 @@ const APPEARANCES = {
   example: { tone: 'neutral', icon: 'chatbubble-ellipses-outline' },
 } as const;
 
-export function CalloutBlock({ block, color }: BlockProps<'callout'>): ReactNode {
+interface CalloutProps {
+  kind: keyof typeof APPEARANCES;
+  /** The colour of an example's label. */
+  color?: ColorName;
+  children: ReactNode;
+}
+
+export function Callout({ kind, color, children }: CalloutProps): ReactNode {
   const { t } = useTranslation();
-  const { tone, icon } = APPEARANCES[block.tone];
+  const { tone, icon } = APPEARANCES[kind];
   const { foreground } = TONES[tone];
   const labelColor = tone === 'neutral' ? color : foreground;
   const borderColor = `${useColors()[foreground]}${TINT_ALPHA}`;
@@ -28,10 +33,10 @@ export function CalloutBlock({ block, color }: BlockProps<'callout'>): ReactNode
         <Row>
           <Icon name={icon} color={labelColor} size={16} />
           <Text variant="label" color={labelColor}>
-            {t(`lesson.callouts.${block.tone}`)}
+            {t(`lesson.callouts.${kind}`)}
           </Text>
         </Row>
-        <LinkedText variant="prose" richText={block.text} />
+        {children}
       </Column>
     </Card>
   );
