@@ -10,13 +10,16 @@ import { Sheet } from '../ui/Sheet';
 import { Text } from '../ui/Text';
 import { useLockReason } from './useLockReason';
 
+export function LockedState({ title }: { title: string }): ReactNode {
+  return <EmptyState title={title} {...useLockReason()} />;
+}
+
 /** Replaces the screen of content that is not installed. */
 export function LockedScreen({ header, title }: { header: ReactNode; title: string }): ReactNode {
-  const lockReason = useLockReason();
   return (
     <Screen header={header}>
       <ScrollArea>
-        <EmptyState title={title} {...lockReason} />
+        <LockedState title={title} />
       </ScrollArea>
     </Screen>
   );

@@ -17,7 +17,7 @@ export const courseTexts = {
     continueReading: 'Weiterlesen',
     read: 'Lektion lesen',
     continueWith: 'Weiter mit: {{title}}',
-    storedPage: 'Weiter auf Seite {{number}} von {{totalCount}}',
+    storedPage: 'Weiter auf Seite\u00a0{{number}}\u00a0von\u00a0{{totalCount}}',
     weakRatio: '{{ratio}} richtig, noch unsicher',
     weakTopics_one: '{{count}} Thema unsicher',
     weakTopics_other: '{{count}} Themen unsicher',
@@ -86,7 +86,6 @@ export const courseTexts = {
     title: 'Zahlen und Fristen',
     shortTitle: 'Zahlen',
     group: 'Gruppe',
-    lockedGroup: 'Die Zahlen dieser Gruppe gehören zur Vollversion.',
     groups: {
       'working-time': 'Arbeitszeit',
       leave: 'Urlaub',

@@ -88,7 +88,6 @@ export const courseTexts: typeof germanTexts = {
     title: 'Key figures',
     shortTitle: 'Figures',
     group: 'Group',
-    lockedGroup: 'The figures of this group are part of the full version.',
     groups: {
       'working-time': 'Working time',
       leave: 'Leave',

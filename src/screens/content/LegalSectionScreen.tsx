@@ -40,7 +40,6 @@ export function LegalSectionScreen({ route }: ScreenProps<'LegalSection'>): Reac
       {(questions.length > 0 || hasLockedQuestions) && (
         <Section title={t('legal.citingQuestions')} />
       )}
-      {hasLockedQuestions && <MissingContentNotice title={t('legal.onlyFreeQuestions')} />}
     </>
   );
   return (
@@ -59,6 +58,7 @@ export function LegalSectionScreen({ route }: ScreenProps<'LegalSection'>): Reac
         items={questions}
         getKey={(question) => question.id}
         header={listHeader}
+        footer={hasLockedQuestions && <MissingContentNotice title={t('legal.onlyFreeQuestions')} />}
         renderItem={(question) => <QuestionPreview question={question} />}
       />
     </Screen>

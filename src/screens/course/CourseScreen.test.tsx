@@ -52,6 +52,14 @@ test('a locked topic lists its lessons as locked', async () => {
   expect(screen.getByLabelText('Lektion HF1-topic-1-lesson-0, 3 min, locked')).toBeOnTheScreen();
 });
 
+test('a locked group of key figures says that it is part of the full version', async () => {
+  await renderApp();
+  await openTab('Learn');
+  await pressControl('Figures');
+  await pressControl('Exam', 'radio');
+  expect(screen.getByText('This is part of the full version.')).toBeOnTheScreen();
+});
+
 test('a buyer whose pack has no course is offered the update', async () => {
   const services = createFakeServices({ freePack: createFreePack(2) });
   await renderApp(await createUnlockedServices({ ...createFullPack(1), chapters: [] }, services));

@@ -3,12 +3,12 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useCardDrill } from '../../components/cards/useCardLauncher';
+import { LockedState } from '../../components/content/LockedContent';
 import { KeyFigureSheet } from '../../components/course/KeyFigureSheet';
 import { KeyFigureTable } from '../../components/course/KeyFigureTable';
 import { MissingContentNotice } from '../../components/purchase/MissingContentNotice';
 import { Button } from '../../components/ui/Button';
 import { ChipGroup } from '../../components/ui/ChipGroup';
-import { Notice } from '../../components/ui/Notice';
 import { Screen } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
 import { ScrollArea } from '../../components/ui/ScrollArea';
@@ -60,10 +60,8 @@ export function KeyFiguresScreen(): ReactNode {
         {Object.entries(figuresByChapter).map(([chapterId, chapterFigures]) => (
           <KeyFigureTable key={chapterId} keyFigures={chapterFigures} onSelect={setOpenFigure} />
         ))}
-        {keyFigures.length === 0 && (
-          <Notice icon="lock-closed" message={t('keyFigures.lockedGroup')} />
-        )}
-        {lockedCount > 0 && (
+        {keyFigures.length === 0 && <LockedState title={t(`keyFigures.groups.${selectedGroup}`)} />}
+        {keyFigures.length > 0 && lockedCount > 0 && (
           <MissingContentNotice title={t('keyFigures.more', { count: lockedCount })} />
         )}
       </ScrollArea>
