@@ -1,5 +1,6 @@
 import type { AppDriver } from './support/AppDriver';
 import { expect, test } from './support/fixtures';
+import { scrollToEnd } from './tours/tour';
 
 async function searchFor(app: AppDriver, query: string) {
   await app.tapButton('Search');
@@ -47,4 +48,16 @@ test('the questions found despite a typo can be practised', async ({ app }) => {
   await expect(app.getText('Results for “Probezeit”')).toBeVisible();
   await app.tapButton(/^Practise \d+ questions$/);
   await expect(app.getText(/^Question 1 of/)).toBeVisible();
+});
+
+test('a new query returns from the end of the results to their start', async ({ app }) => {
+  await app.launchApp();
+  await searchFor(app, 'Probezeit');
+  // The list grows as it renders, so its end takes several scrolls.
+  await expect(async () => {
+    await scrollToEnd(app);
+    await expect(app.getButton(/^Question, /).last()).toBeInViewport({ timeout: 500 });
+  }).toPass();
+  await app.typeText('Search', 'Ausbildung');
+  await expect(app.getText(/^\d+ results$/)).toBeInViewport();
 });

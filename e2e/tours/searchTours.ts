@@ -12,7 +12,7 @@ const FULL_QUERIES = {
   alias: 'Berichtsheft',
   sentence: 'Wie lange dauert die Probezeit?',
   citation: '§22 Abs.2 BBiG',
-  questions: 'Fahrtkosten Eltern',
+  questions: 'Spedition',
 };
 
 /** Until the next launch, each time slice of the indexing ends before it has done any work. */
@@ -30,6 +30,7 @@ export const visitSearch: Tour = async (app, captureState) => {
   async function captureQueries(queries: Record<string, string>) {
     for (const [name, query] of Object.entries(queries)) {
       await searchBox.fill(query);
+      await app.getText(app.t('search.prompt.title')).waitFor({ state: 'hidden' });
       await app.getText(app.t('search.indexing')).waitFor({ state: 'hidden' });
       await captureState(name);
     }
