@@ -10,10 +10,13 @@ import { useStudyDate } from '../../hooks/useToday';
 import { CARD_RATINGS, type CardRating } from '../../schemas/courseProgress';
 import { toDayNumber } from '../../utils/localDate';
 import { layout } from '../ui/Layout';
-import { COMPACT_FONT_SCALE, Text } from '../ui/Text';
+import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
 export const RATING_TONES = { again: TONES.error, hard: TONES.warning, good: TONES.success };
+
+/** Above this scale, a label reaches the edges of its button on a small phone. */
+const MAX_FONT_SCALE = 1.15;
 
 interface RatingButtonsProps {
   cardId: string;
@@ -45,7 +48,7 @@ export function RatingButtons({ cardId, onRate }: RatingButtonsProps): ReactNode
               variant="bodyStrong"
               color={foreground}
               isCentered
-              maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+              maxFontSizeMultiplier={MAX_FONT_SCALE}
             >
               {label}
             </Text>
@@ -53,7 +56,7 @@ export function RatingButtons({ cardId, onRate }: RatingButtonsProps): ReactNode
               variant="small"
               color="textSubdued"
               isCentered
-              maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+              maxFontSizeMultiplier={MAX_FONT_SCALE}
             >
               {interval}
             </Text>

@@ -11,10 +11,45 @@ import { Touchable } from '../ui/Touchable';
 import { getChapterColor, useChapterTitle, useLessonChapter } from './ChapterBadge';
 
 /** Below this effective width, an answer stands under its label. */
-const TWO_COLUMN_WIDTH = 290;
+const TWO_COLUMN_WIDTH = 340;
 
 function joinNumbersWithUnits(text: string): string {
   return text.replace(/(\d) (?=[A-Z%€])/g, '$1\u00a0');
+}
+
+function KeyFigureRow({
+  keyFigure,
+  onPress,
+}: {
+  keyFigure: KeyFigure;
+  onPress(): void;
+}): ReactNode {
+  const { label, answer, legalRef, lessonId } = keyFigure;
+  const styles = useStyles();
+  const color = getChapterColor(useLessonChapter(lessonId));
+  const hasColumns = useEffectiveWidth() >= TWO_COLUMN_WIDTH;
+  const answerText = (
+    <Text variant="bodyStrong" color={color} style={hasColumns && styles.answer}>
+      {joinNumbersWithUnits(answer)}
+    </Text>
+  );
+  return (
+    <Touchable
+      label={`${label}: ${answer}`}
+      accessibilityLanguage="de"
+      onPress={onPress}
+      style={styles.row}
+    >
+      <View style={styles.label}>
+        <Text>{joinNumbersWithUnits(label)}</Text>
+        {!hasColumns && answerText}
+        <Text variant="small" color="textHint">
+          {legalRef}
+        </Text>
+      </View>
+      {hasColumns && answerText}
+    </Touchable>
+  );
 }
 
 interface KeyFigureTableProps {
@@ -29,7 +64,6 @@ export function KeyFigureTable({ keyFigures, onSelect }: KeyFigureTableProps): R
   const title = useChapterTitle(chapter);
   const color = getChapterColor(chapter);
   const backgroundColor = `${useColors()[color]}${TINT_ALPHA}`;
-  const hasColumns = useEffectiveWidth() >= TWO_COLUMN_WIDTH;
   return (
     <Card style={styles.table}>
       <Text
@@ -41,23 +75,11 @@ export function KeyFigureTable({ keyFigures, onSelect }: KeyFigureTableProps): R
         {title}
       </Text>
       {keyFigures.map((keyFigure) => (
-        <Touchable
+        <KeyFigureRow
           key={keyFigure.id}
-          label={`${keyFigure.label}: ${keyFigure.answer}`}
-          accessibilityLanguage="de"
+          keyFigure={keyFigure}
           onPress={() => onSelect(keyFigure)}
-          style={[styles.row, hasColumns && styles.columns]}
-        >
-          <View style={hasColumns && styles.label}>
-            <Text>{keyFigure.label}</Text>
-            <Text variant="small" color="textHint">
-              {keyFigure.legalRef}
-            </Text>
-          </View>
-          <Text variant="bodyStrong" color={color} style={hasColumns && styles.answer}>
-            {joinNumbersWithUnits(keyFigure.answer)}
-          </Text>
-        </Touchable>
+        />
       ))}
     </Card>
   );
@@ -68,12 +90,13 @@ const useStyles = createStylesHook((colors) => ({
   header: { paddingHorizontal: SPACING.lg, paddingVertical: 10 },
   row: {
     minHeight: MIN_TOUCH_SIZE,
+    flexDirection: 'row',
+    gap: SPACING.md,
     paddingHorizontal: SPACING.lg,
     paddingVertical: 10,
     borderTopWidth: 1,
     borderTopColor: colors.border,
   },
-  columns: { flexDirection: 'row', gap: SPACING.md },
   label: { flex: 4 },
   answer: { flex: 3, textAlign: 'right' },
 }));

@@ -9,6 +9,7 @@ import { createStylesHook } from '../../hooks/useTheme';
 import type { Lesson } from '../../schemas/course';
 import { Icon } from '../ui/Icon';
 import { Column } from '../ui/Layout';
+import { useIsRowStacked } from '../ui/RowContent';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 import { useLessonChapter } from './ChapterBadge';
@@ -19,6 +20,7 @@ export function NextLessonCard({ lesson }: { lesson: Lesson }): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const styles = useStyles();
+  const isStacked = useIsRowStacked();
   const chapter = useLessonChapter(id);
   const isBegun = useProgress(
     ({ readingPositions }) => getStoredPageIndex(readingPositions, id) > 0,
@@ -41,7 +43,7 @@ export function NextLessonCard({ lesson }: { lesson: Lesson }): ReactNode {
           {`${chapter?.title} · ${t('course.minutes', { minutes: readingMinutes })}`}
         </Text>
       </Column>
-      <Icon name="play-circle" color="onPrimary" size={44} />
+      {!isStacked && <Icon name="play-circle" color="onPrimary" size={44} />}
     </Touchable>
   );
 }

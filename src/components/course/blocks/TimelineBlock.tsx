@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { RADIUS, SPACING, TINT_ALPHA, TYPOGRAPHY, type ColorName } from '../../../constants/theme';
 import { useColors } from '../../../hooks/useTheme';
 import { layout } from '../../ui/Layout';
-import { Text } from '../../ui/Text';
+import { COMPACT_FONT_SCALE, Text } from '../../ui/Text';
 import type { BlockProps } from './blockProps';
 import { DiagramCard } from './DiagramCard';
 import { DiagramList, MARKER_SIZE } from './DiagramList';
@@ -23,6 +23,7 @@ function DurationBar({ block: { items }, color }: BlockProps<'timeline'>): React
   const totalMinutes = sumBy(items, ({ minutes }) => minutes ?? 0);
   if (totalMinutes === 0) return null;
   const widthPerMinute = (width - SEGMENT_GAP * (items.length - 1)) / totalMinutes;
+  const fontSize = TYPOGRAPHY.caption.fontSize * Math.min(fontScale, COMPACT_FONT_SCALE);
   return (
     <View aria-hidden style={styles.bar}>
       {items.map((item, index) => {
@@ -31,7 +32,7 @@ function DurationBar({ block: { items }, color }: BlockProps<'timeline'>): React
           minutes >= 60 && minutes % 30 === 0
             ? t('course.hours', { hours: minutes / 60 })
             : t('course.minutes', { minutes });
-        const labelWidth = estimateTextWidth(label) * TYPOGRAPHY.caption.fontSize * fontScale;
+        const labelWidth = estimateTextWidth(label) * fontSize;
         const segmentWidth = minutes * widthPerMinute;
         const backgroundColor = item.highlight ? accent : `${accent}${TINT_ALPHA}`;
         return (
@@ -40,7 +41,11 @@ function DurationBar({ block: { items }, color }: BlockProps<'timeline'>): React
             style={[layout.centered, styles.segment, { width: segmentWidth, backgroundColor }]}
           >
             {labelWidth + SPACING.xs <= segmentWidth && (
-              <Text variant="caption" color={item.highlight ? 'surface' : color}>
+              <Text
+                variant="caption"
+                color={item.highlight ? 'surface' : color}
+                maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+              >
                 {label}
               </Text>
             )}
