@@ -120,6 +120,19 @@ test('ratings and an undo survive a restart', async ({ app }) => {
   await expect(app.getButton(app.t('cards.due', { count: cardCount - 1 }))).toBeVisible();
 });
 
+test.describe('with large text on a small phone', () => {
+  test.use({ viewport: { width: 320, height: 480 }, fontScale: 2 });
+
+  test('revealing a card scrolls to its answer', async ({ app }) => {
+    await app.launchApp();
+    await app.openTab('course');
+    await app.tapButton('Cards');
+    await app.tapRow('Deadlines,');
+    await app.tapButton('Show answer');
+    await expect(app.getText(/^(Keine|1 bis 4 Monate)$/)).toBeInViewport({ ratio: 1 });
+  });
+});
+
 test('a locked lesson leads to Unlock, which counts the lessons', async ({ app }) => {
   await app.launchApp();
   await openLesson(

@@ -1,7 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { LayoutChangeEvent } from 'react-native';
 
 import { useCloseScreen } from '../../hooks/useAppNavigation';
+import { useScrollToLayout } from '../course/useScrollToLayout';
 import { Button } from '../ui/Button';
 import { IconButton } from '../ui/IconButton';
 import { ProgressHeader } from '../ui/ProgressHeader';
@@ -11,10 +13,16 @@ import { CardSessionSummary } from './CardSessionSummary';
 import { RatingButtons } from './RatingButtons';
 import { useCardSession } from './useCardSession';
 
+export interface CardViewProps {
+  isRevealed: boolean;
+  onReveal(): void;
+  onAnswerLayout(event: LayoutChangeEvent): void;
+}
+
 interface CardSessionProps {
   /** Must not change while the session runs. */
   cardIds: string[];
-  renderCard(cardId: string, isRevealed: boolean, revealCard: () => void): ReactNode;
+  renderCard(cardId: string, props: CardViewProps): ReactNode;
   getTitle?(number: number, totalCount: number): string;
   revealLabel?: string;
   endTitle?: string;
@@ -30,6 +38,7 @@ export function CardSession({
 }: CardSessionProps): ReactNode {
   const { t } = useTranslation();
   const closeScreen = useCloseScreen();
+  const { scrollRef, scrollToLayout } = useScrollToLayout();
   const session = useCardSession(cardIds);
   const { cardId, completedCount, isRevealed, reviews, revealCard } = session;
   const totalCount = cardIds.length;
@@ -70,7 +79,9 @@ export function CardSession({
   );
   return (
     <Screen header={header} footer={footer}>
-      <ScrollArea key={reviews.length}>{renderCard(cardId, isRevealed, revealCard)}</ScrollArea>
+      <ScrollArea key={reviews.length} scrollRef={scrollRef}>
+        {renderCard(cardId, { isRevealed, onReveal: revealCard, onAnswerLayout: scrollToLayout })}
+      </ScrollArea>
     </Screen>
   );
 }

@@ -15,6 +15,7 @@ import { Column, Divider, layout, Row } from '../ui/Layout';
 import { SlideIn } from '../ui/SlideIn';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
+import type { CardViewProps } from './CardSession';
 
 function CardAnswer({ card }: { card: CourseCard }): ReactNode {
   const { lessonId } = card;
@@ -47,13 +48,12 @@ function CardAnswer({ card }: { card: CourseCard }): ReactNode {
   );
 }
 
-interface CourseCardViewProps {
+interface CourseCardViewProps extends CardViewProps {
   card: CourseCard;
-  isRevealed: boolean;
-  onReveal(): void;
 }
 
-export function CourseCardView({ card, isRevealed, onReveal }: CourseCardViewProps): ReactNode {
+export function CourseCardView(props: CourseCardViewProps): ReactNode {
+  const { card, isRevealed, onReveal, onAnswerLayout } = props;
   const { t } = useTranslation();
   const styles = useStyles();
   const color = getChapterColor(useLessonChapter(card.lessonId));
@@ -80,7 +80,7 @@ export function CourseCardView({ card, isRevealed, onReveal }: CourseCardViewPro
         </Column>
         <Divider />
         {isRevealed ? (
-          <SlideIn distance={8} style={styles.answer}>
+          <SlideIn distance={8} onLayout={onAnswerLayout} style={styles.answer}>
             <CardAnswer card={card} />
           </SlideIn>
         ) : (

@@ -1,7 +1,5 @@
-import { useRef, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { LayoutChangeEvent } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
 
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import type { LessonPage, LessonSection } from '../../schemas/course';
@@ -10,15 +8,13 @@ import { Icon } from '../ui/Icon';
 import { IconTile } from '../ui/IconTile';
 import { Column, Row } from '../ui/Layout';
 import { ListRow } from '../ui/ListRow';
-import { ScrollArea, type ScrollAreaRef } from '../ui/ScrollArea';
+import { ScrollArea } from '../ui/ScrollArea';
 import { SlideIn } from '../ui/SlideIn';
 import { Text } from '../ui/Text';
 import { ChapterBadge, getChapterColor, useLessonChapter } from './ChapterBadge';
 import { LessonSectionView } from './LessonSectionView';
 import { OpenLessonIdContext } from './TermSheet';
-
-/** Keeps the row that opened the advanced section in view above it. */
-const ADVANCED_SCROLL_MARGIN = 120;
+import { useScrollToLayout } from './useScrollToLayout';
 
 interface LessonPageViewProps {
   lessonId: string;
@@ -34,14 +30,8 @@ export function LessonPageView(props: LessonPageViewProps): ReactNode {
   const { t } = useTranslation();
   const color = getChapterColor(useLessonChapter(lessonId));
   const [isAdvancedOpen, setIsAdvancedOpen] = useState(isAdvancedInitiallyOpen);
-  const scrollRef = useRef<ScrollAreaRef>(null);
-  const isReducedMotion = useReducedMotion();
+  const { scrollRef, scrollToLayout } = useScrollToLayout();
   useAnnouncement(page.title);
-
-  function scrollToAdvanced({ nativeEvent }: LayoutChangeEvent): void {
-    const y = nativeEvent.layout.y - ADVANCED_SCROLL_MARGIN;
-    scrollRef.current?.scrollTo({ y, animated: !isReducedMotion });
-  }
 
   return (
     <OpenLessonIdContext value={lessonId}>
@@ -73,7 +63,7 @@ export function LessonPageView(props: LessonPageViewProps): ReactNode {
               </ListCard>
             )}
             {advanced && isAdvancedOpen && (
-              <Column onLayout={scrollToAdvanced}>
+              <Column onLayout={scrollToLayout}>
                 <LessonSectionView section={advanced} color={color} />
               </Column>
             )}

@@ -14,9 +14,9 @@ export function CardSessionScreen({ route }: ScreenProps<'CardSession'>): ReactN
   return (
     <CardSession
       cardIds={cardIds}
-      renderCard={(cardId, isRevealed, revealCard) => {
+      renderCard={(cardId, props) => {
         const card = findCourseCard(catalog, cardId);
-        return card && <CourseCardView card={card} isRevealed={isRevealed} onReveal={revealCard} />;
+        return card && <CourseCardView card={card} {...props} />;
       }}
     />
   );

@@ -20,7 +20,7 @@ export function ConversationScreen({ route }: ScreenProps<'Conversation'>): Reac
       getTitle={(number, totalCount) => t('conversation.position', { number, totalCount })}
       revealLabel={t('conversation.reveal')}
       endTitle={t('conversation.endTitle', { count: cardIds.length })}
-      renderCard={(cardId, isRevealed) => {
+      renderCard={(cardId, { isRevealed }) => {
         const question = questionsByCardId[cardId];
         return question && <ExaminerQuestionView question={question} isRevealed={isRevealed} />;
       }}
