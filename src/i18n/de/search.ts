@@ -1,7 +1,7 @@
 export const searchTexts = {
   search: {
     title: 'Suche',
-    placeholder: 'Begriff oder Paragraf',
+    placeholder: 'Begriff oder §',
     clear: 'Eingabe löschen',
     lengthLimit: 'Die Suche nimmt höchstens {{limit}} Zeichen an.',
     indexing: 'Die Suche wird vorbereitet …',
