@@ -5,14 +5,14 @@ import { createTestAttempt } from '../../test/answers';
 import { fullPack } from '../../test/realPacks';
 import { createSampleProgress } from '../../test/sampleProgress';
 import { pickBackupFile } from '../support/flows';
-import { scrollScreen, scrollToEnd, TOUR_DATE, type Tour } from './tour';
+import { scrollToEnd, TOUR_DATE, type Tour } from './tour';
 
 export const visitReference: Tour = async (app, captureState) => {
   const { t } = app;
   await app.launchApp();
   await app.openFromMore(t('info.title'));
   await captureState('info');
-  await scrollScreen(app, 1700);
+  await app.getText(t('info.cards.grades.title')).evaluate((element) => element.scrollIntoView());
   await captureState('info-grades');
   await app.launchAsBuyer();
   await app.openFromMore(t('legal.title'));
