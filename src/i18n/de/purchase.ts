@@ -79,7 +79,7 @@ export const purchaseTexts = {
       message:
         'Der Kauf {{orderId}} wurde erstattet oder widerrufen. Dein Lernstand bleibt erhalten. Ein Irrtum? Schreib an {{email}}.',
     },
-    contact: { action: 'E-Mail an {{email}}', subject: 'Vierfeld: Problem mit meinem Kauf' },
+    contact: { action: 'E-Mail schreiben', subject: 'Vierfeld: Problem mit meinem Kauf' },
     unlocked: {
       title: 'Vollversion freigeschaltet',
       message: 'Danke für deinen Kauf und viel Erfolg!',

@@ -80,7 +80,7 @@ export const purchaseTexts: typeof germanTexts = {
       message:
         'Purchase {{orderId}} was refunded or revoked. Your progress is kept. If this is a mistake, write to {{email}}.',
     },
-    contact: { action: 'Email {{email}}', subject: 'Vierfeld: problem with my purchase' },
+    contact: { action: 'Write an email', subject: 'Vierfeld: problem with my purchase' },
     unlocked: {
       title: 'Full version unlocked',
       message: 'Thank you for your purchase, and good luck!',
