@@ -70,6 +70,7 @@ export const visitConceptEditor: Tour = async (app, captureState) => {
   await getConceptField(app, 'title').fill('Messen mit dem Messschieber');
   await openNextStep();
   await getConceptField(app, 'learner').fill('Jannik ist 17 und im ersten Jahr. '.repeat(19));
+  await app.getButton(t('concept.length.shorten')).scrollIntoViewIfNeeded();
   await captureState('paste-refused');
   await app.tapButton(t('concept.length.shorten'));
   await captureState('shorten');
@@ -120,7 +121,7 @@ export const visitRehearsal: Tour = async (app, captureState) => {
   const { t, page } = app;
   await launchPracticalExam(app, 'FULL', {
     concepts: [
-      createUserConcept({ materials: '', assessment: '' }),
+      createUserConcept({ materials: '', assessment: '', learningDomain: 'cognitive' }),
       createUserConcept({ id: 'second', title: 'Ein Werkstück entgraten' }),
     ],
     rehearsals: [createTestRehearsal({ metCriteria: ['objective', 'safety', 'media'] })],
@@ -159,7 +160,6 @@ export const visitRehearsal: Tour = async (app, captureState) => {
   await captureState('result-overtime');
   await app.tapButton(t('rehearsal.result.delete'));
   await captureState('deleted');
-  await app.tapButton(t('common.undo'));
   await app.tapButton(t('rehearsal.start'));
   for (const label of ['nextPhase', 'nextPhase', 'nextPhase', 'finish'] as const) {
     await app.tapButton(t(`rehearsal.${label}`));

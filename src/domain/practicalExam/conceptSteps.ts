@@ -22,20 +22,40 @@ export function hasWorkStepText({ what, how, why }: WorkStep): boolean {
   return [what, how, why].some(hasText);
 }
 
-const COMPLETION_RULES: Record<ConceptStep, (concept: ConceptDraft) => boolean> = {
-  topic: ({ title, occupation }) => [title, occupation].every(hasText),
-  learner: ({ learner, setting }) => [learner, setting].every(hasText),
-  objectives: ({ objective, learningDomain }) =>
-    hasText(objective.behavior) && learningDomain !== null,
-  method: ({ method, methodReason }) => method !== null && hasText(methodReason),
-  workSteps: ({ workSteps }) => workSteps.some(hasWorkStepText),
-  materials: ({ materials }) => hasText(materials),
-  phases: ({ phases }) => phases.length > 0 && phases.every(({ title }) => hasText(title)),
-  assessment: ({ assessment }) => hasText(assessment),
-};
+const REQUIRED_FIELDS = {
+  topic: ['title', 'occupation'],
+  learner: ['learner', 'setting'],
+  objectives: ['behavior', 'learningDomain'],
+  method: ['method', 'methodReason'],
+  workSteps: ['what'],
+  materials: ['materials'],
+  phases: ['phaseTitle'],
+  assessment: ['assessment'],
+} as const;
+
+type RequiredField = (typeof REQUIRED_FIELDS)[ConceptStep][number];
+
+function isFieldFilled(concept: ConceptDraft, name: RequiredField): boolean {
+  const { objective, workSteps, phases } = concept;
+  if (name === 'behavior') return hasText(objective.behavior);
+  if (name === 'what') return workSteps.some(({ what }) => hasText(what));
+  if (name === 'phaseTitle')
+    return phases.length > 0 && phases.every(({ title }) => hasText(title));
+  return hasText(concept[name] ?? '');
+}
 
 export function isStepComplete(concept: ConceptDraft, step: ConceptStep): boolean {
-  return COMPLETION_RULES[step](concept);
+  return REQUIRED_FIELDS[step].every((name) => isFieldFilled(concept, name));
+}
+
+/** Returns the first empty required field of `step`, once another one is filled. */
+export function findRemainingField(
+  concept: ConceptDraft,
+  step: ConceptStep,
+): RequiredField | undefined {
+  const names = REQUIRED_FIELDS[step];
+  const isStarted = names.some((name) => isFieldFilled(concept, name));
+  return isStarted ? names.find((name) => !isFieldFilled(concept, name)) : undefined;
 }
 
 export function findIncompleteSteps(concept: ConceptDraft): ConceptStep[] {

@@ -19,6 +19,9 @@ export const conceptTexts = {
     allSteps: 'Alle Schritte',
     complete: 'Ausgefüllt',
     incomplete: 'Noch offen',
+    remainingField: 'Es fehlt: {{name}}',
+    warningCount_one: '{{count}} Hinweis',
+    warningCount_other: '{{count}} Hinweise',
     list: 'Deine Konzepte',
     create: 'Neues Konzept',
     countLimit:

@@ -74,7 +74,7 @@ export const practicalExamTexts = {
     description: 'Mit der Uhr durch deine Phasen',
     last: 'Zuletzt {{time}} · {{verdict}}',
     introduction: {
-      title: 'Spiel es einmal durch',
+      title: 'Spiel es durch',
       message:
         'Sprich laut und mit echtem Material. Die Uhr führt dich durch deine Phasen und zeigt danach, wo die Zeit geblieben ist. Nichts wird aufgenommen.',
     },

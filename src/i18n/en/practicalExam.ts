@@ -73,7 +73,7 @@ export const practicalExamTexts: typeof germanTexts = {
     description: 'Through your phases against the clock',
     last: 'Last run {{time}} · {{verdict}}',
     introduction: {
-      title: 'Run through it once',
+      title: 'Run through it',
       message:
         'Speak aloud and use your real materials. The timer leads you through your phases, then shows where the time went. Nothing is recorded.',
     },

@@ -11,7 +11,7 @@ const EDITED_PHASES = [{ title: 'Mein Einstieg', minutes: 2, notes: '' }];
 
 async function renderStep(title: string, overrides: Partial<UserConcept> = {}) {
   const services = await renderPracticalExam({ concepts: [createUserConcept(overrides)] });
-  await pressControl('View');
+  await pressControl(/, Current/);
   await pressControl(`Edit ${title}`);
   return services;
 }
@@ -69,6 +69,18 @@ describe('a paste past the limit', () => {
 
     expect((await readConcept(services))?.learner).toBe('x'.repeat(600));
   });
+});
+
+test.each([
+  [{}, 'Format and topic, Filled in'],
+  [{ occupation: '' }, 'Format and topic, Missing: Occupation'],
+  [{ title: '', occupation: '' }, 'Format and topic, Still open'],
+  [{ learningDomain: 'cognitive' }, 'Method and motivation, 1 warning'],
+])('with %j, the list of steps has "%s"', async (overrides, expectedLabel) => {
+  await renderStep('Objectives', overrides);
+  await pressControl('All steps');
+
+  expect(screen.getByRole('button', { name: expectedLabel })).toBeOnTheScreen();
 });
 
 test('a proposed verb replaces the unobservable one', async () => {

@@ -19,6 +19,12 @@ test('the header counts the days to the practical exam', async () => {
   expect(screen.getByText('28 days left')).toBeOnTheScreen();
 });
 
+test('a complete Konzept still shows its warning count', async () => {
+  await renderPracticalExam({ concepts: [createUserConcept({ learningDomain: 'cognitive' })] });
+
+  expect(screen.getByText('1 warning')).toBeOnTheScreen();
+});
+
 test('the PDF is German although the app is English', async () => {
   const { pdfExporter } = await renderPracticalExam({ concepts });
   await pressControl('PDF');

@@ -62,7 +62,7 @@ export function RehearsalsScreen({ navigation }: ScreenProps<'Rehearsals'>): Rea
 
   const listHeader = (
     <>
-      <RehearsalIntroduction concept={concept} />
+      <RehearsalIntroduction concept={concept} isFirstRun={rehearsals.length === 0} />
       {!isLocked && !hasPhases && (
         <Notice tone="primary" {...t('rehearsal.noPhases', { returnObjects: true })} />
       )}

@@ -4,12 +4,13 @@ import { StyleSheet } from 'react-native';
 
 import { RADIUS } from '../../../constants/theme';
 import { CONCEPT_STEPS, findIncompleteSteps } from '../../../domain/practicalExam/conceptSteps';
+import { findConceptWarnings } from '../../../domain/practicalExam/conceptWarnings';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useContentAccess } from '../../../hooks/useContentAccess';
 import type { UserConcept } from '../../../schemas/practicalExamProgress';
 import { Button, ButtonRow } from '../../ui/Button';
 import { Card } from '../../ui/Card';
-import { Column } from '../../ui/Layout';
+import { Column, Row } from '../../ui/Layout';
 import { ProgressBar } from '../../ui/ProgressBar';
 import { SectionLabel } from '../../ui/Section';
 import { Text } from '../../ui/Text';
@@ -42,6 +43,7 @@ function ConceptStatus({ concept }: { concept: UserConcept }): ReactNode {
   const totalCount = CONCEPT_STEPS.length;
   const completeCount = totalCount - findIncompleteSteps(concept).length;
   const isComplete = completeCount === totalCount;
+  const warningCount = findConceptWarnings(concept).length;
   return (
     <>
       <ConceptBadges concept={concept} />
@@ -50,9 +52,16 @@ function ConceptStatus({ concept }: { concept: UserConcept }): ReactNode {
           fraction={completeCount / totalCount}
           color={isComplete ? 'success' : 'primaryText'}
         />
-        <Text variant="small" color="textSubdued">
-          {t('concept.progress', { completeCount, totalCount })}
-        </Text>
+        <Row gap="xs" isSpread isWrapping>
+          <Text variant="small" color="textSubdued">
+            {t('concept.progress', { completeCount, totalCount })}
+          </Text>
+          {warningCount > 0 && (
+            <Text variant="smallStrong" color="warning">
+              {t('concept.warningCount', { count: warningCount })}
+            </Text>
+          )}
+        </Row>
       </Column>
       <ButtonRow>
         <ExportButton concept={concept} variant="secondary" />

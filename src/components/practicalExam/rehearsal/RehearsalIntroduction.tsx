@@ -14,8 +14,10 @@ import { TASK_TILES } from '../taskTiles';
 
 export function RehearsalIntroduction({
   concept,
+  isFirstRun,
 }: {
   concept: UserConcept | undefined;
+  isFirstRun: boolean;
 }): ReactNode {
   const { t } = useTranslation();
   return (
@@ -26,7 +28,7 @@ export function RehearsalIntroduction({
           {t('rehearsal.introduction.title')}
         </Text>
       </Row>
-      <Text color="textSubdued">{t('rehearsal.introduction.message')}</Text>
+      {isFirstRun && <Text color="textSubdued">{t('rehearsal.introduction.message')}</Text>}
       {concept && (
         <>
           <Divider />
