@@ -1,7 +1,5 @@
 // Storing the folds' thousands of objects as rows, without field names, more than halves their
 // snapshots. A row is read by index, because destructuring would run an iterator for each one.
-import { zipObject } from 'es-toolkit/array/zipObject';
-
 import type { CardState, CardSummary } from '../domain/cards/cardLog';
 import type { Observation } from '../domain/forecast/observations';
 import type { ProgressSummary, QuestionState } from '../domain/progress/progressSummary';
@@ -130,6 +128,19 @@ function decodeCardState(row: CardRow): CardState {
   };
 }
 
+function decodeRecord<Row, State>(
+  ids: string[],
+  rows: Row[],
+  decodeRow: (row: Row) => State,
+): Record<string, State> {
+  // In the benchmark, an object without a prototype fills in half the time of `{}`.
+  const states: Record<string, State> = Object.create(null);
+  ids.forEach((id, index) => {
+    states[id] = decodeRow(rows[index] as Row);
+  });
+  return states;
+}
+
 export const summaryCodec: SnapshotCodec<ProgressSummary, StoredSummary> = {
   encode: ({ questionStates, observations, ...otherFields }) => ({
     ...otherFields,
@@ -139,7 +150,7 @@ export const summaryCodec: SnapshotCodec<ProgressSummary, StoredSummary> = {
   }),
   decode: ({ questionIds, questionRows, observationRows, ...otherFields }) => ({
     ...otherFields,
-    questionStates: zipObject(questionIds, questionRows.map(decodeQuestionState)),
+    questionStates: decodeRecord(questionIds, questionRows, decodeQuestionState),
     observations: decodeObservations(observationRows, questionIds),
   }),
 };
@@ -152,6 +163,6 @@ export const cardSummaryCodec: SnapshotCodec<CardSummary, StoredCardSummary> = {
   }),
   decode: ({ cardIds, cardRows, ...otherFields }) => ({
     ...otherFields,
-    cardStates: zipObject(cardIds, cardRows.map(decodeCardState)),
+    cardStates: decodeRecord(cardIds, cardRows, decodeCardState),
   }),
 };
