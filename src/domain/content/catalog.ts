@@ -1,3 +1,4 @@
+import { once } from 'es-toolkit/function/once';
 import { sumBy } from 'es-toolkit/math/sumBy';
 
 import type { Chapter, GlossaryTerm, KeyFigure, Lesson, LessonOutline } from '../../schemas/course';
@@ -6,17 +7,17 @@ import type { ExampleConcept } from '../../schemas/practicalExam';
 import type { Field, Question } from '../../schemas/question';
 import { parseLegalReference } from './legalReference';
 
-/** A pack with lookup tables. */
+/** A pack with lookup tables. The methods build theirs on the first call. */
 export interface Catalog extends Pack {
   questionsById: Map<string, Question>;
   questionsByField: Record<string, Question[]>;
   questionsByTopic: Record<string, Question[]>;
-  questionsByLesson: Record<string, Question[]>;
   /** Includes locked lessons and those of the practical exam. */
   lessonOutlinesById: Map<string, LessonOutline>;
   lessonsById: Map<string, Lesson>;
-  glossaryTermsById: Map<string, GlossaryTerm>;
-  keyFiguresById: Map<string, KeyFigure>;
+  getQuestionsByLesson(): Record<string, Question[]>;
+  getGlossaryTermsById(): Map<string, GlossaryTerm>;
+  getKeyFiguresById(): Map<string, KeyFigure>;
 }
 
 function indexById<Item extends { id: string }>(items: Item[]): Map<string, Item> {
@@ -27,17 +28,23 @@ function indexById<Item extends { id: string }>(items: Item[]): Map<string, Item
 
 function groupQuestions(
   questions: Question[],
-): Pick<Catalog, 'questionsByField' | 'questionsByTopic' | 'questionsByLesson'> {
+): Pick<Catalog, 'questionsByField' | 'questionsByTopic'> {
   const questionsByField: Record<string, Question[]> = {};
   const questionsByTopic: Record<string, Question[]> = {};
-  const questionsByLesson: Record<string, Question[]> = {};
   for (const question of questions) {
-    const { field, topic, lessonIds } = question;
+    const { field, topic } = question;
     (questionsByField[field] ??= []).push(question);
     (questionsByTopic[topic] ??= []).push(question);
-    for (const lessonId of lessonIds) (questionsByLesson[lessonId] ??= []).push(question);
   }
-  return { questionsByField, questionsByTopic, questionsByLesson };
+  return { questionsByField, questionsByTopic };
+}
+
+function groupByLesson(questions: Question[]): Record<string, Question[]> {
+  const questionsByLesson: Record<string, Question[]> = {};
+  for (const question of questions) {
+    for (const lessonId of question.lessonIds) (questionsByLesson[lessonId] ??= []).push(question);
+  }
+  return questionsByLesson;
 }
 
 export function createCatalog(pack: Pack): Catalog {
@@ -47,8 +54,9 @@ export function createCatalog(pack: Pack): Catalog {
     questionsById: indexById(pack.questions),
     lessonOutlinesById: indexById([...getCourseLessons(pack), ...pack.practicalExamLessons]),
     lessonsById: indexById(pack.lessons),
-    glossaryTermsById: indexById(pack.glossary),
-    keyFiguresById: indexById(pack.keyFigures),
+    getQuestionsByLesson: once(() => groupByLesson(pack.questions)),
+    getGlossaryTermsById: once(() => indexById(pack.glossary)),
+    getKeyFiguresById: once(() => indexById(pack.keyFigures)),
   };
 }
 
@@ -121,15 +129,15 @@ export function findLesson(catalog: Catalog, lessonId: string): Lesson | undefin
 
 /** Returns the questions that name the lesson, as their main one or not. */
 export function getLessonQuestions(catalog: Catalog, lessonId: string): Question[] {
-  return catalog.questionsByLesson[lessonId] ?? [];
+  return catalog.getQuestionsByLesson()[lessonId] ?? [];
 }
 
 export function findGlossaryTerm(catalog: Catalog, termId: string): GlossaryTerm | undefined {
-  return catalog.glossaryTermsById.get(termId);
+  return catalog.getGlossaryTermsById().get(termId);
 }
 
 export function findKeyFigure(catalog: Catalog, keyFigureId: string): KeyFigure | undefined {
-  return catalog.keyFiguresById.get(keyFigureId);
+  return catalog.getKeyFiguresById().get(keyFigureId);
 }
 
 export function findExampleConcept(

@@ -236,9 +236,11 @@ describe('a graduate', () => {
 
   test('gets lessons, and only on what they missed', () => {
     const missedFlags = listPresses(days, 'lessons').map(({ input, step }) =>
-      input.catalog.questionsByLesson[step.currentLesson.id].some(
-        ({ id }) => input.summary.questionStates[id]?.firstCorrect === false,
-      ),
+      input.catalog
+        .getQuestionsByLesson()
+        [step.currentLesson.id].some(
+          ({ id }) => input.summary.questionStates[id]?.firstCorrect === false,
+        ),
     );
     expect(new Set(missedFlags)).toEqual(new Set([true]));
   });
