@@ -20,8 +20,8 @@ export interface FoldedLog<Entry> extends ChunkedLog<Entry> {
 interface SnapshotContent<State> {
   /** The part of the log that `state` includes. */
   position: LogPosition;
-  /** Saves validating the last chunk again. Absent in a snapshot that release 2.0.0 stored. */
-  lastChunkChecksum?: string;
+  /** A last chunk that still has this checksum needs no second validation. */
+  lastChunkChecksum: string;
   state: State;
 }
 
