@@ -18,7 +18,7 @@ export const purchaseTexts = {
       },
       simulations: {
         title: 'Alle Simulationen',
-        subtitle: '80 Aufgaben in 3 Stunden oder frei wählbar',
+        subtitle: '80 Aufgaben in 3 Stunden oder eigene',
       },
       cards: {
         title: 'Karten zum Einprägen',
