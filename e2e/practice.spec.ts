@@ -70,7 +70,9 @@ test('Acceptance 4: repeat mistakes', async ({ app }) => {
   for (const stem of mistakes) await expect(app.getText(stem)).toBeVisible();
 
   await app.tapRow(mistakes[0]!);
-  await completeQuestion(app);
+  await answerCurrentQuestion(app);
+  await app.tapButton('Check');
+  await app.tapButton('Done');
   await expect(app.getButton('Start · 2 questions')).toBeVisible();
   await expect(app.getText(mistakes[0]!)).toBeHidden();
 });
