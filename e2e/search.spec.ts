@@ -58,6 +58,6 @@ test('a new query returns from the end of the results to their start', async ({ 
     await scrollToEnd(app);
     await expect(app.getButton(/^Question, /).last()).toBeInViewport({ timeout: 500 });
   }).toPass();
-  await app.typeText('Search', 'Ausbildung');
+  await app.page.getByRole('textbox').fill('Ausbildung');
   await expect(app.getText(/^\d+ results$/)).toBeInViewport();
 });
