@@ -27,6 +27,10 @@ test('an excerpt is the paragraph with the most matches', () => {
   expect(excerpt.text).toBe('Frist um Frist');
 });
 
+test('without a match, an empty first paragraph gives no excerpt', () => {
+  expect(createExcerpt(['', 'Nichts'], isDeadline)).toBeUndefined();
+});
+
 test('an excerpt starts at a word shortly before a late match', () => {
   const excerpt = createExcerpt([`${'Einleitung '.repeat(9)}Frist`], isDeadline);
   expect(excerpt.text).toBe('… Einleitung Einleitung Einleitung Frist');

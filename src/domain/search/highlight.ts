@@ -35,8 +35,9 @@ export function createExcerpt(paragraphs: string[], isMatch: MatchPredicate): Ri
     paragraphs.map((text) => highlightMatches(text.replaceAll('\n\n', ' '), isMatch)),
     ({ marks }) => marks.length,
   );
-  const matchStart = paragraph?.marks[0]?.start ?? 0;
-  if (!paragraph || matchStart <= MAX_LEAD_LENGTH) return paragraph;
+  if (!paragraph?.text) return undefined;
+  const matchStart = paragraph.marks[0]?.start ?? 0;
+  if (matchStart <= MAX_LEAD_LENGTH) return paragraph;
   const lead = paragraph.text
     .slice(matchStart - MAX_LEAD_LENGTH, matchStart)
     .replace(/^\S*\s?/, '');
