@@ -6,13 +6,13 @@ import { GRADE_SCALE } from '../../domain/question/scoring';
 import { getScoreTone } from '../simulation/scoreTone';
 import { Badge } from '../ui/Badge';
 import { Column, Row } from '../ui/Layout';
-import { RowContent } from '../ui/RowContent';
+import { RowContent, useIsRowStacked } from '../ui/RowContent';
 import { Text } from '../ui/Text';
 
 export function GradeTable(): ReactNode {
   const { t } = useTranslation();
   return (
-    <Column gap="sm">
+    <Column gap={useIsRowStacked() ? 'xl' : 'sm'}>
       {GRADE_SCALE.map(({ grade, minScore }, index) => {
         const limit = GRADE_SCALE[index - 1]?.minScore;
         return (
