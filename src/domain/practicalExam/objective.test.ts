@@ -55,6 +55,16 @@ test.each([
   );
 });
 
+test.each([
+  'erklären, wie Unfälle vermieden werden können',
+  'drei Fehler nennen, die beim Messen auftreten können',
+  'erklären wie Kunden reklamieren können',
+])('the subordinate clause of %j keeps its verb', (behavior) => {
+  expect(formatObjective({ condition: '', standard: '', behavior })).toBe(
+    `Die oder der Auszubildende kann ${behavior}.`,
+  );
+});
+
 test('a sentence without a behaviour stays open', () => {
   expect(formatObjective({ condition: 'ohne Hilfe', standard: '', behavior: '' })).toBe(
     'Die oder der Auszubildende kann ohne Hilfe …',

@@ -32,7 +32,8 @@ const SENTENCE_START = 'Die oder der Auszubildende kann';
 /** Such as "Der/die Auszubildende kann", "Sie soll" or only "kann". */
 const TYPED_SENTENCE_START =
   /^(?:(?:der|die|oder|er|sie|auszubildender?|azubi)[ /]+)*(?:kann|soll) /i;
-const TYPED_SENTENCE_END = /(?: können)?[ .!]*$/;
+/** A comma, or a conjunction before which the comma was left out. */
+const CLAUSE_START = /,| (?:dass|sodass|damit|ob|wie|was|wo|wann|warum|welche[mnrs]?) /i;
 
 /** Returns the verb as `behavior` spells it. */
 export function findUnobservableVerb(behavior: string): string | undefined {
@@ -55,9 +56,15 @@ function normalizePart(part: string): string {
   return singleLine.replace(TYPED_SENTENCE_START, '');
 }
 
+/** Drops a closing "können", which repeats "kann", unless it may end a subordinate clause. */
+function normalizeBehavior(behavior: string): string {
+  const action = normalizePart(behavior).replace(/[ .!]+$/, '');
+  return CLAUSE_START.test(action) ? action : action.replace(/ können$/, '');
+}
+
 /** Joins the parts of the Feinlernziel. The sentence ends in an ellipsis while `behavior` is empty. */
 export function formatObjective({ condition, standard, behavior }: Concept['objective']): string {
-  const action = normalizePart(behavior).replace(TYPED_SENTENCE_END, '');
+  const action = normalizeBehavior(behavior);
   const parts = [normalizePart(condition), normalizePart(standard), action ? `${action}.` : '…'];
   return [SENTENCE_START, ...parts].filter(Boolean).join(' ');
 }
