@@ -133,7 +133,7 @@ export const simulationTexts = {
       wrong: { title: 'Kein Fehler', message: 'Du hast alle diese Aufgaben richtig gelöst.' },
       flagged: {
         title: 'Nichts markiert',
-        message: 'In dieser Simulation hast du keine Aufgabe markiert.',
+        message: 'Du hast keine dieser Aufgaben markiert.',
       },
     },
     showAll: 'Alle anzeigen',

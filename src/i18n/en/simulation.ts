@@ -130,7 +130,7 @@ export const simulationTexts: typeof germanTexts = {
     nothingToReview: 'Nothing to review',
     empty: {
       wrong: { title: 'No mistakes', message: 'You solved all of these tasks correctly.' },
-      flagged: { title: 'Nothing flagged', message: 'You flagged no task in this simulation.' },
+      flagged: { title: 'Nothing flagged', message: 'You flagged none of these tasks.' },
     },
     showAll: 'Show all',
   },
