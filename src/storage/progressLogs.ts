@@ -15,7 +15,10 @@ interface LogDeclaration<Entry, State, StateName = string> {
   emptyState: State;
   applyEntries(state: State, entries: Entry[]): State;
   snapshotCodec: SnapshotCodec<State>;
-  /** Increment it when the state, the fold or the codec changes; snapshots are then rebuilt. */
+  /**
+   * Increment it when the state, the fold or the codec changes; snapshots are then rebuilt. Also do
+   * so when `entrySchema` changes, because a snapshot exempts the last chunk from parsing.
+   */
   snapshotRevision: number;
 }
 
