@@ -23,10 +23,7 @@ interface SearchResultListProps {
   onOpen(result: SearchDocument): void;
 }
 
-/**
- * Stays mounted while the user types. It is no `ItemList`, because FlashList can crash when its
- * data shrinks in a deferred render: https://github.com/Shopify/flash-list/issues/2291
- */
+/** Unlike an `ItemList`, it returns to its top without a remount, so a keystroke reuses its rows. */
 export function SearchResultList({ query, outcome, onOpen }: SearchResultListProps): ReactNode {
   'use memo';
   const { t } = useTranslation();

@@ -71,7 +71,7 @@ export function GlossaryScreen({ navigation }: ScreenProps<'Glossary'>): ReactNo
   return (
     <Screen header={header}>
       <ItemList
-        // A new list starts at the top, and FlashList can crash if it shrinks in a deferred render.
+        // Another query starts scrolled to the top.
         key={query}
         items={terms}
         getKey={({ id }) => id}
