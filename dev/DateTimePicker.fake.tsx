@@ -1,9 +1,9 @@
 import { useContext, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '../src/components/ui/Button';
 import { Sheet } from '../src/components/ui/Sheet';
 import { FONTS, RADIUS, SPACING } from '../src/constants/theme';
+import { useTranslation } from '../src/hooks/useTranslation';
 import { toLocalDate } from '../src/utils/localDate';
 import { ColorSchemeContext, useColors } from '../src/hooks/useTheme';
 import type { DateTimePickerProps } from '../src/services/services';

@@ -1,7 +1,6 @@
-import { useTranslation } from 'react-i18next';
-
 import { getFormatter, type Formatter } from '../i18n/formatter';
+import { useTranslation } from './useTranslation';
 
 export function useFormatter(): Formatter {
-  return getFormatter(useTranslation().i18n.language);
+  return getFormatter(useTranslation().language);
 }

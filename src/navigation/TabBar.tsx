@@ -1,6 +1,5 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Platform, View } from 'react-native';
 
 import { Icon } from '../components/ui/Icon';
@@ -9,6 +8,7 @@ import { Text } from '../components/ui/Text';
 import { Touchable } from '../components/ui/Touchable';
 import { RADIUS, SPACING } from '../constants/theme';
 import { createStylesHook } from '../hooks/useTheme';
+import { useTranslation } from '../hooks/useTranslation';
 import type { TabParams } from './types';
 
 const TABS = [

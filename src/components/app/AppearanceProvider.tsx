@@ -3,7 +3,6 @@ import { NavigationBar } from 'expo-navigation-bar';
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect, useMemo, type ReactNode } from 'react';
-import { I18nextProvider } from 'react-i18next';
 import { Appearance, Platform, useColorScheme } from 'react-native';
 
 import { COLOR_SCHEMES } from '../../constants/theme';
@@ -37,14 +36,12 @@ export function AppearanceProvider({
   }, [theme]);
 
   return (
-    <I18nextProvider i18n={i18n}>
-      <I18nContext value={i18n}>
-        <ColorSchemeContext value={scheme}>
-          <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
-          <NavigationBar style="auto" />
-          {children}
-        </ColorSchemeContext>
-      </I18nContext>
-    </I18nextProvider>
+    <I18nContext value={i18n}>
+      <ColorSchemeContext value={scheme}>
+        <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
+        <NavigationBar style="auto" />
+        {children}
+      </ColorSchemeContext>
+    </I18nContext>
   );
 }

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useFormatter } from '../../hooks/useFormatter';
 import { useProgress } from '../../hooks/useStores';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { Backup } from '../../storage/backupFile';
 import { toLocalDate } from '../../utils/localDate';
 import { Badge } from '../ui/Badge';

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { LayoutChangeEvent } from 'react-native';
 
 import { useCloseScreen } from '../../hooks/useAppNavigation';
+import { useTranslation } from '../../hooks/useTranslation';
 import { useScrollToLayout } from '../course/useScrollToLayout';
 import { Button } from '../ui/Button';
 import { IconButton } from '../ui/IconButton';

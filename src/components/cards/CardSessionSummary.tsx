@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { countFirstRatings } from '../../domain/cards/cardSession';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useTranslation } from '../../hooks/useTranslation';
 import { CARD_RATINGS, type CardReview } from '../../schemas/courseProgress';
 import { EmptyState } from '../ui/EmptyState';
 import { MetricCard } from '../ui/MetricCard';

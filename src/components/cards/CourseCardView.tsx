@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { RADIUS, SPACING } from '../../constants/theme';
@@ -7,6 +6,7 @@ import type { CourseCard } from '../../domain/cards/cards';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { createStylesHook } from '../../hooks/useTheme';
+import { useTranslation } from '../../hooks/useTranslation';
 import { CitationChips } from '../content/CitationChips';
 import { LinkChip } from '../content/LinkChip';
 import { ChapterBadge, getChapterColor, useLessonChapter } from '../course/ChapterBadge';

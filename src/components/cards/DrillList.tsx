@@ -1,10 +1,10 @@
 import { partition } from 'es-toolkit/array/partition';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { ColorName } from '../../constants/theme';
 import type { CourseCard } from '../../domain/cards/cards';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useTranslation } from '../../hooks/useTranslation';
 import { ListCard } from '../ui/Card';
 import { Icon } from '../ui/Icon';
 import { ListRow } from '../ui/ListRow';

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { countCompletedCards, findActiveCards } from '../../domain/cards/cards';
 import { useCatalog, useProgress } from '../../hooks/useStores';
 import { useStudyDate } from '../../hooks/useToday';
+import { useTranslation } from '../../hooks/useTranslation';
 import { toDayNumber } from '../../utils/localDate';
 import { Icon } from '../ui/Icon';
 import { ProgressRing } from '../ui/ProgressRing';

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { BUTTON_HEIGHT, RADIUS, SPACING, TONES } from '../../constants/theme';
@@ -7,6 +6,7 @@ import { getIntervalDays } from '../../domain/cards/cardSchedule';
 import { useProgress } from '../../hooks/useStores';
 import { useColors } from '../../hooks/useTheme';
 import { useStudyDate } from '../../hooks/useToday';
+import { useTranslation } from '../../hooks/useTranslation';
 import { CARD_RATINGS, type CardRating } from '../../schemas/courseProgress';
 import { toDayNumber } from '../../utils/localDate';
 import { layout } from '../ui/Layout';

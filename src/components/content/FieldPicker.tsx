@@ -1,12 +1,12 @@
 import { xor } from 'es-toolkit/array/xor';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
 import { countLockedQuestions, getFieldTopics } from '../../domain/content/catalog';
 import { countByField } from '../../domain/content/fieldCounts';
 import { useCatalog } from '../../hooks/useStores';
+import { useTranslation } from '../../hooks/useTranslation';
 import { FIELDS, type Field } from '../../schemas/question';
 import { ListCard } from '../ui/Card';
 import { ListRow } from '../ui/ListRow';

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { splitSummaryParagraphs } from '../../domain/content/summaryParagraphs';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useCatalog } from '../../hooks/useStores';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { LegalSummary } from '../../schemas/pack';
 import { Column, Divider } from '../ui/Layout';
 import { Text } from '../ui/Text';

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { countLockedQuestions } from '../../domain/content/catalog';
 import { useCatalog } from '../../hooks/useStores';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { Topic } from '../../schemas/pack';
 import { MissingContentNotice } from '../purchase/MissingContentNotice';
 

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
@@ -7,6 +6,7 @@ import { countLockedQuestions, getFieldTopics } from '../../domain/content/catal
 import { calculateAnswerStatistics } from '../../domain/progress/statistics';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useCatalog, useProgress } from '../../hooks/useStores';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { Topic } from '../../schemas/pack';
 import type { Field, Question } from '../../schemas/question';
 import { Column, Row } from '../ui/Layout';

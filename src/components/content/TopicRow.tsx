@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { getTopicQuestions } from '../../domain/content/catalog';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { usePracticeLauncher } from '../../hooks/usePracticeLauncher';
 import { useCatalog } from '../../hooks/useStores';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { Topic } from '../../schemas/pack';
 import { IconButton } from '../ui/IconButton';
 import { Column, Row } from '../ui/Layout';

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { findTopic } from '../../domain/content/catalog';
 import type { WeakTopic } from '../../domain/progress/statistics';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useCatalog } from '../../hooks/useStores';
+import { useTranslation } from '../../hooks/useTranslation';
 import { ListCard } from '../ui/Card';
 import { Section } from '../ui/Section';
 import { TopicRow } from './TopicRow';

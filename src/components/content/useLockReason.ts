@@ -1,7 +1,6 @@
-import { useTranslation } from 'react-i18next';
-
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useContentAccess } from '../../hooks/useContentAccess';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { IconName } from '../ui/Icon';
 
 interface LockReason {

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { ColorName } from '../../constants/theme';
 import { findChapter, findLessonOutline } from '../../domain/content/catalog';
 import { useCatalog } from '../../hooks/useStores';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { Chapter } from '../../schemas/course';
 import { Badge } from '../ui/Badge';
 

@@ -1,6 +1,5 @@
 import { sumBy } from 'es-toolkit/math/sumBy';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { getTopicQuestions } from '../../domain/content/catalog';
 import { countFinishedLessons, getPathStatus } from '../../domain/course/lessonProgress';
@@ -8,6 +7,7 @@ import { calculateAnswerStatistics } from '../../domain/progress/statistics';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useCatalog, useProgress } from '../../hooks/useStores';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { Chapter, LessonOutline } from '../../schemas/course';
 import { getChapterColor } from './ChapterBadge';
 import { PathRow } from './PathRow';

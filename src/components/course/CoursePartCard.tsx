@@ -1,5 +1,4 @@
 import { useMemo, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
@@ -13,6 +12,7 @@ import {
 import { findWeakTopics } from '../../domain/progress/statistics';
 import { useCatalog, useProgress } from '../../hooks/useStores';
 import { useColors } from '../../hooks/useTheme';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { Chapter, LessonOutline } from '../../schemas/course';
 import { FieldTile } from '../content/FieldTile';
 import { Button } from '../ui/Button';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useTranslation } from '../../hooks/useTranslation';
 import { useDueCards } from '../cards/useDueCards';
 import { Row } from '../ui/Layout';
 import { ShortcutTile } from '../ui/ShortcutTile';

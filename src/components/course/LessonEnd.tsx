@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { getLessonCards } from '../../domain/cards/cards';
 import { findFollowingLesson, getExamPartLessons } from '../../domain/course/lessonProgress';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useAppNavigation, useCloseScreen } from '../../hooks/useAppNavigation';
 import { useCatalog, useProgress } from '../../hooks/useStores';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { Lesson } from '../../schemas/course';
 import { useCardDrill } from '../cards/useCardLauncher';
 import { Button, ButtonRow } from '../ui/Button';

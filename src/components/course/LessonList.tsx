@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { findChapter, findLesson } from '../../domain/content/catalog';
 import { getPathStatus, getStoredPageIndex } from '../../domain/course/lessonProgress';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useCatalog, useProgress } from '../../hooks/useStores';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { LessonOutline } from '../../schemas/course';
 import { Card } from '../ui/Card';
 import { getChapterColor } from './ChapterBadge';

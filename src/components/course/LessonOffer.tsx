@@ -1,9 +1,9 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { findLessonToOffer } from '../../domain/course/lessonQuestions';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useCatalog, useStores } from '../../hooks/useStores';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { Question } from '../../schemas/question';
 import { Notice } from '../ui/Notice';
 

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { LessonPage, LessonSection } from '../../schemas/course';
 import { ListCard } from '../ui/Card';
 import { Icon } from '../ui/Icon';

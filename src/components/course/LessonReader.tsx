@@ -1,9 +1,9 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { getStoredPageIndex } from '../../domain/course/lessonProgress';
 import { useCloseScreen } from '../../hooks/useAppNavigation';
 import { useStores } from '../../hooks/useStores';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { StackParams } from '../../navigation/types';
 import type { Lesson } from '../../schemas/course';
 import { Button, ButtonRow } from '../ui/Button';

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { countLockedLessons } from '../../domain/course/lessonProgress';
 import { useCatalog } from '../../hooks/useStores';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { LessonOutline } from '../../schemas/course';
 import { MissingContentNotice } from '../purchase/MissingContentNotice';
 

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { RADIUS, SPACING } from '../../constants/theme';
 import { getStoredPageIndex } from '../../domain/course/lessonProgress';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useProgress } from '../../hooks/useStores';
 import { createStylesHook } from '../../hooks/useTheme';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { Lesson } from '../../schemas/course';
 import { Icon } from '../ui/Icon';
 import { Column } from '../ui/Layout';

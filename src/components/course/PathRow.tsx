@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { RADIUS, SPACING, TINT_ALPHA, type ColorName } from '../../constants/theme';
 import type { PathStatus } from '../../domain/course/lessonProgress';
 import { useColors } from '../../hooks/useTheme';
+import { useTranslation } from '../../hooks/useTranslation';
 import { Icon } from '../ui/Icon';
 import { Column, layout } from '../ui/Layout';
 import { Text } from '../ui/Text';

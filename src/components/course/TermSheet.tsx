@@ -1,8 +1,8 @@
 import { createContext, useContext, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { findGlossaryTerm } from '../../domain/content/catalog';
 import { useCatalog } from '../../hooks/useStores';
+import { useTranslation } from '../../hooks/useTranslation';
 import { LockedSheet } from '../content/LockedContent';
 import { Row } from '../ui/Layout';
 import { Sheet } from '../ui/Sheet';

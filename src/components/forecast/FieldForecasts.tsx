@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { Forecast } from '../../domain/forecast/forecast';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useTranslation } from '../../hooks/useTranslation';
 import { FieldTile } from '../content/FieldTile';
 import { ListCard } from '../ui/Card';
 import { ListRow } from '../ui/ListRow';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { getVerdict, type ScoreRange } from '../../domain/forecast/forecast';
+import { useTranslation } from '../../hooks/useTranslation';
 import { Card } from '../ui/Card';
 import { Divider } from '../ui/Layout';
 import { Text } from '../ui/Text';

@@ -1,5 +1,4 @@
 import { useDeferredValue, useMemo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { RADIUS } from '../../constants/theme';
@@ -13,6 +12,7 @@ import { useFormatter } from '../../hooks/useFormatter';
 import { useCatalog, useProgress } from '../../hooks/useStores';
 import { createStylesHook, useColors } from '../../hooks/useTheme';
 import { useStudyDate } from '../../hooks/useToday';
+import { useTranslation } from '../../hooks/useTranslation';
 import { Card } from '../ui/Card';
 import { Column } from '../ui/Layout';
 import { Section } from '../ui/Section';

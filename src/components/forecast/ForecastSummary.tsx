@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { getVerdict, type ScoreRange } from '../../domain/forecast/forecast';
 import { PASS_SCORE } from '../../domain/question/scoring';
+import { useTranslation } from '../../hooks/useTranslation';
 import { Badge } from '../ui/Badge';
 import { Icon } from '../ui/Icon';
 import { Column, Row } from '../ui/Layout';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { findTopGains, MIN_FORECAST_OBSERVATIONS } from '../../domain/forecast/forecast';
+import { useTranslation } from '../../hooks/useTranslation';
 import { Notice } from '../ui/Notice';
 import { ForecastCard } from './ForecastCard';
 import { TopicGains } from './TopicGains';

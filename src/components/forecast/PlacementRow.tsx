@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { ViewStyle } from 'react-native';
 
+import { useTranslation } from '../../hooks/useTranslation';
 import { IconTile } from '../ui/IconTile';
 import { ListRow } from '../ui/ListRow';
 import { usePlacementTest } from './usePlacementTest';

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
@@ -8,6 +7,7 @@ import { findTopicLesson, type TopicGain } from '../../domain/forecast/forecast'
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { usePracticeLauncher } from '../../hooks/usePracticeLauncher';
 import { useCatalog, useProgress } from '../../hooks/useStores';
+import { useTranslation } from '../../hooks/useTranslation';
 import { FieldTile } from '../content/FieldTile';
 import { Button, ButtonRow } from '../ui/Button';
 import { ListCard } from '../ui/Card';

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { MIN_TOUCH_SIZE } from '../../constants/theme';
 import { isPreliminary } from '../../domain/forecast/forecast';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useTranslation } from '../../hooks/useTranslation';
 import { ForecastSummary } from '../forecast/ForecastSummary';
 import { PlacementRow } from '../forecast/PlacementRow';
 import { useForecast } from '../forecast/useForecast';

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { findUpcomingExam } from '../../domain/plan/studyGoal';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useProgress } from '../../hooks/useStores';
 import { useHour, useToday } from '../../hooks/useToday';
+import { useTranslation } from '../../hooks/useTranslation';
 import { IconButton } from '../ui/IconButton';
 import { Column, Row } from '../ui/Layout';
 import { Logo } from '../ui/Logo';

@@ -1,6 +1,5 @@
 import type { TFunction } from 'i18next';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { RADIUS } from '../../constants/theme';
@@ -9,6 +8,7 @@ import { isSimulationAvailable } from '../../domain/purchase/contentAccess';
 import { useContentAccess } from '../../hooks/useContentAccess';
 import { useFontScale } from '../../hooks/useFontScale';
 import { useFormatter } from '../../hooks/useFormatter';
+import { useTranslation } from '../../hooks/useTranslation';
 import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
 import { Column, Divider, Row } from '../ui/Layout';

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { READINESS_GOALS, type Readiness } from '../../domain/progress/readiness';
 import { useFormatter } from '../../hooks/useFormatter';
+import { useTranslation } from '../../hooks/useTranslation';
 import { Icon } from '../ui/Icon';
 import { Column, Row } from '../ui/Layout';
 import { ProgressBar } from '../ui/ProgressBar';

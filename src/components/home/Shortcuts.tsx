@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { findWrongQuestions } from '../../domain/practice/practice';
 import { useAppNavigation, useOpenTab } from '../../hooks/useAppNavigation';
 import { useCatalog, useProgress } from '../../hooks/useStores';
+import { useTranslation } from '../../hooks/useTranslation';
 import { Row } from '../ui/Layout';
 import { ShortcutTile } from '../ui/ShortcutTile';
 

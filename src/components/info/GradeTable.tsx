@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { GRADE_SCALE } from '../../domain/question/scoring';
+import { useTranslation } from '../../hooks/useTranslation';
 import { getScoreTone } from '../simulation/scoreTone';
 import { Badge } from '../ui/Badge';
 import { Column, Row } from '../ui/Layout';

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useOperatorMail } from '../../hooks/useOperatorMail';
 import { useServices } from '../../hooks/useStores';
+import { useTranslation } from '../../hooks/useTranslation';
 import { insertBreakPoints } from '../../utils/breakPoints';
 import { ListCard } from '../ui/Card';
 import { IconTile } from '../ui/IconTile';

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { SPACING, type ColorName } from '../../constants/theme';
 import { roundMinutes } from '../../domain/plan/durations';
+import { useTranslation } from '../../hooks/useTranslation';
 import { Icon, type IconName } from '../ui/Icon';
 import { IconTile } from '../ui/IconTile';
 import { ListRow } from '../ui/ListRow';

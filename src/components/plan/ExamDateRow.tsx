@@ -1,10 +1,10 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { EXAM_DATE_FIELDS, type ExamPart } from '../../domain/plan/studyGoal';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useServices } from '../../hooks/useStores';
 import { useToday } from '../../hooks/useToday';
+import { useTranslation } from '../../hooks/useTranslation';
 import { parseLocalDate, toLocalDate, type LocalDate } from '../../utils/localDate';
 import { IconButton } from '../ui/IconButton';
 import { IconTile } from '../ui/IconTile';

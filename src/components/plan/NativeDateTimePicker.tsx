@@ -1,9 +1,9 @@
 import PlatformPicker from '@react-native-community/datetimepicker';
 import { useContext, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet } from 'react-native';
 
 import { ColorSchemeContext, useColors } from '../../hooks/useTheme';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { DateTimePickerProps } from '../../services/services';
 import { Button } from '../ui/Button';
 import { Sheet } from '../ui/Sheet';
@@ -33,7 +33,7 @@ function IosPicker({
   onConfirm,
   onCancel,
 }: DateTimePickerProps): ReactNode {
-  const { t, i18n } = useTranslation();
+  const { t, language } = useTranslation();
   const [value, setValue] = useState(initialValue);
   return (
     <Sheet
@@ -46,7 +46,7 @@ function IosPicker({
         display={mode === 'date' ? 'inline' : 'spinner'}
         value={value}
         minimumDate={minimumDate}
-        locale={i18n.language}
+        locale={language}
         themeVariant={useContext(ColorSchemeContext)}
         accentColor={useColors().primaryText}
         onValueChange={(_event, date) => setValue(date)}

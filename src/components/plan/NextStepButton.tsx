@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { findNextStep } from '../../domain/plan/agenda';
 import type { PlanInput } from '../../domain/plan/planInput';
 import type { TodayPlan } from '../../domain/plan/todayPlan';
 import { useProgress } from '../../hooks/useStores';
+import { useTranslation } from '../../hooks/useTranslation';
 import { usePracticalExamLauncher } from '../practicalExam/usePracticalExamLauncher';
 import { Button } from '../ui/Button';
 import { useStepLauncher } from './useStepLauncher';

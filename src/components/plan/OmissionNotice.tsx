@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { Omission } from '../../domain/plan/omission';
+import { useTranslation } from '../../hooks/useTranslation';
 import { Notice, type NoticeProps } from '../ui/Notice';
 
 interface OmissionNoticeProps extends Pick<NoticeProps, 'action'> {

@@ -1,12 +1,12 @@
 import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
 import type { PlanDay } from '../../domain/plan/outlook';
 import { getWeekday } from '../../domain/plan/studyGoal';
 import { useFormatter } from '../../hooks/useFormatter';
+import { useTranslation } from '../../hooks/useTranslation';
 import { toDayNumber } from '../../utils/localDate';
 import { ListCard } from '../ui/Card';
 import { IconTile } from '../ui/IconTile';

@@ -1,6 +1,5 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { Advice } from '../../domain/plan/advice';
 import { useAppNavigation, useOpenTab } from '../../hooks/useAppNavigation';
@@ -8,6 +7,7 @@ import { useContentAccess } from '../../hooks/useContentAccess';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useStores } from '../../hooks/useStores';
 import { useStudyDate } from '../../hooks/useToday';
+import { useTranslation } from '../../hooks/useTranslation';
 import { FullVersionProgressNotice } from '../progress/FullVersionProgressNotice';
 import { Notice } from '../ui/Notice';
 import { OmissionNotice } from './OmissionNotice';

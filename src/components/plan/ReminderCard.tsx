@@ -1,5 +1,4 @@
 import { useEffect, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AppState, Linking } from 'react-native';
 import { useStore } from 'zustand';
 
@@ -7,6 +6,7 @@ import { haveExamDatesPassed } from '../../domain/plan/studyGoal';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useProgress, useServices, useStores } from '../../hooks/useStores';
 import { useToday } from '../../hooks/useToday';
+import { useTranslation } from '../../hooks/useTranslation';
 import { ListCard } from '../ui/Card';
 import { IconTile } from '../ui/IconTile';
 import { ListRow } from '../ui/ListRow';

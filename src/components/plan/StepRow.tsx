@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { findChapter } from '../../domain/content/catalog';
 import type { AgendaStep } from '../../domain/plan/agenda';
 import { useCatalog } from '../../hooks/useStores';
+import { useTranslation } from '../../hooks/useTranslation';
 import { AgendaRow, type AgendaTile } from './AgendaRow';
 
 const TILES: Record<Exclude<AgendaStep['kind'], 'lessons'>, AgendaTile> = {

@@ -1,5 +1,4 @@
 import { useMemo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
@@ -10,6 +9,7 @@ import type { TodayPlan } from '../../domain/plan/todayPlan';
 import type { PracticalExamTask } from '../../domain/practicalExam/practicalExamTasks';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { usePracticeLauncher } from '../../hooks/usePracticeLauncher';
+import { useTranslation } from '../../hooks/useTranslation';
 import { TASK_TILES } from '../practicalExam/taskTiles';
 import { usePracticalExamLauncher } from '../practicalExam/usePracticalExamLauncher';
 import { Button } from '../ui/Button';

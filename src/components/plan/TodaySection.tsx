@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { PlanInput } from '../../domain/plan/planInput';
 import { countOpenMinutes, type TodayPlan } from '../../domain/plan/todayPlan';
+import { useTranslation } from '../../hooks/useTranslation';
 import { Column, Row } from '../ui/Layout';
 import { SectionLabel } from '../ui/Section';
 import { Text } from '../ui/Text';

@@ -1,13 +1,13 @@
 import { debounce } from 'es-toolkit/function/debounce';
 import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
 import { calculateReminderDates } from '../../domain/plan/reminders';
 import { countOpenMinutes, createTodayPlan } from '../../domain/plan/todayPlan';
 import { useCatalog, useServices, useStores } from '../../hooks/useStores';
 import { useStudyDate, useToday } from '../../hooks/useToday';
+import { useTranslation } from '../../hooks/useTranslation';
 
 /** Keeps the calculation of the plan out of the tap that changed the progress. */
 const UPDATE_DELAY_MS = 250;

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { countFinishedLessons } from '../../domain/course/lessonProgress';
 import { sumActualSec } from '../../domain/practicalExam/rehearsal';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useContentAccess } from '../../hooks/useContentAccess';
 import { useCatalog, useProgress } from '../../hooks/useStores';
+import { useTranslation } from '../../hooks/useTranslation';
 import { ListCard } from '../ui/Card';
 import { IconTile } from '../ui/IconTile';
 import { ListRow } from '../ui/ListRow';

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useProgress } from '../../hooks/useStores';
 import { useToday } from '../../hooks/useToday';
+import { useTranslation } from '../../hooks/useTranslation';
 import { toDayNumber } from '../../utils/localDate';
 import { ScreenHeader } from '../ui/ScreenHeader';
 import { COMPACT_FONT_SCALE, Text } from '../ui/Text';

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { shuffleQuestion } from '../../domain/question/presentation';
 import { useCloseScreen } from '../../hooks/useAppNavigation';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { Answer } from '../../schemas/progress';
 import type { Question } from '../../schemas/question';
 import { QuestionBadges } from '../question/QuestionBadges';

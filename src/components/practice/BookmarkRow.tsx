@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import ReanimatedSwipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 
 import { RADIUS, SPACING } from '../../constants/theme';
 import { createStylesHook } from '../../hooks/useTheme';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { Question } from '../../schemas/question';
 import { QuestionPreview } from '../content/QuestionPreview';
 import { Icon } from '../ui/Icon';

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { resolveSetSize } from '../../domain/practice/practiceFilter';
 import { usesCursors } from '../../domain/practice/sequence';
 import { useStores } from '../../hooks/useStores';
+import { useTranslation } from '../../hooks/useTranslation';
 import {
   PRACTICE_LEVELS,
   PRACTICE_MODES,

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { countMissingQuestionIds } from '../../domain/content/missingQuestions';
 import { useCatalog, useStores } from '../../hooks/useStores';
+import { useTranslation } from '../../hooks/useTranslation';
 import { FullPackNotice } from '../progress/FullPackNotice';
 import { Notice } from '../ui/Notice';
 

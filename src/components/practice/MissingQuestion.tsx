@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { useTranslation } from '../../hooks/useTranslation';
 import { FullPackNotice } from '../progress/FullPackNotice';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useOpenTab } from '../../hooks/useAppNavigation';
 import { usePracticeLauncher } from '../../hooks/usePracticeLauncher';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { Question } from '../../schemas/question';
 import { Button, ButtonRow } from '../ui/Button';
 

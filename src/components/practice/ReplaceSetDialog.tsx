@@ -1,9 +1,9 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
 import { useStores } from '../../hooks/useStores';
+import { useTranslation } from '../../hooks/useTranslation';
 import { ListCard } from '../ui/Card';
 import { Dialog } from '../ui/Dialog';
 import { ResumeSetRow } from './ResumeSetRow';

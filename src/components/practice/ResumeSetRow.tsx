@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { useTranslation } from '../../hooks/useTranslation';
 import type { PracticeSet } from '../../schemas/progress';
 import { IconTile } from '../ui/IconTile';
 import { ListRow } from '../ui/ListRow';

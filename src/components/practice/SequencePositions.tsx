@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { countByField } from '../../domain/content/fieldCounts';
 import { getSequentialPositions } from '../../domain/practice/sequence';
 import { useCatalog, useProgress, useStores } from '../../hooks/useStores';
+import { useTranslation } from '../../hooks/useTranslation';
 import { FIELDS, type Field } from '../../schemas/question';
 import { FieldTile } from '../content/FieldTile';
 import { ListCard } from '../ui/Card';

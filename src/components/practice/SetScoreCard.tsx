@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { SetSummary } from '../../domain/practice/setSummary';
 import { useFormatter } from '../../hooks/useFormatter';
+import { useTranslation } from '../../hooks/useTranslation';
 import { MetricCard } from '../ui/MetricCard';
 import { ProgressRing } from '../ui/ProgressRing';
 import { RingCard } from '../ui/RingCard';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { usePracticeLauncher } from '../../hooks/usePracticeLauncher';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { Question } from '../../schemas/question';
 import { ListCard } from '../ui/Card';
 import { IconTile } from '../ui/IconTile';

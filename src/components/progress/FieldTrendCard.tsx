@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { MIN_TOUCH_SIZE, SPACING } from '../../constants/theme';
@@ -15,6 +14,7 @@ import { findWeakTopics, calculateAnswerStatistics } from '../../domain/progress
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useCatalog, useProgress } from '../../hooks/useStores';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { Topic } from '../../schemas/pack';
 import type { Field } from '../../schemas/question';
 import { FieldTile } from '../content/FieldTile';

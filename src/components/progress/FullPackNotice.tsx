@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useContentAccess } from '../../hooks/useContentAccess';
+import { useTranslation } from '../../hooks/useTranslation';
 import { Notice } from '../ui/Notice';
 
 /** For progress on questions that are not installed: offers the restore, download or update. */

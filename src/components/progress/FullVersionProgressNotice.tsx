@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { isFullPackMissing } from '../../domain/progress/statistics';
 import { useCatalog, useProgress } from '../../hooks/useStores';
+import { useTranslation } from '../../hooks/useTranslation';
 import { FullPackNotice } from './FullPackNotice';
 
 export function FullVersionProgressNotice(): ReactNode {

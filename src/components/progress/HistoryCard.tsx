@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { HistoryEntry } from '../../domain/simulation/simulationResult';
+import { useTranslation } from '../../hooks/useTranslation';
 import { HistoryRow } from '../simulation/HistoryRow';
 import { ListCard } from '../ui/Card';
 import { IconButton } from '../ui/IconButton';

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { SIMULATION_GOAL } from '../../domain/progress/readiness';
@@ -7,6 +6,7 @@ import { PASS_SCORE } from '../../domain/question/scoring';
 import type { HistoryEntry } from '../../domain/simulation/simulationResult';
 import { useFormatter } from '../../hooks/useFormatter';
 import { createStylesHook } from '../../hooks/useTheme';
+import { useTranslation } from '../../hooks/useTranslation';
 import { Card } from '../ui/Card';
 import { Row } from '../ui/Layout';
 import { Text } from '../ui/Text';

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { TREND_LENGTH } from '../../domain/progress/progressSummary';
 import { calculateAnswerStatistics } from '../../domain/progress/statistics';
 import { useOpenTab } from '../../hooks/useAppNavigation';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useCatalog, useProgress } from '../../hooks/useStores';
+import { useTranslation } from '../../hooks/useTranslation';
 import { FIELDS } from '../../schemas/question';
 import { MetricCard } from '../ui/MetricCard';
 import { Notice } from '../ui/Notice';

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { useTranslation } from '../../hooks/useTranslation';
 import { Screen } from '../ui/Screen';
 import { BackButton } from '../ui/ScreenHeader';
 import { ScrollArea } from '../ui/ScrollArea';

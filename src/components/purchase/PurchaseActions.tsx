@@ -1,12 +1,12 @@
 import { openBrowserAsync } from 'expo-web-browser';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
 import { getOfferAction } from '../../domain/purchase/purchaseState';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useServices, useStores } from '../../hooks/useStores';
+import { useTranslation } from '../../hooks/useTranslation';
 import { Button } from '../ui/Button';
 import { Column, Row } from '../ui/Layout';
 import { COMPACT_FONT_SCALE, Text } from '../ui/Text';

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
 import type { ColorName } from '../../constants/theme';
@@ -8,6 +7,7 @@ import { getOwnershipStatus, type OwnershipStatus } from '../../domain/purchase/
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useContentAccess } from '../../hooks/useContentAccess';
 import { useCatalog, useStores } from '../../hooks/useStores';
+import { useTranslation } from '../../hooks/useTranslation';
 import { ListCard } from '../ui/Card';
 import type { IconName } from '../ui/Icon';
 import { IconTile } from '../ui/IconTile';

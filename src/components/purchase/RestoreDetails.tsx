@@ -1,8 +1,8 @@
 import { setStringAsync } from 'expo-clipboard';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useStores } from '../../hooks/useStores';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { Entitlement } from '../../schemas/purchase';
 import { ListCard } from '../ui/Card';
 import { Icon } from '../ui/Icon';

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
 import { getPackStatus, type PackStatus } from '../../domain/purchase/packStatus';
@@ -7,6 +6,7 @@ import { isUpdateBlocked } from '../../domain/purchase/packUpdates';
 import { useOpenTab } from '../../hooks/useAppNavigation';
 import { useContentAccess } from '../../hooks/useContentAccess';
 import { useProgress, useServices, useStores } from '../../hooks/useStores';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { Entitlement } from '../../schemas/purchase';
 import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';

@@ -1,6 +1,5 @@
-import { useTranslation } from 'react-i18next';
-
 import { useOperatorMail } from '../../hooks/useOperatorMail';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { NoticeProps } from '../ui/Notice';
 
 /** Returns a function that creates a notice's action: a mail to the operator about `orderId`. */

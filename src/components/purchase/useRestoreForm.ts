@@ -1,10 +1,10 @@
 import { useState, type RefObject } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard, type TextInput } from 'react-native';
 
 import type { RestoreResult } from '../../domain/purchase/purchaseState';
 import { normalizeOrderId, normalizeRestoreCode } from '../../domain/purchase/restoreCode';
 import { useStores } from '../../hooks/useStores';
+import { useTranslation } from '../../hooks/useTranslation';
 
 type FormState = { status: 'editing' | 'incomplete' | 'submitting' } | RestoreResult;
 

@@ -1,7 +1,6 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { useState } from 'react';
-import { I18nextProvider } from 'react-i18next';
 import { Dimensions } from 'react-native';
 import DraggableFlatList from 'react-native-draggable-flatlist';
 
@@ -27,13 +26,11 @@ async function renderQuestion(overrides, { width = 390, ...props } = {}) {
   const question = createQuestion({ scenario: SCENARIO, ...overrides });
   render(
     <DependencyContext value={{ services, stores: await openAppStores(services) }}>
-      <I18nextProvider i18n={createI18n('en')}>
-        <I18nContext value={createI18n('en')}>
-          <NavigationContainer>
-            <StatefulQuestionView question={question} {...props} />
-          </NavigationContainer>
-        </I18nContext>
-      </I18nextProvider>
+      <I18nContext value={createI18n('en')}>
+        <NavigationContainer>
+          <StatefulQuestionView question={question} {...props} />
+        </NavigationContainer>
+      </I18nContext>
     </DependencyContext>,
   );
 }

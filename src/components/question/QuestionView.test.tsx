@@ -1,6 +1,5 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { render, screen } from '@testing-library/react-native';
-import { I18nextProvider } from 'react-i18next';
 
 import { createWrongAnswer } from '../../../test/answers';
 import { createFakeServices } from '../../../test/fakeServices';
@@ -18,11 +17,9 @@ const dependencies = { services: createFakeServices({ freePack: fullPack }) };
 function Providers({ children }) {
   return (
     <DependencyContext value={dependencies}>
-      <I18nextProvider i18n={i18n}>
-        <I18nContext value={i18n}>
-          <NavigationContainer>{children}</NavigationContainer>
-        </I18nContext>
-      </I18nextProvider>
+      <I18nContext value={i18n}>
+        <NavigationContainer>{children}</NavigationContainer>
+      </I18nContext>
     </DependencyContext>
   );
 }

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
 import { useColors } from '../../hooks/useTheme';
+import { useTranslation } from '../../hooks/useTranslation';
 import { Column, layout } from '../ui/Layout';
 import { Text } from '../ui/Text';
 

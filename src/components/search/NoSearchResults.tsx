@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useContentAccess } from '../../hooks/useContentAccess';
+import { useTranslation } from '../../hooks/useTranslation';
 import { MissingContentNotice } from '../purchase/MissingContentNotice';
 import { EmptyState } from '../ui/EmptyState';
 import { Column } from '../ui/Layout';

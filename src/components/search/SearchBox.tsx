@@ -1,9 +1,9 @@
 import { useRef, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type TextInput } from 'react-native';
 
 import { MIN_TOUCH_SIZE } from '../../constants/theme';
 import { MAX_QUERY_LENGTH } from '../../domain/search/search';
+import { useTranslation } from '../../hooks/useTranslation';
 import { Icon } from '../ui/Icon';
 import { Column, layout } from '../ui/Layout';
 import { COMPACT_FONT_SCALE } from '../ui/Text';

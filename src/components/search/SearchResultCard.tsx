@@ -1,7 +1,6 @@
 import { isEqual } from 'es-toolkit/predicate/isEqual';
 import type { TFunction } from 'i18next';
 import { memo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { RADIUS, SPACING } from '../../constants/theme';
@@ -10,6 +9,7 @@ import type { SearchDocument } from '../../domain/search/documents';
 import type { Highlights } from '../../domain/search/highlight';
 import { useFontScale } from '../../hooks/useFontScale';
 import { useCatalog } from '../../hooks/useStores';
+import { useTranslation } from '../../hooks/useTranslation';
 import { Badge } from '../ui/Badge';
 import { useSurfaceStyle } from '../ui/Card';
 import { Icon, type IconName } from '../ui/Icon';

@@ -1,11 +1,11 @@
 import { useLayoutEffect, useRef, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
 import type { SearchDocument } from '../../domain/search/documents';
 import { createHighlights } from '../../domain/search/highlight';
 import type { SearchOutcome } from '../../domain/search/search';
+import { useTranslation } from '../../hooks/useTranslation';
 import { MissingContentNotice } from '../purchase/MissingContentNotice';
 import { Column, layout } from '../ui/Layout';
 import { Notice } from '../ui/Notice';

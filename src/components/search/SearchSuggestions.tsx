@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
 import { SUGGESTIONS } from '../../domain/search/suggestions';
+import { useTranslation } from '../../hooks/useTranslation';
 import { LinkChip } from '../content/LinkChip';
 import { Column, Row } from '../ui/Layout';
 import { ScrollArea } from '../ui/ScrollArea';

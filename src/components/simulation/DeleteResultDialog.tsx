@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { assessReadiness } from '../../domain/progress/statistics';
 import type { HistoryEntry } from '../../domain/simulation/simulationResult';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useCatalog, useProgress, useStores } from '../../hooks/useStores';
+import { useTranslation } from '../../hooks/useTranslation';
 import { Dialog } from '../ui/Dialog';
 import { Notice } from '../ui/Notice';
 

@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { useTranslation } from '../../hooks/useTranslation';
 import { Dialog } from '../ui/Dialog';
 import { IconButton } from '../ui/IconButton';
 

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, type TextStyle } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
 import { calculateDisplayedRatio, sumFieldScores } from '../../domain/simulation/simulationResult';
 import { useFormatter } from '../../hooks/useFormatter';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { FieldScore } from '../../schemas/progress';
 import type { Field } from '../../schemas/question';
 import { ListCard } from '../ui/Card';

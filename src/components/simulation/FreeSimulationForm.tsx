@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import {
   FREE_MINUTES_RANGE,
   FREE_TASK_COUNT_RANGE,
   type FreeSimulationOptions,
 } from '../../domain/simulation/simulationDraw';
+import { useTranslation } from '../../hooks/useTranslation';
 import { FieldPicker } from '../content/FieldPicker';
 import { ListCard } from '../ui/Card';
 import { NumberStepper } from '../ui/NumberStepper';

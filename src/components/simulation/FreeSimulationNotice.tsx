@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { FreeSimulationOptions } from '../../domain/simulation/simulationDraw';
 import { useCatalog } from '../../hooks/useStores';
+import { useTranslation } from '../../hooks/useTranslation';
 import { Notice } from '../ui/Notice';
 
 /** Says why a simulation with `options` cannot start, or will have fewer tasks. */

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { isPassingScore } from '../../domain/question/scoring';
 import type { HistoryEntry } from '../../domain/simulation/simulationResult';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useFormatter } from '../../hooks/useFormatter';
+import { useTranslation } from '../../hooks/useTranslation';
 import { Badge } from '../ui/Badge';
 import { Icon } from '../ui/Icon';
 import { ListRow } from '../ui/ListRow';

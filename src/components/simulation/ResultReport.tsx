@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { findQuestions } from '../../domain/content/catalog';
 import { countMissingQuestionIds } from '../../domain/content/missingQuestions';
 import { findSessionWeakTopics } from '../../domain/progress/statistics';
 import { getTaskOutcome } from '../../domain/simulation/simulationResult';
 import { useCatalog } from '../../hooks/useStores';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { FinishedSimulation } from '../../schemas/progress';
 import { WeakTopicList } from '../content/WeakTopicList';
 import { FullPackNotice } from '../progress/FullPackNotice';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useProgress } from '../../hooks/useStores';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { FinishedSimulation } from '../../schemas/progress';
 import type { Question } from '../../schemas/question';
 

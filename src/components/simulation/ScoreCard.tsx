@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { getNextGrade, isPassingScore } from '../../domain/question/scoring';
 import { useFormatter } from '../../hooks/useFormatter';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { FinishedSimulation } from '../../schemas/progress';
 import { Badge } from '../ui/Badge';
 import { ProgressRing } from '../ui/ProgressRing';

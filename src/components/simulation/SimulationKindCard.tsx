@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
 import { sumFieldCounts } from '../../domain/content/fieldCounts';
 import { PRESET_SIMULATIONS } from '../../domain/simulation/simulationDraw';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { SimulationKind } from '../../schemas/progress';
 import { Card } from '../ui/Card';
 import { IconTile } from '../ui/IconTile';

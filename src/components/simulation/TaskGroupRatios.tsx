@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import {
   calculateDisplayedRatio,
   countCorrectTasks,
 } from '../../domain/simulation/simulationResult';
 import { useFormatter } from '../../hooks/useFormatter';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { FinishedSimulation } from '../../schemas/progress';
 import { ListCard } from '../ui/Card';
 import { Column } from '../ui/Layout';

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { findQuestions } from '../../domain/content/catalog';
 import { filterTaskIds, type TaskFilter } from '../../domain/simulation/simulationResult';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useCatalog } from '../../hooks/useStores';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { FinishedSimulation } from '../../schemas/progress';
 import { ListCard } from '../ui/Card';
 import { IconTile } from '../ui/IconTile';

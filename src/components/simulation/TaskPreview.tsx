@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { findTopic } from '../../domain/content/catalog';
 import { getStemPreview } from '../../domain/question/presentation';
 import { getTaskOutcome } from '../../domain/simulation/simulationResult';
 import { useCatalog, useProgress } from '../../hooks/useStores';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { FinishedSimulation } from '../../schemas/progress';
 import type { Question } from '../../schemas/question';
 import { PreviewCard } from '../content/PreviewCard';

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { RADIUS } from '../../constants/theme';
 import type { FieldCounts } from '../../domain/content/fieldCounts';
 import { useColors } from '../../hooks/useTheme';
+import { useTranslation } from '../../hooks/useTranslation';
 import { FIELDS, type Field } from '../../schemas/question';
 import { Column, Row } from '../ui/Layout';
 import { Text } from '../ui/Text';

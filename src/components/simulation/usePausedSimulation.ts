@@ -1,10 +1,9 @@
-import { useTranslation } from 'react-i18next';
-
 import { countAnsweredTasks, getContinuation } from '../../domain/simulation/simulationTasks';
 import { formatCountdown } from '../../domain/simulation/simulationTimer';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useContentAccess } from '../../hooks/useContentAccess';
 import { useCatalog, useProgress, useStores } from '../../hooks/useStores';
+import { useTranslation } from '../../hooks/useTranslation';
 
 interface PausedSimulation {
   statusText: string;

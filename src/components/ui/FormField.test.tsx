@@ -1,5 +1,4 @@
 import { render, screen } from '@testing-library/react-native';
-import { I18nextProvider } from 'react-i18next';
 
 import { I18nContext } from '../../hooks/useTranslation';
 import { createI18n } from '../../i18n/createI18n';
@@ -7,11 +6,9 @@ import { FormField } from './FormField';
 
 function renderInput(props) {
   render(
-    <I18nextProvider i18n={createI18n('de')}>
-      <I18nContext value={createI18n('de')}>
-        <FormField label="Lernziel" {...props} />
-      </I18nContext>
-    </I18nextProvider>,
+    <I18nContext value={createI18n('de')}>
+      <FormField label="Lernziel" {...props} />
+    </I18nContext>,
   );
   return screen.getByLabelText('Lernziel');
 }

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ImportPreviewDialog } from '../../components/backup/ImportPreviewDialog';
 import { useBackup } from '../../components/backup/useBackup';
@@ -17,6 +16,7 @@ import { ScrollArea } from '../../components/ui/ScrollArea';
 import { Text } from '../../components/ui/Text';
 import { useBackOverride } from '../../hooks/useAppNavigation';
 import { useStores } from '../../hooks/useStores';
+import { useTranslation } from '../../hooks/useTranslation';
 
 export function BackupScreen(): ReactNode {
   const { t } = useTranslation();

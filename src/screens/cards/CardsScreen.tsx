@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { DrillList } from '../../components/cards/DrillList';
 import { DueCardsSummary } from '../../components/cards/DueCardsSummary';
@@ -19,6 +18,7 @@ import {
   MAX_SESSION_CARDS,
 } from '../../domain/cards/cards';
 import { useCatalog } from '../../hooks/useStores';
+import { useTranslation } from '../../hooks/useTranslation';
 import { KEY_FIGURE_GROUPS } from '../../schemas/course';
 import { FIELDS } from '../../schemas/question';
 

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { FieldTile } from '../../components/content/FieldTile';
 import { LockedQuestionsNotice } from '../../components/content/LockedQuestionsNotice';
@@ -15,6 +14,7 @@ import { getFieldQuestions, getFieldTopics } from '../../domain/content/catalog'
 import { countSetQuestions, DEFAULT_PRACTICE_FILTER } from '../../domain/practice/practiceFilter';
 import { usePracticeLauncher } from '../../hooks/usePracticeLauncher';
 import { useCatalog } from '../../hooks/useStores';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { ScreenProps } from '../../navigation/types';
 
 export function FieldScreen({ route }: ScreenProps<'Field'>): ReactNode {

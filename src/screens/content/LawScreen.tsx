@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { LegalSummaryPreview } from '../../components/content/LegalSummaryPreview';
 import { PreviewCard } from '../../components/content/PreviewCard';
@@ -11,6 +10,7 @@ import { ScreenHeader } from '../../components/ui/ScreenHeader';
 import { findLegalSummary } from '../../domain/content/catalog';
 import { formatSectionCitation } from '../../domain/content/legalReference';
 import { useCatalog } from '../../hooks/useStores';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { ScreenProps } from '../../navigation/types';
 import type { LawOutline } from '../../schemas/pack';
 

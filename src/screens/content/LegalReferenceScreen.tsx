@@ -1,6 +1,5 @@
 import { countBy } from 'es-toolkit/array/countBy';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { MissingContentNotice } from '../../components/purchase/MissingContentNotice';
 import { ListCard } from '../../components/ui/Card';
@@ -11,6 +10,7 @@ import { ScreenHeader } from '../../components/ui/ScreenHeader';
 import { ScrollArea } from '../../components/ui/ScrollArea';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useCatalog } from '../../hooks/useStores';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { ScreenProps } from '../../navigation/types';
 
 export function LegalReferenceScreen({ navigation }: ScreenProps<'LegalReference'>): ReactNode {

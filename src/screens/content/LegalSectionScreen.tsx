@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { LegalSummaryText } from '../../components/content/LegalSummaryText';
 import { LockedScreen } from '../../components/content/LockedContent';
@@ -17,6 +16,7 @@ import { hasFullPack } from '../../domain/purchase/contentAccess';
 import { useContentAccess } from '../../hooks/useContentAccess';
 import { usePracticeLauncher } from '../../hooks/usePracticeLauncher';
 import { useCatalog } from '../../hooks/useStores';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { ScreenProps } from '../../navigation/types';
 
 export function LegalSectionScreen({ route }: ScreenProps<'LegalSection'>): ReactNode {

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useCardDrill } from '../../components/cards/useCardLauncher';
 import { FieldTile } from '../../components/content/FieldTile';
@@ -22,6 +21,7 @@ import { findChapter, findTopic, getTopicQuestions } from '../../domain/content/
 import { findUnfinishedLessons } from '../../domain/course/lessonProgress';
 import { usePracticeLauncher } from '../../hooks/usePracticeLauncher';
 import { useCatalog, useProgress } from '../../hooks/useStores';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { ScreenProps } from '../../navigation/types';
 
 export function TopicScreen({ navigation, route }: ScreenProps<'Topic'>): ReactNode {

@@ -1,5 +1,4 @@
 import { useMemo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { LockedScreen } from '../../components/content/LockedContent';
 import { CoursePartCard } from '../../components/course/CoursePartCard';
@@ -18,6 +17,7 @@ import { getCourseParts } from '../../domain/course/courseParts';
 import { countFinishedLessons, findNextLesson } from '../../domain/course/lessonProgress';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useCatalog, useProgress } from '../../hooks/useStores';
+import { useTranslation } from '../../hooks/useTranslation';
 
 export function CourseScreen(): ReactNode {
   const { t } = useTranslation();

@@ -1,5 +1,4 @@
 import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
 import { TermRow } from '../../components/course/TermRow';
@@ -14,6 +13,7 @@ import { ScreenHeader } from '../../components/ui/ScreenHeader';
 import { Section } from '../../components/ui/Section';
 import { createGlossaryFilter, getInitial } from '../../domain/course/glossary';
 import { useCatalog } from '../../hooks/useStores';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { ScreenProps } from '../../navigation/types';
 import type { GlossaryTerm } from '../../schemas/course';
 

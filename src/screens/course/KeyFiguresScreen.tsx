@@ -1,6 +1,5 @@
 import { groupBy } from 'es-toolkit/array/groupBy';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useCardDrill } from '../../components/cards/useCardLauncher';
 import { LockedState } from '../../components/content/LockedContent';
@@ -16,6 +15,7 @@ import { createFigureCard } from '../../domain/cards/cards';
 import { findLessonOutline } from '../../domain/content/catalog';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useCatalog } from '../../hooks/useStores';
+import { useTranslation } from '../../hooks/useTranslation';
 import { KEY_FIGURE_GROUPS, type KeyFigure, type KeyFigureGroup } from '../../schemas/course';
 
 export function KeyFiguresScreen(): ReactNode {

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { FieldForecasts } from '../../components/forecast/FieldForecasts';
 import { ForecastCard } from '../../components/forecast/ForecastCard';
@@ -21,6 +20,7 @@ import { findTopGains } from '../../domain/forecast/forecast';
 import { isPlacementUseful } from '../../domain/forecast/placement';
 import { hasFullPack } from '../../domain/purchase/contentAccess';
 import { useContentAccess } from '../../hooks/useContentAccess';
+import { useTranslation } from '../../hooks/useTranslation';
 
 export function ForecastScreen(): ReactNode {
   const { t } = useTranslation();

@@ -1,5 +1,4 @@
 import { useMemo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { FieldTile } from '../../components/content/FieldTile';
 import { StatisticsRow } from '../../components/content/StatisticsRow';
@@ -22,6 +21,7 @@ import { countOpenMinutes, createTodayPlan } from '../../domain/plan/todayPlan';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useContentAccess } from '../../hooks/useContentAccess';
 import { useCatalog, useProgress } from '../../hooks/useStores';
+import { useTranslation } from '../../hooks/useTranslation';
 import { FIELDS } from '../../schemas/question';
 
 export function HomeScreen(): ReactNode {

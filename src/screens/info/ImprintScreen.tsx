@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { OperatorCard } from '../../components/info/OperatorCard';
 import { Notice } from '../../components/ui/Notice';
@@ -7,6 +6,7 @@ import { Screen } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
 import { ScrollArea } from '../../components/ui/ScrollArea';
 import { Section } from '../../components/ui/Section';
+import { useTranslation } from '../../hooks/useTranslation';
 
 export function ImprintScreen(): ReactNode {
   const { t } = useTranslation();

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { GradeTable } from '../../components/info/GradeTable';
 import { WeightingBar } from '../../components/simulation/WeightingBar';
@@ -14,6 +13,7 @@ import { PRESET_SIMULATIONS } from '../../domain/simulation/simulationDraw';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useCatalog } from '../../hooks/useStores';
+import { useTranslation } from '../../hooks/useTranslation';
 
 export function InfoScreen(): ReactNode {
   const { t } = useTranslation();

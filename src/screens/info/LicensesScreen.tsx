@@ -1,5 +1,4 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import licenseNotices from '../../../assets/generated/licenses.json';
 import { ListCard } from '../../components/ui/Card';
@@ -9,6 +8,7 @@ import { Screen } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
 import { Sheet } from '../../components/ui/Sheet';
 import { Text } from '../../components/ui/Text';
+import { useTranslation } from '../../hooks/useTranslation';
 import { insertBreakPoints } from '../../utils/breakPoints';
 
 type PackageNotice = (typeof licenseNotices.packages)[number];

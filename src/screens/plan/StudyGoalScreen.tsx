@@ -1,5 +1,4 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { CoursePicker } from '../../components/plan/CoursePicker';
 import { ExamDateRow } from '../../components/plan/ExamDateRow';
@@ -16,6 +15,7 @@ import { ScreenHeader } from '../../components/ui/ScreenHeader';
 import { ScrollArea } from '../../components/ui/ScrollArea';
 import { Section } from '../../components/ui/Section';
 import { findOmission } from '../../domain/plan/omission';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { ScreenProps } from '../../navigation/types';
 import { DAILY_MINUTES_OPTIONS } from '../../schemas/studyGoal';
 

@@ -1,5 +1,4 @@
 import { useMemo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { NextStepButton } from '../../components/plan/NextStepButton';
 import { OmissionNotice } from '../../components/plan/OmissionNotice';
@@ -19,6 +18,7 @@ import { findOmission } from '../../domain/plan/omission';
 import { createOutlook } from '../../domain/plan/outlook';
 import { findUpcomingExam } from '../../domain/plan/studyGoal';
 import { countOpenMinutes, createTodayPlan } from '../../domain/plan/todayPlan';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { ScreenProps } from '../../navigation/types';
 
 export function StudyPlanScreen({ navigation }: ScreenProps<'StudyPlan'>): ReactNode {

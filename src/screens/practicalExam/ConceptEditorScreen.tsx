@@ -1,5 +1,4 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
 import { PhaseTotal } from '../../components/practicalExam/editor/PhaseTotal';
@@ -19,6 +18,7 @@ import { CONCEPT_STEPS, type ConceptStep } from '../../domain/practicalExam/conc
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useContentAccess } from '../../hooks/useContentAccess';
 import { useStores } from '../../hooks/useStores';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { ScreenProps } from '../../navigation/types';
 
 export function ConceptEditorScreen({

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ConceptReader } from '../../components/practicalExam/concept/ConceptReader';
 import { DeleteConceptButton } from '../../components/practicalExam/concept/DeleteConceptButton';
@@ -14,6 +13,7 @@ import type { ConceptStep } from '../../domain/practicalExam/conceptSteps';
 import { useContentAccess } from '../../hooks/useContentAccess';
 import { useRetainedValue } from '../../hooks/useRetainedValue';
 import { useProgress, useStores } from '../../hooks/useStores';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { ScreenProps } from '../../navigation/types';
 import type { UserConcept } from '../../schemas/practicalExamProgress';
 

@@ -1,12 +1,12 @@
 import { keyBy } from 'es-toolkit/array/keyBy';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { CardSession } from '../../components/cards/CardSession';
 import { UnavailableContent } from '../../components/content/UnavailableContent';
 import { ExaminerQuestionView } from '../../components/practicalExam/conversation/ExaminerQuestionView';
 import { getExaminerCardId } from '../../domain/practicalExam/conversation';
 import { useCatalog } from '../../hooks/useStores';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { ScreenProps } from '../../navigation/types';
 
 export function ConversationScreen({ route }: ScreenProps<'Conversation'>): ReactNode {

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { SubjectRow } from '../../components/practicalExam/conversation/SubjectRow';
 import { LockedFeature } from '../../components/practicalExam/LockedFeature';
@@ -23,6 +22,7 @@ import {
 } from '../../domain/practicalExam/conversation';
 import { useCatalog, useProgress } from '../../hooks/useStores';
 import { useStudyDate } from '../../hooks/useToday';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { ScreenProps } from '../../navigation/types';
 import { EXAMINER_SUBJECTS, type ExaminerQuestion } from '../../schemas/practicalExam';
 

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { UnavailableContent } from '../../components/content/UnavailableContent';
 import { ConceptReader } from '../../components/practicalExam/concept/ConceptReader';
@@ -8,6 +7,7 @@ import { ScreenHeader } from '../../components/ui/ScreenHeader';
 import { ScrollArea } from '../../components/ui/ScrollArea';
 import { findExampleConcept } from '../../domain/content/catalog';
 import { useCatalog } from '../../hooks/useStores';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { ScreenProps } from '../../navigation/types';
 
 export function ExampleConceptScreen({ route }: ScreenProps<'ExampleConcept'>): ReactNode {

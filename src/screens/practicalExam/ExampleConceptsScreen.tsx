@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { LockedFeature } from '../../components/practicalExam/LockedFeature';
 import { ListCard } from '../../components/ui/Card';
@@ -12,6 +11,7 @@ import { ScreenHeader } from '../../components/ui/ScreenHeader';
 import { ScrollArea } from '../../components/ui/ScrollArea';
 import { Section } from '../../components/ui/Section';
 import { useCatalog } from '../../hooks/useStores';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { ScreenProps } from '../../navigation/types';
 import { EXAM_FORMATS, type ExamFormat } from '../../schemas/practicalExam';
 

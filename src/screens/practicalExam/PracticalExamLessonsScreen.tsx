@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { LessonList } from '../../components/course/LessonList';
 import { MissingContentNotice } from '../../components/purchase/MissingContentNotice';
@@ -10,6 +9,7 @@ import { ScrollArea } from '../../components/ui/ScrollArea';
 import { findLesson } from '../../domain/content/catalog';
 import { countLockedLessons } from '../../domain/course/lessonProgress';
 import { useCatalog, useProgress } from '../../hooks/useStores';
+import { useTranslation } from '../../hooks/useTranslation';
 
 export function PracticalExamLessonsScreen(): ReactNode {
   const { t } = useTranslation();

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ExamDateRow } from '../../components/plan/ExamDateRow';
 import { ConceptList } from '../../components/practicalExam/concept/ConceptList';
@@ -13,6 +12,7 @@ import { ScrollArea } from '../../components/ui/ScrollArea';
 import { Section } from '../../components/ui/Section';
 import { useContentAccess } from '../../hooks/useContentAccess';
 import { useProgress } from '../../hooks/useStores';
+import { useTranslation } from '../../hooks/useTranslation';
 
 export function PracticalExamScreen(): ReactNode {
   const { t } = useTranslation();

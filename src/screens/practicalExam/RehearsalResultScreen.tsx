@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { PhaseTimeList } from '../../components/practicalExam/rehearsal/PhaseTimeList';
 import { RehearsalSummaryCard } from '../../components/practicalExam/rehearsal/RehearsalSummaryCard';
@@ -13,6 +12,7 @@ import { mergeRehearsals } from '../../domain/practicalExam/rehearsal';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useRetainedValue } from '../../hooks/useRetainedValue';
 import { useProgress, useStores } from '../../hooks/useStores';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { ScreenProps } from '../../navigation/types';
 import type { Rehearsal } from '../../schemas/practicalExamProgress';
 import { toLocalDate } from '../../utils/localDate';

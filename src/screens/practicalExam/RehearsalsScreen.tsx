@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { LockedFeature } from '../../components/practicalExam/LockedFeature';
 import { RehearsalIntroduction } from '../../components/practicalExam/rehearsal/RehearsalIntroduction';
@@ -14,6 +13,7 @@ import { ScreenHeader } from '../../components/ui/ScreenHeader';
 import { Section } from '../../components/ui/Section';
 import { useContentAccess } from '../../hooks/useContentAccess';
 import { useProgress } from '../../hooks/useStores';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { ScreenProps } from '../../navigation/types';
 
 export function RehearsalsScreen({ navigation }: ScreenProps<'Rehearsals'>): ReactNode {

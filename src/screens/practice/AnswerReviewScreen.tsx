@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { UnavailableContent } from '../../components/content/UnavailableContent';
 import { LessonOffer } from '../../components/course/LessonOffer';
@@ -7,6 +6,7 @@ import { AnswerReview } from '../../components/practice/AnswerReview';
 import { findQuestions } from '../../domain/content/catalog';
 import { getQuestionIdsByOutcome } from '../../domain/practice/setSummary';
 import { useCatalog } from '../../hooks/useStores';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { ScreenProps } from '../../navigation/types';
 
 /** Shows the wrong answers of an ended set with their explanations, one after the other. */

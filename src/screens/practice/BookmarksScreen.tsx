@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { BookmarkRow } from '../../components/practice/BookmarkRow';
 import { MissingBookmarksNotice } from '../../components/practice/MissingBookmarksNotice';
@@ -12,6 +11,7 @@ import { ScrollArea } from '../../components/ui/ScrollArea';
 import { findQuestions } from '../../domain/content/catalog';
 import { usePracticeLauncher } from '../../hooks/usePracticeLauncher';
 import { useCatalog, useProgress, useStores } from '../../hooks/useStores';
+import { useTranslation } from '../../hooks/useTranslation';
 
 export function BookmarksScreen(): ReactNode {
   const { t } = useTranslation();

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { FieldTile } from '../../components/content/FieldTile';
 import { QuestionPreview } from '../../components/content/QuestionPreview';
@@ -16,6 +15,7 @@ import { countNotInstalledMistakes, findWrongQuestions } from '../../domain/prac
 import { hasUnansweredQuestions } from '../../domain/practice/practiceFilter';
 import { usePracticeLauncher } from '../../hooks/usePracticeLauncher';
 import { useCatalog, useProgress } from '../../hooks/useStores';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { Question } from '../../schemas/question';
 
 export function MistakesScreen(): ReactNode {

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { LockedQuestionsNotice } from '../../components/content/LockedQuestionsNotice';
 import { ContinuePracticeCard } from '../../components/practice/ContinuePracticeCard';
@@ -12,6 +11,7 @@ import { ScrollArea } from '../../components/ui/ScrollArea';
 import { countSetQuestions, matchQuestionsByMode } from '../../domain/practice/practiceFilter';
 import { usePracticeLauncher } from '../../hooks/usePracticeLauncher';
 import { useCatalog, useProgress } from '../../hooks/useStores';
+import { useTranslation } from '../../hooks/useTranslation';
 
 export function PracticeSetupScreen(): ReactNode {
   const { t } = useTranslation();

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { QuestionPreview } from '../../components/content/QuestionPreview';
 import { WeakTopicList } from '../../components/content/WeakTopicList';
@@ -15,6 +14,7 @@ import { findQuestions } from '../../domain/content/catalog';
 import { getQuestionIdsByOutcome, summarizeSet } from '../../domain/practice/setSummary';
 import { findSessionWeakTopics } from '../../domain/progress/statistics';
 import { useCatalog } from '../../hooks/useStores';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { ScreenProps } from '../../navigation/types';
 
 export function SetSummaryScreen({ navigation, route }: ScreenProps<'SetSummary'>): ReactNode {

@@ -1,5 +1,4 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { HistoryCard } from '../../components/progress/HistoryCard';
 import { ResetProgressButton } from '../../components/progress/ResetProgressButton';
@@ -13,6 +12,7 @@ import { ScrollArea } from '../../components/ui/ScrollArea';
 import type { HistoryEntry } from '../../domain/simulation/simulationResult';
 import { usePracticeLauncher } from '../../hooks/usePracticeLauncher';
 import { useProgress } from '../../hooks/useStores';
+import { useTranslation } from '../../hooks/useTranslation';
 
 export function StatisticsScreen(): ReactNode {
   const { t } = useTranslation();

@@ -1,5 +1,4 @@
 import { useEffect, useRef, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
 import { useStore } from 'zustand';
 
@@ -17,6 +16,7 @@ import { useDismissOutcomeOnBlur } from '../../components/purchase/useDismissOut
 import { useRestoreForm } from '../../components/purchase/useRestoreForm';
 import { isPurchaseBusy } from '../../domain/purchase/purchaseState';
 import { useStores } from '../../hooks/useStores';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { ScreenProps } from '../../navigation/types';
 
 const MAX_INPUT_LENGTH = 100;

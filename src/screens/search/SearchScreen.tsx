@@ -1,5 +1,4 @@
 import { useDeferredValue, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { IndexingNotice } from '../../components/search/IndexingNotice';
 import { NoSearchResults } from '../../components/search/NoSearchResults';
@@ -16,6 +15,7 @@ import { findQuestions } from '../../domain/content/catalog';
 import { isSearchable, MAX_QUERY_LENGTH } from '../../domain/search/search';
 import { usePracticeLauncher } from '../../hooks/usePracticeLauncher';
 import { useCatalog } from '../../hooks/useStores';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { ScreenProps } from '../../navigation/types';
 
 export function SearchScreen({ route }: ScreenProps<'Search'>): ReactNode {

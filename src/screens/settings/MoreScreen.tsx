@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { PurchaseStatusCard } from '../../components/purchase/PurchaseStatusCard';
 import { ListCard } from '../../components/ui/Card';
@@ -12,6 +11,7 @@ import { Section } from '../../components/ui/Section';
 import { Text } from '../../components/ui/Text';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useCatalog, useServices } from '../../hooks/useStores';
+import { useTranslation } from '../../hooks/useTranslation';
 
 /** `textGroup` is the translation group that holds the entry's title and description. */
 const MENU_SECTIONS = [

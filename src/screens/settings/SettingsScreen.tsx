@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
 import { ReminderCard } from '../../components/plan/ReminderCard';
@@ -12,6 +11,7 @@ import { Section } from '../../components/ui/Section';
 import { SwitchRow } from '../../components/ui/SwitchRow';
 import { Text } from '../../components/ui/Text';
 import { useStores } from '../../hooks/useStores';
+import { useTranslation } from '../../hooks/useTranslation';
 import { LANGUAGE_SETTINGS, THEME_SETTINGS } from '../../schemas/settings';
 
 const THEME_ICONS = {

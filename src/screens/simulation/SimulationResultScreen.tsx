@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { RepeatFooter } from '../../components/practice/RepeatFooter';
 import { ResultReport } from '../../components/simulation/ResultReport';
@@ -14,6 +13,7 @@ import { countMissingQuestionIds } from '../../domain/content/missingQuestions';
 import { filterTaskIds } from '../../domain/simulation/simulationResult';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useCatalog } from '../../hooks/useStores';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { ScreenProps } from '../../navigation/types';
 
 export function SimulationResultScreen({

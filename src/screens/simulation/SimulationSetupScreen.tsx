@@ -1,5 +1,4 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ContinueSimulationCard } from '../../components/simulation/ContinueSimulationCard';
 import { FreeSimulationForm } from '../../components/simulation/FreeSimulationForm';
@@ -17,6 +16,7 @@ import { isSimulationAvailable } from '../../domain/purchase/contentAccess';
 import type { FreeSimulationOptions } from '../../domain/simulation/simulationDraw';
 import { useContentAccess } from '../../hooks/useContentAccess';
 import { useProgress } from '../../hooks/useStores';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { SimulationKind } from '../../schemas/progress';
 import { FIELDS } from '../../schemas/question';
 

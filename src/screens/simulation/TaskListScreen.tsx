@@ -1,5 +1,4 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ReviewProgress } from '../../components/simulation/ReviewProgress';
 import { TaskPreview } from '../../components/simulation/TaskPreview';
@@ -16,6 +15,7 @@ import {
   type TaskFilter,
 } from '../../domain/simulation/simulationResult';
 import { useCatalog } from '../../hooks/useStores';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { ScreenProps } from '../../navigation/types';
 import type { Question } from '../../schemas/question';
 

@@ -1,5 +1,4 @@
 import { useEffect, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { UnavailableContent } from '../../components/content/UnavailableContent';
 import { AnswerReview } from '../../components/practice/AnswerReview';
@@ -7,6 +6,7 @@ import { formatCaseLabel } from '../../components/simulation/formatCaseLabel';
 import { findQuestions } from '../../domain/content/catalog';
 import { filterTaskIds } from '../../domain/simulation/simulationResult';
 import { useCatalog, useStores } from '../../hooks/useStores';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { ScreenProps } from '../../navigation/types';
 
 export function TaskReviewScreen({ route, navigation }: ScreenProps<'TaskReview'>): ReactNode {

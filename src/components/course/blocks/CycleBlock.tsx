@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, G, Path } from 'react-native-svg';
 
 import { MIN_TOUCH_SIZE, RADIUS, SPACING, TYPOGRAPHY } from '../../../constants/theme';
 import { useColors } from '../../../hooks/useTheme';
+import { useTranslation } from '../../../hooks/useTranslation';
 import { Icon } from '../../ui/Icon';
 import { layout, Row } from '../../ui/Layout';
 import { COMPACT_FONT_SCALE, Text } from '../../ui/Text';

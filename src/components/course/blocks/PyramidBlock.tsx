@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path, Polygon } from 'react-native-svg';
 
 import { MIN_TOUCH_SIZE, SPACING, type ColorName } from '../../../constants/theme';
 import { useColors } from '../../../hooks/useTheme';
+import { useTranslation } from '../../../hooks/useTranslation';
 import { Text } from '../../ui/Text';
 import { Touchable } from '../../ui/Touchable';
 import type { BlockProps } from './blockProps';

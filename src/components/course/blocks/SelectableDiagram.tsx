@@ -1,9 +1,9 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { RADIUS, SPACING, TINT_ALPHA, type ColorName } from '../../../constants/theme';
 import { useColors } from '../../../hooks/useTheme';
+import { useTranslation } from '../../../hooks/useTranslation';
 import type { DiagramItem } from '../../../schemas/course';
 import { LinkChip } from '../../content/LinkChip';
 import { Column, Row } from '../../ui/Layout';

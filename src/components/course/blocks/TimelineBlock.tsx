@@ -1,10 +1,10 @@
 import { sumBy } from 'es-toolkit/math/sumBy';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { RADIUS, SPACING, TINT_ALPHA, TYPOGRAPHY, type ColorName } from '../../../constants/theme';
 import { useColors } from '../../../hooks/useTheme';
+import { useTranslation } from '../../../hooks/useTranslation';
 import { layout } from '../../ui/Layout';
 import { COMPACT_FONT_SCALE, Text } from '../../ui/Text';
 import type { BlockProps } from './blockProps';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { sumPhaseMinutes } from '../../../domain/practicalExam/phases';
+import { useTranslation } from '../../../hooks/useTranslation';
 import type { ConceptDraft } from '../../../schemas/practicalExamProgress';
 import { Badge } from '../../ui/Badge';
 import { Row } from '../../ui/Layout';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { ConceptStep } from '../../../domain/practicalExam/conceptSteps';
+import { useTranslation } from '../../../hooks/useTranslation';
 import type { ConceptDraft } from '../../../schemas/practicalExamProgress';
 import { IconTile } from '../../ui/IconTile';
 import { Column, Row } from '../../ui/Layout';

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { MAX_CONCEPT_COUNT } from '../../../domain/practicalExam/concepts';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useContentAccess } from '../../../hooks/useContentAccess';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useServices } from '../../../hooks/useStores';
+import { useTranslation } from '../../../hooks/useTranslation';
 import type { UserConcept } from '../../../schemas/practicalExamProgress';
 import { toLocalDate } from '../../../utils/localDate';
 import { ListCard } from '../../ui/Card';

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import {
   CONCEPT_STEPS,
@@ -7,6 +6,7 @@ import {
   type ConceptStep,
 } from '../../../domain/practicalExam/conceptSteps';
 import { findConceptWarnings } from '../../../domain/practicalExam/conceptWarnings';
+import { useTranslation } from '../../../hooks/useTranslation';
 import type { ConceptDraft } from '../../../schemas/practicalExamProgress';
 import { Card } from '../../ui/Card';
 import { IconButton } from '../../ui/IconButton';

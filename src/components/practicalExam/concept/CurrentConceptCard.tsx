@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { RADIUS } from '../../../constants/theme';
@@ -7,6 +6,7 @@ import { CONCEPT_STEPS, findIncompleteSteps } from '../../../domain/practicalExa
 import { findConceptWarnings } from '../../../domain/practicalExam/conceptWarnings';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useContentAccess } from '../../../hooks/useContentAccess';
+import { useTranslation } from '../../../hooks/useTranslation';
 import type { UserConcept } from '../../../schemas/practicalExamProgress';
 import { Button, ButtonRow } from '../../ui/Button';
 import { Card } from '../../ui/Card';

@@ -1,9 +1,9 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { removeConcept } from '../../../domain/practicalExam/concepts';
 import { useCloseScreen } from '../../../hooks/useAppNavigation';
 import { useStores } from '../../../hooks/useStores';
+import { useTranslation } from '../../../hooks/useTranslation';
 import type { UserConcept } from '../../../schemas/practicalExamProgress';
 import { Button } from '../../ui/Button';
 import { Dialog } from '../../ui/Dialog';

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useServices, useStores } from '../../../hooks/useStores';
+import { useTranslation } from '../../../hooks/useTranslation';
 import type { UserConcept } from '../../../schemas/practicalExamProgress';
 import { toLocalDate } from '../../../utils/localDate';
 import { Button } from '../../ui/Button';
@@ -13,14 +13,14 @@ interface ExportButtonProps {
 }
 
 export function ExportButton({ concept, variant }: ExportButtonProps): ReactNode {
-  const { t, i18n } = useTranslation();
+  const { t, getFixedT } = useTranslation();
   const { clock, pdfExporter } = useServices();
   const { toasts } = useStores();
   const [isBusy, setIsBusy] = useState(false);
 
   async function exportConcept(): Promise<void> {
     setIsBusy(true);
-    const html = createConceptHtml(concept, toLocalDate(clock.getDate()), i18n.getFixedT('de'));
+    const html = createConceptHtml(concept, toLocalDate(clock.getDate()), getFixedT('de'));
     try {
       await pdfExporter.sharePdf(getConceptFileName(concept.title), html);
     } catch (cause) {

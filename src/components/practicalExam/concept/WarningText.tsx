@@ -1,9 +1,9 @@
 import { upperFirst } from 'es-toolkit/string/upperFirst';
 import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { ConceptWarning } from '../../../domain/practicalExam/conceptWarnings';
+import { useTranslation } from '../../../hooks/useTranslation';
 import { Icon } from '../../ui/Icon';
 import { layout, Row } from '../../ui/Layout';
 import { Text } from '../../ui/Text';

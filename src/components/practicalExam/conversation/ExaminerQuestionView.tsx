@@ -1,9 +1,9 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { RADIUS } from '../../../constants/theme';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
+import { useTranslation } from '../../../hooks/useTranslation';
 import type { ExaminerQuestion } from '../../../schemas/practicalExam';
 import { CitationChips } from '../../content/CitationChips';
 import { Badge } from '../../ui/Badge';

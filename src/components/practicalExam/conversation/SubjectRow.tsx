@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../../constants/theme';
+import { useTranslation } from '../../../hooks/useTranslation';
 import type { ExaminerSubject } from '../../../schemas/practicalExam';
 import type { IconName } from '../../ui/Icon';
 import { IconTile } from '../../ui/IconTile';

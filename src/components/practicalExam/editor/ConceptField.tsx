@@ -1,8 +1,8 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, type TextInputProps } from 'react-native';
 
 import { MIN_TOUCH_SIZE } from '../../../constants/theme';
+import { useTranslation } from '../../../hooks/useTranslation';
 import type { conceptTexts } from '../../../i18n/de/concept';
 import { CONCEPT_LIMITS } from '../../../schemas/practicalExam';
 import { Button } from '../../ui/Button';

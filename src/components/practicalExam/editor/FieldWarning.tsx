@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import {
   findConceptWarnings,
   type ConceptWarning,
 } from '../../../domain/practicalExam/conceptWarnings';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
+import { useTranslation } from '../../../hooks/useTranslation';
 import type { ConceptDraft } from '../../../schemas/practicalExamProgress';
 import { Column } from '../../ui/Layout';
 import { formatWarning, WarningText } from '../concept/WarningText';

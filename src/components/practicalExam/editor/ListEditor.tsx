@@ -1,8 +1,8 @@
 import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { useState, type ComponentType, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useStableCallback } from '../../../hooks/useStableCallback';
+import { useTranslation } from '../../../hooks/useTranslation';
 import { moveItem } from '../../../utils/moveItem';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';

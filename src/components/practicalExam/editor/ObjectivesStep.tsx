@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { proposeVerbs, replaceUnobservableVerb } from '../../../domain/practicalExam/objective';
+import { useTranslation } from '../../../hooks/useTranslation';
 import { CONCEPT_LIMITS, LEARNING_DOMAINS, type Concept } from '../../../schemas/practicalExam';
 import { LinkChip } from '../../content/LinkChip';
 import { Row } from '../../ui/Layout';

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { findConcept } from '../../../domain/practicalExam/concepts';
 import { sumPhaseMinutes, TIME_LIMIT_MINUTES } from '../../../domain/practicalExam/phases';
 import { useProgress } from '../../../hooks/useStores';
+import { useTranslation } from '../../../hooks/useTranslation';
 import { Icon } from '../../ui/Icon';
 import { Column, Row } from '../../ui/Layout';
 import { ProgressBar } from '../../ui/ProgressBar';

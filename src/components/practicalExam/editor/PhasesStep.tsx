@@ -1,8 +1,8 @@
 import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { memo, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { getProposedPhases } from '../../../domain/practicalExam/phases';
+import { useTranslation } from '../../../hooks/useTranslation';
 import { CONCEPT_LIMITS, type Phase } from '../../../schemas/practicalExam';
 import { Button } from '../../ui/Button';
 import { Column } from '../../ui/Layout';

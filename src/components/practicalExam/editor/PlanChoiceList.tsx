@@ -1,11 +1,11 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import {
   getPhaseAction,
   getProposedPhases,
   type PlanChoice,
 } from '../../../domain/practicalExam/phases';
+import { useTranslation } from '../../../hooks/useTranslation';
 import { EXAM_FORMATS, TRAINING_METHODS } from '../../../schemas/practicalExam';
 import { RadioList } from './RadioList';
 import { ReplacePhasesDialog } from './ReplacePhasesDialog';

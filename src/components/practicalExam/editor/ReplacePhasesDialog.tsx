@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { getProposedPhases } from '../../../domain/practicalExam/phases';
+import { useTranslation } from '../../../hooks/useTranslation';
 import { Dialog } from '../../ui/Dialog';
 import type { ConceptEditing } from './useConceptEditing';
 

@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { useTranslation } from '../../../hooks/useTranslation';
 import { Button } from '../../ui/Button';
 import { FormField } from '../../ui/FormField';
 import { Sheet } from '../../ui/Sheet';

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { ConceptStep } from '../../../domain/practicalExam/conceptSteps';
+import { useTranslation } from '../../../hooks/useTranslation';
 import type { ExampleConcept } from '../../../schemas/practicalExam';
 import { Notice } from '../../ui/Notice';
 import { Sheet } from '../../ui/Sheet';

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import {
   CONCEPT_STEPS,
@@ -8,6 +7,7 @@ import {
   type ConceptStep,
 } from '../../../domain/practicalExam/conceptSteps';
 import { findConceptWarnings } from '../../../domain/practicalExam/conceptWarnings';
+import { useTranslation } from '../../../hooks/useTranslation';
 import { ListCard } from '../../ui/Card';
 import { IconTile } from '../../ui/IconTile';
 import { ListRow } from '../../ui/ListRow';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { hasText } from '../../../domain/practicalExam/conceptSteps';
+import { useTranslation } from '../../../hooks/useTranslation';
 import { CONCEPT_LIMITS } from '../../../schemas/practicalExam';
 import { ConceptField } from './ConceptField';
 import { FieldWarning } from './FieldWarning';

@@ -1,7 +1,7 @@
 import { memo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { EMPTY_WORK_STEP } from '../../../domain/practicalExam/concepts';
+import { useTranslation } from '../../../hooks/useTranslation';
 import { CONCEPT_LIMITS, type WorkStep } from '../../../schemas/practicalExam';
 import { ConceptField } from './ConceptField';
 import { ListEditor, type ItemFieldsProps } from './ListEditor';

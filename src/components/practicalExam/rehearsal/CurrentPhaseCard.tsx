@@ -1,10 +1,10 @@
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { useEffect, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { hasText } from '../../../domain/practicalExam/conceptSteps';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useStores } from '../../../hooks/useStores';
+import { useTranslation } from '../../../hooks/useTranslation';
 import type { Phase } from '../../../schemas/practicalExam';
 import { Card } from '../../ui/Card';
 import { Column } from '../../ui/Layout';

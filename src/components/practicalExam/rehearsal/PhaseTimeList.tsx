@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { SPACING } from '../../../constants/theme';
 import { isPhaseOverrun } from '../../../domain/practicalExam/rehearsal';
+import { useTranslation } from '../../../hooks/useTranslation';
 import type { PhaseTime } from '../../../schemas/practicalExamProgress';
 import { ListCard } from '../../ui/Card';
 import { Icon } from '../../ui/Icon';

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { SPACING } from '../../../constants/theme';
 import { sumActualSec, TIME_LIMIT_SEC } from '../../../domain/practicalExam/rehearsal';
 import { formatCountdown } from '../../../domain/simulation/simulationTimer';
+import { useTranslation } from '../../../hooks/useTranslation';
 import type { PhaseTime } from '../../../schemas/practicalExamProgress';
 import { layout } from '../../ui/Layout';
 import { COMPACT_FONT_SCALE, Text } from '../../ui/Text';

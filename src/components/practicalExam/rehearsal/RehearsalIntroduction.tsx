@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { RADIUS } from '../../../constants/theme';
+import { useTranslation } from '../../../hooks/useTranslation';
 import type { UserConcept } from '../../../schemas/practicalExamProgress';
 import { Card } from '../../ui/Card';
 import { IconTile } from '../../ui/IconTile';

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import {
   CRITERIA_BY_FORMAT,
@@ -8,6 +7,7 @@ import {
 } from '../../../domain/practicalExam/rehearsal';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useFormatter } from '../../../hooks/useFormatter';
+import { useTranslation } from '../../../hooks/useTranslation';
 import type { Rehearsal } from '../../../schemas/practicalExamProgress';
 import { toLocalDate } from '../../../utils/localDate';
 import { ListCard } from '../../ui/Card';

@@ -1,6 +1,5 @@
 import { upperFirst } from 'es-toolkit/string/upperFirst';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import {
   getRehearsalVerdict,
@@ -8,6 +7,7 @@ import {
   sumPlannedSec,
   TIME_LIMIT_SEC,
 } from '../../../domain/practicalExam/rehearsal';
+import { useTranslation } from '../../../hooks/useTranslation';
 import type { Rehearsal } from '../../../schemas/practicalExamProgress';
 import { Divider } from '../../ui/Layout';
 import { RingCard } from '../../ui/RingCard';

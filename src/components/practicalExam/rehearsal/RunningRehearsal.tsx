@@ -1,10 +1,10 @@
 import { useKeepAwake } from 'expo-keep-awake';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { calculatePhaseTimes } from '../../../domain/practicalExam/rehearsal';
 import { useBackOverride } from '../../../hooks/useAppNavigation';
 import { useEffectiveWidth } from '../../../hooks/useFontScale';
+import { useTranslation } from '../../../hooks/useTranslation';
 import type { Phase } from '../../../schemas/practicalExam';
 import type { PhaseTime } from '../../../schemas/practicalExamProgress';
 import { Button, ButtonRow } from '../../ui/Button';

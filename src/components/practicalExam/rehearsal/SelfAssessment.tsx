@@ -1,9 +1,9 @@
 import { xor } from 'es-toolkit/array/xor';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { CRITERIA_BY_FORMAT } from '../../../domain/practicalExam/rehearsal';
 import { useStores } from '../../../hooks/useStores';
+import { useTranslation } from '../../../hooks/useTranslation';
 import type { Rehearsal, RehearsalCriterion } from '../../../schemas/practicalExamProgress';
 import { ListCard } from '../../ui/Card';
 import { ListRow } from '../../ui/ListRow';
