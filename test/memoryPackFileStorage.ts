@@ -1,4 +1,5 @@
 import { Buffer } from 'node:buffer';
+import { TextDecoder } from 'node:util';
 
 import type { PackFileStorage } from '../src/services/services';
 
@@ -25,7 +26,7 @@ export function createMemoryPackFileStorage(): MemoryPackFileStorage {
       files.set(fileName, new Uint8Array(Buffer.concat([storedBytes, bytes])));
     },
     readBytes,
-    readText: async (fileName) => Buffer.from(await readBytes(fileName)).toString('utf8'),
+    readText: async (fileName) => new TextDecoder().decode(await readBytes(fileName)),
     async deleteFile(fileName) {
       files.delete(fileName);
     },
