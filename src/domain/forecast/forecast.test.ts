@@ -159,3 +159,22 @@ test('any answers on any dates give an ordered range within 0 to 100', () => {
     }),
   );
 });
+
+describe('with the same observations', () => {
+  const observations = observeAttempts(createAttempts(sample));
+
+  test('the forecast is calculated once', () => {
+    const forecast = calculateForecast(catalog, observations, START_DATE);
+    expect(calculateForecast(catalog, observations, START_DATE)).toBe(forecast);
+  });
+
+  test.each([
+    ['day', catalog, addDays(START_DATE, 60)],
+    ['pack', createCatalog({ ...createFullPack(), questions: otherSample }), START_DATE],
+  ])('another %s gets its own forecast', (_name, otherCatalog, today) => {
+    calculateForecast(catalog, observations, START_DATE);
+    expect(calculateForecast(otherCatalog, observations, today)).toEqual(
+      calculateForecast(otherCatalog, [...observations], today),
+    );
+  });
+});

@@ -79,11 +79,7 @@ function calculateTopicGains(topics: Topic[], groups: GroupEstimate[]): TopicGai
     .sort((left, right) => right.gainPoints - left.gainPoints);
 }
 
-export function calculateForecast(
-  catalog: Catalog,
-  observations: Observation[],
-  today: LocalDate,
-): Forecast {
+function createForecast(catalog: Catalog, observations: Observation[], today: LocalDate): Forecast {
   const groups = estimateGroups(catalog, observations, toDayNumber(today));
   return {
     ...summarizeGroups(groups, MIN_FORECAST_OBSERVATIONS),
@@ -93,6 +89,24 @@ export function calculateForecast(
     }),
     topicGains: calculateTopicGains(catalog.topics, groups),
   };
+}
+
+const cachedForecasts = new WeakMap<
+  Observation[],
+  { catalog: Catalog; today: LocalDate; forecast: Forecast }
+>();
+
+/** Caches its result, which Home, its advice and the draw of the next step all need. */
+export function calculateForecast(
+  catalog: Catalog,
+  observations: Observation[],
+  today: LocalDate,
+): Forecast {
+  const cached = cachedForecasts.get(observations);
+  if (cached?.catalog === catalog && cached.today === today) return cached.forecast;
+  const forecast = createForecast(catalog, observations, today);
+  cachedForecasts.set(observations, { catalog, today, forecast });
+  return forecast;
 }
 
 /** A pass or a fail is forecast only if the whole range lies on that side of the pass mark. */
