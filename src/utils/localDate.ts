@@ -1,3 +1,5 @@
+import { memoize } from 'es-toolkit/function/memoize';
+
 /** A calendar day as `YYYY-MM-DD`, independent of time zone. Sorts as a string. */
 export type LocalDate = string;
 
@@ -22,10 +24,13 @@ export function parseLocalDate(localDate: LocalDate): Date {
   return new Date(utc.getUTCFullYear(), utc.getUTCMonth(), utc.getUTCDate(), 12);
 }
 
-/** Returns the number of days since 1970-01-01, for day arithmetic without daylight saving. */
-export function toDayNumber(localDate: LocalDate): number {
-  return Date.parse(localDate) / MS_PER_DAY;
-}
+/**
+ * Returns the number of days since 1970-01-01, for day arithmetic without daylight saving.
+ * Memoised, because the folds and the plan call it for every attempt and every simulation.
+ */
+export const toDayNumber = memoize(
+  (localDate: LocalDate): number => Date.parse(localDate) / MS_PER_DAY,
+);
 
 export function fromDayNumber(day: number): LocalDate {
   return new Date(day * MS_PER_DAY).toISOString().slice(0, 10);
