@@ -18,7 +18,13 @@ export function GradeTable(): ReactNode {
         return (
           <Row key={grade} accessible gap="md">
             <RowContent
-              leading={<Badge tone={getScoreTone(minScore)} label={t('result.grade', { grade })} />}
+              leading={
+                <Badge
+                  isTabular
+                  tone={getScoreTone(minScore)}
+                  label={t('result.grade', { grade })}
+                />
+              }
             >
               <Row isWrapping isSpread style={styles.texts}>
                 <Text variant="smallStrong">{t(`grades.${grade}`)}</Text>

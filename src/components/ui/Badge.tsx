@@ -12,6 +12,7 @@ interface BadgeProps {
   /** Overrides the tone's text colour. */
   color?: ColorName;
   icon?: IconName;
+  isTabular?: boolean;
 }
 
 export function Badge({
@@ -19,12 +20,13 @@ export function Badge({
   tone = 'neutral',
   color = TONES[tone].foreground,
   icon,
+  isTabular,
 }: BadgeProps): ReactNode {
   const backgroundColor = useColors()[TONES[tone].background];
   return (
     <View style={[styles.badge, { backgroundColor }]}>
       {icon && <Icon name={icon} color={color} size={14} />}
-      <Text variant="caption" color={color} isTabular>
+      <Text variant="caption" color={color} isTabular={isTabular}>
         {label}
       </Text>
     </View>
