@@ -22,11 +22,22 @@ const EXTRA_DRAG_PX = 48;
 /** react-native-web sends its last scroll event 100 ms after a scroll. */
 const SCROLL_END_DELAY_MS = 150;
 
+/** Runs in the browser, so that its timer follows the app's however busy the machine is. */
+async function scrollToElement(element: Element, delayMs: number) {
+  const { top } = element.getBoundingClientRect();
+  element.scrollIntoView({ block: 'end' });
+  if (element.getBoundingClientRect().top !== top) {
+    await new Promise((resolve) =>
+      addEventListener('scroll', resolve, { capture: true, once: true }),
+    );
+  }
+  await new Promise((resolve) => setTimeout(resolve, delayMs));
+}
+
 async function dragOnePositionUp(app: AppDriver, text: string, index: number) {
   const handle = app.page.getByTestId(`drag-handle-${index}`);
-  await handle.evaluate((element) => element.scrollIntoView({ block: 'end' }));
   // A scroll event that arrives after the touch would count as part of the drag.
-  await app.page.waitForTimeout(SCROLL_END_DELAY_MS);
+  await handle.evaluate(scrollToElement, SCROLL_END_DELAY_MS);
   const previousBox = await app.page.getByTestId(`drag-handle-${index - 1}`).boundingBox();
   await app.dragElement(handle, { x: 0, y: -previousBox!.height / 2 - EXTRA_DRAG_PX });
   await expect(app.getButton(`${index}. ${text}`)).toBeVisible();
