@@ -44,5 +44,5 @@ export function RecoveryView({ reason, onRetry, onSkip }: RecoveryViewProps): Re
 
 const useStyles = createStylesHook((colors) => ({
   screen: { flex: 1, backgroundColor: colors.background },
-  content: { flexGrow: 1, paddingBottom: SPACING.xl },
+  content: { flexGrow: 1, gap: SPACING.xl, paddingVertical: SPACING.xl },
 }));

@@ -26,9 +26,10 @@ export function ReadinessSheet({ readiness, onClose }: ReadinessSheetProps): Rea
   };
   const descriptions = {
     coverage: t('readiness.goals.coverage', { availableCount }),
-    accuracy: t(
-      missingAttemptCount > 0 ? 'readiness.goals.earlyAccuracy' : 'readiness.goals.accuracy',
-    ),
+    accuracy:
+      missingAttemptCount > 0
+        ? t('readiness.goals.earlyAccuracy', { missingAttemptCount })
+        : t('readiness.goals.accuracy'),
     simulation: t('readiness.goals.simulation'),
   };
   return (

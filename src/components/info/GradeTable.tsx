@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { SPACING } from '../../constants/theme';
 import { GRADE_SCALE } from '../../domain/question/scoring';
 import { useTranslation } from '../../hooks/useTranslation';
 import { getScoreTone } from '../simulation/scoreTone';
@@ -11,8 +12,9 @@ import { Text } from '../ui/Text';
 
 export function GradeTable(): ReactNode {
   const { t } = useTranslation();
+  const isStacked = useIsRowStacked();
   return (
-    <Column gap={useIsRowStacked() ? 'xl' : 'sm'}>
+    <Column gap={isStacked ? 'xl' : 'sm'}>
       {GRADE_SCALE.map(({ grade, minScore }, index) => {
         const limit = GRADE_SCALE[index - 1]?.minScore;
         return (
@@ -26,14 +28,14 @@ export function GradeTable(): ReactNode {
                 />
               }
             >
-              <Row isWrapping isSpread style={styles.texts}>
+              <View style={!isStacked && styles.texts}>
                 <Text variant="smallStrong">{t(`grades.${grade}`)}</Text>
                 <Text variant="small" color="textSubdued">
                   {limit === undefined
                     ? t('info.topRange', { minScore })
                     : t('info.range', { minScore, limit })}
                 </Text>
-              </Row>
+              </View>
             </RowContent>
           </Row>
         );
@@ -42,4 +44,11 @@ export function GradeTable(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ texts: { rowGap: 0 } });
+const styles = StyleSheet.create({
+  texts: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: SPACING.sm,
+  },
+});

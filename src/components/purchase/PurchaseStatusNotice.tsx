@@ -34,7 +34,9 @@ export function PurchaseStatusNotice(): ReactNode {
         <Notice
           tone={state.reason === 'refused' ? 'error' : 'warning'}
           isAnnounced={isFocused}
-          title={t('unlock.verificationPending.title')}
+          title={t(
+            `unlock.verificationPending.${state.reason === 'refused' ? 'refusedTitle' : 'title'}`,
+          )}
           message={t(`unlock.verificationPending.reasons.${state.reason}`)}
           action={state.reason === 'refused' ? createContactAction(state.orderId) : undefined}
         />

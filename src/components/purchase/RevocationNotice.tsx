@@ -3,6 +3,7 @@ import { useStore } from 'zustand';
 
 import { useServices, useStores } from '../../hooks/useStores';
 import { useTranslation } from '../../hooks/useTranslation';
+import { insertBreakPoints } from '../../utils/breakPoints';
 import { Notice } from '../ui/Notice';
 
 /** Says why the app has locked again, until the user dismisses it. */
@@ -17,7 +18,7 @@ export function RevocationNotice(): ReactNode {
       tone="warning"
       isAnnounced
       title={t('unlock.revoked.title')}
-      message={t('unlock.revoked.message', { orderId, email })}
+      message={t('unlock.revoked.message', { orderId, email: insertBreakPoints(email) })}
       action={{ label: t('common.acknowledge'), onPress: entitlements.dismissRevocation }}
     />
   );

@@ -21,11 +21,16 @@ export function TaskListCard({ session }: { session: FinishedSimulation }): Reac
   if (taskCount === 0) return null;
 
   const wrongCount = countTasks('wrong');
+  // The outcomes of a part of the tasks would contradict the score.
+  const subtitle =
+    taskCount < session.questionIds.length
+      ? t('taskList.availableCount', { taskCount, totalCount: session.questionIds.length })
+      : t('taskList.counts', { correctCount: taskCount - wrongCount, wrongCount });
   return (
     <ListCard tone="primary">
       <ListRow
         title={t('taskList.open')}
-        subtitle={t('taskList.counts', { correctCount: taskCount - wrongCount, wrongCount })}
+        subtitle={subtitle}
         leading={<IconTile icon="eye-outline" />}
         onPress={() => navigation.navigate('TaskList', { session })}
       />

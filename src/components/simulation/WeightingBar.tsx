@@ -42,5 +42,5 @@ export function WeightingBar({ taskCounts }: { taskCounts: FieldCounts }): React
 
 const styles = StyleSheet.create({
   segment: { height: 8, borderRadius: RADIUS.full },
-  legend: { rowGap: 0, columnGap: 6 },
+  legend: { maxWidth: 400, rowGap: 0, columnGap: 6 },
 });

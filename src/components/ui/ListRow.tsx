@@ -63,7 +63,12 @@ export function ListRow({
 }
 
 const styles = StyleSheet.create({
-  details: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
+  details: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'flex-end',
+    columnGap: SPACING.sm,
+  },
   lock: { maxWidth: '100%' },
   row: {
     minHeight: 56,

@@ -52,7 +52,8 @@ export const homeTexts = {
         'Ziel: 60\u00a0% der {{availableCount, number}} verfügbaren Fragen mindestens einmal beantwortet.',
       accuracy:
         'Ziel: 70\u00a0% deiner letzten 200 Antworten. Anders als in der Prognose zählt jede Wiederholung.',
-      earlyAccuracy: 'Ziel: 70\u00a0% richtig bei mindestens 50 Antworten.',
+      earlyAccuracy:
+        'Ziel: 70\u00a0% richtig bei mindestens 50 Antworten. Du brauchst noch {{missingAttemptCount}}.',
       simulation: 'Ziel: 67 Punkte. Das lässt Luft, denn bestanden ist ab 50.',
     },
   },

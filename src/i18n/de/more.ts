@@ -6,7 +6,7 @@ export const moreTexts = {
       app: 'App',
       legal: 'Rechtliches',
     },
-    version: 'Vierfeld {{appVersion}} · Inhaltsversion {{packVersion}}',
+    version: 'Vierfeld {{appVersion}} · Inhaltsversion\u00a0{{packVersion}}',
   },
   settings: {
     title: 'Einstellungen',

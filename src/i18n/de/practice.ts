@@ -179,8 +179,8 @@ export const practiceTexts = {
     progress: 'Dein Stand',
     weakest: 'Schwächste Themen',
     practiseTopic: '{{title}} üben',
-    practiseMixed_one: 'Gemischt üben · {{count}} Frage',
-    practiseMixed_other: 'Gemischt üben · {{count}} Fragen',
+    practiseMixed_one: 'Gemischt üben · {{count}}\u00a0Frage',
+    practiseMixed_other: 'Gemischt üben · {{count}}\u00a0Fragen',
   },
   legal: {
     title: 'Gesetze',

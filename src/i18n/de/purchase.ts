@@ -64,6 +64,7 @@ export const purchaseTexts = {
     pendingNote: 'Du musst nicht noch einmal kaufen.',
     verificationPending: {
       title: 'Bestätigung ausstehend',
+      refusedTitle: 'Bestätigung fehlgeschlagen',
       reasons: {
         network:
           'Ohne Verbindung lässt sich dein Kauf nicht prüfen. Die App versucht es von selbst erneut.',

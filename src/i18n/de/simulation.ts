@@ -37,7 +37,7 @@ export const simulationTexts = {
     status: '{{answeredCount}} von {{totalCount}} beantwortet, noch\u00a0{{time}}',
     withdrawn_one: '1\u00a0zurückgezogene Aufgabe entfällt',
     withdrawn_other: '{{count}}\u00a0zurückgezogene Aufgaben entfallen',
-    needsRestore: 'Stelle die Vollversion wieder her, um weiterzumachen.',
+    needsRestore: 'Dafür brauchst du die Vollversion.',
     needsDownload: 'Lade die Fragen der Vollversion, um weiterzumachen.',
     allWithdrawn: 'Die Aufgaben deiner pausierten Simulation wurden zurückgezogen.',
     replace: 'Kurze Simulation starten',
@@ -119,6 +119,7 @@ export const simulationTexts = {
   taskList: {
     title: 'Aufgaben',
     open: 'Aufgaben durchsehen',
+    availableCount: '{{taskCount}} von {{totalCount}} verfügbar',
     counts: '{{correctCount}}\u00a0richtig, {{wrongCount}}\u00a0falsch',
     filters: {
       all: 'Alle {{taskCount}}',

@@ -50,8 +50,9 @@ export const homeTexts: typeof germanTexts = {
       coverage:
         'Goal: 60% of the {{availableCount, number}} available questions answered at least once.',
       accuracy: 'Goal: 70% of your last 200 answers. Unlike in the forecast, every repeat counts.',
-      earlyAccuracy: 'Goal: 70% correct in at least 50 answers.',
-      simulation: 'Goal: 67 points. That leaves a margin, as 50 passes.',
+      earlyAccuracy:
+        'Goal: 70% correct in at least 50 answers. You need {{missingAttemptCount}} more.',
+      simulation: 'Goal: 67 points. That leaves a margin, as the pass mark is 50.',
     },
   },
 };

@@ -72,7 +72,7 @@ export const moreTexts: typeof germanTexts = {
     unreadable: {
       title: 'Part of your progress could not be read',
       message:
-        'Close the app completely and open it again before you study on. If you continue without this part, the backup lacks it, and an import discards it.',
+        'Close the app completely and open it again before you continue studying. If you continue without this part, the backup lacks it, and an import discards it.',
     },
     unchanged: 'Your progress is unchanged.',
     failures: {

@@ -20,7 +20,7 @@ export const practicalExamTexts: typeof germanTexts = {
       progress: '{{finishedCount}} of {{totalCount}} lessons',
       firstIsFree: 'The first of {{totalCount}} lessons is free',
       sources:
-        'The lessons keep apart what the AEVO fixes, what your chamber decides and what we advise. Your invitation is binding.',
+        'The lessons keep apart what the AEVO prescribes, what your chamber decides and what we advise. Your invitation is binding.',
     },
     examples: {
       title: 'Example Konzepte',
@@ -124,7 +124,7 @@ export const practicalExamTexts: typeof germanTexts = {
       criteriaCount: '{{metCount}} of {{totalCount}} criteria',
       notAssessed: 'not assessed',
       criteriaSource:
-        'These are typical criteria. The AEVO fixes none, and each chamber has its own marking sheet.',
+        'These are typical criteria. The AEVO prescribes none, and each chamber has its own marking sheet.',
       done: 'Done',
       delete: 'Delete rehearsal',
       deleted: 'Rehearsal deleted',

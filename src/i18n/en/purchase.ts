@@ -67,6 +67,7 @@ export const purchaseTexts: typeof germanTexts = {
     pendingNote: 'You do not need to buy again.',
     verificationPending: {
       title: 'Verification pending',
+      refusedTitle: 'Verification failed',
       reasons: {
         network: 'Verifying your purchase needs a connection. The app tries again by itself.',
         server: 'Our server cannot verify your purchase right now. The app tries again by itself.',

@@ -39,7 +39,7 @@ export const simulationTexts: typeof germanTexts = {
     status: '{{answeredCount}} of {{totalCount}} tasks answered, {{time}}\u00a0left',
     withdrawn_one: '1 withdrawn task is left out',
     withdrawn_other: '{{count}} withdrawn tasks are left out',
-    needsRestore: 'Restore the full version to go on.',
+    needsRestore: 'Your paused simulation needs the full version.',
     needsDownload: 'Download the full version’s questions to go on.',
     allWithdrawn: 'The tasks of your paused simulation were withdrawn.',
     replace: 'Start a short simulation',
@@ -112,12 +112,13 @@ export const simulationTexts: typeof germanTexts = {
     readFailed: {
       title: 'Result unreadable right now',
       message:
-        'If another try does not help, close the app completely and open it again before you study on.',
+        'If another try does not help, close the app completely and open it again before you continue studying.',
     },
   },
   taskList: {
     title: 'Tasks',
     open: 'Review tasks',
+    availableCount: '{{taskCount}} of {{totalCount}} available',
     counts: '{{correctCount}} correct, {{wrongCount}} wrong',
     filters: {
       all: 'All {{taskCount}}',
@@ -141,7 +142,7 @@ export const simulationTexts: typeof germanTexts = {
     delete: 'Delete simulation',
     deleteTitle: 'Delete this simulation?',
     deleteMessage:
-      '“{{kind}}” of {{day}} with {{score}} points leaves your history. The individual answers stay in your statistics.',
+      '“{{kind}}” of {{day}} with {{score}} points will be removed from your history. The individual answers stay in your statistics.',
     readinessChange: 'Your readiness will change from {{before}} to {{after}}',
     readinessReason: 'It counts your latest standard simulation.',
     confirmDelete: 'Delete',
@@ -153,8 +154,7 @@ export const simulationTexts: typeof germanTexts = {
     streak: 'Streak',
     days_one: '{{count}} day',
     days_other: '{{count}} days',
-    fieldLegend:
-      'The bars show your share correct in the last {{sessionCount}} sets or simulations.',
+    fieldLegend: 'The bars show your accuracy in the last {{sessionCount}} sets or simulations.',
     trend: 'Share correct per session: {{values}}',
     weakestTopic: 'Weakest: {{title}}',
     simulations: 'Simulations',

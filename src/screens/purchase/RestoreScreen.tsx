@@ -10,7 +10,7 @@ import { Screen } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
 import { ScrollArea } from '../../components/ui/ScrollArea';
 import { Section } from '../../components/ui/Section';
-import { Text } from '../../components/ui/Text';
+import { COMPACT_FONT_SCALE, Text } from '../../components/ui/Text';
 import { PurchaseStatusNotice } from '../../components/purchase/PurchaseStatusNotice';
 import { useDismissOutcomeOnBlur } from '../../components/purchase/useDismissOutcomeOnBlur';
 import { useRestoreForm } from '../../components/purchase/useRestoreForm';
@@ -88,6 +88,7 @@ export function RestoreScreen({ navigation }: ScreenProps<'Restore'>): ReactNode
               label={t('restore.orderId')}
               maxLength={MAX_INPUT_LENGTH}
               autoCapitalize="characters"
+              maxFontSizeMultiplier={COMPACT_FONT_SCALE}
               enterKeyHint="next"
               submitBehavior="submit"
               onSubmitEditing={() => codeInput.current?.focus()}
@@ -98,6 +99,7 @@ export function RestoreScreen({ navigation }: ScreenProps<'Restore'>): ReactNode
               label={t('restore.code')}
               maxLength={MAX_INPUT_LENGTH}
               autoCapitalize="characters"
+              maxFontSizeMultiplier={COMPACT_FONT_SCALE}
               enterKeyHint="go"
               onSubmitEditing={form.submitForm}
             />

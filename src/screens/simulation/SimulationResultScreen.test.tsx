@@ -131,6 +131,7 @@ test('a filter without tasks leads back to all tasks', async () => {
 test('a result says how many of its tasks were withdrawn', async () => {
   await renderResult(createPack(tasks.slice(2), { withdrawnQuestionIds: ['single', 'numbers'] }));
   expect(screen.getByText('2 tasks were withdrawn')).toBeOnTheScreen();
+  expect(screen.getByText('1 of 3 available')).toBeOnTheScreen();
 });
 
 describe('a result whose tasks need the full pack', () => {

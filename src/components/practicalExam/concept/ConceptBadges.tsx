@@ -12,9 +12,7 @@ export function ConceptBadges({ concept }: { concept: ConceptDraft }): ReactNode
   if (!method && phases.length === 0) return null;
   return (
     <Row gap="xs" isWrapping>
-      {method && (
-        <Badge tone="warning" color="HF3" label={t(`practicalExam.methods.${method}.title`)} />
-      )}
+      {method && <Badge tone="primary" label={t(`practicalExam.methods.${method}.title`)} />}
       {phases.length > 0 && (
         <Badge
           tone="primary"
