@@ -19,25 +19,26 @@ export async function getCurrentQuestion({ page }: AppDriver) {
 
 /** Covers the gap between rows and the list's activation distance. */
 const EXTRA_DRAG_PX = 48;
-/** react-native-web sends its last scroll event 100 ms after a scroll. */
-const SCROLL_END_DELAY_MS = 150;
 
-/** Runs in the browser, so that its timer follows the app's however busy the machine is. */
-async function scrollToElement(element: Element, delayMs: number) {
-  const { top } = element.getBoundingClientRect();
-  element.scrollIntoView({ block: 'end' });
-  if (element.getBoundingClientRect().top !== top) {
-    await new Promise((resolve) =>
-      addEventListener('scroll', resolve, { capture: true, once: true }),
-    );
+/**
+ * Runs in the browser, so that its timers follow the app's however busy the machine is.
+ * react-native-web measures each new row in its own timer and, unlike a phone, relative to the
+ * scroll offset. It also sends its last scroll event 100 ms after a scroll, which a drag would add.
+ */
+async function scrollToRow(element: Element) {
+  async function waitForLayoutAndTimers() {
+    await new Promise((resolve) => new ResizeObserver(resolve).observe(element));
+    await new Promise((resolve) => setTimeout(resolve, 150));
   }
-  await new Promise((resolve) => setTimeout(resolve, delayMs));
+
+  await waitForLayoutAndTimers();
+  element.scrollIntoView({ block: 'end' });
+  await waitForLayoutAndTimers();
 }
 
 async function dragOnePositionUp(app: AppDriver, text: string, index: number) {
   const handle = app.page.getByTestId(`drag-handle-${index}`);
-  // A scroll event that arrives after the touch would count as part of the drag.
-  await handle.evaluate(scrollToElement, SCROLL_END_DELAY_MS);
+  await handle.evaluate(scrollToRow);
   const previousBox = await app.page.getByTestId(`drag-handle-${index - 1}`).boundingBox();
   await app.dragElement(handle, { x: 0, y: -previousBox!.height / 2 - EXTRA_DRAG_PX });
   await expect(app.getButton(`${index}. ${text}`)).toBeVisible();
