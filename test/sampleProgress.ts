@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { createAttempt } from '../src/domain/progress/attempt';
+import { createAttempt, formatAttemptTime } from '../src/domain/progress/attempt';
 import { MS_PER_DAY } from '../src/utils/localDate';
 import { EMPTY_SUMMARY } from '../src/domain/progress/progressSummary';
 import { createSeededRandom } from '../src/utils/random';
@@ -45,7 +45,7 @@ export function createSampleProgress({
       id: randomUUID(),
       sessionId,
       source: 'PRACTICE',
-      date: getDate(fraction),
+      time: formatAttemptTime(getDate(fraction)),
     });
   });
 

@@ -1,9 +1,16 @@
 import { createQuestion } from '../../test/packFixture';
 import { createCardReview, createCardUndo } from '../domain/cards/cardLog';
-import { createAttempt } from '../domain/progress/attempt';
+import { createAttempt, formatAttemptTime } from '../domain/progress/attempt';
 import { getLogDeclaration } from './progressLogs';
 
-const context = { id: 'entry', sessionId: 'set', source: 'PRACTICE', date: new Date(0) };
+const date = new Date(0);
+const context = {
+  id: 'entry',
+  sessionId: 'set',
+  source: 'PRACTICE',
+  date,
+  time: formatAttemptTime(date),
+};
 const review = createCardReview('card', 'good', context);
 
 // A launch skips validating a chunk only if its stored text equals that of its parsed entries.

@@ -15,7 +15,7 @@ import {
 import { moveCursor, removeCursors, usesCursors } from '../domain/practice/sequence';
 import { drawPracticeQuestions } from '../domain/practice/setOrder';
 import { hasWithdrawnCursor, moveWithdrawnCursors } from '../domain/practice/withdrawnCursors';
-import { createAttempt } from '../domain/progress/attempt';
+import { createAttempt, formatAttemptTime } from '../domain/progress/attempt';
 import { isFullPackMissing } from '../domain/progress/statistics';
 import type { PracticeFilter } from '../schemas/practiceFilter';
 import type { Answer, PracticeItem, PracticeSet } from '../schemas/progress';
@@ -155,7 +155,7 @@ export function createPracticeStore(
         source: 'PRACTICE',
         isLookup: set.kind === 'single',
         isAfterLesson: set.kind === 'lesson',
-        date: clock.getDate(),
+        time: formatAttemptTime(clock.getDate()),
       });
       store.setState({ savingSetId: setId });
       // The attempt commits the check: after a kill, the launch copies its answer to the set.

@@ -3,11 +3,17 @@ import type { Question } from '../../schemas/question';
 import { toStudyDate } from '../../utils/localDate';
 import { isAnswerCorrect } from '../question/scoring';
 
+type AttemptTime = Pick<Attempt, 'answeredAt' | 'localDate'>;
+
+export function formatAttemptTime(date: Date): AttemptTime {
+  return { answeredAt: date.toISOString(), localDate: toStudyDate(date) };
+}
+
 export function createAttempt(
   question: Question,
   answer: Answer,
   context: Pick<Attempt, 'id' | 'sessionId' | 'source' | 'isLookup' | 'isAfterLesson'> & {
-    date: Date;
+    time: AttemptTime;
   },
 ): Attempt {
   return {
@@ -15,8 +21,8 @@ export function createAttempt(
     questionId: question.id,
     field: question.field,
     sessionId: context.sessionId,
-    answeredAt: context.date.toISOString(),
-    localDate: toStudyDate(context.date),
+    answeredAt: context.time.answeredAt,
+    localDate: context.time.localDate,
     answer,
     correct: isAnswerCorrect(question, answer),
     source: context.source,

@@ -10,8 +10,7 @@ import type {
 } from '../../schemas/progress';
 import { FIELDS, type Question } from '../../schemas/question';
 import { getAnswerStatus } from '../question/answerInput';
-import { createAttempt } from '../progress/attempt';
-import { toStudyDate } from '../../utils/localDate';
+import { createAttempt, formatAttemptTime } from '../progress/attempt';
 import type { ProgressSummary } from '../progress/progressSummary';
 import { calculateGrade, calculateScore } from '../question/scoring';
 
@@ -57,6 +56,7 @@ export function scoreSimulation(
   tasks: Question[],
   { summary, history, date, createId }: ScoringContext,
 ): FinishedSimulation {
+  const time = formatAttemptTime(date);
   const attempts = tasks
     .filter((task) => getAnswerStatus(task, session.answers[task.id]) !== 'empty')
     .map((task) =>
@@ -64,7 +64,7 @@ export function scoreSimulation(
         id: createId(),
         sessionId: session.id,
         source: 'SIMULATION',
-        date,
+        time,
       }),
     );
   const correctIds = attempts.filter(({ correct }) => correct).map(({ questionId }) => questionId);
@@ -75,8 +75,8 @@ export function scoreSimulation(
     ...session,
     status: session.remainingSec === 0 ? 'EXPIRED' : 'SUBMITTED',
     sequenceNumber: (history[0]?.sequenceNumber ?? 0) + 1,
-    submittedAt: date.toISOString(),
-    localDate: toStudyDate(date),
+    submittedAt: time.answeredAt,
+    localDate: time.localDate,
     score,
     grade: calculateGrade(score),
     fieldScores,
