@@ -7,6 +7,7 @@ import {
   findGlossaryTerm,
   findKeyFigure,
   findLessonOutline,
+  memoizeByCatalog,
   type Catalog,
 } from '../content/catalog';
 import type { CardStates } from './cardLog';
@@ -40,16 +41,10 @@ export function findCourseCard(catalog: Catalog, cardId: string): CourseCard | u
   return keyFigure ? createFigureCard(keyFigure) : undefined;
 }
 
-const cardsByCatalog = new WeakMap<Catalog, CourseCard[]>();
-
-export function getCourseCards(catalog: Catalog): CourseCard[] {
-  const cachedCards = cardsByCatalog.get(catalog);
-  if (cachedCards) return cachedCards;
-  const { glossary, keyFigures } = catalog;
-  const cards = [...glossary.map(createTermCard), ...keyFigures.map(createFigureCard)];
-  cardsByCatalog.set(catalog, cards);
-  return cards;
-}
+export const getCourseCards = memoizeByCatalog(({ glossary, keyFigures }): CourseCard[] => [
+  ...glossary.map(createTermCard),
+  ...keyFigures.map(createFigureCard),
+]);
 
 export function getGroupCards(catalog: Catalog, group: KeyFigureGroup): CourseCard[] {
   return catalog.keyFigures.filter((keyFigure) => keyFigure.group === group).map(createFigureCard);

@@ -1,4 +1,3 @@
-import { once } from 'es-toolkit/function/once';
 import { sumBy } from 'es-toolkit/math/sumBy';
 
 import type { Chapter, GlossaryTerm, KeyFigure, Lesson, LessonOutline } from '../../schemas/course';
@@ -7,7 +6,7 @@ import type { ExampleConcept } from '../../schemas/practicalExam';
 import type { Field, Question } from '../../schemas/question';
 import { parseLegalReference } from './legalReference';
 
-/** A pack with lookup tables. The methods build theirs on the first call. */
+/** A pack with lookup tables. */
 export interface Catalog extends Pack {
   questionsById: Map<string, Question>;
   questionsByField: Record<string, Question[]>;
@@ -15,9 +14,6 @@ export interface Catalog extends Pack {
   /** Includes locked lessons and those of the practical exam. */
   lessonOutlinesById: Map<string, LessonOutline>;
   lessonsById: Map<string, Lesson>;
-  getQuestionsByLesson(): Record<string, Question[]>;
-  getGlossaryTermsById(): Map<string, GlossaryTerm>;
-  getKeyFiguresById(): Map<string, KeyFigure>;
 }
 
 function indexById<Item extends { id: string }>(items: Item[]): Map<string, Item> {
@@ -54,11 +50,23 @@ export function createCatalog(pack: Pack): Catalog {
     questionsById: indexById(pack.questions),
     lessonOutlinesById: indexById([...getCourseLessons(pack), ...pack.practicalExamLessons]),
     lessonsById: indexById(pack.lessons),
-    getQuestionsByLesson: once(() => groupByLesson(pack.questions)),
-    getGlossaryTermsById: once(() => indexById(pack.glossary)),
-    getKeyFiguresById: once(() => indexById(pack.keyFigures)),
   };
 }
+
+/** Wraps `deriveValue` so that it runs once for each catalog. */
+export function memoizeByCatalog<Value>(
+  deriveValue: (catalog: Catalog) => Value,
+): (catalog: Catalog) => Value {
+  const values = new WeakMap<Catalog, Value>();
+  return (catalog) => {
+    if (!values.has(catalog)) values.set(catalog, deriveValue(catalog));
+    return values.get(catalog) as Value;
+  };
+}
+
+const getQuestionsByLesson = memoizeByCatalog(({ questions }) => groupByLesson(questions));
+const getGlossaryTermsById = memoizeByCatalog(({ glossary }) => indexById(glossary));
+const getKeyFiguresById = memoizeByCatalog(({ keyFigures }) => indexById(keyFigures));
 
 /** Omits the IDs that the catalog does not hold. */
 export function findQuestions(catalog: Catalog, questionIds: string[]): Question[] {
@@ -129,15 +137,15 @@ export function findLesson(catalog: Catalog, lessonId: string): Lesson | undefin
 
 /** Returns the questions that name the lesson, as their main one or not. */
 export function getLessonQuestions(catalog: Catalog, lessonId: string): Question[] {
-  return catalog.getQuestionsByLesson()[lessonId] ?? [];
+  return getQuestionsByLesson(catalog)[lessonId] ?? [];
 }
 
 export function findGlossaryTerm(catalog: Catalog, termId: string): GlossaryTerm | undefined {
-  return catalog.getGlossaryTermsById().get(termId);
+  return getGlossaryTermsById(catalog).get(termId);
 }
 
 export function findKeyFigure(catalog: Catalog, keyFigureId: string): KeyFigure | undefined {
-  return catalog.getKeyFiguresById().get(keyFigureId);
+  return getKeyFiguresById(catalog).get(keyFigureId);
 }
 
 export function findExampleConcept(

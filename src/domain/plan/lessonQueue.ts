@@ -4,7 +4,13 @@ import { difference } from 'es-toolkit/array/difference';
 import type { Lesson } from '../../schemas/course';
 import type { Question } from '../../schemas/question';
 import { toDayNumber } from '../../utils/localDate';
-import { findLesson, getCourseLessons, getTopicQuestions, type Catalog } from '../content/catalog';
+import {
+  findLesson,
+  getCourseLessons,
+  getTopicQuestions,
+  memoizeByCatalog,
+  type Catalog,
+} from '../content/catalog';
 import { weightTopics } from '../forecast/examWeights';
 import { ACCURACY_GOAL } from '../progress/readiness';
 import { calculateLessonPoints } from './lessonPoints';
@@ -13,6 +19,10 @@ import type { PlanInput } from './planInput';
 /** The assumed worth of a lesson without questions of its own: the primer and exam technique. */
 const GENERAL_LESSON_POINTS = 1;
 const MIN_MISSES_OF_WEAK_TOPIC = 2;
+
+const getLessonPoints = memoizeByCatalog((catalog) =>
+  calculateLessonPoints(catalog, weightTopics(catalog.topics)),
+);
 
 /** Returns the installed course lessons that were unread when today began, in course order. */
 export function findUnreadLessons({ catalog, finishedLessons, today }: PlanInput): Lesson[] {
@@ -27,7 +37,7 @@ export function findUnreadLessons({ catalog, finishedLessons, today }: PlanInput
  */
 export function prioritizeLessons(catalog: Catalog, lessons: Lesson[], capacity: number): Lesson[] {
   if (lessons.length <= capacity) return lessons;
-  const points = calculateLessonPoints(catalog, weightTopics(catalog.topics));
+  const points = getLessonPoints(catalog);
   const getPoints = ({ id }: Lesson): number => points[id] ?? GENERAL_LESSON_POINTS;
   const omitted = [...lessons]
     .sort((left, right) => getPoints(right) - getPoints(left))
