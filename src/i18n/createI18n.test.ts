@@ -1,4 +1,4 @@
-import { resolveLanguage } from './createI18n';
+import { createI18n, resolveLanguage } from './createI18n';
 import { germanTexts } from './de';
 import { englishTexts } from './en';
 
@@ -25,4 +25,14 @@ test.each([
   ['de', 'fr', 'de'],
 ])('setting %s on a %s device gives %s', (setting, deviceLanguage, expected) => {
   expect(resolveLanguage(setting, deviceLanguage)).toBe(expected);
+});
+
+test('a text with options is not cached', () => {
+  const { t } = createI18n('en');
+  expect([1, 2].map((count) => t('common.points', { count }))).toEqual(['1 point', '2 points']);
+});
+
+test('each language caches its own texts', () => {
+  const texts = ['de', 'en'].map((language) => createI18n(language).t('common.next'));
+  expect(texts).toEqual(['Weiter', 'Next']);
 });

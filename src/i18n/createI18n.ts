@@ -1,4 +1,5 @@
-import { createInstance, type i18n as I18n } from 'i18next';
+import { memoize } from 'es-toolkit/function/memoize';
+import { createInstance, type i18n as I18nInstance } from 'i18next';
 
 import type { Settings } from '../schemas/settings';
 import { germanTexts } from './de';
@@ -20,6 +21,8 @@ export function resolveLanguage(
   return deviceLanguage === 'de' ? 'de' : 'en';
 }
 
+export type I18n = Pick<I18nInstance, 't' | 'getFixedT' | 'language'>;
+
 export function createI18n(language: Language): I18n {
   const i18n = createInstance();
   void i18n.init({
@@ -29,5 +32,10 @@ export function createI18n(language: Language): I18n {
     interpolation: { escapeValue: false },
     initAsync: false,
   });
-  return i18n;
+  const translateKey = i18n.t as (key: string, options?: object) => string;
+  // Most texts have no options, and their lookup costs more than rendering them.
+  const getStaticText = memoize((key: string) => translateKey(key));
+  const t: typeof translateKey = (key, options) =>
+    options ? translateKey(key, options) : getStaticText(key);
+  return { t: t as I18n['t'], getFixedT: i18n.getFixedT, language };
 }
