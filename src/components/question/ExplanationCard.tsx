@@ -1,5 +1,5 @@
-import { useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { useState, type ReactNode, type Ref } from 'react';
+import { StyleSheet, type View } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
 import { findTopic } from '../../domain/content/catalog';
@@ -12,13 +12,18 @@ import { LinkChip } from '../content/LinkChip';
 import { LessonChips } from '../course/LessonChips';
 import { LinkedText } from '../course/LinkedText';
 import { Card } from '../ui/Card';
-import { Column } from '../ui/Layout';
 import { PointList } from '../ui/PointList';
 import { SectionLabel } from '../ui/Section';
 import { Sheet } from '../ui/Sheet';
 import { Text } from '../ui/Text';
 
-export function ExplanationCard({ question }: { question: Question }): ReactNode {
+interface ExplanationCardProps {
+  question: Question;
+  ref: Ref<View>;
+  onLayout(): void;
+}
+
+export function ExplanationCard({ question, ref, onLayout }: ExplanationCardProps): ReactNode {
   const { t } = useTranslation();
   const catalog = useCatalog();
   const topic = findTopic(catalog, question.topic);
@@ -28,18 +33,16 @@ export function ExplanationCard({ question }: { question: Question }): ReactNode
   });
   const [isTopicOpen, setIsTopicOpen] = useState(false);
   return (
-    <Card style={styles.card}>
+    <Card ref={ref} onLayout={onLayout} style={styles.card}>
       <SectionLabel>{t('question.explanation')}</SectionLabel>
-      <Column gap="md">
-        {question.takeaway !== null && (
-          <Text variant="stem" accessibilityLanguage="de">
-            {question.takeaway}
-          </Text>
-        )}
-        {paragraphs.map((paragraph, index) => (
-          <LinkedText key={index} richText={paragraph} />
-        ))}
-      </Column>
+      {question.takeaway !== null && (
+        <Text variant="stem" accessibilityLanguage="de">
+          {question.takeaway}
+        </Text>
+      )}
+      {paragraphs.map((paragraph, index) => (
+        <LinkedText key={index} richText={paragraph} />
+      ))}
       <CitationChips citations={question.legalRefs}>
         <LinkChip
           icon="bulb-outline"
@@ -58,5 +61,5 @@ export function ExplanationCard({ question }: { question: Question }): ReactNode
 }
 
 const styles = StyleSheet.create({
-  card: { gap: SPACING.xs, paddingBottom: SPACING.sm },
+  card: { paddingBottom: SPACING.sm },
 });

@@ -1,4 +1,4 @@
-import { useContext, useLayoutEffect, useRef, type ReactNode, type Ref } from 'react';
+import { useContext, useLayoutEffect, useRef, type ComponentProps, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
@@ -11,19 +11,9 @@ import { AnswerChangeContext, type TaskProps } from './widgetProps';
 /** How much stays visible above the part that Check scrolls to. */
 const FEEDBACK_TOP_MARGIN = 96;
 
-interface SolutionExplanationProps extends Pick<TaskProps, 'question'> {
-  ref: Ref<View>;
-  onLayout(): void;
-}
-
-function SolutionExplanation({ ref, question, onLayout }: SolutionExplanationProps): ReactNode {
+function SolutionExplanation(props: ComponentProps<typeof ExplanationCard>): ReactNode {
   const isEditable = useContext(AnswerChangeContext) !== undefined;
-  if (isEditable) return null;
-  return (
-    <View ref={ref} onLayout={onLayout}>
-      <ExplanationCard question={question} />
-    </View>
-  );
+  return !isEditable && <ExplanationCard {...props} />;
 }
 
 interface ScrollingTaskProps extends TaskProps {

@@ -1,4 +1,4 @@
-import { Children, Fragment, isValidElement, type ReactNode } from 'react';
+import { Children, Fragment, isValidElement, type ReactNode, type Ref } from 'react';
 import { StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
 
 import { RADIUS, SPACING, TONES, type Tone } from '../../constants/theme';
@@ -7,6 +7,7 @@ import { Divider } from './Layout';
 
 interface CardProps extends ViewProps {
   tone?: Tone;
+  ref?: Ref<View>;
 }
 
 /** Returns the fill and border of a surface in `tone`. */
