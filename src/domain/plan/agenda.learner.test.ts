@@ -4,7 +4,7 @@ import { sumBy } from 'es-toolkit/math/sumBy';
 
 import { CATALOGS, SimulatedUser } from '../../../test/learner/SimulatedUser';
 import { addDays, START_DATE } from '../../../test/planInput';
-import { getCourseLessons } from '../content/catalog';
+import { getCourseLessons, getLessonQuestions } from '../content/catalog';
 import { findUnfinishedLessons } from '../course/lessonProgress';
 import { countClosingQuestions } from '../course/lessonQuestions';
 import { findWrongQuestions } from '../practice/practice';
@@ -236,11 +236,9 @@ describe('a graduate', () => {
 
   test('gets lessons, and only on what they missed', () => {
     const missedFlags = listPresses(days, 'lessons').map(({ input, step }) =>
-      input.catalog
-        .getQuestionsByLesson()
-        [step.currentLesson.id].some(
-          ({ id }) => input.summary.questionStates[id]?.firstCorrect === false,
-        ),
+      getLessonQuestions(input.catalog, step.currentLesson.id).some(
+        ({ id }) => input.summary.questionStates[id]?.firstCorrect === false,
+      ),
     );
     expect(new Set(missedFlags)).toEqual(new Set([true]));
   });
