@@ -43,6 +43,12 @@ test('a quick tap on an adjacent control counts', () => {
   expect(onPress).toHaveBeenCalledTimes(2);
 });
 
+test('a quick tap on the first pixel beside the shield counts', () => {
+  tapControl('first');
+  tapControl('second', 128);
+  expect(onPress).toHaveBeenCalledTimes(2);
+});
+
 test('a tap after the interval counts', () => {
   tapControl('first');
   advanceInterval();

@@ -3,7 +3,7 @@ import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import { createStore, useStore } from 'zustand';
 
 export const DOUBLE_TAP_INTERVAL_MS = 350;
-/** The largest offset of a second tap; less than the distance between two controls' centres. */
+/** A second tap is closer than this, which is less than the distance between two controls' centres. */
 const DOUBLE_TAP_SLOP = 28;
 
 interface Point {
@@ -24,7 +24,7 @@ function getTapPoint(event?: GestureResponderEvent): Point | null {
 function isSecondTap({ x, y }: Point): boolean {
   const lastTap = lastTapStore.getState();
   if (!lastTap) return false;
-  return Math.max(Math.abs(x - lastTap.x), Math.abs(y - lastTap.y)) <= DOUBLE_TAP_SLOP;
+  return Math.max(Math.abs(x - lastTap.x), Math.abs(y - lastTap.y)) < DOUBLE_TAP_SLOP;
 }
 
 /**
