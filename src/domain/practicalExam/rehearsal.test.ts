@@ -1,5 +1,10 @@
 import { PHASE_PLANS } from './phasePlans';
-import { calculateOvertimeSec, calculatePhaseTimes, getRehearsalVerdict } from './rehearsal';
+import {
+  calculateOvertimeSec,
+  calculatePhaseTimes,
+  getPhaseVerdict,
+  getRehearsalVerdict,
+} from './rehearsal';
 
 const phases = PHASE_PLANS['four-step'];
 
@@ -30,4 +35,14 @@ test.each([
 
 test('a run that fills the time limit is not too short for an overlong plan', () => {
   expect(getRehearsalVerdict([{ title: '', plannedSec: 3600, actualSec: 900 }])).toBe('inTime');
+});
+
+test.each([
+  [0, 'tooShort'],
+  [89, 'tooShort'],
+  [90, 'inTime'],
+  [180, 'inTime'],
+  [181, 'tooLong'],
+])('%i seconds for a phase of 3 minutes are %s', (actualSec, expectedVerdict) => {
+  expect(getPhaseVerdict({ title: '', plannedSec: 180, actualSec })).toBe(expectedVerdict);
 });

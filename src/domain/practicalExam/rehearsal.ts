@@ -11,7 +11,7 @@ import { mergeChronologically } from '../backup/mergeRules';
 import { TIME_LIMIT_MINUTES } from './phases';
 
 export const TIME_LIMIT_SEC = TIME_LIMIT_MINUTES * 60;
-/** A run below this fraction of its planned time has skipped much of the Konzept. */
+/** A run or a phase below this fraction of its planned time has skipped much of its content. */
 const MIN_PLANNED_FRACTION = 0.5;
 
 type RehearsalVerdict = 'tooShort' | 'inTime' | 'tooLong';
@@ -87,8 +87,9 @@ export function getRehearsalVerdict(phases: PhaseTime[]): RehearsalVerdict {
   return isTooShort ? 'tooShort' : 'inTime';
 }
 
-export function isPhaseOverrun({ plannedSec, actualSec }: PhaseTime): boolean {
-  return actualSec > plannedSec;
+export function getPhaseVerdict({ plannedSec, actualSec }: PhaseTime): RehearsalVerdict {
+  if (actualSec > plannedSec) return 'tooLong';
+  return actualSec < MIN_PLANNED_FRACTION * plannedSec ? 'tooShort' : 'inTime';
 }
 
 export function mergeRehearsals(device: Rehearsal[], incoming: Rehearsal[]): Rehearsal[] {

@@ -106,6 +106,7 @@ export const practicalExamTexts = {
     overrun: 'Phase {{number}} · {{time}}\u00a0drüber',
     phaseTimeUp: 'Die Zeit für diese Phase ist um',
     actualOfPlanned: '{{actual}} von {{planned}}',
+    onlyActualOfPlanned: 'nur {{actual}} von {{planned}}',
     tooShort: 'sehr kurz',
     inTime: 'in der Zeit',
     secondsOver_one: '{{count}} Sekunde zu lang',

@@ -105,6 +105,7 @@ export const practicalExamTexts: typeof germanTexts = {
     overrun: 'Phase {{number}} · {{time}} over',
     phaseTimeUp: 'The time for this phase is up',
     actualOfPlanned: '{{actual}} of {{planned}}',
+    onlyActualOfPlanned: 'only {{actual}} of {{planned}}',
     tooShort: 'very short',
     inTime: 'in time',
     secondsOver_one: '{{count}} second too long',

@@ -60,6 +60,16 @@ test('gives no signal with haptics turned off', async () => {
   expect(notificationAsync).not.toHaveBeenCalled();
 });
 
+test('the result marks a skipped phase as too short', async () => {
+  const services = await startRehearsal();
+  await pressControl('Next phase');
+  await advanceClock(services, 110);
+  await pressControl('Finish');
+
+  expect(screen.getByText('only 0:00 of 1:00')).toBeOnTheScreen();
+  expect(screen.getByText('1:50 of 2:00')).toBeOnTheScreen();
+});
+
 test.each([
   ['a pause', () => pressControl('Pause')],
   ['the background', () => changeAppState('background')],

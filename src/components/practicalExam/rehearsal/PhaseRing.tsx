@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import type { ColorName } from '../../../constants/theme';
-import { isPhaseOverrun } from '../../../domain/practicalExam/rehearsal';
+import { getPhaseVerdict } from '../../../domain/practicalExam/rehearsal';
 import type { PhaseTime } from '../../../schemas/practicalExamProgress';
 import { SegmentedRing } from '../../ui/SegmentedRing';
 
@@ -16,8 +16,9 @@ interface PhaseRingProps {
 /** One arc per phase, as long as its planned time and filled by its actual time. */
 export function PhaseRing({ phases, currentIndex, ...props }: PhaseRingProps): ReactNode {
   function getColor(phase: PhaseTime, index: number): ColorName {
-    if (isPhaseOverrun(phase)) return 'warning';
-    return index === currentIndex ? 'primaryText' : 'success';
+    const verdict = getPhaseVerdict(phase);
+    if (index === currentIndex && verdict !== 'tooLong') return 'primaryText';
+    return verdict === 'inTime' ? 'success' : 'warning';
   }
 
   const segments = phases.map((phase, index) => ({

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { SPACING } from '../../../constants/theme';
-import { isPhaseOverrun } from '../../../domain/practicalExam/rehearsal';
+import { getPhaseVerdict } from '../../../domain/practicalExam/rehearsal';
 import { useTranslation } from '../../../hooks/useTranslation';
 import type { PhaseTime } from '../../../schemas/practicalExamProgress';
 import { ListCard } from '../../ui/Card';
@@ -12,10 +12,11 @@ import { Text } from '../../ui/Text';
 import { getPhaseTitle } from '../concept/conceptEntries';
 import { formatDuration } from './rehearsalTexts';
 
-const STATUS_ICONS = {
-  upcoming: { name: 'ellipse-outline', color: 'textHint' },
-  inTime: { name: 'checkmark-circle', color: 'success' },
-  overrun: { name: 'alert-circle', color: 'warning' },
+const STATUS_STYLES = {
+  upcoming: { icon: 'ellipse-outline', iconColor: 'textHint', timeColor: 'textSubdued' },
+  tooShort: { icon: 'remove-circle', iconColor: 'warning', timeColor: 'warning' },
+  inTime: { icon: 'checkmark-circle', iconColor: 'success', timeColor: 'textSubdued' },
+  tooLong: { icon: 'alert-circle', iconColor: 'warning', timeColor: 'warning' },
 } as const;
 
 function PhaseTimeRow({
@@ -28,16 +29,18 @@ function PhaseTimeRow({
   isUpcoming: boolean;
 }): ReactNode {
   const { t } = useTranslation();
-  const finishedStatus = isPhaseOverrun(phase) ? 'overrun' : 'inTime';
+  const status = isUpcoming ? 'upcoming' : getPhaseVerdict(phase);
+  const { icon, iconColor, timeColor } = STATUS_STYLES[status];
   const planned = formatDuration(phase.plannedSec);
   const actual = formatDuration(phase.actualSec);
+  const timeKey = status === 'tooShort' ? 'onlyActualOfPlanned' : 'actualOfPlanned';
   return (
     <Row accessible gap="md" style={styles.row}>
-      <Icon {...STATUS_ICONS[isUpcoming ? 'upcoming' : finishedStatus]} size={24} />
+      <Icon name={icon} color={iconColor} size={24} />
       <Row gap="xs" isFlexible isWrapping isSpread>
         <Text variant="bodyStrong">{title}</Text>
-        <Text variant="small" color={isPhaseOverrun(phase) ? 'warning' : 'textSubdued'} isTabular>
-          {isUpcoming ? planned : t('rehearsal.actualOfPlanned', { actual, planned })}
+        <Text variant="small" color={timeColor} isTabular>
+          {isUpcoming ? planned : t(`rehearsal.${timeKey}`, { actual, planned })}
         </Text>
       </Row>
     </Row>
