@@ -76,6 +76,7 @@ test.each(['getPrice', 'buy'] as const)('%s rejects while offline', async (metho
 test.each([
   ['purchased', 'purchased'],
   ['pending', 'paymentPending'],
+  ['deferred', 'approvalPending'],
   ['cancelled', 'cancelled'],
 ] as const)('buy reports a %s checkout as %s', async (outcome, status) => {
   expect(await buyWithOutcome(outcome)).toMatchObject({ status });
@@ -146,20 +147,29 @@ test('a pending purchase stays pending while offline', async () => {
   expect(await createBilling().getOwnedPurchase()).toMatchObject({ state: 'pending' });
 });
 
-test('notifies the listener when a pending payment is captured', async () => {
-  await buyWithOutcome('pending');
-  const billing = createBilling();
+test('lists no purchase while its approval is pending', async () => {
+  await buyWithOutcome('deferred');
 
-  await new Promise<void>((resolve) => {
-    const unsubscribe = billing.addPurchaseListener(() => {
-      unsubscribe();
-      resolve();
-    });
-    serverTimeMs += PENDING_DURATION_SECONDS * 1000;
-  });
-
-  expect(await billing.getOwnedPurchase()).toMatchObject({ state: 'purchased' });
+  expect(await createBilling().getOwnedPurchase()).toBeNull();
 });
+
+test.each(['pending', 'deferred'] as const)(
+  'notifies the listener when a %s payment is captured',
+  async (outcome) => {
+    await buyWithOutcome(outcome);
+    const billing = createBilling();
+
+    await new Promise<void>((resolve) => {
+      const unsubscribe = billing.addPurchaseListener(() => {
+        unsubscribe();
+        resolve();
+      });
+      serverTimeMs += PENDING_DURATION_SECONDS * 1000;
+    });
+
+    expect(await billing.getOwnedPurchase()).toMatchObject({ state: 'purchased' });
+  },
+);
 
 test.each([
   ['before any checkout', async () => undefined],

@@ -16,7 +16,7 @@ const priceReplySchema = z.object({ price: z.string() });
 const checkoutIdReplySchema = z.object({ checkoutId: z.string() });
 const checkoutSchema = z.object({
   checkoutId: z.string(),
-  status: z.enum(['open', 'purchased', 'pending', 'cancelled']),
+  status: z.enum(['open', 'purchased', 'pending', 'deferred', 'cancelled']),
   orderId: z.nullish(z.string()),
   token: z.nullish(z.string()),
 });
@@ -56,6 +56,11 @@ function getPurchase(checkout: Checkout | null): MarketplacePurchase | null {
   return { orderId, token: token ?? checkoutId, state: status };
 }
 
+/** Whether the checkout becomes a purchase without a further step by the user. */
+function isAwaitingCapture(checkout: Checkout | null): boolean {
+  return checkout?.status === 'pending' || checkout?.status === 'deferred';
+}
+
 /** Billing through the dev backend's sandbox. The stored checkout acts as the marketplace account. */
 export function createFakeBilling(
   backendUrl: string,
@@ -83,18 +88,18 @@ export function createFakeBilling(
     return checkoutSchema.parse({ ...response.data, checkoutId });
   }
 
-  async function getOwnedPurchase(): Promise<MarketplacePurchase | null> {
+  async function refreshCheckout(): Promise<Checkout | null> {
     const storedCheckout = await readCheckout();
-    if (storedCheckout?.status !== 'open' && storedCheckout?.status !== 'pending') {
-      return getPurchase(storedCheckout);
-    }
+    if (!storedCheckout) return null;
+    if (storedCheckout.status !== 'open' && !isAwaitingCapture(storedCheckout))
+      return storedCheckout;
     // Like a marketplace, answer from the on-device record while offline.
     const checkout = await fetchCheckout(storedCheckout.checkoutId).catch(() => storedCheckout);
     if (checkout.status !== storedCheckout.status) await writeCheckout(checkout);
-    return getPurchase(checkout);
+    return checkout;
   }
 
-  async function runCheckout(): Promise<MarketplacePurchase | null> {
+  async function runCheckout(): Promise<Checkout> {
     const { checkoutId } = await httpClient
       .post<unknown>('/checkouts', {})
       .then((response) => checkoutIdReplySchema.parse(response.data))
@@ -104,7 +109,7 @@ export function createFakeBilling(
     const checkout = await fetchCheckout(checkoutId).catch(throwBillingError);
     const status = checkout.status === 'open' ? 'cancelled' : checkout.status;
     await writeCheckout({ ...checkout, status });
-    return getPurchase(checkout);
+    return checkout;
   }
 
   return {
@@ -114,21 +119,23 @@ export function createFakeBilling(
         .then((response) => priceReplySchema.parse(response.data).price)
         .catch(throwBillingError),
     async buy() {
-      const ownedPurchase = await getOwnedPurchase();
-      if (ownedPurchase?.state === 'purchased') return { status: 'alreadyOwned' };
-      const purchase = ownedPurchase ?? (await runCheckout());
+      const lastCheckout = await refreshCheckout();
+      if (lastCheckout?.status === 'purchased') return { status: 'alreadyOwned' };
+      const checkout = isAwaitingCapture(lastCheckout) ? lastCheckout : await runCheckout();
+      if (checkout?.status === 'deferred') return { status: 'approvalPending' };
+      const purchase = getPurchase(checkout);
       if (!purchase) return { status: 'cancelled' };
       if (purchase.state === 'pending') return { status: 'paymentPending' };
       return { status: 'purchased', purchase };
     },
     restore: (orderId, restoreCode) => backendClient.restorePurchase(orderId, restoreCode),
-    getOwnedPurchase,
+    getOwnedPurchase: () => refreshCheckout().then(getPurchase),
     syncPurchases: () => Promise.resolve(),
     finishPurchase: () => Promise.resolve(),
     addPurchaseListener(listener) {
       const intervalId = setInterval(async () => {
-        if ((await readCheckout())?.status !== 'pending') return;
-        if ((await getOwnedPurchase())?.state !== 'pending') listener();
+        if (!isAwaitingCapture(await readCheckout())) return;
+        if (!isAwaitingCapture(await refreshCheckout())) listener();
       }, POLL_INTERVAL_MS);
       return () => clearInterval(intervalId);
     },

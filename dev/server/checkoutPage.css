@@ -173,7 +173,8 @@ button.plain {
   stroke: var(--success);
 }
 
-.result.pending svg {
+.result.pending svg,
+.result.deferred svg {
   background: var(--warning-background);
   stroke: var(--warning);
 }

@@ -9,13 +9,12 @@ import {
 } from './checkoutRepository';
 
 const STYLESHEET = readFileSync(path.join(__dirname, 'checkoutPage.css'), 'utf8');
+const CLOCK_ICON = '<circle cx="12" cy="12" r="10"/><path d="M12 6v6l4 2"/>';
 
 const RESULTS: Record<CheckoutOutcome, { title: string; icon: string }> = {
   purchased: { title: 'Zahlung erfolgreich', icon: '<path d="m4 13 5 5L20 7"/>' },
-  pending: {
-    title: 'Zahlung ausstehend',
-    icon: '<circle cx="12" cy="12" r="10"/><path d="M12 6v6l4 2"/>',
-  },
+  pending: { title: 'Zahlung ausstehend', icon: CLOCK_ICON },
+  deferred: { title: 'Freigabe ausstehend', icon: CLOCK_ICON },
   cancelled: { title: 'Kauf abgebrochen', icon: '<path d="m6 6 12 12M18 6 6 18"/>' },
 };
 
@@ -30,9 +29,10 @@ const CHECKOUT_FORM = `
     <p class="total">Einmalig, kein Abo <span class="price">${SANDBOX_PRICE}</span></p>
   </section>
   <form method="post">
-    <p class="hint">Eine ausstehende Zahlung geht nach ${PENDING_DURATION_SECONDS} Sekunden ein.</p>
+    <p class="hint">Eine ausstehende Zahlung oder Freigabe geht nach ${PENDING_DURATION_SECONDS} Sekunden ein.</p>
     <button name="outcome" value="purchased" class="primary">Bezahlen</button>
     <button name="outcome" value="pending">Zahlung ausstehend</button>
+    <button name="outcome" value="deferred">Freigabe ausstehend</button>
     <button name="outcome" value="cancelled" class="plain">Abbrechen</button>
   </form>`;
 

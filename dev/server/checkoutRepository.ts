@@ -5,17 +5,19 @@ import { createSandboxToken } from './sandboxVerifier';
 
 export const SANDBOX_PRICE = '14,99 €';
 export const PENDING_DURATION_SECONDS = 20;
-export const CHECKOUT_OUTCOMES = ['purchased', 'pending', 'cancelled'] as const;
+/** `pending` is Google Play's slow payment, and `deferred` is Apple's Ask to Buy. */
+export const CHECKOUT_OUTCOMES = ['purchased', 'pending', 'deferred', 'cancelled'] as const;
 
 export type CheckoutOutcome = (typeof CHECKOUT_OUTCOMES)[number];
 
 /** Reply of `GET /sandbox/checkouts/:id`. */
 export type CheckoutReply =
-  | { status: 'open' | 'cancelled'; orderId: null; token: null }
+  | { status: 'open' | 'deferred' | 'cancelled'; orderId: null; token: null }
   | { status: 'purchased' | 'pending'; orderId: string; token: string };
 
 type Checkout =
-  { state: 'open' | 'cancelled' } | { state: 'ordered'; orderId: string; capturedAt: Date };
+  | { state: 'open' | 'cancelled' }
+  | { state: 'ordered'; isDeferred: boolean; orderId: string; capturedAt: Date };
 
 export interface CheckoutRepository {
   createCheckout(): string;
@@ -41,8 +43,11 @@ export function createCheckoutRepository(getCurrentTime: () => Date): CheckoutRe
     if (checkout.state !== 'ordered') {
       return { status: checkout.state, orderId: null, token: null };
     }
-    const { orderId, capturedAt } = checkout;
+    const { isDeferred, orderId, capturedAt } = checkout;
     const status = getCurrentTime() < capturedAt ? 'pending' : 'purchased';
+    if (status === 'pending' && isDeferred) {
+      return { status: 'deferred', orderId: null, token: null };
+    }
     return { status, orderId, token: createSandboxToken(orderId, capturedAt) };
   }
 
@@ -54,9 +59,10 @@ export function createCheckoutRepository(getCurrentTime: () => Date): CheckoutRe
       checkouts.set(checkoutId, { state: 'cancelled' });
       return;
     }
-    const delayMs = outcome === 'pending' ? PENDING_DURATION_SECONDS * 1000 : 0;
+    const delayMs = outcome === 'purchased' ? 0 : PENDING_DURATION_SECONDS * 1000;
     checkouts.set(checkoutId, {
       state: 'ordered',
+      isDeferred: outcome === 'deferred',
       orderId: `SBX-${randomInt(10_000, 100_000)}-${randomInt(10_000, 100_000)}`,
       capturedAt: new Date(getCurrentTime().getTime() + delayMs),
     });
