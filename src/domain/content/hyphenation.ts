@@ -1,5 +1,7 @@
 import { memoize } from 'es-toolkit/function/memoize';
 
+import { joinLeadingHyphens } from '../../utils/breakPoints';
+
 /** A word of this length can exceed a table cell, or a line at a large font size. */
 export const LONG_WORD_PATTERN = /[A-Za-zÄÖÜäöüß]{12,}/g;
 export const SOFT_HYPHEN = '\u00ad';
@@ -24,10 +26,12 @@ function findHyphenation(hyphenatedWords: string[], word: string): string | unde
 /**
  * Returns a function that gives each long word the soft hyphens that it has in the first of
  * `wordLists` that holds it. Each list must be sorted by code unit, ignoring the soft hyphens.
+ * The function also keeps a leading hyphen with its word.
  */
 export function createHyphenator(...wordLists: string[][]): Hyphenator {
   const hyphenateWord = memoize(
     (word: string) => wordLists.map((words) => findHyphenation(words, word)).find(Boolean) ?? word,
   );
-  return (text) => text.replace(LONG_WORD_PATTERN, (word) => hyphenateWord(word));
+  return (text) =>
+    joinLeadingHyphens(text).replace(LONG_WORD_PATTERN, (word) => hyphenateWord(word));
 }

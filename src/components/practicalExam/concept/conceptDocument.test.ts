@@ -67,3 +67,9 @@ test.each([
 ])('the title "%s" gives the file name %s', (title, expectedFileName) => {
   expect(getConceptFileName(title)).toBe(expectedFileName);
 });
+
+test('a line cannot break after a leading hyphen', () => {
+  const concept = createUserConcept({ title: 'Warenannahme und -kontrolle' });
+
+  expect(createHtml(concept)).toContain('<h1>Warenannahme und \u2011kontrolle</h1>');
+});

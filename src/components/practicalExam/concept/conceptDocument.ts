@@ -7,6 +7,7 @@ import { sumPhaseMinutes } from '../../../domain/practicalExam/phases';
 import { getFormatter } from '../../../i18n/formatter';
 import type { Phase, WorkStep } from '../../../schemas/practicalExam';
 import type { UserConcept } from '../../../schemas/practicalExamProgress';
+import { joinLeadingHyphens } from '../../../utils/breakPoints';
 import type { LocalDate } from '../../../utils/localDate';
 import { CONCEPT_CSS } from './conceptCss';
 import { getConceptEntries, getPhaseTitle, type ConceptEntry } from './conceptEntries';
@@ -14,7 +15,7 @@ import { getConceptEntries, getPhaseTitle, type ConceptEntry } from './conceptEn
 /** Escapes `text`, and keeps its line breaks with at most one blank line in a row. */
 function renderText(text: string): string {
   return escape(
-    text
+    joinLeadingHyphens(text)
       .trim()
       .replace(/\r\n?/g, '\n')
       .replace(/\n\s*\n/g, '\n\n'),
