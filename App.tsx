@@ -1,5 +1,5 @@
 import { preventAutoHideAsync } from 'expo-splash-screen';
-import { useMemo, type ReactNode } from 'react';
+import { useEffect, useMemo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
@@ -33,6 +33,10 @@ function LoadedApp({ services, stores }: AppDependencies): ReactNode {
   const dependencies = useMemo(() => ({ services, stores }), [services, stores]);
   const theme = useStore(stores.settings, (settings) => settings.theme);
   const language = useStore(stores.settings, (settings) => settings.language);
+  // Outside the error boundary, because a damaged pack can make the first render fail.
+  useEffect(() => {
+    void stores.content.verifyInstalledPack();
+  }, [stores]);
   return (
     <DependencyContext value={dependencies}>
       <AppearanceProvider theme={theme} language={language}>

@@ -49,6 +49,13 @@ export async function createUnlockedServices(
   return services;
 }
 
+/** Changes the first letter of `word` in the pack file, which keeps its size and stays JSON. */
+export function damagePackFile({ packFileStorage }: FakeServices, word: string) {
+  for (const bytes of packFileStorage.files.values()) {
+    bytes.set(Buffer.from('?'), Buffer.from(bytes).indexOf(word));
+  }
+}
+
 /** Answers `questions` as one practice set. */
 export async function practiseQuestions(
   stores: AppStores,

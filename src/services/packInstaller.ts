@@ -28,7 +28,7 @@ function throwStorageError(error: unknown): never {
   throw new PackError('storage', 'Pack file I/O failed', { cause: error });
 }
 
-async function matchesChecksum(
+export async function matchesChecksum(
   { packFileStorage, cryptography }: PackServices,
   metadata: PackMetadata,
 ): Promise<boolean> {
@@ -119,7 +119,10 @@ export async function downloadPack(
   return pack;
 }
 
-/** Returns null if the file is missing or damaged. Rejects with a `PackError` if the read fails. */
+/**
+ * Returns null if the file is missing, has another size or is not JSON. It checks neither the schema,
+ * which `downloadPack` did, nor the checksum. Rejects with a `PackError` if the read fails.
+ */
 export async function readInstalledPack(
   services: PackServices,
   metadata: PackMetadata,
@@ -128,10 +131,9 @@ export async function readInstalledPack(
   const fileName = getPackFileName(metadata);
   const byteSize = await packFileStorage.getByteSize(fileName).catch(throwStorageError);
   if (byteSize !== metadata.byteSize) return null;
-  if (!(await matchesChecksum(services, metadata).catch(throwStorageError))) return null;
-  // The checksum proves that `downloadPack` validated these bytes, so launch skips the schema.
   const text = await packFileStorage.readText(fileName).catch(throwStorageError);
-  return upgradePack(JSON.parse(text) as PackFile);
+  const file = parseJson(text) as PackFile | undefined;
+  return file ? upgradePack(file) : null;
 }
 
 /** Deletes every pack file, partial downloads included, except the one that `metadata` names. */

@@ -3,12 +3,12 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { createCatalog, type Catalog } from '../domain/content/catalog';
 import type { DownloadFailure, DownloadState } from '../domain/purchase/packStatus';
 import type { PackMetadata } from '../schemas/api';
-import type { Pack } from '../schemas/pack';
 import type { InstalledPack } from '../schemas/purchase';
 import { getRequestFailure, isBackendError } from '../services/backendClient';
 import {
   deleteOtherPacks,
   downloadPack,
+  matchesChecksum,
   PackError,
   readInstalledPack,
 } from '../services/packInstaller';
@@ -19,7 +19,7 @@ import { DEVICE_VALUES } from '../storage/deviceValues';
 type InstallResult = DownloadFailure | 'installed' | 'deferred';
 
 interface ContentState {
-  /** The full pack if it is installed and intact, otherwise the free one. */
+  /** The full pack, unless it is not installed or known to be damaged; otherwise the free one. */
   catalog: Catalog;
   /** Non-null with a free `catalog` means that the pack file is missing, damaged or unreadable. */
   installedPack: InstalledPack | null;
@@ -41,19 +41,24 @@ export interface ContentStore extends StoreApi<ContentState> {
   /** Resolves to `deferred` during another download, or if `canInstall` returns false. */
   installFullPack(options: InstallOptions): Promise<InstallResult>;
   uninstallFullPack(): Promise<void>;
+  /**
+   * Falls back to the free pack if the file does not match its checksum. Opening the store leaves
+   * this to the caller, so that the first screen does not wait for it.
+   */
+  verifyInstalledPack(): Promise<void>;
   /** Reads the pack file again if there is a `readFailure`. Resolves to whether that loaded it. */
   retryFailedRead(): Promise<boolean>;
 }
 
-async function readFullPack(
+async function readFullCatalog(
   services: Services,
   installedPack: InstalledPack | null,
-): Promise<{ pack: Pack | null } & Pick<ContentState, 'readFailure'>> {
+): Promise<{ catalog: Catalog | null } & Pick<ContentState, 'readFailure'>> {
   try {
     const pack = installedPack && (await readInstalledPack(services, installedPack));
-    return { pack, readFailure: null };
+    return { catalog: pack && createCatalog(pack), readFailure: null };
   } catch (cause) {
-    return { pack: null, readFailure: { cause } };
+    return { catalog: null, readFailure: { cause } };
   }
 }
 
@@ -62,22 +67,32 @@ export async function openContentStore(
   storage: DeviceStorage,
 ): Promise<ContentStore> {
   const storedPack = await storage.readValue(DEVICE_VALUES.installedPack);
-  const firstRead = await readFullPack(services, storedPack);
+  const firstRead = await readFullCatalog(services, storedPack);
   const store = createStore<ContentState>(() => ({
-    catalog: createCatalog(firstRead.pack ?? services.freePack),
+    catalog: firstRead.catalog ?? createCatalog(services.freePack),
     installedPack: storedPack,
     readFailure: firstRead.readFailure,
     download: { status: 'idle' },
   }));
 
+  async function verifyInstalledPack(): Promise<void> {
+    const { installedPack } = store.getState();
+    if (!installedPack) return;
+    // A failed read is no evidence of damage.
+    const isIntact = await matchesChecksum(services, installedPack).catch(() => true);
+    if (isIntact || store.getState().installedPack !== installedPack) return;
+    store.setState({ catalog: createCatalog(services.freePack), readFailure: null });
+  }
+
   async function retryFailedRead(): Promise<boolean> {
     const { installedPack, readFailure: previousFailure } = store.getState();
     if (!previousFailure) return false;
-    const { pack, readFailure } = await readFullPack(services, installedPack);
+    const { catalog, readFailure } = await readFullCatalog(services, installedPack);
     // A download or a refund may have replaced the pack during the read.
     if (store.getState().installedPack !== installedPack) return false;
-    store.setState(pack ? { catalog: createCatalog(pack), readFailure } : { readFailure });
-    return pack !== null;
+    store.setState(catalog ? { catalog, readFailure } : { readFailure });
+    await verifyInstalledPack();
+    return store.getState().catalog.tier === 'FULL';
   }
 
   /** A file that cannot be deleted only occupies space until the next installation. */
@@ -120,6 +135,7 @@ export async function openContentStore(
 
   return {
     ...store,
+    verifyInstalledPack,
     retryFailedRead,
     async installFullPack(options) {
       if (store.getState().download.status === 'running') return 'deferred';

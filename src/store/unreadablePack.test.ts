@@ -1,6 +1,11 @@
 import { createFakeServices } from '../../test/fakeServices';
 import { createFreePack, createFullPack } from '../../test/packFixture';
-import { createUnlockedServices, launchStores, restartStores } from '../../test/storeActions';
+import {
+  createUnlockedServices,
+  damagePackFile,
+  launchStores,
+  restartStores,
+} from '../../test/storeActions';
 
 const freePack = createFreePack();
 const fullPack = createFullPack();
@@ -9,7 +14,7 @@ const formerlyFreeId = fullPack.questions.find(({ id }) =>
 ).id;
 
 let app;
-let readBytes;
+let readText;
 
 // An offline device with the full version launches while its pack file cannot be read.
 beforeEach(async () => {
@@ -18,8 +23,8 @@ beforeEach(async () => {
   });
   const healthyApp = await launchStores(await createUnlockedServices(fullPack, services));
   healthyApp.practice.startSet([{ questionId: formerlyFreeId }]);
-  readBytes = jest
-    .spyOn(services.packFileStorage, 'readBytes')
+  readText = jest
+    .spyOn(services.packFileStorage, 'readText')
     .mockRejectedValue(new Error('I/O error'));
   app = await restartStores(healthyApp);
 });
@@ -37,15 +42,22 @@ test('the open set keeps a question that only the full pack has', () => {
 });
 
 test('a return to the app loads the pack once it is readable', async () => {
-  readBytes.mockRestore();
+  readText.mockRestore();
   await app.purchase.synchronizePurchase();
   expect(app.content.getState().catalog.tier).toBe('FULL');
 });
 
 test('the download button loads the pack once it is readable', async () => {
-  readBytes.mockRestore();
+  readText.mockRestore();
   await app.packUpdates.downloadFullPack();
   expect(app.content.getState().catalog.tier).toBe('FULL');
+});
+
+test('a return to the app rejects the pack if it is readable but damaged', async () => {
+  readText.mockRestore();
+  damagePackFile(app.services, 'Fragetext');
+  await app.purchase.synchronizePurchase();
+  expect(app.content.getState().catalog.tier).toBe('FREE');
 });
 
 test('a download that fails keeps the file', async () => {

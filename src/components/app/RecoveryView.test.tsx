@@ -3,6 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { failReads } from '../../../test/failingReads';
 import { createFakeServices } from '../../../test/fakeServices';
 import { pressControl, renderApp } from '../../../test/renderApp';
+import { createUnlockedServices, damagePackFile } from '../../../test/storeActions';
 import { VERSION_KEY } from '../../storage/keys';
 
 test('data of a newer version asks for an update', async () => {
@@ -48,4 +49,14 @@ test('a render error can be retried', async () => {
   consoleError.mockRestore();
   await pressControl('Try again');
   expect(screen.getByText('Start your first question')).toBeOnTheScreen();
+});
+
+test('a render error that a damaged pack causes ends with a retry', async () => {
+  const consoleError = jest.spyOn(console, 'error').mockImplementation();
+  const services = await createUnlockedServices();
+  damagePackFile(services, 'hyphenatedWords');
+  await renderApp(services);
+  consoleError.mockRestore();
+  await pressControl('Try again');
+  expect(screen.getByTestId('tab-bar')).toBeOnTheScreen();
 });
