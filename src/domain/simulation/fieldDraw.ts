@@ -1,4 +1,3 @@
-import { groupBy } from 'es-toolkit/array/groupBy';
 import { sortBy } from 'es-toolkit/array/sortBy';
 
 import type { Question } from '../../schemas/question';
@@ -23,10 +22,11 @@ interface DrawContext {
   questionStates: QuestionStates;
   /** Positive for the questions of recent simulations; the later the simulation, the higher. */
   recencyById: Map<string, number>;
+  maxRecency: number;
   random: Random;
 }
 
-/** A single task, or tasks of one case. */
+/** A single task, or those tasks of one case that have the same recency. */
 interface Candidate {
   tasks: Question[];
   topic: string;
@@ -38,7 +38,7 @@ interface Candidate {
 type Pool = Record<'cases' | 'singleTasks' | 'partialCases', Candidate[]>;
 
 /** A single task is a group of its own. */
-function groupByCase(questions: Question[]): Map<string, Question[]> {
+function groupByCase(questions: Question[]): Question[][] {
   const tasksByCase = new Map<string, Question[]>();
   questions.forEach((question) => {
     const caseId = question.scenarioId ?? question.id;
@@ -46,7 +46,7 @@ function groupByCase(questions: Question[]): Map<string, Question[]> {
     if (tasks) tasks.push(question);
     else tasksByCase.set(caseId, [question]);
   });
-  return tasksByCase;
+  return [...tasksByCase.values()];
 }
 
 function createCandidate(
@@ -59,20 +59,23 @@ function createCandidate(
   return { tasks, topic: tasks[0]?.topic ?? '', cost, excess };
 }
 
-/** A case is partial if `questions` hold fewer of its tasks than `wholeCases` does. */
+/** Takes the tasks of `recency` from `cases`. A case is partial if it has other tasks too. */
 function createPool(
-  questions: Question[],
-  wholeCases: Map<string, Question[]>,
+  cases: Question[][],
+  recency: number,
   countExcess: ExcessCounter,
   context: DrawContext,
 ): Pool {
   const pool: Pool = { cases: [], singleTasks: [], partialCases: [] };
-  groupByCase(questions).forEach((tasks, caseId) => {
+  const hasRecency = ({ id }: Question): boolean => (context.recencyById.get(id) ?? 0) === recency;
+  for (const caseTasks of cases) {
+    const tasks = caseTasks.filter(hasRecency);
+    if (tasks.length === 0) continue;
     const candidate = createCandidate(tasks, countExcess(tasks), context);
-    if (tasks.length !== wholeCases.get(caseId)?.length) pool.partialCases.push(candidate);
+    if (tasks.length < caseTasks.length) pool.partialCases.push(candidate);
     else if (tasks.length === 1) pool.singleTasks.push(candidate);
     else pool.cases.push(candidate);
-  });
+  }
   return pool;
 }
 
@@ -139,17 +142,15 @@ export function drawFieldTasks(
     }
   }
 
-  const wholeCases = groupByCase(questions);
+  const fieldCases = groupByCase(questions);
   const countExcess = createExcessCounter(questions, context.questionStates);
-  // Integer keys enumerate in ascending order, so the least recent questions come first.
-  const questionsByRecency = groupBy(questions, ({ id }) => context.recencyById.get(id) ?? 0);
-  for (const poolQuestions of Object.values(questionsByRecency)) {
+  for (let recency = 0; recency <= context.maxRecency; recency += 1) {
     if (drawnTasks.size === taskCount) break;
-    const pool = createPool(poolQuestions, wholeCases, countExcess, context);
+    const pool = createPool(fieldCases, recency, countExcess, context);
     addWholeCases(pool);
     fillFromCandidates(pool.singleTasks);
     fillFromCandidates([...pool.partialCases, ...pool.cases]);
   }
   const orderedTasks = questions.filter((question) => drawnTasks.has(question));
-  return shuffleItems([...groupByCase(orderedTasks).values()], context.random).flat();
+  return shuffleItems(groupByCase(orderedTasks), context.random).flat();
 }

@@ -63,7 +63,7 @@ function drawTasks(
   [...recentDraws].reverse().forEach((questionIds, index) => {
     for (const id of questionIds) recencyById.set(id, index + 1);
   });
-  const context = { questionStates, recencyById, random };
+  const context = { questionStates, recencyById, maxRecency: recentDraws.length, random };
   const questionsByField = groupBy(questions, (question) => question.field);
   return FIELDS.filter((field) => taskCounts[field] > 0).flatMap((field) =>
     drawFieldTasks(questionsByField[field] ?? [], taskCounts[field], context),
