@@ -49,7 +49,7 @@ export async function openUnlock(app: AppDriver) {
 
 export async function completeCheckout(
   app: AppDriver,
-  choice: 'Bezahlen' | 'Zahlung ausstehend' | 'Abbrechen',
+  choice: 'Bezahlen' | 'Zahlung ausstehend' | 'Freigabe ausstehend' | 'Abbrechen',
 ) {
   const checkout = app.page.context().waitForEvent('page');
   await app.tapButton(app.t('unlock.buy'));

@@ -1,8 +1,13 @@
 import { DURATION_MS } from '../../src/constants/theme';
 import type { AppDriver } from '../support/AppDriver';
 import { visitBlocks, visitCards, visitCourse, visitFreeCourse } from './courseTours';
-import { visitMore, visitReference, visitStorageFaults } from './moreTours';
-import { visitGraduatePlan, visitPlanSetup, visitPlanStates } from './planTours';
+import { visitMore, visitReference, visitRenderError, visitStorageFaults } from './moreTours';
+import {
+  visitExamsOnOneDay,
+  visitGraduatePlan,
+  visitPlanSetup,
+  visitPlanStates,
+} from './planTours';
 import {
   visitConceptEditor,
   visitConversation,
@@ -17,7 +22,7 @@ import {
   visitQuestionTypes,
 } from './practiceTours';
 import { visitProgress } from './progressTours';
-import { visitPackUpdate, visitPurchase, visitRestore } from './purchaseTours';
+import { visitPackUpdate, visitPurchase, visitRefund, visitRestore } from './purchaseTours';
 import { visitQuestionAids } from './questionTours';
 import { visitSearch } from './searchTours';
 import {
@@ -51,13 +56,16 @@ export const TOURS: Record<string, Tour> = {
   'plan-setup': visitPlanSetup,
   plan: visitPlanStates,
   'plan-graduate': visitGraduatePlan,
+  'plan-one-day': visitExamsOnOneDay,
   purchase: visitPurchase,
   restore: visitRestore,
   update: visitPackUpdate,
+  refund: visitRefund,
   search: visitSearch,
   reference: visitReference,
   more: visitMore,
   storage: visitStorageFaults,
+  'render-error': visitRenderError,
 };
 
 /** Runs `tour` on a fixed date, and calls `inspectState` once each state's animations have ended. */

@@ -109,3 +109,14 @@ const visitFailedReads: Tour = async (app, captureState) => {
   await app.tapButton(t('storage.skipUnreadable'));
   await app.openTab('more');
 };
+
+export const visitRenderError: Tour = async (app, captureState) => {
+  const { t, page } = app;
+  await app.launchApp();
+  await app.openFromMore(t('settings.title'));
+  // The reminder's row formats its time while it renders.
+  await page.evaluate('delete Date.prototype.toLocaleTimeString');
+  await app.tapRow(t('reminder.title'), 'switch');
+  await app.getText(t('recovery.renderError.title')).waitFor();
+  await captureState('recovery');
+};

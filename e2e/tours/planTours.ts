@@ -155,3 +155,20 @@ export const visitGraduatePlan: Tour = async (app, captureState) => {
   await app.openFromMore(t('plan.title'));
   await captureState('day-finished');
 };
+
+export const visitExamsOnOneDay: Tour = async (app, captureState) => {
+  const examDate = '2027-01-10';
+  await app.launchAsBuyer((stores) => {
+    stores.progress.saveValue('studyGoal', {
+      ...DEFAULT_STUDY_GOAL,
+      hasCourse: true,
+      examDate,
+      practicalExamDate: examDate,
+    });
+    return practiseQuestions(stores, freePack.questions);
+  });
+  await captureState('eve');
+  await app.page.clock.setSystemTime(`${examDate}T07:00:00+01:00`);
+  await app.restartApp();
+  await captureState('exam-day');
+};

@@ -115,6 +115,11 @@ export const visitConceptEditor: Tour = async (app, captureState) => {
   await captureState('draft');
   await scrollToEnd(app);
   await captureState('draft-end');
+  // The stand-in for the PDF export fails if the browser blocks its print tab.
+  await app.page.evaluate('void (window.open = () => null)');
+  await app.tapButton(t('concept.export.share'));
+  await app.getText(t('concept.export.failed')).waitFor();
+  await captureState('export-failed');
 };
 
 export const visitRehearsal: Tour = async (app, captureState) => {

@@ -2,6 +2,7 @@ import { createHash } from 'node:crypto';
 
 import type { Route } from '@playwright/test';
 
+import { createUserConcept } from '../../test/practicalExamFixture';
 import { fullPack } from '../../test/realPacks';
 import type { AppDriver } from '../support/AppDriver';
 import {
@@ -10,6 +11,7 @@ import {
   startShortSimulation,
   waitForInstallation,
 } from '../support/flows';
+import { launchPracticalExam } from '../support/practicalExam';
 import { scrollToEnd, type Tour } from './tour';
 
 /** Leaves request `requestIndex` to `url` unanswered, and resolves to its route. */
@@ -19,6 +21,14 @@ function interceptRequest({ page }: AppDriver, url: string, requestIndex = 0) {
     void page.route(url, (route) =>
       requestCount++ === requestIndex ? resolve(route) : route.fallback(),
     );
+  });
+}
+
+/** Makes the backend report every order as refunded. */
+async function refundOrders({ page }: AppDriver) {
+  await page.route('**/purchase/*', (route) => {
+    const { orderId } = route.request().postDataJSON();
+    return route.fulfill({ json: { fullUnlocked: false, orderId, restoreCode: null } });
   });
 }
 
@@ -92,11 +102,23 @@ export const visitRestore: Tour = async (app, captureState) => {
   await page.route('**/purchase/restore', (route) => route.fulfill({ status: 404 }));
   await app.tapButton(t('restore.withCode'));
   await captureState('server-failed');
+  await refundOrders(app);
+  await app.tapButton(t('common.retry'));
+  await app.getText(t('unlock.status.refunded.title')).waitFor();
+  await captureState('refunded-code');
   await app.restartApp();
   await openUnlock(app);
   await completeCheckout(app, 'Zahlung ausstehend');
   await app.getText(t('unlock.status.paymentPending.title')).waitFor();
   await captureState('payment-pending');
+  await app.launchApp();
+  await openUnlock(app);
+  await completeCheckout(app, 'Freigabe ausstehend');
+  await app.getText(t('unlock.status.approvalPending.title')).waitFor();
+  await captureState('approval-pending');
+  await app.closeScreen();
+  await app.openTab('more');
+  await captureState('menu-with-pending-purchase');
 };
 
 /** Makes the backend deliver the version before the bundled one. */
@@ -114,7 +136,7 @@ async function serveOutdatedPack({ page }: AppDriver) {
 }
 
 export const visitPackUpdate: Tour = async (app, captureState) => {
-  const { t, page } = app;
+  const { t } = app;
   await app.launchApp();
   await serveOutdatedPack(app);
   await openUnlock(app);
@@ -128,11 +150,48 @@ export const visitPackUpdate: Tour = async (app, captureState) => {
   await app.tapButton(t('runner.pause'));
   await app.openFromMore(t('ownership.updateNeeded.title'));
   await captureState('blocked');
-  await page.route('**/purchase/*', (route) => {
-    const { orderId } = route.request().postDataJSON();
-    return route.fulfill({ json: { fullUnlocked: false, orderId, restoreCode: null } });
-  });
+  await refundOrders(app);
   await app.restartApp();
   await app.getText(t('unlock.revoked.title')).scrollIntoViewIfNeeded();
   await captureState('refunded');
+  await openUnlock(app);
+  await app.tapButton(t('restore.title'));
+  await app.tapButton(t('restore.withMarketplace'));
+  await app.getText(t('unlock.status.refunded.title')).waitFor();
+  await captureState('refunded-restore');
+};
+
+/** Returns to the app with a connection, so that a due check of the order finds a refund. */
+async function receiveRefund(app: AppDriver) {
+  await app.page.route('**/pack/free/meta', (route) => route.continue());
+  await refundOrders(app);
+  await app.setAppState('hidden');
+  await app.setAppState('visible');
+}
+
+/** The paid screens and sheets that are open when a refund locks the app. */
+export const visitRefund: Tour = async (app, captureState) => {
+  const { t, page } = app;
+  // The prepared order was last checked over a week before this date.
+  await page.clock.setSystemTime('2027-01-20T19:00:00+01:00');
+  await launchPracticalExam(app, 'FULL', { concepts: [createUserConcept({ materials: '' })] });
+  await app.tapButton(t('concept.continue'));
+  await receiveRefund(app);
+  await app.getText(t('concept.lockedEditor.headline')).waitFor();
+  await captureState('locked-editor');
+
+  await app.launchAsBuyer();
+  await app.openTab('course');
+  await app.tapButton(t('glossary.title'));
+  await app.tapRow('Abberufung');
+  await receiveRefund(app);
+  await app.getButton(t('missingContent.locked.action')).waitFor();
+  await captureState('locked-sheet');
+
+  await launchPracticalExam(app, 'FULL');
+  await app.tapRow(t('practicalExam.examples.title'));
+  await app.tapRow('Küche');
+  await receiveRefund(app);
+  await app.getText(t('common.unavailable.title')).waitFor();
+  await captureState('unavailable-content');
 };
