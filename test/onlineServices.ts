@@ -20,10 +20,9 @@ export function setUpBackend() {
   return backend;
 }
 
-/** Restarts, and runs the pack check and the purchase synchronisation that follow each launch. */
+/** Restarts, and runs the purchase synchronisation that follows each launch. */
 export async function relaunchAndSynchronize(app: Parameters<typeof restartStores>[0]) {
   const restarted = await restartStores(app);
-  await restarted.content.verifyInstalledPack();
   await restarted.purchase.synchronizePurchase();
   return restarted;
 }

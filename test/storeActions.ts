@@ -10,8 +10,11 @@ import { createWrongAnswer } from './answers';
 import { createFakeServices, type FakeServices } from './fakeServices';
 import { createFullPack } from './packFixture';
 
+/** Opens the stores and verifies the pack, as the app does. */
 export async function launchStores(services = createFakeServices(), options?: LaunchOptions) {
-  return { services, ...(await openAppStores(services, options)) };
+  const stores = await openAppStores(services, options);
+  await stores.content.verifyInstalledPack();
+  return { services, ...stores };
 }
 
 /** Simulates a kill after the queued writes, and the next launch. */
@@ -47,13 +50,6 @@ export async function createUnlockedServices(
   );
   services.keyValueStorage.values.set(DEVICE_VALUES.entitlement.key, JSON.stringify(entitlement));
   return services;
-}
-
-/** Changes the first letter of `word` in the pack file, which keeps its size and stays JSON. */
-export function damagePackFile({ packFileStorage }: FakeServices, word: string) {
-  for (const bytes of packFileStorage.files.values()) {
-    bytes.set(Buffer.from('?'), Buffer.from(bytes).indexOf(word));
-  }
 }
 
 /** Answers `questions` as one practice set. */

@@ -25,7 +25,14 @@ interface ContentState {
   installedPack: InstalledPack | null;
   /** The last read of the pack file failed, so the file may still be intact. */
   readFailure: { cause: unknown } | null;
+  /** False while `catalog` awaits its checksum or is a fallback. It must then change no progress. */
+  isVerified: boolean;
   download: DownloadState;
+}
+
+interface PackRead extends Pick<ContentState, 'readFailure'> {
+  /** Null if the file is missing, damaged or unreadable. */
+  catalog: Catalog | null;
 }
 
 interface InstallOptions {
@@ -53,10 +60,24 @@ export interface ContentStore extends StoreApi<ContentState> {
 async function readFullCatalog(
   services: Services,
   installedPack: InstalledPack | null,
-): Promise<{ catalog: Catalog | null } & Pick<ContentState, 'readFailure'>> {
+): Promise<PackRead> {
   try {
     const pack = installedPack && (await readInstalledPack(services, installedPack));
     return { catalog: pack && createCatalog(pack), readFailure: null };
+  } catch (cause) {
+    return { catalog: null, readFailure: { cause } };
+  }
+}
+
+async function verifyRead(
+  services: Services,
+  installedPack: InstalledPack,
+  read: PackRead,
+): Promise<PackRead> {
+  if (!read.catalog) return read;
+  try {
+    const isIntact = await matchesChecksum(services, installedPack);
+    return isIntact ? read : { catalog: null, readFailure: null };
   } catch (cause) {
     return { catalog: null, readFailure: { cause } };
   }
@@ -72,27 +93,31 @@ export async function openContentStore(
     catalog: firstRead.catalog ?? createCatalog(services.freePack),
     installedPack: storedPack,
     readFailure: firstRead.readFailure,
+    isVerified: storedPack === null,
     download: { status: 'idle' },
   }));
 
-  async function verifyInstalledPack(): Promise<void> {
-    const { installedPack } = store.getState();
-    if (!installedPack) return;
-    // A failed read is no evidence of damage.
-    const isIntact = await matchesChecksum(services, installedPack).catch(() => true);
-    if (isIntact || store.getState().installedPack !== installedPack) return;
-    store.setState({ catalog: createCatalog(services.freePack), readFailure: null });
+  /** Publishes the catalog of `read` if the file is intact, and resolves to whether it did. */
+  async function publishVerifiedRead(
+    installedPack: InstalledPack,
+    read: PackRead,
+  ): Promise<boolean> {
+    const { catalog, readFailure } = await verifyRead(services, installedPack, read);
+    // A download or a refund may have replaced the pack during the read.
+    if (store.getState().installedPack !== installedPack) return false;
+    const isVerified = catalog !== null;
+    store.setState({
+      catalog: catalog ?? createCatalog(services.freePack),
+      readFailure,
+      isVerified,
+    });
+    return isVerified;
   }
 
   async function retryFailedRead(): Promise<boolean> {
-    const { installedPack, readFailure: previousFailure } = store.getState();
-    if (!previousFailure) return false;
-    const { catalog, readFailure } = await readFullCatalog(services, installedPack);
-    // A download or a refund may have replaced the pack during the read.
-    if (store.getState().installedPack !== installedPack) return false;
-    store.setState(catalog ? { catalog, readFailure } : { readFailure });
-    await verifyInstalledPack();
-    return store.getState().catalog.tier === 'FULL';
+    const { installedPack, readFailure } = store.getState();
+    if (!installedPack || !readFailure) return false;
+    return publishVerifiedRead(installedPack, await readFullCatalog(services, installedPack));
   }
 
   /** A file that cannot be deleted only occupies space until the next installation. */
@@ -116,7 +141,12 @@ export async function openContentStore(
     const downloadedAt = services.clock.getDate().toISOString();
     const installedPack: InstalledPack = { ...metadata, tier: 'FULL', downloadedAt };
     storage.writeValue(DEVICE_VALUES.installedPack, installedPack);
-    store.setState({ catalog: createCatalog(pack), installedPack, readFailure: null });
+    store.setState({
+      catalog: createCatalog(pack),
+      installedPack,
+      readFailure: null,
+      isVerified: true,
+    });
     // The previous file must outlive the stored pointer to it.
     if (await storage.flushWrites()) await deleteUnusedFiles();
     return 'installed';
@@ -135,7 +165,9 @@ export async function openContentStore(
 
   return {
     ...store,
-    verifyInstalledPack,
+    async verifyInstalledPack() {
+      if (storedPack && firstRead.catalog) await publishVerifiedRead(storedPack, firstRead);
+    },
     retryFailedRead,
     async installFullPack(options) {
       if (store.getState().download.status === 'running') return 'deferred';
@@ -158,6 +190,7 @@ export async function openContentStore(
         catalog: createCatalog(services.freePack),
         installedPack: null,
         readFailure: null,
+        isVerified: true,
       });
       await deleteUnusedFiles();
     },

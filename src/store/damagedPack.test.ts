@@ -1,24 +1,41 @@
+import { mapKeys } from 'es-toolkit/object/mapKeys';
 import * as fc from 'fast-check';
 
-import { createFullPack } from '../../test/packFixture';
-import {
-  createUnlockedServices,
-  damagePackFile,
-  launchStores,
-  restartStores,
-} from '../../test/storeActions';
-import { createPracticeItems } from '../domain/practice/practice';
+import { serializePack } from '../../scripts/content/pack/serializePack';
+import { createFakeServices } from '../../test/fakeServices';
+import { createFreePack, createFullPack } from '../../test/packFixture';
+import { createUnlockedServices, launchStores, restartStores } from '../../test/storeActions';
 
-const fullPack = createFullPack();
+const freePack = createFreePack();
+const { id: formerlyFreeId } = createFullPack().questions.find(({ id }) =>
+  freePack.questions.every((question) => question.id !== id),
+);
+const withdrawnId = formerlyFreeId.replace(/.$/, '?');
+const fullPack = { ...createFullPack(), withdrawnQuestionIds: [withdrawnId] };
 
+/** Has an open set and a sequential position, which a launch repairs by the pack. */
 async function launchUnlockedApp() {
-  return launchStores(await createUnlockedServices(fullPack));
+  const services = createFakeServices({
+    freePack: { ...freePack, withdrawnQuestionIds: [formerlyFreeId] },
+  });
+  const app = await launchStores(await createUnlockedServices(fullPack, services));
+  app.practice.startSet([{ questionId: formerlyFreeId }]);
+  app.progress.saveValue('sequentialCursorIds', [formerlyFreeId]);
+  return app;
 }
 
-async function relaunchAndVerify(app) {
-  const restarted = await restartStores(app);
-  await restarted.content.verifyInstalledPack();
-  return restarted;
+function getPackBytes(app) {
+  const [bytes] = app.services.packFileStorage.files.values();
+  return bytes;
+}
+
+/** `damagedPack` must serialise to the installed file's size. */
+function overwritePackFile(app, damagedPack) {
+  getPackBytes(app).set(Buffer.from(serializePack(damagedPack)));
+}
+
+function damageFieldName(fieldName) {
+  return mapKeys(fullPack, (_, name) => (name === fieldName ? name.toUpperCase() : name));
 }
 
 function getTier(app) {
@@ -29,33 +46,64 @@ test('any changed byte leads to the free pack', async () => {
   await fc.assert(
     fc.asyncProperty(fc.nat(), async (offset) => {
       const app = await launchUnlockedApp();
-      const [bytes] = app.services.packFileStorage.files.values();
+      const bytes = getPackBytes(app);
       bytes[offset % bytes.length] += 1;
-      expect(getTier(await relaunchAndVerify(app))).toBe('FREE');
+      expect(getTier(await restartStores(app))).toBe('FREE');
     }),
     { numRuns: 10 },
   );
 });
 
-test.each(['questions', 'chapters', 'lessons'])(
+test.each(Object.keys(fullPack))(
   'a damaged field name "%s" does not stop the launch',
   async (fieldName) => {
     const app = await launchUnlockedApp();
-    damagePackFile(app.services, fieldName);
-    expect(getTier(await relaunchAndVerify(app))).toBe('FREE');
+    overwritePackFile(app, damageFieldName(fieldName));
+    expect(getTier(await restartStores(app))).toBe('FREE');
   },
 );
 
-test('the open set keeps a question whose ID is damaged', async () => {
-  const app = await launchUnlockedApp();
-  const items = createPracticeItems(fullPack.questions.slice(-2));
-  app.practice.startSet(items);
-  damagePackFile(app.services, items[0].questionId);
-  expect((await relaunchAndVerify(app)).progress.getState().practiceSet.items).toEqual(items);
+describe('with a withdrawn ID that damage has turned into a valid one', () => {
+  let progress;
+
+  beforeEach(async () => {
+    const app = await launchUnlockedApp();
+    overwritePackFile(app, { ...fullPack, withdrawnQuestionIds: [formerlyFreeId] });
+    progress = (await restartStores(app)).progress.getState();
+  });
+
+  test('the sequential position stays', () => {
+    expect(progress.sequentialCursorIds).toEqual([formerlyFreeId]);
+  });
+
+  test('the open set keeps a question that only the full pack has', () => {
+    expect(progress.practiceSet.items).toEqual([{ questionId: formerlyFreeId }]);
+  });
 });
 
-test('a failed read during the verification leaves the pack in use', async () => {
+test('a pack whose checksum cannot be read is not used', async () => {
   const app = await launchUnlockedApp();
   jest.spyOn(app.services.packFileStorage, 'readBytes').mockRejectedValue(new Error('I/O error'));
-  expect(getTier(await relaunchAndVerify(app))).toBe('FULL');
+  expect(getTier(await restartStores(app))).toBe('FREE');
+});
+
+test('a pack is used once its checksum can be read', async () => {
+  const app = await launchUnlockedApp();
+  jest
+    .spyOn(app.services.packFileStorage, 'readBytes')
+    .mockRejectedValueOnce(new Error('I/O error'));
+  const restarted = await restartStores(app);
+  await restarted.purchase.synchronizePurchase();
+  expect(getTier(restarted)).toBe('FULL');
+});
+
+test('a damaged pack is not used after a failed read either', async () => {
+  const app = await launchUnlockedApp();
+  overwritePackFile(app, damageFieldName('withdrawnQuestionIds'));
+  jest
+    .spyOn(app.services.packFileStorage, 'readText')
+    .mockRejectedValueOnce(new Error('I/O error'));
+  const restarted = await restartStores(app);
+  await restarted.purchase.synchronizePurchase();
+  expect(getTier(restarted)).toBe('FREE');
 });

@@ -187,17 +187,17 @@ export function createPracticeStore(
     },
     repairSequence(previousCatalog) {
       const { sequentialCursorIds: cursorIds, summary } = progress.getState();
-      const { catalog, readFailure } = content.getState();
-      if (!hasWithdrawnCursor(cursorIds, catalog)) return;
+      const { catalog, isVerified } = content.getState();
+      if (!isVerified || !hasWithdrawnCursor(cursorIds, catalog)) return;
       // The full pack may still hold a question that has left the free one.
-      if (readFailure || isFullPackMissing(catalog, summary.questionStates)) return;
+      if (isFullPackMissing(catalog, summary.questionStates)) return;
       const movedIds = moveWithdrawnCursors(cursorIds, catalog, previousCatalog ?? catalog);
       progress.saveValue('sequentialCursorIds', movedIds);
     },
     removeWithdrawnQuestions() {
       const { practiceSet } = progress.getState();
-      const { catalog, readFailure } = content.getState();
-      if (practiceSet && !readFailure && hasWithdrawnItems(practiceSet, catalog)) {
+      const { catalog, isVerified } = content.getState();
+      if (practiceSet && isVerified && hasWithdrawnItems(practiceSet, catalog)) {
         removeMissingQuestions(practiceSet.id);
       }
     },

@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { failReads } from '../../../test/failingReads';
 import { createFakeServices } from '../../../test/fakeServices';
 import { pressControl, renderApp } from '../../../test/renderApp';
-import { createUnlockedServices, damagePackFile } from '../../../test/storeActions';
+import { createUnlockedServices } from '../../../test/storeActions';
 import { VERSION_KEY } from '../../storage/keys';
 
 test('data of a newer version asks for an update', async () => {
@@ -54,7 +54,8 @@ test('a render error can be retried', async () => {
 test('a render error that a damaged pack causes ends with a retry', async () => {
   const consoleError = jest.spyOn(console, 'error').mockImplementation();
   const services = await createUnlockedServices();
-  damagePackFile(services, 'hyphenatedWords');
+  const [packBytes] = services.packFileStorage.files.values();
+  packBytes[Buffer.from(packBytes).indexOf('hyphenatedWords')] += 1;
   await renderApp(services);
   consoleError.mockRestore();
   await pressControl('Try again');
