@@ -2,7 +2,7 @@ import { createError, type Finding, type SourceLocation } from '../finding';
 import { countWords } from '../text/words';
 
 /** Both bounds are inclusive. */
-export interface Range {
+interface Range {
   min?: number;
   max?: number;
 }

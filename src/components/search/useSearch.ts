@@ -1,15 +1,13 @@
 import { delay } from 'es-toolkit/promise/delay';
 import { useEffect, useMemo, useState } from 'react';
 
-import type { Catalog } from '../../domain/content/catalog';
+import { memoizeByCatalog, type Catalog } from '../../domain/content/catalog';
 import { isSearchable, searchDocuments, type SearchOutcome } from '../../domain/search/search';
 import { buildIndexInSteps, type SearchIndex } from '../../domain/search/searchIndex';
 import { useCatalog } from '../../hooks/useStores';
 
 /** Indexing pauses after this time, which leaves half of a frame for a keystroke. */
 const TIME_SLICE_MS = 8;
-
-const indexPromises = new WeakMap<Catalog, Promise<SearchIndex>>();
 
 async function buildIndexInTimeSlices(catalog: Catalog): Promise<SearchIndex> {
   const steps = buildIndexInSteps(catalog);
@@ -22,11 +20,7 @@ async function buildIndexInTimeSlices(catalog: Catalog): Promise<SearchIndex> {
   return step.value;
 }
 
-function loadIndex(catalog: Catalog): Promise<SearchIndex> {
-  const indexPromise = indexPromises.get(catalog) ?? buildIndexInTimeSlices(catalog);
-  indexPromises.set(catalog, indexPromise);
-  return indexPromise;
-}
+const loadIndex = memoizeByCatalog(buildIndexInTimeSlices);
 
 /** Returns null until the index is ready. A catalog is indexed once, when it is first searched. */
 function useSearchIndex(): SearchIndex | null {

@@ -34,7 +34,7 @@ interface TrendEntry {
 }
 
 /** The distinct questions practised on one day, by what they were before. */
-export interface DayCounts extends Record<StudyReason, number> {
+interface DayCounts extends Record<StudyReason, number> {
   day: number;
 }
 

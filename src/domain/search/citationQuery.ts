@@ -3,7 +3,7 @@ import { escapeRegExp } from 'es-toolkit/string/escapeRegExp';
 
 import type { LawOutline } from '../../schemas/pack';
 
-export interface CitationQuery {
+interface CitationQuery {
   /** Whole sections, with the law if the query names one: `§ 22 BBiG` or `§ 22`. */
   citations: string[];
   /** The query without its citations. */
