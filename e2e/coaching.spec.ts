@@ -35,7 +35,7 @@ test('a new user answers the starter set, sets up the plan and takes the placeme
   await expect(app.getText('30 days until your exam')).toBeVisible();
 
   await app.tapRow('Where do you stand?');
-  await app.tapButton('Start the placement test');
+  await app.tapButton('Start the test');
   for (let index = 0; index < 20; index += 1) await completeQuestion(app);
   await expect(app.getText('First forecast')).toBeVisible();
   await expect(app.getText('Your starting topics')).toBeVisible();
@@ -129,7 +129,7 @@ test('a report hands the question ID and pack version to the mail app', async ({
   await startSequentialPractice(app);
   const { id, packVersion } = await answerCurrentQuestion(app);
   await app.tapButton('Check');
-  await app.tapButton('Report this question');
+  await app.tapButton('Report question');
   await expect
     .poll(() => openedUrls[0])
     .toContain(

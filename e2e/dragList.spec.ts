@@ -24,16 +24,16 @@ test('a row held at the bottom edge scrolls to the last position', async ({ app 
   await expect(getRows(app).last()).not.toBeInViewport();
   const touch = await app.touchElement(getHandle(app, 0));
   await touch.moveBy({ x: 0, y: VIEWPORT.height / 3 });
-  await expect(app.getButton('Report this question')).toBeInViewport({ ratio: 1 });
+  await expect(app.getButton('Report question')).toBeInViewport({ ratio: 1 });
   await touch.endTouch();
   await expect(app.getButton(`${question.options.length}. ${text}`)).toBeVisible();
 });
 
 test('a row held at the top edge scrolls the list up', async ({ app }) => {
-  await app.getButton('Report this question').scrollIntoViewIfNeeded();
+  await app.getButton('Report question').scrollIntoViewIfNeeded();
   const touch = await app.touchElement(getHandle(app, question.options.length - 1));
   await touch.moveBy({ x: 0, y: -VIEWPORT.height / 2 });
-  await expect(app.getButton('Report this question')).not.toBeInViewport();
+  await expect(app.getButton('Report question')).not.toBeInViewport();
 });
 
 test('a cancelled touch leaves the list usable', async ({ app }) => {

@@ -126,7 +126,7 @@ test('a mock conversation starts with the own method and stores ten ratings', as
     concepts: [createUserConcept({ method: 'guided-discovery' })],
   });
   await app.tapRow('Fachgespräch');
-  await app.tapButton('Start a mock conversation');
+  await app.tapButton('Start conversation');
   await expect(app.getText('Erarbeitende Methode')).toBeVisible();
 
   await rateExaminerQuestions(app, 10);

@@ -26,7 +26,7 @@ test('Check scrolls to the explanation of a correct answer', async ({ app }) => 
 test('the scenario is one tap away at the end of the options', async ({ app, page }) => {
   const question = maxBy(freePack.questions, ({ scenario }) => scenario?.length ?? 0)!;
   await openPracticeSet(app, [question]);
-  await app.getButton('Report this question').scrollIntoViewIfNeeded();
+  await app.getButton('Report question').scrollIntoViewIfNeeded();
   await page.getByRole('button', { name: 'Scenario', expanded: false }).tap();
   await expect(page.getByRole('dialog').getByText(question.scenario!)).toBeInViewport();
 });

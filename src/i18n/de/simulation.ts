@@ -82,7 +82,7 @@ export const simulationTexts = {
     grade: 'Note {{grade}}',
     passed: 'bestanden',
     failed: 'nicht bestanden',
-    nextGrade: '{{points}} Punkte bis zur Note {{grade}}',
+    nextGrade: '{{points}} Punkte bis zur Note\u00a0{{grade}}',
     missingToPass: '{{points}} Punkte bis zum Bestehen',
     fieldColumn: 'Handlungsfeld',
     pointsColumn: 'Punkte',

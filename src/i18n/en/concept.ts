@@ -29,7 +29,7 @@ export const conceptTexts: typeof germanTexts = {
     countLimit: 'You can create up to {{maxCount}} Konzepte. Delete one to begin another.',
     updatedAt: 'Changed on {{date}}, {{time}}',
     current: 'Current · {{date}}, {{time}}',
-    makeCurrent: 'Train with this Konzept',
+    makeCurrent: 'Use this Konzept',
     locked: 'Your Konzept stays yours. To keep writing, you need the full version.',
     lockedEditor: {
       headline: 'Your Konzept in eight steps',

@@ -13,13 +13,13 @@ export const courseTexts: typeof germanTexts = {
     finishedOf_other: '{{finishedCount}} of {{count}} lessons',
     moreLessons_one: '{{count}} more lesson',
     moreLessons_other: '{{count}} more lessons',
-    minutes: '{{minutes}} min',
+    minutes: '{{minutes}}\u00a0min',
     hours: '{{hours, number}} h',
     nextLesson: 'Next lesson',
     continueReading: 'Continue reading',
     read: 'Read lesson',
     continueWith: 'Up next: {{title}}',
-    storedPage: 'Continue on page {{number}} of {{totalCount}}',
+    storedPage: 'Continue on page\u00a0{{number}}\u00a0of\u00a0{{totalCount}}',
     weakRatio: '{{ratio}} correct, still weak',
     weakTopics_one: '{{count}} weak topic',
     weakTopics_other: '{{count}} weak topics',
@@ -56,7 +56,7 @@ export const courseTexts: typeof germanTexts = {
     offer: {
       title: 'Read up first?',
       message:
-        'You have missed this question several times. “{{title}}” explains the rule in {{minutes}} min.',
+        'You have missed this question several times. “{{title}}” explains the rule in {{minutes}}\u00a0min.',
       action: 'Read lesson',
     },
     end: {
@@ -134,7 +134,7 @@ export const courseTexts: typeof germanTexts = {
     reveal: 'Show answer',
     ratings: {
       again: 'Again',
-      hard: 'With effort',
+      hard: 'Hard',
       good: 'Knew it',
     },
     shortly: 'shortly',
@@ -149,7 +149,7 @@ export const courseTexts: typeof germanTexts = {
     },
   },
   lockedContent: {
-    topic: '{{lessonCount}} lessons and {{questionCount}} questions',
+    topic: '{{lessonCount}} lessons and {{questionCount}}\u00a0questions',
     questions_one: '{{count}} question locked',
     questions_other: '{{count}} questions locked',
     moreSections_one: '{{count}} more section',

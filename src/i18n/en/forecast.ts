@@ -27,18 +27,18 @@ export const forecastTexts: typeof germanTexts = {
     needsNewQuestions: 'More new questions make the forecast more precise',
     gains: {
       title: 'Where study pays most',
-      weight_one: 'Worth about one point in the exam',
-      weight_other: 'Worth about {{count}} points in the exam',
-      firstAttempts_zero: 'Not practised yet',
-      firstAttempts_one: 'Only one question answered',
-      firstAttempts_other: '{{correctCount}} of {{count}} right at the first attempt',
+      weight_one: 'Worth about one point in the exam.',
+      weight_other: 'Worth about {{count}}\u00a0points in the exam.',
+      firstAttempts_zero: 'Not practised yet.',
+      firstAttempts_one: 'Only one question answered.',
+      firstAttempts_other: '{{correctCount}} of {{count}} right at the first attempt.',
       locked: 'Lessons in the full version',
       practise: 'Practise',
     },
     fields: {
       title: 'By field of action',
       range_one: '{{low}} to {{high}}% · one answer',
-      range_other: '{{low}} to {{high}}% · {{count}} answers',
+      range_other: '{{low}} to {{high}}% · {{count}}\u00a0answers',
       untested: 'Not tested yet',
     },
     history: { title: 'Over time', legend: 'The line marks {{score}} points.' },
@@ -59,7 +59,7 @@ export const forecastTexts: typeof germanTexts = {
     summary: 'Placement test · {{questionCount}}\u00a0questions · {{minutes}}\u00a0min',
     description:
       'The placement test asks {{questionCount}} exam-level questions and takes about {{minutes}} minutes. Then you see a first forecast and the best topics to start with.',
-    start: 'Start the placement test',
+    start: 'Start the test',
     startingTopics: 'Your starting topics',
   },
 };

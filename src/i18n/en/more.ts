@@ -8,7 +8,7 @@ export const moreTexts: typeof germanTexts = {
       app: 'App',
       legal: 'Legal',
     },
-    version: 'Vierfeld {{appVersion}} · content version {{packVersion}}',
+    version: 'Vierfeld {{appVersion}} · content version\u00a0{{packVersion}}',
   },
   settings: {
     title: 'Settings',

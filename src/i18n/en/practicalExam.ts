@@ -78,7 +78,7 @@ export const practicalExamTexts: typeof germanTexts = {
         'Speak aloud and use your real materials. The timer leads you through your phases, then shows where the time went. Nothing is recorded.',
     },
     locked: {
-      headline: 'Master your 15 minutes',
+      headline: 'Master your 15\u00a0minutes',
       points: [
         'Your phases: The timer follows your Konzept and signals when a phase is over.',
         'Result: See the planned and the actual time of each phase.',
@@ -101,8 +101,8 @@ export const practicalExamTexts: typeof germanTexts = {
     finish: 'Finish',
     ofLimit: 'of {{time}}',
     phase: 'Phase {{number}}',
-    remaining: 'Phase {{number}} · {{time}} left',
-    overrun: 'Phase {{number}} · {{time}} over',
+    remaining: 'Phase {{number}} · {{time}}\u00a0left',
+    overrun: 'Phase {{number}} · {{time}}\u00a0over',
     phaseTimeUp: 'The time for this phase is up',
     actualOfPlanned: '{{actual}} of {{planned}}',
     onlyActualOfPlanned: 'only {{actual}} of {{planned}}',
@@ -161,7 +161,7 @@ export const practicalExamTexts: typeof germanTexts = {
     },
     mock: {
       title: 'Mock conversation',
-      size: '{{questionCount}} questions · about {{minutes}} minutes',
+      size: '{{questionCount}} questions · about {{minutes}}\u00a0minutes',
       points: [
         'Answer: Speak aloud, as if the board sat in front of you.',
         'Compare: Look at the points of a good answer.',
@@ -169,7 +169,7 @@ export const practicalExamTexts: typeof germanTexts = {
       ],
       general:
         'Choose a method and a learning domain in your Konzept, and the conversation starts with questions on them.',
-      start: 'Start a mock conversation',
+      start: 'Start conversation',
     },
     bySubject: 'Practise by subject',
     known: '{{knownCount}} of {{totalCount}} known',

@@ -40,7 +40,7 @@ export const purchaseTexts: typeof germanTexts = {
     oneTime: 'one-time',
     buy: 'Buy',
     loadingPrice: 'Loading the price',
-    verifying: 'Verifying your purchase',
+    verifying: 'Verifying purchase',
     checkAgain: 'Check again now',
     openMarketplace: 'Open the store page',
     startLearning: 'Start studying',
@@ -125,7 +125,7 @@ export const purchaseTexts: typeof germanTexts = {
   },
   ownership: {
     locked: {
-      title: 'Free version · {{availableCount}} questions',
+      title: 'Free version · {{availableCount}}\u00a0questions',
       subtitle: 'Unlock the course and {{fullCount, number}} questions',
     },
     pending: { title: 'Purchase pending', subtitle: 'The app checks it again automatically' },
@@ -145,7 +145,7 @@ export const purchaseTexts: typeof germanTexts = {
   },
   download: {
     start: 'Download the content',
-    startUpdate: 'Download the update',
+    startUpdate: 'Download update',
     openSimulation: 'Go to the simulation',
     running: 'Downloading the content',
     busy: 'Downloading',

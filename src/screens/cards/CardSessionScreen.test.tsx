@@ -32,9 +32,9 @@ test('a card rated Again returns before the session ends', async () => {
 
 test('the last rating can be undone from the summary', async () => {
   await rateCard('Knew it, 2 days');
-  await rateCard('With effort, 1 day');
+  await rateCard('Hard, 1 day');
   await pressControl('Undo last rating');
-  expect(screen.getByRole('button', { name: 'With effort, 1 day' })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Hard, 1 day' })).toBeOnTheScreen();
 });
 
 test('a double tap rates one card', async () => {
@@ -46,7 +46,7 @@ test('a double tap rates one card', async () => {
 
 test('after the review, the overview says when the next cards are due', async () => {
   await rateCard('Knew it, 2 days');
-  await rateCard('With effort, 1 day');
+  await rateCard('Hard, 1 day');
   await pressControl('Done');
   expect(screen.getByText('The next cards are due tomorrow.')).toBeOnTheScreen();
 });

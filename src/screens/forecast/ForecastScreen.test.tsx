@@ -16,7 +16,7 @@ test('it says that the estimate is not validated', () => {
 
 test('each named topic has its weight and its first attempts', () => {
   expect(
-    screen.getAllByText(/^Worth about \d+ points in the exam\sNot practised yet$/),
+    screen.getAllByText(/^Worth about \d+ points in the exam\.\sNot practised yet\.$/),
   ).toHaveLength(3);
 });
 

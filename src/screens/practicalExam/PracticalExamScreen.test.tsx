@@ -60,7 +60,7 @@ test('another Konzept can become the current one', async () => {
   const otherConcept = createUserConcept({ id: 'other', title: 'Feilen' });
   const services = await renderPracticalExam({ concepts: [...concepts, otherConcept] });
   await pressControl(/^Feilen/);
-  await pressControl('Train with this Konzept');
+  await pressControl('Use this Konzept');
 
   expect((await readStoredProgress(services)).concepts).toEqual([otherConcept, ...concepts]);
 });

@@ -25,6 +25,6 @@ describe('a buyer’s backup, imported before the restore,', () => {
 
   test('has its mistakes counted', async () => {
     await openFromMore(/^Review mistakes/);
-    expect(screen.getByText('The question of one mistake is not installed')).toBeOnTheScreen();
+    expect(screen.getByText('One missed question is not installed')).toBeOnTheScreen();
   });
 });

@@ -166,6 +166,6 @@ test('without a mail app, a report shows the address', async () => {
   Linking.openURL.mockRejectedValueOnce(new Error('No handler'));
   await renderPracticeSet(createQuestions({}));
   await checkOption('Option A');
-  await pressControl('Report this question');
+  await pressControl('Report question');
   expect(screen.getByText(/mail@operator\.example/)).toBeOnTheScreen();
 });

@@ -152,7 +152,7 @@ test('an update that is not published yet leads on to studying', async () => {
   services.freePack = createFreePack(3);
   await createUnlockedServices(createFullPack(2), services);
   await openUnlock();
-  await pressControl('Download the update');
+  await pressControl('Download update');
   expect(screen.getByRole('button', { name: 'Start studying' })).toBeOnTheScreen();
 });
 
@@ -173,7 +173,7 @@ describe('with an outdated pack whose automatic update failed', () => {
   test('Unlock installs the update', async () => {
     await openUnlock();
     outage.mockRestore();
-    await pressControl('Download the update');
+    await pressControl('Download update');
     expect(screen.getByText('1,000 questions are ready')).toBeOnTheScreen();
   });
 
