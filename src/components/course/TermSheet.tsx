@@ -24,7 +24,9 @@ export function TermSheet({ termId, linkText, onClose }: TermSheetProps): ReactN
   const { t } = useTranslation();
   const openLessonId = useContext(OpenLessonIdContext);
   const entry = findGlossaryTerm(useCatalog(), termId);
-  if (!entry) return <LockedSheet title={linkText ?? t('glossary.title')} onClose={onClose} />;
+  if (!entry) {
+    return <LockedSheet title={linkText ?? t('common.unavailable.title')} onClose={onClose} />;
+  }
   const { term, definition, aliases, lessonId } = entry;
   return (
     <Sheet

@@ -55,6 +55,7 @@ export function PurchaseStatusNotice(): ReactNode {
           tone={STATUS_TONES[state.status]}
           isAnnounced={isFocused}
           {...t(`unlock.status.${state.status}`, { returnObjects: true })}
+          action={state.status === 'refunded' ? createContactAction(null) : undefined}
         />
       );
   }

@@ -23,7 +23,7 @@ export const commonTexts = {
     questions_other: '{{count, number}} Fragen',
     unavailable: {
       title: 'Inhalt nicht verfügbar',
-      message: 'Er gehört nicht zu den Inhalten auf diesem Gerät.',
+      message: 'Die Inhalte auf diesem Gerät haben sich geändert. Dein Lernstand bleibt erhalten.',
     },
   },
   fields: {
@@ -81,7 +81,8 @@ export const commonTexts = {
   recovery: {
     renderError: {
       title: 'Da ist etwas schiefgelaufen',
-      message: 'Dein gespeicherter Lernstand ist nicht betroffen.',
+      message:
+        'Dein gespeicherter Lernstand ist nicht betroffen. Passiert es wieder, starte die App neu.',
     },
     loadFailed: {
       title: 'Start nicht möglich',

@@ -31,10 +31,10 @@ export const conceptTexts = {
     makeCurrent: 'Mit diesem Konzept trainieren',
     locked: 'Dein Konzept bleibt dir erhalten. Weiterschreiben kannst du mit der Vollversion.',
     lockedEditor: {
-      headline: 'In acht Schritten zum Konzept',
+      headline: 'Dein Text bleibt dir erhalten',
       points: [
-        'Geführt: Jeder Schritt hat einen Tipp und ein Beispiel.',
-        'Erhalten: Was du schon geschrieben hast, kannst du weiter lesen und als PDF teilen.',
+        'Gespeichert: Du kannst dein Konzept weiter lesen und als PDF teilen.',
+        'Gesperrt: Zum Weiterschreiben brauchst du die Vollversion.',
       ],
     },
     delete: {

@@ -154,6 +154,7 @@ export const courseTexts = {
     moreSections_one: '{{count}} weiterer Paragraf',
     moreSections_other: '{{count}} weitere Paragrafen',
     locked: 'Dieser Inhalt gehört zur Vollversion.',
+    revoked: 'Deine Vollversion ist beendet, weil der Kauf erstattet oder widerrufen wurde.',
     downloadNeeded: 'Dieser Inhalt gehört zu deiner Vollversion. Sie ist noch nicht geladen.',
     updateNeeded: 'Dieser Inhalt kommt mit dem Update, das für dich kostenlos ist.',
   },

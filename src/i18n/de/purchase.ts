@@ -96,7 +96,8 @@ export const purchaseTexts = {
       },
       approvalPending: {
         title: 'Freigabe ausstehend',
-        message: 'Sobald der Kauf im Store freigegeben ist, schaltet sich die Vollversion frei.',
+        message:
+          'Sobald deine Anfrage im Store genehmigt ist, schaltet sich die Vollversion frei. Wird sie abgelehnt, kannst du hier neu anfragen.',
       },
       paymentPending: {
         title: 'Zahlung ausstehend',
@@ -110,7 +111,7 @@ export const purchaseTexts = {
       },
       refunded: {
         title: 'Kauf nicht mehr gültig',
-        message: 'Dieser Kauf wurde erstattet oder widerrufen.',
+        message: 'Er wurde erstattet oder widerrufen. Ist das ein Irrtum?',
       },
     },
   },

@@ -25,7 +25,7 @@ export const commonTexts: typeof germanTexts = {
     questions_other: '{{count, number}} questions',
     unavailable: {
       title: 'Content unavailable',
-      message: 'It is not part of the content on this device.',
+      message: 'The content on this device has changed. Your progress is kept.',
     },
   },
   fields: {
@@ -83,7 +83,7 @@ export const commonTexts: typeof germanTexts = {
   recovery: {
     renderError: {
       title: 'Something went wrong',
-      message: 'Your saved progress is not affected.',
+      message: 'Your saved progress is not affected. If it happens again, restart the app.',
     },
     loadFailed: {
       title: 'Could not start',

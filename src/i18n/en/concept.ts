@@ -32,10 +32,10 @@ export const conceptTexts: typeof germanTexts = {
     makeCurrent: 'Use this Konzept',
     locked: 'Your Konzept stays yours. To keep writing, you need the full version.',
     lockedEditor: {
-      headline: 'Your Konzept in eight steps',
+      headline: 'Your text stays yours',
       points: [
-        'Guided: Each step has a hint and an example.',
-        'Kept: You can still read what you have written, and share it as a PDF.',
+        'Saved: You can still read your Konzept and share it as a PDF.',
+        'Locked: To keep writing, you need the full version.',
       ],
     },
     delete: {

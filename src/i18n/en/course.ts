@@ -155,6 +155,7 @@ export const courseTexts: typeof germanTexts = {
     moreSections_one: '{{count}} more section',
     moreSections_other: '{{count}} more sections',
     locked: 'This is part of the full version.',
+    revoked: 'Your full version has ended because the purchase was refunded or revoked.',
     downloadNeeded: 'This is part of your full version, which is not downloaded yet.',
     updateNeeded: 'This comes with the update, which is free for you.',
   },

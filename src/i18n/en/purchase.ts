@@ -97,7 +97,8 @@ export const purchaseTexts: typeof germanTexts = {
       },
       approvalPending: {
         title: 'Approval pending',
-        message: 'The full version unlocks as soon as the purchase is approved in the store.',
+        message:
+          'The full version unlocks once your request is approved in the store. If it is declined, you can ask again here.',
       },
       paymentPending: {
         title: 'Payment pending',
@@ -111,7 +112,7 @@ export const purchaseTexts: typeof germanTexts = {
       },
       refunded: {
         title: 'Purchase no longer valid',
-        message: 'This purchase was refunded or revoked.',
+        message: 'It was refunded or revoked. Is that a mistake?',
       },
     },
   },

@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
 
 import { pressControl, renderApp } from '../../../test/renderApp';
 import { BackendError } from '../../services/backendClient';
@@ -42,6 +43,17 @@ test.each([
 ])('answers a %s error with "%s"', async (reason, expectedText) => {
   await submitFailingCode(reason);
   expect(screen.getByText(expectedText)).toBeOnTheScreen();
+});
+
+test('a refunded order offers a mail that names it', async () => {
+  const refundedReply = { fullUnlocked: false, orderId: 'ORDER-7', restoreCode: null };
+  jest.spyOn(services.backendClient, 'restorePurchase').mockResolvedValue(refundedReply);
+  jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
+  fireEvent.changeText(screen.getByLabelText('Order ID'), 'ORDER-7');
+  fireEvent.changeText(screen.getByLabelText('Restore code'), 'CODE');
+  await pressControl('Restore with code');
+  await pressControl('Write an email');
+  expect(Linking.openURL).toHaveBeenCalledWith(expect.stringMatching(/^mailto:.*ORDER-7/));
 });
 
 test('correcting the input removes the failure notice', async () => {

@@ -12,6 +12,7 @@ import { ScrollArea } from '../../components/ui/ScrollArea';
 import { Section } from '../../components/ui/Section';
 import { COMPACT_FONT_SCALE, Text } from '../../components/ui/Text';
 import { PurchaseStatusNotice } from '../../components/purchase/PurchaseStatusNotice';
+import { useContactAction } from '../../components/purchase/useContactAction';
 import { useDismissOutcomeOnBlur } from '../../components/purchase/useDismissOutcomeOnBlur';
 import { useRestoreForm } from '../../components/purchase/useRestoreForm';
 import { isPurchaseBusy } from '../../domain/purchase/purchaseState';
@@ -31,6 +32,7 @@ export function RestoreScreen({ navigation }: ScreenProps<'Restore'>): ReactNode
   const form = useRestoreForm(orderIdInput, codeInput);
   const { state } = form;
   const offersRetry = state.status === 'failed' && state.reason !== 'refused';
+  const createContactAction = useContactAction();
   useDismissOutcomeOnBlur();
 
   useEffect(() => {
@@ -45,6 +47,7 @@ export function RestoreScreen({ navigation }: ScreenProps<'Restore'>): ReactNode
           isAnnounced
           isPinned
           {...t('unlock.status.refunded', { returnObjects: true })}
+          action={createContactAction(form.orderIdField.value)}
         />
       )}
       {state.status === 'failed' && (

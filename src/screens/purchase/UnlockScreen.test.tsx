@@ -142,6 +142,13 @@ describe('after a refund', () => {
     expect(screen.getByText(/ORDER-1 was refunded or revoked/)).toBeOnTheScreen();
   });
 
+  test('a locked screen names the refund', async () => {
+    await openTab('Learn');
+    await pressControl('Practical');
+    await pressControl(/^Rehearsal/);
+    expect(screen.getByText(/has ended because the purchase was refunded/)).toBeOnTheScreen();
+  });
+
   test('the notice can be dismissed', async () => {
     await pressControl('Got it');
     expect(screen.queryByText(/was refunded or revoked/)).toBeNull();
