@@ -7,6 +7,7 @@ import { BUTTON_HEIGHT, RADIUS, SPACING } from '../../constants/theme';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useStores } from '../../hooks/useStores';
 import { createStylesHook } from '../../hooks/useTheme';
+import { Icon } from '../ui/Icon';
 import { layout } from '../ui/Layout';
 import { SlideIn } from '../ui/SlideIn';
 import { COMPACT_FONT_SCALE, Text } from '../ui/Text';
@@ -22,9 +23,11 @@ export function ToastHost({ bottomMargin }: { bottomMargin: number }): ReactNode
 
   if (!toast) return null;
   const { message, action } = toast;
+  const isError = 'cause' in toast;
   return (
     <View style={[layout.contentColumn, styles.host, { paddingBottom: bottomMargin }]}>
-      <SlideIn style={styles.toast}>
+      <SlideIn style={[styles.toast, isError && styles.error]}>
+        {isError && <Icon name="alert-circle" color="error" />}
         <Text maxFontSizeMultiplier={COMPACT_FONT_SCALE} style={styles.message}>
           {message}
         </Text>
@@ -60,6 +63,11 @@ const useStyles = createStylesHook((colors) => ({
     borderWidth: 1,
     borderColor: colors.controlBorder,
     backgroundColor: colors.surfaceRaised,
+  },
+  error: {
+    paddingLeft: SPACING.lg,
+    borderColor: colors.error,
+    backgroundColor: colors.errorBackground,
   },
   message: { flex: 1, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
   action: { minHeight: BUTTON_HEIGHT, paddingHorizontal: SPACING.lg },

@@ -4,7 +4,8 @@ import { useStore } from 'zustand';
 import { useStores } from '../../hooks/useStores';
 
 const TOAST_DURATION_MS = 3500;
-const ACTION_TOAST_DURATION_MS = 7000;
+/** For a toast with an action, or one that reports an error. */
+const LONG_TOAST_DURATION_MS = 7000;
 
 /** Hides each toast after its duration, whichever screens have shown it. */
 export function useToastTimeout(): void {
@@ -14,7 +15,7 @@ export function useToastTimeout(): void {
     if (!toast) return;
     const timeoutId = setTimeout(
       toasts.hideToast,
-      toast.action ? ACTION_TOAST_DURATION_MS : TOAST_DURATION_MS,
+      toast.action || 'cause' in toast ? LONG_TOAST_DURATION_MS : TOAST_DURATION_MS,
     );
     return () => clearTimeout(timeoutId);
   }, [toast, toasts]);

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { createUserConcept } from '../../../test/practicalExamFixture';
-import { pressControl, readStoredProgress } from '../../../test/renderApp';
+import { advanceTimers, pressControl, readStoredProgress } from '../../../test/renderApp';
 import { renderPracticalExam } from '../../../test/renderPracticalExam';
 import { MAX_CONCEPT_COUNT } from '../../domain/practicalExam/concepts';
 import { EMPTY_PROGRESS_DATA } from '../../storage/progressData';
@@ -44,6 +44,15 @@ test('a failed export shows a message and can be repeated', async () => {
 
   expect(screen.getByText(/The PDF could not be created/)).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'PDF' })).toBeEnabled();
+});
+
+test('the message of a failed export is still shown after five seconds', async () => {
+  const { pdfExporter } = await renderPracticalExam({ concepts });
+  jest.spyOn(pdfExporter, 'sharePdf').mockRejectedValueOnce(new Error('Disk full'));
+  await pressControl('PDF');
+  await advanceTimers(5000);
+
+  expect(screen.getByText(/The PDF could not be created/)).toBeOnTheScreen();
 });
 
 test('a Konzept is deleted only after a confirmation', async () => {
