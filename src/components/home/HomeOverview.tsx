@@ -14,7 +14,7 @@ import { ContinueSimulationCard } from '../simulation/ContinueSimulationCard';
 import { HomeForecast } from './HomeForecast';
 import { ReadinessCard } from './ReadinessCard';
 
-/** Where the user stands and what to do today. From the written exam on, the gauge moves down. */
+/** Where the user stands and what to do today. From the exam's eve on, the gauge moves down. */
 export function HomeOverview({ input, plan }: { input: PlanInput; plan: TodayPlan }): ReactNode {
   const readiness = useReadiness();
   const omissionNotice = useProgress((progress) => progress.omissionNotice);
@@ -27,6 +27,7 @@ export function HomeOverview({ input, plan }: { input: PlanInput; plan: TodayPla
   const hasForecast = input.summary.attemptCount > 0 && !readiness.isFullPackMissing;
   return (
     <>
+      {advice?.kind === 'eve' && <PlanAdvice advice={advice} />}
       {isExamAhead && (
         <ReadinessCard readiness={readiness} isFinal={isTooLateForGoals}>
           {hasForecast && <HomeForecast />}
@@ -34,7 +35,7 @@ export function HomeOverview({ input, plan }: { input: PlanInput; plan: TodayPla
       )}
       <ContinueSimulationCard />
       <ContinuePracticeCard />
-      {advice && <PlanAdvice advice={advice} />}
+      {advice && advice.kind !== 'eve' && <PlanAdvice advice={advice} />}
       <TodaySection input={input} plan={plan} />
       {!isExamAhead && <ReadinessCard readiness={readiness} isFinal />}
     </>

@@ -98,6 +98,12 @@ test("the setup's answers change the agenda", async () => {
   expect(screen.getByText('11 new questions')).toBeOnTheScreen();
 });
 
+test('on the eve of the exam, the packing list precedes the gauge', async () => {
+  await renderWithGoal({ examDate: '2027-01-09' });
+  const [firstText] = screen.getAllByText(/^(Pack for tomorrow|Are you exam-ready\?)$/);
+  expect(firstText).toHaveTextContent('Pack for tomorrow');
+});
+
 test.each([
   [{ examDate: '2027-01-07' }, 'The written exam is behind you'],
   [{ examDate: '2027-01-08' }, 'Good luck today!'],
