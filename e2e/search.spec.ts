@@ -24,6 +24,15 @@ test('an alias is highlighted, and opens its definition', async ({ app }) => {
   await expect(app.page.getByRole('heading', { name: 'Ausbildungsnachweis' })).toBeVisible();
 });
 
+test('a highlighted word keeps its leading hyphen on its line', async ({ app }) => {
+  await app.launchAsBuyer();
+  await searchFor(app, 'Berufsaufgabe Wechsel');
+  const excerpt = app.page.getByText('oder \u2011wechsel');
+  await expect(
+    excerpt.getByTestId('search-match').getByText('wechsel', { exact: true }),
+  ).toBeVisible();
+});
+
 test('a lesson opens at the matching page, and returns to the results', async ({ app }) => {
   await app.launchApp();
   await searchFor(app, 'Fundstelle lesen');

@@ -103,17 +103,23 @@ export const visitFreeCourse: Tour = async (app, captureState) => {
   await captureState('locked-section');
   await app.goBack();
   await app.tapRow('§ 2 BBiG');
-  await app.getText(t('legal.onlyFreeQuestions')).scrollIntoViewIfNeeded();
-  await captureState('free-section');
+  await captureState('free-section', t('legal.onlyFreeQuestions'));
   await app.restartApp();
   await openQuestion(app, question);
   await captureState('lesson-offer');
   await app.tapButton(t('question.dontKnow'));
   await app.page.getByRole('button', { name: t('topics.summary') }).tap({ trial: true });
   await captureState('explanation-links');
-  await app.launchApp((stores) => storeFinishedLessons(stores, freeCatalog.lessons));
+  await app.launchApp((stores) => storeFinishedLessons(stores, freeCatalog.lessons.slice(1)));
   await app.openTab('course');
+  await app.tapRow(t('course.nextLesson'));
+  await turnToPage(app, firstLesson);
+  await app.tapButton(t('lesson.finish'));
+  await captureState('last-free-lesson-end', t('missingContent.locked.action'));
+  await app.closeScreen();
   await captureState('finished');
+  await app.openFromMore(t('statistics.title'));
+  await captureState('statistics-without-answers', t('statistics.reset.action'));
 };
 
 export const visitCourse: Tour = async (app, captureState) => {

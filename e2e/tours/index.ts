@@ -75,7 +75,8 @@ export async function runTour(
   inspectState: (name: string) => Promise<unknown>,
 ) {
   await app.page.clock.install({ time: TOUR_DATE });
-  await tour(app, async (name) => {
+  await tour(app, async (name, expectedText) => {
+    if (expectedText) await app.getText(expectedText).scrollIntoViewIfNeeded();
     await app.page.waitForTimeout(DURATION_MS.long + 200);
     await inspectState(name);
   });

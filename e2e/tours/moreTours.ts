@@ -44,10 +44,13 @@ export const visitMore: Tour = async (app, captureState) => {
   await app.tapRow(t('settings.title'));
   await app.tapRow(t('reminder.title'), 'switch');
   await captureState('settings');
+  await app.tapRow(t('reminder.time'));
+  await captureState('time-picker');
+  await app.closeScreen();
   await page.evaluate(() => localStorage.setItem('dev:reminderPermission', 'denied'));
   await app.tapRow(t('reminder.title'), 'switch');
   await app.tapRow(t('reminder.title'), 'switch');
-  await captureState('reminder-denied');
+  await captureState('reminder-denied', t('reminder.denied.message'));
   await app.goBack();
 
   const sample = createSampleProgress({
@@ -117,6 +120,5 @@ export const visitRenderError: Tour = async (app, captureState) => {
   // The reminder's row formats its time while it renders.
   await page.evaluate('delete Date.prototype.toLocaleTimeString');
   await app.tapRow(t('reminder.title'), 'switch');
-  await app.getText(t('recovery.renderError.title')).waitFor();
-  await captureState('recovery');
+  await captureState('recovery', t('recovery.renderError.title'));
 };

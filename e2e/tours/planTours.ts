@@ -1,3 +1,4 @@
+import { MIN_FORECAST_OBSERVATIONS } from '../../src/domain/forecast/forecast';
 import { DEFAULT_STUDY_GOAL } from '../../src/domain/plan/studyGoal';
 import type { AppStores } from '../../src/store/appStores';
 import { freePack, fullPack } from '../../test/realPacks';
@@ -11,7 +12,7 @@ const otherFreeQuestions = freePack.questions.filter((question) => !starters.inc
 export const visitPlanSetup: Tour = async (app, captureState) => {
   const { t } = app;
   await app.launchApp((stores) => practiseQuestions(stores, starters));
-  await captureState('home-before-setup');
+  await captureState('home-before-setup', t('advice.setup.message'));
   await app.tapButton(t('advice.setup.action'));
   await captureState('study-goal');
   await app.tapRow(t('examDates.written.set'));
@@ -19,7 +20,13 @@ export const visitPlanSetup: Tour = async (app, captureState) => {
   await app.restartApp();
   await app.tapRow(t('placement.question'));
   await captureState('placement-offer');
-  await app.goBack();
+  await app.tapButton(t('placement.start'));
+  await app.tapButton(t('question.dontKnow'));
+  await app.restartApp();
+  await app.tapButton(t('openSet.end'));
+  const count = MIN_FORECAST_OBSERVATIONS - 1;
+  await captureState('placement-too-short', t('forecast.answersNeeded', { count }));
+  await app.closeScreen();
   await app.openFromMore(t('plan.title'));
   await captureState('plan-without-date');
 
@@ -43,7 +50,7 @@ export const visitPlanSetup: Tour = async (app, captureState) => {
     stores.progress.saveValue('studyGoal', { ...DEFAULT_STUDY_GOAL, hasCourse: true });
     return practiseQuestions(stores, freePack.questions);
   });
-  await captureState('free-content-used');
+  await captureState('free-content-used', t('advice.freeContentUsed.message'));
   await app.tapRow(t('readiness.question'));
   await captureState('early-readiness-goals');
   await app.closeScreen();
@@ -76,7 +83,7 @@ export const visitPlanStates: Tour = async (app, captureState) => {
     });
   });
   await app.restartApp();
-  await captureState('time-is-short');
+  await captureState('time-is-short', t('advice.omission.title'));
   await app.tapRow(t('readiness.question'));
   await captureState('readiness-goals');
   await app.closeScreen();
@@ -95,19 +102,20 @@ export const visitPlanStates: Tour = async (app, captureState) => {
   await captureState('study-days');
   await app.page.getByRole('checkbox').first().tap();
 
-  for (const [name, date] of [
-    ['rest-day', '2027-01-10'],
+  for (const [name, date, expectedText] of [
+    ['rest-day', '2027-01-10', t('agenda.rest.title')],
     ['learning-day', '2027-01-11'],
     ['simulation-day', '2027-01-23'],
     ['eve', '2027-01-27'],
     ['exam-day', '2027-01-28'],
     ['toward-practical-exam', '2027-01-29'],
+    ['practical-rest-day', '2027-01-31', t('agenda.openPracticalExam')],
     ['practical-eve', '2027-02-09'],
     ['exams-over', '2027-02-11'],
   ] as const) {
     await app.page.clock.setSystemTime(`${date}T19:00:00+01:00`);
     await app.restartApp();
-    await captureState(name);
+    await captureState(name, expectedText);
   }
 };
 
@@ -123,6 +131,9 @@ export const visitGraduatePlan: Tour = async (app, captureState) => {
     return practiseQuestions(stores, missedQuestions, false);
   });
   await captureState('not-ready');
+  await app.tapRow(t('forecast.title'));
+  await captureState('failing-forecast');
+  await app.goBack();
   await app.openFromMore(t('plan.title'));
   await scrollToEnd(app);
   await captureState('distant-exam');
@@ -157,6 +168,7 @@ export const visitGraduatePlan: Tour = async (app, captureState) => {
 };
 
 export const visitExamsOnOneDay: Tour = async (app, captureState) => {
+  const { t, page } = app;
   const examDate = '2027-01-10';
   await app.launchAsBuyer((stores) => {
     stores.progress.saveValue('studyGoal', {
@@ -167,8 +179,8 @@ export const visitExamsOnOneDay: Tour = async (app, captureState) => {
     });
     return practiseQuestions(stores, freePack.questions);
   });
-  await captureState('eve');
-  await app.page.clock.setSystemTime(`${examDate}T07:00:00+01:00`);
+  await captureState('eve', t('advice.eve.both.message'));
+  await page.clock.setSystemTime(`${examDate}T07:00:00+01:00`);
   await app.restartApp();
-  await captureState('exam-day');
+  await captureState('exam-day', t('advice.examDay.both.message'));
 };

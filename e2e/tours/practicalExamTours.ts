@@ -118,8 +118,7 @@ export const visitConceptEditor: Tour = async (app, captureState) => {
   // The stand-in for the PDF export fails if the browser blocks its print tab.
   await app.page.evaluate('void (window.open = () => null)');
   await app.tapButton(t('concept.export.share'));
-  await app.getText(t('concept.export.failed')).waitFor();
-  await captureState('export-failed');
+  await captureState('export-failed', t('concept.export.failed'));
 };
 
 export const visitRehearsal: Tour = async (app, captureState) => {
@@ -166,10 +165,11 @@ export const visitRehearsal: Tour = async (app, captureState) => {
   await app.tapButton(t('rehearsal.result.delete'));
   await captureState('deleted');
   await app.tapButton(t('rehearsal.start'));
+  await page.clock.fastForward('02:40');
   for (const label of ['nextPhase', 'nextPhase', 'nextPhase', 'finish'] as const) {
     await app.tapButton(t(`rehearsal.${label}`));
   }
-  await captureState('result-short');
+  await captureState('result-short', 'Vormachen');
 };
 
 export const visitConversation: Tour = async (app, captureState) => {

@@ -42,7 +42,7 @@ export const visitQuestionTypes: Tour = async (app, captureState) => {
   await app.launchApp(({ practice }) =>
     practice.startSet([...questions, lastQuestion].map(({ id }) => ({ questionId: id }))),
   );
-  await captureState('home-with-open-set');
+  await captureState('home-with-open-set', t('home.continuePractice'));
   await app.tapRow(t('home.continuePractice'));
   for (const { type } of questions) {
     await captureState(`${type}-open`);
@@ -104,7 +104,10 @@ export const visitOpenSet: Tour = async (app, captureState) => {
   await app.tapButton(t('question.skip'));
   await app.closeScreen();
   await scrollToEnd(app);
-  await captureState('sequence-positions');
+  await captureState(
+    'sequence-positions',
+    t('practice.sequence.position', { number: 3, totalCount: 6 }),
+  );
   await app.tapButton(t('practice.start', { count: 30 }));
   await captureState('replace-dialog');
   await app.tapButton(t('common.cancel'));
@@ -130,7 +133,7 @@ export const visitMissingQuestions: Tour = async (app, captureState) => {
     stores.progress.saveValue('bookmarks', [...paidIds, freePack.questions[0]!.id]);
     stores.practice.startSet(paidIds.map((questionId) => ({ questionId })));
   });
-  await captureState('home');
+  await captureState('home', t('fullPackNotice.progressTitle'));
   await app.tapRow(t('home.continuePractice'));
   await captureState('question');
   await app.closeScreen();

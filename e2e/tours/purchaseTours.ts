@@ -56,8 +56,7 @@ export const visitPurchase: Tour = async (app, captureState) => {
   await app.tapButton(t('unlock.buy'));
   await captureState('marketplace-failed');
   await completeCheckout(app, 'Abbrechen');
-  await app.getText(t('unlock.status.cancelled.title')).waitFor();
-  await captureState('cancelled');
+  await captureState('cancelled', t('unlock.status.cancelled.title'));
   await completeCheckout(app, 'Bezahlen');
   await verifyRequest;
   await captureState('verifying');
@@ -78,7 +77,7 @@ export const visitPurchase: Tour = async (app, captureState) => {
   await app.closeScreen();
   await app.page.route('**/pack/free/meta', (route) => route.abort());
   await app.openFromMore(t('ownership.complete.subtitle'));
-  await captureState('unlocked-offline');
+  await captureState('unlocked-offline', t('unlock.offlineWhenUnlocked'));
   await app.tapRow(t('restore.code'));
   await captureState('code-copied');
 };
@@ -104,18 +103,15 @@ export const visitRestore: Tour = async (app, captureState) => {
   await captureState('server-failed');
   await refundOrders(app);
   await app.tapButton(t('common.retry'));
-  await app.getText(t('unlock.status.refunded.title')).waitFor();
-  await captureState('refunded-code');
+  await captureState('refunded-code', t('unlock.status.refunded.title'));
   await app.restartApp();
   await openUnlock(app);
   await completeCheckout(app, 'Zahlung ausstehend');
-  await app.getText(t('unlock.status.paymentPending.title')).waitFor();
-  await captureState('payment-pending');
+  await captureState('payment-pending', t('unlock.status.paymentPending.title'));
   await app.launchApp();
   await openUnlock(app);
   await completeCheckout(app, 'Freigabe ausstehend');
-  await app.getText(t('unlock.status.approvalPending.title')).waitFor();
-  await captureState('approval-pending');
+  await captureState('approval-pending', t('unlock.status.approvalPending.title'));
   await app.closeScreen();
   await app.openTab('more');
   await captureState('menu-with-pending-purchase');
@@ -141,8 +137,7 @@ export const visitPackUpdate: Tour = async (app, captureState) => {
   await serveOutdatedPack(app);
   await openUnlock(app);
   await completeCheckout(app, 'Bezahlen');
-  await app.getText(t('download.updateNeeded.title')).waitFor();
-  await captureState('offered');
+  await captureState('offered', t('download.updateNeeded.title'));
   await app.tapButton(t('download.startUpdate'));
   await captureState('not-published');
   await app.closeScreen();
@@ -152,13 +147,11 @@ export const visitPackUpdate: Tour = async (app, captureState) => {
   await captureState('blocked');
   await refundOrders(app);
   await app.restartApp();
-  await app.getText(t('unlock.revoked.title')).scrollIntoViewIfNeeded();
-  await captureState('refunded');
+  await captureState('refunded', t('unlock.revoked.title'));
   await openUnlock(app);
   await app.tapButton(t('restore.title'));
   await app.tapButton(t('restore.withMarketplace'));
-  await app.getText(t('unlock.status.refunded.title')).waitFor();
-  await captureState('refunded-restore');
+  await captureState('refunded-restore', t('unlock.status.refunded.title'));
 };
 
 /** Returns to the app with a connection, so that a due check of the order finds a refund. */
@@ -177,21 +170,18 @@ export const visitRefund: Tour = async (app, captureState) => {
   await launchPracticalExam(app, 'FULL', { concepts: [createUserConcept({ materials: '' })] });
   await app.tapButton(t('concept.continue'));
   await receiveRefund(app);
-  await app.getText(t('concept.lockedEditor.headline')).waitFor();
-  await captureState('locked-editor');
+  await captureState('locked-editor', t('concept.lockedEditor.headline'));
 
   await app.launchAsBuyer();
   await app.openTab('course');
   await app.tapButton(t('glossary.title'));
   await app.tapRow('Abberufung');
   await receiveRefund(app);
-  await app.getButton(t('missingContent.locked.action')).waitFor();
-  await captureState('locked-sheet');
+  await captureState('locked-sheet', t('lockedContent.revoked'));
 
   await launchPracticalExam(app, 'FULL');
   await app.tapRow(t('practicalExam.examples.title'));
   await app.tapRow('Küche');
   await receiveRefund(app);
-  await app.getText(t('common.unavailable.title')).waitFor();
-  await captureState('unavailable-content');
+  await captureState('unavailable-content', t('common.unavailable.title'));
 };

@@ -39,6 +39,9 @@ export const visitQuestionAids: Tour = async (app, captureState) => {
   await app.tapButton(t('question.skip'));
   await app.typeText(t('question.gap', { number: 1 }), 'viele');
   await captureState('invalid-number');
+  await app.page.evaluate('void (window.open = () => { throw new Error("No mail app"); })');
+  await app.tapButton(t('report.action'));
+  await captureState('no-mail-app', t('common.copy'));
   await app.restartApp();
   await app.openFromMore(t('bookmarks.title'));
   await app.tapButton(t('bookmarks.remove'));

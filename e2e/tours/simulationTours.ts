@@ -4,7 +4,7 @@ import { freePack, fullPack } from '../../test/realPacks';
 import { createPausedSimulation, submitPausedSimulation } from '../../test/simulations';
 import { getOpenTasks, startAnsweredSimulation } from '../../test/storeActions';
 import { answerCurrentQuestion } from '../support/answering';
-import { buyFullVersion } from '../support/flows';
+import { buyFullVersion, openTask } from '../support/flows';
 import { scrollToEnd, type Tour } from './tour';
 
 export const visitSimulation: Tour = async (app, captureState) => {
@@ -31,7 +31,7 @@ export const visitSimulation: Tour = async (app, captureState) => {
   await app.setAppState('visible');
   await captureState('paused');
   await app.closeScreen();
-  await captureState('home-with-paused-simulation');
+  await captureState('home-with-paused-simulation', t('paused.resume'));
   await app.tapButton(t('paused.discard'));
   await captureState('discard-dialog');
   await app.tapButton(t('common.cancel'));
@@ -84,11 +84,13 @@ export const visitSimulationHistory: Tour = async (app, captureState) => {
   await app.tapButton(t('runner.submit'));
   await captureState('submit-dialog');
   await app.tapButton(t('runner.keepWorking'));
+  await openTask(app, tasks.length);
+  await captureState('last-task');
   await app.tapButton(t('runner.pause'));
   await app.openTab('more');
   await app.tapRow(t('statistics.title'));
   await scrollToEnd(app);
-  await captureState('score-chart');
+  await captureState('score-chart', t('history.scoreLegend', { passScore: 50, goalScore: 67 }));
   await page
     .getByRole('button', { name: t('history.delete') })
     .first()
@@ -175,7 +177,7 @@ export const visitWithdrawnTasks: Tour = async (app, captureState) => {
     progress.saveOpenSimulation(createPausedSimulation(formerTasks));
     progress.addBookmark(formerTasks[0]!.id);
   });
-  await captureState('paused-without-tasks');
+  await captureState('paused-without-tasks', t('paused.allWithdrawn'));
   await app.openFromMore(t('bookmarks.title'));
   await captureState('only-withdrawn-bookmarks');
 };
