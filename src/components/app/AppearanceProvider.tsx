@@ -3,22 +3,24 @@ import { NavigationBar } from 'expo-navigation-bar';
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect, useMemo, type ReactNode } from 'react';
-import { Appearance, Platform, useColorScheme } from 'react-native';
+import { Appearance, Platform, useColorScheme, useWindowDimensions } from 'react-native';
 
 import { COLOR_SCHEMES } from '../../constants/theme';
 import { ColorSchemeContext } from '../../hooks/useTheme';
 import { I18nContext } from '../../hooks/useTranslation';
+import { WindowSizeContext } from '../../hooks/useWindowSize';
 import { createI18n, resolveLanguage } from '../../i18n/createI18n';
 import type { Settings } from '../../schemas/settings';
 
 type AppearanceProviderProps = Pick<Settings, 'theme' | 'language'> & { children: ReactNode };
 
-/** Resolves the theme and language settings against the device, and provides the result. */
+/** Provides the window size, and the theme and language settings as resolved against the device. */
 export function AppearanceProvider({
   theme,
   language,
   children,
 }: AppearanceProviderProps): ReactNode {
+  const windowSize = useWindowDimensions();
   const [deviceLocale] = useLocales();
   const resolvedLanguage = resolveLanguage(language, deviceLocale.languageCode);
   const i18n = useMemo(() => createI18n(resolvedLanguage), [resolvedLanguage]);
@@ -40,7 +42,7 @@ export function AppearanceProvider({
       <ColorSchemeContext value={scheme}>
         <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
         <NavigationBar style="auto" />
-        {children}
+        <WindowSizeContext value={windowSize}>{children}</WindowSizeContext>
       </ColorSchemeContext>
     </I18nContext>
   );

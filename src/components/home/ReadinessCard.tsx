@@ -1,6 +1,6 @@
 import type { TFunction } from 'i18next';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { RADIUS } from '../../constants/theme';
 import { READINESS_GOALS, type Readiness } from '../../domain/progress/readiness';
@@ -9,6 +9,7 @@ import { useContentAccess } from '../../hooks/useContentAccess';
 import { useFontScale } from '../../hooks/useFontScale';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useTranslation } from '../../hooks/useTranslation';
+import { useWindowSize } from '../../hooks/useWindowSize';
 import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
 import { Column, Divider, Row } from '../ui/Layout';
@@ -49,7 +50,7 @@ export function ReadinessCard({ readiness, isFinal, children }: ReadinessCardPro
   const { t } = useTranslation();
   const { formatPercent } = useFormatter();
   const fontScale = useFontScale();
-  const isRingLarge = useWindowDimensions().width >= LARGE_RING_WIDTH;
+  const isRingLarge = useWindowSize().width >= LARGE_RING_WIDTH;
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const segments = READINESS_GOALS.map((goal): RingSegment => {
     const fraction = readiness.goalFractions[goal];

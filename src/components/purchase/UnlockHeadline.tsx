@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
 import { useFontScale } from '../../hooks/useFontScale';
+import { useWindowSize } from '../../hooks/useWindowSize';
 import { Column, layout } from '../ui/Layout';
 import { Logo } from '../ui/Logo';
 import { Text } from '../ui/Text';
@@ -11,7 +12,7 @@ import { Text } from '../ui/Text';
 const MIN_HEIGHT_FOR_LOGO = 700;
 
 export function UnlockHeadline({ title, message }: { title: string; message: string }): ReactNode {
-  const showsLogo = useWindowDimensions().height / useFontScale() >= MIN_HEIGHT_FOR_LOGO;
+  const showsLogo = useWindowSize().height / useFontScale() >= MIN_HEIGHT_FOR_LOGO;
   return (
     <Column gap="sm" style={[layout.centered, styles.headline]}>
       {showsLogo && <Logo size={68} />}

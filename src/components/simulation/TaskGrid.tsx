@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View, type LayoutChangeEvent } from 'react-native';
+import { View, type LayoutChangeEvent } from 'react-native';
 
 import { MAX_CONTENT_WIDTH, MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../constants/theme';
 import type { TaskOverview } from '../../domain/simulation/simulationTasks';
 import { createStylesHook } from '../../hooks/useTheme';
 import { useTranslation } from '../../hooks/useTranslation';
+import { useWindowSize } from '../../hooks/useWindowSize';
 import { Icon } from '../ui/Icon';
 import { layout } from '../ui/Layout';
 import { COMPACT_FONT_SCALE, Text } from '../ui/Text';
@@ -37,7 +38,7 @@ export function TaskGrid(props: TaskGridProps): ReactNode {
   const { overviews, currentIndex, onSelect, onScrollRequest } = props;
   const { t } = useTranslation();
   const styles = useStyles();
-  const { columnCount, cellSize } = calculateGridLayout(useWindowDimensions().width);
+  const { columnCount, cellSize } = calculateGridLayout(useWindowSize().width);
   // Translated once, not for each of up to 120 cells.
   const taskLabel = t('runner.taskLabel');
   const statusLabels = t('runner.status', { returnObjects: true });

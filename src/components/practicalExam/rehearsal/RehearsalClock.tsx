@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../../constants/theme';
 import { sumActualSec, TIME_LIMIT_SEC } from '../../../domain/practicalExam/rehearsal';
 import { formatCountdown } from '../../../domain/simulation/simulationTimer';
 import { useTranslation } from '../../../hooks/useTranslation';
+import { useWindowSize } from '../../../hooks/useWindowSize';
 import type { PhaseTime } from '../../../schemas/practicalExamProgress';
 import { layout } from '../../ui/Layout';
 import { COMPACT_FONT_SCALE, Text } from '../../ui/Text';
@@ -23,7 +24,7 @@ interface RehearsalClockProps {
 
 export function RehearsalClock({ phases, currentIndex, isPaused }: RehearsalClockProps): ReactNode {
   const { t } = useTranslation();
-  const isLarge = useWindowDimensions().height >= MIN_HEIGHT_FOR_LARGE_RING;
+  const isLarge = useWindowSize().height >= MIN_HEIGHT_FOR_LARGE_RING;
   const elapsedSec = sumActualSec(phases);
   return (
     <View style={[layout.centered, isLarge && styles.largeClock]}>
