@@ -29,17 +29,27 @@ interface ScreenProps {
   isWide?: boolean;
 }
 
+/** Passes the content around the screen's frame, so that a change re-renders none of its views. */
+const ContentContext = createContext<ScreenProps>({ children: null });
+
+function Content({ name }: { name: 'header' | 'children' | 'footer' }): ReactNode {
+  return useContext(ContentContext)[name];
+}
+
+function FooterBackground(props: { bottomInset: number; children: ReactNode }): ReactNode {
+  const { footerColor = 'background' } = useContext(ContentContext);
+  const backgroundColor = useColors()[footerColor];
+  return (
+    <View style={{ paddingBottom: props.bottomInset, backgroundColor }}>{props.children}</View>
+  );
+}
+
 /** Owns the safe areas, the keyboard and the toast for every screen. */
-export function Screen({
-  header,
-  children,
-  footer,
-  footerColor = 'background',
-  isWide,
-}: ScreenProps): ReactNode {
+export function Screen(props: ScreenProps): ReactNode {
   'use memo';
+  const { isWide, footer } = props;
+  const hasFooter = Boolean(footer);
   const styles = useStyles();
-  const colors = useColors();
   const insets = useSafeAreaInsets();
   const tabBarHeight = useContext(BottomTabBarHeightContext);
   const isAboveTabBar = tabBarHeight !== undefined;
@@ -48,33 +58,41 @@ export function Screen({
   const coverableHeight = isAboveTabBar ? tabBarHeight + SPACING.xl : insets.bottom;
   const [footerHeight, setFooterHeight] = useState(DEFAULT_FOOTER_HEIGHT);
   return (
-    <View
-      style={[
-        styles.screen,
-        { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right },
-      ]}
-    >
-      <View style={[layout.contentColumn, isWide && styles.wide, styles.header]}>
-        <StorageAlerts />
-        {header}
-      </View>
-      <View style={layout.flexible}>
-        <FooterHeightContext value={footer ? footerHeight : 0}>{children}</FooterHeightContext>
-      </View>
-      <KeyboardStickyView offset={{ opened: coverableHeight }}>
-        <ToastHost bottomMargin={isAboveTabBar && !footer ? RAISED_TAB_MARGIN : SPACING.sm} />
-        <View style={{ paddingBottom: bottomInset, backgroundColor: colors[footerColor] }}>
-          {footer && (
-            <View
-              onLayout={({ nativeEvent }) => setFooterHeight(Math.round(nativeEvent.layout.height))}
-              style={[styles.footer, isAboveTabBar && styles.footerAboveTabBar]}
-            >
-              <View style={[layout.contentColumn, styles.footerContent]}>{footer}</View>
-            </View>
-          )}
+    <ContentContext value={props}>
+      <View
+        style={[
+          styles.screen,
+          { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right },
+        ]}
+      >
+        <View style={[layout.contentColumn, isWide && styles.wide, styles.header]}>
+          <StorageAlerts />
+          <Content name="header" />
         </View>
-      </KeyboardStickyView>
-    </View>
+        <View style={layout.flexible}>
+          <FooterHeightContext value={hasFooter ? footerHeight : 0}>
+            <Content name="children" />
+          </FooterHeightContext>
+        </View>
+        <KeyboardStickyView offset={{ opened: coverableHeight }}>
+          <ToastHost bottomMargin={isAboveTabBar && !hasFooter ? RAISED_TAB_MARGIN : SPACING.sm} />
+          <FooterBackground bottomInset={bottomInset}>
+            {hasFooter && (
+              <View
+                onLayout={({ nativeEvent }) =>
+                  setFooterHeight(Math.round(nativeEvent.layout.height))
+                }
+                style={[styles.footer, isAboveTabBar && styles.footerAboveTabBar]}
+              >
+                <View style={[layout.contentColumn, styles.footerContent]}>
+                  <Content name="footer" />
+                </View>
+              </View>
+            )}
+          </FooterBackground>
+        </KeyboardStickyView>
+      </View>
+    </ContentContext>
   );
 }
 

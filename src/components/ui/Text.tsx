@@ -1,4 +1,4 @@
-import { Children, createContext, useContext, type ReactNode } from 'react';
+import { createContext, useContext, type ReactNode } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 
 import { TYPOGRAPHY, type ColorName } from '../../constants/theme';
@@ -20,6 +20,12 @@ const FONT_SCALE_LIMITS: Partial<Record<keyof typeof TYPOGRAPHY, number>> = {
 
 export const HyphenatorContext = createContext<Hyphenator>((text) => text);
 
+/** Unlike `Children.map`, it clones no elements. */
+function hyphenateNode(node: ReactNode, hyphenateText: Hyphenator): ReactNode {
+  if (typeof node === 'string') return hyphenateText(node);
+  return Array.isArray(node) ? node.map((child) => hyphenateNode(child, hyphenateText)) : node;
+}
+
 interface TextProps extends NativeTextProps {
   variant?: keyof typeof TYPOGRAPHY;
   color?: ColorName;
@@ -39,8 +45,6 @@ export function Text({
 }: TextProps): ReactNode {
   const colors = useColors();
   const hyphenateText = useContext(HyphenatorContext);
-  const hyphenateChild = (child: ReactNode): ReactNode =>
-    typeof child === 'string' ? hyphenateText(child) : child;
   return (
     <NativeText
       android_hyphenationFrequency="normal"
@@ -56,7 +60,7 @@ export function Text({
         style,
       ]}
     >
-      {Array.isArray(children) ? Children.map(children, hyphenateChild) : hyphenateChild(children)}
+      {hyphenateNode(children, hyphenateText)}
     </NativeText>
   );
 }
