@@ -1,5 +1,5 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
-import { ScrollView } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import { createFakeServices } from '../../test/fakeServices';
 import { createPack, createQuestion } from '../../test/packFixture';
@@ -9,6 +9,7 @@ import { collectRenderedTexts } from '../../test/renderedTexts';
 import { renderPracticalExam } from '../../test/renderPracticalExam';
 import { createPausedSimulation } from '../../test/simulations';
 import { StepForm } from '../components/practicalExam/editor/StepForm';
+import { ScenarioLayout } from '../components/question/ScenarioLayout';
 import { ScrollingTask } from '../components/question/ScrollingTask';
 
 const question = createQuestion({ type: 'MC_MULTI', scenario: 'Lage' });
@@ -42,6 +43,20 @@ test('Check does not re-render the scroller', async () => {
   expect(screen.UNSAFE_getByType(ScrollingTask).props === props).toBe(true);
 });
 
+test.each([
+  ['practice', renderPracticeSet, 'Skip'],
+  ['a simulation', renderRunner, 'Next'],
+])('the next question in %s does not re-render the layout', async (_name, renderScreen, label) => {
+  await renderScreen(['a', 'b'].map((id) => createQuestion({ id, scenario: `Lage ${id}` })));
+  const getLayoutProps = () => screen.UNSAFE_getByType(ScenarioLayout).findByType(View).props;
+  const props = getLayoutProps();
+
+  await pressControl(label);
+
+  expect(screen.getByText('Lage b')).toBeOnTheScreen();
+  expect(getLayoutProps() === props).toBe(true);
+});
+
 test('Next in a simulation re-renders neither the footer nor the scroller', async () => {
   const questions = ['a', 'b', 'c', 'd'].map((id) => createQuestion({ id }));
   await renderRunner(questions);
@@ -50,7 +65,7 @@ test('Next in a simulation re-renders neither the footer nor the scroller', asyn
 
   const texts = await collectRenderedTexts(() => pressControl('Next'));
 
-  expect(texts).toContain('Task 3 of 4');
+  expect(texts).toContain('Fragetext c');
   expect(texts).not.toContain('Next');
   expect(screen.UNSAFE_getAllByType(ScrollView).at(-1).props === props).toBe(true);
 });

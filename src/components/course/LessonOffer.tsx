@@ -1,19 +1,22 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
 import { findLessonToOffer } from '../../domain/course/lessonQuestions';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useKeyedState } from '../../hooks/useKeyedState';
 import { useCatalog, useStores } from '../../hooks/useStores';
 import { useTranslation } from '../../hooks/useTranslation';
-import type { Question } from '../../schemas/question';
+import { useQuestion } from '../question/useQuestion';
 import { Notice } from '../ui/Notice';
 
 /** Offers the lesson of a question that was failed repeatedly. */
-export function LessonOffer({ question }: { question: Question }): ReactNode {
+export function LessonOffer(): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { progress } = useStores();
-  // Only the state on mount counts, so that checking the answer does not shift the question.
-  const [questionState] = useState(() => progress.getState().summary.questionStates[question.id]);
+  const question = useQuestion();
+  const { questionStates } = progress.getState().summary;
+  // Only the question's initial state counts, so that checking the answer does not shift it.
+  const [questionState] = useKeyedState(question.id, questionStates[question.id]);
   const lesson = findLessonToOffer(useCatalog(), question, questionState);
   if (!lesson) return null;
   return (

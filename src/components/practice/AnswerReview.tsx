@@ -5,10 +5,10 @@ import { useCloseScreen } from '../../hooks/useAppNavigation';
 import { useTranslation } from '../../hooks/useTranslation';
 import type { Answer } from '../../schemas/progress';
 import type { Question } from '../../schemas/question';
+import { PreviousButton } from '../question/PreviousButton';
 import { QuestionBadges } from '../question/QuestionBadges';
 import { QuestionHeader } from '../question/QuestionHeader';
 import { QuestionView } from '../question/QuestionView';
-import { useIsScenarioRepeated } from '../question/useIsScenarioRepeated';
 import { Verdict } from '../question/Verdict';
 import { Button, ButtonRow } from '../ui/Button';
 import { Screen } from '../ui/Screen';
@@ -37,7 +37,6 @@ export function AnswerReview(props: AnswerReviewProps): ReactNode {
   const { title, fraction, caseLabel, notice, emptyTitle } = props;
   const { t } = useTranslation();
   const closeScreen = useCloseScreen();
-  const isScenarioRepeated = useIsScenarioRepeated(question);
   const index = questions.indexOf(question);
   const previousId = questions[index - 1]?.id;
   const nextId = questions[index + 1]?.id;
@@ -52,11 +51,7 @@ export function AnswerReview(props: AnswerReviewProps): ReactNode {
         emptyTitle={emptyTitle}
       />
       <ButtonRow>
-        <Button
-          variant="secondary"
-          icon="chevron-back"
-          isIconOnly
-          label={t('common.previous')}
+        <PreviousButton
           isDisabled={!previousId}
           onPress={() => previousId && onQuestionChange(previousId)}
         />
@@ -79,13 +74,11 @@ export function AnswerReview(props: AnswerReviewProps): ReactNode {
       footerColor={isCorrect ? 'successBackground' : 'errorBackground'}
     >
       <QuestionView
-        key={question.id}
         question={shuffleQuestion(question, sessionId)}
         answer={answer}
-        badges={<QuestionBadges question={question} />}
+        badges={<QuestionBadges />}
         caseLabel={caseLabel}
         notice={notice}
-        isScenarioRepeated={isScenarioRepeated}
       />
     </Screen>
   );

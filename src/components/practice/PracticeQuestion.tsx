@@ -7,16 +7,17 @@ import { getAnswerStatus, getVisibleOrder } from '../../domain/question/answerIn
 import { shuffleQuestion } from '../../domain/question/presentation';
 import { isAnswerCorrect } from '../../domain/question/scoring';
 import { useKeyedState } from '../../hooks/useKeyedState';
+import { useStableCallback } from '../../hooks/useStableCallback';
 import { useStores } from '../../hooks/useStores';
 import { useTranslation } from '../../hooks/useTranslation';
 import type { Answer, PracticeItem } from '../../schemas/progress';
 import type { Question } from '../../schemas/question';
 import { LessonOffer } from '../course/LessonOffer';
 import { QuestionView } from '../question/QuestionView';
-import { useIsScenarioRepeated } from '../question/useIsScenarioRepeated';
 import { Verdict } from '../question/Verdict';
 import { Button, ButtonRow } from '../ui/Button';
 import { Screen } from '../ui/Screen';
+import { PracticeBadges } from './PracticeBadges';
 
 interface PracticeQuestionProps {
   question: Question;
@@ -25,15 +26,13 @@ interface PracticeQuestionProps {
   /** A question that was opened alone, so none follows it. */
   isLookup: boolean;
   header: ReactNode;
-  badges: ReactNode;
   onAdvance(): void;
 }
 
 /** One question of a practice set, from input to verdict. */
 export function PracticeQuestion(props: PracticeQuestionProps): ReactNode {
   'use memo';
-  const { question, item, setId, isLookup, header, onAdvance, badges } = props;
-  const isScenarioRepeated = useIsScenarioRepeated(question);
+  const { question, item, setId, isLookup, header, onAdvance } = props;
   const { t } = useTranslation();
   const { practice, settings } = useStores();
   const shuffledQuestion = useMemo(() => shuffleQuestion(question, setId), [question, setId]);
@@ -54,6 +53,9 @@ export function PracticeQuestion(props: PracticeQuestionProps): ReactNode {
         : NotificationFeedbackType.Error,
     );
   }
+
+  // Stable, so that Next does not re-render the task's layout.
+  const checkEmptyAnswer = useStableCallback<void>(() => checkAnswer([]));
 
   const skipButton = <Button label={t('question.skip')} variant="secondary" onPress={onAdvance} />;
   const nextButton = (
@@ -87,7 +89,7 @@ export function PracticeQuestion(props: PracticeQuestionProps): ReactNode {
       label={t('question.dontKnow')}
       variant="secondary"
       icon="help-circle-outline"
-      onPress={() => checkAnswer([])}
+      onPress={checkEmptyAnswer}
     />
   );
   const verdictColor = isCorrect ? 'successBackground' : 'errorBackground';
@@ -100,12 +102,11 @@ export function PracticeQuestion(props: PracticeQuestionProps): ReactNode {
       footerColor={checkedAnswer ? verdictColor : undefined}
     >
       <QuestionView
-        badges={badges}
-        isScenarioRepeated={isScenarioRepeated}
+        badges={<PracticeBadges reason={item.reason} />}
         question={shuffledQuestion}
         answer={checkedAnswer ?? answer}
         onAnswerChange={checkedAnswer ? undefined : setInput}
-        notice={<LessonOffer key={question.id} question={question} />}
+        notice={<LessonOffer />}
         action={dontKnowButton}
       />
     </Screen>

@@ -1,40 +1,34 @@
-import { useContext, type ReactNode, type Ref } from 'react';
-import type { View } from 'react-native';
+import { useContext, type ReactNode } from 'react';
 
-import { findFirstMistakeIndex } from '../../domain/question/feedback';
+import { Column } from '../ui/Layout';
 import { ChoiceWidget } from './ChoiceWidget';
 import { ClozeWidget } from './ClozeWidget';
 import { DigitBoxes } from './DigitBoxes';
 import { OrderSolution } from './OrderSolution';
-import { AnswerChangeContext, AnswerContext, type WidgetProps } from './widgetProps';
+import { useQuestion } from './useQuestion';
+import { AnswerChangeContext, type MistakeRefProps } from './widgetProps';
 
-interface AnswerWidgetProps extends Pick<WidgetProps, 'question'> {
-  /** Attached to the solution's first mistake. */
-  mistakeRef: Ref<View>;
-}
-
-export function AnswerWidget({ question, mistakeRef }: AnswerWidgetProps): ReactNode {
-  const answer = useContext(AnswerContext);
+export function AnswerWidget({ mistakeRef }: MistakeRefProps): ReactNode {
+  'use memo';
+  const { id, type } = useQuestion();
   const onAnswerChange = useContext(AnswerChangeContext);
-  const firstMistake = onAnswerChange
-    ? undefined
-    : { index: findFirstMistakeIndex(question, answer), ref: mistakeRef };
-  const props = { question, answer, onAnswerChange, firstMistake };
-  switch (question.type) {
+  switch (type) {
     case 'MC_SINGLE':
     case 'MC_MULTI':
     case 'NUMBERS':
       return (
         <>
-          <ChoiceWidget {...props} />
-          {question.type === 'NUMBERS' && onAnswerChange && (
-            <DigitBoxes key={question.id} {...props} onAnswerChange={onAnswerChange} />
+          <Column gap="sm">
+            <ChoiceWidget mistakeRef={mistakeRef} />
+          </Column>
+          {type === 'NUMBERS' && onAnswerChange && (
+            <DigitBoxes key={id} onAnswerChange={onAnswerChange} />
           )}
         </>
       );
     case 'CLOZE':
-      return <ClozeWidget key={question.id} {...props} />;
+      return <ClozeWidget key={id} mistakeRef={mistakeRef} />;
     case 'ORDER':
-      return <OrderSolution {...props} />;
+      return <OrderSolution mistakeRef={mistakeRef} />;
   }
 }

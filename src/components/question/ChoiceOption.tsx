@@ -1,13 +1,21 @@
-import { memo, useState, type ReactNode, type Ref } from 'react';
+import { createContext, memo, useContext, useState, type ReactNode, type Ref } from 'react';
 import type { View } from 'react-native';
 
 import type { Option } from '../../schemas/question';
 import { Icon } from '../ui/Icon';
 import { Column, layout } from '../ui/Layout';
 import { SelectionMark } from '../ui/SelectionMark';
-import { Text } from '../ui/Text';
+import { HyphenatorContext, Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 import { OptionCard, useOptionStyle } from './OptionCard';
+
+/** Passes the string around its `Text`, which then need not re-render for the next question. */
+const OptionTextContext = createContext('');
+
+function OptionText(): string {
+  const hyphenateText = useContext(HyphenatorContext);
+  return hyphenateText(useContext(OptionTextContext));
+}
 
 interface ChoiceOptionProps {
   option: Option;
@@ -31,9 +39,17 @@ export const ChoiceOption = memo(function ChoiceOption({
   const { option, shape, digit, isChosen, onSelect, verdict } = props;
   const { key, text, rationale } = option;
   const [expandedOption, setExpandedOption] = useState<Option | null>(null);
+  if (expandedOption && expandedOption !== option) setExpandedOption(null);
   const style = useOptionStyle(isChosen ? 'primary' : 'neutral');
   const mark = (
     <SelectionMark shape={shape} isChecked={isChosen} verdict={verdict?.tone} digit={digit} />
+  );
+  const optionText = (
+    <OptionTextContext value={text}>
+      <Text color={onSelect ? 'text' : 'textSubdued'} style={layout.flexible}>
+        <OptionText />
+      </Text>
+    </OptionTextContext>
   );
 
   if (onSelect) {
@@ -47,7 +63,7 @@ export const ChoiceOption = memo(function ChoiceOption({
         style={style}
       >
         {mark}
-        <Text style={layout.flexible}>{text}</Text>
+        {optionText}
       </Touchable>
     );
   }
@@ -83,9 +99,7 @@ export const ChoiceOption = memo(function ChoiceOption({
           <Text variant="small">{rationale}</Text>
         </Column>
       ) : (
-        <Text color="textSubdued" style={layout.flexible}>
-          {text}
-        </Text>
+        optionText
       )}
       <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} color="textHint" />
     </Touchable>

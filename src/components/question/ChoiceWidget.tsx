@@ -3,13 +3,12 @@ import type { ComponentProps, ReactNode } from 'react';
 import { toggleDigit, toggleOption } from '../../domain/question/answerInput';
 import { useStableCallback } from '../../hooks/useStableCallback';
 import { useTranslation } from '../../hooks/useTranslation';
-import { Column } from '../ui/Layout';
 import { ChoiceOption } from './ChoiceOption';
-import type { SolutionWidgetProps } from './widgetProps';
+import { useWidgetProps, type MistakeRefProps } from './widgetProps';
 
 /** The options of MC_SINGLE and MC_MULTI, and the statements of NUMBERS. */
-export function ChoiceWidget(props: SolutionWidgetProps): ReactNode {
-  const { question, answer, onAnswerChange, firstMistake } = props;
+export function ChoiceWidget({ mistakeRef }: MistakeRefProps): ReactNode {
+  const { question, answer, onAnswerChange, firstMistake } = useWidgetProps(mistakeRef);
   const { t } = useTranslation();
   const isNumbered = question.type === 'NUMBERS';
   const toggleKey = useStableCallback((key: string) =>
@@ -27,20 +26,16 @@ export function ChoiceWidget(props: SolutionWidgetProps): ReactNode {
     return isChosen ? { tone: 'error', label: t('question.chosenWrongly') } : undefined;
   }
 
-  return (
-    <Column gap="sm">
-      {question.options.map((option, index) => (
-        <ChoiceOption
-          key={index}
-          ref={index === firstMistake?.index ? firstMistake.ref : undefined}
-          option={option}
-          shape={question.type === 'MC_SINGLE' ? 'radio' : 'checkbox'}
-          digit={isNumbered ? option.key : undefined}
-          isChosen={answer.includes(option.key)}
-          onSelect={onAnswerChange && toggleKey}
-          verdict={onAnswerChange ? undefined : getVerdict(option.key)}
-        />
-      ))}
-    </Column>
-  );
+  return question.options.map((option, index) => (
+    <ChoiceOption
+      key={index}
+      ref={index === firstMistake?.index ? firstMistake.ref : undefined}
+      option={option}
+      shape={question.type === 'MC_SINGLE' ? 'radio' : 'checkbox'}
+      digit={isNumbered ? option.key : undefined}
+      isChosen={answer.includes(option.key)}
+      onSelect={onAnswerChange && toggleKey}
+      verdict={onAnswerChange ? undefined : getVerdict(option.key)}
+    />
+  ));
 }

@@ -11,7 +11,7 @@ import { Card } from '../ui/Card';
 import { Text } from '../ui/Text';
 import { ClozeGap, RevealedGap } from './ClozeGap';
 import { InputHint } from './InputHint';
-import type { SolutionWidgetProps } from './widgetProps';
+import { useWidgetProps, type MistakeRefProps, type SolutionWidgetProps } from './widgetProps';
 
 const WORD_SPACING = 5;
 
@@ -70,8 +70,9 @@ function GapWithAffixes({ segment, firstMistake, ...props }: GapWithAffixesProps
   );
 }
 
-export function ClozeWidget(props: SolutionWidgetProps): ReactNode {
+export function ClozeWidget({ mistakeRef }: MistakeRefProps): ReactNode {
   const { t } = useTranslation();
+  const props = useWidgetProps(mistakeRef);
   const { question, answer, onAnswerChange } = props;
   const columnGap = WORD_SPACING * useFontScale();
   return (

@@ -1,19 +1,27 @@
-import { useRef, useState, type ReactNode } from 'react';
+import { useContext, useRef, useState, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, type TextInput } from 'react-native';
 
 import { FONTS } from '../../constants/theme';
 import { setAnswerPart } from '../../domain/question/answerInput';
 import { findRepeatedDigit } from '../../domain/question/feedback';
 import { useTranslation } from '../../hooks/useTranslation';
+import type { Answer } from '../../schemas/progress';
 import { Column, layout, Row } from '../ui/Layout';
 import { COMPACT_FONT_SCALE } from '../ui/Text';
 import { TextBox } from '../ui/TextBox';
 import { InputHint } from './InputHint';
-import type { WidgetProps } from './widgetProps';
+import { useQuestion } from './useQuestion';
+import { AnswerContext } from './widgetProps';
 
 /** The inputs of a NUMBERS question, below its statements. */
-export function DigitBoxes({ question, answer, onAnswerChange }: Required<WidgetProps>): ReactNode {
+export function DigitBoxes({
+  onAnswerChange,
+}: {
+  onAnswerChange(answer: Answer): void;
+}): ReactNode {
   const { t } = useTranslation();
+  const question = useQuestion();
+  const answer = useContext(AnswerContext);
   const inputs = useRef<(TextInput | null)[]>([]);
   const [isRejected, setIsRejected] = useState(false);
   const repeatedDigit = findRepeatedDigit(answer);

@@ -6,7 +6,6 @@ import { findTopic } from '../../domain/content/catalog';
 import { splitParagraphs } from '../../domain/course/richText';
 import { useCatalog } from '../../hooks/useStores';
 import { useTranslation } from '../../hooks/useTranslation';
-import type { Question } from '../../schemas/question';
 import { CitationChips } from '../content/CitationChips';
 import { LinkChip } from '../content/LinkChip';
 import { LessonChips } from '../course/LessonChips';
@@ -16,15 +15,16 @@ import { PointList } from '../ui/PointList';
 import { SectionLabel } from '../ui/Section';
 import { Sheet } from '../ui/Sheet';
 import { Text } from '../ui/Text';
+import { useQuestion } from './useQuestion';
 
 interface ExplanationCardProps {
-  question: Question;
   ref: Ref<View>;
   onLayout(): void;
 }
 
-export function ExplanationCard({ question, ref, onLayout }: ExplanationCardProps): ReactNode {
+export function ExplanationCard({ ref, onLayout }: ExplanationCardProps): ReactNode {
   const { t } = useTranslation();
+  const question = useQuestion();
   const catalog = useCatalog();
   const topic = findTopic(catalog, question.topic);
   const paragraphs = splitParagraphs({

@@ -7,10 +7,11 @@ import { Column } from '../ui/Layout';
 import { SectionLabel } from '../ui/Section';
 import { Text } from '../ui/Text';
 import { OptionCard } from './OptionCard';
-import type { SolutionWidgetProps } from './widgetProps';
+import { useWidgetProps, type MistakeRefProps } from './widgetProps';
 
 /** Lists the items in the correct sequence, each with the position that the user gave it. */
-export function OrderSolution({ question, answer, firstMistake }: SolutionWidgetProps): ReactNode {
+export function OrderSolution({ mistakeRef }: MistakeRefProps): ReactNode {
+  const { question, answer, firstMistake } = useWidgetProps(mistakeRef);
   const { t } = useTranslation();
   const items = sortBy(question.options, [({ key }) => question.correct.indexOf(key)]);
   const isAnswered = answer.length > 0;

@@ -5,12 +5,12 @@ import DraggableFlatList from 'react-native-draggable-flatlist';
 import { MAX_CONTENT_WIDTH, SPACING } from '../../constants/theme';
 import { getVisibleOrder } from '../../domain/question/answerInput';
 import { useTranslation } from '../../hooks/useTranslation';
-import type { Answer } from '../../schemas/progress';
 import { moveItem } from '../../utils/moveItem';
 import { layout } from '../ui/Layout';
 import { DRAG_HANDLE_WIDTH, OrderItem } from './OrderItem';
 import { useHandleDrag } from './useHandleDrag';
-import { AnswerContext, type TaskProps } from './widgetProps';
+import { useQuestion } from './useQuestion';
+import { AnswerChangeContext, AnswerContext, type TaskProps } from './widgetProps';
 
 /** Settles a drop in about 100 ms. */
 const DROP_SPRING = {
@@ -24,19 +24,16 @@ const DROP_SPRING = {
 const SCROLL_GESTURE_PROPS = { enabled: false };
 const DRAG_AREA = { right: 0, width: DRAG_HANDLE_WIDTH + SPACING.lg };
 
-interface OrderWidgetProps extends TaskProps {
-  onAnswerChange(answer: Answer): void;
-}
-
 interface OrderRow {
   key: string;
   revision: number;
 }
 
 /** The drag list must be the screen's scroller, so it also renders `header` and `footer`. */
-export function OrderWidget(props: OrderWidgetProps): ReactNode {
-  const { question, onAnswerChange, header, footer, onScrollOffsetChange } = props;
+export function OrderWidget({ header, footer, onScrollOffsetChange }: TaskProps): ReactNode {
   const { t } = useTranslation();
+  const question = useQuestion();
+  const onAnswerChange = useContext(AnswerChangeContext);
   const [selectedKey, setSelectedKey] = useState<string | null>(null);
   const [revision, setRevision] = useState(0);
   const heightsByKey = useRef(new Map<string, number>());
@@ -56,7 +53,7 @@ export function OrderWidget(props: OrderWidgetProps): ReactNode {
   }
 
   function moveWithoutDrag(fromIndex: number, toIndex: number): void {
-    onAnswerChange(moveItem(keys, fromIndex, toIndex));
+    onAnswerChange?.(moveItem(keys, fromIndex, toIndex));
     AccessibilityInfo.announceForAccessibility(t('question.position', { number: toIndex + 1 }));
   }
 
@@ -86,7 +83,7 @@ export function OrderWidget(props: OrderWidgetProps): ReactNode {
         onDragEnd={({ data, from, to }) => {
           stopTracking();
           resetRows();
-          if (from !== to) onAnswerChange(data.map(({ key }) => key));
+          if (from !== to) onAnswerChange?.(data.map(({ key }) => key));
         }}
         onAnimValInit={setListState}
         onScrollOffsetChange={onScrollOffsetChange}

@@ -1,13 +1,13 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { useState } from 'react';
-import { Dimensions } from 'react-native';
 import DraggableFlatList from 'react-native-draggable-flatlist';
 
 import { createFakeServices } from '../../../test/fakeServices';
 import { createQuestion } from '../../../test/packFixture';
 import { DependencyContext } from '../../hooks/useStores';
 import { I18nContext } from '../../hooks/useTranslation';
+import { WindowSizeContext } from '../../hooks/useWindowSize';
 import { createI18n } from '../../i18n/createI18n';
 import { openAppStores } from '../../store/appStores';
 import { QuestionView } from './QuestionView';
@@ -20,19 +20,23 @@ function StatefulQuestionView(props) {
   return <QuestionView answer={answer} onAnswerChange={setAnswer} {...props} />;
 }
 
+/** Returns a function that shows another question with the same scenario. */
 async function renderQuestion(overrides, { width = 390, ...props } = {}) {
-  Dimensions.set({ window: { width, height: 844, scale: 1, fontScale: 1 } });
   const services = createFakeServices();
+  const dependencies = { services, stores: await openAppStores(services) };
+  const i18n = createI18n('en');
   const question = createQuestion({ scenario: SCENARIO, ...overrides });
-  render(
-    <DependencyContext value={{ services, stores: await openAppStores(services) }}>
-      <I18nContext value={createI18n('en')}>
-        <NavigationContainer>
-          <StatefulQuestionView question={question} {...props} />
-        </NavigationContainer>
+  const wrapper = ({ children }) => (
+    <DependencyContext value={dependencies}>
+      <I18nContext value={i18n}>
+        <WindowSizeContext value={{ width, height: 844, scale: 1, fontScale: 1 }}>
+          <NavigationContainer>{children}</NavigationContainer>
+        </WindowSizeContext>
       </I18nContext>
-    </DependencyContext>,
+    </DependencyContext>
   );
+  render(<StatefulQuestionView question={question} {...props} />, { wrapper });
+  return () => screen.rerender(<StatefulQuestionView question={{ ...question, id: 'next' }} />);
 }
 
 test('a new scenario starts expanded', async () => {
@@ -41,12 +45,14 @@ test('a new scenario starts expanded', async () => {
 });
 
 test('a repeated scenario starts collapsed', async () => {
-  await renderQuestion({}, { isScenarioRepeated: true });
+  const showNextQuestion = await renderQuestion();
+  showNextQuestion();
   expect(screen.queryByText(SCENARIO)).toBeNull();
 });
 
 test('a tablet shows a repeated scenario too', async () => {
-  await renderQuestion({}, { isScenarioRepeated: true, width: 820 });
+  const showNextQuestion = await renderQuestion({}, { width: 820 });
+  showNextQuestion();
   expect(screen.getByText(SCENARIO)).toBeOnTheScreen();
 });
 

@@ -1,12 +1,12 @@
-import { useContext, type ReactNode } from 'react';
+import { useContext, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { useKeyedState } from '../../hooks/useKeyedState';
 import { OrderWidget } from './OrderWidget';
 import { QuestionPrompt } from './QuestionPrompt';
 import { ReportQuestionButton } from './ReportQuestionButton';
 import { ScenarioLayout, type TaskScrollProps } from './ScenarioLayout';
 import { ScrollingTask } from './ScrollingTask';
+import { QuestionContext } from './useQuestion';
 import { AnswerChangeContext, AnswerContext, type WidgetProps } from './widgetProps';
 
 interface QuestionViewProps extends WidgetProps {
@@ -15,8 +15,6 @@ interface QuestionViewProps extends WidgetProps {
   badges: ReactNode;
   /** Names the case and the task's position in it, such as "Fall 11 · Aufgabe 2 von 4". */
   caseLabel?: string;
-  /** The user has just seen the scenario, so it starts collapsed. */
-  isScenarioRepeated: boolean;
   /** Follows the answer widget and scrolls with it, while the answer is editable. */
   action?: ReactNode;
 }
@@ -31,16 +29,17 @@ function InputAction({ children }: { children: ReactNode }): ReactNode {
 export function QuestionView(props: QuestionViewProps): ReactNode {
   'use memo';
   const { question, answer, onAnswerChange } = props;
-  const { action, badges, caseLabel, isScenarioRepeated, notice } = props;
+  const { action, badges, caseLabel, notice } = props;
   const isEditable = onAnswerChange !== undefined;
-  const [wasInitiallyEditable] = useKeyedState(question.id, isEditable);
-  // Undefined for the other types, so that Check does not change their `renderTask`.
-  const onOrderChange = question.type === 'ORDER' ? onAnswerChange : undefined;
-  const prompt = <QuestionPrompt question={question} />;
+  // False while the view shows only solutions, as in a review or after a resume.
+  const [hasBeenEditable, setHasBeenEditable] = useState(isEditable);
+  if (isEditable && !hasBeenEditable) setHasBeenEditable(true);
+  // Null for the other types, so that neither Check nor Next changes their `renderTask`.
+  const dragListKey = question.type === 'ORDER' && isEditable ? question.id : null;
   const footer = (
     <>
       {action && <InputAction>{action}</InputAction>}
-      <ReportQuestionButton question={question} />
+      <ReportQuestionButton />
     </>
   );
 
@@ -50,27 +49,24 @@ export function QuestionView(props: QuestionViewProps): ReactNode {
         {notice}
         {scenarioCard}
         {badges}
-        {prompt}
+        <QuestionPrompt />
       </>
     );
-    const taskProps = { question, header, footer, onScrollOffsetChange };
-    return onOrderChange ? (
-      <OrderWidget key={question.id} {...taskProps} onAnswerChange={onOrderChange} />
+    const taskProps = { header, footer, onScrollOffsetChange };
+    return dragListKey ? (
+      <OrderWidget key={dragListKey} {...taskProps} />
     ) : (
-      <ScrollingTask {...taskProps} scrollsToFeedback={wasInitiallyEditable} />
+      <ScrollingTask {...taskProps} scrollsToFeedback={hasBeenEditable} />
     );
   }
 
   return (
-    <AnswerContext value={answer}>
-      <AnswerChangeContext value={onAnswerChange}>
-        <ScenarioLayout
-          question={question}
-          caseLabel={caseLabel}
-          isRepeated={isScenarioRepeated}
-          renderTask={renderTask}
-        />
-      </AnswerChangeContext>
-    </AnswerContext>
+    <QuestionContext value={question}>
+      <AnswerContext value={answer}>
+        <AnswerChangeContext value={onAnswerChange}>
+          <ScenarioLayout caseLabel={caseLabel} renderTask={renderTask} />
+        </AnswerChangeContext>
+      </AnswerContext>
+    </QuestionContext>
   );
 }

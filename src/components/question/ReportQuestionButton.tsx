@@ -3,12 +3,13 @@ import type { ReactNode } from 'react';
 import { useOperatorMail } from '../../hooks/useOperatorMail';
 import { useStableCallback } from '../../hooks/useStableCallback';
 import { useTranslation } from '../../hooks/useTranslation';
-import type { Question } from '../../schemas/question';
 import { Button } from '../ui/Button';
+import { useQuestion } from './useQuestion';
 
-export function ReportQuestionButton({ question }: { question: Question }): ReactNode {
+export function ReportQuestionButton(): ReactNode {
   'use memo';
   const { t } = useTranslation();
+  const question = useQuestion();
   const composeMail = useOperatorMail();
   const reportQuestion = useStableCallback<void>(() => {
     const details = { questionId: question.id, packVersion: question.packVersion };

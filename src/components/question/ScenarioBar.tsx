@@ -1,36 +1,33 @@
-import type { ReactNode } from 'react';
+import { useContext, type ReactNode } from 'react';
 
-import { MIN_TOUCH_SIZE, RADIUS, SPACING, type ColorName } from '../../constants/theme';
+import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../constants/theme';
 import { createStylesHook } from '../../hooks/useTheme';
 import { useTranslation } from '../../hooks/useTranslation';
 import { Icon } from '../ui/Icon';
 import { layout } from '../ui/Layout';
 import { COMPACT_FONT_SCALE, Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
+import { useQuestion } from './useQuestion';
+import { ScenarioContext } from './useScenarioState';
 
-interface ScenarioBarProps {
-  caseLabel?: string;
-  color: ColorName;
-  isRepeated: boolean;
-  isExpanded: boolean;
-  onPress(): void;
-}
-
-export function ScenarioBar(props: ScenarioBarProps): ReactNode {
+export function ScenarioBar({ onPress }: { onPress(): void }): ReactNode {
   'use memo';
-  const { caseLabel, color, isRepeated, isExpanded, onPress } = props;
   const { t } = useTranslation();
   const styles = useStyles();
+  const { scenario, field } = useQuestion();
+  const { caseLabel, isRepeated, isExpanded, isScrolled } = useContext(ScenarioContext);
+  if (scenario === null) return null;
+  const isCardVisible = isExpanded && !isScrolled;
   const title = t(isRepeated ? 'question.sameScenario' : 'question.scenario');
   const hasCaseLabel = caseLabel !== undefined;
   return (
     <Touchable
       label={caseLabel ? `${caseLabel}, ${title}` : title}
-      aria-expanded={isExpanded}
+      aria-expanded={isCardVisible}
       onPress={onPress}
       style={styles.bar}
     >
-      <Icon name="document-text-outline" color={color} size={18} />
+      <Icon name="document-text-outline" color={field} size={18} />
       <Text
         variant="smallStrong"
         maxFontSizeMultiplier={COMPACT_FONT_SCALE}
@@ -43,7 +40,7 @@ export function ScenarioBar(props: ScenarioBarProps): ReactNode {
           {t('question.scenarioShort')}
         </Text>
       )}
-      <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} color="primaryText" size={18} />
+      <Icon name={isCardVisible ? 'chevron-up' : 'chevron-down'} color="primaryText" size={18} />
     </Touchable>
   );
 }

@@ -1,20 +1,35 @@
-import type { ReactNode } from 'react';
-import { Keyboard, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useContext, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
-import { useKeyedState } from '../../hooks/useKeyedState';
 import { useTranslation } from '../../hooks/useTranslation';
-import type { Question } from '../../schemas/question';
+import { useWindowSize } from '../../hooks/useWindowSize';
 import { Card } from '../ui/Card';
 import { layout, MAX_TWO_COLUMN_WIDTH } from '../ui/Layout';
 import { Sheet } from '../ui/Sheet';
 import { SlideIn } from '../ui/SlideIn';
 import { Text } from '../ui/Text';
 import { ScenarioBar } from './ScenarioBar';
+import { useQuestion } from './useQuestion';
+import { ScenarioContext, useScenarioState } from './useScenarioState';
 
 const MIN_TWO_COLUMN_WIDTH = 768;
-/** From this offset, the start of an expanded scenario is out of view. */
-const SCROLLED_OFFSET = 24;
+
+function ScenarioText({ children }: { children: string }): ReactNode {
+  return <Text accessibilityLanguage="de">{children}</Text>;
+}
+
+function ScenarioCard(): ReactNode {
+  'use memo';
+  const { scenario } = useQuestion();
+  const { isExpanded } = useContext(ScenarioContext);
+  if (scenario === null || !isExpanded) return null;
+  return (
+    <Card>
+      <ScenarioText>{scenario}</ScenarioText>
+    </Card>
+  );
+}
 
 export interface TaskScrollProps {
   /** Goes first in the task's scrolling content. */
@@ -23,9 +38,7 @@ export interface TaskScrollProps {
 }
 
 interface ScenarioLayoutProps {
-  question: Question;
   caseLabel?: string;
-  isRepeated: boolean;
   renderTask(props: TaskScrollProps): ReactNode;
 }
 
@@ -33,31 +46,18 @@ interface ScenarioLayoutProps {
  * Shows the scenario beside the task on a tablet. On a phone, a fixed bar expands it above the task,
  * or opens it in a sheet once the task is scrolled, which keeps the scroll position.
  */
-export function ScenarioLayout(props: ScenarioLayoutProps): ReactNode {
+export function ScenarioLayout({ caseLabel, renderTask }: ScenarioLayoutProps): ReactNode {
   'use memo';
-  const {
-    question: { id, scenario, field },
-    caseLabel,
-    isRepeated,
-    renderTask,
-  } = props;
   const { t } = useTranslation();
-  const isWide = useWindowDimensions().width >= MIN_TWO_COLUMN_WIDTH;
-  const [isExpanded, setIsExpanded] = useKeyedState(id, !isRepeated);
-  const [isScrolled, setIsScrolled] = useKeyedState(id, false);
-  const [isSheetOpen, setIsSheetOpen] = useKeyedState(id, false);
-  const text = scenario !== null && <Text accessibilityLanguage="de">{scenario}</Text>;
-  const scenarioCard = text && !isWide && isExpanded && <Card>{text}</Card>;
+  const question = useQuestion();
+  const { id, scenario, field } = question;
+  const isWide = useWindowSize().width >= MIN_TWO_COLUMN_WIDTH;
+  const { state, toggleScenario, closeSheet, setScrollOffset } = useScenarioState(question);
 
-  function toggleScenario(): void {
-    Keyboard.dismiss();
-    if (isScrolled) setIsSheetOpen(true);
-    else setIsExpanded(!isExpanded);
-  }
-
-  return (
-    <SlideIn animationKey={id} distance={0} style={styles.columns}>
-      {text && isWide && (
+  // One element, which the compiler reuses although `animationKey` changes.
+  const columns = (
+    <>
+      {isWide && scenario !== null && (
         <ScrollView
           key={scenario}
           tabIndex={0}
@@ -68,33 +68,34 @@ export function ScenarioLayout(props: ScenarioLayoutProps): ReactNode {
             <Text variant="label" color={field}>
               {caseLabel ?? t('question.scenario')}
             </Text>
-            {text}
+            <ScenarioText>{scenario}</ScenarioText>
           </Card>
         </ScrollView>
       )}
       <View style={styles.taskColumn}>
-        {text && !isWide && (
+        {!isWide && (
           <View style={layout.contentColumn}>
-            <ScenarioBar
-              caseLabel={caseLabel}
-              color={field}
-              isRepeated={isRepeated}
-              isExpanded={isExpanded && !isScrolled}
-              onPress={toggleScenario}
-            />
+            <ScenarioBar onPress={toggleScenario} />
           </View>
         )}
         {renderTask({
-          scenarioCard,
-          onScrollOffsetChange: (offset) => setIsScrolled(offset > SCROLLED_OFFSET),
+          scenarioCard: !isWide && <ScenarioCard />,
+          onScrollOffsetChange: setScrollOffset,
         })}
       </View>
-      {isSheetOpen && (
-        <Sheet title={t('question.scenario')} onClose={() => setIsSheetOpen(false)}>
-          {text}
+      {state.isSheetOpen && scenario !== null && (
+        <Sheet title={t('question.scenario')} onClose={closeSheet}>
+          <ScenarioText>{scenario}</ScenarioText>
         </Sheet>
       )}
-    </SlideIn>
+    </>
+  );
+  return (
+    <ScenarioContext value={{ ...state, caseLabel }}>
+      <SlideIn animationKey={id} distance={0} style={styles.columns}>
+        {columns}
+      </SlideIn>
+    </ScenarioContext>
   );
 }
 

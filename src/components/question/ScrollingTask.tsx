@@ -6,6 +6,7 @@ import { SPACING } from '../../constants/theme';
 import { ScrollArea, type ScrollAreaRef } from '../ui/ScrollArea';
 import { AnswerWidget } from './AnswerWidget';
 import { ExplanationCard } from './ExplanationCard';
+import { useQuestion } from './useQuestion';
 import { AnswerChangeContext, type TaskProps } from './widgetProps';
 
 /** How much stays visible above the part that Check scrolls to. */
@@ -24,7 +25,8 @@ interface ScrollingTaskProps extends TaskProps {
 /** Every task and solution except an open ORDER task, whose drag list does the scrolling. */
 export function ScrollingTask(props: ScrollingTaskProps): ReactNode {
   'use memo';
-  const { question, header, footer, onScrollOffsetChange, scrollsToFeedback } = props;
+  const { header, footer, onScrollOffsetChange, scrollsToFeedback } = props;
+  const questionId = useQuestion().id;
   const isReducedMotion = useReducedMotion();
   const scrollRef = useRef<ScrollAreaRef>(null);
   const contentRef = useRef<View>(null);
@@ -36,7 +38,7 @@ export function ScrollingTask(props: ScrollingTaskProps): ReactNode {
   useLayoutEffect(() => {
     scrollRef.current?.scrollTo({ y: 0, animated: false });
     isScrollPending.current = scrollsToFeedback;
-  }, [question.id, scrollsToFeedback]);
+  }, [questionId, scrollsToFeedback]);
 
   function scrollToFeedback(): void {
     if (!isScrollPending.current || !contentRef.current) return;
@@ -54,8 +56,8 @@ export function ScrollingTask(props: ScrollingTaskProps): ReactNode {
     >
       <View ref={contentRef} collapsable={false} style={styles.content}>
         {header}
-        <AnswerWidget question={question} mistakeRef={mistakeRef} />
-        <SolutionExplanation ref={explanationRef} question={question} onLayout={scrollToFeedback} />
+        <AnswerWidget mistakeRef={mistakeRef} />
+        <SolutionExplanation ref={explanationRef} onLayout={scrollToFeedback} />
         {footer}
       </View>
     </ScrollArea>

@@ -3,18 +3,17 @@ import { useStore } from 'zustand';
 
 import { formatCountdown, isTimeLow } from '../../domain/simulation/simulationTimer';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { useStores } from '../../hooks/useStores';
+import { useProgress, useStores } from '../../hooks/useStores';
 import { useTranslation } from '../../hooks/useTranslation';
 import { Icon } from '../ui/Icon';
 import { Row } from '../ui/Layout';
 import { COMPACT_FONT_SCALE, Text } from '../ui/Text';
-import { useRunnerState } from './useRunnerState';
 
 /** The only subscriber of the countdown, so that a tick re-renders nothing else. */
 export function CountdownClock({ isCompact }: { isCompact?: boolean }): ReactNode {
   'use memo';
   const { t } = useTranslation();
-  const { durationSec } = useRunnerState().session;
+  const durationSec = useProgress(({ openSimulation }) => openSimulation?.durationSec ?? 0);
   const remainingSec = useStore(useStores().simulation, (state) => state.remainingSec);
   const isLow = isTimeLow(remainingSec, durationSec);
   useAnnouncement(isLow ? t('runner.timeLow') : null);

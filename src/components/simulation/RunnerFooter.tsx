@@ -3,44 +3,50 @@ import type { ReactNode } from 'react';
 import { useStableCallback } from '../../hooks/useStableCallback';
 import { useStores } from '../../hooks/useStores';
 import { useTranslation } from '../../hooks/useTranslation';
+import { PreviousButton } from '../question/PreviousButton';
 import { Button, ButtonRow } from '../ui/Button';
 import type { RunnerPanel } from './RunnerOverlay';
 import { useRunnerState } from './useRunnerState';
 
-export function RunnerFooter({
-  onOpenPanel,
-}: {
+interface RunnerFooterProps {
   onOpenPanel(panel: RunnerPanel): void;
-}): ReactNode {
+}
+
+function PreviousTaskButton(): ReactNode {
+  const { simulation } = useStores();
+  const { taskIndex } = useRunnerState().session;
+  return (
+    <PreviousButton
+      isDisabled={taskIndex === 0}
+      onPress={() => simulation.goToTask(taskIndex - 1)}
+    />
+  );
+}
+
+function NextTaskButton({ onOpenPanel }: RunnerFooterProps): ReactNode {
   'use memo';
   const { t } = useTranslation();
   const { simulation } = useStores();
   const { session, tasks } = useRunnerState();
-  const moveByOffset = useStableCallback((offset: number) =>
-    simulation.goToTask(session.taskIndex + offset),
-  );
-  const isLastTask = session.taskIndex === tasks.length - 1;
+  const goToNextTask = useStableCallback<void>(() => simulation.goToTask(session.taskIndex + 1));
+  if (session.taskIndex === tasks.length - 1) {
+    return <Button label={t('runner.submit')} onPress={() => onOpenPanel('submit')} />;
+  }
+  return <Button label={t('common.next')} onPress={goToNextTask} />;
+}
+
+export function RunnerFooter({ onOpenPanel }: RunnerFooterProps): ReactNode {
+  const { t } = useTranslation();
   return (
     <ButtonRow>
-      <Button
-        variant="secondary"
-        icon="chevron-back"
-        isIconOnly
-        label={t('common.previous')}
-        isDisabled={session.taskIndex === 0}
-        onPress={() => moveByOffset(-1)}
-      />
+      <PreviousTaskButton />
       <Button
         variant="secondary"
         icon="grid-outline"
         label={t('runner.overview')}
         onPress={() => onOpenPanel('grid')}
       />
-      {isLastTask ? (
-        <Button label={t('runner.submit')} onPress={() => onOpenPanel('submit')} />
-      ) : (
-        <Button label={t('common.next')} onPress={() => moveByOffset(1)} />
-      )}
+      <NextTaskButton onOpenPanel={onOpenPanel} />
     </ButtonRow>
   );
 }

@@ -4,26 +4,21 @@ import { useStores } from '../../hooks/useStores';
 import { useTranslation } from '../../hooks/useTranslation';
 import { IconButton } from '../ui/IconButton';
 import { Column, layout, Row } from '../ui/Layout';
-import { ProgressBar } from '../ui/ProgressBar';
+import { ProgressFill, ProgressTrack } from '../ui/ProgressBar';
 import { COMPACT_FONT_SCALE, Text } from '../ui/Text';
 import { CountdownClock } from './CountdownClock';
 import { useRunnerState } from './useRunnerState';
 
-function TaskPosition(): ReactNode {
-  'use memo';
+function TaskPosition(): string {
   const { t } = useTranslation();
   const { session, tasks } = useRunnerState();
-  return (
-    <Text variant="small" color="textSubdued" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
-      {t('runner.progress', { number: session.taskIndex + 1, totalCount: tasks.length })}
-    </Text>
-  );
+  return t('runner.progress', { number: session.taskIndex + 1, totalCount: tasks.length });
 }
 
-function TaskProgressBar(): ReactNode {
+function TaskProgressFill(): ReactNode {
   'use memo';
   const { session, tasks } = useRunnerState();
-  return <ProgressBar fraction={(session.taskIndex + 1) / tasks.length} />;
+  return <ProgressFill fraction={(session.taskIndex + 1) / tasks.length} />;
 }
 
 function FlagButton(): ReactNode {
@@ -50,11 +45,15 @@ export function RunnerHeader({ onPause }: { onPause(): void }): ReactNode {
         <IconButton icon="pause" label={t('runner.pause')} onPress={onPause} />
         <Column isFlexible style={layout.centered}>
           <CountdownClock />
-          <TaskPosition />
+          <Text variant="small" color="textSubdued" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
+            <TaskPosition />
+          </Text>
         </Column>
         <FlagButton />
       </Row>
-      <TaskProgressBar />
+      <ProgressTrack>
+        <TaskProgressFill />
+      </ProgressTrack>
     </>
   );
 }

@@ -5,7 +5,6 @@ import { useStores } from '../../hooks/useStores';
 import { useTranslation } from '../../hooks/useTranslation';
 import { QuestionBadges } from '../question/QuestionBadges';
 import { QuestionView } from '../question/QuestionView';
-import { useIsScenarioRepeated } from '../question/useIsScenarioRepeated';
 import { formatCaseLabel } from './formatCaseLabel';
 import { useRunnerState } from './useRunnerState';
 
@@ -14,15 +13,13 @@ export function RunnerTask(): ReactNode {
   const { t } = useTranslation();
   const { simulation } = useStores();
   const { session, tasks, task } = useRunnerState();
-  const isScenarioRepeated = useIsScenarioRepeated(task);
   return (
     <QuestionView
       question={shuffleQuestion(task, session.id)}
       answer={session.answers[task.id] ?? []}
       onAnswerChange={(answer) => simulation.setAnswer(task.id, answer)}
-      badges={<QuestionBadges question={task} isExamMode />}
+      badges={<QuestionBadges isExamMode />}
       caseLabel={formatCaseLabel(t, tasks, task)}
-      isScenarioRepeated={isScenarioRepeated}
     />
   );
 }

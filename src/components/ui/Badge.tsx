@@ -7,7 +7,7 @@ import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
 interface BadgeProps {
-  label: string;
+  label: ReactNode;
   tone?: Tone;
   /** Overrides the tone's text colour. */
   color?: ColorName;

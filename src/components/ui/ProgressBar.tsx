@@ -10,13 +10,25 @@ interface ProgressBarProps {
   color?: ColorName;
 }
 
+export function ProgressFill({ fraction, color = 'primaryText' }: ProgressBarProps): ReactNode {
+  const backgroundColor = useColors()[color];
+  return <View style={[styles.bar, { width: `${fraction * 100}%`, backgroundColor }]} />;
+}
+
 /** Decorative: a text beside it states the value. */
-export function ProgressBar({ fraction, color = 'primaryText' }: ProgressBarProps): ReactNode {
-  const colors = useColors();
+export function ProgressTrack({ children }: { children: ReactNode }): ReactNode {
   return (
-    <View aria-hidden style={[styles.bar, { backgroundColor: colors.border }]}>
-      <View style={[styles.bar, { width: `${fraction * 100}%`, backgroundColor: colors[color] }]} />
+    <View aria-hidden style={[styles.bar, { backgroundColor: useColors().border }]}>
+      {children}
     </View>
+  );
+}
+
+export function ProgressBar(props: ProgressBarProps): ReactNode {
+  return (
+    <ProgressTrack>
+      <ProgressFill {...props} />
+    </ProgressTrack>
   );
 }
 

@@ -9,7 +9,7 @@ import Animated, {
 
 import { DURATION_MS } from '../../constants/theme';
 
-interface SlideInProps extends ViewProps {
+interface SlideInProps extends Pick<ViewProps, 'children' | 'onLayout' | 'style'> {
   /** How far below its position the view starts; 0 only fades it in. */
   distance?: number;
   /** A change repeats the animation. */
@@ -17,7 +17,9 @@ interface SlideInProps extends ViewProps {
 }
 
 /** Animates in on mount. Reanimated skips the animation when the system asks for reduced motion. */
-export function SlideIn({ distance = 16, animationKey, style, ...props }: SlideInProps): ReactNode {
+export function SlideIn(props: SlideInProps): ReactNode {
+  'use memo';
+  const { distance = 16, animationKey, onLayout, style, children } = props;
   const progress = useSharedValue(0);
   useLayoutEffect(() => {
     progress.set(0);
@@ -27,5 +29,9 @@ export function SlideIn({ distance = 16, animationKey, style, ...props }: SlideI
     opacity: progress.get(),
     transform: [{ translateY: distance * (1 - progress.get()) }],
   }));
-  return <Animated.View {...props} style={[style, animatedStyle]} />;
+  return (
+    <Animated.View onLayout={onLayout} style={[style, animatedStyle]}>
+      {children}
+    </Animated.View>
+  );
 }

@@ -27,7 +27,7 @@ export function AnswerReviewScreen({ navigation, route }: ScreenProps<'AnswerRev
       sessionId={set.id}
       title={t('summary.mistakeProgress', { number: index + 1, totalCount: questions.length })}
       fraction={(index + 1) / questions.length}
-      notice={<LessonOffer question={question} />}
+      notice={<LessonOffer />}
       emptyTitle={t('question.notKnown')}
       onQuestionChange={(id) => navigation.setParams({ questionId: id })}
     />

@@ -1,6 +1,6 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { notificationAsync } from 'expo-haptics';
-import { AccessibilityInfo, Linking, ScrollView } from 'react-native';
+import { AccessibilityInfo, Dimensions, Linking, ScrollView } from 'react-native';
 
 import { createQuestion } from '../../../test/packFixture';
 import {
@@ -103,6 +103,15 @@ test('a set that is resumed within a case shows its scenario', async () => {
   await pressControl('Close');
   await pressControl(/^Resume practice/);
   expect(screen.getByText('Lage')).toBeOnTheScreen();
+});
+
+test('the scenario loses its bar while the window is wide', async () => {
+  const initialWindow = Dimensions.get('window');
+  await renderPracticeSet(createQuestions({ scenario: 'Lage' }));
+  act(() => Dimensions.set({ window: { ...initialWindow, width: 820 } }));
+  expect(screen.queryByRole('button', { name: 'Scenario' })).toBeNull();
+  act(() => Dimensions.set({ window: initialWindow }));
+  expect(screen.getByRole('button', { name: 'Scenario' })).toBeOnTheScreen();
 });
 
 test('a repeated scenario is collapsed and marked as the same', async () => {

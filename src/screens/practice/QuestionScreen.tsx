@@ -3,7 +3,6 @@ import { useEffect, useState, type ReactNode } from 'react';
 
 import { UnavailableContent } from '../../components/content/UnavailableContent';
 import { MissingQuestion } from '../../components/practice/MissingQuestion';
-import { PracticeBadges } from '../../components/practice/PracticeBadges';
 import { PracticeQuestion } from '../../components/practice/PracticeQuestion';
 import { usePracticeSet } from '../../components/practice/usePracticeSet';
 import { QuestionHeader } from '../../components/question/QuestionHeader';
@@ -68,7 +67,6 @@ export function QuestionScreen({ navigation, route }: ScreenProps<'Question'>): 
           kind="close"
         />
       }
-      badges={<PracticeBadges question={question} reason={item.reason} />}
       onAdvance={() => isActive && setEndedSet(practice.advanceSet(setId))}
     />
   );

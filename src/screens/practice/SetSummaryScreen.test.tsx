@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { ScrollView } from 'react-native';
 
 import { createQuestion } from '../../../test/packFixture';
 import { pressControl, renderPracticeSet } from '../../../test/renderApp';
@@ -42,6 +43,21 @@ test('Previous leads to the explanation of the previous wrong question', async (
   await pressControl(/Fragetext q2/);
   await pressControl('Previous');
   expect(screen.getByText('Erklärung zu q1')).toBeOnTheScreen();
+});
+
+test('the next wrong question starts at the top', async () => {
+  await pressControl(/Fragetext q1/);
+  ScrollView.prototype.scrollTo.mockClear();
+  await pressControl('Next');
+  expect(ScrollView.prototype.scrollTo).toHaveBeenCalledWith({ y: 0, animated: false });
+});
+
+test('an expanded rationale is collapsed after Next and Previous', async () => {
+  await pressControl(/Fragetext q1/);
+  await pressControl('Option C');
+  await pressControl('Next');
+  await pressControl('Previous');
+  expect(screen.getByRole('button', { name: 'Option C' })).toBeCollapsed();
 });
 
 test('Done after the last wrong question returns to the summary', async () => {
