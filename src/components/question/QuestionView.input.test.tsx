@@ -1,6 +1,7 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { useState } from 'react';
+import { startTransition, useState } from 'react';
+import { ScrollView } from 'react-native';
 import DraggableFlatList from 'react-native-draggable-flatlist';
 
 import { createFakeServices } from '../../../test/fakeServices';
@@ -46,6 +47,15 @@ test('a new scenario starts expanded', async () => {
 
 test('a repeated scenario starts collapsed', async () => {
   const showNextQuestion = await renderQuestion();
+  showNextQuestion();
+  expect(screen.queryByText(SCENARIO)).toBeNull();
+});
+
+test('a repeated scenario starts collapsed after the previous task was scrolled', async () => {
+  const showNextQuestion = await renderQuestion();
+  const { onScroll } = screen.UNSAFE_getByType(ScrollView).props;
+  // A scroll event has a lower priority than a tap, like a transition.
+  act(() => startTransition(() => onScroll({ nativeEvent: { contentOffset: { y: 10 } } })));
   showNextQuestion();
   expect(screen.queryByText(SCENARIO)).toBeNull();
 });

@@ -18,16 +18,15 @@ interface ScenarioState {
   isSheetOpen: boolean;
 }
 
-const NEW_STATE: ScenarioState = {
+const INITIAL_STATE: ScenarioState = {
   isRepeated: false,
   isExpanded: true,
   isScrolled: false,
   isSheetOpen: false,
 };
-const REPEATED_STATE: ScenarioState = { ...NEW_STATE, isRepeated: true, isExpanded: false };
 
 /** Passes the state around the layout, to the scenario's bar and card. */
-export const ScenarioContext = createContext<ScenarioState & { caseLabel?: string }>(NEW_STATE);
+export const ScenarioContext = createContext<ScenarioState & { caseLabel?: string }>(INITIAL_STATE);
 
 interface ScenarioControls {
   state: ScenarioState;
@@ -40,13 +39,13 @@ interface ScenarioControls {
 /** Holds how the scenario of `question` is shown. A new question resets it. */
 export function useScenarioState(question: Question): ScenarioControls {
   'use memo';
-  const [state, setState] = useState(NEW_STATE);
-  const [previousQuestion, setPreviousQuestion] = useState(question);
+  // The state includes its question: when React replays a scroll over the reset, the reset repeats.
+  const [state, setState] = useState({ ...INITIAL_STATE, question });
   let currentState = state;
-  if (question.id !== previousQuestion.id) {
-    currentState = hasSameScenario(question, previousQuestion) ? REPEATED_STATE : NEW_STATE;
+  if (question.id !== state.question.id) {
+    const isRepeated = hasSameScenario(question, state.question);
+    currentState = { ...INITIAL_STATE, question, isRepeated, isExpanded: !isRepeated };
     setState(currentState);
-    setPreviousQuestion(question);
   }
 
   function toggleScenario(): void {
