@@ -7,11 +7,29 @@ import { BUTTON_HEIGHT, RADIUS, SPACING } from '../../constants/theme';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useStores } from '../../hooks/useStores';
 import { createStylesHook } from '../../hooks/useTheme';
-import { Icon } from '../ui/Icon';
 import { layout } from '../ui/Layout';
+import { Notice, type NoticeProps } from '../ui/Notice';
 import { SlideIn } from '../ui/SlideIn';
 import { COMPACT_FONT_SCALE, Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
+
+function Confirmation({ message, action }: Pick<NoticeProps, 'message' | 'action'>): ReactNode {
+  const styles = useStyles();
+  return (
+    <View style={styles.confirmation}>
+      <Text maxFontSizeMultiplier={COMPACT_FONT_SCALE} style={styles.message}>
+        {message}
+      </Text>
+      {action && (
+        <Touchable {...action} style={[layout.centered, styles.action]}>
+          <Text maxFontSizeMultiplier={COMPACT_FONT_SCALE} variant="bodyStrong" color="primaryText">
+            {action.label}
+          </Text>
+        </Touchable>
+      )}
+    </View>
+  );
+}
 
 /** Takes its own room in the focused `Screen`, so that a toast covers no control. */
 export function ToastHost({ bottomMargin }: { bottomMargin: number }): ReactNode {
@@ -22,32 +40,20 @@ export function ToastHost({ bottomMargin }: { bottomMargin: number }): ReactNode
   useAnnouncement(toast?.message ?? null);
 
   if (!toast) return null;
-  const { message, action } = toast;
-  const isError = 'cause' in toast;
+  const action = toast.action && {
+    label: toast.action.label,
+    onPress(): void {
+      toasts.hideToast();
+      toast.action?.onPress();
+    },
+  };
   return (
     <View style={[layout.contentColumn, styles.host, { paddingBottom: bottomMargin }]}>
-      <SlideIn style={[styles.toast, isError && styles.error]}>
-        {isError && <Icon name="alert-circle" color="error" />}
-        <Text maxFontSizeMultiplier={COMPACT_FONT_SCALE} style={styles.message}>
-          {message}
-        </Text>
-        {action && (
-          <Touchable
-            label={action.label}
-            onPress={() => {
-              toasts.hideToast();
-              action.onPress();
-            }}
-            style={[layout.centered, styles.action]}
-          >
-            <Text
-              maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-              variant="bodyStrong"
-              color="primaryText"
-            >
-              {action.label}
-            </Text>
-          </Touchable>
+      <SlideIn>
+        {'cause' in toast ? (
+          <Notice tone="error" isPinned message={toast.message} action={action} />
+        ) : (
+          <Confirmation message={toast.message} action={action} />
         )}
       </SlideIn>
     </View>
@@ -56,18 +62,13 @@ export function ToastHost({ bottomMargin }: { bottomMargin: number }): ReactNode
 
 const useStyles = createStylesHook((colors) => ({
   host: { paddingTop: SPACING.sm },
-  toast: {
+  confirmation: {
     flexDirection: 'row',
     alignItems: 'center',
     borderRadius: RADIUS.button,
     borderWidth: 1,
     borderColor: colors.controlBorder,
     backgroundColor: colors.surfaceRaised,
-  },
-  error: {
-    paddingLeft: SPACING.lg,
-    borderColor: colors.error,
-    backgroundColor: colors.errorBackground,
   },
   message: { flex: 1, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
   action: { minHeight: BUTTON_HEIGHT, paddingHorizontal: SPACING.lg },
