@@ -3,7 +3,8 @@ import type { ReactNode } from 'react';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 import { IconTile } from '../ui/IconTile';
-import { layout, Row } from '../ui/Layout';
+import { Row } from '../ui/Layout';
+import { RowContent } from '../ui/RowContent';
 import { Screen } from '../ui/Screen';
 import { ScrollArea } from '../ui/ScrollArea';
 import { Sheet } from '../ui/Sheet';
@@ -31,10 +32,9 @@ export function LockedSheet({ title, onClose }: { title: string; onClose(): void
   return (
     <Sheet title={title} onClose={onClose} footer={action && <Button {...action} />}>
       <Row gap="md">
-        <IconTile icon={icon} />
-        <Text color="textSubdued" style={layout.flexible}>
-          {message}
-        </Text>
+        <RowContent leading={<IconTile icon={icon} />}>
+          <Text color="textSubdued">{message}</Text>
+        </RowContent>
       </Row>
     </Sheet>
   );

@@ -42,7 +42,7 @@ export function ScoreChart({ history }: { history: HistoryEntry[] }): ReactNode 
       />
       <Row gap="md" isWrapping>
         {SERIES.map((series) => (
-          <Row key={series} gap="xs">
+          <Row key={series} gap="xs" style={styles.legendEntry}>
             <View style={[styles.swatch, styles[series]]} />
             <Text variant="small">{t(`history.series.${series}`)}</Text>
           </Row>
@@ -56,6 +56,7 @@ export function ScoreChart({ history }: { history: HistoryEntry[] }): ReactNode 
 }
 
 const useStyles = createStylesHook((colors) => ({
+  legendEntry: { maxWidth: '100%' },
   swatch: { width: 12, height: 12, borderRadius: 3 },
   standard: { backgroundColor: colors.primaryText },
   other: { borderWidth: 2, borderColor: colors.textSubdued },

@@ -97,7 +97,7 @@ export const purchaseTexts = {
       approvalPending: {
         title: 'Freigabe ausstehend',
         message:
-          'Sobald deine Anfrage im Store genehmigt ist, schaltet sich die Vollversion frei. Wird sie abgelehnt, kannst du hier neu anfragen.',
+          'Sobald der Kauf im Store freigegeben ist, schaltet sich die Vollversion frei. Wird er abgelehnt, kannst du hier neu anfragen.',
       },
       paymentPending: {
         title: 'Zahlung ausstehend',
@@ -111,7 +111,7 @@ export const purchaseTexts = {
       },
       refunded: {
         title: 'Kauf nicht mehr gültig',
-        message: 'Er wurde erstattet oder widerrufen. Ist das ein Irrtum?',
+        message: 'Er wurde erstattet oder widerrufen. Ein Irrtum?',
       },
     },
   },

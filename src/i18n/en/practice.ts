@@ -85,7 +85,7 @@ export const practiceTexts: typeof germanTexts = {
     invalidNumber: '“{{text}}” is not a number. Enter only the value.',
     gap: 'Gap {{number}}',
     choose: 'Choose',
-    numberPlaceholder: 'Number',
+    numberPlaceholder: 'Value',
     termPlaceholder: 'Term',
     emptyGap: 'empty',
     correctGap: 'Correct: {{text}}',
