@@ -1,7 +1,7 @@
+import { memoize } from 'es-toolkit/function/memoize';
 import { createInstance, type i18n as I18nInstance } from 'i18next';
 
 import type { Settings } from '../schemas/settings';
-import { createTranslator } from './createTranslator';
 import { germanTexts } from './de';
 import { englishTexts } from './en';
 
@@ -32,5 +32,10 @@ export function createI18n(language: Language): I18n {
     interpolation: { escapeValue: false },
     initAsync: false,
   });
-  return { t: createTranslator(i18n), getFixedT: i18n.getFixedT, language };
+  const translateKey = i18n.t as (key: string, options?: object) => string;
+  // Most texts have no options, and their lookup costs more than rendering them.
+  const getStaticText = memoize((key: string) => translateKey(key));
+  const t: typeof translateKey = (key, options) =>
+    options ? translateKey(key, options) : getStaticText(key);
+  return { t: t as I18n['t'], getFixedT: i18n.getFixedT, language };
 }
