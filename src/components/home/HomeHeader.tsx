@@ -1,11 +1,10 @@
 import type { ReactNode } from 'react';
 
 import { findUpcomingExam } from '../../domain/plan/studyGoal';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useProgress } from '../../hooks/useStores';
 import { useHour, useToday } from '../../hooks/useToday';
 import { useTranslation } from '../../hooks/useTranslation';
-import { IconButton } from '../ui/IconButton';
+import { SearchButton } from '../search/SearchButton';
 import { Column, Row } from '../ui/Layout';
 import { Logo } from '../ui/Logo';
 import { useIsRowStacked } from '../ui/RowContent';
@@ -35,7 +34,6 @@ function Countdown(): ReactNode {
 export function HomeHeader(): ReactNode {
   const { t } = useTranslation();
   const isFirstUse = useProgress(({ summary }) => summary.attemptCount === 0);
-  const navigation = useAppNavigation();
   const isTextLarge = useIsRowStacked();
   const dayPeriod = getDayPeriod(useHour());
   return (
@@ -49,11 +47,7 @@ export function HomeHeader(): ReactNode {
           <Countdown />
         </Text>
       </Column>
-      <IconButton
-        icon="search-outline"
-        label={t('search.title')}
-        onPress={() => navigation.navigate('Search')}
-      />
+      <SearchButton />
     </Row>
   );
 }

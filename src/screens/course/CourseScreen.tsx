@@ -5,7 +5,7 @@ import { CoursePartCard } from '../../components/course/CoursePartCard';
 import { CourseTiles } from '../../components/course/CourseTiles';
 import { LockedLessonsNotice } from '../../components/course/LockedLessonsNotice';
 import { NextLessonCard } from '../../components/course/NextLessonCard';
-import { IconButton } from '../../components/ui/IconButton';
+import { SearchButton } from '../../components/search/SearchButton';
 import { Column, Row } from '../../components/ui/Layout';
 import { Notice } from '../../components/ui/Notice';
 import { Screen } from '../../components/ui/Screen';
@@ -15,13 +15,11 @@ import { Section } from '../../components/ui/Section';
 import { getCourseLessons } from '../../domain/content/catalog';
 import { getCourseParts } from '../../domain/course/courseParts';
 import { countFinishedLessons, findNextLesson } from '../../domain/course/lessonProgress';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useCatalog, useProgress } from '../../hooks/useStores';
 import { useTranslation } from '../../hooks/useTranslation';
 
 export function CourseScreen(): ReactNode {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
   const catalog = useCatalog();
   const finishedLessons = useProgress((progress) => progress.finishedLessons);
   const readingPositions = useProgress((progress) => progress.readingPositions);
@@ -33,11 +31,7 @@ export function CourseScreen(): ReactNode {
       <Column isFlexible>
         <TabHeader title={t('course.title')} />
       </Column>
-      <IconButton
-        icon="search-outline"
-        label={t('search.title')}
-        onPress={() => navigation.navigate('Search')}
-      />
+      <SearchButton />
     </Row>
   );
   // Pack 1 has no course.
