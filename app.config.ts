@@ -10,7 +10,7 @@ import { LAUNCH_BACKGROUND_COLOR, NOTIFICATION_COLOR } from './config/colors';
 import { PRIVACY_MANIFEST } from './config/privacyManifest';
 
 /** Increment for every marketplace upload. */
-const BUILD_NUMBER = 3;
+const BUILD_NUMBER = 4;
 
 export default function createAppConfig(): ExpoConfig {
   const buildConfiguration = readBuildConfiguration(process.env);
