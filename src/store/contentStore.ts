@@ -1,3 +1,4 @@
+import { once } from 'es-toolkit/function/once';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { createCatalog, type Catalog } from '../domain/content/catalog';
@@ -89,8 +90,9 @@ export async function openContentStore(
 ): Promise<ContentStore> {
   const storedPack = await storage.readValue(DEVICE_VALUES.installedPack);
   const firstRead = await readFullCatalog(services, storedPack);
+  const getFreeCatalog = once(() => createCatalog(services.freePack));
   const store = createStore<ContentState>(() => ({
-    catalog: firstRead.catalog ?? createCatalog(services.freePack),
+    catalog: firstRead.catalog ?? getFreeCatalog(),
     installedPack: storedPack,
     readFailure: firstRead.readFailure,
     isVerified: storedPack === null,
@@ -106,11 +108,7 @@ export async function openContentStore(
     // A download or a refund may have replaced the pack during the read.
     if (store.getState().installedPack !== installedPack) return false;
     const isVerified = catalog !== null;
-    store.setState({
-      catalog: catalog ?? createCatalog(services.freePack),
-      readFailure,
-      isVerified,
-    });
+    store.setState({ catalog: catalog ?? getFreeCatalog(), readFailure, isVerified });
     return isVerified;
   }
 
@@ -187,7 +185,7 @@ export async function openContentStore(
     async uninstallFullPack() {
       storage.writeValue(DEVICE_VALUES.installedPack, null);
       store.setState({
-        catalog: createCatalog(services.freePack),
+        catalog: getFreeCatalog(),
         installedPack: null,
         readFailure: null,
         isVerified: true,

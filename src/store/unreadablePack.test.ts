@@ -52,3 +52,9 @@ test('a download that fails keeps the file', async () => {
   await app.packUpdates.downloadFullPack();
   expect(app.services.packFileStorage.files.size).toBe(1);
 });
+
+test('a retry that fails keeps the catalog, so that no screen re-renders', async () => {
+  const { catalog } = app.content.getState();
+  await app.content.retryFailedRead();
+  expect(app.content.getState().catalog === catalog).toBe(true);
+});
