@@ -99,14 +99,15 @@ export async function openContentStore(
     download: { status: 'idle' },
   }));
 
-  /** Publishes the catalog of `read` if the file is intact, and resolves to whether it did. */
+  /** Publishes `read` if the file is intact, and resolves to whether `installedPack` is in use. */
   async function publishVerifiedRead(
     installedPack: InstalledPack,
     read: PackRead,
   ): Promise<boolean> {
     const { catalog, readFailure } = await verifyRead(services, installedPack, read);
-    // A download or a refund may have replaced the pack during the read.
-    if (store.getState().installedPack !== installedPack) return false;
+    const state = store.getState();
+    // A download, a refund or another read may have finished during this read.
+    if (state.isVerified) return state.installedPack === installedPack;
     const isVerified = catalog !== null;
     store.setState({ catalog: catalog ?? getFreeCatalog(), readFailure, isVerified });
     return isVerified;

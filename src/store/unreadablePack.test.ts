@@ -58,3 +58,17 @@ test('a retry that fails keeps the catalog, so that no screen re-renders', async
   await app.content.retryFailedRead();
   expect(app.content.getState().catalog === catalog).toBe(true);
 });
+
+test('a retry that fails after another one has succeeded keeps the full pack', async () => {
+  let rejectSlowRead;
+  const slowRead = new Promise((_, reject) => (rejectSlowRead = reject));
+  readText.mockRestore();
+  jest.spyOn(app.services.packFileStorage, 'readText').mockReturnValueOnce(slowRead);
+  const slowRetry = app.content.retryFailedRead();
+  await app.content.retryFailedRead();
+
+  rejectSlowRead(new Error('I/O error'));
+  await slowRetry;
+
+  expect(app.content.getState().catalog.tier).toBe('FULL');
+});
