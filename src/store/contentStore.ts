@@ -165,7 +165,10 @@ export async function openContentStore(
   return {
     ...store,
     async verifyInstalledPack() {
-      if (storedPack && firstRead.catalog) await publishVerifiedRead(storedPack, firstRead);
+      if (!storedPack || !firstRead.catalog) return;
+      await publishVerifiedRead(storedPack, firstRead);
+      // The launch's synchronisation, which also retries, may have run before the read failed.
+      await retryFailedRead();
     },
     retryFailedRead,
     async installFullPack(options) {

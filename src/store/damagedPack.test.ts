@@ -89,10 +89,11 @@ test('a pack whose checksum cannot be read is not used', async () => {
 
 test('a pack is used once its checksum can be read', async () => {
   const app = await launchUnlockedApp();
-  jest
+  const readBytes = jest
     .spyOn(app.services.packFileStorage, 'readBytes')
-    .mockRejectedValueOnce(new Error('I/O error'));
+    .mockRejectedValue(new Error('I/O error'));
   const restarted = await restartStores(app);
+  readBytes.mockRestore();
   await restarted.purchase.synchronizePurchase();
   expect(getTier(restarted)).toBe('FULL');
 });
