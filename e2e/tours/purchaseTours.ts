@@ -4,9 +4,11 @@ import type { Route } from '@playwright/test';
 
 import { createUserConcept } from '../../test/practicalExamFixture';
 import { fullPack } from '../../test/realPacks';
+import { practiseQuestions } from '../../test/storeActions';
 import type { AppDriver } from '../support/AppDriver';
 import {
   completeCheckout,
+  openQuestion,
   openUnlock,
   startShortSimulation,
   waitForInstallation,
@@ -184,4 +186,12 @@ export const visitRefund: Tour = async (app, captureState) => {
   await app.tapRow('Küche');
   await receiveRefund(app);
   await captureState('unavailable-content', t('common.unavailable.title'));
+
+  const paidQuestion = fullPack.questions.find(({ free }) => !free)!;
+  await app.launchAsBuyer((stores) => practiseQuestions(stores, [paidQuestion]));
+  await openQuestion(app, paidQuestion);
+  await receiveRefund(app);
+  await captureState('missing-question', t('fullPackNotice.revoked.message'));
+  await app.restartApp();
+  await captureState('home-with-progress', t('fullPackNotice.revoked.message'));
 };

@@ -3,23 +3,26 @@ import type { ReactNode } from 'react';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useContentAccess } from '../../hooks/useContentAccess';
 import { useTranslation } from '../../hooks/useTranslation';
+import { useIsRevoked } from '../content/useLockReason';
 import { Notice } from '../ui/Notice';
 
-/** For progress on questions that are not installed: offers the restore, download or update. */
+/** For progress on missing questions: offers the restore, purchase, download or update. */
 export function FullPackNotice({ title }: { title: string }): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const access = useContentAccess();
+  const isRevoked = useIsRevoked();
   if (access === 'complete') return null;
+  const reason = isRevoked ? 'revoked' : access;
   return (
     <Notice
       tone="warning"
-      icon="cloud-download-outline"
+      icon={isRevoked ? 'lock-closed-outline' : 'cloud-download-outline'}
       title={title}
-      message={t(`fullPackNotice.${access}.message`)}
+      message={t(`fullPackNotice.${reason}.message`)}
       action={{
-        label: t(`fullPackNotice.${access}.action`),
-        onPress: () => navigation.navigate(access === 'locked' ? 'Restore' : 'Unlock'),
+        label: t(`fullPackNotice.${reason}.action`),
+        onPress: () => navigation.navigate(reason === 'locked' ? 'Restore' : 'Unlock'),
       }}
     />
   );

@@ -4,6 +4,7 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useContentAccess } from '../../hooks/useContentAccess';
 import { useCatalog, useProgress, useStores } from '../../hooks/useStores';
 import { useTranslation } from '../../hooks/useTranslation';
+import { useIsRevoked } from '../content/useLockReason';
 
 interface PausedSimulation {
   statusText: string;
@@ -19,6 +20,8 @@ export function usePausedSimulation(): PausedSimulation | null {
   const { progress, simulation } = useStores();
   const catalog = useCatalog();
   const access = useContentAccess();
+  const isRevoked = useIsRevoked();
+  const isRestorable = access === 'locked' && !isRevoked;
   // Null while the simulation runs, so that an answer re-renders no card behind the runner.
   const pausedSession = useProgress(({ openSimulation }) =>
     openSimulation?.status === 'PAUSED' ? openSimulation : null,
@@ -32,7 +35,7 @@ export function usePausedSimulation(): PausedSimulation | null {
       return {
         statusText: t(access === 'locked' ? 'paused.needsRestore' : 'paused.needsDownload'),
         actionLabel: t('paused.resume'),
-        continueSimulation: () => navigation.navigate(access === 'locked' ? 'Restore' : 'Unlock'),
+        continueSimulation: () => navigation.navigate(isRestorable ? 'Restore' : 'Unlock'),
         discardSimulation,
       };
     case 'allWithdrawn':

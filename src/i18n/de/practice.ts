@@ -123,6 +123,10 @@ export const practiceTexts = {
       message: 'Hier sind nur die Gratisfragen installiert. Mit deinem Kauf kommt alles zurück.',
       action: 'Kauf wiederherstellen',
     },
+    revoked: {
+      message: 'Dein Kauf ist nicht mehr gültig. Mit der Vollversion kommt alles zurück.',
+      action: 'Vollversion freischalten',
+    },
     downloadNeeded: {
       message: 'Hier sind nur die Gratisfragen installiert. Nach dem Download ist alles wieder da.',
       action: 'Inhalte laden',

@@ -126,6 +126,10 @@ export const practiceTexts: typeof germanTexts = {
         'Only the free questions are installed here. Restore your purchase to get everything back.',
       action: 'Restore purchase',
     },
+    revoked: {
+      message: 'Your purchase is no longer valid. The full version brings everything back.',
+      action: 'Unlock the full version',
+    },
     downloadNeeded: {
       message: 'Only the free questions are installed here. The download brings everything back.',
       action: 'Download the content',
