@@ -191,7 +191,7 @@ export const visitRefund: Tour = async (app, captureState) => {
   await app.launchAsBuyer((stores) => practiseQuestions(stores, [paidQuestion]));
   await openQuestion(app, paidQuestion);
   await receiveRefund(app);
-  await captureState('missing-question', t('fullPackNotice.revoked.message'));
+  await captureState('locked-question', t('lockedContent.revoked'));
   await app.restartApp();
   await captureState('home-with-progress', t('fullPackNotice.revoked.message'));
 };

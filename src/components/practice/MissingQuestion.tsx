@@ -5,21 +5,20 @@ import { FullPackNotice } from '../progress/FullPackNotice';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 import { Screen } from '../ui/Screen';
-import { ScreenHeader } from '../ui/ScreenHeader';
 import { ScrollArea } from '../ui/ScrollArea';
 
-/** Replaces the current question of a set while that question is not installed. */
+/** Replaces the current question of the stored set while that question is not installed. */
 export function MissingQuestion({
-  title,
+  header,
   onContinue,
 }: {
-  title: string;
+  header: ReactNode;
   onContinue(): void;
 }): ReactNode {
   const { t } = useTranslation();
   return (
     <Screen
-      header={<ScreenHeader kind="close" title={title} />}
+      header={header}
       footer={
         <Button variant="secondary" label={t('openSet.continueWithout')} onPress={onContinue} />
       }

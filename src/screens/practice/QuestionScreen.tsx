@@ -1,11 +1,13 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState, type ReactNode } from 'react';
 
+import { LockedScreen } from '../../components/content/LockedContent';
 import { UnavailableContent } from '../../components/content/UnavailableContent';
 import { MissingQuestion } from '../../components/practice/MissingQuestion';
 import { PracticeQuestion } from '../../components/practice/PracticeQuestion';
 import { usePracticeSet } from '../../components/practice/usePracticeSet';
 import { QuestionHeader } from '../../components/question/QuestionHeader';
+import { ScreenHeader } from '../../components/ui/ScreenHeader';
 import { getCurrentItem, isKeptOnLeave, isTemporarySet } from '../../domain/practice/practice';
 import { useBackOverride } from '../../hooks/useAppNavigation';
 import { useRetainedValue } from '../../hooks/useRetainedValue';
@@ -44,9 +46,12 @@ export function QuestionScreen({ navigation, route }: ScreenProps<'Question'>): 
     : t('question.progress', { number: index + 1, totalCount: set.items.length });
   const question = questionsById.get(item.questionId);
   if (!question) {
-    return (
+    const header = <ScreenHeader kind="close" title={title} />;
+    return isTemporarySet(set) ? (
+      <LockedScreen header={header} title={t('openSet.notInstalled')} />
+    ) : (
       <MissingQuestion
-        title={title}
+        header={header}
         onContinue={() => setEndedSet(practice.removeMissingQuestions(setId))}
       />
     );
