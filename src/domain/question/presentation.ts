@@ -33,6 +33,6 @@ export function getStemPreview(question: Question): string {
   return question.stem.replace(/\{\{\w+\}\}/g, '…').replace(/\n+/g, ' ');
 }
 
-export function hasSameScenario(question: Question, other: Question | undefined): boolean {
-  return question.scenario !== null && question.scenario === other?.scenario;
+export function hasSameScenario(question: Question, other: Question): boolean {
+  return question.scenario !== null && question.scenario === other.scenario;
 }
