@@ -12,6 +12,10 @@ export interface ToastStore extends StoreApi<{ toast: Toast | null }> {
   hideToast(): void;
 }
 
+export function isFailureToast(toast: Toast): boolean {
+  return 'cause' in toast;
+}
+
 export function createToastStore(): ToastStore {
   const store = createStore<{ toast: Toast | null }>(() => ({ toast: null }));
   return {

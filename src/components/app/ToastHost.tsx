@@ -7,6 +7,7 @@ import { BUTTON_HEIGHT, RADIUS, SPACING } from '../../constants/theme';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useStores } from '../../hooks/useStores';
 import { createStylesHook } from '../../hooks/useTheme';
+import { isFailureToast } from '../../store/toastStore';
 import { layout } from '../ui/Layout';
 import { Notice, type NoticeProps } from '../ui/Notice';
 import { SlideIn } from '../ui/SlideIn';
@@ -50,7 +51,7 @@ export function ToastHost({ bottomMargin }: { bottomMargin: number }): ReactNode
   return (
     <View style={[layout.contentColumn, styles.host, { paddingBottom: bottomMargin }]}>
       <SlideIn>
-        {'cause' in toast ? (
+        {isFailureToast(toast) ? (
           <Notice tone="error" isPinned message={toast.message} action={action} />
         ) : (
           <Confirmation message={toast.message} action={action} />

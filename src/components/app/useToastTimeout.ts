@@ -2,6 +2,7 @@ import { useEffect } from 'react';
 import { useStore } from 'zustand';
 
 import { useStores } from '../../hooks/useStores';
+import { isFailureToast } from '../../store/toastStore';
 
 const TOAST_DURATION_MS = 3500;
 /** For a toast with an action, or one that reports an error. */
@@ -15,7 +16,7 @@ export function useToastTimeout(): void {
     if (!toast) return;
     const timeoutId = setTimeout(
       toasts.hideToast,
-      toast.action || 'cause' in toast ? LONG_TOAST_DURATION_MS : TOAST_DURATION_MS,
+      toast.action || isFailureToast(toast) ? LONG_TOAST_DURATION_MS : TOAST_DURATION_MS,
     );
     return () => clearTimeout(timeoutId);
   }, [toast, toasts]);
