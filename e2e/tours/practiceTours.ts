@@ -44,8 +44,12 @@ export const visitQuestionTypes: Tour = async (app, captureState) => {
   );
   await captureState('home-with-open-set', t('home.continuePractice'));
   await app.tapRow(t('home.continuePractice'));
-  for (const { type } of questions) {
+  for (const { type, options } of questions) {
     await captureState(`${type}-open`);
+    if (type === 'NUMBERS') {
+      await app.typeText(t('question.digit', { number: 1 }), '0');
+      await captureState('invalid-digit', t('question.invalidDigit', { max: options.length }));
+    }
     await answerCurrentQuestion(app, false);
     await captureState(`${type}-input`);
     await app.tapButton(t('question.check'));

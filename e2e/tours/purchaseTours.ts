@@ -96,6 +96,8 @@ export const visitRestore: Tour = async (app, captureState) => {
   await captureState('nothing-to-restore');
   await app.tapButton(t('restore.withCode'));
   await captureState('form-incomplete');
+  await app.typeText(t('restore.orderId'), '0'.repeat(100));
+  await captureState('length-limit', t('input.characterCount', { length: 100, maxLength: 100 }));
   await app.typeText(t('restore.orderId'), 'GPA.0000-0000');
   await app.typeText(t('restore.code'), 'AAAA-BBBB-CCCC-DDDD');
   await app.tapButton(t('restore.withCode'));
