@@ -49,7 +49,7 @@ const PROGRESS_LOGS = {
     emptyState: EMPTY_CARD_SUMMARY,
     applyEntries: applyCardEntries,
     snapshotCodec: cardSummaryCodec,
-    snapshotRevision: 2,
+    snapshotRevision: 3,
   }),
 };
 

@@ -35,8 +35,6 @@ type CardRow = [
   lastDay: number,
   dueDay: number,
   lastRating: CardRating,
-  lastReviewId: string,
-  previous: CardRow | null,
 ];
 
 interface StoredSummary extends Omit<ProgressSummary, 'questionStates' | 'observations'> {
@@ -112,8 +110,6 @@ function encodeCardState(state: CardState): CardRow {
     state.lastDay,
     state.dueDay,
     state.lastRating,
-    state.lastReviewId,
-    state.previous ? encodeCardState(state.previous) : null,
   ];
 }
 
@@ -123,8 +119,6 @@ function decodeCardState(row: CardRow): CardState {
     lastDay: row[2],
     dueDay: row[3],
     lastRating: row[4],
-    lastReviewId: row[5],
-    previous: row[6] ? decodeCardState(row[6]) : undefined,
   };
 }
 

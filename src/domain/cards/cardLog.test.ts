@@ -74,6 +74,21 @@ test('undoing the first review makes the card new again', () => {
   expect(foldLog([review, createCardUndo(review)])).toEqual({});
 });
 
+test('folding entry by entry equals folding the whole log', () => {
+  fc.assert(
+    fc.property(generateLog('device'), fc.array(fc.boolean()), (reviews, undoFlags) => {
+      const log = reviews.flatMap((review, index) =>
+        undoFlags[index] ? [review, createCardUndo(review)] : [review],
+      );
+      const summary = log.reduce(
+        (state, entry) => applyCardEntries(state, [entry]),
+        EMPTY_CARD_SUMMARY,
+      );
+      expect(summary).toEqual(applyCardEntries(EMPTY_CARD_SUMMARY, log));
+    }),
+  );
+});
+
 test('an undone review stays undone in a merge with a log that lacks the undo', () => {
   fc.assert(
     fc.property(

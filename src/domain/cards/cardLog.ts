@@ -4,9 +4,6 @@ import { scheduleCard, type CardSchedule } from './cardSchedule';
 
 export interface CardState extends CardSchedule {
   lastRating: CardRating;
-  lastReviewId: string;
-  /** The state that an undo of the last review restores. It has no `previous` of its own. */
-  previous?: CardState;
 }
 
 /** Keyed by card ID; a card without a review has no entry. */
@@ -17,15 +14,11 @@ export interface CardSummary {
   cardStates: CardStates;
   /** The day numbers on which a card was rated. */
   studyDays: number[];
-  /** Reviews whose undo precedes them in the log, as after a merge with a changed clock. */
-  skippedReviewIds: string[];
+  /** What an undo of the log's last review restores. */
+  lastReview?: { id: string; cardId: string; previousState?: CardState };
 }
 
-export const EMPTY_CARD_SUMMARY: CardSummary = {
-  cardStates: {},
-  studyDays: [],
-  skippedReviewIds: [],
-};
+export const EMPTY_CARD_SUMMARY: CardSummary = { cardStates: {}, studyDays: [] };
 
 export function createCardReview(
   cardId: string,
@@ -41,33 +34,30 @@ export function createCardUndo({ id, cardId, reviewedAt }: CardReview): CardUndo
   return { id: `undo:${id}`, cardId, reviewedAt, kind: 'undo', reviewId: id };
 }
 
-function applyReview(state: CardState | undefined, review: CardReview): CardState {
-  return {
-    ...scheduleCard(state, review.rating, toDayNumber(review.localDate)),
-    lastRating: review.rating,
-    lastReviewId: review.id,
-    previous: state && { ...state, previous: undefined },
-  };
-}
-
-/** Folds `entries` into a copy of `summary`. */
+/**
+ * Folds `entries` into a copy of `summary`. An undo names one of `entries`, in any order after a
+ * merge, or else the last review of `summary`.
+ */
 export function applyCardEntries(summary: CardSummary, entries: CardLogEntry[]): CardSummary {
   if (entries.length === 0) return summary;
+  const undos = entries.filter((entry) => entry.kind === 'undo');
+  const undoneIds = new Set(undos.map(({ reviewId }) => reviewId));
   const cardStates = { ...summary.cardStates };
   const studyDays = new Set(summary.studyDays);
-  const skippedReviewIds = new Set(summary.skippedReviewIds);
+  let { lastReview } = summary;
 
-  for (const entry of entries) {
-    const state = cardStates[entry.cardId];
-    if (entry.kind === 'undo') {
-      if (state?.lastReviewId !== entry.reviewId) skippedReviewIds.add(entry.reviewId);
-      else if (state.previous) cardStates[entry.cardId] = state.previous;
-      else delete cardStates[entry.cardId];
-    } else if (!skippedReviewIds.has(entry.id)) {
-      const nextState = applyReview(state, entry);
-      cardStates[entry.cardId] = nextState;
-      studyDays.add(nextState.lastDay);
-    }
+  if (lastReview && undoneIds.has(lastReview.id)) {
+    if (lastReview.previousState) cardStates[lastReview.cardId] = lastReview.previousState;
+    else delete cardStates[lastReview.cardId];
   }
-  return { cardStates, studyDays: [...studyDays], skippedReviewIds: [...skippedReviewIds] };
+  for (const review of entries.filter((entry) => entry.kind === 'review')) {
+    const { id, cardId, rating } = review;
+    const day = toDayNumber(review.localDate);
+    const previousState = cardStates[cardId];
+    lastReview = { id, cardId, previousState };
+    studyDays.add(day);
+    if (undoneIds.has(id)) continue;
+    cardStates[cardId] = { ...scheduleCard(previousState, rating, day), lastRating: rating };
+  }
+  return { cardStates, studyDays: [...studyDays], lastReview };
 }
