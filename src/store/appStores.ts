@@ -69,7 +69,10 @@ export async function openAppStores(
   const practice = createPracticeStore(services, storage, progress, content);
   practice.removeWithdrawnQuestions();
   content.subscribe(practice.removeWithdrawnQuestions);
-  content.subscribe((_, previous) => practice.resetSequenceAfterUnlock(previous.catalog));
+  content.subscribe((_, previous) => {
+    // A pack that has become readable again is no unlock.
+    if (!previous.readFailure) practice.resetSequenceAfterUnlock(previous.catalog);
+  });
   practice.repairSequence();
   content.subscribe((_, previous) => practice.repairSequence(previous.catalog));
   // An import can bring the positions of an older pack.

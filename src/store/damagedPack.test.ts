@@ -108,3 +108,12 @@ test('a damaged pack is not used after a failed read either', async () => {
   await restarted.purchase.synchronizePurchase();
   expect(getTier(restarted)).toBe('FREE');
 });
+
+test('the sequential position survives a failed read of the checksum', async () => {
+  const app = await launchUnlockedApp();
+  jest
+    .spyOn(app.services.packFileStorage, 'readBytes')
+    .mockRejectedValueOnce(new Error('I/O error'));
+  const { sequentialCursorIds } = (await restartStores(app)).progress.getState();
+  expect(sequentialCursorIds).toEqual([formerlyFreeId]);
+});
